@@ -1,0 +1,5 @@
+/** In milliseconds of elapsed time: a calendar day is not always `DAY` long. */
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;

@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../endpoint';
+
+export const placesEndpoints = {} as const satisfies EndpointTable;

@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../endpoint';
+
+export const waitlistEndpoints = {} as const satisfies EndpointTable;

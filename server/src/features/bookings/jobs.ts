@@ -1,0 +1,3 @@
+import type { Job } from '../../platform/jobs/job';
+
+export const bookingsJobs: Job[] = [];

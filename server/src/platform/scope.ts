@@ -1,0 +1,36 @@
+import type { Language } from '@tresse/contract/primitives';
+import type { Kysely } from 'kysely';
+
+import type { DB } from './db/schema.generated';
+
+export type Db = Kysely<DB>;
+
+/** What a verb works with. `now` is read once per request or job, so a verb sees one moment. */
+export interface Scope {
+  db: Db;
+  now: Date;
+}
+
+export interface Caller {
+  id: string;
+  email: string;
+  role: 'client' | 'provider' | 'curator' | null;
+  language: Language;
+}
+
+/** The first argument of a verb that someone calls. */
+export interface Call<Who extends Caller | null = Caller> extends Scope {
+  caller: Who;
+}
+
+/**
+ * Runs `work` in a transaction, or in the one already open. Name its argument like the outer one,
+ * so that nothing inside can reach the pool: on the embedded database that would hang.
+ */
+export function inTransaction<S extends Scope, Result>(
+  scope: S,
+  work: (scope: S) => Promise<Result>,
+): Promise<Result> {
+  if (scope.db.isTransaction) return work(scope);
+  return scope.db.transaction().execute((db) => work({ ...scope, db }));
+}
