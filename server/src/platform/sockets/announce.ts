@@ -1,0 +1,38 @@
+import type { SocketEvent } from '@tresse/contract/socket-events';
+import type { Topic } from '@tresse/contract/topics';
+import { sql, type RawBuilder } from 'kysely';
+
+import type { Scope } from '../scope';
+
+export const SOCKETS_CHANNEL = 'sockets';
+
+/** What one process tells the others. A trigger on `sessions` sends the second form. */
+export type Announcement = { userIds: string[]; event: SocketEvent } | { endedSessionId: string };
+
+/** NOTIFY takes less than 8,000 bytes, and an id costs 39. */
+const IDS_PER_ANNOUNCEMENT = 150;
+
+/** Makes these people's open screens refetch, on whichever process, once the transaction commits. */
+export async function announce(
+  scope: Pick<Scope, 'db'>,
+  userIds: readonly (string | null)[],
+  topics: readonly Topic[],
+): Promise<void> {
+  await sql`select ${announcing(userIds, { type: 'changed', topics: [...topics] })}`.execute(
+    scope.db,
+  );
+}
+
+/** The same as an expression, which saves a round trip when it is added to another statement. */
+export function announcing(
+  userIds: readonly (string | null)[],
+  event: SocketEvent,
+): RawBuilder<unknown> {
+  const ids = [...new Set(userIds)].filter((id) => id !== null);
+  const payloads: string[] = [];
+  for (let from = 0; from < ids.length; from += IDS_PER_ANNOUNCEMENT) {
+    const part: Announcement = { userIds: ids.slice(from, from + IDS_PER_ANNOUNCEMENT), event };
+    payloads.push(JSON.stringify(part));
+  }
+  return sql`(select count(pg_notify(${sql.lit(SOCKETS_CHANNEL)}, payload)) from unnest(${payloads}::text[]) as payload)`;
+}
