@@ -1,0 +1,139 @@
+import * as v from 'valibot';
+
+import { Photo, photoIds } from '../photos/schemas';
+import { Id, Instant, Latitude, Longitude, minutes, paging, Skill, text } from '../primitives';
+import { AddOn, Hair } from '../services/schemas';
+import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
+
+export const MAX_WAITING_REQUESTS = 5;
+
+/** A total of several prices, in the currency's minor unit. */
+export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(20_000_000));
+export const Reason = text(1, 300);
+export const VisitPlace = v.picklist(['salon', 'client']);
+
+const visit = {
+  /** Made by the caller, so that a retry returns the same booking. */
+  id: Id,
+  serviceId: Id,
+  variantId: v.nullish(Id),
+  addOnIds: v.optional(v.pipe(v.array(Id), v.maxLength(12)), []),
+  startAt: Instant,
+  place: VisitPlace,
+  addressText: v.nullish(text(0, 200)),
+  note: v.nullish(text(0, 300)),
+  /** The first name of whoever sits in the chair, if it is not the client. */
+  forName: v.nullish(text(0, 40)),
+};
+
+export const BookingRequest = v.object({
+  ...visit,
+  /** The pin of a home visit, if the client moved it. */
+  lat: v.nullish(Latitude),
+  lng: v.nullish(Longitude),
+  photoIds: photoIds(3),
+  /** The total that the client saw. If it has changed, she is asked again. */
+  expectedPriceCents: v.optional(Amount),
+});
+
+/** A visit that the provider enters herself. Price and duration default to the quote. */
+export const BookingEntry = v.object({
+  ...visit,
+  bookEntryId: Id,
+  priceCents: v.optional(Amount),
+  durationMin: v.optional(minutes(15, 960)),
+});
+
+export const BookingSearch = v.object({
+  ...paging,
+  /**
+   * `requests` await an answer, most urgent first. `upcoming` are open and not over, soonest first.
+   * `to_close` are confirmed and over. `past` is all but upcoming, latest first, like no view.
+   */
+  view: v.optional(v.picklist(['requests', 'upcoming', 'to_close', 'past'])),
+  /** Only those with this other party. */
+  userId: v.optional(Id),
+  /** Only those of this entry of the provider's client book. */
+  bookEntryId: v.optional(Id),
+});
+
+export const Booking = v.object({
+  id: Id,
+  status: v.picklist(STATUSES),
+  /** Declined by its deadline, not by the provider. */
+  expired: v.boolean(),
+  declineReason: v.nullable(v.string()),
+  cancelReason: v.nullable(v.string()),
+  /** When a request lapses, or a confirmed visit completes by itself. */
+  deadlineAt: v.nullable(Instant),
+  /** What the caller may do now. */
+  actions: v.array(v.picklist(ACTIONS)),
+
+  startAt: Instant,
+  endAt: Instant,
+  durationMin: v.number(),
+  timezone: v.string(),
+  proposal: v.nullable(v.object({ by: v.picklist(SIDES), startAt: Instant, endAt: Instant })),
+
+  providerId: Id,
+  /** Names are null once the account is deleted. */
+  providerName: v.nullable(v.string()),
+  providerPhoto: v.nullable(Photo),
+  /** Null for someone without an account. */
+  clientId: v.nullable(Id),
+  clientName: v.nullable(v.string()),
+  clientPhoto: v.nullable(Photo),
+  /** For the provider only. */
+  bookEntryId: v.nullable(Id),
+  enteredByProvider: v.boolean(),
+  forName: v.nullable(v.string()),
+
+  serviceId: Id,
+  serviceName: v.string(),
+  skill: Skill,
+  variantId: v.nullable(Id),
+  variantName: v.nullable(v.string()),
+  addOns: v.array(AddOn),
+  /** The booked total, options and fee included. */
+  priceCents: v.number(),
+  homeVisitFeeCents: v.number(),
+  paidCents: v.nullable(v.number()),
+  currency: v.string(),
+
+  place: VisitPlace,
+  town: v.nullable(v.string()),
+  /** Where the visit is. The other side's home is null until the booking is confirmed. */
+  addressText: v.nullable(v.string()),
+  lat: v.nullable(v.number()),
+  lng: v.nullable(v.number()),
+
+  note: v.string(),
+  /** Whether the client has answered "Still coming?". Null until she is asked. */
+  attendance: v.nullable(v.picklist(['asked', 'confirmed'])),
+  reviewed: v.boolean(),
+  disputed: v.boolean(),
+  createdAt: Instant,
+});
+export type Booking = v.InferOutput<typeof Booking>;
+
+export const BookingEvent = v.object({
+  at: Instant,
+  actor: v.picklist(ACTORS),
+  kind: v.picklist(EVENT_KINDS),
+  /** The time proposed or moved to. */
+  startAt: v.nullable(Instant),
+  amountCents: v.nullable(v.number()),
+});
+export type BookingEvent = v.InferOutput<typeof BookingEvent>;
+
+export const BookingDetail = v.object({
+  ...Booking.entries,
+  photos: v.array(Photo),
+  preparation: v.string(),
+  hair: Hair,
+  hairPacks: v.nullable(v.number()),
+  /** Those still to be sent. */
+  reminders: v.array(v.object({ kind: v.picklist(['h24', 'h2']), sendAt: Instant })),
+  history: v.array(BookingEvent),
+});
+export type BookingDetail = v.InferOutput<typeof BookingDetail>;

@@ -1,0 +1,30 @@
+export const NOTIFICATION_KINDS = [
+  'booking_requested',
+  'booking_confirmed',
+  // To the provider, when a returning client is confirmed without her.
+  'booking_instant',
+  // To the client, when the provider enters a visit for her.
+  'booking_entered',
+  'booking_declined',
+  'booking_cancelled',
+  'booking_completed',
+  'booking_no_show',
+  'booking_moved',
+  'move_proposed',
+  'move_declined',
+  'attendance_confirmed',
+  'reminder_h24',
+  'reminder_h2',
+  'dispute_upheld',
+  'dispute_dismissed',
+  'review_received',
+  'review_replied',
+  'application_approved',
+  'application_rejected',
+  'account_suspended',
+  'account_reinstated',
+  'slot_freed',
+  'style_due',
+] as const;
+
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

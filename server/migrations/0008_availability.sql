@@ -1,0 +1,26 @@
+-- Times of day are the provider's wall-clock minutes after midnight, up to 1440.
+create table weekly_hours (
+  provider_id uuid not null references providers,
+  weekday integer not null check (weekday between 0 and 6),
+  start_minute integer not null,
+  end_minute integer not null check (end_minute > start_minute),
+  primary key (provider_id, weekday, start_minute)
+);
+
+create table extra_hours (
+  id uuid primary key,
+  provider_id uuid not null references providers,
+  date date not null,
+  start_minute integer not null,
+  end_minute integer not null check (end_minute > start_minute)
+);
+create index extra_hours_by_provider on extra_hours (provider_id, date);
+
+create table unavailability (
+  id uuid primary key,
+  provider_id uuid not null references providers,
+  start_at timestamptz not null,
+  end_at timestamptz not null check (end_at > start_at),
+  note text not null default ''
+);
+create index unavailability_by_provider on unavailability (provider_id, end_at);
