@@ -1,0 +1,55 @@
+import { EXPO_OFFLINE, runQuietly } from '../run.js';
+import { bundleServer } from './bundle-server.js';
+import { compressFolder } from './compress.js';
+
+/**
+ * @typedef {object} Step
+ * @property {string} name
+ * @property {string} title
+ * @property {string[]} inputs The files and folders whose change makes the step run again.
+ * @property {unknown} [settings] Whatever else does.
+ * @property {string} output A folder, emptied first unless the step works `inPlace`.
+ * @property {boolean} [inPlace]
+ * @property {(output: string) => Promise<unknown>} run
+ */
+
+/** @type {Step[]} */
+export const STEPS = [
+  {
+    name: 'gazetteer',
+    title: 'Building the gazetteer',
+    inputs: ['scripts/gazetteer', 'server/src/features/places', 'package-lock.json'],
+    output: 'dist/gazetteer',
+    run: (output) => runQuietly(`tsx scripts/gazetteer/build.ts ${output}`),
+  },
+  {
+    name: 'server',
+    title: 'Bundling the server',
+    inputs: ['server/src', 'contract/src', 'scripts/build/bundle-server.js', 'package.json'],
+    output: 'dist/server',
+    run: bundleServer,
+  },
+  {
+    name: 'web',
+    title: 'Exporting the web app (a minute or two the first time)',
+    inputs: ['app', 'contract/src', 'package-lock.json'],
+    settings: Object.entries(process.env)
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+      .sort(),
+    output: 'dist/web',
+    run: (output) =>
+      runQuietly(`expo export --platform web --output-dir ../${output}`, {
+        cwd: 'app',
+        env: EXPO_OFFLINE,
+      }),
+  },
+  {
+    // A new export empties the folder, and this step's stamp goes with it.
+    name: 'compress',
+    title: 'Compressing the web app',
+    inputs: ['scripts/build/compress.js'],
+    output: 'dist/web',
+    inPlace: true,
+    run: compressFolder,
+  },
+];

@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+import { shipped } from '../shipped';
+
+const SHELL = 'index.html';
+
+/** Expo names the files in these folders after their content. */
+const FINGERPRINTED = /^\/(_expo\/static|assets)\//;
+
+/** A miss here must not get the shell: a browser would take it for data, or run it as a script. */
+const NOT_A_SCREEN = /^\/(api|_expo|assets)([/?]|$)/;
+
+/** Serves the exported web app: each file under its own name, and the shell for every screen. */
+export async function webApp(
+  app: FastifyInstance,
+  { root = shipped.web }: { root?: string },
+): Promise<void> {
+  await app.register(fastifyStatic, {
+    root,
+    wildcard: false,
+    index: false,
+    globIgnore: [SHELL, '**/*.br', '**/*.gz'],
+    preCompressed: true,
+    suppressWarning: true,
+    setHeaders(reply) {
+      const forGood = FINGERPRINTED.test(reply.request.url);
+      reply.header('cache-control', forGood ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  app.get('/*', async (request, reply) => {
+    if (NOT_A_SCREEN.test(request.url)) return reply.callNotFound();
+    const shell = await readFile(path.join(root, SHELL), 'utf8');
+    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(shell);
+  });
+}
