@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
-import { Id } from '../primitives';
+import { Id, problem } from '../primitives';
+
+export const MAX_PICTURE_BYTES = 25 * 1024 * 1024;
+export const MAX_PICTURE_PIXELS = 100_000_000;
 
 export const Photo = v.object({
   id: Id,
-  /** The largest size. */
+  /** The largest size, to be resolved against the server's address. */
   url: v.string(),
   width: v.number(),
   height: v.number(),
@@ -13,4 +16,13 @@ export const Photo = v.object({
 });
 export type Photo = v.InferOutput<typeof Photo>;
 
-export const photoIds = (max: number) => v.optional(v.pipe(v.array(Id), v.maxLength(max)), []);
+/** Uploads of the caller's that are not in use yet, in the order to show them. */
+export const photoIds = (max: number) =>
+  v.optional(
+    v.pipe(
+      v.array(Id),
+      v.maxLength(max),
+      v.check((ids) => new Set(ids).size === ids.length, problem('duplicate')),
+    ),
+    [],
+  );
