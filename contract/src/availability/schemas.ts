@@ -1,11 +1,93 @@
 import * as v from 'valibot';
 
-import { Id, Instant, integer, LocalDate, WallTime } from '../primitives';
+import { Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
+
+/** Clients book within this many calendar days, the first being the provider's today. */
+export const HORIZON_DAYS = 60;
 
 /** Weekday 0 is Sunday. */
-export const WeeklyRange = v.object({ weekday: integer(0, 6), start: WallTime, end: WallTime });
+export const WeeklyRange = v.pipe(
+  v.object({ weekday: integer(0, 6), start: WallTime, end: WallTime }),
+  v.forward(
+    v.check(({ start, end }) => start < end, problem('ends_before_start')),
+    ['end'],
+  ),
+);
 export type WeeklyRange = v.InferOutput<typeof WeeklyRange>;
 
+export const WeeklyHours = v.object({ hours: v.pipe(v.array(WeeklyRange), v.maxLength(70)) });
+
+export const ExtraHoursDraft = v.pipe(
+  v.object({ date: LocalDate, start: WallTime, end: WallTime }),
+  v.forward(
+    v.check(({ start, end }) => start < end, problem('ends_before_start')),
+    ['end'],
+  ),
+);
+
+export const ExtraHours = v.object({ id: Id, date: LocalDate, start: WallTime, end: WallTime });
+export type ExtraHours = v.InferOutput<typeof ExtraHours>;
+
+export const OwnHours = v.object({
+  timezone: v.string(),
+  hours: v.array(WeeklyRange),
+  /** From today on. */
+  extraHours: v.array(ExtraHours),
+  /** The longest visit that her hours and rules leave room for. A longer one fits nowhere. */
+  longestVisitMin: v.number(),
+});
+export type OwnHours = v.InferOutput<typeof OwnHours>;
+
+/** Either two instants, or whole days in the provider's zone, `to` included. */
+export const TimeOffDraft = v.pipe(
+  v.object({
+    startAt: v.optional(Instant),
+    endAt: v.optional(Instant),
+    from: v.optional(LocalDate),
+    to: v.optional(LocalDate),
+    note: v.nullish(text(0, 200)),
+  }),
+  v.forward(
+    v.check(({ startAt, from }) => Boolean(startAt ?? from), problem('required')),
+    ['startAt'],
+  ),
+  v.forward(
+    v.check(({ startAt, endAt }) => !startAt || Boolean(endAt), problem('required')),
+    ['endAt'],
+  ),
+  v.forward(
+    v.check(({ startAt, endAt, from, to }) => !(startAt ?? endAt) || !(from ?? to)),
+    ['from'],
+  ),
+  v.forward(
+    v.check(
+      ({ startAt, endAt }) => !startAt || !endAt || Date.parse(startAt) < Date.parse(endAt),
+      problem('ends_before_start'),
+    ),
+    ['endAt'],
+  ),
+  v.forward(
+    v.check(({ from, to }) => !from || !to || from <= to, problem('ends_before_start')),
+    ['to'],
+  ),
+);
+export type TimeOffDraft = v.InferOutput<typeof TimeOffDraft>;
+
+export const TimeOff = v.object({ id: Id, startAt: Instant, endAt: Instant, note: v.string() });
+export type TimeOff = v.InferOutput<typeof TimeOff>;
+
+/** A booking that a change of hours or time off leaves standing, for her to keep, move or cancel. */
+export const Clash = v.object({
+  id: Id,
+  status: v.picklist(['requested', 'confirmed']),
+  startAt: Instant,
+  endAt: Instant,
+  serviceName: v.string(),
+  clientName: v.nullable(v.string()),
+});
+export type Clash = v.InferOutput<typeof Clash>;
+
+/** Without a variant, the shortest is meant, and without a place, her salon if she has one. */
 export const SlotSearch = v.object({
   id: Id,
   serviceId: Id,
@@ -18,6 +100,7 @@ export const SlotSearch = v.object({
 
 export const Slots = v.object({
   timezone: v.string(),
-  days: v.array(v.object({ date: LocalDate, starts: v.array(Instant) })),
+  /** Each day asked for that lies within the horizon. `full`: only bookings keep it from having a start. */
+  days: v.array(v.object({ date: LocalDate, starts: v.array(Instant), full: v.boolean() })),
 });
 export type Slots = v.InferOutput<typeof Slots>;

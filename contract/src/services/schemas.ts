@@ -1,10 +1,17 @@
 import * as v from 'valibot';
 
-import { Id, integer, minutes, Skill, text } from '../primitives';
+import { MAX_PRICE_CENTS } from '../money/currencies';
+import { Id, integer, minutes, problem, Skill, text } from '../primitives';
+
+/** Archived ones included. */
+export const MAX_SERVICES = 200;
+export const MAX_GRID_ROWS = 8;
+export const MAX_GRID_COLUMNS = 6;
+export const MAX_ADD_ONS = 12;
 
 /** In the currency's minor unit. The server applies the lower cap of the provider's currency. */
-export const Price = integer(0, 1_000_000);
-const Duration = minutes(15, 600);
+export const Price = integer(0, MAX_PRICE_CENTS);
+export const Duration = minutes(15, 600);
 
 /** One cell of a price grid, such as Medium by Mid-back. A list has rows and no columns. */
 export const Variant = v.object({
@@ -25,21 +32,65 @@ export const AddOn = v.object({
 export type AddOn = v.InferOutput<typeof AddOn>;
 
 export const Hair = v.picklist(['none', 'included', 'brought']);
+export type Hair = v.InferOutput<typeof Hair>;
+
+/** An option sent without an id is new, and the server gives it one. */
+const newOrKept = { id: v.optional(Id) };
+
+const distinctBy = <Item>(keyOf: (item: Item) => string | undefined) =>
+  v.checkItems<Item[], string>((item, index, items) => {
+    // An overlong list is refused already, and comparing all its pairs would be slow.
+    const key = items.length > MAX_GRID_ROWS * MAX_GRID_COLUMNS ? undefined : keyOf(item);
+    return key === undefined || items.findIndex((other) => keyOf(other) === key) === index;
+  }, problem('duplicate'));
+
+const VariantDrafts = v.pipe(
+  v.array(v.object({ ...Variant.entries, ...newOrKept })),
+  v.maxLength(MAX_GRID_ROWS * MAX_GRID_COLUMNS),
+);
+const AddOnDrafts = v.pipe(
+  v.array(v.object({ ...AddOn.entries, ...newOrKept })),
+  v.maxLength(MAX_ADD_ONS),
+);
 
 export const ServiceDraft = v.object({
   name: text(3, 60),
   skill: Skill,
   durationMin: Duration,
   priceCents: Price,
-  variants: v.optional(v.pipe(v.array(Variant), v.maxLength(48)), []),
-  addOns: v.optional(v.pipe(v.array(AddOn), v.maxLength(12)), []),
+  variants: v.optional(
+    v.pipe(
+      VariantDrafts,
+      distinctBy(({ id }) => id),
+      distinctBy(({ row, column }) => JSON.stringify([row, column]).toLowerCase()),
+      v.check((cells) => new Set(cells.map(({ column }) => column === null)).size < 2),
+    ),
+    [],
+  ),
+  addOns: v.optional(
+    v.pipe(
+      AddOnDrafts,
+      distinctBy(({ id }) => id),
+      distinctBy(({ name }) => name.toLowerCase()),
+    ),
+    [],
+  ),
   description: v.optional(text(0, 500), ''),
   hair: v.optional(Hair, 'none'),
   hairPacks: v.nullish(integer(1, 20), null),
   preparation: v.optional(text(0, 500), ''),
   redoAfterWeeks: v.nullish(integer(1, 52), null),
 });
+export type ServiceDraft = v.InferOutput<typeof ServiceDraft>;
 
 /** With variants, `priceCents` and `durationMin` are the lowest of theirs. */
-export const Service = v.object({ id: Id, ...ServiceDraft.entries, active: v.boolean() });
+export const Service = v.object({
+  id: Id,
+  ...ServiceDraft.entries,
+  variants: v.array(Variant),
+  addOns: v.array(AddOn),
+  active: v.boolean(),
+});
 export type Service = v.InferOutput<typeof Service>;
+
+export const Menu = v.object({ items: v.array(Service) });

@@ -1,0 +1,64 @@
+import { MINUTE } from '@tresse/contract/durations';
+
+/** Half-open, in milliseconds since 1970. */
+export interface Span {
+  from: number;
+  until: number;
+}
+
+/** Minutes after midnight on the provider's clock, up to 1440. */
+interface WallRange {
+  startMin: number;
+  endMin: number;
+}
+
+/** The span that a booking holds, and when the visit itself starts. */
+export interface HeldSpan extends Span {
+  id: string;
+  start: number;
+}
+
+/** Everything that decides when a provider is free. Lists may be in any order and may overlap. */
+export interface Diary {
+  timezone: string;
+  noticeMin: number;
+  pauseMin: number;
+  travelMin: number;
+  /** The most visits that may start on one day. */
+  dailyCap: number | null;
+  /** When not empty, the only minutes of the day at which a visit may start. */
+  fixedStarts: number[];
+  hours: (WallRange & { weekday: number })[];
+  extraHours: (WallRange & { day: number })[];
+  timeOff: Span[];
+  bookings: HeldSpan[];
+}
+
+export interface Visit {
+  durationMin: number;
+  place: 'salon' | 'client';
+}
+
+/** The time that the provider spends on the road before a visit, and again after it. */
+export const travelTime = (rules: Pick<Diary, 'travelMin'>, visit: Visit): number =>
+  visit.place === 'client' ? rules.travelMin * MINUTE : 0;
+
+/** What a visit keeps from other visits: itself, the journey both ways and the pause after. */
+export function heldSpan(
+  rules: Pick<Diary, 'travelMin' | 'pauseMin'>,
+  visit: Visit,
+  startAt: Date,
+): { blockedFrom: Date; blockedUntil: Date } {
+  const travel = travelTime(rules, visit);
+  const end = startAt.getTime() + visit.durationMin * MINUTE;
+  return {
+    blockedFrom: new Date(startAt.getTime() - travel),
+    blockedUntil: new Date(end + travel + rules.pauseMin * MINUTE),
+  };
+}
+
+/** For moving a booking, which must not stand in its own way. */
+export const withoutBooking = (diary: Diary, bookingId: string): Diary => ({
+  ...diary,
+  bookings: diary.bookings.filter(({ id }) => id !== bookingId),
+});
