@@ -25,6 +25,7 @@ export const NOTIFICATION_KINDS = [
   'account_reinstated',
   'slot_freed',
   'style_due',
+  'message_received',
 ] as const;
 
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
