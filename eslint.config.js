@@ -86,6 +86,15 @@ export default defineConfig(
     },
   },
   {
+    files: ['app/src/app/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@lingui/*/macro'], message: 'Routes have no catalogue.' }] },
+      ],
+    },
+  },
+  {
     // Metro finds assets, and Jest its mocks, through `require`.
     files: ['app/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -17,7 +17,7 @@ const problems: string[] = [];
 for (const part of ['app', 'server']) {
   // Lingui resolves a catalogue's folders from the working directory.
   process.chdir(path.join(import.meta.dirname, '..', part));
-  const config = getConfig();
+  const config = getConfig({ cwd: process.cwd() });
   const french = [];
   for (const catalogue of await getCatalogs(config)) {
     const folder = path.dirname(path.dirname(catalogue.path));

@@ -5,7 +5,9 @@
  * @param {number} offsetMs
  */
 export function shiftClock(offsetMs) {
-  const scope = /** @type {typeof globalThis & { testClock?: { offsetMs: number } }} */ (globalThis);
+  const scope = /** @type {typeof globalThis & { testClock?: { offsetMs: number } }} */ (
+    globalThis
+  );
   if (scope.testClock) {
     scope.testClock.offsetMs = offsetMs;
     return;
