@@ -1,3 +1,13 @@
-import type { Route } from '../../platform/http/route';
+import { curationEndpoints as endpoints } from '@tresse/contract/curation/endpoints';
 
-export const curationRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { approveApplication, rejectApplication } from '../providers/application';
+
+export const curationRoutes: Route[] = [
+  route(endpoints.approveProvider, async (call, decision) => {
+    await approveApplication(call, decision);
+  }),
+  route(endpoints.rejectProvider, async (call, decision) => {
+    await rejectApplication(call, decision);
+  }),
+];

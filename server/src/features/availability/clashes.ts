@@ -1,0 +1,40 @@
+import type { Clash } from '@tresse/contract/availability/schemas';
+
+import type { Answer } from '../../platform/http/route';
+import type { Call } from '../../platform/scope';
+import type { Diary } from './diary';
+import { openSpans } from './free-starts';
+import { dayAt } from './zone';
+
+type Standing = Answer<Clash> & { startAt: Date; endAt: Date };
+
+/** The caller's open bookings that are not over, soonest first. */
+export function standingBookings({ db, now, caller }: Call): Promise<Standing[]> {
+  return db
+    .selectFrom('bookings')
+    .leftJoin('users', 'users.id', 'bookings.clientId')
+    .leftJoin('bookEntries', 'bookEntries.id', 'bookings.bookEntryId')
+    .select(['bookings.id', 'status', 'startAt', 'endAt', 'serviceName'])
+    .select((eb) => eb.fn.coalesce('users.displayName', 'bookEntries.name').as('clientName'))
+    .where('bookings.providerId', '=', caller.id)
+    .where('deadlineAt', '>', now)
+    .where('endAt', '>', now)
+    .orderBy('startAt')
+    .$narrowType<{ status: Clash['status'] }>()
+    .execute();
+}
+
+export const clashesWith = (
+  timeOff: { startAt: Date; endAt: Date },
+  bookings: Standing[],
+): Standing[] =>
+  bookings.filter(({ startAt, endAt }) => startAt < timeOff.endAt && timeOff.startAt < endAt);
+
+/** Those that a change of hours has left outside. One that was already outside is no news to her. */
+export const leftOutside = (before: Diary, after: Diary, bookings: Standing[]): Standing[] =>
+  bookings.filter((booking) => isInHours(before, booking) && !isInHours(after, booking));
+
+function isInHours(diary: Diary, { startAt, endAt }: Standing): boolean {
+  const spans = openSpans(diary, dayAt(diary.timezone, +startAt), dayAt(diary.timezone, +endAt));
+  return spans.some(({ from, until }) => from <= +startAt && +endAt <= until);
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Clash, TimeOff, TimeOffDraft } from '@tresse/contract/availability/schemas';
+import { addDays } from '@tresse/contract/time/dates';
+
+import type { Answer } from '../../platform/http/route';
+import { notFound, Refusal } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { announceFreedTime } from '../providers/freed-time';
+import { lockOwnProvider } from '../providers/lock';
+import { clashesWith, standingBookings } from './clashes';
+import { startOfDate } from './zone';
+
+const MAX_UPCOMING = 500;
+
+type WithClashes = Answer<TimeOff & { clashes: Clash[] }>;
+
+export async function listTimeOff(call: Call): Promise<{ items: WithClashes[] }> {
+  const upcoming = await upcomingTimeOff(call);
+  const bookings = await standingBookings(call);
+  return { items: upcoming.map((span) => ({ ...span, clashes: clashesWith(span, bookings) })) };
+}
+
+export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes> {
+  return inTransaction(call, async (call) => {
+    // Under the lock, a booking made at the same moment is either refused or among the clashes.
+    const { userId: providerId, timezone } = await lockOwnProvider(call);
+    if ((await upcomingTimeOff(call)).length >= MAX_UPCOMING) {
+      throw new Refusal('limit_reached', { figures: { limit: MAX_UPCOMING } });
+    }
+    const timeOff = { id: randomUUID(), ...spanOf(draft, timezone), note: draft.note ?? '' };
+    await call.db
+      .insertInto('unavailability')
+      .values({ ...timeOff, providerId })
+      .execute();
+    return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
+  });
+}
+
+export function removeTimeOff(call: Call, { id }: { id: string }): Promise<void> {
+  return inTransaction(call, async (call) => {
+    await call.db
+      .deleteFrom('unavailability')
+      .where('id', '=', id)
+      .where('providerId', '=', call.caller.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    await announceFreedTime(call, call.caller.id);
+  });
+}
+
+function spanOf({ startAt, endAt, from, to }: TimeOffDraft, timezone: string) {
+  if (startAt && endAt) return { startAt: new Date(startAt), endAt: new Date(endAt) };
+  const span = from && {
+    startAt: startOfDate(timezone, from),
+    endAt: startOfDate(timezone, addDays(to ?? from, 1)),
+  };
+  // A zone that crosses the date line skips a whole day.
+  if (!span || span.startAt >= span.endAt) throw new Refusal('invalid');
+  return span;
+}
+
+function upcomingTimeOff({ db, now, caller }: Call) {
+  return db
+    .selectFrom('unavailability')
+    .select(['id', 'startAt', 'endAt', 'note'])
+    .where('providerId', '=', caller.id)
+    .where('endAt', '>', now)
+    .orderBy('startAt')
+    .orderBy('id')
+    .execute();
+}

@@ -1,0 +1,44 @@
+import { CHECKLIST_PHOTOS, type OwnProvider } from '@tresse/contract/providers/schemas';
+import { wallTimeOfMinute } from '@tresse/contract/time/dates';
+import { sql } from 'kysely';
+
+import type { Answer } from '../../platform/http/route';
+import type { Call } from '../../platform/scope';
+import { profileNeeded } from './lock';
+
+const checklist = sql<OwnProvider['checklist']>`json_build_object(
+  'photo', users.photo_id is not null,
+  'bio', providers.bio <> '',
+  'services', exists (select from services where provider_id = providers.user_id and active),
+  'hours', exists (select from weekly_hours where provider_id = providers.user_id),
+  'portfolio', ${sql.lit(CHECKLIST_PHOTOS)} <= (
+    select count(*) from portfolio_items where provider_id = providers.user_id
+  )
+)`;
+
+export async function readOwnProvider({ db, caller }: Call): Promise<Answer<OwnProvider>> {
+  const { pauseMin, travelMin, homeVisitFeeCents, noticeHours, dailyCap, ...rest } = await db
+    .selectFrom('providers')
+    .innerJoin('users', 'users.id', 'providers.userId')
+    .select(['users.id', 'handle', 'status', 'curatorNote', 'appliedAt', 'bio', 'skills', 'mode'])
+    .select(['addressText', 'addressIsPublic', 'exactLat as lat', 'exactLng as lng', 'town'])
+    .select(['travelRadiusKm', 'countryCode', 'timezone', 'currency', checklist.as('checklist')])
+    .select(['pauseMin', 'travelMin', 'homeVisitFeeCents', 'noticeHours', 'dailyCap'])
+    .select(['fixedStartMinutes', 'confirmsReturningClients'])
+    .where('userId', '=', caller.id)
+    .executeTakeFirstOrThrow(profileNeeded);
+  const { fixedStartMinutes, confirmsReturningClients, ...profile } = rest;
+
+  return {
+    ...profile,
+    rules: {
+      pauseMin,
+      travelMin,
+      homeVisitFeeCents,
+      noticeHours,
+      dailyCap,
+      fixedStarts: fixedStartMinutes.map(wallTimeOfMinute),
+      confirmsReturningClients,
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_SERVICES, type Service, type ServiceDraft } from '@tresse/contract/services/schemas';
+import { sql } from 'kysely';
+
+import { notFound, Refusal } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { announceFreedTime } from '../providers/freed-time';
+import { lockOwnProvider } from '../providers/lock';
+import { checkPriceCap } from '../providers/price-cap';
+import { SERVICE_COLUMNS } from '../providers/service-columns';
+
+interface Menu {
+  items: Service[];
+}
+
+export async function listServices({ db, caller }: Call): Promise<Menu> {
+  const items = await db
+    .selectFrom('services')
+    .select(SERVICE_COLUMNS)
+    .where('providerId', '=', caller.id)
+    .orderBy('position')
+    .execute();
+  return { items };
+}
+
+export async function addService(call: Call, draft: ServiceDraft): Promise<Service> {
+  const [service] = await insertServices(call, [draft], () => '');
+  if (!service) throw notFound();
+  return service;
+}
+
+export async function addServices(call: Call, input: { services: ServiceDraft[] }): Promise<Menu> {
+  return { items: await insertServices(call, input.services, (index) => `services.${index}.`) };
+}
+
+export function saveService(
+  call: Call,
+  { id, ...draft }: ServiceDraft & { id: string },
+): Promise<Service> {
+  return inTransaction(call, async (call) => {
+    const { userId, currency } = await lockOwnProvider(call);
+    checkPriceCap(currency, pricesOf(draft));
+    const service = await updateOwn(call, id).set(rowOf(draft)).executeTakeFirstOrThrow(notFound);
+    await announceFreedTime(call, userId);
+    return service;
+  });
+}
+
+export const archiveService = (call: Call, { id }: { id: string }): Promise<Service> =>
+  updateOwn(call, id).set({ active: false }).executeTakeFirstOrThrow(notFound);
+
+export function restoreService(call: Call, { id }: { id: string }): Promise<Service> {
+  return inTransaction(call, async (call) => {
+    const { currency } = await lockOwnProvider(call);
+    const service = await updateOwn(call, id)
+      .set({ active: true })
+      .executeTakeFirstOrThrow(notFound);
+    // Her currency may have changed while it was archived.
+    checkPriceCap(currency, pricesOf(service));
+    return service;
+  });
+}
+
+export function orderServices(call: Call, { ids }: { ids: string[] }): Promise<Menu> {
+  return inTransaction(call, async (call) => {
+    await lockOwnProvider(call);
+    const own = (await listServices(call)).items.map(({ id }) => id);
+    if (!ids.every((id) => own.includes(id))) throw notFound();
+
+    const order = [...new Set([...ids, ...own])];
+    await call.db
+      .updateTable('services')
+      .set({ position: sql<number>`array_position(${order}::uuid[], id) - 1` })
+      .where('providerId', '=', call.caller.id)
+      .execute();
+    return listServices(call);
+  });
+}
+
+function insertServices(call: Call, drafts: ServiceDraft[], pathOf: (index: number) => string) {
+  return inTransaction(call, async (call) => {
+    const { userId: providerId, currency } = await lockOwnProvider(call);
+    checkPriceCap(
+      currency,
+      drafts.flatMap((draft, index) => pricesOf(draft, pathOf(index))),
+    );
+    const { count } = await call.db
+      .selectFrom('services')
+      .select((eb) => eb.fn.countAll<number>().as('count'))
+      .where('providerId', '=', providerId)
+      .executeTakeFirstOrThrow();
+    if (count + drafts.length > MAX_SERVICES) {
+      throw new Refusal('limit_reached', { figures: { limit: MAX_SERVICES } });
+    }
+
+    const rows = drafts.map((draft, index) => ({
+      ...rowOf(draft),
+      id: randomUUID(),
+      providerId,
+      position: count + index,
+      createdAt: call.now,
+    }));
+    return call.db.insertInto('services').values(rows).returning(SERVICE_COLUMNS).execute();
+  });
+}
+
+const updateOwn = ({ db, caller }: Call, id: string) =>
+  db
+    .updateTable('services')
+    .where('id', '=', id)
+    .where('providerId', '=', caller.id)
+    .returning(SERVICE_COLUMNS);
+
+function rowOf({ variants, addOns, ...draft }: ServiceDraft) {
+  const withIds = (options: { id?: string }[]) =>
+    JSON.stringify(options.map((option) => ({ ...option, id: option.id ?? randomUUID() })));
+  const choices = variants.length > 0 ? variants : [draft];
+  return {
+    ...draft,
+    priceCents: Math.min(...choices.map(({ priceCents }) => priceCents)),
+    durationMin: Math.min(...choices.map(({ durationMin }) => durationMin)),
+    variants: withIds(variants),
+    addOns: withIds(addOns),
+    hairPacks: draft.hair === 'none' ? null : draft.hairPacks,
+  };
+}
+
+function pricesOf(draft: ServiceDraft, path = ''): [string, number][] {
+  const inList = (list: 'variants' | 'addOns') =>
+    draft[list].map(({ priceCents }, index): [string, number] => [
+      `${path}${list}.${index}.priceCents`,
+      priceCents,
+    ]);
+  return [[`${path}priceCents`, draft.priceCents], ...inList('variants'), ...inList('addOns')];
+}
