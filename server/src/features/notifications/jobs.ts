@@ -1,3 +1,21 @@
-import type { Job } from '../../platform/jobs/job';
+import { DAY, HOUR, MINUTE, SECOND } from '@tresse/contract/durations';
 
-export const notificationsJobs: Job[] = [];
+import { sweep, type Job } from '../../platform/jobs/job';
+import type { Scope } from '../../platform/scope';
+import { checkReceipts } from './receipts';
+import { sendMails } from './send-mails';
+import { sendPushes } from './send-pushes';
+
+export const notificationsJobs: Job[] = [
+  sweep('checkPushReceipts', MINUTE, checkReceipts),
+  sweep('sendPushes', SECOND, sendPushes),
+  sweep('sendMails', SECOND, sendMails),
+  sweep('emptyDevOutbox', HOUR, emptyDevOutbox),
+];
+
+async function emptyDevOutbox({ db, now }: Scope): Promise<void> {
+  await db
+    .deleteFrom('devOutbox')
+    .where('createdAt', '<', new Date(+now - 7 * DAY))
+    .execute();
+}

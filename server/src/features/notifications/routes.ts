@@ -1,3 +1,15 @@
-import type { Route } from '../../platform/http/route';
+import { HOUR } from '@tresse/contract/durations';
+import { notificationsEndpoints as endpoints } from '@tresse/contract/notifications/endpoints';
 
-export const notificationsRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { getWebPushKey, registerDevice, unregisterDevice } from './devices';
+import { countUnreadNotifications, listNotifications, readNotifications } from './inbox';
+
+export const notificationsRoutes: Route[] = [
+  route(endpoints.listNotifications, listNotifications),
+  route(endpoints.countUnreadNotifications, countUnreadNotifications),
+  route(endpoints.readNotifications, readNotifications),
+  route(endpoints.getWebPushKey, getWebPushKey),
+  route(endpoints.registerDevice, registerDevice, { limit: { points: 120, per: HOUR } }),
+  route(endpoints.unregisterDevice, unregisterDevice),
+];

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Device } from '@tresse/contract/notifications/devices';
+import { generateVAPIDKeys, type VapidKeys } from 'web-push';
+
+import { sharedKey } from '../../platform/keys';
+import type { PushAddress } from '../../platform/notifier/push';
+import type { VapidDetails } from '../../platform/notifier/web-push';
+import { inTransaction, type Call, type Scope } from '../../platform/scope';
+
+export interface PushDevice {
+  id: string;
+  userId: string;
+  address: PushAddress;
+}
+
+/** A token belongs to whoever signed in last on its device, even if the one before never left. */
+export function registerDevice(call: Call, { platform, token, keys }: Device): Promise<void> {
+  return inTransaction(call, async ({ db, caller, now }) => {
+    // Two registrations of one session take turns.
+    await db
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', caller.sessionId)
+      .forNoKeyUpdate()
+      .execute();
+    await db
+      .deleteFrom('devices')
+      .where('sessionId', '=', caller.sessionId)
+      .where('token', '<>', token)
+      .execute();
+    const registration = {
+      sessionId: caller.sessionId,
+      userId: caller.id,
+      platform,
+      p256dh: keys?.p256dh ?? null,
+      auth: keys?.auth ?? null,
+      updatedAt: now,
+    };
+    await db
+      .insertInto('devices')
+      .values({ id: randomUUID(), token, ...registration })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(registration))
+      .execute();
+  });
+}
+
+export async function unregisterDevice({ db, caller }: Call): Promise<void> {
+  await db.deleteFrom('devices').where('sessionId', '=', caller.sessionId).execute();
+}
+
+export async function devicesOf({ db, now }: Scope, userIds: string[]): Promise<PushDevice[]> {
+  const devices = await db
+    .selectFrom('devices')
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .select(['devices.id', 'devices.userId', 'devices.token', 'devices.p256dh', 'devices.auth'])
+    .where('devices.userId', 'in', userIds)
+    .where('sessions.expiresAt', '>', now)
+    .execute();
+  return devices.map(({ id, userId, token, p256dh, auth }) => ({
+    id,
+    userId,
+    address:
+      p256dh && auth
+        ? { service: 'web', endpoint: token, keys: { p256dh, auth } }
+        : { service: 'expo', token },
+  }));
+}
+
+export async function forgetDevices({ db }: Scope, ids: string[]): Promise<void> {
+  if (ids.length > 0) await db.deleteFrom('devices').where('id', 'in', ids).execute();
+}
+
+export async function vapidDetails(scope: Scope): Promise<VapidDetails> {
+  const keys = await sharedKey(scope, 'web-push', () => JSON.stringify(generateVAPIDKeys()));
+  const { publicUrl, operator } = scope.config;
+  return {
+    // Whom a push service would contact. It must be an https or a mailto address.
+    subject: operator.email ? `mailto:${operator.email}` : publicUrl.replace(/^http:/, 'https:'),
+    ...(JSON.parse(keys) as VapidKeys),
+  };
+}
+
+export async function getWebPushKey(scope: Scope): Promise<{ publicKey: string }> {
+  const { publicKey } = await vapidDetails(scope);
+  return { publicKey };
+}

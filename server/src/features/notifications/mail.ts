@@ -1,0 +1,59 @@
+import { MINUTE } from '@tresse/contract/durations';
+import { formatPrice } from '@tresse/contract/money/prices';
+import { formatDateTime, formatDuration } from '@tresse/contract/time/format';
+
+import type { Translator } from '../../platform/i18n/translator';
+import type { Mail } from '../../platform/mailer/mail';
+import type { Described } from './queries';
+import { inLanguage, wordingOf } from './wording';
+
+export function mailOf(row: Described, to: string, publicUrl: string): Mail {
+  const i18n = inLanguage(row.language);
+  const { title, body, quote, path } = wordingOf(row);
+  const url = publicUrl + path;
+  return {
+    to,
+    language: row.language,
+    subject: title,
+    paragraphs: [...body.split('\n'), ...(quote ? [i18n._('“{quote}”', { quote })] : [])],
+    facts: factsOf(i18n, row),
+    // A link only opens a screen, because mail scanners follow links.
+    actions:
+      row.kind === 'reminder_h24'
+        ? [
+            { label: i18n._('Yes, I’m coming'), url: `${url}?do=confirm` },
+            { label: i18n._('Suggest another time'), url: `${url}/move` },
+            { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
+          ]
+        : [{ label: row.bookingId ? i18n._('See the appointment') : i18n._('Open Tresse'), url }],
+    footnote: i18n._('To stop these mails, turn notifications off in your account: {url}', {
+      url: `${publicUrl}/account`,
+    }),
+  };
+}
+
+function factsOf(i18n: Translator, row: Described): Mail['facts'] {
+  const { startAt, endAt, timezone, priceCents, currency, language } = row;
+  if (!startAt || !endAt || !timezone || priceCents === null || !currency) return [];
+  const town = row.town ?? '';
+  const facts = [
+    {
+      label: i18n._('When'),
+      value: i18n._('{start} (local time), for {duration}', {
+        start: formatDateTime(startAt, timezone, language, 'full'),
+        duration: formatDuration((+endAt - +startAt) / MINUTE),
+      }),
+    },
+    {
+      label: i18n._('Where'),
+      value:
+        row.place === 'client'
+          ? i18n._('Home visit, {town}', { town })
+          : i18n._('At the stylist’s, {town}', { town }),
+    },
+    { label: i18n._('Option'), value: row.variantName ?? '' },
+    { label: i18n._('For'), value: row.forName ?? '' },
+    { label: i18n._('Price, paid in person'), value: formatPrice(priceCents, currency, language) },
+  ];
+  return facts.filter(({ value }) => value !== '');
+}

@@ -1,0 +1,76 @@
+import type { Status } from '@tresse/contract/bookings/lifecycle';
+import type { NotificationKind } from '@tresse/contract/notifications/kinds';
+import { sql, type InferResult } from 'kysely';
+
+import type { Db } from '../../platform/scope';
+
+/** Notifications with all that wording them takes. No street is selected, so none can leak. */
+export function describedNotifications(db: Db) {
+  return db
+    .selectFrom('notifications')
+    .innerJoin('users as reader', 'reader.id', 'notifications.userId')
+    .leftJoin('providers as ownProfile', 'ownProfile.userId', 'notifications.userId')
+    .leftJoin('bookings', 'bookings.id', 'notifications.bookingId')
+    .leftJoin('providers as host', 'host.userId', 'bookings.providerId')
+    .leftJoin('threadMembers as member', (join) =>
+      join
+        .onRef('member.threadId', '=', 'notifications.threadId')
+        .onRef('member.userId', '=', 'notifications.userId'),
+    )
+    .leftJoin('services', (join) =>
+      join.on('services.id', '=', sql`coalesce(bookings.service_id, notifications.service_id)`),
+    )
+    .leftJoin('users as other', (join) =>
+      join.on(
+        'other.id',
+        '=',
+        sql`coalesce(
+          member.other_id,
+          notifications.provider_id,
+          nullif(bookings.provider_id, notifications.user_id),
+          bookings.client_id
+        )`,
+      ),
+    )
+    .select((eb) => [
+      'notifications.id',
+      'notifications.userId',
+      eb.ref('notifications.kind').$castTo<NotificationKind>().as('kind'),
+      'notifications.bookingId',
+      'notifications.threadId',
+      'notifications.serviceId',
+      sql<string | null>`notifications.date::text`.as('date'),
+      'notifications.createdAt',
+      'notifications.readAt',
+      'notifications.attempts',
+      'notifications.pushedTo',
+      'reader.language',
+      'reader.email',
+      'reader.notificationsEnabled',
+      'reader.suspensionReason',
+      'ownProfile.curatorNote',
+      'other.id as otherId',
+      'other.displayName as otherName',
+      'member.unreadCount',
+      eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
+      'services.preparation',
+      'services.hair',
+      'services.hairPacks',
+      eb.ref('bookings.status').$castTo<Status | null>().as('status'),
+      'bookings.expired',
+      'bookings.reason',
+      'bookings.startAt',
+      'bookings.endAt',
+      'bookings.proposedStartAt',
+      'bookings.timezone',
+      'bookings.variantName',
+      'bookings.forName',
+      'bookings.priceCents',
+      'bookings.currency',
+      'bookings.place',
+      'bookings.enteredByProvider',
+      eb.fn.coalesce('bookings.town', 'host.town').as('town'),
+    ]);
+}
+
+export type Described = InferResult<ReturnType<typeof describedNotifications>>[number];

@@ -1,0 +1,180 @@
+import type { PushChannel } from '@tresse/contract/notifications/devices';
+import type { NotificationKind } from '@tresse/contract/notifications/kinds';
+import { formatDate, formatDateTime } from '@tresse/contract/time/format';
+
+import { translator, type Translator } from '../../platform/i18n/translator';
+import french from './locales/fr.json';
+import type { Described } from './queries';
+
+export const inLanguage = translator(french);
+
+/** What the inbox, a push and a mail all say. */
+export interface Wording {
+  title: string;
+  body: string;
+  /** Someone's own words. They could hold a street, so they stay out of a push. */
+  quote?: string | null;
+  path: string;
+  channel: PushChannel;
+  /** Whether it goes by mail to someone with no push device. */
+  mailed: boolean;
+}
+
+interface Parts {
+  i18n: Translator;
+  row: Described;
+  name: string;
+  service: string;
+  /** The service and its time. */
+  visit: string;
+  at: (instant: Date | null) => string;
+}
+
+type Words = Pick<Wording, 'title'> & Partial<Wording>;
+
+/** What a kind leaves out is that of booking news: the visit, its screen, and a mail. */
+const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
+  booking_requested: ({ i18n, name }) => ({ title: i18n._('New request from {name}', { name }) }),
+  booking_confirmed: ({ i18n, name }) => ({
+    title: i18n._('{name} confirmed your appointment', { name }),
+  }),
+  booking_instant: ({ i18n, name }) => ({ title: i18n._('{name} booked with you', { name }) }),
+  booking_entered: ({ i18n, name }) => ({
+    title: i18n._('{name} added an appointment for you', { name }),
+  }),
+  booking_declined: ({ i18n, name, row }) => ({
+    title: row.expired
+      ? i18n._('Your request to {name} has expired', { name })
+      : i18n._('{name} declined your request', { name }),
+    quote: row.reason,
+  }),
+  booking_cancelled: ({ i18n, name, row }) => ({
+    title: row.otherName
+      ? i18n._('Your appointment with {name} is cancelled', { name })
+      : i18n._('An appointment is cancelled: the account was deleted'),
+    quote: row.reason,
+  }),
+  booking_completed: ({ i18n, name, row, visit }) =>
+    row.enteredByProvider
+      ? { title: i18n._('Your appointment with {name} is complete', { name }), mailed: false }
+      : {
+          title: i18n._('How was your appointment with {name}?', { name }),
+          body: `${visit}\n${i18n._('You have 30 days to leave a review.')}`,
+        },
+  booking_no_show: ({ i18n, name, visit }) => ({
+    title: i18n._('{name} marked your appointment as missed', { name }),
+    body: `${visit}\n${i18n._('If you did attend, you have 30 days to dispute it.')}`,
+  }),
+  booking_moved: ({ i18n, name }) => ({
+    title: i18n._('Your appointment with {name} has moved', { name }),
+  }),
+  move_proposed: ({ i18n, name, row, service, at }) => ({
+    title: i18n._('{name} suggests a new time', { name }),
+    ...(row.proposedStartAt && {
+      body: i18n._('{service} · {proposed}, instead of {present}', {
+        service,
+        proposed: at(row.proposedStartAt),
+        present: at(row.startAt),
+      }),
+    }),
+  }),
+  move_declined: ({ i18n, name }) => ({ title: i18n._('{name} keeps the agreed time', { name }) }),
+  attendance_confirmed: ({ i18n, name }) => ({
+    title: i18n._('{name} is coming', { name }),
+    mailed: false,
+  }),
+  reminder_h24: ({ i18n, name, row, visit }) => ({
+    title: i18n._('Still coming to your appointment with {name}?', { name }),
+    body: [visit, hairToBring(i18n, row), row.preparation].filter(Boolean).join('\n'),
+    channel: 'reminders',
+  }),
+  reminder_h2: ({ i18n, name }) => ({
+    title: i18n._('Your appointment with {name} starts soon', { name }),
+    channel: 'reminders',
+  }),
+  dispute_upheld: ({ i18n }) => ({ title: i18n._('The appointment now counts as attended') }),
+  dispute_dismissed: ({ i18n }) => ({ title: i18n._('The appointment stays marked as missed') }),
+  review_received: ({ i18n, name }) => ({
+    ...news('/studio/reviews'),
+    title: i18n._('{name} left you a review', { name }),
+  }),
+  review_replied: ({ i18n, name, row }) => ({
+    ...news(`/stylists/${row.otherId}/reviews`),
+    title: i18n._('{name} replied to your review', { name }),
+  }),
+  application_approved: ({ i18n }) => ({
+    ...decision('/dashboard'),
+    title: i18n._('Your profile is live'),
+    body: i18n._('Clients can now find you and book.'),
+  }),
+  application_rejected: ({ i18n, row }) => ({
+    ...decision('/application'),
+    title: i18n._('Your application was not accepted'),
+    body: i18n._('You can improve your profile and apply again.'),
+    quote: row.curatorNote,
+  }),
+  account_suspended: ({ i18n, row }) => ({
+    ...decision('/account'),
+    title: i18n._('Your account is suspended'),
+    body: i18n._('Your future appointments are cancelled and your conversations are closed.'),
+    quote: row.suspensionReason,
+  }),
+  account_reinstated: ({ i18n }) => ({
+    ...decision('/account'),
+    title: i18n._('Your account is active again'),
+    body: i18n._('Appointments and conversations are open to you again.'),
+  }),
+  slot_freed: ({ i18n, name, row, service }) => ({
+    title: i18n._('A slot has opened with {name}', { name }),
+    body: dotted(service, row.date && formatDate(row.date, i18n.language, 'long')),
+    path: withQuery(`/book/${row.otherId}`, { serviceId: row.serviceId, date: row.date }),
+  }),
+  style_due: ({ i18n, name, row, service }) => ({
+    ...news(withQuery(`/book/${row.otherId}`, { again: row.bookingId })),
+    title: i18n._('Time to redo your style?'),
+    body: i18n._('Book {service} again with {name}.', { service, name }),
+  }),
+  message_received: ({ i18n, name, row }) => ({
+    title: name,
+    body: i18n._('{count, plural, one {New message} other {# new messages}}', {
+      count: Math.max(1, row.unreadCount ?? 1),
+    }),
+    path: `/messages/${row.threadId}`,
+    channel: 'messages',
+    mailed: false,
+  }),
+};
+
+/** In the reader's language, with times on the clock of the place where the visit is. */
+export function wordingOf(row: Described): Wording {
+  const i18n = inLanguage(row.language);
+  const at = (instant: Date | null): string =>
+    instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
+  const service = row.serviceName ?? '';
+  const visit = dotted(service, at(row.startAt));
+  const name = row.otherName ?? i18n._('Former member');
+  return {
+    body: visit,
+    path: `/bookings/${row.bookingId}`,
+    channel: 'bookings',
+    mailed: true,
+    ...KINDS[row.kind]({ i18n, row, name, service, visit, at }),
+  };
+}
+
+const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
+const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
+const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
+
+function withQuery(path: string, values: Record<string, string | null>): string {
+  const given = Object.entries(values).filter((entry): entry is [string, string] => !!entry[1]);
+  return `${path}?${new URLSearchParams(given).toString()}`;
+}
+
+function hairToBring(i18n: Translator, { hair, hairPacks }: Described): string | null {
+  if (hair !== 'brought') return null;
+  if (!hairPacks) return i18n._('Bring your own hair extensions.');
+  return i18n._('{count, plural, one {Bring # pack of hair.} other {Bring # packs of hair.}}', {
+    count: hairPacks,
+  });
+}
