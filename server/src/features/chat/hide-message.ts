@@ -21,7 +21,9 @@ export function hideMessage(scope: Scope, messageId: string): Promise<void> {
       .returning(['clientId', 'providerId'])
       .executeTakeFirstOrThrow();
     await scope.db
-      .selectNoFrom(announcing([clientId, providerId], { type: 'thread', threadId }).as('announced'))
+      .selectNoFrom(
+        announcing([clientId, providerId], { type: 'thread', threadId }).as('announced'),
+      )
       .execute();
   });
 }

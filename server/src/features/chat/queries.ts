@@ -126,7 +126,9 @@ export async function listMessages(
   // The revision is read first: a message hidden meanwhile then shows up as a newer revision.
   const state = await ownThreads(call)
     .innerJoin('threadMembers as theirs', (join) =>
-      join.onRef('theirs.threadId', '=', 'threads.id').onRef('theirs.userId', '=', 'member.otherId'),
+      join
+        .onRef('theirs.threadId', '=', 'threads.id')
+        .onRef('theirs.userId', '=', 'member.otherId'),
     )
     .select(['threads.revision', 'theirs.readSeq as otherReadSeq'])
     .where('member.threadId', '=', threadId)

@@ -76,7 +76,9 @@ async function advanceThread(
   seq: number,
 ): Promise<void> {
   await db
-    .with('thread', (db) => db.updateTable('threads').set({ lastSeq: seq }).where('id', '=', threadId))
+    .with('thread', (db) =>
+      db.updateTable('threads').set({ lastSeq: seq }).where('id', '=', threadId),
+    )
     .with('members', (db) =>
       db
         .updateTable('threadMembers')
