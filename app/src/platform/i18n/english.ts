@@ -1,0 +1,3 @@
+import { mergeCatalogues } from './merge-catalogues';
+
+export const messages = mergeCatalogues(require.context('../..', true, /\/locales\/en\.po$/));

@@ -1,0 +1,9 @@
+import type { Messages } from '@lingui/core';
+import type { Language } from '@tresse/contract/primitives';
+
+/** Fetches this language only, and tells screen readers that the page is in it. */
+export async function loadMessages(language: Language): Promise<Messages> {
+  const { messages } = await (language === 'fr' ? import('./french') : import('./english'));
+  document.documentElement.lang = language;
+  return messages;
+}
