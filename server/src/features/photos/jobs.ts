@@ -1,3 +1,6 @@
-import type { Job } from '../../platform/jobs/job';
+import { HOUR } from '@tresse/contract/durations';
 
-export const photosJobs: Job[] = [];
+import { sweep, type Job } from '../../platform/jobs/job';
+import { sweepPhotos } from './sweep';
+
+export const photosJobs: Job[] = [sweep('sweep_photos', HOUR, sweepPhotos)];

@@ -1,3 +1,13 @@
-import type { Route } from '../../platform/http/route';
+import { HOUR } from '@tresse/contract/durations';
+import { endpoints } from '@tresse/contract/endpoints';
 
-export const photosRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { servePhoto } from './serve';
+import { addPhoto } from './upload';
+
+export const photosRoutes: Route[] = [
+  route(endpoints.uploadPhoto, (call) => addPhoto(call, call.file.bytes), {
+    limit: { points: 300, per: HOUR },
+  }),
+  route(endpoints.getPhoto, servePhoto),
+];
