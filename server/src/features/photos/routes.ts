@@ -8,6 +8,7 @@ import { addPhoto } from './upload';
 export const photosRoutes: Route[] = [
   route(endpoints.uploadPhoto, (call) => addPhoto(call, call.file.bytes), {
     limit: { points: 300, per: HOUR },
+    tooLarge: 'picture_too_large',
   }),
   route(endpoints.getPhoto, servePhoto),
 ];

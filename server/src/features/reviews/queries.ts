@@ -1,0 +1,70 @@
+import type { Page } from '@tresse/contract/primitives';
+import type { Review, ReviewSearch } from '@tresse/contract/reviews/schemas';
+import { sql } from 'kysely';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Answer } from '../../platform/http/route';
+import { notFound } from '../../platform/refusal';
+import type { Call, Db, Scope } from '../../platform/scope';
+import { photosOf } from '../photos/select';
+
+export type ShownReview = Answer<Review>;
+
+export async function listProviderReviews(
+  scope: Scope,
+  { id, ...search }: ReviewSearch & { id: string },
+): Promise<Page<ShownReview>> {
+  await scope.db
+    .selectFrom('listedProviders')
+    .select('userId')
+    .where('userId', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return listReviews(scope, id, search);
+}
+
+export function listReviews(
+  { db }: Scope,
+  providerId: string,
+  search: ReviewSearch,
+): Promise<Page<ShownReview>> {
+  let query = shownReviews(db)
+    .where('reviews.providerId', '=', providerId)
+    .where('reviews.hidden', '=', false);
+  if (search.stars) query = query.where('reviews.stars', '=', search.stars);
+  return keysetPage(query, search, { by: ['reviews.createdAt', 'reviews.id'], direction: 'desc' });
+}
+
+export function reviewOfBooking({ db, caller }: Call, bookingId: string): Promise<ShownReview> {
+  return shownReviews(db)
+    .where('reviews.bookingId', '=', bookingId)
+    .where((eb) =>
+      eb.or([
+        eb('reviews.clientId', '=', caller.id),
+        eb.and({ 'reviews.providerId': caller.id, 'reviews.hidden': false }),
+      ]),
+    )
+    .executeTakeFirstOrThrow(notFound);
+}
+
+function shownReviews(db: Db) {
+  const visitMonth = sql<string>`to_char(bookings.start_at at time zone bookings.timezone, 'YYYY-MM')`;
+  return db
+    .selectFrom('reviews')
+    .innerJoin('bookings', 'bookings.id', 'reviews.bookingId')
+    .leftJoin('users', (join) =>
+      join.onRef('users.id', '=', 'reviews.clientId').on('users.deletedAt', 'is', null),
+    )
+    .select([
+      'reviews.id',
+      'reviews.stars',
+      'reviews.text',
+      'reviews.reply',
+      'reviews.repliedAt',
+      'reviews.hidden',
+      'reviews.createdAt',
+      'users.displayName as authorName',
+      'bookings.serviceName',
+      visitMonth.as('visitMonth'),
+      photosOf('reviews.photoIds').as('photos'),
+    ]);
+}
