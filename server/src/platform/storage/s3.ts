@@ -15,7 +15,7 @@ const TIMEOUT = 15 * SECOND;
 
 /** Objects in one bucket of an S3-compatible store. */
 export function s3Storage({ url, ...credentials }: S3Settings): Storage {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3', retries: 4 });
   const bucket = url.replace(/\/+$/, '');
 
   /** The answer's body, or null if the store has no such key. */
