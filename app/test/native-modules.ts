@@ -1,0 +1,30 @@
+// Stand-ins for what needs a phone, and for the catalogues, which only Metro can gather. Outside
+// production each message carries its English text, so tests read English.
+
+jest.mock('@/platform/i18n/load-messages', () => ({ loadMessages: () => Promise.resolve({}) }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual<object>('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>();
+  return {
+    getItemAsync: (key: string) => Promise.resolve(keychain.get(key) ?? null),
+    setItemAsync: (key: string, value: string) => Promise.resolve(keychain.set(key, value)),
+    deleteItemAsync: (key: string) => Promise.resolve(keychain.delete(key)),
+  };
+});
+
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual<{ View: unknown }>('react-native');
+  return { __esModule: true, default: View, Marker: View, Circle: View };
+});
