@@ -12,7 +12,9 @@ export async function ratingOf({ db }: Scope, providerId: string): Promise<Ratin
     .where('providerId', '=', providerId)
     .executeTakeFirst();
   return {
-    ratingAvg: totals?.reviewCount ? totals.starSum / totals.reviewCount : null,
+    ratingAvg: totals?.reviewCount
+      ? Math.round((100 * totals.starSum) / totals.reviewCount) / 100
+      : null,
     ratingCount: totals?.reviewCount ?? 0,
     ratingBreakdown: totals?.breakdown ?? NO_REVIEWS,
   };
