@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import Calendar from 'lucide-react-native/icons/calendar';
+import { type ReactNode, useState } from 'react';
+
+import { formatDate } from '@tresse/contract/time/format';
+
+import { Button } from './button';
+import { useLanguage } from './language';
+import { type DayLimits, MonthGrid } from './month-grid';
+import { PickerField, type PickerLabels } from './picker-field';
+import { Text } from './text';
+
+interface Picked<Value> extends PickerLabels, DayLimits {
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function DateField({
+  value,
+  onChange,
+  today,
+  min,
+  max,
+  isDisabled,
+  ...labels
+}: Picked<string>): ReactNode {
+  const language = useLanguage();
+  return (
+    <PickerField {...labels} icon={Calendar} text={value ? formatDate(value, language) : undefined}>
+      {(close) => (
+        <MonthGrid
+          {...{ value, today, min, max, isDisabled }}
+          onChange={(date) => {
+            close();
+            onChange(date);
+          }}
+        />
+      )}
+    </PickerField>
+  );
+}
+
+/** Both days are included. */
+interface DateRange {
+  from: string;
+  to: string;
+}
+
+export function DateRangeField({
+  value,
+  onChange,
+  today,
+  min,
+  max,
+  isDisabled,
+  ...labels
+}: Picked<DateRange>): ReactNode {
+  const language = useLanguage();
+  const days = value && [...new Set([value.from, value.to])];
+  return (
+    <PickerField
+      {...labels}
+      icon={Calendar}
+      text={days?.map((date) => formatDate(date, language)).join(' – ')}
+    >
+      {(close) => (
+        <RangePicker {...{ value, onChange, today, min, max, isDisabled }} onDone={close} />
+      )}
+    </PickerField>
+  );
+}
+
+function RangePicker({
+  value,
+  onChange,
+  onDone,
+  ...limits
+}: Omit<Picked<DateRange>, keyof PickerLabels> & { onDone: () => void }) {
+  const { t } = useLingui();
+  const [first, setFirst] = useState<string>();
+  function choose(date: string) {
+    const closes = first !== undefined && date >= first;
+    onChange({ from: closes ? first : date, to: date });
+    setFirst(closes ? undefined : date);
+  }
+  return (
+    <>
+      <Text variant="small" muted aria-live="polite">
+        {first ? t`Now choose the last day, or keep this one alone.` : t`Choose the first day.`}
+      </Text>
+      <MonthGrid {...limits} value={value?.from} until={value?.to} onChange={choose} />
+      <Button label={t`Done`} onPress={onDone} />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+const sans = '"Tresse Sans", "Tresse Sans Fallback", sans-serif';
+
+export const fonts = {
+  serif: { fontFamily: '"Tresse Serif", "Tresse Serif Fallback", serif', fontWeight: '400' },
+  regular: { fontFamily: sans, fontWeight: '400' },
+  strong: { fontFamily: sans, fontWeight: '600' },
+} as const;

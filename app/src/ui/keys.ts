@@ -1,0 +1,4 @@
+import type { Role } from 'react-native';
+
+/** A phone's own accessibility layer works the controls from a keyboard. */
+export const keyHandlers: (role: Role | undefined) => object = () => ({});

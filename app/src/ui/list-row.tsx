@@ -1,0 +1,98 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Stack } from './stack';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space, TARGET } from './tokens';
+import { type Action, Touchable } from './touchable';
+
+interface ListRowProps extends Action {
+  title: string;
+  subtitle?: string;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** Plain text at the end of the row. */
+  value?: string;
+  /** A control here needs a row that cannot itself be pressed. */
+  trailing?: ReactNode;
+  strong?: boolean;
+  danger?: boolean;
+  /** The row whose detail is open beside the list. */
+  selected?: boolean;
+  /** By default, links have one. */
+  chevron?: boolean;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  strong,
+  danger,
+  selected,
+  chevron,
+  children,
+  ...action
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const ink = danger ? 'danger' : 'ink';
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />}
+      {leading}
+      <Stack grow gap="xxs">
+        <Text strong={strong} color={ink}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" muted>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+      {value ? (
+        <Text muted align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {(chevron ?? action.href !== undefined) && <Icon icon={ChevronRight} color="inkMuted" />}
+    </>
+  );
+  if (!action.href && !action.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      {...action}
+      {...(selected && { 'aria-current': true })}
+      feedback={selected ? 'fade' : 'tint'}
+      style={[styles.row, selected && styles.selected]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // The row overhangs its column, so that its text lines up and its highlight still has margins.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TARGET + space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+  value: { maxWidth: '50%' },
+}));

@@ -1,0 +1,122 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Page } from '@tresse/contract/primitives';
+
+import { useBreakpoint } from './breakpoints';
+import { Button } from './button';
+import { Divider } from './divider';
+import { type Query, shownData, Waiting, type WaitingProps } from './query-view';
+import { useRefresh } from './refresh';
+import { Row, Stack } from './stack';
+import { type Space, space } from './tokens';
+import { VirtualList } from './virtual-list';
+
+interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface ListProps<Item> extends WaitingProps {
+  query: PagedQuery<Item>;
+  empty: ReactNode;
+  /** `previous` lets a row start a group, such as a new day. */
+  renderItem: (item: Item, index: number, previous: Item | undefined) => ReactNode;
+  /** Scrolls with the rows, and stays in every state. */
+  header?: ReactNode;
+  /** After the last row of the last page. */
+  footer?: ReactNode;
+  columns?: number;
+  /** Between rows. Without one they are ruled. */
+  gap?: Space;
+}
+
+/** An endless list of a paged query, for a Screen with `scroll={false}`. It pads its own sides. */
+export function List<Item extends { id: string }>({
+  empty,
+  renderItem,
+  header,
+  footer,
+  columns = 1,
+  gap,
+  ...waiting
+}: ListProps<Item>): ReactNode {
+  const { t } = useLingui();
+  const { gutter, medium } = useBreakpoint();
+  const { query } = waiting;
+  const refresh = useRefresh(query.refetch);
+  const pages = shownData(query)?.pages;
+  const items = useMemo(() => itemsOf(pages ?? []), [pages]);
+  const lines = useMemo(() => inLinesOf(columns, items), [columns, items]);
+
+  function renderEnd() {
+    if (!pages) return <Waiting {...waiting} />;
+    if (!query.hasNextPage) return items.length === 0 ? empty : footer;
+    return (
+      <Button
+        variant="quiet"
+        label={t`Show more`}
+        busy={query.isFetchingNextPage}
+        onPress={() => void query.fetchNextPage()}
+      />
+    );
+  }
+
+  return (
+    <VirtualList
+      {...refresh}
+      data={lines}
+      extraData={renderItem}
+      keyExtractor={(line) => line[0]?.id ?? ''}
+      renderItem={({ item: line, index: lineIndex }) => (
+        <Row
+          align="stretch"
+          gap={medium ? 'xl' : 'md'}
+          style={{ paddingBottom: space[gap ?? 'none'] }}
+        >
+          {Array.from({ length: columns }, (_, column) => {
+            const item = line[column];
+            const index = lineIndex * columns + column;
+            return (
+              <Stack grow key={item?.id ?? column}>
+                {item && renderItem(item, index, items[index - 1])}
+              </Stack>
+            );
+          })}
+        </Row>
+      )}
+      ItemSeparatorComponent={gap ? undefined : Divider}
+      ListHeaderComponent={
+        <Stack gap="lg" style={Boolean(header) && styles.header}>
+          {header}
+        </Stack>
+      }
+      ListFooterComponent={<View>{renderEnd()}</View>}
+      onEndReachedThreshold={1.5}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+      }}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+    />
+  );
+}
+
+/** A row that moved while its list was being read can be on two pages. */
+const itemsOf = <Item extends { id: string }>(pages: Page<Item>[]) => [
+  ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
+];
+
+const inLinesOf = <Item,>(size: number, items: Item[]) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, line) =>
+    items.slice(line * size, (line + 1) * size),
+  );
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingTop: space.xs, paddingBottom: space.xxl },
+  header: { paddingBottom: space.lg },
+});

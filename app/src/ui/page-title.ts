@@ -1,0 +1,2 @@
+/** Only a browser has a tab to name. */
+export const usePageTitle: (title: string) => void = () => undefined;

@@ -1,0 +1,158 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Back, BackButton } from './back-button';
+import { useBreakpoint } from './breakpoints';
+import { AboveKeyboard, AvoidKeyboard, FormScroll } from './keyboard';
+import { usePageTitle } from './page-title';
+import { useRefresh } from './refresh';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { space, TARGET, widths } from './tokens';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Every screen but a tab has one. */
+  back?: Back;
+  /** Before the title, such as an Avatar. */
+  leading?: ReactNode;
+  /** One or two IconButtons or compact Buttons. */
+  actions?: ReactNode;
+}
+
+interface ScreenProps extends HeaderProps {
+  /** False when the content draws its own level 1 heading. */
+  header?: boolean;
+  width?: keyof typeof widths | 'full';
+  /** False when the content scrolls by itself, as a List does. It then gets no padding. */
+  scroll?: boolean;
+  /** The content starts under the status bar and reaches the sides. */
+  bleed?: boolean;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+  children: ReactNode;
+}
+
+export function Screen({
+  header = true,
+  width = 'reading',
+  scroll = true,
+  bleed = false,
+  footer,
+  onRefresh,
+  children,
+  ...heading
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { gutter } = useBreakpoint();
+  const refresh = useRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  usePageTitle(heading.title);
+
+  const column = [styles.column, width !== 'full' && { maxWidth: widths[width] }];
+  const padded = [column, { paddingHorizontal: gutter }];
+  const bottom = footer ? 0 : insets.bottom;
+  const top = header && (
+    <View style={padded}>
+      <Header {...heading} />
+    </View>
+  );
+  const bar = footer ? (
+    <View
+      style={[styles.footer, { paddingBottom: space.md + insets.bottom }]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      <Stack gap="sm" style={padded}>
+        {footer}
+      </Stack>
+    </View>
+  ) : null;
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {
+          paddingTop: bleed ? 0 : insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {scroll ? (
+        <>
+          {top}
+          <FormScroll
+            footerHeight={footerHeight}
+            refreshControl={refresh && <RefreshControl {...refresh} />}
+            contentContainerStyle={[styles.content, { paddingBottom: space.xxl + bottom }]}
+          >
+            <Stack gap="xl" style={[styles.content, bleed ? column : [padded, styles.clear]]}>
+              {children}
+            </Stack>
+          </FormScroll>
+          <AboveKeyboard>{bar}</AboveKeyboard>
+        </>
+      ) : (
+        <AvoidKeyboard>
+          {top}
+          <Stack grow style={[column, { paddingBottom: bottom }]}>
+            {children}
+          </Stack>
+          {bar}
+        </AvoidKeyboard>
+      )}
+    </View>
+  );
+}
+
+function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
+  const styles = useStyles();
+  const { medium } = useBreakpoint();
+  const [onPhone, onDesk] = back
+    ? (['heading', 'title'] as const)
+    : (['title', 'display'] as const);
+  return (
+    <Row gap="sm" style={[styles.header, medium && styles.headerRoomy]}>
+      {back && (
+        <View style={styles.back}>
+          <BackButton to={back} />
+        </View>
+      )}
+      {leading}
+      <Stack grow>
+        <Text level={1} variant={medium ? onDesk : onPhone} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" muted numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions ? <Row gap="xs">{actions}</Row> : null}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  column: { width: '100%', alignSelf: 'center' },
+  content: { flexGrow: 1 },
+  clear: { paddingTop: space.sm },
+  header: { minHeight: TARGET + space.lg, paddingVertical: space.sm },
+  headerRoomy: { paddingTop: space.xxl, paddingBottom: space.lg },
+  back: { marginLeft: -space.md, marginRight: -space.xs },
+  footer: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

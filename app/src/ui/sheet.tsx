@@ -1,0 +1,111 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Backdrop } from './backdrop';
+import { useBreakpoint } from './breakpoints';
+import { IconButton } from './icon-button';
+import { AvoidKeyboard } from './keyboard';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, shadows, space, widths } from './tokens';
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  /** Called by the close button, the backdrop, Escape and Android's back button. */
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Keeps its full height, for content that changes as one types. */
+  tall?: boolean;
+  /** False when the content scrolls by itself. It then gets no padding. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** At the bottom of a phone, and a dialog in a wide window. Its content lives while it is open. */
+export function Sheet({
+  open,
+  title,
+  onClose,
+  footer,
+  tall,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { medium } = useBreakpoint();
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <AvoidKeyboard>
+        <View style={[styles.stage, medium && styles.centred, { marginTop: insets.top }]}>
+          <Backdrop onPress={onClose} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              medium ? styles.dialog : { paddingBottom: insets.bottom },
+              tall && styles.tall,
+            ]}
+          >
+            <Row gap="sm" style={styles.header}>
+              <Text variant="heading" level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t`Close`} onPress={onClose} />
+            </Row>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer ? (
+              <Stack gap="sm" style={styles.footer}>
+                {footer}
+              </Stack>
+            ) : null}
+          </View>
+        </View>
+      </AvoidKeyboard>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end', paddingTop: space.xl },
+  centred: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.high,
+  },
+  dialog: { width: widths.form, borderRadius: radius.sheet },
+  tall: { height: widths.reading },
+  header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md },
+  title: { flex: 1 },
+  body: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,0 +1,63 @@
+import { createContext, type ReactNode, use } from 'react';
+import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+
+import { fonts } from './fonts';
+import { useTheme } from './theme';
+import type { ColorName } from './tokens';
+
+export const typeStyles = {
+  display: { ...fonts.serif, fontSize: 36, lineHeight: 44, letterSpacing: -0.5 },
+  title: { ...fonts.serif, fontSize: 28, lineHeight: 36, letterSpacing: -0.3 },
+  heading: { ...fonts.serif, fontSize: 21, lineHeight: 28 },
+  figure: { ...fonts.strong, fontSize: 28, lineHeight: 34 },
+  body: { ...fonts.regular, fontSize: 17, lineHeight: 24 },
+  small: { ...fonts.regular, fontSize: 15, lineHeight: 20 },
+  caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
+} as const;
+
+export interface TextProps extends NativeProps {
+  /** `display`, `title` and `heading` are serif; `figure` is for a large number. */
+  variant?: keyof typeof typeStyles;
+  color?: ColorName;
+  strong?: boolean;
+  muted?: boolean;
+  align?: 'left' | 'center' | 'right';
+  /** Makes it a heading for screen readers. A screen's title is level 1. */
+  level?: 1 | 2 | 3;
+}
+
+const Nested = createContext(false);
+
+/** Inside another Text, it keeps whatever it does not set. */
+export function Text({
+  variant,
+  color,
+  strong,
+  muted,
+  align,
+  level,
+  style,
+  children,
+  ...rest
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const nested = use(Nested);
+  const type = variant ?? (nested ? undefined : 'body');
+  const ink = color ?? (muted ? 'inkMuted' : nested ? undefined : 'ink');
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      style={[
+        { flexShrink: 1 },
+        type && typeStyles[type],
+        strong && fonts.strong,
+        ink && { color: colors[ink] },
+        align && { textAlign: align },
+        style,
+      ]}
+    >
+      <Nested value>{children}</Nested>
+    </NativeText>
+  );
+}
