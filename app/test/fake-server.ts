@@ -60,14 +60,16 @@ export function startFakeServer(initial: Answers): FakeServer {
     if (json && endpoint.input && !v.is(endpoint.input, input)) return refusal('invalid');
 
     const answer: unknown = name in answers ? answers[name] : refusal('not_found');
-    const reply = typeof answer === 'function' ? await (answer as (sent: object) => unknown)(input) : answer;
+    const reply =
+      typeof answer === 'function' ? await (answer as (sent: object) => unknown)(input) : answer;
     return reply instanceof Response ? reply.clone() : new Response(JSON.stringify(reply));
   }
   globalThis.fetch = serve as typeof fetch;
 
   return {
     answer: (more) => Object.assign(answers, more),
-    received: (name) => calls.filter((call) => call.name === name).map(({ input }) => input as never),
+    received: (name) =>
+      calls.filter((call) => call.name === name).map(({ input }) => input as never),
     setReachable: (value) => (reachable = value),
     lastAuthorization: () => calls.at(-1)?.authorization,
   };

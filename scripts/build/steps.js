@@ -38,10 +38,13 @@ export const STEPS = [
       .sort(),
     output: 'dist/web',
     run: (output) =>
-      runQuietly(`expo export --platform web --output-dir ../${output}`, {
-        cwd: 'app',
-        env: EXPO_OFFLINE,
-      }),
+      runQuietly(
+        `expo export --platform web --output-dir ../${output} && tsx service-worker/build.ts ../${output}`,
+        {
+          cwd: 'app',
+          env: EXPO_OFFLINE,
+        },
+      ),
   },
   {
     // A new export empties the folder, and this step's stamp goes with it.

@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { useConnectionWatch } from './connection/use-connection-watch';
 import { useCrashReports } from './crashes/crash-reports';
 import { chooseLanguage, restoreLanguage } from './i18n/language';
+import { installShell } from './install-shell';
 import { useMe } from './session/session';
 import { useSessionSync } from './session/use-session-sync';
 import type { KeptSlice } from './store/kept-slices';
@@ -48,6 +49,7 @@ function Upkeep() {
   useConnectionWatch();
   useSessionSync();
   useCrashReports();
+  useEffect(installShell, []);
 
   const language = useMe()?.language;
   useEffect(() => {

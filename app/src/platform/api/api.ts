@@ -57,7 +57,10 @@ export const apiSlice = createApi({
   refetchOnMountOrArgChange: 10,
   endpoints: (build) =>
     Object.fromEntries(
-      Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [name, define(build, endpoint)]),
+      Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [
+        name,
+        define(build, endpoint),
+      ]),
     ) as unknown as Definitions,
 });
 

@@ -59,9 +59,12 @@ export function keepAnswer({ method, path, access }: Endpoint, url: string, json
   if (method !== 'GET' || access === 'curator' || NEVER_KEPT.test(path)) return;
   const kind = access === 'anyone' ? 'public' : 'personal';
   const others = answers.filter((answer) => answer.url !== url);
-  const fresh: Answer[] = json.length > BUDGETS[kind] ? [] : [{ url, json, kind, at: currentTime() }];
+  const fresh: Answer[] =
+    json.length > BUDGETS[kind] ? [] : [{ url, json, kind, at: currentTime() }];
 
   const left = { ...BUDGETS };
-  answers = [...fresh, ...others].filter((answer) => (left[answer.kind] -= answer.json.length) >= 0);
+  answers = [...fresh, ...others].filter(
+    (answer) => (left[answer.kind] -= answer.json.length) >= 0,
+  );
   saveTimer ??= setTimeout(save, SECOND / 2);
 }

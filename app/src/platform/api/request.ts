@@ -26,7 +26,9 @@ const encode = (value: unknown) => encodeURIComponent(String(value).replace(/\p{
 export function prepareRequest(endpoint: Endpoint, input: Fields = {}): PreparedRequest {
   const { method, path } = endpoint;
   const url =
-    serverAddress() + API_PREFIX + path.replace(/:(\w+)/g, (_, name: string) => encode(input[name]));
+    serverAddress() +
+    API_PREFIX +
+    path.replace(/:(\w+)/g, (_, name: string) => encode(input[name]));
   const inPath: string[] = path.match(/:\w+/g) ?? [];
   const rest = Object.fromEntries(
     Object.entries(input).filter(([name]) => !inPath.includes(`:${name}`)),

@@ -8,7 +8,11 @@ let reporter: Promise<(error: unknown) => void> | undefined;
 export function useCrashReports(): void {
   const dsn = useConfig()?.sentryDsn;
   useEffect(() => {
-    if (dsn) reporter ??= import('./sentry').then(({ startSentry }) => startSentry(dsn), () => console.error);
+    if (dsn)
+      reporter ??= import('./sentry').then(
+        ({ startSentry }) => startSentry(dsn),
+        () => console.error,
+      );
   }, [dsn]);
 }
 

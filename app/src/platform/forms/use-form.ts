@@ -74,7 +74,10 @@ export function useForm<Values extends FieldValues, Valid>({
         currency && path.endsWith('Cents')
           ? (cents: number) => format.price(cents, currency)
           : undefined;
-      return [path || 'root', { type: problem.code, message: describeProblem(problem, asPrice) }] as const;
+      return [
+        path || 'root',
+        { type: problem.code, message: describeProblem(problem, asPrice) },
+      ] as const;
     });
 
   const { control, formState, handleSubmit, reset, setError, setValue } = useHookForm<Values>({

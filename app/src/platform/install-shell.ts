@@ -1,0 +1,2 @@
+/** A phone app carries its own code. */
+export const installShell: () => void = () => undefined;
