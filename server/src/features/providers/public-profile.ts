@@ -44,7 +44,7 @@ const profiles = (db: Db) =>
           .select(['item.id', 'item.caption', 'item.skill', 'services.id as serviceId'])
           .select(photoOf('item.photoId').$notNull().as('photo'))
           .whereRef('item.providerId', '=', 'providers.userId')
-          .where(sql<boolean>`not photos.hidden and photos.audience = 'public'`)
+          .where(sql<boolean>`not photos.hidden and photos.audience <> 'nobody'`)
           .orderBy('item.position'),
       ).as('portfolio'),
       jsonArrayFrom(
