@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type { EndpointTable } from '../endpoint';
 import { CodeRequest, CodeSignIn, DemoSignIn, LinkSignIn, Session } from './schemas';
 
@@ -32,6 +34,13 @@ export const authEndpoints = {
     access: 'anyone',
     input: DemoSignIn,
     output: Session,
+  },
+  getSession: {
+    method: 'GET',
+    path: '/auth/session',
+    summary: 'Who is signed in, if anyone',
+    access: 'anyone',
+    output: v.object({ userId: v.nullable(v.string()) }),
   },
   signOut: {
     method: 'DELETE',

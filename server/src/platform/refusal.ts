@@ -5,8 +5,10 @@ export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     readonly details: Pick<ApiError, 'fields' | 'figures'> = {},
+    /** A `cause` is logged, and never sent. */
+    options?: ErrorOptions,
   ) {
-    super(ERRORS[code][1]);
+    super(ERRORS[code][1], options);
   }
 }
 

@@ -1,13 +1,28 @@
 import type { Language } from '@tresse/contract/primitives';
 import type { Kysely } from 'kysely';
 
+import { currentTime } from './clock';
+import type { Config } from './config';
 import type { DB } from './db/schema.generated';
+import type { Log } from './log';
+import type { Mailer } from './mailer/mailer';
+import type { Notifier } from './notifier/notifier';
+import type { Storage } from './storage/storage';
 
 export type Db = Kysely<DB>;
 
-/** What a verb works with. `now` is read once per request or job, so a verb sees one moment. */
-export interface Scope {
+/** What lives as long as the process. */
+export interface Services {
+  config: Config;
   db: Db;
+  log: Log;
+  mailer: Mailer;
+  notifier: Notifier;
+  storage: Storage;
+}
+
+/** What a verb works with. `now` is read once per request or job, so a verb sees one moment. */
+export interface Scope extends Services {
   now: Date;
 }
 
@@ -16,6 +31,8 @@ export interface Caller {
   email: string;
   role: 'client' | 'provider' | 'curator' | null;
   language: Language;
+  suspended: boolean;
+  sessionId: string;
 }
 
 /** The first argument of a verb that someone calls. */
@@ -27,10 +44,12 @@ export interface Call<Who extends Caller | null = Caller> extends Scope {
  * Runs `work` in a transaction, or in the one already open. Name its argument like the outer one,
  * so that nothing inside can reach the pool: on the embedded database that would hang.
  */
-export function inTransaction<S extends Scope, Result>(
+export function inTransaction<S extends Pick<Scope, 'db'>, Result>(
   scope: S,
   work: (scope: S) => Promise<Result>,
 ): Promise<Result> {
   if (scope.db.isTransaction) return work(scope);
   return scope.db.transaction().execute((db) => work({ ...scope, db }));
 }
+
+export const scopeNow = (services: Services): Scope => ({ ...services, now: currentTime() });

@@ -10,6 +10,8 @@ export interface JobPayloads {}
 export interface Job {
   name: string;
   run: (scope: Scope, payload: never) => Promise<void>;
+  /** Milliseconds between the runs of a sweep. */
+  every?: number;
 }
 
 /** A job may run late, twice, or beside itself in another process: `run` must be safe for that. */
@@ -18,4 +20,12 @@ export function job<Name extends keyof JobPayloads>(
   run: (scope: Scope, payload: JobPayloads[Name]) => Promise<void>,
 ): Job {
   return { name, run };
+}
+
+/**
+ * Work that nobody enqueues: each process runs it at its start, then every `every` milliseconds. It
+ * never overlaps itself in one process, but may run beside itself in another.
+ */
+export function sweep(name: string, every: number, run: (scope: Scope) => Promise<void>): Job {
+  return { name, run, every };
 }

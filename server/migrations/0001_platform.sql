@@ -1,0 +1,22 @@
+create extension if not exists btree_gist;
+create extension if not exists cube;
+create extension if not exists pg_trgm;
+
+-- A flag without a row has the default that the contract gives it.
+create table flags (
+  name text primary key,
+  enabled boolean not null
+);
+
+-- Keys made on first use, which every process must share.
+create table generated_keys (
+  name text primary key,
+  value text not null
+);
+
+-- rate-limiter-flexible fixes these columns and their order. `expire` is in epoch milliseconds.
+create table rate_limits (
+  key varchar(255) primary key,
+  points integer not null default 0,
+  expire bigint
+);

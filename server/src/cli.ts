@@ -1,0 +1,57 @@
+import { readDemoSettings, readSettings, type Settings } from './platform/config';
+import { StartupError } from './platform/startup-error';
+
+const HELP = `Tresse, a booking marketplace for Afro and natural hair
+
+Usage: tresse COMMAND
+
+  serve    Serve your marketplace: API, web app and jobs on one port
+  demo     Serve a marketplace of fictional people, from its own data folder
+  --help   Show this
+
+Settings are environment variables. The main ones:
+
+  HOST, PORT           Where to listen (127.0.0.1, 3000)
+  PUBLIC_URL           The base of every link (the listening address)
+  DATA_DIR             The embedded database and the photos (./data)
+  DATABASE_URL         A PostgreSQL server, in place of the embedded database
+  SMTP_URL, MAIL_FROM  How mail is sent. Without them, sign-in codes are printed here
+  CURATOR_EMAILS       Who approves stylists, separated by commas
+
+docs/settings.md lists them all.`;
+
+const print = (line: string): void => void process.stdout.write(`${line}\n`);
+
+async function main([command, ...operands]: string[]): Promise<void> {
+  const asksForHelp = [command, ...operands].some((word) => word === '--help' || word === '-h');
+  if (command === undefined || asksForHelp) return print(HELP);
+  if (command === 'serve' && operands.length === 0) return serve(readSettings());
+  if (command === 'demo' && operands.length === 0) return serve(readDemoSettings());
+  throw new StartupError(`Unknown command: ${[command, ...operands].join(' ')}. Try --help.`);
+}
+
+async function serve(settings: Settings): Promise<void> {
+  print('Starting Tresse…');
+  // Loaded late, so that help and faulty settings are answered at once.
+  const { startServer } = await import('./server');
+  const { url, services, stop } = await startServer(settings, { print });
+
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // Not `once`: npm passes on the Ctrl-C that the terminal has already sent.
+    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0), fail)));
+  }
+  process.on('unhandledRejection', (err) => services.log.error({ err }, 'unhandled rejection'));
+
+  print(`${settings.demo ? 'The Tresse demo' : 'Tresse'} is ready at ${url}`);
+  if (settings.curatorEmails.length === 0) {
+    print('Nobody can approve a stylist yet: set CURATOR_EMAILS to your mail address.');
+  }
+}
+
+function fail(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
+
+await main(process.argv.slice(2)).catch(fail);

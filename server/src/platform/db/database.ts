@@ -1,0 +1,80 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import type { Settings } from '../config';
+import type { Log } from '../log';
+import type { Db } from '../scope';
+import { guardedPool } from './guarded-pool';
+
+export interface Database {
+  db: Db;
+  /** The embedded database has one session for all connections, so statements cannot have names. */
+  embedded: boolean;
+  /** A pool apart from `db`'s, for whatever holds connections: LISTEN, the job queue. End it. */
+  createPool: (options: pg.PoolConfig) => pg.Pool;
+  close: () => Promise<void>;
+}
+
+interface Backend {
+  connection: pg.PoolConfig;
+  close?: () => Promise<void>;
+}
+
+type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databasePoolSize' | 'dataDir'>;
+
+/** PostgreSQL at `databaseUrl`, else the embedded one in `dataDir`, behind the same driver. */
+export async function openDatabase(settings: DatabaseSettings, log: Log): Promise<Database> {
+  const embedded = settings.databaseUrl === undefined;
+  const backend: Backend = embedded
+    ? await (await import('./embedded')).openEmbedded(settings.dataDir, log)
+    : {
+        // Compiling a plan to machine code takes longer than any query here.
+        connection: {
+          connectionString: settings.databaseUrl,
+          options: '-c jit=off -c timezone=UTC',
+        },
+      };
+
+  function createPool(options: pg.PoolConfig): pg.Pool {
+    const pool = new pg.Pool({
+      ...backend.connection,
+      connectionTimeoutMillis: 10_000,
+      idleTimeoutMillis: 60_000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      ...options,
+    });
+    // A lost connection is an `error` event, which would end the process if nobody listened.
+    pool.on('error', (err) => {
+      if (!pool.ending) log.warn({ err }, 'an idle database connection was lost');
+    });
+    pool.on('connect', (client) => client.on('error', () => undefined));
+    return pool;
+  }
+
+  const pool = createPool({ max: settings.databasePoolSize, types: columnTypes() });
+  const db: Db = new Kysely({
+    dialect: new PostgresDialect({ pool: guardedPool(pool, { namedStatements: !embedded }) }),
+    plugins: [new CamelCasePlugin()],
+  });
+
+  return {
+    db,
+    embedded,
+    createPool,
+    async close() {
+      await pool.end();
+      await backend.close?.();
+    },
+  };
+}
+
+/** Counts and sums fit a number. A `date` stays text, since a `Date` would put it in some zone. */
+function columnTypes(): pg.CustomTypesConfig {
+  const { INT8, NUMERIC, DATE } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  types.setTypeParser(DATE, String);
+  return types;
+}

@@ -1,0 +1,31 @@
+import { ERRORS, type ApiError } from '@tresse/contract/errors';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { Refusal } from '../refusal';
+
+/** The one door by which an error leaves the server. */
+export function sendError(thrown: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details, cause } = asRefusal(thrown);
+  const [status] = ERRORS[code];
+  if (status >= 500) request.log.error({ err: cause ?? thrown }, message);
+
+  const retryAfter = details.figures?.retryAfterSeconds;
+  if (retryAfter) reply.header('retry-after', retryAfter);
+  const error: ApiError = { code, message, ...details };
+  reply
+    .code(status)
+    .type('application/json; charset=utf-8')
+    .header('cache-control', 'no-store')
+    .removeHeader('content-disposition')
+    .send({ error });
+}
+
+function asRefusal(thrown: unknown): Refusal {
+  if (thrown instanceof Refusal) return thrown;
+  // Fastify and its plugins refuse malformed requests with errors that carry a status.
+  const status =
+    thrown instanceof Error && 'statusCode' in thrown ? Number(thrown.statusCode) : 500;
+  if (status === 413) return new Refusal('too_large');
+  if (status === 404 || status === 414) return new Refusal('not_found');
+  return new Refusal(status < 500 ? 'invalid' : 'internal');
+}

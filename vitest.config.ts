@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server,scripts}/**/*.test.ts'],
+    globalSetup: 'server/test/global-setup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Nothing may depend on the machine's zone, so tests run far from both UTC and Paris.
+    env: { TZ: 'America/Los_Angeles' },
+  },
+});
