@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { SECOND } from './durations';
-import { Id } from './primitives';
 import { TOPICS } from './topics';
 
 /** Under `API_PREFIX`. It takes the same cookie or `Authorization` header as any other call. */
@@ -22,7 +21,5 @@ export const SocketEvent = v.variant('type', [
   /** Browsers do not show pings to a page, which could not tell a quiet link from a dead one. */
   v.object({ type: v.literal('heartbeat') }),
   v.object({ type: v.literal('changed'), topics: v.array(v.picklist(TOPICS)) }),
-  /** A message was added to this thread, read or hidden. */
-  v.object({ type: v.literal('thread'), threadId: Id }),
 ]);
 export type SocketEvent = v.InferOutput<typeof SocketEvent>;

@@ -43,10 +43,11 @@ export const chatEndpoints = {
   listMessages: {
     method: 'GET',
     path: '/threads/:threadId/messages',
-    summary: 'A thread’s messages, latest first; with `after`, only those past that number',
+    summary: 'A thread’s messages, latest first; with `before`, only those below that number',
     access: 'member',
-    input: v.object({ threadId: Id, after: v.optional(Seq, 0), ...paging }),
+    input: v.object({ threadId: Id, before: v.optional(Seq), ...paging }),
     output: MessagePage,
+    reads: ['threads'],
   },
   sendMessage: {
     method: 'POST',

@@ -1,6 +1,6 @@
 import { notFound } from '../../platform/refusal';
 import { inTransaction, type Scope } from '../../platform/scope';
-import { announcing } from '../../platform/sockets/announce';
+import { announce } from '../../platform/sockets/announce';
 import { hidePhotos } from '../photos/audience';
 
 /** A curator's decision. The message keeps its place, and both sides see that it was removed. */
@@ -20,10 +20,6 @@ export function hideMessage(scope: Scope, messageId: string): Promise<void> {
       .where('id', '=', threadId)
       .returning(['clientId', 'providerId'])
       .executeTakeFirstOrThrow();
-    await scope.db
-      .selectNoFrom(
-        announcing([clientId, providerId], { type: 'thread', threadId }).as('announced'),
-      )
-      .execute();
+    await announce(scope, [clientId, providerId], ['threads']);
   });
 }

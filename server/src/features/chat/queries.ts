@@ -121,7 +121,7 @@ export function countUnreadThreads({ db, caller }: Call): Promise<{ count: numbe
 
 export async function listMessages(
   call: Call,
-  { threadId, after, ...paging }: Paging & { threadId: string; after: number },
+  { threadId, before, ...paging }: Paging & { threadId: string; before?: number },
 ): Promise<Answer<MessagePage>> {
   // The revision is read first: a message hidden meanwhile then shows up as a newer revision.
   const state = await ownThreads(call)
@@ -133,9 +133,8 @@ export async function listMessages(
     .select(['threads.revision', 'theirs.readSeq as otherReadSeq'])
     .where('member.threadId', '=', threadId)
     .executeTakeFirstOrThrow(notFound);
-  const messages = shownMessages(call.db)
-    .where('messages.threadId', '=', threadId)
-    .where('messages.seq', '>', after);
+  let messages = shownMessages(call.db).where('messages.threadId', '=', threadId);
+  if (before !== undefined) messages = messages.where('messages.seq', '<', before);
   const page = await keysetPage(messages, paging, { by: ['messages.seq'], direction: 'desc' });
   return { ...page, ...state };
 }

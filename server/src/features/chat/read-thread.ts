@@ -29,7 +29,7 @@ export function readThread(call: Call, { id, seq }: { id: string; seq: number })
       .where('userId', '=', caller.id)
       .where('readSeq', '<', readSeq)
       .returning('unreadCount')
-      .returning(announcing([caller.id, otherId], { type: 'thread', threadId: id }).as('announced'))
+      .returning(announcing([caller.id, otherId], ['threads']).as('announced'))
       .executeTakeFirst();
 
     if (moved?.unreadCount === 0) {

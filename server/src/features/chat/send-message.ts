@@ -69,6 +69,7 @@ async function attachMessagePhoto(
   await call.db.updateTable('messages').set({ photoId }).where('id', '=', messageId).execute();
 }
 
+/** Also tells the sender's other devices. The reader's hear of it with her notification. */
 async function advanceThread(
   { db, caller, now }: Call,
   threadId: string,
@@ -85,6 +86,6 @@ async function advanceThread(
         .set({ lastMessageAt: now, unreadCount: sql`unread_count + (user_id = ${otherId})::int` })
         .where('threadId', '=', threadId),
     )
-    .selectNoFrom(announcing([caller.id, otherId], { type: 'thread', threadId }).as('announced'))
+    .selectNoFrom(announcing([caller.id], ['threads']).as('announced'))
     .execute();
 }

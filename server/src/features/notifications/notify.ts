@@ -31,6 +31,7 @@ const OTHER_TOPICS: Partial<Record<NotificationKind, Topic[]>> = {
   application_rejected: ACCOUNT_TOPICS,
   account_suspended: [...ACCOUNT_TOPICS, 'threads'],
   account_reinstated: [...ACCOUNT_TOPICS, 'threads'],
+  message_received: ['threads'],
   slot_freed: ['waitlist', 'availability'],
 };
 
@@ -55,7 +56,7 @@ async function write({ db, now }: Scope, notices: Notice[]): Promise<void> {
   const userIds = notices.map(({ userId }) => userId);
   await db
     .with('written', (db) => db.insertInto('notifications').values(rows))
-    .selectNoFrom(announcing(userIds, { type: 'changed', topics: [...topics] }).as('announced'))
+    .selectNoFrom(announcing(userIds, [...topics]).as('announced'))
     .execute();
 }
 

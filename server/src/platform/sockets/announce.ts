@@ -1,4 +1,3 @@
-import type { SocketEvent } from '@tresse/contract/socket-events';
 import type { Topic } from '@tresse/contract/topics';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -7,7 +6,7 @@ import type { Scope } from '../scope';
 export const SOCKETS_CHANNEL = 'sockets';
 
 /** What one process tells the others. A trigger on `sessions` sends the second form. */
-export type Announcement = { userIds: string[]; event: SocketEvent } | { endedSessionId: string };
+export type Announcement = { userIds: string[]; topics: Topic[] } | { endedSessionId: string };
 
 /** NOTIFY takes less than 8,000 bytes, and an id costs 39. */
 const IDS_PER_ANNOUNCEMENT = 150;
@@ -18,7 +17,7 @@ export async function announce(
   userIds: readonly (string | null)[],
   topics: readonly Topic[],
 ): Promise<void> {
-  await sql`select ${announcing(userIds, { type: 'changed', topics: [...topics] })}`.execute(
+  await sql`select ${announcing(userIds, topics)}`.execute(
     scope.db,
   );
 }
@@ -26,13 +25,13 @@ export async function announce(
 /** The same as an expression, which saves a round trip when it is added to another statement. */
 export function announcing(
   userIds: readonly (string | null)[],
-  event: SocketEvent,
+  topics: readonly Topic[],
 ): RawBuilder<unknown> {
   const ids = [...new Set(userIds)].filter((id) => id !== null);
   const payloads: string[] = [];
   for (let from = 0; from < ids.length; from += IDS_PER_ANNOUNCEMENT) {
-    const part: Announcement = { userIds: ids.slice(from, from + IDS_PER_ANNOUNCEMENT), event };
-    payloads.push(JSON.stringify(part));
+    const some = ids.slice(from, from + IDS_PER_ANNOUNCEMENT);
+    payloads.push(JSON.stringify({ userIds: some, topics: [...topics] } satisfies Announcement));
   }
   return sql`(select count(pg_notify(${sql.lit(SOCKETS_CHANNEL)}, payload)) from unnest(${payloads}::text[]) as payload)`;
 }

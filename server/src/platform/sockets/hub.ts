@@ -38,8 +38,9 @@ export class Hub {
       }
       return;
     }
+    const event: SocketEvent = { type: 'changed', topics: announcement.topics };
     for (const userId of announcement.userIds) {
-      for (const socket of this.#byUser.get(userId) ?? []) send(socket, announcement.event);
+      for (const socket of this.#byUser.get(userId) ?? []) send(socket, event);
     }
   }
 

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
+import { dismissPushes, nameChannels, onPushOpened } from '@/platform/push/push';
+import { useUserId } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+
+import { registerDevice } from './register-device';
+import { usePushPermission } from './use-push-permission';
+
+/** Keeps this device registered for whoever is signed in, and opens the subject of a tapped push. */
+export function usePushes(): void {
+  const { t } = useLingui();
+  const dispatch = useAppDispatch();
+  const userId = useUserId();
+  const online = useOnline();
+  const permission = usePushPermission();
+
+  useEffect(() => {
+    nameChannels({
+      bookings: t`Appointments`,
+      reminders: t`Reminders`,
+      messages: t`Messages`,
+      news: t`Reviews and account`,
+    }).catch(console.warn);
+  }, [t]);
+
+  useEffect(() => {
+    if (userId && online && permission) dispatch(registerDevice()).catch(console.warn);
+  }, [dispatch, userId, online, permission]);
+
+  useEffect(() => {
+    if (userId === null) dismissPushes().catch(console.warn);
+    if (!userId) return;
+    return onPushOpened(({ path, notificationId }) => {
+      router.navigate(path as Href);
+      const only = { from: notificationId, to: notificationId };
+      dispatch(api.readNotifications.initiate(only, { track: false }));
+    });
+  }, [dispatch, userId]);
+}
