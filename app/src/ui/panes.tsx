@@ -1,7 +1,8 @@
-import { Children, type ReactNode, useState } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBreakpoint } from './breakpoints';
+import { useSize } from './size';
 import { Row, Stack } from './stack';
 import { useTheme } from './theme';
 import { type Space, space } from './tokens';
@@ -52,16 +53,11 @@ interface GridProps {
 }
 
 export function Grid({ minWidth, gap = 'md', children }: GridProps): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useSize();
   const columns = Math.max(1, Math.floor(width / (minWidth + space[gap])));
   const cell = width > 0 ? { width: `${Math.floor(1e4 / columns) / 100}%` as const } : { minWidth };
   return (
-    <Row
-      wrap
-      align="stretch"
-      style={{ margin: -space[gap] / 2 }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
+    <Row wrap align="stretch" style={{ margin: -space[gap] / 2 }} onLayout={onLayout}>
       {Children.map(children, (child) =>
         child ? <View style={[cell, { padding: space[gap] / 2 }]}>{child}</View> : null,
       )}

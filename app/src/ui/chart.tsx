@@ -1,0 +1,106 @@
+import { area, curveMonotoneX, line } from 'd3-shape';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
+
+import { useSize } from './size';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { type ColorName, radius, space, TARGET } from './tokens';
+import { Touchable } from './touchable';
+
+interface Point {
+  label: string;
+  /** Null where there is nothing to plot, such as a week without reviews. */
+  value: number | null;
+}
+
+interface ChartProps {
+  label: string;
+  points: Point[];
+  format: (value: number) => string;
+  /** Said for a null value. */
+  missing: string;
+  /** From zero to the highest value unless given. */
+  range?: [number, number];
+  color?: ColorName;
+}
+
+const HEIGHT = TARGET * 3;
+
+/** A line over time. Each point can be read by touch, pointer, keyboard or screen reader. */
+export function Chart({
+  label,
+  points,
+  format,
+  missing,
+  range,
+  color = 'accent',
+}: ChartProps): ReactNode {
+  const { colors } = useTheme();
+  const [{ width }, onLayout] = useSize();
+  const [chosen, setChosen] = useState(points.length - 1);
+
+  const [low, high] = range ?? [0, Math.max(1, ...points.map(({ value }) => value ?? 0))];
+  const x = (index: number) => ((index + 0.5) * width) / points.length;
+  const y = (value: number) =>
+    space.sm + (1 - (value - low) / (high - low)) * (HEIGHT - 2 * space.sm);
+  const dots = points.flatMap(({ value }, index) =>
+    value === null ? [] : [{ index, at: [x(index), y(value)] as [number, number] }],
+  );
+  const path = dots.map(({ at }) => at);
+  const read = (point?: Point) =>
+    typeof point?.value === 'number' ? format(point.value) : missing;
+  const ink = colors[color];
+
+  return (
+    <Stack gap="xs">
+      <Row gap="sm" justify="space-between" aria-hidden>
+        <Text variant="small" muted>
+          {points[chosen]?.label}
+        </Text>
+        <Text strong>{read(points[chosen])}</Text>
+      </Row>
+      <View onLayout={onLayout} style={{ height: HEIGHT }}>
+        <Svg aria-hidden width={width} height={HEIGHT} style={{ position: 'absolute' }}>
+          {[low, (low + high) / 2, high].map((value) => (
+            <Line key={value} x1={0} x2={width} y1={y(value)} y2={y(value)} stroke={colors.line} />
+          ))}
+          <Path d={area().curve(curveMonotoneX).y0(y(low))(path) ?? ''} fill={ink} opacity={0.1} />
+          <Path
+            d={line().curve(curveMonotoneX)(path) ?? ''}
+            fill="none"
+            stroke={ink}
+            strokeWidth={2}
+          />
+          {dots.map(({ index, at: [cx, cy] }) => (
+            <Circle key={index} cx={cx} cy={cy} r={index === chosen ? 6 : 2.5} fill={ink} />
+          ))}
+        </Svg>
+        <Row grow align="stretch" role="radiogroup" aria-label={label}>
+          {points.map((point, index) => (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-checked={index === chosen}
+              aria-label={`${point.label}, ${read(point)}`}
+              tabIndex={index === chosen ? 0 : -1}
+              onPress={() => setChosen(index)}
+              onFocus={() => setChosen(index)}
+              onHoverIn={() => setChosen(index)}
+              style={{ flex: 1, borderRadius: radius.photo }}
+            />
+          ))}
+        </Row>
+      </View>
+      <Row gap="sm" justify="space-between" aria-hidden>
+        {[points[0], points.at(-1)].map((point, end) => (
+          <Text key={end} variant="caption" muted>
+            {point?.label}
+          </Text>
+        ))}
+      </Row>
+    </Stack>
+  );
+}

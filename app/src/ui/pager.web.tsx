@@ -1,0 +1,69 @@
+import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef } from 'react';
+
+import type { PagerProps } from './pager-props';
+
+const STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+export function Pager<Item>({
+  items,
+  renderItem,
+  width,
+  height,
+  index,
+  onIndexChange,
+}: PagerProps<Item>): ReactNode {
+  const track = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    // When a finger brought the page into view, the browser finishes the move by itself.
+    if (track.current && pageInView(track.current) !== index) {
+      track.current.scrollLeft = index * width;
+    }
+  }, [index, width]);
+
+  function onKeyDown(event: KeyboardEvent) {
+    const next = index + (STEPS[event.key] ?? 0);
+    if (next === index || !(next in items)) return;
+    event.preventDefault();
+    track.current?.focus();
+    onIndexChange(next);
+  }
+
+  return (
+    <div
+      ref={track}
+      tabIndex={0}
+      onKeyDown={onKeyDown}
+      onScroll={({ currentTarget }) => {
+        const page = pageInView(currentTarget);
+        if (page !== index && page in items) onIndexChange(page);
+      }}
+      style={{
+        display: 'flex',
+        width,
+        height,
+        overflow: 'auto hidden',
+        overscrollBehaviorX: 'contain',
+        scrollSnapType: 'x mandatory',
+        scrollbarWidth: 'none',
+        outlineOffset: -2,
+      }}
+    >
+      {items.map((item, page) => (
+        <div
+          key={page}
+          inert={page !== index}
+          style={{
+            display: 'grid',
+            flex: '0 0 100%',
+            scrollSnapAlign: 'start',
+            scrollSnapStop: 'always',
+          }}
+        >
+          {Math.abs(page - index) <= 1 && renderItem(item, page)}
+        </div>
+      ))}
+    </div>
+  );
+}
+
+const pageInView = (track: HTMLElement) => Math.round(track.scrollLeft / track.clientWidth);
