@@ -26,7 +26,8 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => demo.kill()
 demo.stdout.pipe(process.stdout);
 
 // Expo starts last, so that its QR code stays on the screen.
-for (let printed = ''; !printed.includes(url);) printed += await once(demo.stdout, 'data');
+for (let printed = ''; !printed.includes('is ready at');)
+  printed += await once(demo.stdout, 'data');
 
 const expoCli = createRequire(import.meta.resolve('../app/package.json')).resolve('expo/bin/cli');
 const expo = spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Output, Sent } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
 
-import { apiAt, type Api } from './api';
+import type { Api } from '../../server/test/api-client';
+import { apiAt } from './api';
 import type { TestServer } from './test-server';
 
 type Given<Name extends keyof Endpoints> = Partial<Sent<Endpoints[Name]>>;

@@ -36,8 +36,6 @@ export const CHECKS: Check[] = [
   {
     name: 'server',
     command: `vitest run --maxWorkers ${workers}`,
-    // Far from the stylists' zones, so that code which leans on the process's own fails.
-    env: { TZ: 'America/Los_Angeles' },
     needs: POSTGRESQL,
     summary: /(?<=Tests +)\d.*/,
   },

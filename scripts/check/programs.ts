@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { findChromium } from '../../e2e/support/chromium';
+import { findPostgres } from '../../server/test/postgres';
 import { withProgress } from '../build/progress';
 import { runQuietly } from '../run';
 
