@@ -18,9 +18,9 @@ test('bookings outlive a restart, and work that fell due meanwhile is done', asy
   await clock.advance(DAY + MINUTE);
   await server.restart();
 
-  expect(await client.api.getBooking({ id: accepted.id })).toMatchObject({ status: 'confirmed' });
+  expect(await client.getBooking({ id: accepted.id })).toMatchObject({ status: 'confirmed' });
   await expect
-    .poll(async () => (await client.api.listNotifications()).items)
+    .poll(async () => (await client.listNotifications()).items)
     .toContainEqual(
       expect.objectContaining({ kind: 'booking_declined', bookingId: unanswered.id }),
     );

@@ -6,13 +6,13 @@ import { chromium } from '@playwright/test';
 import { DemoRole } from '@tresse/contract/auth/schemas';
 import * as v from 'valibot';
 
-import { apiAt } from '../e2e/support/api';
 import { chromiumOptions } from '../e2e/support/chromium';
 import { saveContactSheet } from '../e2e/support/contact-sheet';
 import { watchForFaults } from '../e2e/support/faults';
 import { PHONE } from '../e2e/support/screens';
 import { ServerProcess } from '../e2e/support/server-process';
 import { signIn } from '../e2e/support/session';
+import { apiClient } from '../server/test/api-client';
 
 const USAGE = `Usage: npm run screenshot -- [OPTIONS] PATH...
 
@@ -41,7 +41,7 @@ if (paths.length === 0) {
 
 async function photograph(url: string): Promise<void> {
   const role = options.as && v.parse(DemoRole, options.as);
-  const token = role ? (await apiAt(url).signInToDemo({ role })).token : options.token;
+  const token = role ? (await apiClient(url).signInToDemo({ role })).token : options.token;
   const browser = await chromium.launch(chromiumOptions());
   try {
     const context = await browser.newContext({
@@ -55,7 +55,6 @@ async function photograph(url: string): Promise<void> {
     watchForFaults(context, faults);
     if (token) await signIn(context, url, token);
     const page = await context.newPage();
-    await mkdir(options.out, { recursive: true });
     for (const address of paths) {
       const name = [role, ...(address.match(/\w+/g) ?? ['home'])].filter(Boolean).join('-');
       const file = path.resolve(options.out, `${name}.png`);
@@ -68,9 +67,11 @@ async function photograph(url: string): Promise<void> {
   }
 }
 
+await mkdir(options.out, { recursive: true });
 if (options.url) {
   await photograph(options.url);
 } else {
-  const demo = await ServerProcess.start({ command: 'demo', env: {} });
+  const logFile = path.join(options.out, 'demo.log');
+  const demo = await ServerProcess.start({ command: 'demo', logFile });
   await photograph(demo.url).finally(() => demo.stop());
 }

@@ -4,6 +4,6 @@ import { TestServer } from './test-server';
 export default async function makeTemplate(): Promise<() => Promise<void>> {
   const server = await TestServer.start();
   await server.stop();
-  process.env.E2E_TEMPLATE_DIR = server.dataDir;
+  process.env.E2E_TEMPLATE_DIR = server.folder;
   return () => server.discard();
 }

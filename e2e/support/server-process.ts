@@ -1,14 +1,18 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
 const CHECKOUT_BIN = path.join(import.meta.dirname, '../../bin/tresse.js');
-const PATIENCE_MS = 120_000;
+const PATIENCE_MS = 180_000;
 
 interface Launch {
   command: 'serve' | 'demo';
+  /** Unlike a pipe, a file holds what a request printed by the time that its answer arrives. */
+  logFile: string;
   /** The server's whole environment: the developer's own settings must not reach it. */
-  env: Record<string, string>;
+  env?: Record<string, string>;
   bin?: string;
   cwd?: string;
   execArgv?: string[];
@@ -16,16 +20,14 @@ interface Launch {
 
 /** One run of the built `tresse` command. */
 export class ServerProcess {
-  output = '';
   url = '';
   readonly child: ChildProcess;
-  private readonly news = new EventEmitter();
-  private closed = false;
+  private readonly logFile: string;
 
   static async start(launch: Launch): Promise<ServerProcess> {
     const server = new ServerProcess(launch);
     try {
-      [server.url] = await server.printed(/(?<=is ready at )\S+(?=\s)/);
+      server.url = await server.ready();
       return server;
     } catch (error) {
       await server.stop('SIGKILL');
@@ -33,42 +35,39 @@ export class ServerProcess {
     }
   }
 
-  private constructor({ command, env, bin = CHECKOUT_BIN, cwd, execArgv = [] }: Launch) {
+  private constructor({ command, logFile, env, bin = CHECKOUT_BIN, cwd, execArgv = [] }: Launch) {
+    const log = openSync(logFile, 'w');
+    this.logFile = logFile;
     this.child = fork(bin, [command], {
       cwd,
-      env: { PORT: '0', MAP_STYLE_URL: 'none', ...env },
       execArgv,
-      silent: true,
+      env: { PORT: '0', MAP_STYLE_URL: 'none', ...env },
+      stdio: ['ignore', log, log, 'ipc'],
     });
-    for (const stream of [this.child.stdout, this.child.stderr]) {
-      stream?.setEncoding('utf8').on('data', (text: string) => {
-        this.output += text;
-        this.news.emit('change');
-      });
-    }
-    this.child.on('close', () => {
-      this.closed = true;
-      this.news.emit('change');
-    });
-    this.news.setMaxListeners(0);
+    closeSync(log);
   }
 
-  /** Waits until the output, from its character `from` on, matches `pattern`. */
-  async printed(pattern: RegExp, from = 0): Promise<RegExpExecArray> {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
-    for (;;) {
-      const match = pattern.exec(this.output.slice(from));
-      if (match) return match;
-      if (this.closed) throw new Error(`The server has stopped:\n${this.output}`);
-      await once(this.news, 'change', { signal }).catch(() => {
-        throw new Error(`The server never printed ${pattern}:\n${this.output}`);
-      });
+  get output(): string {
+    return readFileSync(this.logFile, 'utf8');
+  }
+
+  get hasEnded(): boolean {
+    return this.child.exitCode !== null || this.child.signalCode !== null;
+  }
+
+  private async ready(): Promise<string> {
+    const deadline = performance.now() + PATIENCE_MS;
+    while (!this.hasEnded && performance.now() < deadline) {
+      const url = /is ready at (\S+)\s/.exec(this.output)?.[1];
+      if (url) return url;
+      await pause(25);
     }
+    throw new Error(`The server did not start:\n${this.output}`);
   }
 
   async stop(signal: 'SIGTERM' | 'SIGKILL' = 'SIGTERM'): Promise<void> {
-    if (this.closed) return;
+    if (this.hasEnded) return;
     this.child.kill(signal);
-    await once(this.child, 'close');
+    await once(this.child, 'exit');
   }
 }

@@ -3,13 +3,14 @@ import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import type { Site } from '../../server/test/people';
 import { ServerProcess } from './server-process';
 
 /** Every server starts on this Monday at 08:00 in Paris, so no test depends on the day it runs. */
 export const START = new Date('2035-03-05T08:00:00+01:00');
 
 /** An address gets only five mails an hour, so each curator of a test has a new one. */
-const CURATORS = Array.from({ length: 2000 }, (_, n) => `curator-${n}@example.test`);
+const CURATORS = Array.from({ length: 2000 }, (_, n) => `curator-${n}@example.com`);
 
 const PRELOAD = new URL('server-preload.js', import.meta.url).href;
 
@@ -19,15 +20,13 @@ export interface ServerOptions {
 }
 
 /** The built server on the embedded database, in a temporary folder, on a clock that can move. */
-export class TestServer {
+export class TestServer implements Site {
   clockOffsetMs = START.getTime() - Date.now();
   private running!: ServerProcess;
   private readonly unusedCurators = [...CURATORS];
-  /** For each address, how much of the output had been read when its last mail was found. */
-  private readonly mailsRead = new Map<string, number>();
 
   private constructor(
-    readonly dataDir: string,
+    readonly folder: string,
     private readonly options: ServerOptions,
   ) {}
 
@@ -35,7 +34,7 @@ export class TestServer {
     const server = new TestServer(await mkdtemp(path.join(tmpdir(), 'tresse-e2e-')), options);
     const template = process.env.E2E_TEMPLATE_DIR;
     if (template && options.command !== 'demo') {
-      await cp(template, server.dataDir, { recursive: true });
+      await cp(template, server.folder, { recursive: true });
     }
     await server.launch('0');
     return server;
@@ -56,8 +55,8 @@ export class TestServer {
 
   async setTime(time: Date): Promise<void> {
     this.clockOffsetMs = time.getTime() - Date.now();
-    const { child } = this.running;
-    if (!child.connected) return;
+    const { child, hasEnded } = this.running;
+    if (hasEnded) return;
     child.send(this.clockOffsetMs);
     await once(child, 'message');
   }
@@ -68,17 +67,16 @@ export class TestServer {
     return email;
   }
 
-  /** Waits for the next sign-in mail to this address that has not been read yet. */
-  async signInMail(email: string): Promise<{ code: string; link: string }> {
-    const address = email.replace(/\W/g, '\\$&');
-    const from = this.mailsRead.get(email) ?? 0;
-    const match = await this.running.printed(
-      new RegExp(`sign-in code for ${address}: (\\d{6})[^]*?(http\\S+)\\s`),
-      from,
-    );
-    const [text, code = '', link = ''] = match;
-    this.mailsRead.set(email, from + match.index + text.length);
+  /** The last sign-in mail to this address. In a browser, first wait for the code's screen. */
+  signInMail(email: string): { code: string; link: string } {
+    const [, ...mails] = this.output.split(`sign-in code for ${email}: `);
+    const [, code, link] = /^(\d{6})[^]*?(http\S+)/.exec(mails.at(-1) ?? '') ?? [];
+    if (!code || !link) throw new Error(`No sign-in mail was sent to ${email}.`);
     return { code, link };
+  }
+
+  codeFor(email: string): string {
+    return this.signInMail(email).code;
   }
 
   stop(): Promise<void> {
@@ -93,18 +91,17 @@ export class TestServer {
 
   async discard(): Promise<void> {
     await this.running.stop('SIGKILL');
-    await rm(this.dataDir, { recursive: true });
+    await rm(this.folder, { recursive: true });
   }
 
   private async launch(port: string): Promise<void> {
-    this.mailsRead.clear();
     this.running = await ServerProcess.start({
       command: this.options.command ?? 'serve',
       execArgv: ['--import', PRELOAD],
-      cwd: this.dataDir,
+      logFile: path.join(this.folder, 'server.log'),
       env: {
         PORT: port,
-        DATA_DIR: path.join(this.dataDir, 'data'),
+        DATA_DIR: path.join(this.folder, 'data'),
         CURATOR_EMAILS: CURATORS.join(','),
         TRUST_PROXY: '1',
         TEST_CLOCK_OFFSET_MS: String(this.clockOffsetMs),

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import {
@@ -8,9 +9,9 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { fromNewAddress } from './api';
+import type { Person } from '../../server/test/people';
 import { watchForFaults } from './faults';
-import { Factory, type Person } from './factory';
+import { Factory } from './factory';
 import { signIn } from './session';
 import { shiftClock } from './shift-clock';
 import { TestServer, type ServerOptions } from './test-server';
@@ -35,7 +36,8 @@ interface Fixtures {
 
 async function prepare(context: BrowserContext, server: TestServer, faults: string[]) {
   watchForFaults(context, faults);
-  await context.setExtraHTTPHeaders(fromNewAddress());
+  // The server believes this header, so one browser never counts against another's limits.
+  await context.setExtraHTTPHeaders({ 'x-forwarded-for': `10.${randomBytes(3).join('.')}` });
   await context.addInitScript(shiftClock, server.clockOffsetMs);
 }
 

@@ -33,7 +33,8 @@ async function install(folder: string): Promise<void> {
 
 async function tryDemo(folder: string): Promise<void> {
   const bin = path.join(folder, 'node_modules/.bin/tresse');
-  const demo = await ServerProcess.start({ command: 'demo', bin, cwd: folder, env: {} });
+  const logFile = path.join(folder, 'demo.log');
+  const demo = await ServerProcess.start({ command: 'demo', bin, cwd: folder, logFile });
   const get = async (address: string) => {
     const response = await fetch(new URL(address, demo.url));
     assert.equal(response.status, 200, `GET ${address}`);
