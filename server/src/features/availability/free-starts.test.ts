@@ -187,13 +187,16 @@ describe('beside a reference that tries every quarter hour', () => {
       onGrid,
       fc.tuple(onGrid, fc.integer({ min: -1000, max: QUARTER })).map(([time, off]) => time + off),
     );
-    const diaries = fc.record<Diary>({
+    const diaries = fc.record({
       timezone: fc.constant(timezone),
       noticeMin: fc.constantFrom(120, 120, 360, 1440),
       pauseMin: quarters(0, 4),
       travelMin: quarters(0, 6),
       dailyCap: fc.constantFrom(null, null, 1, 2),
-      fixedStarts: fc.oneof(fc.constant([]), fc.array(fc.oneof(quarters(0, 14), quarters(0, 95)))),
+      fixedStarts: fc.oneof(
+        fc.constant<number[]>([]),
+        fc.array(fc.oneof(quarters(0, 14), quarters(0, 95))),
+      ),
       hours: rangesOn(fc.record({ weekday: fc.nat(6) }), 6, 14),
       extraHours: rangesOn(fc.record({ day }), 0, 3),
       timeOff: fc.array(
@@ -212,7 +215,7 @@ describe('beside a reference that tries every quarter hour', () => {
         { maxLength: 8 },
       ),
     });
-    const visits = fc.record<Visit>({
+    const visits = fc.record({
       durationMin: fc.oneof(quarters(1, 8), quarters(1, 48)),
       place: fc.constantFrom('salon', 'client'),
     });
