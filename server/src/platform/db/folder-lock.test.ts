@@ -1,0 +1,22 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { pino } from 'pino';
+import { afterAll, expect, test, vi } from 'vitest';
+
+import { lockFolder } from './folder-lock';
+
+// The wait for a lock to go stale passes at once.
+vi.mock('node:timers/promises', () => ({ setTimeout: () => Promise.resolve() }));
+
+const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'tresse-lock-'));
+const lock = () => lockFolder(path.join(dataDir, 'database'), pino({ level: 'silent' }));
+afterAll(() => fs.rmSync(dataDir, { recursive: true }));
+
+test('a folder in use is refused, with what to do, until it is unlocked', async () => {
+  const unlock = await lock();
+  await expect(lock()).rejects.toThrow(`Another Tresse process is using ${dataDir}. Stop it`);
+  await unlock();
+  await expect(lock().then((unlockAgain) => unlockAgain())).resolves.toBeUndefined();
+});
