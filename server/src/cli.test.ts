@@ -45,7 +45,10 @@ async function serve(env: Record<string, string> = {}) {
 
 test('help, an unknown command and a faulty setting are answered without a stack', () => {
   expect(run('--help').stdout).toContain('Usage: tresse');
-  expect(run('sevre')).toMatchObject({ status: 1, stderr: 'Unknown command: sevre. Try --help.\n' });
+  expect(run('sevre')).toMatchObject({
+    status: 1,
+    stderr: 'Unknown command: sevre. Try --help.\n',
+  });
   expect(run('serve', { PORT: 'x' })).toMatchObject({
     status: 1,
     stderr: 'Some settings are not valid:\n  PORT must be a whole number from 0 to 65535\n',

@@ -1,3 +1,5 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
 import { identify, liveSessions } from './features/auth/sessions';
 import { loadGazetteer } from './features/places/load-gazetteer';
 import { jobs } from './jobs';
@@ -9,6 +11,7 @@ import { sessionTokenOf } from './platform/http/credentials';
 import { listen } from './platform/http/listener';
 import { startWorker } from './platform/jobs/worker';
 import { createLog } from './platform/log';
+import { serveMetrics } from './platform/metrics';
 import { Refusal } from './platform/refusal';
 import { scopeNow, type Scope, type Services } from './platform/scope';
 import { createServices, type Print } from './platform/services';
@@ -48,15 +51,15 @@ export async function startServer(
   const listener = await listen(settings.host, settings.port);
   const config = { ...settings, publicUrl: settings.publicUrl ?? listener.url };
 
+  let app: FastifyInstance | undefined;
   const closers: (() => PromiseLike<unknown>)[] = [];
   async function stop(): Promise<void> {
     const drained = listener.close();
-    // The app's closer ends the sockets, which would otherwise keep the listener open.
+    // Closing the app ends the sockets, which would otherwise keep the listener open.
     await app?.close();
     await drained;
     for (const close of closers.reverse()) await close();
   }
-  let app: Awaited<ReturnType<typeof createApp>> | undefined;
 
   try {
     const database = await openDatabase(settings, log);
@@ -68,16 +71,8 @@ export async function startServer(
     const socketPool = database.createPool({ max: 1 });
     closers.push(() => socketPool.end());
     app = await createApp({ server: listener.server, services, routes, identify });
-    await app.register(socketRoute, {
-      pool: socketPool,
-      liveSessions: (ids) => liveSessions(scopeNow(services), ids),
-      async authenticate(request) {
-        const token = sessionTokenOf(request, config);
-        const caller = token && (await identify(scopeNow(services), token));
-        if (!caller) throw new Refusal('signed_out');
-        return caller;
-      },
-    });
+    await app.register(socketRoute, { pool: socketPool, ...socketAccess(services) });
+    if (config.metrics.port) closers.push(await serveMetrics(app, services, config.metrics.port));
     await app.register(webApp);
     await app.ready();
 
@@ -88,4 +83,16 @@ export async function startServer(
     await stop();
     throw error;
   }
+}
+
+function socketAccess(services: Services) {
+  return {
+    liveSessions: (ids: string[]) => liveSessions(scopeNow(services), ids),
+    async authenticate(request: FastifyRequest) {
+      const token = sessionTokenOf(request, services.config);
+      const caller = token && (await identify(scopeNow(services), token));
+      if (!caller) throw new Refusal('signed_out');
+      return caller;
+    },
+  };
 }

@@ -16,7 +16,10 @@ test('nothing needs setting, and a blank counts as unset', () => {
 });
 
 test('addresses are taken as people write them', () => {
-  const variables = { CURATOR_EMAILS: 'Awa@Example.com, b@example.com,', PUBLIC_URL: 'http://a.test/' };
+  const variables = {
+    CURATOR_EMAILS: 'Awa@Example.com, b@example.com,',
+    PUBLIC_URL: 'http://a.test/',
+  };
   expect(readSettings(variables)).toMatchObject({
     curatorEmails: ['awa@example.com', 'b@example.com'],
     publicUrl: 'http://a.test',

@@ -32,10 +32,17 @@ const Origin = v.pipe(
   v.transform((address) => address.origin),
 );
 
+const email = (message: string) =>
+  v.pipe(
+    v.string(),
+    v.check((text) => v.is(Email, text), message),
+    v.transform((text) => v.parse(Email, text)),
+  );
+
 const EmailList = v.pipe(
   v.string(),
   v.transform((list) => list.split(',').filter((entry) => entry.trim() !== '')),
-  v.array(v.message(Email, 'must be mail addresses separated by commas')),
+  v.array(email('must be mail addresses separated by commas')),
 );
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -65,7 +72,7 @@ const Variables = v.object({
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
   PUSH_RELAY_URL: v.optional(url('http', 'https')),
   OPERATOR_NAME: v.optional(v.string()),
-  OPERATOR_EMAIL: v.optional(v.message(Email, 'must be a mail address')),
+  OPERATOR_EMAIL: v.optional(email('must be a mail address')),
   OPERATOR_ADDRESS: v.optional(v.string()),
   OPERATOR_REGISTRATION: v.optional(v.string()),
   OPERATOR_HOST: v.optional(v.string()),
@@ -89,6 +96,13 @@ const Environment = v.pipe(
       'needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
     ),
     ['S3_URL'],
+  ),
+  v.forward(
+    v.check(
+      (env) => !env.METRICS_PORT || env.METRICS_TOKEN !== undefined || env.HOST === '127.0.0.1',
+      'is needed when HOST is not 127.0.0.1, so that the metrics are not public',
+    ),
+    ['METRICS_TOKEN'],
   ),
   v.transform((env) => ({
     demo: false,

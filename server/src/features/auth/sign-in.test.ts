@@ -65,7 +65,9 @@ describe('the code', () => {
   ])('after %i wrong tries is %s', async (tries, outcome) => {
     const { email, code, wrong } = await askForMail();
     await codesOf(tries, () => market.visitor.signInWithCode({ email, code: wrong }));
-    expect(await codesOf(1, () => market.visitor.signInWithCode({ email, code }))).toEqual([outcome]);
+    expect(await codesOf(1, () => market.visitor.signInWithCode({ email, code }))).toEqual([
+      outcome,
+    ]);
   });
 });
 
@@ -123,7 +125,8 @@ describe('limits', () => {
   test('a network gets 200 mails an hour, and cannot escape by a forged header', async () => {
     const from = (address: string) => apiClient(market.url, { 'x-forwarded-for': address });
     let sent = 0;
-    const ask = () => from(`10.0.0.${++sent}, 2001:db8::${sent}`).requestCode({ email: newAddress() });
+    const ask = () =>
+      from(`10.0.0.${++sent}, 2001:db8::${sent}`).requestCode({ email: newAddress() });
     expect(await codesOf(201, ask)).toEqual([...times(200, 'ok'), 'too_often']);
     await from('2001:db8:0:1::1').requestCode({ email: newAddress() });
   });

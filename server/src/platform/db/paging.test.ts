@@ -32,9 +32,11 @@ test.each([
   expect(seen).toEqual(all.map((n) => ({ n })));
 });
 
-test.each(['nonsense', encodeCursor(['1']), encodeCursor(['never', '1']), encodeCursor(['\0', '1'])])(
-  'the cursor %s is refused',
-  async (cursor) => {
-    await expect(page('asc', cursor)).rejects.toMatchObject({ code: 'invalid' });
-  },
-);
+test.each([
+  'nonsense',
+  encodeCursor(['1']),
+  encodeCursor(['never', '1']),
+  encodeCursor(['\0', '1']),
+])('the cursor %s is refused', async (cursor) => {
+  await expect(page('asc', cursor)).rejects.toMatchObject({ code: 'invalid' });
+});
