@@ -1,13 +1,119 @@
 import type { ExpoConfig } from 'expo/config';
 
+const {
+  APP_ID = 'app.tresse',
+  EAS_BUILD_PROFILE,
+  EAS_PROJECT_ID,
+  EXPO_PUBLIC_API_URL,
+  GOOGLE_MAPS_API_KEY,
+  GOOGLE_SERVICES_JSON,
+} = process.env;
+
+const server = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : undefined;
+/** Links to the server's pages open in the app. Phones verify that over https only. */
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+if (EAS_BUILD_PROFILE === 'production' && !linkHost) {
+  throw new Error('A store build needs EXPO_PUBLIC_API_URL, the https address of your server.');
+}
+
+const LINKED_PATHS = ['/stylists/', '/book/', '/bookings/', '/messages', '/sign-in/link'];
+
+const INDIGO = '#332C85';
+
+const reasons = {
+  en: {
+    NSCameraUsageDescription:
+      'Tresse uses the camera to take the photos you add to a profile, a booking, a review or a message.',
+    NSPhotoLibraryUsageDescription:
+      'Tresse uses the photos you choose for a profile, a booking, a review or a message.',
+    NSLocationWhenInUseUsageDescription: 'Tresse uses your location to find stylists near you.',
+  },
+  fr: {
+    NSCameraUsageDescription:
+      'Tresse utilise l’appareil photo pour les images que vous ajoutez à un profil, un rendez-vous, un avis ou un message.',
+    NSPhotoLibraryUsageDescription:
+      'Tresse utilise les photos que vous choisissez pour un profil, un rendez-vous, un avis ou un message.',
+    NSLocationWhenInUseUsageDescription:
+      'Tresse utilise votre position pour trouver des stylistes près de vous.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Tresse',
   slug: 'tresse',
   scheme: 'tresse',
   version: '0.1.0',
+  icon: './assets/icon.png',
+  primaryColor: INDIGO,
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false } }]],
+  locales: { en: { ios: reasons.en }, fr: { ios: reasons.fr } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    // A backup would carry one phone's cached messages and addresses to another.
+    allowBackup: false,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INDIGO,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PATHS.map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : undefined,
+  },
+  web: { bundler: 'metro', output: 'single', lang: 'fr', favicon: './assets/favicon.png' },
+  extra: { hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY), eas: { projectId: EAS_PROJECT_ID } },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    ['expo-localization', { supportedLocales: ['fr', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: INDIGO }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FAF9F7',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#161419' },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: reasons.en.NSCameraUsageDescription,
+        photosPermission: reasons.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: reasons.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
 };
 
 export default config;

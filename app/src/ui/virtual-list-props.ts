@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** What the phones' list and the browser's have in common. */
@@ -7,7 +7,7 @@ export interface VirtualListProps<Item> {
   extraData: unknown;
   keyExtractor: (item: Item) => string;
   renderItem: (row: { item: Item; index: number }) => ReactElement;
-  ItemSeparatorComponent?: ComponentType;
+  ItemSeparatorComponent?: () => ReactNode;
   ListHeaderComponent: ReactElement;
   ListFooterComponent: ReactElement;
   onEndReached: () => void;
