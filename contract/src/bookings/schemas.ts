@@ -8,7 +8,7 @@ import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 export const MAX_WAITING_REQUESTS = 5;
 
 /** A total of several prices, in the currency's minor unit. */
-export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(20_000_000));
+export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2_000_000_000));
 export const Reason = text(1, 300);
 export const VisitPlace = v.picklist(['salon', 'client']);
 

@@ -1,3 +1,41 @@
-import type { Route } from '../../platform/http/route';
+import { bookingsEndpoints as endpoints } from '@tresse/contract/bookings/endpoints';
+import { HOUR } from '@tresse/contract/durations';
 
-export const bookingsRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { enterBooking } from './enter';
+import { acceptMove, listMoveSlots, moveBooking } from './move';
+import { getBooking, listBookings } from './queries';
+import { requestBooking } from './request';
+import {
+  acceptBooking,
+  cancelBooking,
+  completeBooking,
+  confirmAttendance,
+  correctAmount,
+  declineBooking,
+  declineMove,
+  markNoShow,
+  withdrawMove,
+} from './transition';
+
+// Each of these can notify someone else, so none may be repeated without end.
+const limit = { points: 120, per: HOUR };
+
+export const bookingsRoutes: Route[] = [
+  route(endpoints.requestBooking, requestBooking, { limit }),
+  route(endpoints.enterBooking, enterBooking, { limit: { points: 600, per: HOUR } }),
+  route(endpoints.listBookings, listBookings),
+  route(endpoints.getBooking, getBooking),
+  route(endpoints.acceptBooking, acceptBooking),
+  route(endpoints.declineBooking, declineBooking),
+  route(endpoints.cancelBooking, cancelBooking),
+  route(endpoints.completeBooking, completeBooking),
+  route(endpoints.markNoShow, markNoShow),
+  route(endpoints.correctAmount, correctAmount),
+  route(endpoints.confirmAttendance, confirmAttendance),
+  route(endpoints.listMoveSlots, listMoveSlots),
+  route(endpoints.moveBooking, moveBooking, { limit }),
+  route(endpoints.acceptMove, acceptMove),
+  route(endpoints.declineMove, declineMove),
+  route(endpoints.withdrawMove, withdrawMove),
+];

@@ -1,3 +1,15 @@
-import type { Route } from '../../platform/http/route';
+import { calendarEndpoints as endpoints } from '@tresse/contract/calendar/endpoints';
 
-export const calendarRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { downloadBookingEvent } from './events';
+import { getCalendarFeed, readCalendarFeed, renewCalendarFeed, revokeCalendarFeed } from './feed';
+import { getCalendar } from './queries';
+
+export const calendarRoutes: Route[] = [
+  route(endpoints.getCalendar, getCalendar),
+  route(endpoints.getCalendarFeed, getCalendarFeed),
+  route(endpoints.renewCalendarFeed, renewCalendarFeed),
+  route(endpoints.revokeCalendarFeed, revokeCalendarFeed),
+  route(endpoints.readCalendarFeed, readCalendarFeed, { anonymous: true }),
+  route(endpoints.downloadBookingEvent, downloadBookingEvent),
+];

@@ -1,0 +1,18 @@
+import type { Person } from '@tresse/contract/accounts/schemas';
+import type { Page } from '@tresse/contract/primitives';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Call } from '../../platform/scope';
+import { photoOf } from '../photos/select';
+
+export function listBlocks(
+  { caller, db }: Call,
+  paging: { cursor?: string; limit: number },
+): Promise<Page<Person>> {
+  const blocked = db
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['users.id', 'users.displayName', photoOf('users.photoId').as('photo')])
+    .where('blockerId', '=', caller.id);
+  return keysetPage(blocked, paging, { by: ['blocks.createdAt', 'users.id'], direction: 'desc' });
+}

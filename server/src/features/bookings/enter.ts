@@ -1,0 +1,70 @@
+import type { BookingEntry } from '@tresse/contract/bookings/schemas';
+import { sql } from 'kysely';
+import type * as v from 'valibot';
+
+import { notFound } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { geocoder } from '../places/geocoder';
+import { requireQuarterHour } from './free-start';
+import type { Home } from './home-visit';
+import { bookingExists, insertBooking } from './insert';
+import { lockDiary } from './lock';
+import { findService, requireQuote } from './offer';
+import type { ShownBooking } from './present';
+import { findBooking } from './queries';
+
+type Entry = v.InferOutput<typeof BookingEntry>;
+
+/** A visit that the provider writes in her own diary: at any time, so long as it overlaps no other. */
+export function enterBooking(call: Call, entry: Entry): Promise<ShownBooking> {
+  return inTransaction(call, async (call) => {
+    const service = await findService(call, entry.serviceId);
+    if (service.providerId !== call.caller.id) throw notFound();
+    const provider = await lockDiary(call, call.caller.id);
+    if (await bookingExists(call, entry.id)) return findBooking(call, entry.id);
+
+    const startAt = new Date(entry.startAt);
+    requireQuarterHour(startAt);
+    const quote = requireQuote(service, provider, entry);
+    await insertBooking(call, {
+      ...entry,
+      beginning: 'entered',
+      clientId: await reachableAccount(call, entry.bookEntryId),
+      provider,
+      service,
+      quote: {
+        ...quote,
+        priceCents: entry.priceCents ?? quote.priceCents,
+        durationMin: entry.durationMin ?? quote.durationMin,
+      },
+      startAt,
+      home: entry.place === 'client' ? await notedHome(call, entry) : null,
+    });
+    return findBooking(call, entry.id);
+  });
+}
+
+/** The account behind an entry of her book, unless it may no longer hear from her. */
+async function reachableAccount({ caller, db }: Call, bookEntryId: string): Promise<string | null> {
+  const { id } = await db
+    .selectFrom('bookEntries')
+    .leftJoin('users', (join) =>
+      join
+        .onRef('users.id', '=', 'bookEntries.userId')
+        .on('users.suspendedAt', 'is', null)
+        .on('users.deletedAt', 'is', null).on(sql<boolean>`not exists (
+          select from blocks where (blocker_id, blocked_id) in ((users.id, ${caller.id}), (${caller.id}, users.id))
+        )`),
+    )
+    .select('users.id')
+    .where('bookEntries.id', '=', bookEntryId)
+    .where('bookEntries.providerId', '=', caller.id)
+    .executeTakeFirstOrThrow(notFound);
+  return id;
+}
+
+/** She knows the way, so the address is kept as she typed it, whether or not a town matches. */
+async function notedHome(call: Call, { addressText }: Entry): Promise<Partial<Home>> {
+  if (!addressText) return {};
+  return { addressText, town: (await geocoder.resolve(call, addressText))?.town };
+}

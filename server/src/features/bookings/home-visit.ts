@@ -1,0 +1,41 @@
+import { distanceKm, type Point } from '@tresse/contract/places/distance';
+
+import { Refusal } from '../../platform/refusal';
+import type { Scope } from '../../platform/scope';
+import { geocoder } from '../places/geocoder';
+
+/** A pin says where in the town the home is. Past this, it cannot vouch for an address far away. */
+const TOWN_REACH_KM = 15;
+
+export interface Home extends Point {
+  town: string;
+  addressText: string;
+  townCentre: Point;
+}
+
+interface Address {
+  addressText?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+}
+
+export async function locateHome(scope: Scope, { addressText, lat, lng }: Address): Promise<Home> {
+  if (!addressText) throw new Refusal('invalid', { fields: { addressText: { code: 'required' } } });
+  const place = await geocoder.resolve(scope, addressText);
+  if (!place)
+    throw new Refusal('place_unknown', { fields: { addressText: { code: 'unknown_place' } } });
+  const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : place;
+  return { town: place.town, addressText, lat: pin.lat, lng: pin.lng, townCentre: place };
+}
+
+/** Measured from her public point, or refusals would let someone close in on her home. */
+export function requireWithinReach(provider: Point & { travelRadiusKm: number }, home: Home): void {
+  const distance = Math.max(
+    distanceKm(provider, home),
+    distanceKm(provider, home.townCentre) - TOWN_REACH_KM,
+  );
+  const radiusKm = provider.travelRadiusKm;
+  if (distance > radiusKm) {
+    throw new Refusal('too_far', { figures: { overKm: Math.ceil(distance - radiusKm), radiusKm } });
+  }
+}

@@ -1,0 +1,107 @@
+import { deadlineOf } from '@tresse/contract/bookings/lifecycle';
+import { MINUTE } from '@tresse/contract/durations';
+import { variantName, type Quote } from '@tresse/contract/services/quote';
+import { sql } from 'kysely';
+
+import { notFound, Refusal } from '../../platform/refusal';
+import type { Scope } from '../../platform/scope';
+import { heldSpan } from '../availability/diary';
+import type { ProviderRow } from '../providers/lock';
+import type { Home } from './home-visit';
+import type { ServiceRow } from './offer';
+import { replanReminders } from './reminders';
+import { tell } from './tell';
+
+/** The three ways in which a booking begins. */
+const BEGINNINGS = {
+  requested: { status: 'requested', actor: 'client', tells: 'booking_requested' },
+  instant: { status: 'confirmed', actor: 'client', tells: 'booking_instant' },
+  entered: { status: 'confirmed', actor: 'provider', tells: 'booking_entered' },
+} as const;
+
+interface NewBooking {
+  id: string;
+  beginning: keyof typeof BEGINNINGS;
+  provider: ProviderRow;
+  clientId: string | null;
+  bookEntryId: string | null;
+  service: ServiceRow;
+  quote: Quote;
+  startAt: Date;
+  home: Partial<Home> | null;
+  note?: string | null;
+  forName?: string | null;
+  photoIds?: string[];
+}
+
+/** Writes a booking whose rules have been checked, under the lock of its diary. */
+export async function insertBooking(scope: Scope, draft: NewBooking): Promise<void> {
+  const { actor, tells } = BEGINNINGS[draft.beginning];
+  const row = rowOf(draft, scope.now);
+  const inserted = await scope.db
+    .with('booked', (db) =>
+      db
+        .insertInto('bookings')
+        .values(row)
+        // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id'),
+    )
+    .insertInto('bookingEvents')
+    .columns(['bookingId', 'at', 'actor', 'kind'])
+    .expression(sql`select id, ${scope.now}, ${actor}, ${draft.beginning} from booked`)
+    .returning('bookingId')
+    .executeTakeFirst();
+  if (!inserted)
+    throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
+
+  if (row.status === 'confirmed') await replanReminders(scope, row);
+  // A visit entered after the fact is no news to the client.
+  await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
+}
+
+export async function bookingExists({ db }: Scope, id: string): Promise<boolean> {
+  return (
+    (await db.selectFrom('bookings').select('id').where('id', '=', id).executeTakeFirst()) !==
+    undefined
+  );
+}
+
+function rowOf({ provider, service, quote, startAt, home, ...draft }: NewBooking, now: Date) {
+  const place = home ? ('client' as const) : ('salon' as const);
+  const timing = {
+    status: BEGINNINGS[draft.beginning].status,
+    statusChangedAt: now,
+    startAt,
+    endAt: new Date(+startAt + quote.durationMin * MINUTE),
+  };
+  return {
+    id: draft.id,
+    providerId: provider.userId,
+    clientId: draft.clientId,
+    bookEntryId: draft.bookEntryId,
+    enteredByProvider: draft.beginning === 'entered',
+    ...timing,
+    ...heldSpan(provider, { durationMin: quote.durationMin, place }, startAt),
+    deadlineAt: deadlineOf(timing),
+    timezone: provider.timezone,
+    serviceId: service.id,
+    serviceName: service.name,
+    skill: service.skill,
+    variantId: quote.variant?.id ?? null,
+    variantName: quote.variant && variantName(quote.variant),
+    addOns: JSON.stringify(quote.addOns),
+    priceCents: quote.priceCents,
+    homeVisitFeeCents: quote.homeVisitFeeCents,
+    currency: provider.currency,
+    place,
+    town: home?.town ?? null,
+    addressText: home?.addressText ?? null,
+    lat: home?.lat ?? null,
+    lng: home?.lng ?? null,
+    note: draft.note ?? '',
+    forName: draft.forName || null,
+    photoIds: draft.photoIds ?? [],
+    createdAt: now,
+  };
+}

@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+
+import { newsOf } from '../../../test/inbox';
+import { testMarketplace } from '../../../test/marketplace';
+
+const market = testMarketplace();
+const TEN = '2027-03-04T09:00:00.000Z';
+const HALF_PAST_TEN = '2027-03-04T09:30:00.000Z';
+const FRIDAY = '2027-03-05T09:00:00.000Z';
+const EVENING = '2027-03-04T19:00:00.000Z';
+
+async function confirmed() {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.confirmedBooking(client, provider);
+  return { client, provider, id };
+}
+
+test('a booking does not block its own move, and the same move twice is one', async () => {
+  const { client, provider, id } = await confirmed();
+  const move = { id, startAt: HALF_PAST_TEN };
+  expect((await client.listMoveSlots({ id })).days.flatMap(({ starts }) => starts)).toContain(
+    HALF_PAST_TEN,
+  );
+
+  await Promise.all([client.moveBooking(move), client.moveBooking(move)]);
+  expect(await provider.getBooking({ id })).toMatchObject({
+    startAt: TEN,
+    proposal: { by: 'client', startAt: HALF_PAST_TEN },
+  });
+  await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'not_possible' });
+  await Promise.all([provider.acceptMove(move), provider.acceptMove(move)]);
+
+  const moved = await client.getBooking({ id });
+  expect(moved).toMatchObject({
+    startAt: HALF_PAST_TEN,
+    endAt: '2027-03-04T10:30:00.000Z',
+    proposal: null,
+  });
+  expect(moved.history.map(({ kind }) => kind)).toEqual([
+    'requested',
+    'accepted',
+    'move_proposed',
+    'moved',
+  ]);
+  expect(moved.reminders.map(({ sendAt }) => sendAt)).toEqual([
+    '2027-03-03T09:30:00.000Z',
+    '2027-03-04T07:30:00.000Z',
+  ]);
+  expect(await newsOf(provider, moved)).toEqual(['booking_requested', 'move_proposed']);
+  expect(await newsOf(client, moved)).toEqual(['booking_confirmed', 'booking_moved']);
+});
+
+test('the old time holds, the proposed one holds nothing and is checked again', async () => {
+  const { client, provider, id } = await confirmed();
+  const other = await market.client();
+  await provider.moveBooking({ id, startAt: FRIDAY });
+
+  await expect(market.booking(other, provider, { startAt: TEN })).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+  await market.booking(other, provider, { startAt: FRIDAY });
+  await expect(client.acceptMove({ id, startAt: FRIDAY })).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+  expect((await client.getBooking({ id })).startAt).toBe(TEN);
+});
+
+test('only the provider may go outside her hours, and nobody into the past', async () => {
+  const { client, provider, id } = await confirmed();
+  await expect(client.moveBooking({ id, startAt: EVENING })).rejects.toMatchObject({
+    code: 'slot_unavailable',
+  });
+  await expect(provider.moveBooking({ id, startAt: '2027-02-26T09:00:00Z' })).rejects.toMatchObject(
+    { code: 'slot_unavailable' },
+  );
+  await provider.moveBooking({ id, startAt: EVENING });
+  expect((await client.acceptMove({ id, startAt: EVENING })).startAt).toBe(EVENING);
+});
+
+test('a proposal replaced by a newer one cannot be accepted', async () => {
+  const { client, provider, id } = await confirmed();
+  await client.moveBooking({ id, startAt: FRIDAY });
+  await client.moveBooking({ id, startAt: HALF_PAST_TEN });
+  await expect(provider.acceptMove({ id, startAt: FRIDAY })).rejects.toMatchObject({
+    code: 'not_possible',
+  });
+});
+
+test('a proposal can be declined or taken back, and lapses when its time arrives', async () => {
+  const { client, provider, id } = await confirmed();
+  await client.moveBooking({ id, startAt: FRIDAY });
+  expect(await provider.declineMove({ id })).toMatchObject({ startAt: TEN, proposal: null });
+  await client.moveBooking({ id, startAt: FRIDAY });
+  expect((await client.withdrawMove({ id })).proposal).toBeNull();
+
+  await client.moveBooking({ id, startAt: '2027-03-02T09:00:00Z' });
+  market.clock.set('2027-03-02T09:00:00Z');
+  expect(await provider.getBooking({ id })).toMatchObject({
+    proposal: null,
+    actions: ['move', 'cancel'],
+  });
+});

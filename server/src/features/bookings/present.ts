@@ -1,0 +1,68 @@
+import { actionsFor, lapseOf, proposer, type Side } from '@tresse/contract/bookings/lifecycle';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { MINUTE } from '@tresse/contract/durations';
+import type { Photo } from '@tresse/contract/photos/schemas';
+
+import type { Answer } from '../../platform/http/route';
+import { consequences } from './step';
+import type { StoredBooking } from './stored';
+
+export interface JoinedBooking extends StoredBooking {
+  providerName: string | null;
+  providerPhoto: Photo | null;
+  clientName: string | null;
+  clientPhoto: Photo | null;
+  bookName: string | null;
+  salonTown: string;
+  salonAddress: string;
+  salonIsPublic: boolean;
+  salonLat: number;
+  salonLng: number;
+}
+
+export type ShownBooking = ReturnType<typeof present>;
+
+/** A booking as one side sees it at this moment, deadlines applied. */
+export function present(stored: JoinedBooking, side: Side, now: Date) {
+  const lapse = lapseOf(stored, now);
+  const booking = lapse ? { ...stored, ...consequences(stored, lapse.step, lapse.at) } : stored;
+  const length = +booking.endAt - +booking.startAt;
+  const { status, proposedBy, proposedStartAt } = booking;
+
+  return {
+    ...booking,
+    ...whereabouts(booking, side),
+    actions: actionsFor(booking, side, now),
+    durationMin: length / MINUTE,
+    declineReason: status === 'declined' ? booking.reason : null,
+    cancelReason: status === 'declined' ? null : booking.reason,
+    proposal:
+      proposedBy && proposedStartAt && proposer(booking, now)
+        ? { by: proposedBy, startAt: proposedStartAt, endAt: new Date(+proposedStartAt + length) }
+        : null,
+    // The client book is hers alone, with the names that she gave.
+    clientName: side === 'provider' ? (booking.bookName ?? booking.clientName) : booking.clientName,
+    bookEntryId: side === 'provider' ? booking.bookEntryId : null,
+    disputed: booking.disputedAt !== null,
+  } satisfies Answer<Booking>;
+}
+
+const UNDISCLOSED = { addressText: null, lat: null, lng: null };
+
+/** Each side always sees its own address, and the other's home only once the visit is agreed. */
+function whereabouts(
+  booking: JoinedBooking,
+  side: Side,
+): Pick<Booking, 'town' | 'addressText' | 'lat' | 'lng'> {
+  if (booking.place === 'client') {
+    const { town, addressText, lat, lng, status, enteredByProvider } = booking;
+    const accepted = status === 'confirmed' || status === 'completed' || status === 'no_show';
+    return side === 'client' || accepted || enteredByProvider
+      ? { town, addressText, lat, lng }
+      : { town, ...UNDISCLOSED };
+  }
+  const { salonTown: town, salonAddress: addressText, salonLat: lat, salonLng: lng } = booking;
+  const isThere = booking.providerName !== null;
+  const disclosed = side === 'provider' || booking.salonIsPublic || booking.status === 'confirmed';
+  return isThere && disclosed ? { town, addressText, lat, lng } : { town, ...UNDISCLOSED };
+}

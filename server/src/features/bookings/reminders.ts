@@ -1,0 +1,82 @@
+import { HOUR } from '@tresse/contract/durations';
+
+import { inTransaction, type Scope } from '../../platform/scope';
+import { notify } from '../notifications/notify';
+import type { StoredBooking } from './stored';
+
+const LEAD_TIMES = [
+  { kind: 'h24', before: 24 * HOUR },
+  { kind: 'h2', before: 2 * HOUR },
+] as const;
+
+const BATCH = 500;
+
+/** Leaves exactly the reminders that the booking's status and start call for. */
+export async function replanReminders(
+  { db, now }: Scope,
+  { id, status, startAt, clientId }: Pick<StoredBooking, 'id' | 'status' | 'startAt' | 'clientId'>,
+): Promise<void> {
+  if (!clientId) return;
+  await db.deleteFrom('reminders').where('bookingId', '=', id).execute();
+  if (status !== 'confirmed') return;
+
+  const ahead = LEAD_TIMES.map(({ kind, before }) => ({
+    bookingId: id,
+    kind,
+    sendAt: new Date(+startAt - before),
+  })).filter(({ sendAt }) => sendAt >= now);
+  if (ahead.length > 0) await db.insertInto('reminders').values(ahead).execute();
+}
+
+export async function sendDueReminders(scope: Scope): Promise<void> {
+  while ((await inTransaction(scope, sendBatch)) === BATCH);
+}
+
+async function sendBatch(scope: Scope): Promise<number> {
+  const { db, now } = scope;
+  // Holding the booking keeps a cancellation or a move from slipping in before the notice is written.
+  const due = await db
+    .selectFrom('reminders')
+    .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
+    .select(['bookingId', 'kind', 'clientId', 'startAt'])
+    .where('sentAt', 'is', null)
+    .where('sendAt', '<=', now)
+    .orderBy('sendAt')
+    .limit(BATCH)
+    .forNoKeyUpdate(['bookings', 'reminders'])
+    .skipLocked()
+    .$narrowType<{ clientId: string }>()
+    .execute();
+  if (due.length === 0) return 0;
+
+  await db
+    .updateTable('reminders')
+    .set({ sentAt: now })
+    .where((eb) =>
+      eb(
+        eb.refTuple('bookingId', 'kind'),
+        'in',
+        due.map(({ bookingId, kind }) => eb.tuple(bookingId, kind)),
+      ),
+    )
+    .execute();
+
+  const inTime = due.filter(({ startAt }) => now < startAt);
+  const asked = inTime.filter(({ kind }) => kind === 'h24').map(({ bookingId }) => bookingId);
+  if (asked.length > 0) {
+    await db
+      .updateTable('bookings')
+      .set({ attendance: 'asked' })
+      .where('id', 'in', asked)
+      .execute();
+  }
+  await notify(
+    scope,
+    inTime.map(({ bookingId, kind, clientId }) => ({
+      userId: clientId,
+      kind: `reminder_${kind}` as const,
+      bookingId,
+    })),
+  );
+  return due.length;
+}

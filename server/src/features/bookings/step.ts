@@ -1,0 +1,101 @@
+import {
+  deadlineOf,
+  stepFor,
+  type Action,
+  type Actor,
+  type KnownStep,
+} from '@tresse/contract/bookings/lifecycle';
+
+import { Refusal } from '../../platform/refusal';
+import type { Scope } from '../../platform/scope';
+import { announceFreedTime } from '../providers/freed-time';
+import { replanReminders } from './reminders';
+import type { StoredBooking } from './stored';
+import { tell } from './tell';
+
+type Changes = Partial<Omit<StoredBooking, 'reviewed' | 'addOns' | 'status'>>;
+
+export interface Particulars {
+  /** What changes besides the status and all that follows from it. */
+  changes?: Changes;
+  /** When it happened, if not now: a deadline that the job was late for. */
+  at?: Date;
+  /** Who the history names, when someone else acts in a side's place. */
+  recordedAs?: Actor;
+}
+
+export function requireStep(
+  scope: Scope,
+  booking: StoredBooking,
+  actor: Actor,
+  action: Action,
+): KnownStep {
+  const step = stepFor(booking, actor, action, scope.now);
+  if (!step) throw new Refusal('not_possible');
+  return step;
+}
+
+/** Takes a step of the lifecycle, or refuses. The booking's diary must be locked. */
+export function takeStep(
+  scope: Scope,
+  booking: StoredBooking,
+  actor: Actor,
+  action: Action,
+  particulars?: Particulars,
+): Promise<void> {
+  return applyStep(scope, booking, actor, requireStep(scope, booking, actor, action), particulars);
+}
+
+export async function applyStep(
+  scope: Scope,
+  before: StoredBooking,
+  actor: Actor,
+  step: KnownStep,
+  { changes = {}, at = scope.now, recordedAs = actor }: Particulars = {},
+): Promise<void> {
+  const update = consequences(before, step, at, changes);
+  const after = { ...before, ...update };
+  await scope.db.updateTable('bookings').set(update).where('id', '=', before.id).execute();
+
+  if (step.event) {
+    await scope.db
+      .insertInto('bookingEvents')
+      .values({
+        bookingId: before.id,
+        at,
+        actor: recordedAs,
+        kind: step.event,
+        startAt: changes.startAt ?? changes.proposedStartAt ?? null,
+        amountCents: step.to === 'completed' ? after.paidCents : (changes.paidCents ?? null),
+      })
+      .execute();
+  }
+  if (after.revision !== before.revision) await replanReminders(scope, after);
+  if (before.startAt > scope.now && (after.deadlineAt === null || changes.startAt)) {
+    await announceFreedTime(scope, before.providerId);
+  }
+  await tell(scope, after, actor, step.tells);
+}
+
+/** The columns that a step writes. Reads use it too, for a deadline whose job has not run yet. */
+export function consequences(
+  before: StoredBooking,
+  step: KnownStep,
+  at: Date,
+  changes: Changes = {},
+) {
+  const status = step.to ?? before.status;
+  const statusChangedAt = step.to ? at : before.statusChangedAt;
+  const isNews = step.to !== undefined || changes.startAt !== undefined;
+  return {
+    ...changes,
+    ...(isNews && { proposedStartAt: null, proposedBy: null }),
+    status,
+    statusChangedAt,
+    deadlineAt: deadlineOf({ ...before, ...changes, status, statusChangedAt }),
+    expired: before.expired || step.event === 'expired',
+    paidCents:
+      status === 'completed' ? (changes.paidCents ?? before.paidCents ?? before.priceCents) : null,
+    revision: before.revision + Number(isNews),
+  };
+}

@@ -1,0 +1,36 @@
+import type { Side } from '@tresse/contract/bookings/lifecycle';
+import { sql, type ExpressionBuilder, type Selectable } from 'kysely';
+
+import type { DB } from '../../platform/db/schema.generated';
+import type { Caller, Db } from '../../platform/scope';
+
+/** A row of `bookings`, with the one other fact that the lifecycle asks about. */
+export type StoredBooking = Selectable<DB['bookings']> & { reviewed: boolean };
+
+export function storedBookings(db: Db) {
+  return db
+    .selectFrom('bookings')
+    .selectAll('bookings')
+    .select(
+      sql<boolean>`exists (select from reviews where booking_id = bookings.id)`.as('reviewed'),
+    );
+}
+
+export const sideOf = (caller: Caller): Side =>
+  caller.role === 'provider' ? 'provider' : 'client';
+
+export function belongsTo(caller: Caller) {
+  return (eb: ExpressionBuilder<DB, 'bookings'>) =>
+    eb(sideOf(caller) === 'provider' ? 'bookings.providerId' : 'bookings.clientId', '=', caller.id);
+}
+
+/** The statuses in which a booking takes up the diary, as in the constraint against overlaps. */
+const HOLDING = ['requested', 'confirmed', 'completed', 'no_show'] as const;
+
+/** Written as the constraint's own expression, so that its index answers. */
+export function holdsTimeBetween(from: Date, until: Date) {
+  return sql<boolean>`(
+    bookings.status in (${sql.join(HOLDING.map((status) => sql.lit(status)))})
+    and tstzrange(bookings.blocked_from, bookings.blocked_until) && tstzrange(${from}, ${until})
+  )`;
+}

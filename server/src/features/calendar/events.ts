@@ -1,0 +1,66 @@
+import type { Status } from '@tresse/contract/bookings/lifecycle';
+import ical, { ICalEventStatus, type ICalCalendar } from 'ical-generator';
+
+import type { Download } from '../../platform/http/route';
+import { translator } from '../../platform/i18n/translator';
+import type { Call, Caller, Scope } from '../../platform/scope';
+import type { ShownBooking } from '../bookings/present';
+import { findBooking } from '../bookings/queries';
+import french from './locales/fr.json';
+
+const inLanguage = translator(french);
+
+const EVENT_STATUS: Record<Status, ICalEventStatus> = {
+  requested: ICalEventStatus.TENTATIVE,
+  confirmed: ICalEventStatus.CONFIRMED,
+  completed: ICalEventStatus.CONFIRMED,
+  no_show: ICalEventStatus.CONFIRMED,
+  declined: ICalEventStatus.CANCELLED,
+  cancelled_client: ICalEventStatus.CANCELLED,
+  cancelled_provider: ICalEventStatus.CANCELLED,
+};
+
+export async function downloadBookingEvent(call: Call, { id }: { id: string }): Promise<Download> {
+  const calendar = calendarOf(call, call.caller, [await findBooking(call, id)]);
+  return { body: calendar.toString(), filename: 'tresse.ics' };
+}
+
+/** Calendars are copied to other companies' servers, so a home's street and the note stay out. */
+export function calendarOf(
+  { config, now }: Scope,
+  reader: Pick<Caller, 'role' | 'language'>,
+  bookings: ShownBooking[],
+): ICalCalendar {
+  const i18n = inLanguage(reader.language);
+  const calendar = ical({
+    prodId: { company: 'Tresse', product: 'Tresse', language: reader.language.toUpperCase() },
+  });
+
+  for (const booking of bookings) {
+    const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
+    const name =
+      reader.role === 'provider'
+        ? (booking.clientName ?? i18n._('Former client'))
+        : (booking.providerName ?? i18n._('Former stylist'));
+    const url = `${config.publicUrl}/bookings/${booking.id}`;
+    const isAtSalon = booking.place === 'salon';
+    calendar.createEvent({
+      id: `${booking.id}@tresse`,
+      sequence: booking.revision,
+      stamp: now,
+      status: EVENT_STATUS[booking.status],
+      start: booking.startAt,
+      end: booking.endAt,
+      summary:
+        booking.status === 'requested'
+          ? i18n._('Request: {service} · {name}', { service, name })
+          : `${service} · ${name}`,
+      location: isAtSalon && booking.salonIsPublic ? booking.addressText : booking.town,
+      description: isAtSalon
+        ? i18n._('Address and details: {url}', { url })
+        : i18n._('Home visit. Address and details: {url}', { url }),
+      url,
+    });
+  }
+  return calendar;
+}
