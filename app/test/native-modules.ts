@@ -28,3 +28,10 @@ jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual<{ View: unknown }>('react-native');
   return { __esModule: true, default: View, Marker: View, Circle: View };
 });
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+
+// It draws rows only once it has been measured, which never happens here.
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual<{ FlatList: unknown }>('react-native').FlatList,
+}));

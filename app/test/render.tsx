@@ -7,12 +7,10 @@ import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
 
-import { describeError } from '@/platform/i18n/describe-error';
 import { PlatformProvider } from '@/platform/platform-provider';
 import { keepToken } from '@/platform/session/credentials';
 import type { KeptSlice } from '@/platform/store/kept-slices';
 import { writeOwner, writePersonal } from '@/platform/store/personal-storage';
-import { UiProvider } from '@/ui/ui-provider';
 
 import { type Answers, type FakeServer, startFakeServer } from './fake-server';
 
@@ -71,9 +69,7 @@ export async function renderRoutes(
 
   const Layout = () => (
     <PlatformProvider keptSlices={keptSlices}>
-      <UiProvider describeError={describeError}>
         <Stack screenOptions={{ headerShown: false }} />
-      </UiProvider>
     </PlatformProvider>
   );
   const files = { _layout: Layout, '[...elsewhere]': () => null, ...routes };

@@ -1,11 +1,16 @@
 import { i18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import type { Store } from '@reduxjs/toolkit';
+import { photoPath, type PhotoSize } from '@tresse/contract/photos/sizes';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { UiProvider } from '@/ui/ui-provider';
+
+import { imageSource } from './api/request';
 import { useConnectionWatch } from './connection/use-connection-watch';
 import { useCrashReports } from './crashes/crash-reports';
+import { describeError } from './i18n/describe-error';
 import { chooseLanguage, restoreLanguage } from './i18n/language';
 import { installShell } from './install-shell';
 import { useMe } from './session/session';
@@ -17,6 +22,8 @@ interface Props {
   keptSlices: readonly KeptSlice[];
   children: ReactNode;
 }
+
+const photoSource = (id: string, size: PhotoSize) => imageSource(photoPath(id, size));
 
 /** Draws nothing, so the splash screen stays, until the store and the language are restored. */
 export function PlatformProvider({ keptSlices, children }: Props): ReactNode {
@@ -40,7 +47,7 @@ export function PlatformProvider({ keptSlices, children }: Props): ReactNode {
   return (
     <Provider store={store}>
       <Upkeep />
-      <I18nProvider i18n={i18n}>{children}</I18nProvider>
+      <I18nProvider i18n={i18n}><UiProvider describeError={describeError} photoSource={photoSource}>{children}</UiProvider></I18nProvider>
     </Provider>
   );
 }

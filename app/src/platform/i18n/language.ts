@@ -1,5 +1,4 @@
 import { i18n } from '@lingui/core';
-import { useLingui } from '@lingui/react';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Language } from '@tresse/contract/primitives';
 import { getLocales } from 'expo-localization';
@@ -8,8 +7,6 @@ import * as v from 'valibot';
 import { loadMessages } from './load-messages';
 
 const KEY = 'tresse.language';
-
-export const useLanguage = (): Language => useLingui().i18n.locale as Language;
 
 async function activate(language: Language) {
   i18n.loadAndActivate({ locale: language, messages: await loadMessages(language) });

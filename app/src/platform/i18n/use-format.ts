@@ -11,8 +11,9 @@ import { memoize } from '@tresse/contract/time/memoize';
 import { localDateOf, type Moment, wallTimeOf } from '@tresse/contract/time/zones';
 import { useMemo } from 'react';
 
+import { useLanguage } from '@/ui/language';
+
 import { deviceZone } from '../clock';
-import { useLanguage } from './language';
 
 export interface Format {
   language: Language;

@@ -15,6 +15,7 @@ import { apiSlice, topicsChanged } from '../api/api';
 import { handOverAnswers, loadAnswers } from '../api/last-answers';
 import { loadServerAddress } from '../api/server-address';
 import { connectionSlice } from '../connection/connection-slice';
+import { forgetAllPictures } from '../pictures/keep';
 import { keepToken, loadToken } from '../session/credentials';
 import { personChanged, sessionSlice } from '../session/session-slice';
 import { keepSlices, kept, type KeptSlice, readKept } from './kept-slices';
@@ -62,6 +63,7 @@ function sessionEffects() {
       await Promise.all([
         writeOwner(next),
         next === null && keepToken(null),
+        previous && forgetAllPictures(),
         previous && Image.clearDiskCache(),
         previous && Image.clearMemoryCache(),
       ]);

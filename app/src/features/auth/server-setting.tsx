@@ -1,0 +1,60 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useState } from 'react';
+import * as v from 'valibot';
+
+import { serverAddress } from '@/platform/api/server-address';
+import { useForm } from '@/platform/forms/use-form';
+import { switchServer } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+
+const ServerAddress = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.minLength(1),
+  v.transform((typed) => (typed.includes('://') ? typed : `https://${typed}`)),
+  v.regex(/^https?:\/\/[\w.-]+(:\d+)?\/*$/),
+);
+
+/** Lets a phone use another marketplace than the one that its build names. */
+export function ServerSetting(): ReactNode {
+  const { t } = useLingui();
+  const dispatch = useAppDispatch();
+  const [open, setOpen] = useState(false);
+  const form = useForm({
+    schema: v.object({ address: ServerAddress }),
+    defaultValues: { address: serverAddress() },
+    guard: false,
+    async onSubmit({ address }) {
+      await dispatch(switchServer(address));
+      setOpen(false);
+    },
+  });
+
+  return (
+    <>
+      <Button label={t`Change server`} variant="quiet" compact onPress={() => setOpen(true)} />
+      <Sheet
+        open={open}
+        title={t`Change server`}
+        onClose={() => setOpen(false)}
+        footer={<Button label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />}
+      >
+        <Field
+          label={t`Server address`}
+          hint={t`Only if you use a Tresse run by someone else, or your own.`}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+          {...form.field('address')}
+        />
+        {form.error && <Notice tone="danger" message={form.error} />}
+      </Sheet>
+    </>
+  );
+}
