@@ -1,1 +1,2 @@
+import './push';
 import './shell';

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -11,17 +12,18 @@ import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
   const { medium } = useBreakpoint();
+  const { bottom } = useSafeAreaInsets();
   const home = homeOf(useMe());
   return (
     <Tabs
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { paddingBottom: medium ? bottom : 0 } }}
       tabBar={() => !medium && <TabBar />}
       screenLayout={({ route, children }) =>
         route.name === 'index' && home !== '/' ? (
           <Redirect href={home} />
         ) : (
-          <BottomInsetHandled when={!medium}>{children}</BottomInsetHandled>
+          <BottomInsetHandled>{children}</BottomInsetHandled>
         )
       }
     />

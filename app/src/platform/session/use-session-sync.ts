@@ -7,7 +7,7 @@ import { type AppThunk, useAppDispatch } from '../store/hooks';
 import { readOwner, OWNER_KEY } from '../store/personal-storage';
 import { onWriteElsewhere } from './other-tabs';
 import { useUserId } from './session';
-import { accountLoaded, personChanged, selectUserId } from './session-slice';
+import { personChanged, selectUserId } from './session-slice';
 
 const askServerWhoIsHere = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const before = selectUserId(getState());
@@ -24,11 +24,7 @@ export function useSessionSync(): void {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const userId = useUserId();
-  const { currentData: me } = api.getMe.useQuery(undefined, { skip: !userId });
-
-  useEffect(() => {
-    if (me) dispatch(accountLoaded(me));
-  }, [dispatch, me]);
+  api.getMe.useQuery(undefined, { skip: !userId, refetchOnMountOrArgChange: true });
 
   useEffect(() => {
     if (!online) return;

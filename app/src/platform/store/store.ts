@@ -3,6 +3,7 @@ import {
   configureStore,
   createAction,
   createListenerMiddleware,
+  isAnyOf,
   type Reducer,
   type Store,
 } from '@reduxjs/toolkit';
@@ -11,13 +12,13 @@ import { TOPICS } from '@tresse/contract/topics';
 import { Image } from 'expo-image';
 import * as v from 'valibot';
 
-import { apiSlice, topicsChanged } from '../api/api';
+import { api, apiSlice, topicsChanged } from '../api/api';
 import { handOverAnswers, loadAnswers } from '../api/last-answers';
 import { loadServerAddress } from '../api/server-address';
 import { connectionSlice } from '../connection/connection-slice';
 import { forgetAllPictures } from '../pictures/keep';
 import { keepToken, loadToken } from '../session/credentials';
-import { personChanged, sessionSlice } from '../session/session-slice';
+import { accountLoaded, personChanged, sessionSlice } from '../session/session-slice';
 import { keepSlices, kept, type KeptSlice, readKept } from './kept-slices';
 import { readOwner, writeOwner } from './personal-storage';
 
@@ -67,6 +68,12 @@ function sessionEffects() {
         previous && Image.clearDiskCache(),
         previous && Image.clearMemoryCache(),
       ]);
+    },
+  });
+  startListening({
+    matcher: isAnyOf(api.getMe.matchFulfilled, api.updateMe.matchFulfilled),
+    effect({ payload }, { dispatch }) {
+      dispatch(accountLoaded(payload as Me));
     },
   });
   startListening({

@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Me } from '@tresse/contract/accounts/schemas';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { describeError } from '@/platform/i18n/describe-error';
+import { SwitchRow } from '@/ui/choices';
+import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
+
+import { LanguageChoice } from './language-choice';
+
+export function Settings({ me }: { me: Me | undefined }): ReactNode {
+  const { t } = useLingui();
+  const member = me?.role === 'client' || me?.role === 'provider';
+  return (
+    <Section title={t`Settings`}>
+      {member && <NotificationSwitch enabled={me.notificationsEnabled} />}
+      <LanguageChoice />
+    </Section>
+  );
+}
+
+function NotificationSwitch({ enabled }: { enabled: boolean }) {
+  const { t } = useLingui();
+  const [updateMe, { error, isLoading, originalArgs }] = api.updateMe.useMutation();
+  return (
+    <>
+      <SwitchRow
+        label={t`Push and email notifications`}
+        hint={t`Appointments, reminders and messages. They stay in the app either way.`}
+        value={isLoading ? Boolean(originalArgs?.notificationsEnabled) : enabled}
+        onChange={(notificationsEnabled) => void updateMe({ notificationsEnabled })}
+      />
+      {error && <Notice tone="danger" message={describeError(error)} />}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { type ReactNode, useState } from 'react';
+
+import { describeError } from '@/platform/i18n/describe-error';
+import { signOut } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+import { Button } from '@/ui/button';
+import { useToast } from '@/ui/toast';
+
+export function SignOutButton(): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const [busy, setBusy] = useState(false);
+
+  async function leave() {
+    setBusy(true);
+    try {
+      await dispatch(signOut());
+      toast(t`You’re signed out.`);
+    } catch (error) {
+      const reason = describeError(error);
+      toast(t`You’re still signed in. ${reason}`, 'danger');
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      label={t`Sign out`}
+      icon={LogOut}
+      variant="secondary"
+      busy={busy}
+      onPress={() => void leave()}
+    />
+  );
+}
