@@ -69,10 +69,10 @@ export async function renderRoutes(
 
   const Layout = () => (
     <PlatformProvider keptSlices={keptSlices}>
-        <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }} />
     </PlatformProvider>
   );
-  const files = { _layout: Layout, '[...elsewhere]': () => null, ...routes };
+  const files: typeof routes = { _layout: Layout, '[...elsewhere]': () => null, ...routes };
   const open = async () => {
     const view = renderRouter(files as Record<string, () => ReactElement>, { initialUrl: url });
     await pass(0);

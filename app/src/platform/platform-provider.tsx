@@ -47,7 +47,11 @@ export function PlatformProvider({ keptSlices, children }: Props): ReactNode {
   return (
     <Provider store={store}>
       <Upkeep />
-      <I18nProvider i18n={i18n}><UiProvider describeError={describeError} photoSource={photoSource}>{children}</UiProvider></I18nProvider>
+      <I18nProvider i18n={i18n}>
+        <UiProvider describeError={describeError} photoSource={photoSource}>
+          {children}
+        </UiProvider>
+      </I18nProvider>
     </Provider>
   );
 }

@@ -31,7 +31,11 @@ export function SignInScreen(): ReactNode {
         <CodeStep email={email} next={next} onChangeAddress={changeAddress} />
       ) : (
         <>
-          <EmailStep email={email} next={next} onSent={(to) => setMail({ email: to, sent: true })} />
+          <EmailStep
+            email={email}
+            next={next}
+            onSent={(to) => setMail({ email: to, sent: true })}
+          />
           {isDemo && <DemoSignIn />}
           {CAN_CHOOSE_SERVER && <ServerSetting />}
         </>

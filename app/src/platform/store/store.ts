@@ -3,9 +3,10 @@ import {
   configureStore,
   createAction,
   createListenerMiddleware,
-  isAnyOf,
+  type PayloadAction,
   type Reducer,
   type Store,
+  type UnknownAction,
 } from '@reduxjs/toolkit';
 import { Me } from '@tresse/contract/accounts/schemas';
 import { TOPICS } from '@tresse/contract/topics';
@@ -70,12 +71,14 @@ function sessionEffects() {
       ]);
     },
   });
-  startListening({
-    matcher: isAnyOf(api.getMe.matchFulfilled, api.updateMe.matchFulfilled),
-    effect({ payload }, { dispatch }) {
-      dispatch(accountLoaded(payload as Me));
-    },
-  });
+  for (const matcher of [api.getMe.matchFulfilled, api.updateMe.matchFulfilled]) {
+    startListening({
+      matcher: matcher as (action: UnknownAction) => action is PayloadAction<Me>,
+      effect({ payload }, { dispatch }) {
+        dispatch(accountLoaded(payload));
+      },
+    });
+  }
   startListening({
     actionCreator: serverChanged,
     effect(_action, { dispatch }) {
