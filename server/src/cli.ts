@@ -20,6 +20,9 @@ Settings are environment variables. The main ones:
 
 docs/settings.md lists them all.`;
 
+/** The job queue would wait minutes for a database that is away. */
+const STOP_WITHIN_MS = 25_000;
+
 const print = (line: string): void => void process.stdout.write(`${line}\n`);
 
 async function main([command, ...operands]: string[]): Promise<void> {
@@ -36,16 +39,25 @@ async function serve(settings: Settings): Promise<void> {
   const { startServer } = await import('./server');
   const { url, services, stop } = await startServer(settings, { print });
 
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    // Not `once`: npm passes on the Ctrl-C that the terminal has already sent.
-    process.on(signal, () => void (stopping ??= stop().then(() => process.exit(0), fail)));
-  }
+  stopOnSignal(stop);
   process.on('unhandledRejection', (err) => services.log.error({ err }, 'unhandled rejection'));
 
   print(`${settings.demo ? 'The Tresse demo' : 'Tresse'} is ready at ${url}`);
   if (settings.curatorEmails.length === 0) {
     print('Nobody can approve a stylist yet: set CURATOR_EMAILS to your mail address.');
+  }
+}
+
+function stopOnSignal(stop: () => Promise<void>): void {
+  let isStopping = false;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // Not `once`: npm passes on the Ctrl-C that the terminal has already sent.
+    process.on(signal, () => {
+      if (isStopping) return;
+      isStopping = true;
+      setTimeout(fail, STOP_WITHIN_MS, 'Stopped with work under way. Its jobs will run again.');
+      stop().then(() => process.exit(0), fail);
+    });
   }
 }
 

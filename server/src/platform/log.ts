@@ -10,7 +10,8 @@ export function createLog({ logLevel }: Settings): Log {
     level: logLevel,
     timestamp: pino.stdTimeFunctions.isoTime,
     formatters: { level: (level) => ({ level }) },
-    serializers: { err: describeError },
+    // Fastify's own serialiser for `req` would log the URL.
+    serializers: { err: describeError, req: () => undefined },
   });
 }
 

@@ -3,7 +3,10 @@ import { expect, test } from 'vitest';
 
 import { testMarketplace } from '../../../test/marketplace';
 import { setFlag } from '../../platform/flags';
+import { handlerOf } from '../../platform/http/handler';
 import { sharedKey } from '../../platform/keys';
+import { routes } from '../../routes';
+import { identify } from '../auth/sessions';
 
 const market = testMarketplace({ OPERATOR_NAME: 'Tresse SAS', MAP_STYLE_URL: 'none' });
 
@@ -22,6 +25,12 @@ test('the public config has the flags, at their defaults until switched', async 
 test('processes that generate a key at the same moment end up with the same one', async () => {
   const keys = await Promise.all(['a', 'b', 'c'].map((key) => sharedKey(market, 'k', () => key)));
   expect(new Set(keys).size).toBe(1);
+});
+
+test('every route compiles, which the server leaves until its first call', () => {
+  for (const route of routes) {
+    expect(() => handlerOf(route, market.scope, identify), route.endpoint.path).not.toThrow();
+  }
 });
 
 test('the OpenAPI document describes every endpoint', async () => {

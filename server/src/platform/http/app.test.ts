@@ -24,8 +24,20 @@ const Thing = v.object({
   name: v.optional(v.string()),
   ids: v.optional(v.array(v.number())),
 });
-const Owner = v.nullable(v.object({ since: Instant }));
-const row = { secret: 'street', since: new Date(START) };
+const Owner = v.nullable(
+  v.object({
+    since: Instant,
+    until: v.nullable(Instant),
+    side: v.nullable(v.picklist(['a', 'b'])),
+    last: v.variant('kind', [
+      v.object({ kind: v.literal('none') }),
+      v.object({ kind: v.literal('visit'), at: Instant }),
+    ]),
+  }),
+);
+const at = new Date(START);
+const last = { kind: 'visit', at, secret: 'street' } as const;
+const row = { secret: 'street', since: at, until: at, side: null, last };
 
 const routes = [
   route({ ...get, path: '/things/:id', input: Thing, output: Thing }, (_call, thing) =>
@@ -103,7 +115,10 @@ describe('input', () => {
 });
 
 test('an answer holds only what the contract declares, with dates in ISO 8601', async () => {
-  expect(await outcome('/owners')).toEqual([200, [{ since: START }, null]]);
+  expect(await outcome('/owners')).toEqual([
+    200,
+    [{ since: START, until: START, side: null, last: { kind: 'visit', at: START } }, null],
+  ]);
 });
 
 test('access follows the role', async () => {

@@ -3,7 +3,7 @@ import type { Server } from 'node:http';
 
 import multipart from '@fastify/multipart';
 import { API_PREFIX } from '@tresse/contract/endpoint';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import { notFound } from '../refusal';
 import type { Services } from '../scope';
@@ -26,7 +26,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     serverFactory: () => server,
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: (_address, hop) => hop < services.config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
