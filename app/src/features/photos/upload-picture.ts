@@ -21,7 +21,7 @@ export async function uploadPicture(
 ): Promise<Photo> {
   if ((picture.blob?.size ?? 0) > MAX_PICTURE_BYTES) return fail({ code: 'picture_too_large' });
 
-  const { url, headers } = prepareRequest(photosEndpoints.uploadPhoto, { file: '' });
+  const { url, headers } = prepareRequest(photosEndpoints.uploadPhoto);
   const { status, body } = await sendPicture(picture, { url, headers, ...options }).catch(() =>
     fail({ code: 'offline' }),
   );

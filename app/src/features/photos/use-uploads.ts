@@ -1,7 +1,9 @@
+import { useLingui } from '@lingui/react/macro';
 import type { Photo } from '@tresse/contract/photos/schemas';
 import { useState } from 'react';
 
 import { errorCodeOf } from '@/platform/api/call-error';
+import { describeError } from '@/platform/i18n/describe-error';
 import { newId } from '@/platform/ids';
 import type { Picture } from '@/platform/pictures/picture';
 
@@ -24,8 +26,10 @@ export interface Uploads {
   /** How many more may be added. */
   room: number;
   photoIds: string[];
-  /** None is on its way or has failed, so a form may be sent without losing one. */
-  settled: boolean;
+  /** In words, why the first that failed did. */
+  failure: string | undefined;
+  /** In words, why sending a form now would lose a photo. It suits a Button's `disabled`. */
+  unsettled: string | undefined;
   add: (pictures: Picture[]) => void;
   retry: (upload: Upload) => void;
   remove: (upload: Upload) => void;
@@ -49,6 +53,7 @@ function singleFile() {
 
 /** Shrinks and uploads pictures as soon as they are picked, with progress and retry. */
 export function useUploads({ max, onUploaded }: Options): Uploads {
+  const { t } = useLingui();
   const [items, setItems] = useState<Upload[]>([]);
   const [inTurnToShrink] = useState(singleFile);
   const [inTurnToSend] = useState(singleFile);
@@ -96,11 +101,17 @@ export function useUploads({ max, onUploaded }: Options): Uploads {
     void inTurnToSend(() => send(upload, picture));
   }
 
+  const failed = items.find(({ error }) => error !== undefined);
+  let unsettled: string | undefined;
+  if (failed) unsettled = t`A photo wasn’t sent. Try it again or remove it.`;
+  else if (items.some(({ photo }) => !photo)) unsettled = t`Your photos are on their way.`;
+
   return {
     items,
     room,
     photoIds: items.flatMap(({ photo }) => photo?.id ?? []),
-    settled: items.every(({ photo }) => photo && !onUploaded),
+    failure: failed && describeError(failed.error),
+    unsettled,
     add,
     retry,
     remove,

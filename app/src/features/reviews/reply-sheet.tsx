@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import { MAX_REVIEW_LENGTH, ReplyDraft, type Review } from '@tresse/contract/reviews/schemas';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useForm } from '@/platform/forms/use-form';
+import { useGuardedClose } from '@/platform/forms/use-leave-guard';
+import { useOnline } from '@/platform/connection/use-online';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+import { Stars } from '@/ui/stars';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+export function ReplySheet({ review, onClose }: { review: Review; onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const online = useOnline();
+  const [reply] = api.replyToReview.useMutation();
+  const form = useForm({
+    schema: ReplyDraft,
+    defaultValues: { text: '' },
+    async onSubmit(draft) {
+      await reply({ id: review.id, ...draft }).unwrap();
+      toast(t`Your reply is published.`);
+      onClose();
+    },
+  });
+  const close = useGuardedClose(form.isDirty, onClose);
+  const name = review.authorName ?? t`Former client`;
+
+  return (
+    <Sheet
+      open
+      title={t`Reply to ${name}`}
+      onClose={close}
+      footer={
+        <>
+          {form.error && <Notice tone="danger" message={form.error} />}
+          <Button
+            label={t`Publish reply`}
+            busy={form.isSubmitting}
+            disabled={!online && t`You’re offline.`}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <Stars value={review.stars} />
+        {review.text ? (
+          <Text variant="small" muted numberOfLines={4}>
+            {review.text}
+          </Text>
+        ) : null}
+      </Stack>
+      <Field
+        multiline
+        label={t`Your reply`}
+        hint={t`It is public. You can reply once, and can’t change it afterwards.`}
+        limit={MAX_REVIEW_LENGTH}
+        {...form.field('text')}
+      />
+    </Sheet>
+  );
+}
