@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
-import { useGuardedClose } from '@/platform/forms/use-leave-guard';
+import { useGuardedClose } from '@/platform/forms/use-guarded-close';
 import { useOnline } from '@/platform/connection/use-online';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
