@@ -1,0 +1,110 @@
+import { refusal } from '@test/fake-server';
+import { aClient } from '@test/people';
+import { pass, renderRoutes } from '@test/render';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { SetupScreen } from '@/features/accounts/setup-screen';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+
+import { LinkScreen } from './link-screen';
+import { useRequireSignIn } from './require-sign-in';
+import { SignInScreen } from './sign-in-screen';
+
+const awa = aClient();
+const newcomer = aClient({ role: null, displayName: null });
+const session = { token: 'fresh', userId: awa.id };
+
+function Booking() {
+  const [note, setNote] = useState('');
+  const requireSignIn = useRequireSignIn();
+  return (
+    <>
+      <Field label="Note" value={note} onChangeText={setNote} />
+      <Button label="Book" onPress={() => requireSignIn()} />
+    </>
+  );
+}
+
+const routes = {
+  'book/[id]': Booking,
+  'sign-in/index': SignInScreen,
+  'sign-in/link': LinkScreen,
+  setup: SetupScreen,
+};
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('a newcomer signs in from a booking, gives a name, and finds her note as she left it', async () => {
+  const { server, url } = await renderRoutes(routes, {
+    url: '/book/fatou?serviceId=1',
+    answers: { requestCode: null, signInWithCode: session, getMe: newcomer, updateMe: awa },
+  });
+  await type('Note', 'Waist length');
+  await press('Book');
+  await type('Email address', ' Awa@Example.com ');
+  await press('Send me a code');
+  await type('6-digit code', '123 456');
+  await type('Your name', 'Awa');
+  expect(screen.queryByText('What brings you here?')).toBeNull();
+  server.answer({ getMe: awa });
+  await press('Continue');
+
+  await waitFor(() => expect(url()).toBe('/book/fatou?serviceId=1'));
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Waist length');
+  expect(server.received('signInWithCode')).toEqual([
+    { email: 'awa@example.com', code: '123456', cookie: false },
+  ]);
+  expect(server.received('updateMe')).toMatchObject([{ role: 'client', displayName: 'Awa' }]);
+  expect(server.lastAuthorization()).toBe('Bearer fresh');
+});
+
+test('a bad address and a wrong code are explained, and a new code can be asked for', async () => {
+  const { server } = await renderRoutes(routes, {
+    url: '/sign-in',
+    answers: { requestCode: null, signInWithCode: refusal('code_invalid') },
+  });
+  await type('Email address', 'awa@');
+  await press('Send me a code');
+  await screen.findByText(/^Enter an email address/);
+  await type('Email address', 'awa@example.com');
+  await press('Send me a code');
+  await type('6-digit code', '000000');
+  await screen.findByText('Code invalid, request a new one.');
+
+  server.answer({ requestCode: refusal('too_often', { figures: { retryAfterSeconds: 700 } }) });
+  await pass(31_000);
+  await press('Send a new code');
+  await screen.findByText('Too many tries. Try again in 12 minutes.');
+});
+
+test.each([
+  ['/book/fatou?serviceId=1&date=2027-03-09', '/book/fatou?serviceId=1&date=2027-03-09'],
+  ['//elsewhere.example', '/'],
+])('a link to %s spends nothing until pressed, then leads to %s', async (next, landing) => {
+  const { server, url } = await renderRoutes(
+    { ...routes, index: () => null },
+    {
+      url: `/sign-in/link#${new URLSearchParams({ token: 'mailed', next }).toString()}`,
+      answers: { signInWithLink: session, getMe: awa },
+    },
+  );
+  await screen.findByText('Sign me in');
+  expect(server.received('signInWithLink')).toEqual([]);
+  await press('Sign me in');
+  await waitFor(() => expect(url()).toBe(landing));
+});
+
+test('a phone can be pointed at another server', async () => {
+  await renderRoutes(routes, { url: '/sign-in' });
+  await press('Change server');
+  await type('Server address', 'Salon.example/');
+  const fetched = jest.spyOn(globalThis, 'fetch');
+  await press('Save');
+  await waitFor(() =>
+    expect(fetched).toHaveBeenCalledWith('https://salon.example/api/v1/config', expect.anything()),
+  );
+});
