@@ -8,6 +8,7 @@ export const MAX_SERVICES = 200;
 export const MAX_GRID_ROWS = 8;
 export const MAX_GRID_COLUMNS = 6;
 export const MAX_ADD_ONS = 12;
+export const ADD_ON_MINUTES = { min: 0, max: 240 };
 
 /** In the currency's minor unit. The server applies the lower cap of the provider's currency. */
 export const Price = integer(0, MAX_PRICE_CENTS);
@@ -27,7 +28,7 @@ export const AddOn = v.object({
   id: Id,
   name: text(1, 40),
   priceCents: Price,
-  durationMin: minutes(0, 240),
+  durationMin: minutes(ADD_ON_MINUTES.min, ADD_ON_MINUTES.max),
 });
 export type AddOn = v.InferOutput<typeof AddOn>;
 

@@ -1,4 +1,4 @@
-import { minorDigits } from '../money/currencies';
+import { minorDigits, priceCap } from '../money/currencies';
 import type { Language, Skill } from '../primitives';
 import type { ServiceDraft } from './schemas';
 
@@ -108,7 +108,10 @@ export function draftFromTemplate(
   const scaled = (euros: number) =>
     euros === template.euros
       ? priceCents
-      : Math.round((priceCents * euros) / template.euros / unit) * unit;
+      : Math.min(
+          Math.round((priceCents * euros) / template.euros / unit) * unit,
+          priceCap(currency),
+        );
 
   return {
     name: say(template.name),

@@ -1,0 +1,169 @@
+import { useLingui } from '@lingui/react/macro';
+import { CURRENCIES, currencyOfCountry } from '@tresse/contract/money/currencies';
+import type { Place } from '@tresse/contract/places/schemas';
+import type { Mode, OwnProvider } from '@tresse/contract/providers/schemas';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useFlag } from '@/platform/flags';
+import { PinPicker } from '@/platform/map/pin-picker';
+import { Button } from '@/ui/button';
+import { RadioGroup, SwitchRow } from '@/ui/choices';
+import { Field } from '@/ui/field';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import type { Option } from '@/ui/option';
+import { Section } from '@/ui/section';
+import { Select } from '@/ui/select';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { pinOf, type ProfileForm, setPin } from './profile-form';
+
+const RADII_KM = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50];
+const TYPING_PAUSE_MS = 300;
+
+interface Props {
+  form: ProfileForm;
+  saved: OwnProvider | undefined;
+}
+
+/** Where she works: at her place or her clients', the address and its pin, and the currency. */
+export function Workplace({ form, saved }: Props): ReactNode {
+  const { t } = useLingui();
+  const { mode, addressText, addressIsPublic = false, travelRadiusKm } = form.values;
+  const place = useTownOf(addressText);
+  const mayTravel = useFlag('mobileMode');
+  const address = form.field('addressText');
+  const isPublic = addressIsPublic && mode !== 'mobile';
+  const modes: Option<Mode>[] = [
+    { value: 'salon', label: t`Clients come to me`, hint: t`At a salon or at my home` },
+    { value: 'mobile', label: t`I go to clients`, hint: t`Home visits only` },
+    { value: 'both', label: t`Both` },
+  ];
+  const offered = modes.filter(({ value }) => mayTravel || ['salon', saved?.mode].includes(value));
+  const radii = [...new Set([...RADII_KM, travelRadiusKm])].sort((a, b) => a - b);
+
+  return (
+    <Section title={t`Where you work`}>
+      <Stack gap="lg">
+        {offered.length > 1 && (
+          <RadioGroup
+            hideLabel
+            label={t`Where you work`}
+            options={offered}
+            value={mode}
+            error={form.errorOf('mode')}
+            onChange={(chosen) => form.set('mode', chosen)}
+          />
+        )}
+        <Stack gap="xs">
+          <Field
+            label={mode === 'mobile' ? t`Where you set off from` : t`Your address`}
+            hint={
+              mode === 'mobile'
+                ? t`A town or postcode is enough. Clients never see your street.`
+                : isPublic
+                  ? t`Street, postcode and town. Everyone can see it.`
+                  : t`Street, postcode and town. A client sees the street only once you have confirmed a visit.`
+            }
+            autoComplete="street-address"
+            autoCorrect={false}
+            {...address}
+            onChangeText={(typed) => {
+              address.onChangeText(typed);
+              setPin(form, null);
+            }}
+          />
+          {place && <Pin form={form} place={place} isPublic={isPublic} />}
+        </Stack>
+        {mode !== 'mobile' && (
+          <SwitchRow
+            label={t`This is a public salon`}
+            hint={t`Shows the full address on your profile. Leave it off if you work from home.`}
+            value={addressIsPublic}
+            onChange={(on) => form.set('addressIsPublic', on)}
+          />
+        )}
+        {mode !== 'salon' && (
+          <Select
+            label={t`How far you travel`}
+            options={radii.map((km) => ({ value: km, label: t`Up to ${km} km` }))}
+            value={travelRadiusKm}
+            onChange={(km) => form.set('travelRadiusKm', km)}
+          />
+        )}
+        <CurrencyField form={form} saved={saved} countryCode={place?.countryCode} />
+      </Stack>
+    </Section>
+  );
+}
+
+/** The town that the gazetteer reads in an address, once she pauses in typing it. */
+function useTownOf(addressText: string): Place | undefined {
+  const typed = addressText.trim();
+  const [q, setQ] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const skip = q.length < 2;
+  const { data } = api.suggestPlaces.useQuery({ q, limit: 1 }, { skip });
+  return skip ? undefined : data?.items[0];
+}
+
+function Pin({ form, place, isPublic }: { form: ProfileForm; place: Place; isPublic: boolean }) {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <ListRow
+        icon={MapPin}
+        title={place.formattedAddress}
+        subtitle={t`Move the pin on the map`}
+        chevron
+        onPress={() => setOpen(true)}
+      />
+      {form.errorOf('lat') ? (
+        <Notice tone="danger" message={t`The pin is too far from this town. Move it closer.`} />
+      ) : null}
+      <Sheet
+        open={open}
+        title={t`Move the pin`}
+        onClose={close}
+        footer={<Button label={t`Done`} onPress={close} />}
+      >
+        <Text variant="small" muted>
+          {isPublic
+            ? t`Tap the map where your salon is.`
+            : t`Tap the map where you are. Clients only see your area, to about a kilometre.`}
+        </Text>
+        <PinPicker value={pinOf(form) ?? place} onChange={(pin) => setPin(form, pin)} />
+      </Sheet>
+    </>
+  );
+}
+
+function CurrencyField({ form, saved, countryCode }: Props & { countryCode: string | undefined }) {
+  const { t } = useLingui();
+  const isFixed = saved?.checklist.services ?? false;
+  const hasMoved = countryCode !== undefined && countryCode !== saved?.countryCode;
+  const usual = hasMoved && !isFixed ? currencyOfCountry(countryCode) : saved?.currency;
+  if (!usual) return null;
+
+  const codes = [...new Set([usual, 'EUR', 'USD', ...[...CURRENCIES].sort()])];
+  return (
+    <Select
+      label={t`Currency`}
+      hint={isFixed ? t`To change it, archive your services first.` : undefined}
+      disabled={isFixed}
+      options={codes.map((code) => ({ value: code, label: code }))}
+      value={form.values.currency ?? usual}
+      error={form.errorOf('currency')}
+      onChange={(code) => form.set('currency', code)}
+    />
+  );
+}

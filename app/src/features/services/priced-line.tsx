@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Form } from '@/platform/forms/use-form';
+import { PriceField } from '@/ui/field';
+import { Row } from '@/ui/stack';
+import { DurationField } from '@/ui/time-field';
+
+import type { ServiceValues } from './service-form';
+
+interface PricedLineProps {
+  form: Form<ServiceValues>;
+  currency: string;
+  path: `rows.${number}.cells.${number}` | `addOns.${number}`;
+  /** Tells these two fields from their neighbours, for screen readers. */
+  name: string;
+  durationMin: number;
+  minutes?: { min: number; max: number };
+  /** An empty price then means that it is not offered. */
+  optional?: boolean;
+}
+
+/** A price and a duration, side by side where there is room and else one above the other. */
+export function PricedLine({
+  form,
+  currency,
+  path,
+  name,
+  durationMin,
+  minutes,
+  optional,
+}: PricedLineProps): ReactNode {
+  const { t } = useLingui();
+  const price = form.field(`${path}.priceCents`);
+  const offered = !optional || price.value.trim() !== '';
+  return (
+    <Row wrap gap="sm" align="flex-start">
+      <View style={styles.price}>
+        <PriceField
+          hideLabel
+          label={t`Price: ${name}`}
+          placeholder={optional ? '–' : t`Price`}
+          currency={currency}
+          {...price}
+        />
+      </View>
+      <View style={styles.duration}>
+        <DurationField
+          hideLabel
+          label={t`Duration: ${name}`}
+          placeholder="–"
+          disabled={!offered}
+          value={offered ? durationMin : null}
+          onChange={(chosen) => form.set(`${path}.durationMin`, chosen)}
+          {...minutes}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { flexGrow: 1, flexBasis: 88 },
+  duration: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,161 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Service } from '@tresse/contract/services/schemas';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { type ReactNode, useState } from 'react';
+
+import { useStudioHome, WithOwnProvider } from '@/features/providers/with-own-provider';
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Ruled } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { type Misfit, useFit } from './fit';
+import { Reorder } from './reorder';
+
+export function ServicesScreen(): ReactNode {
+  const { t } = useLingui();
+  const frame = { title: t`Services`, back: useStudioHome() };
+  return (
+    <WithOwnProvider {...frame}>
+      {({ currency }) => <Menu {...frame} currency={currency} />}
+    </WithOwnProvider>
+  );
+}
+
+interface MenuProps {
+  title: string;
+  back: ReturnType<typeof useStudioHome>;
+  currency: string;
+}
+
+function Menu({ currency, ...frame }: MenuProps) {
+  const { t } = useLingui();
+  const menu = api.listServices.useQuery();
+  const { longestVisitMin, misfitOf } = useFit();
+  const [reordering, setReordering] = useState(false);
+  const items = menu.data?.items ?? [];
+  const active = items.filter((service) => service.active);
+  const archived = items.filter((service) => !service.active);
+
+  if (reordering) {
+    return <Reorder title={frame.title} services={active} onDone={() => setReordering(false)} />;
+  }
+  return (
+    <Screen
+      {...frame}
+      onRefresh={menu.refetch}
+      actions={
+        active.length > 1 && (
+          <Button variant="quiet" compact label={t`Reorder`} onPress={() => setReordering(true)} />
+        )
+      }
+      footer={
+        menu.data && (
+          <Row gap="sm">
+            <Button grow variant="secondary" label={t`Create one`} href="/studio/services/new" />
+            <Button grow icon={Plus} label={t`Templates`} href="/studio/services/templates" />
+          </Row>
+        )
+      }
+    >
+      <QueryView
+        query={menu}
+        loading={<SkeletonRows />}
+        failed={t`Could not load your services`}
+        empty={{
+          when: (data) => data.items.length === 0,
+          view: (
+            <EmptyState
+              icon={Scissors}
+              title={t`Your menu is empty`}
+              message={t`Tick the styles you do among our templates and set your prices. It takes two minutes.`}
+            />
+          ),
+        }}
+      >
+        {() => (
+          <>
+            {longestVisitMin === 0 && (
+              <Notice
+                tone="caution"
+                message={t`Clients can’t book until your hours leave room for a visit.`}
+                action={{ label: t`Set my hours`, href: '/studio/hours' }}
+              />
+            )}
+            <Ruled>
+              {active.map((service) => (
+                <ServiceRow
+                  key={service.id}
+                  {...{ service, currency }}
+                  misfit={misfitOf([service, ...service.variants].map((it) => it.durationMin))}
+                />
+              ))}
+            </Ruled>
+            {archived.length > 0 && (
+              <Section title={t`Archived`} hint={t`Hidden from clients. Open one to put it back.`}>
+                <Ruled>
+                  {archived.map((service) => (
+                    <ServiceRow key={service.id} {...{ service, currency }} misfit={null} />
+                  ))}
+                </Ruled>
+              </Section>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface ServiceRowProps {
+  service: Service;
+  currency: string;
+  misfit: Misfit;
+}
+
+function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { variants, addOns } = service;
+  const price = format.price(service.priceCents, currency);
+  const longest = Math.max(...[service, ...variants].map(({ durationMin }) => durationMin));
+  const facts = [
+    [...new Set([service.durationMin, longest])].map(format.duration).join(' – '),
+    variants.length > 0 && plural(variants.length, { one: '# option', other: '# options' }),
+    addOns.length > 0 && plural(addOns.length, { one: '# add-on', other: '# add-ons' }),
+  ];
+  const varies = variants.some(({ priceCents }) => priceCents > service.priceCents);
+
+  return (
+    <ListRow
+      strong={service.active}
+      title={service.name}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={<Text strong={service.active}>{varies ? t`from ${price}` : price}</Text>}
+      href={`/studio/services/${service.id}`}
+    >
+      {misfit && (
+        <Row>
+          <Badge
+            tone="caution"
+            icon={CircleAlert}
+            label={misfit === 'all' ? t`Too long for your hours` : t`Some options are too long`}
+          />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
