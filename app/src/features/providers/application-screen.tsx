@@ -129,9 +129,9 @@ function Checklist({ checklist }: Pick<OwnProvider, 'checklist'>) {
             strong={!checklist[step]}
             leading={
               checklist[step] ? (
-                <Icon icon={CircleCheck} size="lg" color="positive" label={t`Done`} />
+                <Icon icon={CircleCheck} size="lg" color="positive" label={t`Step done`} />
               ) : (
-                <Icon icon={Circle} size="lg" color="lineStrong" label={t`To do`} />
+                <Icon icon={Circle} size="lg" color="lineStrong" label={t`Step to do`} />
               )
             }
           />

@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import type { Hair } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import type { Form } from '@/platform/forms/use-form';
@@ -18,7 +19,7 @@ export function BeforeAndAfter({ form }: { form: Form<ServiceValues> }): ReactNo
   return (
     <Section title={t`Before and after`}>
       <Stack gap="lg">
-        <RadioChips
+        <RadioChips<Hair>
           label={t`Extensions`}
           options={[
             { value: 'none', label: t`Not needed` },

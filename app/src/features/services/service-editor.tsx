@@ -27,7 +27,13 @@ import { AddOns } from './add-ons';
 import { ArchiveButton } from './archive-button';
 import { BeforeAndAfter } from './before-and-after';
 import { useFit } from './fit';
-import { blankService, serviceSchema, type ServiceValues, valuesOf } from './service-form';
+import {
+  blankService,
+  type Pricing,
+  serviceSchema,
+  type ServiceValues,
+  valuesOf,
+} from './service-form';
 import { VariantGrid } from './variant-grid';
 
 const MENU = '/studio/services';
@@ -135,7 +141,7 @@ function Prices({ form, currency }: { form: Form<ServiceValues>; currency: strin
 
   return (
     <Section title={t`Price and duration`}>
-      <RadioChips
+      <RadioChips<Pricing>
         hideLabel
         label={t`How it is priced`}
         options={[
