@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
@@ -15,7 +16,8 @@ import { ReviewForm } from './review-form';
 import { ReviewItem } from './review-item';
 
 /** The form while a visit may be reviewed, and her review once it has been. */
-export function BookingReviewScreen({ id }: { id: string }): ReactNode {
+export function BookingReviewScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useLingui();
   const query = api.getBooking.useQuery({ id });
   const [justPublished, setJustPublished] = useState(false);

@@ -26,7 +26,7 @@ export function ProviderReviews({ provider }: Props): ReactNode {
   return (
     <Section
       title={t`Reviews`}
-      hint={t`Only someone who booked here and came can leave a review.`}
+      hint={t`Each review follows an appointment booked and completed on Tresse.`}
     >
       {provider.ratingCount > 0 ? (
         <LatestReviews provider={provider} />

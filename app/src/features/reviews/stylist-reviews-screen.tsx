@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
@@ -14,8 +15,9 @@ import { Stack } from '@/ui/stack';
 import { RatingHeader } from './rating-header';
 import { ReviewItem } from './review-item';
 
-/** `id` may be her handle. */
-export function StylistReviewsScreen({ id }: { id: string }): ReactNode {
+/** The route's `id` may be her handle. */
+export function StylistReviewsScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useLingui();
   const profile = api.getProvider.useQuery({ id });
   return (
@@ -54,7 +56,7 @@ function AllReviews({ provider }: { provider: ProviderProfile }) {
         <EmptyState
           icon={Star}
           title={t`No reviews yet`}
-          message={t`Only someone who booked here and came can leave a review.`}
+          message={t`Each review follows an appointment booked and completed on Tresse.`}
         />
       }
       renderItem={(review) => <ReviewItem review={review} stylistName={provider.displayName} />}

@@ -1,0 +1,1 @@
+export { StylistReviewsScreen as default } from '@/features/reviews/stylist-reviews-screen';
