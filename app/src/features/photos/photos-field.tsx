@@ -18,7 +18,11 @@ import type { Uploads } from './use-uploads';
 const TILE_WIDTH = 104;
 
 /** A few photos in a form. Send `uploads.photoIds` once `uploads.unsettled` is undefined. */
-export function PhotosField({ uploads, error, ...labels }: Labels & { uploads: Uploads }): ReactNode {
+export function PhotosField({
+  uploads,
+  error,
+  ...labels
+}: Labels & { uploads: Uploads }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   return (

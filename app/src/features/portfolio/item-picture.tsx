@@ -23,7 +23,13 @@ export function ItemPicture({ item, width, isCover }: ItemPictureProps): ReactNo
     <View>
       <Photo photo={item.photo} alt="" width={width} />
       {!item.photo && (
-        <Stack gap="sm" padding="md" align="center" justify="center" style={StyleSheet.absoluteFill}>
+        <Stack
+          gap="sm"
+          padding="md"
+          align="center"
+          justify="center"
+          style={StyleSheet.absoluteFill}
+        >
           <Icon icon={EyeOff} size="lg" color="danger" />
           <Text variant="small" strong color="danger" align="center">
             {t`Hidden by our curators`}

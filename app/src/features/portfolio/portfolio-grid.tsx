@@ -53,7 +53,12 @@ export function PortfolioGrid({ items, uploads, onOpen }: PortfolioGridProps): R
   return (
     <Tiles>
       {items.map((item) => (
-        <Touchable key={item.id} feedback="fade" style={styles.tile} onPress={() => onOpen(item.id)}>
+        <Touchable
+          key={item.id}
+          feedback="fade"
+          style={styles.tile}
+          onPress={() => onOpen(item.id)}
+        >
           <ItemPicture item={item} width={TYPICAL_WIDTH} isCover={item === coverOf(items)} />
           <Stack>
             <Text variant="small" strong color={item.caption ? 'ink' : 'accent'} numberOfLines={1}>

@@ -28,7 +28,8 @@ export function PortfolioScreen(): ReactNode {
   const online = useOnline();
   const skillNames = useSkillNames();
   const query = api.listPortfolio.useQuery();
-  const skills = api.getOwnProvider.useQuery().data?.skills;
+  const profile = api.getOwnProvider.useQuery();
+  const skills = profile.data?.skills;
   const addItem = useAddItem();
   const [chosenSkill, setChosenSkill] = useState<Skill>();
   const [reordering, setReordering] = useState(false);
@@ -51,7 +52,7 @@ export function PortfolioScreen(): ReactNode {
         <Button
           icon={ImagePlus}
           label={t`Add photos`}
-          disabled={online ? full || !skills : t`You’re offline.`}
+          disabled={online ? full || profile.isLoading : t`You’re offline.`}
           onPress={open}
         />
       )}

@@ -15,7 +15,11 @@ interface RatingHeaderProps {
 }
 
 /** Above a whole list: the summary, and a filter for each number of stars that some review gave. */
-export function RatingHeader({ rating, stars: chosen, onStarsChange }: RatingHeaderProps): ReactNode {
+export function RatingHeader({
+  rating,
+  stars: chosen,
+  onStarsChange,
+}: RatingHeaderProps): ReactNode {
   const { t } = useLingui();
   const given = BEST_FIRST.filter((stars) => rating.ratingBreakdown[stars - 1] || stars === chosen);
   return (

@@ -15,7 +15,13 @@ import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
-export function ReplySheet({ review, onClose }: { review: Review; onClose: () => void }): ReactNode {
+export function ReplySheet({
+  review,
+  onClose,
+}: {
+  review: Review;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const online = useOnline();

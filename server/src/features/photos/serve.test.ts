@@ -14,7 +14,11 @@ async function statuses(id: string, ...viewers: Api[]): Promise<number[]> {
 }
 
 test('an upload is served at once at its address, to its uploader alone', async () => {
-  const [awa, ines, curator] = [await market.client(), await market.client(), await market.curator()];
+  const [awa, ines, curator] = [
+    await market.client(),
+    await market.client(),
+    await market.curator(),
+  ];
   const { id, url } = await awa.uploadPhoto(await jpeg());
 
   const answer = await fetch(url, { headers: { authorization: `Bearer ${awa.token}` } });
@@ -44,7 +48,11 @@ test('a profile picture is public and cacheable until it is hidden', async () =>
 });
 
 test('a booking’s photo goes to its two parties, and to curators once reported', async () => {
-  const [awa, ines, fatou] = [await market.client(), await market.client(), await market.provider()];
+  const [awa, ines, fatou] = [
+    await market.client(),
+    await market.client(),
+    await market.provider(),
+  ];
   const viewers = [awa, fatou, await market.curator(), ines, market.visitor];
   const { id } = await awa.uploadPhoto(await jpeg());
   await market.booking(awa, fatou, { photoIds: [id] });

@@ -169,7 +169,11 @@ describe('what is refused', () => {
     const ines = await market.client();
     const { id } = await ines.uploadPhoto(await jpeg());
     await ines.updateMe({ photoId: id });
-    await market.db.updateTable('photos').set({ bytes: QUOTA_BYTES }).where('id', '=', id).execute();
+    await market.db
+      .updateTable('photos')
+      .set({ bytes: QUOTA_BYTES })
+      .where('id', '=', id)
+      .execute();
     const upload = ines.uploadPhoto(await jpeg());
     await expect(upload).rejects.toMatchObject({ status: 409, code: 'photo_quota_reached' });
 

@@ -41,7 +41,12 @@ test('photos show on the profile in the order that she gives', async () => {
 test('a photo takes a caption, a skill and one of her own services', async () => {
   const [fatou, other] = [await market.provider(), await market.provider()];
   const { id } = await add(fatou);
-  const details = { id, caption: 'Vanilles', skill: 'twists', serviceId: fatou.service.id } as const;
+  const details = {
+    id,
+    caption: 'Vanilles',
+    skill: 'twists',
+    serviceId: fatou.service.id,
+  } as const;
   await fatou.describePortfolioItem(details);
 
   await expect(

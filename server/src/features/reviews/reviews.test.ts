@@ -100,9 +100,11 @@ describe('what a review holds', () => {
     for (const draft of [0, 6, 4.5].map((stars) => ({ stars }))) {
       await expect(awa.reviewBooking({ id, ...draft })).rejects.toMatchObject({ status: 400 });
     }
-    await expect(awa.reviewBooking({ id, stars: 5, text: 'a'.repeat(1001) })).rejects.toMatchObject({
-      fields: { text: { code: 'too_long' } },
-    });
+    await expect(awa.reviewBooking({ id, stars: 5, text: 'a'.repeat(1001) })).rejects.toMatchObject(
+      {
+        fields: { text: { code: 'too_long' } },
+      },
+    );
   });
 
   test('up to three of her own photos, in order', async () => {
@@ -159,7 +161,9 @@ describe('lists and totals', () => {
 
     const first = await fatou.listMyReviews({ limit: 3 });
     const rest = await fatou.listMyReviews({ limit: 3, cursor: first.nextCursor ?? '' });
-    expect([...first.items, ...rest.items].map((item) => item.stars).sort()).toEqual([3, 4, 4, 5, 5]);
+    expect([...first.items, ...rest.items].map((item) => item.stars).sort()).toEqual([
+      3, 4, 4, 5, 5,
+    ]);
     expect(rest.nextCursor).toBeNull();
     const fives = await market.visitor.listProviderReviews({ id: fatou.id, stars: 5 });
     expect(fives.items.map((item) => item.stars)).toEqual([5, 5]);
