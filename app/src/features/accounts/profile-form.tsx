@@ -1,12 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { AccountChanges, DisplayName, type Me } from '@tresse/contract/accounts/schemas';
 import type { Photo } from '@tresse/contract/photos/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
+import { AvatarField } from '@/features/photos/avatar-field';
 import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
 import { type Form, useForm } from '@/platform/forms/use-form';
+import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
 
 export type MemberRole = 'client' | 'provider';
 
@@ -15,7 +19,11 @@ const Profile = v.object({
   addressText: v.unwrap(AccountChanges.entries.addressText),
   photo: v.nullable(v.custom<Photo>(() => true)),
 });
-type ProfileForm = Form<v.InferInput<typeof Profile>>;
+
+interface ProfileForm extends Form<v.InferInput<typeof Profile>> {
+  uploading: boolean;
+  setUploading: (uploading: boolean) => void;
+}
 
 interface Options {
   /** Chosen at set-up. */
@@ -25,14 +33,15 @@ interface Options {
 
 export function useProfileForm(me: Me, { role, onSaved }: Options): ProfileForm {
   const [updateMe] = api.updateMe.useMutation();
-  return useForm({
+  const [uploading, setUploading] = useState(false);
+  const form = useForm({
     schema: Profile,
     defaultValues: {
       displayName: me.displayName ?? '',
       addressText: me.addressText ?? '',
       photo: me.photo,
     },
-    guard: me.role !== null,
+    guard: role === undefined,
     async onSubmit({ displayName, addressText, photo }) {
       await updateMe({
         role,
@@ -43,6 +52,7 @@ export function useProfileForm(me: Me, { role, onSaved }: Options): ProfileForm 
       onSaved?.();
     },
   });
+  return { ...form, uploading, setUploading };
 }
 
 interface FieldsProps {
@@ -55,6 +65,14 @@ export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode 
   const { t } = useLingui();
   return (
     <>
+      {!nameOnly && (
+        <AvatarField
+          name={form.values.displayName}
+          photo={form.values.photo}
+          onChange={(photo) => form.set('photo', photo)}
+          onBusyChange={form.setUploading}
+        />
+      )}
       <Field
         label={t`Your name`}
         hint={
@@ -74,6 +92,22 @@ export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode 
           {...form.field('addressText')}
         />
       )}
+    </>
+  );
+}
+
+export function SaveProfile({ form, label }: { form: ProfileForm; label: string }): ReactNode {
+  const { t } = useLingui();
+  const offline = !useOnline() && t`You can save once you’re back online.`;
+  return (
+    <>
+      {form.error && <Notice tone="danger" message={form.error} />}
+      <Button
+        label={label}
+        busy={form.isSubmitting}
+        disabled={offline || (form.uploading && t`Your photo is on its way.`)}
+        onPress={form.submit}
+      />
     </>
   );
 }

@@ -10,11 +10,10 @@ import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { useMe, useUserId } from '@/platform/session/session';
 import { Button } from '@/ui/button';
 import { RadioGroup } from '@/ui/choices';
-import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 
 import { LanguageChoice } from './language-choice';
-import { type MemberRole, ProfileFields, useProfileForm } from './profile-form';
+import { type MemberRole, ProfileFields, SaveProfile, useProfileForm } from './profile-form';
 
 /** Someone who came from these is about to book or write, and is asked for a name only. */
 const ON_THE_WAY_TO_A_STYLIST = /^\/(book|stylists)\//;
@@ -53,12 +52,7 @@ function Setup({ me, hurried }: { me: Me; hurried: boolean }) {
       title={t`Your profile`}
       width="form"
       back="/"
-      footer={
-        <>
-          {form.error && <Notice tone="danger" message={form.error} />}
-          <Button label={t`Continue`} busy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
+      footer={<SaveProfile form={form} label={t`Continue`} />}
     >
       {!nameOnly && (
         <RadioGroup<MemberRole>

@@ -1,0 +1,90 @@
+import { expect, type Page } from '@playwright/test';
+
+import { expectAccessible } from './support/accessibility';
+import { test } from './support/test';
+
+async function askForCode(page: Page, email: string) {
+  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+}
+
+test('a newcomer signs in with a pasted code and lands where she was going', async ({
+  page,
+  make,
+  server,
+}) => {
+  const email = make.email();
+  await page.goto('/account/profile');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByLabel('Email address')).toBeVisible();
+  await expectAccessible(page);
+  await askForCode(page, ` ${email.toUpperCase()}`);
+
+  const code = server.codeFor(email);
+  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByText('Code invalid, request a new one.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await page.getByLabel('Your name').fill('Awa');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page).toHaveURL('/account/profile');
+  await page.reload();
+  await expect(page.getByLabel('Your name')).toHaveValue('Awa');
+});
+
+test('the mailed link waits for a press, signs both tabs in, and works once', async ({
+  page,
+  context,
+  make,
+  server,
+}) => {
+  const email = make.email();
+  const person = await make.person(email);
+  await person.api.updateMe({ role: 'client', displayName: 'Awa' });
+  const next = '/account?from=mail&step=2';
+  await page.goto(`/sign-in?next=${encodeURIComponent(next)}`);
+  await askForCode(page, email);
+  const { link } = server.signInMail(email);
+
+  const tab = await context.newPage();
+  await tab.goto(link);
+  await expect(tab.getByRole('button', { name: 'Sign me in' })).toBeVisible();
+  await tab.reload();
+  await tab.getByRole('button', { name: 'Sign me in' }).click();
+  await expect(tab).toHaveURL(next);
+  await expect(page.getByRole('heading', { name: 'Awa' })).toBeVisible();
+
+  await tab.goto(link);
+  await tab.getByRole('button', { name: 'Sign me in' }).click();
+  await expect(tab.getByText('This link no longer works')).toBeVisible();
+});
+
+test('when someone else signs in, no tab shows the person before', async ({
+  make,
+  open,
+  server,
+}) => {
+  const first = await open(await make.client({ displayName: 'Awa' }), '/account');
+  await expect(first.getByRole('heading', { name: 'Awa' })).toBeVisible();
+  const email = make.email();
+  await (await make.person(email)).api.updateMe({ role: 'client', displayName: 'Binta' });
+
+  const second = await first.context().newPage();
+  await second.request.post('/api/v1/auth/codes', {
+    data: { email, next: '/account' },
+    headers: { origin: server.url },
+  });
+  await second.goto(server.signInMail(email).link);
+  await second.getByRole('button', { name: 'Sign me in' }).click();
+  await expect(second.getByRole('heading', { name: 'Binta' })).toBeVisible();
+  await expect(first.getByRole('heading', { name: 'Binta' })).toBeVisible();
+
+  await second.getByRole('button', { name: 'Sign out' }).click();
+  await expect(first.getByRole('link', { name: 'Sign in' })).toBeVisible();
+  await expect
+    .poll(() => first.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Awa|Binta/);
+});
