@@ -18,7 +18,7 @@ test('a client changes her name, notifications and language', async ({ make, ope
   await expect(page.getByRole('heading', { name: 'Awa Diallo' })).toBeVisible();
 
   await page.getByRole('switch', { name: 'Push and email notifications' }).click();
-  await expect.poll(async () => (await client.api.getMe()).notificationsEnabled).toBe(false);
+  await expect.poll(async () => (await client.getMe()).notificationsEnabled).toBe(false);
   await page.getByRole('radio', { name: 'Français' }).click();
   await expect(page).toHaveTitle('Compte · Tresse');
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');

@@ -43,7 +43,7 @@ test('the mailed link waits for a press, signs both tabs in, and works once', as
 }) => {
   const email = make.email();
   const person = await make.person(email);
-  await person.api.updateMe({ role: 'client', displayName: 'Awa' });
+  await person.updateMe({ role: 'client', displayName: 'Awa' });
   const next = '/account?from=mail&step=2';
   await page.goto(`/sign-in?next=${encodeURIComponent(next)}`);
   await askForCode(page, email);
@@ -70,7 +70,7 @@ test('when someone else signs in, no tab shows the person before', async ({
   const first = await open(await make.client({ displayName: 'Awa' }), '/account');
   await expect(first.getByRole('heading', { name: 'Awa' })).toBeVisible();
   const email = make.email();
-  await (await make.person(email)).api.updateMe({ role: 'client', displayName: 'Binta' });
+  await (await make.person(email)).updateMe({ role: 'client', displayName: 'Binta' });
 
   const second = await first.context().newPage();
   await second.request.post('/api/v1/auth/codes', {

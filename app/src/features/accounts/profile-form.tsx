@@ -8,6 +8,7 @@ import { AvatarField } from '@/features/photos/avatar-field';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { type Form, useForm } from '@/platform/forms/use-form';
+import { useMe } from '@/platform/session/session';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
@@ -63,11 +64,12 @@ interface FieldsProps {
 
 export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode {
   const { t } = useLingui();
+  const email = useMe()?.email ?? '';
   return (
     <>
       {!nameOnly && (
         <AvatarField
-          name={form.values.displayName}
+          name={form.values.displayName || email}
           photo={form.values.photo}
           onChange={(photo) => form.set('photo', photo)}
           onBusyChange={form.setUploading}
