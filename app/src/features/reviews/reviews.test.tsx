@@ -24,7 +24,10 @@ const review: Review = {
 };
 const page = (item: Review) => ({ items: [item], nextCursor: null });
 const rating = { ratingAvg: 4.25, ratingCount: 4, ratingBreakdown: [0, 0, 0, 3, 1] };
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function press(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
 
 test('a profile shows the breakdown, the latest reviews and the way to the rest', async () => {
   const provider = { id: aStylist().id, displayName: 'Fatou', ...rating };
