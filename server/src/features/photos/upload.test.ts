@@ -52,7 +52,7 @@ describe('what is accepted', () => {
   });
 
   test('a HEIC named .jpg is turned once and keeps its colours', async () => {
-    const file = new File([phoneHeic()], 'IMG_0001.jpg', { type: 'image/jpeg' });
+    const file = new File([new Uint8Array(phoneHeic())], 'IMG_0001.jpg', { type: 'image/jpeg' });
     const photo = await awa.uploadPhoto(file);
     expect(photo).toMatchObject({ width: 80, height: 120 });
     await expectQuartered(photo.id);

@@ -21,7 +21,8 @@ export function s3Storage({ url, ...credentials }: S3Settings): Storage {
   /** The answer's body, or null if the store has no such key. */
   async function send(method: string, path: string, body?: Uint8Array): Promise<Buffer | null> {
     const signal = AbortSignal.timeout(TIMEOUT);
-    const response = await client.fetch(`${bucket}/${path}`, { method, body, signal });
+    const request = { method, signal, body: body && new Uint8Array(body) };
+    const response = await client.fetch(`${bucket}/${path}`, request);
     const answer = Buffer.from(await response.arrayBuffer());
     if (response.ok) return answer;
 
