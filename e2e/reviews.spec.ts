@@ -46,7 +46,8 @@ test('a completed visit is reviewed once, answered, and read by anyone', async (
   await expect(review).toContainText('Verified visit: Box braids, March 2035');
   await expectAccessible(visitor);
   await review.getByRole('button', { name: 'Enlarge photo 1' }).click();
-  await expect(visitor.getByRole('dialog').getByRole('img', { name: 'Photo' })).toBeVisible();
+  const enlarged = visitor.getByRole('dialog').locator('img[src*="/photos/"]');
+  await expect(enlarged).toHaveJSProperty('naturalWidth', 80);
 });
 
 test('a cancelled booking cannot be reviewed', async ({ make, open }) => {

@@ -12,12 +12,14 @@ import { useSkillNames } from '@/features/providers/skills';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { useLeaveGuard } from '@/platform/forms/use-leave-guard';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
 
 import { ItemSheet } from './item-sheet';
 import { GridSkeleton, PortfolioGrid, ReorderGrid } from './portfolio-grid';
@@ -25,6 +27,7 @@ import { useAddItem } from './use-add-item';
 
 export function PortfolioScreen(): ReactNode {
   const { t } = useLingui();
+  const { medium } = useBreakpoint();
   const online = useOnline();
   const skillNames = useSkillNames();
   const query = api.listPortfolio.useQuery();
@@ -74,15 +77,19 @@ export function PortfolioScreen(): ReactNode {
         )
       }
       footer={
-        reordering ? (
-          <Button label={t`Done`} onPress={() => setReordering(false)} />
-        ) : (
-          query.data && (
-            <>
-              {uploads.failure && <Notice tone="danger" message={uploads.failure} />}
-              {addButton}
-            </>
-          )
+        query.data && (
+          <Stack gap="sm" align={medium ? 'flex-end' : 'stretch'}>
+            {uploads.failure && (
+              <Stack style={{ alignSelf: 'stretch' }}>
+                <Notice tone="danger" message={uploads.failure} />
+              </Stack>
+            )}
+            {reordering ? (
+              <Button label={t`Done`} onPress={() => setReordering(false)} />
+            ) : (
+              addButton
+            )}
+          </Stack>
         )
       }
     >
