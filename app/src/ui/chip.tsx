@@ -20,6 +20,8 @@ interface ChipProps extends Action {
   trailingIcon?: Glyph;
   /** For a chip that fills a cell of a grid. */
   narrow?: boolean;
+  /** Without an outline, for a second line of chips under the main one. */
+  quiet?: boolean;
   disabled?: boolean;
 }
 
@@ -30,10 +32,11 @@ export function Chip({
   icon,
   trailingIcon,
   narrow,
+  quiet,
   ...rest
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const ink = selected ? 'onAccent' : 'ink';
+  const ink = quiet ? (selected ? 'accent' : 'inkMuted') : selected ? 'onAccent' : 'ink';
   const checkable = rest.role === 'radio' || rest.role === 'checkbox';
   return (
     <Touchable
@@ -43,7 +46,13 @@ export function Chip({
       feedback="fade"
       style={[styles.target, rest.disabled && styles.off]}
     >
-      <View style={[styles.chip, narrow && styles.narrow, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          narrow && styles.narrow,
+          quiet ? [styles.quiet, selected && styles.soft] : selected && styles.selected,
+        ]}
+      >
         {icon && <Icon icon={icon} size="sm" color={ink} />}
         <Text variant="small" strong color={ink} numberOfLines={1}>
           {label}
@@ -142,6 +151,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
+  quiet: { borderWidth: 0, paddingHorizontal: space.md, backgroundColor: colors.sunken },
+  soft: { backgroundColor: colors.accentSoft },
   narrow: { paddingHorizontal: space.xs },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   wrap: { columnGap: space.sm },

@@ -29,7 +29,7 @@ interface ScreenProps extends HeaderProps {
   width?: keyof typeof widths | 'full';
   /** False when the content scrolls by itself, as a List does. It then gets no padding. */
   scroll?: boolean;
-  /** The content starts under the status bar and reaches the sides. */
+  /** The content reaches the top and the sides. */
   bleed?: boolean;
   /** Fixed at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -79,7 +79,7 @@ export function Screen({
       style={[
         styles.screen,
         {
-          paddingTop: bleed ? 0 : insets.top,
+          paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },

@@ -9,6 +9,7 @@ export const typeStyles = {
   display: { ...fonts.serif, fontSize: 36, lineHeight: 44, letterSpacing: -0.5 },
   title: { ...fonts.serif, fontSize: 28, lineHeight: 36, letterSpacing: -0.3 },
   heading: { ...fonts.serif, fontSize: 21, lineHeight: 28 },
+  name: { ...fonts.serif, fontSize: 17, lineHeight: 24 },
   figure: { ...fonts.strong, fontSize: 28, lineHeight: 34 },
   body: { ...fonts.regular, fontSize: 17, lineHeight: 24 },
   small: { ...fonts.regular, fontSize: 15, lineHeight: 20 },
@@ -16,7 +17,7 @@ export const typeStyles = {
 } as const;
 
 export interface TextProps extends NativeProps {
-  /** `display`, `title` and `heading` are serif; `figure` is for a large number. */
+  /** `display`, `title`, `heading` and `name` are serif; `figure` is for a large number. */
   variant?: keyof typeof typeStyles;
   color?: ColorName;
   strong?: boolean;

@@ -1,7 +1,4 @@
-export interface Point {
-  lat: number;
-  lng: number;
-}
+import { type Point, radians } from '@tresse/contract/places/distance';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
@@ -12,7 +9,7 @@ function step({ lat, lng }: Point, km: number, bearing: number): Point {
   const degrees = km / KM_PER_DEGREE;
   return {
     lat: Math.max(-85, Math.min(85, lat + degrees * Math.cos(bearing))),
-    lng: lng + (degrees * Math.sin(bearing)) / Math.cos((lat * Math.PI) / 180),
+    lng: lng + (degrees * Math.sin(bearing)) / Math.cos(radians(lat)),
   };
 }
 

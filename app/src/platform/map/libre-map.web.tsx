@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Point } from '@tresse/contract/places/distance';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Map as Libre, type StyleSpecification } from 'maplibre-gl';
@@ -11,7 +12,6 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { useConfig } from '../flags';
-import type { Point } from './geometry';
 import { LibreMarker } from './libre-marker.web';
 import { mapCss, mapStyle, RING } from './libre-style.web';
 import type { MapProps, Viewport } from './map-props';

@@ -1,8 +1,7 @@
+import type { Point } from '@tresse/contract/places/distance';
 import { type Map as Libre, Marker } from 'maplibre-gl';
 import { type ReactNode, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-
-import type { Point } from './geometry';
 
 interface LibreMarkerProps extends Point {
   map: Libre;

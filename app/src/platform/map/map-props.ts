@@ -1,6 +1,7 @@
+import type { Point } from '@tresse/contract/places/distance';
 import type { ReactNode } from 'react';
 
-import type { Bounds, Point } from './geometry';
+import type { Bounds } from './geometry';
 
 export interface MapMarker extends Point {
   key: string;

@@ -1,3 +1,4 @@
+import type { Point } from '@tresse/contract/places/distance';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -7,7 +8,7 @@ import NativeMap, { Circle, Marker, type Region } from 'react-native-maps';
 import { useSize } from '@/ui/size';
 import { useTheme } from '@/ui/theme';
 
-import type { Bounds, Point } from './geometry';
+import type { Bounds } from './geometry';
 import type { MapProps } from './map-props';
 import { MapUnavailable } from './map-unavailable';
 

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Point } from '@tresse/contract/places/distance';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { Stack } from '@/ui/stack';
 import { radius } from '@/ui/tokens';
 
 import { Dot } from './dot';
-import { boundsAround, type Point } from './geometry';
+import { boundsAround } from './geometry';
 import { MapView } from './map-view';
 
 interface PinPickerProps {

@@ -1,0 +1,148 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ProviderFilters } from '@tresse/contract/discovery/schemas';
+import HeartIcon from 'lucide-react-native/icons/heart';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { api, itemsOf } from '@/platform/api/api';
+import { useFlag } from '@/platform/flags';
+import { useMe } from '@/platform/session/session';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Row, Stack } from '@/ui/stack';
+import { radius, space, TARGET } from '@/ui/tokens';
+
+import { FilterChips } from './filter-chips';
+import { NO_FILTERS, useFilters } from './filters';
+import { NoStylists } from './no-stylists';
+import { PlaceSheet } from './place-sheet';
+import { SearchBar } from './search-bar';
+import { StylistGrid } from './stylist-grid';
+import { StylistMap } from './stylist-map';
+import { useOrigin } from './use-origin';
+
+export function DiscoverScreen(): ReactNode {
+  const { t } = useLingui();
+  const { wide, gutter } = useBreakpoint();
+  const me = useMe();
+  const [filters, change] = useFilters();
+  const origin = useOrigin(filters);
+  const homeVisits = useFlag('mobileMode');
+  const [choosingPlace, setChoosingPlace] = useState(false);
+  const choosePlace = () => setChoosingPlace(true);
+
+  const { point, name: place } = origin;
+  const narrowing = {
+    q: filters.q,
+    skill: filters.skill,
+    radiusKm: point && filters.km,
+    freeOn: filters.date,
+    comesToMe: filters.home && homeVisits ? true : undefined,
+  };
+  const search: ProviderFilters = { ...point, ...narrowing };
+  const stylists = api.searchProviders.useInfiniteQuery(search);
+
+  const unknownPlace = place !== undefined && !point;
+  const mapped = filters.view === 'map' && !unknownPlace;
+  const canMap = !unknownPlace && itemsOf(stylists.data).length > 0;
+  const filtered = Object.values(narrowing).some(Boolean);
+  const empty = <NoStylists onClear={filtered ? () => change(NO_FILTERS) : undefined} />;
+
+  const chips = (
+    <FilterChips
+      filters={filters}
+      onChange={change}
+      placed={Boolean(point)}
+      onChoosePlace={choosePlace}
+    />
+  );
+  const list = (
+    <StylistGrid
+      query={stylists}
+      failed={t`Could not load the stylists`}
+      empty={empty}
+      header={
+        <Stack gap="sm">
+          {chips}
+          {unknownPlace && (
+            <Notice
+              icon={MapPinOff}
+              message={t`We could not place “${place}”, so here are the best rated stylists everywhere.`}
+              action={{ label: t`Change the place`, onPress: choosePlace }}
+            />
+          )}
+        </Stack>
+      }
+      footer={
+        <Button
+          variant="quiet"
+          compact
+          label={t`How stylists are ranked`}
+          href="/legal/ranking"
+          style={styles.last}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t`Discover`}
+      width={mapped && wide ? 'full' : 'wide'}
+      scroll={false}
+      actions={
+        me?.role === 'client' && (
+          <IconButton icon={HeartIcon} label={t`Favourites`} href="/favourites" />
+        )
+      }
+    >
+      <Stack gap="xs" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
+        <SearchBar
+          q={filters.q}
+          onSearch={(q) => change({ q })}
+          place={place}
+          onChoosePlace={choosePlace}
+        />
+        {mapped && !wide && chips}
+      </Stack>
+      <Row grow align="stretch">
+        {(!mapped || wide) && list}
+        {mapped && (
+          <Stack grow style={wide && styles.mapBeside}>
+            <StylistMap search={search} empty={empty} />
+          </Stack>
+        )}
+      </Row>
+      {(mapped || canMap) && (
+        <Button
+          variant="floating"
+          icon={mapped ? LayoutGrid : MapIcon}
+          label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
+          onPress={() => change({ view: mapped ? undefined : 'map' })}
+          style={styles.toggle}
+        />
+      )}
+      {choosingPlace && (
+        <PlaceSheet origin={origin} onChange={change} onClose={() => setChoosingPlace(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  last: { alignSelf: 'center', marginBottom: TARGET },
+  mapBeside: {
+    marginTop: space.sm,
+    marginRight: space.xxl,
+    marginBottom: space.lg,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  toggle: { position: 'absolute', bottom: space.xl, alignSelf: 'center' },
+});

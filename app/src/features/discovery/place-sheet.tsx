@@ -1,0 +1,119 @@
+import { useLingui } from '@lingui/react/macro';
+import { MAX_ADDRESS_LENGTH, type Place } from '@tresse/contract/places/schemas';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import type { Refused } from '@/platform/location';
+import { useSettled } from '@/platform/use-settled';
+import { Button } from '@/ui/button';
+import { Ruled } from '@/ui/divider';
+import { SearchField } from '@/ui/field';
+import { useLanguage } from '@/ui/language';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { QueryView } from '@/ui/query-view';
+import { Sheet } from '@/ui/sheet';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import type { ChangeFilters } from './filters';
+import type { Origin } from './use-origin';
+
+interface PlaceSheetProps {
+  origin: Origin;
+  onChange: ChangeFilters;
+  onClose: () => void;
+}
+
+export function PlaceSheet({ origin, onChange, onClose }: PlaceSheetProps): ReactNode {
+  const { t } = useLingui();
+  const language = useLanguage();
+  const [typed, setTyped] = useState('');
+  const [position, setPosition] = useState<Refused | 'waiting'>();
+  const q = useSettled(typed.trim());
+  const towns = api.suggestPlaces.useQuery({ q, language }, { skip: q === '' });
+  const [suggest] = api.suggestPlaces.useLazyQuery();
+
+  function choose(place?: Partial<Place>) {
+    onChange({ place: place?.town, lat: place?.lat, lng: place?.lng });
+    onClose();
+  }
+
+  async function chooseTyped() {
+    const town = typed.trim();
+    if (town === '') return;
+    const { data } = await suggest({ q: town, language }, true);
+    if (data) choose(data.items[0] ?? { town });
+  }
+
+  async function locate() {
+    setPosition('waiting');
+    const refused = await origin.locate();
+    if (refused) setPosition(refused);
+    else choose();
+  }
+
+  const refusals = {
+    denied: t`Tresse is not allowed to use your location. Type your town instead.`,
+    unavailable: t`Your device could not find where you are. Type your town instead.`,
+  };
+  return (
+    <Sheet open tall title={t`Where?`} onClose={onClose}>
+      <SearchField
+        label={t`Town or postcode`}
+        icon={MapPin}
+        autoFocus
+        maxLength={MAX_ADDRESS_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => void chooseTyped()}
+      />
+      {q === '' ? (
+        <>
+          <Button
+            variant="soft"
+            icon={LocateFixed}
+            label={t`Use my location`}
+            busy={position === 'waiting'}
+            onPress={() => void locate()}
+          />
+          {position && position !== 'waiting' && (
+            <Notice tone="danger" icon={MapPinOff} message={refusals[position]} />
+          )}
+        </>
+      ) : (
+        <QueryView
+          query={towns}
+          loading={<SkeletonRows count={3} />}
+          failed={t`Could not look for towns`}
+          empty={{
+            when: ({ items }) => items.length === 0,
+            view: (
+              <ListRow
+                icon={MapPinOff}
+                title={t`Keep “${q}”`}
+                subtitle={t`We do not know this place. Try its postcode, or search without distances.`}
+                onPress={() => choose({ town: q })}
+              />
+            ),
+          }}
+        >
+          {({ items }) => (
+            <Ruled>
+              {items.map((place) => (
+                <ListRow
+                  key={`${place.formattedAddress} ${place.lat}`}
+                  icon={MapPin}
+                  title={place.formattedAddress}
+                  onPress={() => choose(place)}
+                />
+              ))}
+            </Ruled>
+          )}
+        </QueryView>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ProviderCard } from '@tresse/contract/discovery/schemas';
+import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useBreakpoint } from '@/ui/breakpoints';
+import { List } from '@/ui/list';
+import { useSize } from '@/ui/size';
+import { Skeleton } from '@/ui/skeleton';
+import { Row, Stack } from '@/ui/stack';
+import { PHOTO_RATIO, space, widths } from '@/ui/tokens';
+
+import { StylistCard } from './stylist-card';
+
+type StylistGridProps = Pick<
+  ComponentProps<typeof List<ProviderCard>>,
+  'query' | 'failed' | 'empty' | 'header' | 'footer'
+>;
+
+/** The least room for a card and its gap, at the usual text size. */
+const CARD_ROOM = { phone: 160, desk: 220 };
+const MOST_COLUMNS = 4;
+
+export function StylistGrid(props: StylistGridProps): ReactNode {
+  const { medium, gutter } = useBreakpoint();
+  const window = useWindowDimensions();
+  const [{ width }, onLayout] = useSize({ ...window, width: Math.min(window.width, widths.wide) });
+  const room = width - 2 * gutter;
+  const fitting = Math.floor(room / (CARD_ROOM[medium ? 'desk' : 'phone'] * window.fontScale));
+  const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
+  return (
+    <Stack grow onLayout={onLayout}>
+      <List
+        {...props}
+        columns={columns}
+        gap="xl"
+        loading={<CardSkeletons columns={columns} />}
+        renderItem={(stylist, index) => (
+          <StylistCard stylist={stylist} photoWidth={room / columns} priority={index < columns} />
+        )}
+      />
+    </Stack>
+  );
+}
+
+function CardSkeletons({ columns }: { columns: number }) {
+  const { medium } = useBreakpoint();
+  return [0, 1].map((line) => (
+    <Row key={line} gap={medium ? 'xl' : 'md'} style={{ paddingBottom: space.xxxl }}>
+      {Array.from({ length: columns }, (_, column) => (
+        <Stack key={column} grow gap="md">
+          <Skeleton ratio={PHOTO_RATIO} />
+          <Skeleton width="60%" />
+          <Skeleton width="85%" height={space.md} />
+          <Skeleton width="40%" height={space.md} />
+        </Stack>
+      ))}
+    </Row>
+  ));
+}

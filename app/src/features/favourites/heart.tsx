@@ -1,0 +1,59 @@
+import { useLingui } from '@lingui/react/macro';
+import HeartIcon from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+
+import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { api, apiSlice } from '@/platform/api/api';
+import { describeError } from '@/platform/i18n/describe-error';
+import { useMe } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+import { IconButton } from '@/ui/icon-button';
+import { useToast } from '@/ui/toast';
+
+interface HeartProps {
+  stylist: { id: string; displayName: string };
+  /** Over a photo. */
+  raised?: boolean;
+}
+
+/** Keeps a stylist among the favourites. It fills at once, and empties again if the server refuses. */
+export function Heart({ stylist: { id, displayName: name }, raised }: HeartProps): ReactNode {
+  const { t } = useLingui();
+  const role = useMe()?.role;
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const requireSignIn = useRequireSignIn();
+  const { data } = api.listFavouriteIds.useQuery(undefined, {
+    skip: role !== 'client',
+    // A heart is mounted for each card that scrolls into view.
+    refetchOnMountOrArgChange: false,
+  });
+  const [add] = api.addFavourite.useMutation();
+  const [remove] = api.removeFavourite.useMutation();
+  if (role && role !== 'client') return null;
+  const kept = role === 'client' && data !== undefined && data.ids.includes(id);
+
+  async function toggle() {
+    if (!requireSignIn()) return;
+    const guess = dispatch(
+      apiSlice.util.updateQueryData('listFavouriteIds', undefined, ({ ids }) => ({
+        ids: kept ? ids.filter((other) => other !== id) : [...ids, id],
+      })),
+    );
+    const { error } = await (kept ? remove : add)({ id });
+    if (!error) return;
+    guess.undo();
+    toast(describeError(error), 'danger');
+  }
+
+  return (
+    <IconButton
+      icon={HeartIcon}
+      variant={raised ? 'raised' : 'plain'}
+      label={kept ? t`Remove ${name} from favourites` : t`Add ${name} to favourites`}
+      color={kept ? 'accent' : 'ink'}
+      filled={kept}
+      onPress={() => void toggle()}
+    />
+  );
+}
