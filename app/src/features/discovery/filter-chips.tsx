@@ -8,7 +8,7 @@ import House from 'lucide-react-native/icons/house';
 import Radar from 'lucide-react-native/icons/radar';
 import { type ReactNode, useState } from 'react';
 
-import { useSkillName } from '@/features/providers/skill-names';
+import { useSkillNames } from '@/features/providers/skills';
 import { useNow } from '@/platform/clock';
 import { useFlag } from '@/platform/flags';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -37,7 +37,7 @@ export function FilterChips({
 }: FilterChipsProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const skillName = useSkillName();
+  const skillNames = useSkillNames();
   const homeVisits = useFlag('mobileMode');
   const today = format.localDate(useNow());
   const [sheet, setSheet] = useState<'distance' | 'date'>();
@@ -57,7 +57,7 @@ export function FilterChips({
             <Chip
               key={choice ?? 'all'}
               role="radio"
-              label={choice ? skillName(choice) : t`All styles`}
+              label={choice ? skillNames[choice] : t`All styles`}
               selected={choice === skill}
               onPress={() => onChange({ skill: choice })}
             />

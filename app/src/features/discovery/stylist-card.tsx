@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Heart } from '@/features/favourites/heart';
-import { useSkillName } from '@/features/providers/skill-names';
+import { useSkillNames } from '@/features/providers/skills';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
@@ -62,7 +62,7 @@ export function StylistCard({
 function Facts({ stylist }: { stylist: ProviderCard }) {
   const { t } = useLingui();
   const format = useFormat();
-  const skillName = useSkillName();
+  const skillNames = useSkillNames();
   const { distanceKm, lowestPriceCents, nextFreeAt } = stylist;
   const km = distanceKm === null ? undefined : format.number(Math.max(1, distanceKm));
   const price =
@@ -73,7 +73,7 @@ function Facts({ stylist }: { stylist: ProviderCard }) {
         {stylist.displayName}
       </Text>
       <Text variant="small" muted numberOfLines={1}>
-        {stylist.skills.map(skillName).join(', ')}
+        {stylist.skills.map((skill) => skillNames[skill]).join(', ')}
       </Text>
       <Row>
         <Text variant="small" muted numberOfLines={1}>

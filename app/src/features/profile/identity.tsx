@@ -1,7 +1,7 @@
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import type { ReactNode } from 'react';
 
-import { useSkillName } from '@/features/providers/skill-names';
+import { useSkillNames } from '@/features/providers/skills';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -31,13 +31,13 @@ export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
 }
 
 export function Bio({ stylist }: { stylist: ProviderProfile }): ReactNode {
-  const skillName = useSkillName();
+  const skillNames = useSkillNames();
   return (
     <Stack gap="md">
       {stylist.bio ? <Text>{stylist.bio}</Text> : null}
       <Row wrap gap="sm">
         {stylist.skills.map((skill) => (
-          <Badge key={skill} label={skillName(skill)} />
+          <Badge key={skill} label={skillNames[skill]} />
         ))}
       </Row>
     </Stack>

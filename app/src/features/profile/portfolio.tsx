@@ -5,7 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useSkillName } from '@/features/providers/skill-names';
+import { useSkillNames } from '@/features/providers/skills';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Carousel } from '@/ui/carousel';
@@ -23,7 +23,7 @@ import { bookingLink, useCanBook } from './booking-link';
 /** A carousel from edge to edge on a phone, and a row of photos when there is room. */
 export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
-  const skillName = useSkillName();
+  const skillNames = useSkillNames();
   const { medium, wide, gutter } = useBreakpoint();
   const [{ width }, onLayout] = useSize(useWindowDimensions());
   const [turnedTo, setTurnedTo] = useState(0);
@@ -35,7 +35,7 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
   const index = Math.min(turnedTo, count - 1);
   const current = looks[index];
   const abreast = wide ? 4 : 3;
-  const captionOf = (look: PortfolioItem) => look.caption || skillName(look.skill);
+  const captionOf = (look: PortfolioItem) => look.caption || skillNames[look.skill];
 
   function renderPhoto(look: PortfolioItem, position: number) {
     const caption = captionOf(look);
