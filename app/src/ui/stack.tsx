@@ -13,7 +13,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({
-  gap = 'none',
+  gap,
   padding,
   align,
   justify,
@@ -25,7 +25,8 @@ export function Stack({
     <View
       {...rest}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        { alignItems: align, justifyContent: justify },
+        gap && { gap: space[gap] },
         padding && { padding: space[padding] },
         grow && { flex: 1 },
         style,

@@ -25,7 +25,7 @@ export function SearchBar({ q, onSearch, place, onChoosePlace }: SearchBarProps)
   const [typed, setTyped] = useTypedSearch(q, onSearch);
   const where = place ?? t`Anywhere`;
   return (
-    <Row gap="sm" align="stretch" role="search" style={styles.bar}>
+    <Row gap="sm" align="stretch" style={styles.bar}>
       <Stack grow>
         <SearchField
           label={t`Search for a style or a stylist`}
