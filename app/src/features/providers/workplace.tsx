@@ -75,6 +75,8 @@ export function Workplace({ form, saved }: Props): ReactNode {
             onChangeText={(typed) => {
               address.onChangeText(typed);
               setPin(form, null);
+              // The new address may be her home.
+              if (addressText === saved?.addressText) form.set('addressIsPublic', false);
             }}
           />
           {place && <Pin form={form} place={place} isPublic={isPublic} />}
