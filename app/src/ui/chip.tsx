@@ -68,9 +68,10 @@ export function ChipWrap(props: Parameters<typeof Row>[0]): ReactNode {
   return <Row wrap {...props} style={useStyles().wrap} />;
 }
 
-/** One line that scrolls sideways, out to the screen's edges. Put it within the gutters. */
+/** On a phone, one line that scrolls out past the gutters. Wider, it wraps: a mouse cannot swipe. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
-  const { gutter } = useBreakpoint();
+  const { gutter, medium } = useBreakpoint();
+  if (medium) return <ChipWrap>{children}</ChipWrap>;
   return (
     <ScrollView
       horizontal
@@ -155,5 +156,5 @@ const useStyles = makeStyles(({ colors }) => ({
   soft: { backgroundColor: colors.accentSoft },
   narrow: { paddingHorizontal: space.xs },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-  wrap: { columnGap: space.sm },
+  wrap: { flexShrink: 1, columnGap: space.sm },
 }));

@@ -33,6 +33,8 @@ interface ScreenProps extends HeaderProps {
   bleed?: boolean;
   /** Fixed at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** The footer spans a wide screen, instead of keeping a form's width at its end. */
+  wideFooter?: boolean;
   onRefresh?: () => unknown;
   children: ReactNode;
 }
@@ -43,13 +45,14 @@ export function Screen({
   scroll = true,
   bleed = false,
   footer,
+  wideFooter = false,
   onRefresh,
   children,
   ...heading
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { gutter } = useBreakpoint();
+  const { gutter, medium } = useBreakpoint();
   const refresh = useRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   usePageTitle(heading.title);
@@ -57,6 +60,7 @@ export function Screen({
   const column = [styles.column, width !== 'full' && { maxWidth: widths[width] }];
   const padded = [column, { paddingHorizontal: gutter }];
   const bottom = footer ? 0 : insets.bottom;
+  const narrowFooter = medium && !wideFooter && (width === 'wide' || width === 'full');
   const top = header && (
     <View style={padded}>
       <Header {...heading} />
@@ -67,9 +71,11 @@ export function Screen({
       style={[styles.footer, { paddingBottom: space.md + insets.bottom }]}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
-      <Stack gap="sm" style={padded}>
-        {footer}
-      </Stack>
+      <View style={padded}>
+        <Stack gap="sm" style={narrowFooter && styles.atTheEnd}>
+          {footer}
+        </Stack>
+      </View>
     </View>
   ) : null;
 
@@ -144,6 +150,7 @@ function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   column: { width: '100%', alignSelf: 'center' },
+  atTheEnd: { width: '100%', maxWidth: widths.form, alignSelf: 'flex-end' },
   content: { flexGrow: 1 },
   clear: { paddingTop: space.sm },
   header: { minHeight: TARGET + space.lg, paddingVertical: space.sm },

@@ -10,7 +10,7 @@ export interface Cluster extends Point {
 }
 
 const CLOSEST_ZOOM = 14;
-const PIN_ROOM = 64;
+const PIN_ROOM = 60;
 
 /** Indexes the pins once, and gives their clusters at any zoom. */
 export function clustersOf(pins: ProviderPin[]): (zoom: number) => Cluster[] {

@@ -13,11 +13,11 @@ import { useNow } from '@/platform/clock';
 import { useFlag } from '@/platform/flags';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
-import { Chip, ChipStrip } from '@/ui/chip';
+import { Chip, ChipStrip, ChipWrap } from '@/ui/chip';
 import { RadioGroup } from '@/ui/choices';
 import { MonthGrid } from '@/ui/month-grid';
 import { Sheet } from '@/ui/sheet';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 
 import type { ChangeFilters, Filters } from './filters';
 
@@ -52,7 +52,7 @@ export function FilterChips({
   return (
     <Stack>
       <ChipStrip>
-        <Row gap="sm" role="radiogroup" aria-label={t`Skill`}>
+        <ChipWrap role="radiogroup" aria-label={t`Skill`}>
           {[undefined, ...SKILLS].map((choice) => (
             <Chip
               key={choice ?? 'all'}
@@ -62,7 +62,7 @@ export function FilterChips({
               onPress={() => onChange({ skill: choice })}
             />
           ))}
-        </Row>
+        </ChipWrap>
       </ChipStrip>
       <ChipStrip>
         <Chip

@@ -110,7 +110,7 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
           ...clustersAt(zoom).map(markerOf),
         ]}
         onPress={() => setChosen([])}
-        onViewportChange={(viewport) => setZoom(Math.floor(viewport.zoom))}
+        onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom))}
       />
       <Stack align="center" style={styles.over}>
         <View style={styles.panel}>

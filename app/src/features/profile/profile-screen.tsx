@@ -87,6 +87,7 @@ function Profile({ stylist, onRefresh }: { stylist: ProviderProfile; onRefresh: 
       bleed
       width="wide"
       onRefresh={onRefresh}
+      wideFooter
       footer={canBook && <BookingBar stylist={stylist} />}
     >
       {medium ? (
