@@ -1,6 +1,8 @@
 // Stand-ins for what needs a phone, and for the catalogues, which only Metro can gather. Outside
 // production each message carries its English text, so tests read English.
 
+import type * as React from 'react';
+
 jest.mock('@/platform/i18n/load-messages', () => ({ loadMessages: () => Promise.resolve({}) }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -26,7 +28,14 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual<{ View: unknown }>('react-native');
-  return { __esModule: true, default: View, Marker: View, Circle: View };
+  const { Component } = jest.requireActual<typeof React>('react');
+  class NativeMap extends Component<{ children: React.ReactNode }> {
+    animateToRegion = jest.fn();
+    override render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: NativeMap, Marker: View, Circle: View };
 });
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

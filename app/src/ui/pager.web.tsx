@@ -52,6 +52,7 @@ export function Pager<Item>({
         <div
           key={page}
           inert={page !== index}
+          aria-hidden={page !== index}
           style={{
             display: 'grid',
             flex: '0 0 100%',

@@ -4,6 +4,7 @@ import { pass, renderScreen } from '@test/render';
 import { aCard, idOf } from '@test/stylists';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { describeError } from '@/platform/i18n/describe-error';
 import { askForPosition, positionIfAllowed } from '@/platform/location';
 
 import { DiscoverScreen } from './discover-screen';
@@ -96,6 +97,8 @@ test('a heart that could not be saved empties again and says so', async () => {
   await pass(100);
   server.setReachable(false);
   await press('Add Fatou Keita to favourites');
-  expect(await screen.findByText(/connection|offline/i)).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Add Fatou Keita to favourites' })).toBeVisible();
+  expect(await screen.findByText(describeError({ code: 'offline' }))).toBeVisible();
+  expect(
+    await screen.findByRole('button', { name: 'Add Fatou Keita to favourites' }),
+  ).toBeVisible();
 });

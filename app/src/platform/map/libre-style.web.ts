@@ -44,7 +44,7 @@ export function mapStyle(
 
 /** The little of MapLibre's stylesheet that we use. Importing it would hold up every page. */
 export const mapCss = (colors: Colors): string => `
-  .maplibregl-map{position:absolute;inset:0;overflow:hidden}
+  .maplibregl-map{position:absolute;inset:0;overflow:clip}
   .maplibregl-canvas-container{cursor:grab;touch-action:none;user-select:none}
   .maplibregl-canvas,.maplibregl-marker{position:absolute;top:0;left:0}
   .maplibregl-canvas{touch-action:none;outline-offset:-2px}

@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+
+import { jpeg } from '../server/test/pictures/pictures';
+import { expectAccessible } from './support/accessibility';
+import { test } from './support/test';
+
+test.describe('on an empty marketplace', () => {
+  test.use({ ownServer: true });
+
+  test('a visitor narrows the search, and the address keeps it', async ({ make, page }) => {
+    await page.goto('/');
+    await expect(page.getByText('No stylist matches')).toBeVisible();
+    await Promise.all([
+      make.stylist({ displayName: 'Fatou Sow' }),
+      make.stylist({
+        displayName: 'Inès Ba',
+        profile: { skills: ['locs'] },
+        service: { name: 'Retwist', skill: 'locs' },
+      }),
+      make.stylist({ displayName: 'Maya Roux', profile: { addressText: 'Lyon' } }),
+    ]);
+    await page.reload();
+    const cards = page.getByRole('link', { name: /From €50/ });
+    await expect(cards).toHaveCount(3);
+    await expectAccessible(page);
+
+    await page.getByRole('button', { name: 'Place: Anywhere' }).click();
+    await page.getByRole('button', { name: 'Use my location' }).click();
+    await expect(page.getByText('Type your town instead')).toBeVisible();
+    await page.getByRole('searchbox', { name: 'Town or postcode' }).fill('Paris');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('button', { name: 'Place: Paris' })).toBeVisible();
+    await page.getByRole('button', { name: 'Distance' }).click();
+    await page.getByRole('radio', { name: 'Within 10 km' }).click();
+    await expect(cards).toHaveCount(2);
+    await page.getByRole('radio', { name: 'Locs' }).click();
+    await expect(page).toHaveURL(/skill=locs/);
+    await page.reload();
+    await expect(cards).toHaveText([/Inès Ba.*Free today/]);
+
+    await page.getByRole('button', { name: 'Map', exact: true }).click();
+    await expect(page.getByText('Paris', { exact: true })).toHaveCount(2);
+    await page.getByRole('button', { name: 'Stylist, from €50' }).click();
+    await expect(cards).toHaveText([/Inès Ba/]);
+    await expectAccessible(page);
+  });
+});
+
+test('a client keeps a stylist, and books a look from her portfolio', async ({ make, open }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  for (const [caption, serviceId] of [
+    ['Bob', null],
+    ['Mid-back', stylist.service.id],
+  ] as const) {
+    const { id } = await stylist.uploadPhoto(await jpeg());
+    await stylist.addPortfolioItem({ photoId: id, caption, skill: 'braids', serviceId });
+  }
+  const page = await open(client, `/stylists/${stylist.id}`);
+  await page.getByRole('button', { name: 'Add Fatou Sow to favourites' }).click();
+  await expect.poll(() => client.listFavouriteIds()).toEqual({ ids: [stylist.id] });
+  await expectAccessible(page);
+
+  await page.goto('/favourites');
+  await page.getByRole('link', { name: /Fatou Sow/ }).click();
+  await page.getByRole('button', { name: /^Enlarge/ }).click();
+  const viewer = page.getByRole('dialog', { name: 'Photos' });
+  const book = viewer.getByRole('link', { name: 'Book this look' });
+  await expect(viewer.getByText('Bob')).toBeVisible();
+  await expect(book).toBeHidden();
+  await viewer.getByRole('button', { name: 'Next photo' }).click();
+  await expectAccessible(page);
+  await book.click();
+  await expect(page).toHaveURL(`/book/${stylist.id}?serviceId=${stylist.service.id}`);
+});
