@@ -1,18 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  APP_ID = 'app.tresse',
-  EAS_BUILD_PROFILE,
-  EAS_PROJECT_ID,
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_MAPS_API_KEY,
-  GOOGLE_SERVICES_JSON,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.tresse';
+const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const API_URL = process.env.EXPO_PUBLIC_API_URL;
 
-const server = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : undefined;
+const server = API_URL ? new URL(API_URL) : undefined;
 /** Links to the server's pages open in the app. Phones verify that over https only. */
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
-if (EAS_BUILD_PROFILE === 'production' && !linkHost) {
+if (process.env.EAS_BUILD_PROFILE === 'production' && !linkHost) {
   throw new Error('A store build needs EXPO_PUBLIC_API_URL, the https address of your server.');
 }
 
@@ -57,7 +52,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would carry one phone's cached messages and addresses to another.
     allowBackup: false,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -80,13 +75,13 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { bundler: 'metro', output: 'single', lang: 'fr', favicon: './assets/favicon.png' },
-  extra: { hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY), eas: { projectId: EAS_PROJECT_ID } },
+  extra: { hasMapsKey: Boolean(MAPS_KEY), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
     ['expo-localization', { supportedLocales: ['fr', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: INDIGO }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     [
       'expo-splash-screen',
       {
