@@ -3,11 +3,12 @@ import { CURRENCIES, currencyOfCountry } from '@tresse/contract/money/currencies
 import type { Place } from '@tresse/contract/places/schemas';
 import type { Mode, OwnProvider } from '@tresse/contract/providers/schemas';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
 import { useFlag } from '@/platform/flags';
 import { PinPicker } from '@/platform/map/pin-picker';
+import { useSettled } from '@/platform/use-settled';
 import { Button } from '@/ui/button';
 import { RadioGroup, SwitchRow } from '@/ui/choices';
 import { Field } from '@/ui/field';
@@ -23,7 +24,6 @@ import { Text } from '@/ui/text';
 import { pinOf, type ProfileForm, setPin } from './profile-form';
 
 const RADII_KM = [1, 2, 3, 5, 10, 15, 20, 25, 30, 40, 50];
-const TYPING_PAUSE_MS = 300;
 
 interface Props {
   form: ProfileForm;
@@ -105,12 +105,7 @@ export function Workplace({ form, saved }: Props): ReactNode {
 
 /** The town that the gazetteer reads in an address, once she pauses in typing it. */
 function useTownOf(addressText: string): Place | undefined {
-  const typed = addressText.trim();
-  const [q, setQ] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useSettled(addressText.trim());
   const skip = q.length < 2;
   const { data } = api.suggestPlaces.useQuery({ q, limit: 1 }, { skip });
   return skip ? undefined : data?.items[0];
