@@ -35,7 +35,7 @@ test('a stylist applies, fills her menu from templates, is turned down and appli
   await field(page, 'Price: Cornrows').fill('37,50');
   await expectAccessible(page);
   await press(page, 'Add 2 services');
-  await expect(page.getByRole('link', { name: /Knotless braids.*14 options.*€40/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /Knotless braids.*14\soptions.*€40/ })).toBeVisible();
   await expect(page.getByRole('link', { name: /Cornrows.*€37\.50/ })).toBeVisible();
   await expectAccessible(page);
 

@@ -143,7 +143,7 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
     <ListRow
       strong={service.active}
       title={service.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts.flatMap((fact) => (fact ? fact.replace(/ /g, '\u00a0') : [])).join(' · ')}
       trailing={<Text strong={service.active}>{varies ? t`from ${price}` : price}</Text>}
       href={`/studio/services/${service.id}`}
     >

@@ -36,7 +36,7 @@ export function VariantGrid({ form, currency }: Props): ReactNode {
   const columnLabel = (number: number) => t`Length ${number}`;
 
   const columnNames = columns.map(({ id }, index) => (
-    <View key={id} style={asTable && styles.tableCell}>
+    <View key={id} style={styles.columnName}>
       <NameLine
         label={columnLabel(index + 1)}
         {...form.field(`columns.${index}.name`)}
@@ -50,13 +50,9 @@ export function VariantGrid({ form, currency }: Props): ReactNode {
       {isGrid && (
         <Labelled label={t`Lengths`}>
           <Stack gap="sm">
-            {asTable ? (
-              <Row gap="sm" align="flex-start">
-                {columnNames}
-              </Row>
-            ) : (
-              columnNames
-            )}
+            <Row wrap gap="sm" align="flex-start">
+              {columnNames}
+            </Row>
             {columns.length < MAX_GRID_COLUMNS && (
               <AddButton label={t`Add a length`} onPress={edit.addColumn} />
             )}
@@ -155,6 +151,7 @@ function gridEdits(form: Form<ServiceValues>) {
 }
 
 const styles = StyleSheet.create({
+  columnName: { flexGrow: 1, flexBasis: 240 },
   tableCell: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-start' },
   above: { paddingBottom: space.xs },
