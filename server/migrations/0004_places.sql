@@ -34,3 +34,4 @@ create table place_names (
   prominent boolean not null
 );
 create index place_names_by_key on place_names (key);
+create index place_names_worth_a_typo on place_names (key) where weight >= 480;

@@ -1,0 +1,98 @@
+import type { Db } from '../../platform/scope';
+import { rankReadings, type Mention, type Reading } from './choose-place';
+import { keysResembling, placesNamed, placesStartingWith, type PlaceRow } from './queries';
+import { isMeaningful, phrasesOf, readAddress, type Phrase, type Word } from './read-address';
+import { closestSpellings } from './typos';
+
+const SHORTEST_PREFIX = 2;
+const SHORTEST_TYPO = 5;
+const MOST_PHRASES_RESPELT = 4;
+
+/** A whole name comes before a longer one that it starts, unless that town is 100 times larger. */
+const WHOLE_NAME_WEIGHT = 200;
+
+export async function findPlace(db: Db, address: string): Promise<PlaceRow | undefined> {
+  const words = readAddress(address);
+  const mentions = await exactMentions(db, words);
+  const [best] = rankReadings(words, mentions);
+  if (best?.isComplete) return best.place;
+  const [forgiven] = rankReadings(words, [...mentions, ...(await misspeltMentions(db, words))]);
+  return forgiven?.place;
+}
+
+export async function suggestPlaces(db: Db, text: string, limit: number): Promise<PlaceRow[]> {
+  const words = readAddress(text);
+  const mentions = await exactMentions(db, words);
+  const readings = rankReadings(words, mentions);
+  const completions = await completionsOf(db, words, limit);
+
+  if (completions.length === 0 && !readings[0]?.isComplete) {
+    const forgiven = rankReadings(words, [...mentions, ...(await misspeltMentions(db, words))]);
+    return distinct(equallyGood(forgiven).map(({ place }) => place)).slice(0, limit);
+  }
+  const ranked = [
+    ...equallyGood(readings).map((reading) => ({ ...reading.place, weight: weightOf(reading) })),
+    ...completions,
+  ].sort((a, b) => b.weight - a.weight || a.id - b.id);
+  return distinct(ranked).slice(0, limit);
+}
+
+function weightOf({ place, isBareName, isComplete }: Reading): number {
+  if (!isComplete) return 0;
+  return place.weight + (isBareName ? WHOLE_NAME_WEIGHT : 10 * WHOLE_NAME_WEIGHT);
+}
+
+/** A reading that accounts for fewer words than the best is not worth suggesting. */
+const equallyGood = (readings: Reading[]): Reading[] =>
+  readings.filter(({ explained }) => explained === readings[0]?.explained);
+
+const distinct = (places: PlaceRow[]): PlaceRow[] =>
+  places.filter(({ id }, index) => places.findIndex((other) => other.id === id) === index);
+
+async function exactMentions(db: Db, words: Word[]): Promise<Mention[]> {
+  const phrases = phrasesOf(words);
+  return mentionsOf(
+    db,
+    phrases.map((phrase) => ({ phrase, key: phrase.key })),
+  );
+}
+
+/** Tries the longest phrases, since a misspelt name may be followed by its area: "Toulouze France". */
+async function misspeltMentions(db: Db, words: Word[]): Promise<Mention[]> {
+  const suspects = phrasesOf(words)
+    .filter(({ key }) => key.length >= SHORTEST_TYPO && !/\d/.test(key))
+    .filter((phrase) => phrase.words.every(({ role }) => role === 'clear'))
+    .filter(({ words: [first] }) => {
+      const before = words[words.findIndex((word) => word === first) - 1];
+      return !before || before.part !== first?.part || !isMeaningful(before);
+    })
+    .sort((a, b) => b.key.length - a.key.length)
+    .slice(0, MOST_PHRASES_RESPELT);
+
+  const respelt = [];
+  for (const phrase of suspects) {
+    const keys = closestSpellings(phrase.key, await keysResembling(db, phrase.key));
+    respelt.push(...keys.map((key) => ({ phrase, key })));
+  }
+  return mentionsOf(db, respelt);
+}
+
+async function mentionsOf(db: Db, guesses: { phrase: Phrase; key: string }[]): Promise<Mention[]> {
+  if (guesses.length === 0) return [];
+  const places = await placesNamed(db, [...new Set(guesses.map(({ key }) => key))]);
+  return guesses.flatMap(({ phrase, key }) =>
+    places.filter((place) => place.key === key).map((place) => ({ place, phrase })),
+  );
+}
+
+/** Completes a name that is the whole text, or that follows a street: "12 rue Myrha, Par". */
+async function completionsOf(
+  db: Db,
+  words: Word[],
+  limit: number,
+): Promise<(PlaceRow & { weight: number })[]> {
+  const afterStreet = words.slice(words.findLastIndex(({ role }) => role === 'street') + 1);
+  if (afterStreet.some(({ role }) => role === 'runOn')) return [];
+  const prefix = afterStreet.map((word) => word.text).join(' ');
+  return prefix.length >= SHORTEST_PREFIX ? placesStartingWith(db, prefix, limit) : [];
+}
