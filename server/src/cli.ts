@@ -37,7 +37,8 @@ async function serve(settings: Settings): Promise<void> {
   print('Starting Tresse…');
   // Loaded late, so that help and faulty settings are answered at once.
   const { startServer } = await import('./server');
-  const { url, services, stop } = await startServer(settings, { print });
+  const seed = settings.demo ? (await import('./demo/seed')).seedDemo : undefined;
+  const { url, services, stop } = await startServer(settings, { print, seed });
 
   stopOnSignal(stop);
   process.on('unhandledRejection', (err) => services.log.error({ err }, 'unhandled rejection'));

@@ -38,7 +38,7 @@ export function usePushes(): void {
     return onPushOpened(({ path, notificationId }) => {
       router.navigate(path as Href);
       const only = { from: notificationId, to: notificationId };
-      dispatch(api.readNotifications.initiate(only, { track: false }));
+      void dispatch(api.readNotifications.initiate(only, { track: false }));
     });
   }, [dispatch, userId]);
 }

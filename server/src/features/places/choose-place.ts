@@ -17,6 +17,7 @@ export interface Reading {
   isBareName: boolean;
   /** It accounts for every word that is not the street's. */
   isComplete: boolean;
+  isMisspelt: boolean;
 }
 
 /** A misspelt name counts for a little less than one spelt right. */
@@ -62,6 +63,7 @@ function readingOf({ place, phrase }: Mention, address: Address): Reading | unde
     place,
     explained: explained.size + postcode - (place.key === phrase.key ? 0 : TYPO_COST),
     isBareName: phrase.words.length === words.length,
+    isMisspelt: place.key !== phrase.key,
     isComplete: unexplained.length === 0,
   };
 }

@@ -71,7 +71,7 @@ function townsAround(db: Db, { lat, lng }: Point, radiusKm: number) {
   const towns = db
     .selectFrom('places')
     .selectAll()
-    .where('kind', 'in', [sql.lit('town'), sql.lit('arrondissement')])
+    .where(sql<boolean>`kind in ('town', 'arrondissement')`)
     .where('lat', '>=', lat - reach)
     .where('lat', '<=', lat + reach)
     .where(squaredDegrees, '<=', reach ** 2);

@@ -69,20 +69,16 @@ function splitWords(address: string): Word[] {
     .replace(/\b(\d{2})[ .](\d{3})\b(?=[ ,]*(\p{L}*))/gu, (typed, head, tail, next: string) =>
       OPENS_STREET.has(next) ? typed : `${head}${tail}`,
     );
-  return spaced
-    .split(PART_BREAK)
-    .flatMap((stretch, part) =>
-      stretch
-        .split(/\s+/)
-        .flatMap((group) =>
-          wordsOf(group).map((text, index): Word => ({
-            text,
-            role: 'clear',
-            part,
-            joined: index > 0,
-          })),
-        ),
-    );
+  return spaced.split(PART_BREAK).flatMap((stretch, part) =>
+    stretch.split(/\s+/).flatMap((group) =>
+      wordsOf(group).map((text, index): Word => ({
+        text,
+        role: 'clear',
+        part,
+        joined: index > 0,
+      })),
+    ),
+  );
 }
 
 /** A postcode is a part of its own, so it ends the street before it. */

@@ -1,5 +1,6 @@
 import type { Db } from '../../platform/scope';
 import { rankReadings, type Mention, type Reading } from './choose-place';
+import { isInFrance } from './countries';
 import { keysResembling, placesNamed, placesStartingWith, type PlaceRow } from './queries';
 import { isMeaningful, phrasesOf, readAddress, type Phrase, type Word } from './read-address';
 import { closestSpellings } from './typos';
@@ -12,33 +13,48 @@ const MOST_PHRASES_RESPELT = 4;
 const WHOLE_NAME_WEIGHT = 200;
 
 export async function findPlace(db: Db, address: string): Promise<PlaceRow | undefined> {
-  const words = readAddress(address);
-  const mentions = await exactMentions(db, words);
-  const [best] = rankReadings(words, mentions);
-  if (best?.isComplete) return best.place;
-  const [forgiven] = rankReadings(words, [...mentions, ...(await misspeltMentions(db, words))]);
-  return forgiven?.place;
+  const [best] = await readingsOf(db, readAddress(address));
+  return best?.place;
 }
 
 export async function suggestPlaces(db: Db, text: string, limit: number): Promise<PlaceRow[]> {
   const words = readAddress(text);
-  const mentions = await exactMentions(db, words);
-  const readings = rankReadings(words, mentions);
+  const readings = equallyGood(await readingsOf(db, words));
   const completions = await completionsOf(db, words, limit);
+  if (completions.length === 0) return distinct(readings.map(({ place }) => place)).slice(0, limit);
 
-  if (completions.length === 0 && !readings[0]?.isComplete) {
-    const forgiven = rankReadings(words, [...mentions, ...(await misspeltMentions(db, words))]);
-    return distinct(equallyGood(forgiven).map(({ place }) => place)).slice(0, limit);
-  }
   const ranked = [
-    ...equallyGood(readings).map((reading) => ({ ...reading.place, weight: weightOf(reading) })),
+    ...readings.map((reading) => ({ ...reading.place, weight: weightOf(reading) })),
     ...completions,
   ].sort((a, b) => b.weight - a.weight || a.id - b.id);
   return distinct(ranked).slice(0, limit);
 }
 
-function weightOf({ place, isBareName, isComplete }: Reading): number {
+/** Typos are forgiven when the exact spelling finds nothing, or only a small town abroad. */
+async function readingsOf(db: Db, words: Word[]): Promise<Reading[]> {
+  const mentions = await exactMentions(db, words);
+  const exact = rankReadings(words, mentions);
+  const [best] = exact;
+  if (!best?.isComplete) {
+    return rankReadings(words, [...mentions, ...(await misspeltMentions(db, words))]);
+  }
+  if (!best.isBareName || best.place.prominent || isInFrance(best.place.countryCode)) return exact;
+
+  const cities = rankReadings(words, await misspeltMentions(db, words)).filter(
+    ({ place, isBareName }) =>
+      isBareName &&
+      isInFrance(place.countryCode) &&
+      place.weight > best.place.weight + WHOLE_NAME_WEIGHT,
+  );
+  return [
+    ...cities.map((city) => ({ ...city, explained: best.explained, isMisspelt: false })),
+    ...exact,
+  ];
+}
+
+function weightOf({ place, isBareName, isComplete, isMisspelt }: Reading): number {
   if (!isComplete) return 0;
+  if (isMisspelt) return place.weight;
   return place.weight + (isBareName ? WHOLE_NAME_WEIGHT : 10 * WHOLE_NAME_WEIGHT);
 }
 

@@ -22,7 +22,9 @@ export interface Listener {
 /** Takes the port before anything slow is done, so that a clash is reported at once. */
 export async function listen(host: string, port: number): Promise<Listener> {
   let handle: RequestListener = (_request, response) => {
-    response.writeHead(503, { 'content-type': 'application/json', 'retry-after': 1 }).end(STARTING);
+    response
+      .writeHead(503, { 'content-type': 'application/json', 'retry-after': '1' })
+      .end(STARTING);
   };
   const server = createServer((request, response) => handle(request, response));
   // Longer than the minute for which proxies keep a connection, or they would reuse a closed one.

@@ -17,9 +17,7 @@ export async function announce(
   userIds: readonly (string | null)[],
   topics: readonly Topic[],
 ): Promise<void> {
-  await sql`select ${announcing(userIds, topics)}`.execute(
-    scope.db,
-  );
+  await sql`select ${announcing(userIds, topics)}`.execute(scope.db);
 }
 
 /** The same as an expression, which saves a round trip when it is added to another statement. */
