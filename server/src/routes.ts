@@ -5,21 +5,17 @@ import { blocksRoutes } from './features/blocks/routes';
 import { bookingsRoutes } from './features/bookings/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { chatRoutes } from './features/chat/routes';
-import { clientsRoutes } from './features/clients/routes';
 import { curationRoutes } from './features/curation/routes';
-import { dashboardRoutes } from './features/dashboard/routes';
 import { discoveryRoutes } from './features/discovery/routes';
 import { favouritesRoutes } from './features/favourites/routes';
 import { notificationsRoutes } from './features/notifications/routes';
 import { photosRoutes } from './features/photos/routes';
 import { placesRoutes } from './features/places/routes';
 import { portfolioRoutes } from './features/portfolio/routes';
-import { privacyRoutes } from './features/privacy/routes';
 import { providersRoutes } from './features/providers/routes';
 import { reviewsRoutes } from './features/reviews/routes';
 import { servicesRoutes } from './features/services/routes';
 import { systemRoutes } from './features/system/routes';
-import { waitlistRoutes } from './features/waitlist/routes';
 import type { Route } from './platform/http/route';
 
 export const routes: Route[] = [
@@ -38,11 +34,7 @@ export const routes: Route[] = [
   ...portfolioRoutes,
   ...chatRoutes,
   ...blocksRoutes,
-  ...clientsRoutes,
-  ...waitlistRoutes,
   ...favouritesRoutes,
   ...discoveryRoutes,
-  ...dashboardRoutes,
   ...curationRoutes,
-  ...privacyRoutes,
 ];

@@ -30,15 +30,16 @@ export function startWorker(
   }
 
   const sweeper = new Sweeper(services, jobs);
-  let crew = startCrew(database, tasks, log);
+  // graphile-worker fails at every poll when it has no task, as when every job is a sweep.
+  let crew = Object.keys(tasks).length > 0 ? startCrew(database, tasks, log) : undefined;
   let stopping = false;
 
   async function supervise(): Promise<void> {
     for (let tick = 0; !stopping; tick++) {
       // graphile-worker gives up when it cannot record a job's end for too long.
-      if (crew.hasEnded) crew = startCrew(database, tasks, log);
+      if (crew?.hasEnded) crew = startCrew(database, tasks, log);
       sweeper.startDue();
-      if (tick % TICKS_BETWEEN_RESCUES === 0) {
+      if (crew && tick % TICKS_BETWEEN_RESCUES === 0) {
         await rescueJobs(db, crew.workers.id).catch((err: unknown) =>
           log.warn({ err }, 'could not look for abandoned jobs'),
         );
@@ -50,7 +51,7 @@ export function startWorker(
 
   return async () => {
     stopping = true;
-    await Promise.all([supervising, sweeper.finish(), crew.stop()]);
+    await Promise.all([supervising, sweeper.finish(), crew?.stop()]);
   };
 }
 

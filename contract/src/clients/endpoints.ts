@@ -1,3 +1,0 @@
-import type { EndpointTable } from '../endpoint';
-
-export const clientsEndpoints = {} as const satisfies EndpointTable;

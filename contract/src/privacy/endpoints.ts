@@ -1,3 +1,0 @@
-import type { EndpointTable } from '../endpoint';
-
-export const privacyEndpoints = {} as const satisfies EndpointTable;

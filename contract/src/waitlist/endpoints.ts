@@ -1,3 +1,0 @@
-import type { EndpointTable } from '../endpoint';
-
-export const waitlistEndpoints = {} as const satisfies EndpointTable;

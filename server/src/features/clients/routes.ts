@@ -1,3 +1,0 @@
-import type { Route } from '../../platform/http/route';
-
-export const clientsRoutes: Route[] = [];

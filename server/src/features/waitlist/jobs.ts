@@ -1,3 +1,0 @@
-import type { Job } from '../../platform/jobs/job';
-
-export const waitlistJobs: Job[] = [];
