@@ -1,11 +1,28 @@
 import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
-import { Id, text } from '../primitives';
+import { Id, Instant, pageOf, paging, text } from '../primitives';
+
+const Application = v.object({
+  id: Id,
+  displayName: v.string(),
+  town: v.string(),
+  appliedAt: Instant,
+});
+export type Application = v.InferOutput<typeof Application>;
 
 const decision = { method: 'POST', access: 'curator', changes: ['curation', 'provider'] } as const;
 
 export const curationEndpoints = {
+  listApplications: {
+    method: 'GET',
+    path: '/curation/applications',
+    summary: 'Pending applications, oldest first',
+    access: 'curator',
+    input: v.object(paging),
+    output: pageOf(Application),
+    reads: ['curation'],
+  },
   approveProvider: {
     ...decision,
     path: '/curation/providers/:id/approve',

@@ -1,3 +1,10 @@
-import type { Route } from '../../platform/http/route';
+import { favouritesEndpoints as endpoints } from '@tresse/contract/favourites/endpoints';
 
-export const favouritesRoutes: Route[] = [];
+import { route, type Route } from '../../platform/http/route';
+import { addFavourite, listFavouriteIds, removeFavourite } from './keep';
+
+export const favouritesRoutes: Route[] = [
+  route(endpoints.listFavouriteIds, listFavouriteIds),
+  route(endpoints.addFavourite, addFavourite),
+  route(endpoints.removeFavourite, removeFavourite),
+];

@@ -5,6 +5,12 @@ import type { Scope } from '../../platform/scope';
 
 const NO_REVIEWS = [0, 0, 0, 0, 0];
 
+export const averageOf = ({
+  starSum,
+  reviewCount,
+}: Record<'starSum' | 'reviewCount', number | null>): number | null =>
+  starSum && reviewCount ? Math.round((100 * starSum) / reviewCount) / 100 : null;
+
 export async function ratingOf({ db }: Scope, providerId: string): Promise<Rating> {
   const totals = await db
     .selectFrom('ratings')
@@ -12,9 +18,7 @@ export async function ratingOf({ db }: Scope, providerId: string): Promise<Ratin
     .where('providerId', '=', providerId)
     .executeTakeFirst();
   return {
-    ratingAvg: totals?.reviewCount
-      ? Math.round((100 * totals.starSum) / totals.reviewCount) / 100
-      : null,
+    ratingAvg: totals ? averageOf(totals) : null,
     ratingCount: totals?.reviewCount ?? 0,
     ratingBreakdown: totals?.breakdown ?? NO_REVIEWS,
   };
