@@ -79,15 +79,6 @@ export function DiscoverScreen(): ReactNode {
           )}
         </Stack>
       }
-      footer={
-        <Button
-          variant="quiet"
-          compact
-          label={t`How stylists are ranked`}
-          href="/legal/ranking"
-          style={styles.last}
-        />
-      }
     />
   );
 

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CountBadge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -28,9 +27,6 @@ export function TabBar(): ReactNode {
           <TabLink key={tab.href} tab={tab} style={styles.tab}>
             <View style={[styles.pill, tab.current && styles.currentPill]}>
               <Icon icon={tab.icon} color={color} />
-              <View style={styles.badge}>
-                <CountBadge count={tab.unread} />
-              </View>
             </View>
             <Text
               variant="caption"
@@ -67,5 +63,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.full },
   currentPill: { backgroundColor: colors.accentSoft },
-  badge: { position: 'absolute', top: -space.xs, left: space.xxl - space.xxs },
 }));

@@ -3,29 +3,18 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Me } from '@tresse/contract/accounts/schemas';
 import { usePathname } from 'expo-router';
-import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import Flag from 'lucide-react-native/icons/flag';
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
 
 import { useMe } from '@/platform/session/session';
 import type { Glyph } from '@/ui/icon';
 
-import { useUnread } from './use-unread';
-
 export interface Tab {
   href: string;
   label: string;
-  /** The label, with the unread count. */
-  spoken: string;
   icon: Glyph;
-  unread: number;
   current: boolean;
 }
 
@@ -37,60 +26,32 @@ const tab = (href: string, name: MessageDescriptor, icon: Glyph, within?: RegExp
   within,
 });
 
-const MESSAGES = tab('/messages', msg`Messages`, MessageCircle, /^\/messages\//);
-const ACCOUNT = tab(
-  '/account',
-  msg`Account`,
-  CircleUser,
-  /^\/(account|studio|legal|inbox|favourites|curation\/flags)/,
-);
+const ACCOUNT = tab('/account', msg`Account`, CircleUser, /^\/(account|studio|favourites)/);
 
 const FOR_CLIENTS = [
   tab('/', msg`Discover`, Search, /^\/(stylists|book)\//),
   tab('/appointments', msg`Appointments`, CalendarDays, /^\/bookings\//),
-  MESSAGES,
   ACCOUNT,
 ];
 
-const DASHBOARD = tab(
-  '/dashboard',
-  msg({ message: 'Dashboard', context: 'tab' }),
-  LayoutDashboard,
-  /^\/requests/,
-);
+const DASHBOARD = tab('/dashboard', msg`Appointments`, CalendarDays, /^\/bookings\//);
 const APPLICATION = tab('/application', msg`Application`, ClipboardCheck);
-const FOR_STYLISTS = [
-  tab('/calendar', msg`Calendar`, CalendarDays, /^\/bookings\//),
-  MESSAGES,
-  tab('/clients', msg`Clients`, BookUser, /^\/clients\//),
-  ACCOUNT,
-];
 
-const FOR_CURATORS = [
-  tab('/curation', msg`Applications`, ClipboardCheck),
-  tab('/curation/reports', msg({ message: 'Reports', context: 'tab' }), Flag),
-  tab('/curation/accounts', msg`Accounts`, Users),
-  tab('/curation/log', msg`Log`, ScrollText),
-  ACCOUNT,
-];
+const FOR_CURATORS = [tab('/curation', msg`Applications`, ClipboardCheck), ACCOUNT];
 
 function tabsOf(me: Me | undefined) {
   if (me?.role === 'curator') return FOR_CURATORS;
   if (me?.role !== 'provider') return FOR_CLIENTS;
-  return [me.providerStatus === 'approved' ? DASHBOARD : APPLICATION, ...FOR_STYLISTS];
+  return [me.providerStatus === 'approved' ? DASHBOARD : APPLICATION, ACCOUNT];
 }
 
 export function useTabs(): Tab[] {
   const { t } = useLingui();
   const pathname = usePathname();
-  const { threads, notifications } = useUnread();
-  const counts = { [MESSAGES.href]: threads, [ACCOUNT.href]: notifications };
 
   return tabsOf(useMe()).map(({ href, name, icon, within }) => {
     const label = t(name);
-    const unread = counts[href] ?? 0;
-    const spoken = unread > 0 ? t`${label}, ${unread} unread` : label;
     const current = pathname === href || Boolean(within?.test(pathname));
-    return { href, label, spoken, icon, unread, current };
+    return { href, label, icon, current };
   });
 }

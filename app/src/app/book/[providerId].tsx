@@ -1,0 +1,1 @@
+export { BookingFlowScreen as default } from '@/features/booking-flow/booking-flow';
