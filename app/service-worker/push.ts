@@ -7,7 +7,7 @@ self.addEventListener('push', (event) => {
   const { title, body, tag, path, notificationId } = event.data.json() as WebPushPayload;
   const data: PushSubject = { path, notificationId };
   // Without `renotify`, a thread's second message would replace the first in silence.
-  const options = { body, tag, data, icon: '/icons/icon-192.png', renotify: true };
+  const options = { body, tag, data, icon: '/icons/192.png', renotify: true };
   event.waitUntil(self.registration.showNotification(title, options));
 });
 
