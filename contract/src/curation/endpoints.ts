@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
 import { Id, Instant, pageOf, paging, text } from '../primitives';
+import { DisputeDraft, NewReport } from './schemas';
 
 const Application = v.object({
   id: Id,
@@ -14,6 +15,21 @@ export type Application = v.InferOutput<typeof Application>;
 const decision = { method: 'POST', access: 'curator', changes: ['curation', 'provider'] } as const;
 
 export const curationEndpoints = {
+  fileReport: {
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report a review, photo, message, profile or booking. It hides nothing by itself',
+    access: 'signedIn',
+    input: NewReport,
+  },
+  disputeNoShow: {
+    method: 'POST',
+    path: '/bookings/:id/dispute',
+    summary: 'Ask a curator to count a no-show as attended',
+    access: 'client',
+    input: v.object({ id: Id, ...DisputeDraft.entries }),
+    changes: ['bookings'],
+  },
   listApplications: {
     method: 'GET',
     path: '/curation/applications',

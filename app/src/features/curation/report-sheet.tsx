@@ -1,0 +1,76 @@
+import { useLingui } from '@lingui/react/macro';
+import {
+  MAX_STATEMENT_LENGTH,
+  REPORT_REASONS,
+  ReportDraft,
+  type ReportReason,
+  type ReportSubject,
+} from '@tresse/contract/curation/schemas';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useForm } from '@/platform/forms/use-form';
+import { RadioGroup } from '@/ui/choices';
+import { Field } from '@/ui/field';
+import { useToast } from '@/ui/toast';
+
+import { FormSheet } from './form-sheet';
+import { REASON_NAMES } from './reasons';
+
+export function useReportTitle(subject: ReportSubject): string {
+  const { t } = useLingui();
+  return {
+    review: t`Report this review`,
+    photo: t`Report this photo`,
+    message: t`Report this message`,
+    profile: t`Report this profile`,
+    booking: t`Report this appointment`,
+  }[subject];
+}
+
+interface ReportSheetProps {
+  subject: ReportSubject;
+  id: string;
+  onClose: () => void;
+}
+
+export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNode {
+  const { t, i18n } = useLingui();
+  const toast = useToast();
+  const title = useReportTitle(subject);
+  const [fileReport] = api.fileReport.useMutation();
+  const form = useForm({
+    schema: ReportDraft,
+    // No reason is chosen for her, and the schema refuses a form without one.
+    defaultValues: { reason: undefined as unknown as ReportReason, text: '' },
+    async onSubmit(draft) {
+      await fileReport({ subject, subjectId: id, ...draft }).unwrap();
+      toast(t`Thank you. A curator will look at it.`);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={title} action={t`Send the report`} form={form} onClose={onClose}>
+      <RadioGroup
+        plain
+        label={t`What is wrong?`}
+        options={REPORT_REASONS.map((value) => ({ value, label: i18n._(REASON_NAMES[value]) }))}
+        value={form.values.reason}
+        error={form.errorOf('reason') && t`Choose a reason.`}
+        onChange={(reason) => form.set('reason', reason)}
+      />
+      <Field
+        multiline
+        label={t`Details (optional)`}
+        hint={
+          subject === 'message'
+            ? t`Curators will see this message, and none of the others. Its author isn’t told.`
+            : t`Only curators read this. The person isn’t told who reported it.`
+        }
+        limit={MAX_STATEMENT_LENGTH}
+        {...form.field('text')}
+      />
+    </FormSheet>
+  );
+}
