@@ -34,7 +34,7 @@ interface ListProps<Item> extends WaitingProps {
 }
 
 /** An endless list of a paged query, for a Screen with `scroll={false}`. It pads its own sides. */
-export function List<Item extends { id: string }>({
+export function List<Item extends { id: string | number }>({
   empty,
   renderItem,
   header,
@@ -69,7 +69,7 @@ export function List<Item extends { id: string }>({
       {...refresh}
       data={lines}
       extraData={renderItem}
-      keyExtractor={(line) => line[0]?.id ?? ''}
+      keyExtractor={(line) => String(line[0]?.id)}
       renderItem={({ item: line, index: lineIndex }) => (
         <Row
           align="stretch"
@@ -106,7 +106,7 @@ export function List<Item extends { id: string }>({
 }
 
 /** A row that moved while its list was being read can be on two pages. */
-const itemsOf = <Item extends { id: string }>(pages: Page<Item>[]) => [
+const itemsOf = <Item extends { id: string | number }>(pages: Page<Item>[]) => [
   ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
 ];
 

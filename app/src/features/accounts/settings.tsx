@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Me } from '@tresse/contract/accounts/schemas';
 import type { ReactNode } from 'react';
 
+import { PushOffer } from '@/features/notifications/push-offer';
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { SwitchRow } from '@/ui/choices';
@@ -33,6 +34,7 @@ function NotificationSwitch({ enabled }: { enabled: boolean }) {
         onChange={(notificationsEnabled) => void updateMe({ notificationsEnabled })}
       />
       {error && <Notice tone="danger" message={describeError(error)} />}
+      <PushOffer about="settings" />
     </>
   );
 }

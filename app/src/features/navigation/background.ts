@@ -1,12 +1,16 @@
+import { keptDrafts } from '@/features/chat/drafts-slice';
+import { keptOutbox } from '@/features/chat/outbox-slice';
+import { useOutboxSender } from '@/features/chat/use-outbox-sender';
 import { usePushes } from '@/features/notifications/use-pushes';
 import { useLiveUpdates } from '@/platform/socket/use-live-updates';
 import type { KeptSlice } from '@/platform/store/kept-slices';
 
-export const keptSlices: readonly KeptSlice[] = [];
+export const keptSlices: readonly KeptSlice[] = [keptOutbox, keptDrafts];
 
 /** What features keep running, whichever screen is open. */
 export function Background(): null {
   useLiveUpdates();
   usePushes();
+  useOutboxSender();
   return null;
 }

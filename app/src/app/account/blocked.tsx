@@ -1,0 +1,4 @@
+import { BlockedScreen } from '@/features/blocks/blocked-screen';
+import { gated } from '@/features/navigation/role-gate';
+
+export default gated('member', BlockedScreen);

@@ -1,0 +1,4 @@
+import { InboxScreen } from '@/features/notifications/inbox-screen';
+import { gated } from '@/features/navigation/role-gate';
+
+export default gated('member', InboxScreen);

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+
+export const PICTURE_WIDTH = 280;
+
+interface BubbleProps {
+  isMine: boolean;
+  /** The first of a run of messages from one person. */
+  startsRun?: boolean;
+  picture?: ReactNode;
+  text: string;
+  /** The app's own words in the message's place. */
+  isRemark?: boolean;
+  /** The time and the state. */
+  status: ReactNode;
+}
+
+export function Bubble({
+  isMine,
+  startsRun,
+  picture,
+  text,
+  isRemark,
+  status,
+}: BubbleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.bubble,
+        isMine ? styles.mine : styles.theirs,
+        Boolean(picture) && styles.framed,
+        startsRun && styles.apart,
+      ]}
+    >
+      {picture}
+      <Row wrap align="flex-end" style={styles.words}>
+        {text ? (
+          <Text selectable muted={isRemark}>
+            {text}
+          </Text>
+        ) : null}
+        <Row gap="xs" style={styles.status}>
+          {status}
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bubble: { maxWidth: '82%', marginTop: space.xs, borderRadius: radius.sheet, overflow: 'hidden' },
+  mine: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: radius.photo,
+    backgroundColor: colors.accentSoft,
+  },
+  theirs: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: radius.photo,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  framed: { width: PICTURE_WIDTH },
+  apart: { marginTop: space.md },
+  words: { columnGap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
+  status: { marginLeft: 'auto' },
+}));

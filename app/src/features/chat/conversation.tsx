@@ -1,0 +1,122 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Thread } from '@tresse/contract/chat/schemas';
+import { useIsFocused } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactNode, useEffect, useMemo } from 'react';
+
+import { useBlocking } from '@/features/blocks/use-blocking';
+import { api } from '@/platform/api/api';
+import { useInForeground } from '@/platform/connection/use-in-foreground';
+import { useOnline } from '@/platform/connection/use-online';
+import { useMe } from '@/platform/session/session';
+import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { Divider } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
+import { Waiting } from '@/ui/query-view';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+
+import { Composer } from './composer';
+import { MessageList } from './message-list';
+import { NextAppointment } from './next-appointment';
+import { dropMessage } from './outbox';
+import { type Outgoing, selectOutbox } from './outbox-slice';
+import { type LoadedHistory, useHistory } from './use-history';
+import { useName } from './use-name';
+
+export function Conversation({ thread }: { thread: Thread }): ReactNode {
+  const { t } = useLingui();
+  const { gutter } = useBreakpoint();
+  const loaded = useHistory(thread.id);
+  const outgoing = useOutgoing(thread.id, loaded.history);
+  useReadReceipt(thread, loaded.history);
+
+  const sides = { paddingHorizontal: gutter };
+  return (
+    <Stack grow>
+      <NextAppointment userId={thread.other.id} />
+      <Divider />
+      {loaded.history?.messages.length || outgoing.length > 0 ? (
+        <MessageList loaded={loaded} outgoing={outgoing} other={thread.other} />
+      ) : (
+        <Stack grow justify="center" style={[sides, { overflow: 'hidden' }]}>
+          {loaded.history ? (
+            <FirstWords thread={thread} />
+          ) : (
+            <Waiting query={loaded.query} loading={<SkeletonRows />} failed={t`Chat unavailable`} />
+          )}
+        </Stack>
+      )}
+      <Divider />
+      <Stack style={[sides, { paddingVertical: space.sm }]}>
+        {thread.closed ? <Closed thread={thread} /> : <Composer threadId={thread.id} />}
+      </Stack>
+    </Stack>
+  );
+}
+
+/** This thread's part of the outbox, which lets go of each message once the history has it. */
+function useOutgoing(threadId: string, history: LoadedHistory['history']): Outgoing[] {
+  const dispatch = useAppDispatch();
+  const outbox = useAppSelector(selectOutbox);
+  const { arrived, outgoing } = useMemo(() => {
+    const messages = history?.messages ?? [];
+    const lastSeq = messages.at(-1)?.seq ?? 0;
+    const own = outbox.filter((message) => message.threadId === threadId);
+    // By id too: a message can have arrived although its answer was lost.
+    const arrived = own.filter(
+      ({ id, seq = Infinity }) => seq <= lastSeq || messages.some((message) => message.id === id),
+    );
+    return { arrived, outgoing: own.filter((message) => !arrived.includes(message)) };
+  }, [outbox, threadId, history]);
+
+  useEffect(() => {
+    for (const message of arrived) dispatch(dropMessage(message));
+  }, [dispatch, arrived]);
+  return outgoing;
+}
+
+/** A message is read once it is on a screen that someone can see. */
+function useReadReceipt({ id, unreadCount }: Thread, history: LoadedHistory['history']): void {
+  const [readThread] = api.readThread.useMutation();
+  const online = useOnline();
+  const inForeground = useInForeground();
+  const isFocused = useIsFocused();
+  const isDue = online && inForeground && isFocused && unreadCount > 0;
+  const seq = history?.messages.at(-1)?.seq;
+  useEffect(() => {
+    if (isDue && seq) readThread({ id, seq });
+  }, [readThread, isDue, id, seq]);
+}
+
+function FirstWords({ thread }: { thread: Thread }) {
+  const { t } = useLingui();
+  const name = useName(thread.other);
+  const isClient = useMe()?.role === 'client';
+  if (thread.closed) return null;
+  return (
+    <EmptyState
+      icon={MessageCircle}
+      title={t`Write to ${name}`}
+      message={isClient ? t`A photo of your hair or of the style you want helps a lot.` : undefined}
+    />
+  );
+}
+
+function Closed({ thread: { other, closed } }: { thread: Thread }) {
+  const { t } = useLingui();
+  const name = useName(other);
+  const { unblock } = useBlocking(other.id, name);
+  if (closed === 'unavailable') {
+    return <Notice message={t`This conversation can’t receive messages any more.`} />;
+  }
+  return (
+    <Notice
+      message={t`You have blocked ${name}.`}
+      action={{ label: t`Unblock`, onPress: () => void unblock() }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useLingui } from '@lingui/react/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { api, itemsOf } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Badge } from '@/ui/badge';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { Icon } from '@/ui/icon';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+export function NextAppointment({ userId }: { userId: string }): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { gutter } = useBreakpoint();
+  const format = useFormat();
+  const upcoming = api.listBookings.useInfiniteQuery({ view: 'upcoming', userId, limit: 1 });
+  const [booking] = itemsOf(upcoming.currentData);
+  if (!booking) return null;
+  return (
+    <Touchable
+      href={`/bookings/${booking.id}`}
+      feedback="fade"
+      style={[styles.pin, { marginHorizontal: gutter }]}
+    >
+      <Icon icon={CalendarDays} color="accent" label={t`Next appointment`} />
+      <Stack grow>
+        <Text variant="small" strong>
+          {format.dateTime(booking.startAt)}
+        </Text>
+        <Text variant="caption" muted numberOfLines={1}>
+          {booking.serviceName} · {format.price(booking.priceCents, booking.currency)}
+        </Text>
+      </Stack>
+      {booking.status === 'requested' && <Badge tone="caution" label={t`Requested`} />}
+      <Icon icon={ChevronRight} color="inkMuted" />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  pin: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TARGET,
+    marginBottom: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.accentSoft,
+  },
+}));

@@ -1,0 +1,51 @@
+import { useLingui } from '@lingui/react/macro';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+
+import { openPushSettings } from '@/platform/push/push';
+import { useMe } from '@/platform/session/session';
+import { Notice } from '@/ui/notice';
+
+import { requestPushPermission, usePushPermission } from './use-push-permission';
+
+interface PushOfferProps {
+  /** What the person is waiting for. Only `settings` also explains a refusal. */
+  about: 'answer' | 'requests' | 'messages' | 'settings';
+}
+
+/** The system asks only once, so it is asked where the reason is plain, and only after a press. */
+export function PushOffer({ about }: PushOfferProps): ReactNode {
+  const { t } = useLingui();
+  const permission = usePushPermission();
+  if (!useMe()?.notificationsEnabled) return null;
+
+  if (permission === 'askable') {
+    const reasons = {
+      answer: t`Hear as soon as your stylist answers, and get a reminder before your appointment.`,
+      requests: t`Hear of each new request at once: you have 24 hours to answer.`,
+      messages: t`Hear of new messages, even when Tresse is closed.`,
+      settings: t`Get your appointments, reminders and messages on this device.`,
+    };
+    return (
+      <Notice
+        tone="accent"
+        icon={BellRing}
+        message={reasons[about]}
+        action={{
+          label: t`Turn on notifications`,
+          onPress: () => void requestPushPermission().catch(console.warn),
+        }}
+      />
+    );
+  }
+  if (permission !== 'denied' || about !== 'settings') return null;
+  const open = openPushSettings;
+  return (
+    <Notice
+      icon={BellOff}
+      message={t`Notifications are blocked in this device’s settings. If no other device gets them, news of your appointments comes by email.`}
+      action={open ? { label: t`Open settings`, onPress: () => void open() } : undefined}
+    />
+  );
+}
