@@ -1,7 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 
+import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
@@ -15,8 +18,14 @@ export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode
   const { t } = useLingui();
   const { medium } = useBreakpoint();
   const format = useFormat();
+  const requireSignIn = useRequireSignIn();
   const prices = stylist.services.map(({ priceCents }) => priceCents);
   const price = prices.length > 0 ? format.price(Math.min(...prices), stylist.currency) : '';
+
+  function write() {
+    const thread = `/messages/new?userId=${stylist.id}`;
+    if (requireSignIn(thread)) router.push(thread);
+  }
 
   return (
     <Row gap="lg">
@@ -29,6 +38,7 @@ export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode
         </Stack>
       )}
       <Row grow gap="md" style={medium && { maxWidth: widths.form * 0.75 }}>
+        <Button grow variant="secondary" icon={MessageCircle} label={t`Message`} onPress={write} />
         <Button
           grow
           label={t`Book`}

@@ -43,6 +43,12 @@ test.each([/Knotless/, 'Book this look'])('a visitor starts a booking from %s', 
   expect(url()).toBe(`/book/${profile.id}?serviceId=${service.id}`);
 });
 
+test('Message sends a visitor to sign in, and then on to the conversation', async () => {
+  const { url } = await open();
+  fireEvent.press(await screen.findByRole('button', { name: 'Message' }));
+  expect(decodeURIComponent(url())).toContain(`next=/messages/new?userId=${profile.id}`);
+});
+
 test('a stylist sees the menu but is not offered to book', async () => {
   await open({ as: aStylist() });
   expect(await screen.findByText('Knotless')).toBeVisible();
