@@ -1,0 +1,77 @@
+import { useLingui } from '@lingui/react/macro';
+import { type BookEntry, EntryDraft, MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
+import { type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
+import { useForm } from '@/platform/forms/use-form';
+import { useGuardedClose } from '@/platform/forms/use-guarded-close';
+import { newId } from '@/platform/ids';
+import { Button } from '@/ui/button';
+import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+
+interface EntrySheetProps {
+  /** Without one, the sheet adds someone. */
+  entry?: BookEntry;
+  /** What she had searched for: the start of the new name or number. */
+  typed?: string;
+  onSaved?: (entry: BookEntry) => void;
+  onClose: () => void;
+}
+
+export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetProps): ReactNode {
+  const { t } = useLingui();
+  const online = useOnline();
+  const [id] = useState(() => entry?.id ?? newId());
+  const [add] = api.addClient.useMutation();
+  const [update] = api.updateClient.useMutation();
+  const isNumber = /^[\d\s+.]+$/.test(typed);
+  const form = useForm({
+    schema: EntryDraft,
+    guard: false,
+    defaultValues: {
+      name: entry?.name ?? (isNumber ? '' : typed),
+      phone: entry?.phoneText ?? (isNumber ? typed : ''),
+      email: entry?.email ?? '',
+      notes: entry?.notes ?? '',
+    },
+    async onSubmit(draft) {
+      const saved = await (entry ? update : add)({ id, ...draft }).unwrap();
+      onClose();
+      onSaved?.(saved);
+    },
+  });
+  const close = useGuardedClose(form.isDirty, onClose);
+
+  return (
+    <Sheet
+      open
+      title={entry ? t`Edit details` : t`New client`}
+      onClose={close}
+      footer={
+        <>
+          {form.error && <Notice tone="danger" message={form.error} />}
+          <Button
+            label={entry ? t`Save` : t`Add to my book`}
+            busy={form.isSubmitting}
+            disabled={!online && t`You’re offline.`}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Field keypad="name" autoComplete="off" label={t`Name`} {...form.field('name')} />
+      <Field keypad="phone" autoComplete="off" label={t`Phone (optional)`} {...form.field('phone')} />
+      <Field keypad="email" autoComplete="off" label={t`Email (optional)`} {...form.field('email')} />
+      <Field
+        multiline
+        label={t`Private notes`}
+        hint={t`Hair type, colours, sensitivities. Only you see them.`}
+        limit={MAX_NOTES_LENGTH}
+        {...form.field('notes')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_BOOK_ENTRIES } from '@tresse/contract/clients/schemas';
+import type { Input } from '@tresse/contract/endpoint';
+import type { endpoints } from '@tresse/contract/endpoints';
+
+import { notFound, Refusal } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
+import { lockOwnProvider, type ProviderRow } from '../providers/lock';
+import { named } from './names';
+import { readPhone } from './phones';
+import { getClient, type ShownEntry } from './queries';
+
+/** Writes to a book happen one at a time, and reach her other devices. */
+export function changeBook<Result>(
+  call: Call,
+  change: (call: Call, provider: ProviderRow) => Promise<Result>,
+): Promise<Result> {
+  return inTransaction(call, async (call) => {
+    const result = await change(call, await lockOwnProvider(call));
+    await announce(call, [call.caller.id], ['clients', 'bookings']);
+    return result;
+  });
+}
+
+export function addClient(
+  call: Call,
+  { id = randomUUID(), ...draft }: Input<typeof endpoints.addClient>,
+): Promise<ShownEntry> {
+  return changeBook(call, async (call, provider) => {
+    await call.db
+      .insertInto('bookEntries')
+      .values({
+        ...draft,
+        ...named(draft.name),
+        id,
+        providerId: provider.userId,
+        origin: 'typed',
+        phone: requirePhone(draft.phone, provider),
+        createdAt: call.now,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    const { size } = await call.db
+      .selectFrom('bookEntries')
+      .select((eb) => eb.fn.countAll<number>().as('size'))
+      .where('providerId', '=', provider.userId)
+      .executeTakeFirstOrThrow();
+    requireRoomFor(size);
+    return getClient(call, { id });
+  });
+}
+
+export function updateClient(
+  call: Call,
+  { id, name, phone, ...changes }: Input<typeof endpoints.updateClient>,
+): Promise<ShownEntry> {
+  return changeBook(call, async (call, provider) => {
+    const before = await getClient(call, { id });
+    await call.db
+      .updateTable('bookEntries')
+      .set({ ...changes, ...named(name ?? before.name), phone: requirePhone(phone, provider) })
+      .where('id', '=', id)
+      .execute();
+    return getClient(call, { id });
+  });
+}
+
+export function removeClient(call: Call, { id }: { id: string }): Promise<void> {
+  return changeBook(call, async ({ db, caller, now }) => {
+    // Her diary would otherwise hold a visit with no name and no number to call.
+    const open = await db
+      .selectFrom('bookings')
+      .select('id')
+      .where('bookEntryId', '=', id)
+      .where('providerId', '=', caller.id)
+      .where('deadlineAt', '>', now)
+      .where('endAt', '>', now)
+      .executeTakeFirst();
+    if (open) throw new Refusal('client_has_visit');
+    await db
+      .deleteFrom('bookEntries')
+      .where('id', '=', id)
+      .where('providerId', '=', caller.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+  });
+}
+
+export function requireRoomFor(size: number): void {
+  if (size > MAX_BOOK_ENTRIES) {
+    throw new Refusal('limit_reached', { figures: { limit: MAX_BOOK_ENTRIES } });
+  }
+}
+
+/** Undefined leaves the stored number alone, and an empty text removes it. */
+function requirePhone(typed: string | null | undefined, { countryCode }: ProviderRow) {
+  if (!typed) return typed === undefined ? undefined : null;
+  const phone = readPhone(typed, countryCode);
+  if (!phone) throw new Refusal('invalid', { fields: { phone: { code: 'not_phone' } } });
+  return phone;
+}

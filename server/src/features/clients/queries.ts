@@ -1,0 +1,84 @@
+import type { BookEntry } from '@tresse/contract/clients/schemas';
+import type { Input } from '@tresse/contract/endpoint';
+import type { endpoints } from '@tresse/contract/endpoints';
+import type { Page } from '@tresse/contract/primitives';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Answer } from '../../platform/http/route';
+import { notFound } from '../../platform/refusal';
+import type { Call } from '../../platform/scope';
+import { photoOf } from '../photos/select';
+import { wordsOfName } from './names';
+import { showPhone } from './phones';
+
+export type ShownEntry = Answer<BookEntry>;
+
+export async function listClients(
+  call: Call,
+  search: Input<typeof endpoints.listClients>,
+): Promise<Page<ShownEntry>> {
+  const entries = search.q ? ownEntries(call).where(matches(search.q)) : ownEntries(call);
+  const page = await keysetPage(entries, search, {
+    by: ['bookEntries.nameKey', 'bookEntries.id'],
+    direction: 'asc',
+  });
+  return { ...page, items: page.items.map(withPhoneText) };
+}
+
+export async function getClient(call: Call, { id }: { id: string }): Promise<ShownEntry> {
+  return withPhoneText(
+    await ownEntries(call).where('bookEntries.id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+/** A confirmed visit past its deadline is completed, even if its job is late. */
+export const isCompleted = (now: Date): Expression<SqlBool> =>
+  sql`(bookings.status = 'completed' or (bookings.status = 'confirmed' and bookings.deadline_at <= ${now}))`;
+
+function ownEntries({ caller, db, now }: Call) {
+  const overVisits = <Result>(aggregate: string, condition: Expression<unknown>) => sql<Result>`(
+    select ${sql.raw(aggregate)} from bookings where book_entry_id = book_entries.id and ${condition}
+  )`;
+  const isAhead = sql`status = 'confirmed' and end_at > ${now}`;
+  return db
+    .selectFrom('bookEntries')
+    .innerJoin('providers', 'providers.userId', 'bookEntries.providerId')
+    .leftJoin('users', 'users.id', 'bookEntries.userId')
+    .select([
+      'bookEntries.id',
+      'bookEntries.name',
+      'bookEntries.phone',
+      'bookEntries.email',
+      'bookEntries.notes',
+      'bookEntries.userId',
+      'providers.countryCode',
+      photoOf('users.photoId').as('photo'),
+      overVisits<number>('count(*)', isCompleted(now)).as('visits'),
+      overVisits<number>('count(*)', sql`status = 'no_show'`).as('noShows'),
+      overVisits<Date | null>('max(start_at)', isCompleted(now)).as('lastVisitAt'),
+      overVisits<Date | null>('min(start_at)', isAhead).as('nextVisitAt'),
+    ])
+    .where('bookEntries.providerId', '=', caller.id);
+}
+
+/** Every word is in the name, or the text is part of the mail or of the number. */
+function matches(typed: string): Expression<SqlBool> {
+  const words = wordsOfName(typed);
+  const inName = (words.length > 0 ? words : [typed]).map(
+    (word) => sql`strpos(book_entries.name_key, ${word}) > 0`,
+  );
+  const ways = [
+    sql.join(inName, sql` and `),
+    sql`starts_with(book_entries.email, ${typed.toLowerCase()})`,
+  ];
+  // A stored number has no leading zero.
+  const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+  if (digits) ways.push(sql`strpos(book_entries.phone, ${digits}) > 0`);
+  return sql`(${sql.join(ways, sql` or `)})`;
+}
+
+const withPhoneText = <Row extends { phone: string | null; countryCode: string }>(row: Row) => ({
+  ...row,
+  phoneText: row.phone && showPhone(row.phone, row.countryCode),
+});
