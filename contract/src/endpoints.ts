@@ -5,6 +5,7 @@ import { blocksEndpoints } from './blocks/endpoints';
 import { bookingsEndpoints } from './bookings/endpoints';
 import { calendarEndpoints } from './calendar/endpoints';
 import { chatEndpoints } from './chat/endpoints';
+import { clientsEndpoints } from './clients/endpoints';
 import { curationEndpoints } from './curation/endpoints';
 import { discoveryEndpoints } from './discovery/endpoints';
 import { favouritesEndpoints } from './favourites/endpoints';
@@ -34,6 +35,7 @@ export const endpoints = {
   ...portfolioEndpoints,
   ...chatEndpoints,
   ...blocksEndpoints,
+  ...clientsEndpoints,
   ...favouritesEndpoints,
   ...discoveryEndpoints,
   ...curationEndpoints,

@@ -5,6 +5,7 @@ import { blocksRoutes } from './features/blocks/routes';
 import { bookingsRoutes } from './features/bookings/routes';
 import { calendarRoutes } from './features/calendar/routes';
 import { chatRoutes } from './features/chat/routes';
+import { clientsRoutes } from './features/clients/routes';
 import { curationRoutes } from './features/curation/routes';
 import { discoveryRoutes } from './features/discovery/routes';
 import { favouritesRoutes } from './features/favourites/routes';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...portfolioRoutes,
   ...chatRoutes,
   ...blocksRoutes,
+  ...clientsRoutes,
   ...favouritesRoutes,
   ...discoveryRoutes,
   ...curationRoutes,

@@ -79,8 +79,18 @@ function Choices({ onChoose, onAdd }: ChoicesProps) {
       query={api.listClients.useInfiniteQuery({ q })}
       header={
         <>
-          <SearchField label={t`Name or phone`} maxLength={100} value={typed} onChangeText={setTyped} />
-          <Button variant="soft" icon={UserPlus} label={t`New client`} onPress={() => onAdd(typed.trim())} />
+          <SearchField
+            label={t`Name or phone`}
+            maxLength={100}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <Button
+            variant="soft"
+            icon={UserPlus}
+            label={t`New client`}
+            onPress={() => onAdd(typed.trim())}
+          />
         </>
       }
       loading={<SkeletonRows avatar />}

@@ -63,8 +63,18 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       }
     >
       <Field keypad="name" autoComplete="off" label={t`Name`} {...form.field('name')} />
-      <Field keypad="phone" autoComplete="off" label={t`Phone (optional)`} {...form.field('phone')} />
-      <Field keypad="email" autoComplete="off" label={t`Email (optional)`} {...form.field('email')} />
+      <Field
+        keypad="phone"
+        autoComplete="off"
+        label={t`Phone (optional)`}
+        {...form.field('phone')}
+      />
+      <Field
+        keypad="email"
+        autoComplete="off"
+        label={t`Email (optional)`}
+        {...form.field('email')}
+      />
       <Field
         multiline
         label={t`Private notes`}

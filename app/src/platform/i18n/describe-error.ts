@@ -18,6 +18,9 @@ const WORDING: Record<
   not_a_picture: msg`This file isn’t a picture. Choose a JPEG, PNG, WebP or HEIC photo.`,
   file_unreadable: msg`This file can’t be read. Choose a CSV or vCard file.`,
   columns_unknown: msg`This file has no column of names, phone numbers or email addresses.`,
+  file_is_workbook: msg`This is a workbook or an archive. Open it, save it as CSV, then choose that file.`,
+  quote_unclosed: ({ row = 1 }) =>
+    msg`A quotation mark on row ${row} is never closed. Remove it, then try again.`,
   signed_out: msg`Sign in to continue.`,
   wrong_role: msg`This isn’t available with your kind of account.`,
   wrong_origin: msg`Open Tresse at its usual address, then try again.`,
@@ -43,9 +46,11 @@ const WORDING: Record<
   blocked: msg`This isn’t possible, because one of you has blocked the other.`,
   chat_closed: msg`This conversation can’t receive messages any more.`,
   already_reviewed: msg`You’ve already reviewed this appointment.`,
+  client_has_visit: msg`This person has an appointment to come. Cancel it first.`,
   photo_quota_reached: msg`You have no room for more photos. Delete a few first.`,
   too_large: msg`This is too large to send.`,
   picture_too_large: msg`This photo is too large. The limit is 25 MB and 100 megapixels.`,
+  import_too_large: msg`This file is too large. The limit is 25 MB and 10,000 people: split it, or export it without photos.`,
   too_often: ({ retryAfterSeconds = 60 }) => {
     const minutes = Math.max(1, Math.ceil(retryAfterSeconds / 60));
     const hours = Math.ceil(minutes / 60);

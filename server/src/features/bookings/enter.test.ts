@@ -19,6 +19,7 @@ async function bookEntry(provider: Provider, userId?: string) {
       userId,
       origin: 'typed',
       name: 'Tata Mariam',
+      nameKey: 'tata mariam',
       createdAt: market.clock.now(),
     })
     .execute();
