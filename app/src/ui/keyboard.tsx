@@ -29,10 +29,17 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
   return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
 }
 
-/** Shrinks by the keyboard's height. */
+/** Shrinks by the keyboard's height, less the room that its content leaves for the home bar. */
 export function AvoidKeyboard({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // Measured in the window, or the offline banner above would push it under the keyboard.
+      automaticOffset
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}
+    >
       {children}
     </KeyboardAvoidingView>
   );

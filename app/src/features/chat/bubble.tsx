@@ -6,6 +6,8 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
+import { LinkedText } from './linked-text';
+
 export const PICTURE_WIDTH = 280;
 
 interface BubbleProps {
@@ -18,6 +20,8 @@ interface BubbleProps {
   isRemark?: boolean;
   /** The time and the state. */
   status: ReactNode;
+  /** Beside the bubble. */
+  action?: ReactNode;
 }
 
 export function Bubble({
@@ -27,47 +31,52 @@ export function Bubble({
   text,
   isRemark,
   status,
+  action,
 }: BubbleProps): ReactNode {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        styles.bubble,
-        isMine ? styles.mine : styles.theirs,
-        Boolean(picture) && styles.framed,
-        startsRun && styles.apart,
-      ]}
+    <Row
+      justify={isMine ? 'flex-end' : 'flex-start'}
+      style={startsRun ? styles.apart : styles.close}
     >
-      {picture}
-      <Row wrap align="flex-end" style={styles.words}>
-        {text ? (
-          <Text selectable muted={isRemark}>
-            {text}
-          </Text>
-        ) : null}
-        <Row gap="xs" style={styles.status}>
-          {status}
+      <View
+        style={[
+          styles.bubble,
+          isMine ? styles.mine : styles.theirs,
+          Boolean(picture) && styles.framed,
+        ]}
+      >
+        {picture}
+        <Row wrap align="flex-end" style={styles.words}>
+          {text ? (
+            <Text selectable muted={isRemark}>
+              <LinkedText text={text} />
+            </Text>
+          ) : null}
+          <Row gap="xs" style={styles.status}>
+            {status}
+          </Row>
         </Row>
-      </Row>
-    </View>
+      </View>
+      {action}
+    </Row>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bubble: { maxWidth: '82%', marginTop: space.xs, borderRadius: radius.sheet, overflow: 'hidden' },
+  bubble: { maxWidth: '82%', borderRadius: radius.sheet, overflow: 'hidden' },
   mine: {
-    alignSelf: 'flex-end',
     borderBottomRightRadius: radius.photo,
     backgroundColor: colors.accentSoft,
   },
   theirs: {
-    alignSelf: 'flex-start',
     borderBottomLeftRadius: radius.photo,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
   framed: { width: PICTURE_WIDTH },
+  close: { marginTop: space.xs },
   apart: { marginTop: space.md },
   words: { columnGap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
   status: { marginLeft: 'auto' },

@@ -1,10 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Thread } from '@tresse/contract/chat/schemas';
 import { useIsFocused } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { useBlocking } from '@/features/blocks/use-blocking';
+import { ReportSheet } from '@/features/curation/report-sheet';
 import { api } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
@@ -27,11 +29,19 @@ import { type Outgoing, selectOutbox } from './outbox-slice';
 import { type LoadedHistory, useHistory } from './use-history';
 import { useName } from './use-name';
 
-export function Conversation({ thread }: { thread: Thread }): ReactNode {
+interface ConversationProps {
+  thread: Thread;
+  /** While true, the reader is choosing a message to report. */
+  isReporting: boolean;
+  onReported: () => void;
+}
+
+export function Conversation({ thread, isReporting, onReported }: ConversationProps): ReactNode {
   const { t } = useLingui();
   const { gutter } = useBreakpoint();
   const loaded = useHistory(thread.id);
   const outgoing = useOutgoing(thread.id, loaded.history);
+  const [reportedId, setReportedId] = useState<string>();
   useReadReceipt(thread, loaded.history);
 
   const sides = { paddingHorizontal: gutter };
@@ -40,7 +50,12 @@ export function Conversation({ thread }: { thread: Thread }): ReactNode {
       <NextAppointment userId={thread.other.id} />
       <Divider />
       {loaded.history?.messages.length || outgoing.length > 0 ? (
-        <MessageList loaded={loaded} outgoing={outgoing} other={thread.other} />
+        <MessageList
+          loaded={loaded}
+          outgoing={outgoing}
+          other={thread.other}
+          onReport={isReporting ? setReportedId : undefined}
+        />
       ) : (
         <Stack grow justify="center" style={[sides, { overflow: 'hidden' }]}>
           {loaded.history ? (
@@ -52,8 +67,28 @@ export function Conversation({ thread }: { thread: Thread }): ReactNode {
       )}
       <Divider />
       <Stack style={[sides, { paddingVertical: space.sm }]}>
-        {thread.closed ? <Closed thread={thread} /> : <Composer threadId={thread.id} />}
+        {isReporting ? (
+          <Notice
+            icon={Flag}
+            message={t`Choose the message to report. Moderation will see only that one.`}
+            action={{ label: t`Cancel`, onPress: onReported }}
+          />
+        ) : thread.closed ? (
+          <Closed thread={thread} />
+        ) : (
+          <Composer threadId={thread.id} />
+        )}
       </Stack>
+      {reportedId && (
+        <ReportSheet
+          subject="message"
+          id={reportedId}
+          onClose={() => {
+            setReportedId(undefined);
+            onReported();
+          }}
+        />
+      )}
     </Stack>
   );
 }

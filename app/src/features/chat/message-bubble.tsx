@@ -4,12 +4,14 @@ import type { Photo as StoredPhoto } from '@tresse/contract/photos/schemas';
 import { addDays } from '@tresse/contract/time/dates';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -24,6 +26,7 @@ interface MessageBubbleProps {
   from: string | null;
   isRead: boolean;
   onViewPhoto: (photo: StoredPhoto) => void;
+  onReport?: (messageId: string) => void;
 }
 
 /** A panorama or a long screenshot is cropped, and shown whole when pressed. */
@@ -31,11 +34,12 @@ const shownRatio = ({ width, height }: StoredPhoto): number =>
   Math.min(Math.max(width / height, 3 / 4), 16 / 9);
 
 export const MessageBubble = memo(function MessageBubble({
-  message: { text, photo, hidden, senderId, createdAt },
+  message: { id, text, photo, hidden, senderId, createdAt },
   previous,
   from,
   isRead,
   onViewPhoto,
+  onReport,
 }: MessageBubbleProps) {
   const { t } = useLingui();
   const format = useFormat();
@@ -51,6 +55,17 @@ export const MessageBubble = memo(function MessageBubble({
         startsRun={previous?.senderId !== senderId}
         text={isGone ? remark : text}
         isRemark={isGone}
+        action={
+          onReport &&
+          !isGone && (
+            <IconButton
+              icon={Flag}
+              color="danger"
+              label={t`Report this message`}
+              onPress={() => onReport(id)}
+            />
+          )
+        }
         picture={
           photo && (
             <Touchable

@@ -2,11 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import type { Person } from '@tresse/contract/accounts/schemas';
 import type { Message } from '@tresse/contract/chat/schemas';
 import type { Photo } from '@tresse/contract/photos/schemas';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { space } from '@/ui/tokens';
 
@@ -20,19 +22,21 @@ interface MessageListProps {
   loaded: LoadedHistory;
   outgoing: Outgoing[];
   other: Person;
+  /** While given, each of the other person's messages has a flag that calls it. */
+  onReport?: (messageId: string) => void;
 }
 
 type Line = Outgoing | Message;
 const isDelivered = (line: Line | undefined): line is Message => !!line && 'senderId' in line;
 
-/** Someone reading further up is not pulled down by a new message. */
-const FOLLOW = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+/** Someone who has scrolled up further than this is reading, and must not be disturbed. */
+const AWAY = 240;
 
 /** Upside down, so that it opens at the latest message and older pages are added at its end. */
-export function MessageList({ loaded, outgoing, other }: MessageListProps): ReactNode {
+export function MessageList({ loaded, outgoing, other, onReport }: MessageListProps): ReactNode {
   const { t } = useLingui();
   const { gutter } = useBreakpoint();
-  const { history, otherReadSeq, older, loadOlder } = loaded;
+  const { history, otherReadSeq, older, loadOlder, hold } = loaded;
   const otherName = useName(other);
   const list = useRef<FlatList<Line>>(null);
   const [viewed, setViewed] = useState<Photo | null>(null);
@@ -41,32 +45,34 @@ export function MessageList({ loaded, outgoing, other }: MessageListProps): Reac
     [history, outgoing],
   );
 
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
   const justWritten = outgoing.at(-1)?.id;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToOffset({ offset: 0 });
+    if (justWritten) showLatest();
   }, [justWritten]);
 
   function renderLine({ item, index }: { item: Line; index: number }) {
     if (!isDelivered(item)) return <OutgoingBubble message={item} />;
     const previous = lines[index + 1];
+    const isTheirs = item.senderId === other.id;
     return (
       <MessageBubble
         message={item}
         previous={isDelivered(previous) ? previous : undefined}
-        from={item.senderId === other.id ? otherName : null}
-        isRead={item.senderId !== other.id && item.seq <= otherReadSeq}
+        from={isTheirs ? otherName : null}
+        isRead={!isTheirs && item.seq <= otherReadSeq}
         onViewPhoto={setViewed}
+        onReport={isTheirs ? onReport : undefined}
       />
     );
   }
 
   return (
-    <>
+    <View style={styles.fill}>
       <FlatList
         ref={list}
         inverted
         data={lines}
-        extraData={otherReadSeq}
         keyExtractor={({ id }) => id}
         renderItem={renderLine}
         role="log"
@@ -76,8 +82,9 @@ export function MessageList({ loaded, outgoing, other }: MessageListProps): Reac
         tabIndex={0}
         initialNumToRender={15}
         windowSize={9}
-        maintainVisibleContentPosition={FOLLOW}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => hold(nativeEvent.contentOffset.y > AWAY)}
         onEndReachedThreshold={1.5}
         onEndReached={older === 'failed' ? undefined : loadOlder}
         ListFooterComponent={
@@ -94,16 +101,30 @@ export function MessageList({ loaded, outgoing, other }: MessageListProps): Reac
             />
           ) : null
         }
-        style={styles.list}
+        style={styles.fill}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingVertical: space.md }}
       />
+      {loaded.isHeld && (
+        <View style={[styles.latest, { right: gutter }]}>
+          <IconButton
+            icon={ChevronDown}
+            variant="raised"
+            label={loaded.heldBack > 0 ? t`New messages` : t`Latest messages`}
+            count={loaded.heldBack}
+            onPress={showLatest}
+          />
+        </View>
+      )}
       <PhotoViewer
         photos={viewed ? [{ photo: viewed, caption: '' }] : []}
         index={viewed ? 0 : null}
         onClose={() => setViewed(null)}
       />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  latest: { position: 'absolute', bottom: space.sm },
+});

@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Thread } from '@tresse/contract/chat/schemas';
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -85,8 +86,8 @@ function ThreadRow({ thread, openId }: { thread: Thread; openId: string | undefi
   const isOpen = id === openId;
   return (
     <Touchable
-      href={`/messages/${id}`}
-      replace={openId !== undefined}
+      // Beside an open thread the screen stays, and the list with it, scrolled as it was.
+      {...(openId ? { onPress: () => router.setParams({ id }) } : { href: `/messages/${id}` })}
       {...(isOpen && { 'aria-current': true })}
       feedback={isOpen ? 'fade' : 'tint'}
       style={[styles.row, isOpen && styles.open]}

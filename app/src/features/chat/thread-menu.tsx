@@ -3,6 +3,7 @@ import type { Thread } from '@tresse/contract/chat/schemas';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactNode, useState } from 'react';
 
@@ -15,7 +16,15 @@ import { Sheet } from '@/ui/sheet';
 
 import { useName } from './use-name';
 
-export function ThreadMenu({ thread: { other, closed } }: { thread: Thread }): ReactNode {
+interface ThreadMenuProps {
+  thread: Thread;
+  onReport: () => void;
+}
+
+export function ThreadMenu({
+  thread: { other, closed, lastMessage },
+  onReport,
+}: ThreadMenuProps): ReactNode {
   const { t } = useLingui();
   const [isOpen, setOpen] = useState(false);
   const name = useName(other);
@@ -44,6 +53,16 @@ export function ThreadMenu({ thread: { other, closed } }: { thread: Thread }): R
               title={t`Book an appointment`}
               href={`/book/${other.id}`}
               onPress={close}
+            />
+          )}
+          {lastMessage && (
+            <ListRow
+              icon={Flag}
+              title={t`Report a message`}
+              onPress={() => {
+                close();
+                onReport();
+              }}
             />
           )}
           <ListRow

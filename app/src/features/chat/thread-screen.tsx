@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Thread } from '@tresse/contract/chat/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
-import { api } from '@/platform/api/api';
+import { api, itemsOf } from '@/platform/api/api';
+import { errorCodeOf } from '@/platform/api/call-error';
 import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { TwoPane } from '@/ui/panes';
@@ -25,10 +26,19 @@ export function ThreadScreen(): ReactNode {
   const { t } = useLingui();
   const { wide, gutter } = useBreakpoint();
   const query = api.getThread.useQuery({ id });
-  const thread = query.currentData;
+  // The list's copy opens it at once, and lets one write offline in a thread never opened here.
+  const listed = api.listThreads.useInfiniteQueryState({}).currentData;
+  const isMissing = ['not_found', 'invalid'].includes(errorCodeOf(query.error) ?? '');
+  const thread = isMissing
+    ? undefined
+    : (query.currentData ?? itemsOf(listed).find((thread) => thread.id === id));
   const waiting = (
-    <Stack style={{ paddingHorizontal: gutter }}>
-      <Waiting query={query} loading={<SkeletonRows />} failed={t`Chat unavailable`} />
+    <Stack grow justify="center" style={{ paddingHorizontal: gutter }}>
+      <Waiting
+        query={query}
+        loading={<SkeletonRows />}
+        failed={isMissing ? t`Conversation not found` : t`Chat unavailable`}
+      />
     </Stack>
   );
 
@@ -37,13 +47,13 @@ export function ThreadScreen(): ReactNode {
       <Screen title={t`Messages`} actions={<InboxBell />} width="wide" scroll={false}>
         <TwoPane
           list={<ThreadList openId={id} />}
-          detail={thread ? <ThreadPane key={id} thread={thread} /> : null}
+          detail={thread ? <OpenThread key={id} thread={thread} /> : null}
           placeholder={waiting}
         />
       </Screen>
     );
   }
-  if (thread) return <WholeScreenThread key={id} thread={thread} />;
+  if (thread) return <OpenThread key={id} thread={thread} />;
   return (
     <Screen title={t`Messages`} back="/messages" scroll={false}>
       {waiting}
@@ -51,36 +61,40 @@ export function ThreadScreen(): ReactNode {
   );
 }
 
-function WholeScreenThread({ thread }: { thread: Thread }) {
+/** A pane beside the list when wide, else the whole screen. */
+function OpenThread({ thread }: { thread: Thread }) {
+  const { wide, gutter } = useBreakpoint();
   const name = useName(thread.other);
-  return (
-    <Screen
-      title={name}
-      back="/messages"
-      leading={<Avatar name={name} photo={thread.other.photo} size="sm" />}
-      actions={<ThreadMenu thread={thread} />}
-      scroll={false}
-    >
-      <Conversation thread={thread} />
-    </Screen>
+  const [isReporting, setReporting] = useState(false);
+  const avatar = <Avatar name={name} photo={thread.other.photo} size={wide ? 'md' : 'sm'} />;
+  const menu = <ThreadMenu thread={thread} onReport={() => setReporting(true)} />;
+  const conversation = (
+    <Conversation
+      thread={thread}
+      isReporting={isReporting}
+      onReported={() => setReporting(false)}
+    />
   );
-}
 
-function ThreadPane({ thread }: { thread: Thread }) {
-  const { gutter } = useBreakpoint();
-  const name = useName(thread.other);
+  if (!wide) {
+    return (
+      <Screen title={name} back="/messages" leading={avatar} actions={menu} scroll={false}>
+        {conversation}
+      </Screen>
+    );
+  }
   return (
     <>
       <Row gap="md" style={{ paddingHorizontal: gutter, paddingBottom: space.md }}>
-        <Avatar name={name} photo={thread.other.photo} />
+        {avatar}
         <Stack grow>
           <Text variant="heading" level={2} numberOfLines={1}>
             {name}
           </Text>
         </Stack>
-        <ThreadMenu thread={thread} />
+        {menu}
       </Row>
-      <Conversation thread={thread} />
+      {conversation}
     </>
   );
 }

@@ -7,8 +7,8 @@ import type { Query } from '@/ui/query-view';
 
 import { type History, withLatest, withOlder } from './history';
 
-const LATEST = 30;
-const OLDER = 60;
+const LATEST = 50;
+const OLDER = 100;
 
 export interface LoadedHistory {
   /** Undefined until the first page is there. */
@@ -17,6 +17,11 @@ export interface LoadedHistory {
   query: Query<unknown>;
   older: 'idle' | 'loading' | 'failed';
   loadOlder: () => void;
+  /** While held, new messages wait: they would move what is being read, and count as read. */
+  hold: (isHeld: boolean) => void;
+  isHeld: boolean;
+  /** How many are waiting. */
+  heldBack: number;
 }
 
 /** Only the latest page is ever refetched, however far back the reader has scrolled. */
@@ -27,7 +32,12 @@ export function useHistory(threadId: string): LoadedHistory {
 
   const [joined, setJoined] = useState<{ page?: MessagePage; history?: History }>({});
   const [older, setOlder] = useState<LoadedHistory['older']>('idle');
-  if (page && page !== joined.page) setJoined({ page, history: withLatest(joined.history, page) });
+  const [isHeld, hold] = useState(false);
+  // A message that moderation has removed goes at once, wherever the reader is.
+  const mayJoin = !isHeld || page?.revision !== joined.history?.revision;
+  if (page && page !== joined.page && mayJoin) {
+    setJoined({ page, history: withLatest(joined.history, page) });
+  }
 
   async function loadOlder(): Promise<void> {
     const before = joined.history?.messages[0]?.seq;
@@ -54,5 +64,8 @@ export function useHistory(threadId: string): LoadedHistory {
     query,
     older,
     loadOlder: () => void loadOlder(),
+    hold,
+    isHeld,
+    heldBack: (page?.items[0]?.seq ?? 0) - (joined.history?.messages.at(-1)?.seq ?? 0),
   };
 }

@@ -11,6 +11,8 @@ const MAX_AGE = 30 * DAY;
 const BUDGETS = { public: 250_000, personal: 450_000 };
 /** Free times would mislead, a feed's address is a secret, and the rest is of no use offline. */
 const NEVER_KEPT = /^\/(auth|health|places)|\/(slots|calendar-feed)$/;
+/** Scrolling far back in one conversation would push out everything else. */
+const OLDER_MESSAGES = /\/messages\?before=/;
 
 const Answer = v.object({
   url: v.string(),
@@ -57,6 +59,7 @@ export function forgetAnswer(url: string): void {
 
 export function keepAnswer({ method, path, access }: Endpoint, url: string, json: string): void {
   if (method !== 'GET' || access === 'curator' || NEVER_KEPT.test(path)) return;
+  if (OLDER_MESSAGES.test(url)) return;
   const kind = access === 'anyone' ? 'public' : 'personal';
   const others = answers.filter((answer) => answer.url !== url);
   const fresh: Answer[] =
