@@ -19,9 +19,9 @@ export function photoOf(idColumn: string): RawBuilder<Photo | null> {
   )`;
 }
 
-/** Selects, in order, the photos of this array column that are still served. */
-export function photosOf(idsColumn: string): RawBuilder<Photo[]> {
-  const ids = sql.ref(idsColumn);
+/** Selects, in order, the photos of this array column or expression that are still served. */
+export function photosOf(array: string | RawBuilder<unknown>): RawBuilder<Photo[]> {
+  const ids = typeof array === 'string' ? sql.ref(array) : array;
   return sql`(
     select coalesce(json_agg(${AS_JSON} order by array_position(${ids}, shown.id)), '[]')
     from photos shown where shown.id = any(${ids}) and ${IS_SERVED}

@@ -14,6 +14,22 @@ export async function servePhoto(
   call: Call<Caller | null>,
   { id, size: wanted }: { id: string; size: PhotoSize },
 ): Promise<Download> {
+  const { sizes, isPublic } = await findVisiblePhoto(call, id);
+  const size = sizes.includes(wanted) ? wanted : 'large';
+  const body = await readPhotoFile(call, id, size);
+  if (!body) throw notFound();
+  return {
+    body,
+    type: mediaTypeOf(size),
+    cache: isPublic ? PUBLIC_CACHE : PRIVATE_CACHE,
+    etag: `${id}-${size}`,
+  };
+}
+
+export async function findVisiblePhoto(
+  call: Call<Caller | null>,
+  id: string,
+): Promise<{ ownerId: string; sizes: string[]; isPublic: boolean }> {
   const photo = await call.db
     .selectFrom('photos')
     .leftJoin('listedProviders', 'listedProviders.userId', 'photos.ownerId')
@@ -29,14 +45,5 @@ export async function servePhoto(
   const isParty = caller !== null && [photo.ownerId, photo.otherPartyId].includes(caller.id);
   const isCurating = caller?.role === 'curator' && (isListing || photo.reported);
   if (!isPublic && !isParty && !isCurating) throw notFound();
-
-  const size = photo.sizes.includes(wanted) ? wanted : 'large';
-  const body = await readPhotoFile(call, id, size);
-  if (!body) throw notFound();
-  return {
-    body,
-    type: mediaTypeOf(size),
-    cache: isPublic ? PUBLIC_CACHE : PRIVATE_CACHE,
-    etag: `${id}-${size}`,
-  };
+  return { ...photo, isPublic };
 }

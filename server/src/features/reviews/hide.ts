@@ -20,3 +20,14 @@ export function hideReview(scope: Scope, id: string): Promise<void> {
     await announce(scope, [review.providerId, review.clientId], ['reviews', 'provider']);
   });
 }
+
+/** The reply is emptied, not removed, so that she cannot write another. */
+export async function hideReply(scope: Scope, id: string): Promise<void> {
+  const { providerId, clientId } = await scope.db
+    .updateTable('reviews')
+    .set({ reply: '' })
+    .where('id', '=', id)
+    .returning(['providerId', 'clientId'])
+    .executeTakeFirstOrThrow();
+  await announce(scope, [providerId, clientId], ['reviews']);
+}

@@ -1,0 +1,40 @@
+-- What someone reported, or a no-show that its client disputes.
+create table reports (
+  id uuid primary key,
+  subject text not null check (subject in ('review', 'photo', 'message', 'profile', 'booking', 'no_show')),
+  subject_id uuid not null,
+  reporter_id uuid not null references users,
+  -- Whose doing it is. Null for the review of someone who has deleted her account.
+  reported_id uuid references users,
+  -- Null for a dispute.
+  reason text check (reason in ('abusive', 'misleading', 'privacy', 'spam', 'other')),
+  text text not null,
+  -- Null while it is open.
+  outcome text check (outcome in ('hide', 'hide_reply', 'keep', 'dismiss', 'suspend', 'uphold')),
+  created_at timestamptz not null
+);
+create unique index reports_once_each on reports (subject_id, subject, reporter_id) where outcome is null;
+create index reports_open on reports (created_at, id) where outcome is null;
+create index reports_by_reporter on reports (reporter_id);
+create index reports_by_reported on reports (reported_id);
+
+create table curator_actions (
+  id integer generated always as identity primary key,
+  curator_id uuid not null references users,
+  action text not null,
+  -- The account that it concerns, the kind of thing reported, or the flag switched.
+  user_id uuid references users,
+  subject text check (subject in ('review', 'photo', 'message', 'profile', 'booking', 'no_show')),
+  flag text,
+  note text not null default '',
+  at timestamptz not null
+);
+create index curator_actions_by_user on curator_actions (user_id, id) where user_id is not null;
+
+-- Without case or accents.
+create function plain_text(text) returns text language sql immutable parallel safe
+  return lower(regexp_replace(normalize($1, nfd), '[\u0300-\u036f]', '', 'g'));
+
+create index users_by_words on users
+  using gin (plain_text(coalesce(display_name, '') || ' ' || email) gin_trgm_ops);
+create index users_by_arrival on users (created_at, id);

@@ -1,0 +1,58 @@
+import type { Account, AccountDetail } from '@tresse/contract/curation/schemas';
+import type { Page } from '@tresse/contract/primitives';
+import { sql } from 'kysely';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Answer } from '../../platform/http/route';
+import { notFound } from '../../platform/refusal';
+import type { Call } from '../../platform/scope';
+import { photoOf } from '../photos/select';
+
+/** Written as in the index `users_by_words`, so that it answers. */
+const WORDS = sql`plain_text(coalesce(display_name, '') || ' ' || email)`;
+
+/** Every word typed must be part of the name or the address. */
+export function searchAccounts(
+  call: Call,
+  { q, ...paging }: { q: string; cursor?: string; limit: number },
+): Promise<Page<Answer<Account>>> {
+  let found = accounts(call);
+  for (const word of q.split(/\s+/).filter(Boolean)) {
+    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+    found = found.where(WORDS, 'like', sql`plain_text(${pattern})`);
+  }
+  return keysetPage(found, paging, { by: ['users.createdAt', 'users.id'], direction: 'desc' });
+}
+
+export function getAccount(call: Call, { id }: { id: string }): Promise<Answer<AccountDetail>> {
+  return accounts(call)
+    .select([
+      sql<number>`(
+        select count(*)::int from bookings
+        where (client_id = ${id} or provider_id = ${id})
+          and deadline_at > ${call.now} and start_at > ${call.now}
+      )`.as('upcomingBookings'),
+      sql<number>`(select count(*)::int from reports where reported_id = ${id})`.as(
+        'timesReported',
+      ),
+    ])
+    .where('users.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+function accounts({ db, config }: Call) {
+  return db
+    .selectFrom('users')
+    .leftJoin('providers', 'providers.userId', 'users.id')
+    .select(['users.id', 'displayName', 'email', 'users.createdAt', 'status as providerStatus'])
+    .select([
+      photoOf('users.photoId').as('photo'),
+      sql<
+        Account['role']
+      >`case when email = any(${config.curatorEmails}) then 'curator' else role end`.as('role'),
+      sql<Account['suspension']>`case when suspended_at is not null
+        then json_build_object('reason', suspension_reason) end`.as('suspension'),
+    ])
+    .where('deletedAt', 'is', null)
+    .$narrowType<{ email: string }>();
+}

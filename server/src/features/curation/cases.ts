@@ -1,0 +1,88 @@
+import type { Case, CaseDetail, CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
+import type { Page } from '@tresse/contract/primitives';
+import { sql, type RawBuilder } from 'kysely';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Answer } from '../../platform/http/route';
+import { notFound } from '../../platform/refusal';
+import type { Call, Db } from '../../platform/scope';
+import { pendingApplications } from './applications';
+import { readEvidence } from './evidence';
+import { personOf } from './person';
+
+const OUTCOMES: Record<CaseSubject, Outcome[]> = {
+  review: ['keep', 'hide'],
+  photo: ['keep', 'hide'],
+  message: ['keep', 'hide'],
+  profile: ['dismiss', 'suspend'],
+  booking: ['dismiss', 'suspend'],
+  no_show: ['dismiss', 'uphold'],
+};
+
+const STATEMENTS_SHOWN = 50;
+
+/**
+ * The open reports, as `other`, that make one case with the row named `reports`. Two people who
+ * report the same booking complain of each other, so they make two cases.
+ */
+const OF_THE_CASE = sql`reports other
+  where other.outcome is null
+    and (other.subject_id, other.subject) = (reports.subject_id, reports.subject)
+    and other.reported_id is not distinct from reports.reported_id`;
+
+export const idsOfCase = (id: string): RawBuilder<string> =>
+  sql`(select unnest(array(select other.id from ${OF_THE_CASE})) from reports where id = ${id})`;
+
+const openReports = (db: Db) => db.selectFrom('reports').where('outcome', 'is', null);
+
+const IS_FIRST = sql<boolean>`not exists (
+  select from ${OF_THE_CASE} and (other.created_at, other.id) < (reports.created_at, reports.id)
+)`;
+
+const cases = (db: Db) =>
+  openReports(db)
+    .select(['id', 'subject', 'subjectId', 'reportedId', 'reason', 'createdAt'])
+    .select(personOf('reports.reportedId').as('reported'))
+    .select(sql<number>`(select count(*)::int from ${OF_THE_CASE})`.as('reportCount'));
+
+export function listCases(
+  { db }: Call,
+  paging: { cursor?: string; limit: number },
+): Promise<Page<Answer<Case>>> {
+  return keysetPage(cases(db).where(IS_FIRST), paging, {
+    by: ['createdAt', 'id'],
+    direction: 'asc',
+  });
+}
+
+/** A closed case is not found, so a private message is shown for no longer than it takes. */
+export async function getCase(
+  { db }: Call,
+  { id }: { id: string },
+): Promise<Answer<CaseDetail> & { subjectId: string; reportedId: string | null }> {
+  const found = await cases(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const evidence = await readEvidence(db, found);
+  const statements = await openReports(db)
+    .select(['id', 'reason', 'text', 'createdAt', personOf('reports.reporterId').as('reporter')])
+    .where('id', 'in', idsOfCase(id))
+    .orderBy('createdAt')
+    .limit(STATEMENTS_SHOWN)
+    .execute();
+  // Else a rude reply would be a way to have a bad review taken down.
+  const outcomes = OUTCOMES[found.subject].toSpliced(
+    1,
+    0,
+    ...(evidence.reply ? ['hide_reply' as const] : []),
+  );
+  return { ...found, evidence, statements, outcomes };
+}
+
+export function countWaiting({ db }: Call): Promise<{ applications: number; cases: number }> {
+  const count = sql<number>`count(*)::int`.as('count');
+  return db
+    .selectNoFrom([
+      pendingApplications(db).select(count).$asScalar().$notNull().as('applications'),
+      openReports(db).where(IS_FIRST).select(count).$asScalar().$notNull().as('cases'),
+    ])
+    .executeTakeFirstOrThrow();
+}

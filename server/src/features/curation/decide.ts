@@ -1,0 +1,69 @@
+import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
+
+import { Refusal } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
+import { lockBooking } from '../bookings/lock';
+import { takeStep } from '../bookings/step';
+import { hideMessage } from '../chat/hide-message';
+import { notify } from '../notifications/notify';
+import { hidePhotos } from '../photos/audience';
+import { hideReply, hideReview } from '../reviews/hide';
+import { getCase, idsOfCase } from './cases';
+import { record } from './log';
+import { suspend } from './suspend';
+
+interface Verdict {
+  subject: CaseSubject;
+  subjectId: string;
+  userId: string | null;
+  outcome: Outcome;
+  note: string;
+}
+
+export function decideCase(
+  call: Call,
+  { id, outcome, note }: { id: string; outcome: Outcome; note: string },
+): Promise<void> {
+  return inTransaction(call, async (call) => {
+    const { subject, subjectId, reportedId: userId, outcomes } = await getCase(call, { id });
+    if (!outcomes.includes(outcome)) throw new Refusal('not_possible');
+    if (outcome === 'suspend' && !note) {
+      throw new Refusal('invalid', { fields: { note: { code: 'required' } } });
+    }
+
+    // Of two curators who decide at once, the second finds nothing left to close.
+    await call.db
+      .updateTable('reports')
+      .set({ outcome })
+      .where('id', 'in', idsOfCase(id))
+      .where('outcome', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
+
+    await carryOut(call, { subject, subjectId, userId, outcome, note });
+    await record(call, { action: outcome, subject, userId, note });
+  });
+}
+
+async function carryOut(call: Call, verdict: Verdict): Promise<void> {
+  const { subject, subjectId, userId, outcome, note } = verdict;
+  if (subject === 'no_show') await settleDispute(call, subjectId, outcome === 'uphold');
+  else if (outcome === 'suspend' && userId) await suspend(call, userId, note);
+  else if (outcome === 'hide_reply') await hideReply(call, subjectId);
+  else if (outcome === 'hide') await hide(call, verdict);
+}
+
+async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promise<void> {
+  if (subject === 'review') return hideReview(call, subjectId);
+  if (subject === 'message') return hideMessage(call, subjectId);
+  await hidePhotos(call, [subjectId]);
+  await announce(call, [userId], ['me', 'provider', 'portfolio', 'reviews']);
+}
+
+async function settleDispute(call: Call, bookingId: string, upheld: boolean): Promise<void> {
+  const booking = await lockBooking(call, bookingId);
+  await takeStep(call, booking, 'curator', upheld ? 'uphold-dispute' : 'dismiss-dispute');
+  // The step tells the client. The provider's revenue has changed too.
+  if (upheld) await notify(call, { userId: booking.providerId, kind: 'dispute_upheld', bookingId });
+}

@@ -1,0 +1,55 @@
+import type { CaseSubject, LogEntry } from '@tresse/contract/curation/schemas';
+import type { Page } from '@tresse/contract/primitives';
+import type { FlagName } from '@tresse/contract/system/flags';
+
+import { keysetPage } from '../../platform/db/paging';
+import type { Answer } from '../../platform/http/route';
+import type { Call, Scope } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
+import { personOf } from './person';
+
+interface Action {
+  action: LogEntry['action'];
+  userId?: string | null;
+  subject?: CaseSubject;
+  flag?: FlagName;
+  note?: string | null;
+}
+
+/** Call it in the action's own transaction, so that neither exists without the other. */
+export async function record(call: Call, { note, ...action }: Action): Promise<void> {
+  await call.db
+    .insertInto('curatorActions')
+    .values({ ...action, note: note ?? '', curatorId: call.caller.id, at: call.now })
+    .execute();
+  await refreshConsoles(call);
+}
+
+export async function refreshConsoles(scope: Scope): Promise<void> {
+  const { curatorEmails } = scope.config;
+  if (curatorEmails.length === 0) return;
+  const curators = await scope.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', 'in', curatorEmails)
+    .execute();
+  await announce(
+    scope,
+    curators.map(({ id }) => id),
+    ['curation'],
+  );
+}
+
+export function listActions(
+  { db }: Call,
+  { userId, ...paging }: { userId?: string; cursor?: string; limit: number },
+): Promise<Page<Answer<LogEntry>>> {
+  let actions = db
+    .selectFrom('curatorActions')
+    .innerJoin('users as curator', 'curator.id', 'curatorActions.curatorId')
+    .select(['curatorActions.id', 'action', 'subject', 'flag', 'note', 'at'])
+    .select(['curator.email as curatorEmail', personOf('curatorActions.userId').as('person')])
+    .$narrowType<Pick<LogEntry, 'action' | 'flag'>>();
+  if (userId) actions = actions.where('userId', '=', userId);
+  return keysetPage(actions, paging, { by: ['curatorActions.id'], direction: 'desc' });
+}

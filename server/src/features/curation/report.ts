@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import type { NewReport, ReportSubject } from '@tresse/contract/curation/schemas';
+import { sql, type Insertable } from 'kysely';
+
+import type { Reports } from '../../platform/db/schema.generated';
+import { notFound, Refusal } from '../../platform/refusal';
+import { inTransaction, type Call } from '../../platform/scope';
+import { lockOwnBooking } from '../bookings/lock';
+import { takeStep } from '../bookings/step';
+import { belongsTo } from '../bookings/stored';
+import { showPhotosToCurators } from '../photos/audience';
+import { findVisiblePhoto } from '../photos/serve';
+import { refreshConsoles } from './log';
+
+interface Found {
+  reportedId: string | null;
+  /** Photos that curators could not otherwise fetch. */
+  privatePhotoIds?: string[];
+}
+
+/** Each looks through the reporter's eyes, so that a report never reveals what she cannot see. */
+const FIND: Record<ReportSubject, (call: Call, id: string) => Promise<Found>> = {
+  async review({ db, caller }, id) {
+    const { clientId, providerId, reply } = await db
+      .selectFrom('reviews')
+      .select(['clientId', 'providerId', 'reply'])
+      .where('id', '=', id)
+      .where('hidden', '=', false)
+      .executeTakeFirstOrThrow(notFound);
+    // Under her own review, what a client objects to is the reply.
+    return { reportedId: clientId === caller.id && reply ? providerId : clientId };
+  },
+
+  async photo(call, id) {
+    const { ownerId, isPublic } = await findVisiblePhoto(call, id);
+    return { reportedId: ownerId, privatePhotoIds: isPublic ? [] : [id] };
+  },
+
+  async message({ db, caller }, id) {
+    const { senderId, photoId } = await db
+      .selectFrom('messages')
+      .innerJoin('threadMembers', 'threadMembers.threadId', 'messages.threadId')
+      .select(['senderId', 'photoId'])
+      .where('messages.id', '=', id)
+      .where('threadMembers.userId', '=', caller.id)
+      .where('hidden', '=', false)
+      .executeTakeFirstOrThrow(notFound);
+    return { reportedId: senderId, privatePhotoIds: photoId ? [photoId] : [] };
+  },
+
+  profile({ db, caller }, id) {
+    const pair = sql`(provider_id, client_id) in ((${id}, ${caller.id}), (${caller.id}, ${id}))`;
+    return db
+      .selectFrom('users')
+      .select('id as reportedId')
+      .where('id', '=', id)
+      .where('deletedAt', 'is', null)
+      .where(
+        sql<boolean>`(
+          exists (select from listed_providers where user_id = ${id})
+          or exists (select from threads where ${pair})
+          or exists (select from bookings where ${pair})
+        )`,
+      )
+      .executeTakeFirstOrThrow(notFound);
+  },
+
+  async booking({ db, caller }, id) {
+    const { clientId, providerId, photoIds } = await db
+      .selectFrom('bookings')
+      .select(['clientId', 'providerId', 'photoIds'])
+      .where('id', '=', id)
+      .where(belongsTo(caller))
+      .executeTakeFirstOrThrow(notFound);
+    if (clientId === null) throw new Refusal('not_possible');
+    return {
+      reportedId: clientId === caller.id ? providerId : clientId,
+      privatePhotoIds: photoIds,
+    };
+  },
+};
+
+export function fileReport(call: Call, report: NewReport): Promise<void> {
+  return inTransaction(call, async (call) => {
+    const { reportedId, privatePhotoIds = [] } = await FIND[report.subject](call, report.subjectId);
+    if (reportedId === call.caller.id) throw new Refusal('not_possible');
+    await showPhotosToCurators(call, privatePhotoIds);
+    await file(call, { ...report, reportedId });
+  });
+}
+
+export function disputeNoShow(
+  call: Call,
+  { id, text }: { id: string; text: string },
+): Promise<void> {
+  return inTransaction(call, async (call) => {
+    const booking = await lockOwnBooking(call, id);
+    await takeStep(call, booking, 'client', 'dispute', { changes: { disputedAt: call.now } });
+    await file(call, { subject: 'no_show', subjectId: id, reportedId: booking.providerId, text });
+  });
+}
+
+/** Reporting the same thing again, while it is open, replaces what she said. */
+async function file(
+  call: Call,
+  report: Omit<Insertable<Reports>, 'id' | 'reporterId' | 'createdAt'>,
+): Promise<void> {
+  await call.db
+    .insertInto('reports')
+    .values({ ...report, id: randomUUID(), reporterId: call.caller.id, createdAt: call.now })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['subjectId', 'subject', 'reporterId'])
+        .where('outcome', 'is', null)
+        .doUpdateSet({ reason: report.reason, text: report.text }),
+    )
+    .execute();
+  await refreshConsoles(call);
+}
