@@ -4,7 +4,6 @@ import type { FieldValues } from 'react-hook-form';
 
 import { useOnline } from '@/platform/connection/use-online';
 import type { Form } from '@/platform/forms/use-form';
-import { useGuardedClose } from '@/platform/forms/use-guarded-close';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
@@ -29,7 +28,7 @@ export function FormSheet({
 }: FormSheetProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = form.guarded(onClose);
   return (
     <Sheet
       open

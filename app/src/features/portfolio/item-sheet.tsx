@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useSkillOptions } from '@/features/providers/skills';
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
-import { useGuardedClose } from '@/platform/forms/use-guarded-close';
 import { describeError } from '@/platform/i18n/describe-error';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
@@ -42,7 +41,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
       onClose();
     },
   });
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = form.guarded(onClose);
 
   async function askAndRemove() {
     const sure = await confirm({

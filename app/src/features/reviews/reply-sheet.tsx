@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
-import { useGuardedClose } from '@/platform/forms/use-guarded-close';
 import { useOnline } from '@/platform/connection/use-online';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -35,7 +34,7 @@ export function ReplySheet({
       onClose();
     },
   });
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = form.guarded(onClose);
   const name = review.authorName ?? t`Former client`;
 
   return (

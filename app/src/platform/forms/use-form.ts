@@ -18,7 +18,7 @@ import { isCallError } from '../api/call-error';
 import { describeError } from '../i18n/describe-error';
 import { describeProblem } from '../i18n/describe-problem';
 import { useFormat } from '../i18n/use-format';
-import { useLeaveGuard } from './use-leave-guard';
+import { type Guarded, useLeaveGuard } from './use-leave-guard';
 
 interface Options<Values extends FieldValues, Valid> {
   /** The contract's schema, or one built from its entries. */
@@ -53,6 +53,8 @@ export interface Form<Values extends FieldValues> {
   reset: (values?: Values) => void;
   isSubmitting: boolean;
   isDirty: boolean;
+  /** For a form in a Sheet: `onClose={form.guarded(onClose)}`. */
+  guarded: Guarded;
   /** For react-hook-form's own hooks, such as `useFieldArray`. */
   control: Control<Values>;
 }
@@ -91,7 +93,7 @@ export function useForm<Values extends FieldValues, Valid>({
   });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
   const values = useWatch({ control }) as Values;
-  useLeaveGuard(guard && isDirty && !isSubmitting);
+  const guarded = useLeaveGuard(guard && isDirty && !isSubmitting);
 
   const errorOf = (name: string) => {
     const error = get(errors, name) as { message?: string; root?: { message: string } } | undefined;
@@ -148,6 +150,7 @@ export function useForm<Values extends FieldValues, Valid>({
     reset,
     isSubmitting,
     isDirty,
+    guarded,
     control,
   };
 }

@@ -1,9 +1,5 @@
-import { useLeaveQuestion } from './use-leave-question';
+import { useLeaveGuard } from './use-leave-guard';
 
-/** For a form in a Sheet: asks before closing it with unsaved changes. */
-export function useGuardedClose(unsaved: boolean, close: () => void): () => Promise<void> {
-  const mayLeave = useLeaveQuestion();
-  return async () => {
-    if (!unsaved || (await mayLeave())) close();
-  };
-}
+/** @deprecated Use `form.guarded(close)`. */
+export const useGuardedClose = (unsaved: boolean, close: () => void): (() => void) =>
+  useLeaveGuard(unsaved)(close);

@@ -1,18 +1,32 @@
+import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
-import { useLeaveQuestion } from './use-leave-question';
+import { useConfirm } from '@/ui/confirm';
+
 import { useUnloadWarning } from './use-unload-warning';
 
+/** Makes another way out, such as closing a Sheet, ask the same question first. */
+export type Guarded = (leave: () => void) => () => void;
+
 /** Asks before a screen with unsaved changes is left, by a button, a swipe or Android's back. */
-export function useLeaveGuard(unsaved: boolean): void {
+export function useLeaveGuard(unsaved: boolean): Guarded {
+  const { t } = useLingui();
   const navigation = useNavigation();
-  const mayLeave = useLeaveQuestion();
+  const confirm = useConfirm();
+
+  async function ask(leave: () => void) {
+    const isSure = await confirm({
+      title: t`Leave without saving?`,
+      message: t`Your changes will be lost.`,
+      confirmLabel: t`Leave`,
+      cancelLabel: t`Keep editing`,
+      destructive: true,
+    });
+    if (isSure) leave();
+  }
 
   useUnloadWarning(unsaved);
-  usePreventRemove(unsaved, ({ data }) => {
-    void mayLeave().then((leave) => {
-      if (leave) navigation.dispatch(data.action);
-    });
-  });
+  usePreventRemove(unsaved, ({ data }) => void ask(() => navigation.dispatch(data.action)));
+  return (leave) => (unsaved ? () => void ask(leave) : leave);
 }
