@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { Booking } from '../bookings/schemas';
 import type { EndpointTable } from '../endpoint';
-import { ById, Instant, LocalDate, text } from '../primitives';
+import { ById, LocalDate, text } from '../primitives';
+import { Calendar } from './schemas';
 
 export const MAX_CALENDAR_DAYS = 42;
 
@@ -14,16 +14,11 @@ export const calendarEndpoints = {
   getCalendar: {
     method: 'GET',
     path: '/me/calendar',
-    summary: `The visits that take up her diary between two of her dates, ${MAX_CALENDAR_DAYS} days at most`,
+    summary: `Her visits, hours and time off between two of her dates, ${MAX_CALENDAR_DAYS} days at most`,
     access: 'provider',
     input: v.object({ from: LocalDate, to: LocalDate }),
-    output: v.object({
-      timezone: v.string(),
-      bookings: v.array(
-        v.object({ ...Booking.entries, blockedFrom: Instant, blockedUntil: Instant }),
-      ),
-    }),
-    reads: ['bookings'],
+    output: Calendar,
+    reads: ['bookings', 'availability', 'clients'],
   },
   getCalendarFeed: {
     ...feed,

@@ -31,6 +31,24 @@ test('the calendar shows what holds time on her own dates', async () => {
   });
 });
 
+test('the calendar holds her hours, and the time off and extra hours of its dates, even past', async () => {
+  const hours = [{ weekday: 4, start: '09:00', end: '24:00' }];
+  const [provider, other] = await Promise.all([market.provider({ hours }), market.provider()]);
+  for (const stylist of [provider, other]) {
+    for (const date of ['2027-03-27', '2027-03-28', '2027-03-29']) {
+      await stylist.addTimeOff({ from: date, note: date });
+      await stylist.addExtraHours({ date, start: '07:00', end: '08:00' });
+    }
+  }
+  market.clock.advance(28 * DAY);
+
+  expect(await provider.getCalendar({ from: '2027-03-28', to: '2027-03-28' })).toMatchObject({
+    hours,
+    extraHours: [{ date: '2027-03-28', start: '07:00', end: '08:00' }],
+    timeOff: [{ startAt: '2027-03-27T23:00:00.000Z', endAt: '2027-03-28T22:00:00.000Z' }],
+  });
+});
+
 test('two moves and a cancellation keep one UID with a rising sequence', async () => {
   const [client, provider] = await Promise.all([market.client(), market.provider()]);
   const { id } = await market.confirmedBooking(client, provider);

@@ -1,10 +1,12 @@
 import { MAX_CALENDAR_DAYS } from '@tresse/contract/calendar/endpoints';
-import { addDays, daysBetween } from '@tresse/contract/time/dates';
+import type { Calendar } from '@tresse/contract/calendar/schemas';
+import { addDays, daysBetween, wallTimeOfMinute } from '@tresse/contract/time/dates';
 
+import type { Answer } from '../../platform/http/route';
 import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
-import { present, type ShownBooking } from '../bookings/present';
+import { present } from '../bookings/present';
 import { joinedBookings } from '../bookings/queries';
 import { holdsTimeBetween } from '../bookings/stored';
 import { findOwnProvider } from '../providers/lock';
@@ -12,7 +14,7 @@ import { findOwnProvider } from '../providers/lock';
 export async function getCalendar(
   call: Call,
   { from, to }: { from: string; to: string },
-): Promise<{ timezone: string; bookings: ShownBooking[] }> {
+): Promise<Answer<Calendar>> {
   const { caller, db, now } = call;
   const days = daysBetween(from, to) + 1;
   if (days < 1) throw new Refusal('invalid', { fields: { to: { code: 'ends_before_start' } } });
@@ -22,13 +24,45 @@ export async function getCalendar(
     });
 
   const { timezone } = await findOwnProvider(call);
+  const [start, end] = [startOfDate(timezone, from), startOfDate(timezone, addDays(to, 1))];
   const rows = await joinedBookings(db)
     .where('bookings.providerId', '=', caller.id)
-    .where(holdsTimeBetween(startOfDate(timezone, from), startOfDate(timezone, addDays(to, 1))))
+    .where(holdsTimeBetween(start, end))
     .orderBy('bookings.startAt')
+    .execute();
+  const hours = await db
+    .selectFrom('weeklyHours')
+    .select(['weekday', 'startMinute', 'endMinute'])
+    .where('providerId', '=', caller.id)
+    .execute();
+  const extraHours = await db
+    .selectFrom('extraHours')
+    .select(['id', 'date', 'startMinute', 'endMinute'])
+    .where('providerId', '=', caller.id)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .execute();
+  const timeOff = await db
+    .selectFrom('unavailability')
+    .select(['id', 'startAt', 'endAt', 'note'])
+    .where('providerId', '=', caller.id)
+    .where('endAt', '>', start)
+    .where('startAt', '<', end)
+    .orderBy('startAt')
     .execute();
   return {
     timezone,
     bookings: rows.map((row) => present(row, 'provider', now)).filter(({ expired }) => !expired),
+    hours: hours.map(onTheClock),
+    extraHours: extraHours.map(onTheClock),
+    timeOff,
   };
+}
+
+function onTheClock<Row extends { startMinute: number; endMinute: number }>({
+  startMinute,
+  endMinute,
+  ...rest
+}: Row) {
+  return { ...rest, start: wallTimeOfMinute(startMinute), end: wallTimeOfMinute(endMinute) };
 }
