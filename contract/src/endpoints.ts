@@ -17,6 +17,7 @@ import { providersEndpoints } from './providers/endpoints';
 import { reviewsEndpoints } from './reviews/endpoints';
 import { servicesEndpoints } from './services/endpoints';
 import { systemEndpoints } from './system/endpoints';
+import { waitlistEndpoints } from './waitlist/endpoints';
 
 /** The whole API. */
 export const endpoints = {
@@ -30,6 +31,7 @@ export const endpoints = {
   ...servicesEndpoints,
   ...availabilityEndpoints,
   ...bookingsEndpoints,
+  ...waitlistEndpoints,
   ...calendarEndpoints,
   ...reviewsEndpoints,
   ...portfolioEndpoints,

@@ -17,6 +17,7 @@ import { providersRoutes } from './features/providers/routes';
 import { reviewsRoutes } from './features/reviews/routes';
 import { servicesRoutes } from './features/services/routes';
 import { systemRoutes } from './features/system/routes';
+import { waitlistRoutes } from './features/waitlist/routes';
 import type { Route } from './platform/http/route';
 
 export const routes: Route[] = [
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...servicesRoutes,
   ...availabilityRoutes,
   ...bookingsRoutes,
+  ...waitlistRoutes,
   ...calendarRoutes,
   ...reviewsRoutes,
   ...portfolioRoutes,

@@ -6,6 +6,7 @@ import {
   type KnownStep,
 } from '@tresse/contract/bookings/lifecycle';
 
+import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { announceFreedTime } from '../providers/freed-time';
@@ -73,6 +74,9 @@ export async function applyStep(
   if (after.revision !== before.revision) await replanReminders(scope, after);
   if (before.startAt > scope.now && (after.deadlineAt === null || changes.startAt)) {
     await announceFreedTime(scope, before.providerId);
+  }
+  if (step.to === 'completed' && after.clientId) {
+    await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });
   }
   await tell(scope, after, actor, step.tells);
 }

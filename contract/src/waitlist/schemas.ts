@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { BookingRequest, VisitPlace } from '../bookings/schemas';
+import { Photo } from '../photos/schemas';
+import { Id, LocalDate } from '../primitives';
+
+export const MAX_WAITS = 20;
+
+/** The options say how long the visit lasts, and so which freed time fits it. */
+export const WaitRequest = v.object({
+  ...v.pick(BookingRequest, ['serviceId', 'variantId', 'addOnIds', 'place']).entries,
+  /** In the provider's zone. */
+  date: LocalDate,
+});
+export type WaitRequest = v.InferOutput<typeof WaitRequest>;
+
+export const Wait = v.object({
+  id: Id,
+  date: LocalDate,
+  providerId: Id,
+  providerName: v.string(),
+  providerPhoto: v.nullable(Photo),
+  serviceId: Id,
+  serviceName: v.string(),
+  variantId: v.nullable(Id),
+  addOnIds: v.array(Id),
+  place: VisitPlace,
+  /** She was told of a freed time, and nobody has booked that day since. */
+  opened: v.boolean(),
+});
+export type Wait = v.InferOutput<typeof Wait>;

@@ -1,0 +1,19 @@
+import { HOUR } from '@tresse/contract/durations';
+
+import { job, sweep, type Job } from '../../platform/jobs/job';
+import { forgetPastWaits } from './join';
+import { nudgeWhenDue } from './style-due';
+import { tellWaiting } from './tell-waiting';
+
+declare module '../../platform/jobs/job' {
+  interface JobPayloads {
+    'waitlist.timeFreed': { providerId: string };
+    'waitlist.styleDue': { bookingId: string };
+  }
+}
+
+export const waitlistJobs: Job[] = [
+  job('waitlist.timeFreed', tellWaiting),
+  job('waitlist.styleDue', nudgeWhenDue),
+  sweep('waitlist.past', HOUR, forgetPastWaits),
+];

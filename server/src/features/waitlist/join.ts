@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import { instantAt } from '@tresse/contract/time/zones';
+import { MAX_WAITS, type WaitRequest } from '@tresse/contract/waitlist/schemas';
+
+import { notFound, Refusal } from '../../platform/refusal';
+import { inTransaction, type Call, type Scope } from '../../platform/scope';
+import { listSlots } from '../availability/slots';
+import { lockAccount, lockDiary } from '../bookings/lock';
+import { findService, requireQuote } from '../bookings/offer';
+import { eitherBlocks, listWaits } from './queries';
+
+/** Under the diary's lock, so a time freed at this moment is either seen here or told of later. */
+export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: string }> {
+  return inTransaction(call, async (call) => {
+    const { caller, db, now } = call;
+    const { serviceId, date, place } = request;
+    const service = await findService(call, serviceId);
+    const { providerId } = service;
+    if ((await lockAccount(call, caller.id)).deletedAt) throw new Refusal('signed_out');
+    const provider = await lockDiary(call, providerId);
+
+    const variantId = request.variantId ?? undefined;
+    const search = { ...request, variantId, id: providerId, from: date, to: date };
+    const { days } = await listSlots(call, search);
+    const { addOns } = requireQuote(service, provider, request);
+    if (!days[0]?.full) throw new Refusal('not_possible');
+
+    const { items } = await listWaits(call);
+    const others = items.filter((wait) => wait.serviceId !== serviceId || wait.date !== date);
+    if (others.length >= MAX_WAITS) {
+      throw new Refusal('limit_reached', { figures: { limit: MAX_WAITS } });
+    }
+
+    const terms = {
+      variantId: variantId ?? null,
+      addOnIds: addOns.map(({ id }) => id),
+      place,
+      dayStart: new Date(instantAt(date, '00:00', provider.timezone)),
+      dayEnd: new Date(instantAt(date, '24:00', provider.timezone)),
+      createdAt: now,
+      toldAt: null,
+    };
+    const { id, isBlocked } = await db
+      .insertInto('waits')
+      .values({ id: randomUUID(), clientId: caller.id, providerId, serviceId, date, ...terms })
+      .onConflict((same) => same.columns(['clientId', 'serviceId', 'date']).doUpdateSet(terms))
+      .returning(['id', eitherBlocks('waits.clientId', 'waits.providerId').as('isBlocked')])
+      .executeTakeFirstOrThrow();
+    if (isBlocked) throw new Refusal('blocked');
+    return { id };
+  });
+}
+
+export async function leaveWaitlist({ caller, db }: Call, { id }: { id: string }): Promise<void> {
+  await db
+    .deleteFrom('waits')
+    .where('id', '=', id)
+    .where('clientId', '=', caller.id)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function forgetPastWaits({ db, now }: Scope): Promise<void> {
+  await db.deleteFrom('waits').where('dayEnd', '<=', now).execute();
+}

@@ -1,0 +1,51 @@
+import type { Wait } from '@tresse/contract/waitlist/schemas';
+import { sql } from 'kysely';
+
+import type { Call, Scope } from '../../platform/scope';
+import { photoOf } from '../photos/select';
+
+/** Selects whether either of the users in these two columns has blocked the other. */
+export const eitherBlocks = (one: string, other: string) => sql<boolean>`exists (
+  select from blocks
+  where (blocker_id, blocked_id) in (
+    (${sql.ref(one)}, ${sql.ref(other)}), (${sql.ref(other)}, ${sql.ref(one)})
+  )
+)`;
+
+const BOOKED_THAT_DAY = sql`
+  select from bookings
+  where bookings.provider_id = waits.provider_id
+    and bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end`;
+
+/** Once the time she was told of may have gone to someone else, the next one is news again. */
+export const isStillTold = sql<boolean>`(
+  waits.told_at is not null and not exists (${BOOKED_THAT_DAY} and bookings.created_at > waits.told_at)
+)`;
+
+/** The waits that can still lead to a booking, and have not led to one. */
+export function openWaits({ db, now }: Scope) {
+  const isServed = sql<boolean>`exists (
+    ${BOOKED_THAT_DAY} and bookings.client_id = waits.client_id and bookings.created_at > waits.created_at
+  )`;
+  return db
+    .selectFrom('waits')
+    .innerJoin('listedProviders as provider', 'provider.userId', 'waits.providerId')
+    .innerJoin('services', 'services.id', 'waits.serviceId')
+    .where('waits.dayEnd', '>', now)
+    .where('services.active', '=', true)
+    .where((eb) => eb.not(eb.or([isServed, eitherBlocks('waits.clientId', 'waits.providerId')])));
+}
+
+export async function listWaits(call: Call): Promise<{ items: Wait[] }> {
+  const items = await openWaits(call)
+    .select(['waits.id', 'waits.date', 'waits.providerId', 'waits.serviceId'])
+    .select(['waits.variantId', 'waits.addOnIds', 'waits.place', 'services.name as serviceName'])
+    .select(['provider.displayName as providerName', isStillTold.as('opened')])
+    .select(photoOf('provider.photoId').as('providerPhoto'))
+    .where('waits.clientId', '=', call.caller.id)
+    .orderBy('waits.date')
+    .orderBy('waits.id')
+    .$narrowType<{ providerName: string }>()
+    .execute();
+  return { items };
+}

@@ -1,0 +1,194 @@
+import { DAY, MINUTE } from '@tresse/contract/durations';
+import { MAX_WAITS } from '@tresse/contract/waitlist/schemas';
+import { addDays } from '@tresse/contract/time/dates';
+import { describe, expect, test } from 'vitest';
+
+import { testMarketplace } from '../../../test/marketplace';
+import type { Person, Provider, ProviderOptions } from '../../../test/people';
+import { nudgeWhenDue } from './style-due';
+
+const market = testMarketplace();
+
+const THURSDAY = '2027-03-04';
+const TEN = `${THURSDAY}T09:00:00.000Z`;
+const ELEVEN = `${THURSDAY}T10:00:00.000Z`;
+
+/** Open on Thursdays from 10:00 to 12:00, with both hours booked. */
+async function fullDay(options?: ProviderOptions) {
+  const [stylist, holder, waiter] = await Promise.all([
+    market.provider({ hours: [{ weekday: 4, start: '10:00', end: '12:00' }], ...options }),
+    market.client(),
+    market.client(),
+  ]);
+  const first = await market.confirmedBooking(holder, stylist, { startAt: TEN });
+  const second = await market.confirmedBooking(holder, stylist, { startAt: ELEVEN });
+  return { stylist, holder, waiter, first, second };
+}
+
+const join = (client: Person, stylist: Provider, more = {}) =>
+  client.joinWaitlist({ serviceId: stylist.service.id, place: 'salon', date: THURSDAY, ...more });
+
+async function news(client: Person, kind: 'slot_freed' | 'style_due') {
+  await market.runJobs();
+  market.clock.advance(MINUTE);
+  const { items } = await client.listNotifications({ limit: 100 });
+  return items.filter((item) => item.kind === kind);
+}
+
+describe('the waitlist', () => {
+  test('tells those waiting, once and in their language, when a time frees up', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    const french = await market.client({ language: 'fr' });
+    await Promise.all([join(waiter, stylist), join(waiter, stylist), join(french, stylist)]);
+    expect((await waiter.listWaits()).items).toMatchObject([
+      { date: THURSDAY, providerName: 'Fatou Sow', serviceName: 'Box braids', opened: false },
+    ]);
+
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toMatchObject([
+      {
+        title: 'A slot has opened with Fatou Sow',
+        path: `/book/${stylist.id}?serviceId=${stylist.service.id}&date=${THURSDAY}`,
+      },
+    ]);
+    expect(await news(french, 'slot_freed')).toMatchObject([{ body: 'Box braids · jeudi 4 mars' }]);
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: true }]);
+
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('waits for a time long enough for the options chosen', async () => {
+    const addOns = [{ name: 'Wash', priceCents: 2000, durationMin: 30 }];
+    const { stylist, holder, waiter, first, second } = await fullDay({ service: { addOns } });
+    await join(waiter, stylist, { addOnIds: stylist.service.addOns.map(({ id }) => id) });
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('ends for whoever books the day, and goes on for the others', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    const quicker = await market.client();
+    await Promise.all([join(waiter, stylist), join(quicker, stylist)]);
+    await holder.cancelBooking({ id: first.id });
+    await news(waiter, 'slot_freed');
+
+    await market.booking(quicker, stylist, { startAt: TEN });
+    expect((await quicker.listWaits()).items).toEqual([]);
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: false }]);
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(2);
+    expect(await news(quicker, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('hears of longer hours, and of a request that expires', async () => {
+    const { stylist, holder, waiter } = await fullDay();
+    await join(waiter, stylist);
+    await stylist.saveHours({ hours: [{ weekday: 4, start: '10:00', end: '13:00' }] });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+
+    await market.booking(holder, stylist, { startAt: `${THURSDAY}T11:00:00.000Z` });
+    market.clock.advance(DAY);
+    expect(await news(waiter, 'slot_freed')).toHaveLength(2);
+  });
+
+  test('says nothing to someone who left or is blocked', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    const blocker = await market.client();
+    const [{ id }] = await Promise.all([join(waiter, stylist), join(blocker, stylist)]);
+    await expect(blocker.leaveWaitlist({ id })).rejects.toMatchObject({ code: 'not_found' });
+    await waiter.leaveWaitlist({ id });
+    await blocker.blockUser({ id: stylist.id });
+    await expect(join(blocker, stylist)).rejects.toMatchObject({ code: 'blocked' });
+
+    await holder.cancelBooking({ id: first.id });
+    for (const client of [waiter, blocker]) {
+      expect(await news(client, 'slot_freed')).toEqual([]);
+      expect((await client.listWaits()).items).toEqual([]);
+    }
+  });
+
+  test('is only for a full day, and is forgotten once the day is over', async () => {
+    const { stylist, waiter } = await fullDay();
+    const [free, closed, past, tooFar] = ['2027-03-11', '2027-03-05', '2027-02-25', '2027-06-03'];
+    for (const date of [free, closed, past, tooFar]) {
+      await expect(join(waiter, stylist, { date })).rejects.toMatchObject({ code: 'not_possible' });
+    }
+    const { id } = await join(waiter, stylist);
+    market.clock.set(`${THURSDAY}T23:00:00.000Z`);
+    expect((await waiter.listWaits()).items).toEqual([]);
+    await market.runJobs();
+    await expect(waiter.leaveWaitlist({ id })).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  test(`takes ${MAX_WAITS} days from one client`, async () => {
+    const hours = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+      weekday,
+      start: '10:00',
+      end: '11:00',
+    }));
+    const [stylist, client] = await Promise.all([market.provider({ hours }), market.client()]);
+    async function fillAndJoin(days: number) {
+      const date = addDays(THURSDAY, days);
+      await market.confirmedBooking(client, stylist, { startAt: `${date}T09:00:00.000Z` });
+      return join(client, stylist, { date });
+    }
+    for (let days = 0; days < MAX_WAITS; days++) await fillAndJoin(days);
+    await expect(fillAndJoin(MAX_WAITS)).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(join(client, stylist)).resolves.toHaveProperty('id');
+  });
+});
+
+describe('a style that is due', () => {
+  const TWO_WEEKS_ON = new Date(Date.parse(TEN) + 14 * DAY);
+
+  async function visited(redoAfterWeeks: number | null = 2) {
+    const [stylist, client] = await Promise.all([
+      market.provider({ service: { redoAfterWeeks } }),
+      market.client(),
+    ]);
+    const visit = await market.completedBooking(client, stylist, { startAt: TEN });
+    await market.runJobs();
+    return { stylist, client, visit };
+  }
+
+  test('brings one nudge, which leads to booking it again', async () => {
+    const { stylist, client, visit } = await visited();
+    market.clock.set(new Date(+TWO_WEEKS_ON - MINUTE));
+    expect(await news(client, 'style_due')).toEqual([]);
+    expect(await news(client, 'style_due')).toMatchObject([
+      {
+        body: 'Book Box braids again with Fatou Sow.',
+        path: `/book/${stylist.id}?again=${visit.id}`,
+      },
+    ]);
+    await nudgeWhenDue(market.scope, { bookingId: visit.id });
+    market.clock.advance(20 * DAY);
+    expect(await news(client, 'style_due')).toHaveLength(1);
+  });
+
+  test('brings none without a wear time', async () => {
+    const { client } = await visited(null);
+    market.clock.set(TWO_WEEKS_ON);
+    expect(await news(client, 'style_due')).toEqual([]);
+  });
+
+  test.each<[string, (people: { stylist: Provider; client: Person }) => Promise<unknown>]>([
+    [
+      'she has booked the same kind of style elsewhere',
+      async ({ client }) => market.confirmedBooking(client, await market.provider()),
+    ],
+    ['she has blocked the stylist', ({ stylist, client }) => client.blockUser({ id: stylist.id })],
+    [
+      'the service is archived',
+      ({ stylist }) => stylist.archiveService({ id: stylist.service.id }),
+    ],
+  ])('brings none once %s', async (_, change) => {
+    const people = await visited();
+    await change(people);
+    market.clock.set(TWO_WEEKS_ON);
+    expect(await news(people.client, 'style_due')).toEqual([]);
+  });
+});
