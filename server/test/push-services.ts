@@ -37,7 +37,7 @@ export class PushServices {
 
   readonly #phones = new Map<string, Phone>();
   readonly #browsers = new Map<string, Browser & { subscription: BrowserSubscription }>();
-  readonly #tickets = new Map<string, Phone>();
+  readonly #tickets = new Map<string, { error: ExpoError }>();
   readonly #server = createServer((request, response) => {
     void this.#answer(request)
       .catch((): Reply => [400])
@@ -102,7 +102,7 @@ export class PushServices {
       if (Buffer.byteLength(JSON.stringify(message)) > 4096) return expoError('MessageTooBig');
       if (!phone.receiptError) phone.received.push(message);
       const id = randomUUID();
-      this.#tickets.set(id, phone);
+      this.#tickets.set(id, { error: phone.receiptError });
       return { status: 'ok', id };
     });
     return [200, { data: tickets }];
@@ -111,9 +111,9 @@ export class PushServices {
   #receipts({ ids }: { ids: string[] }): Reply {
     if (ids.length > 1000) return expoRefusal('PUSH_TOO_MANY_RECEIPTS');
     const receipts = ids.flatMap((id) => {
-      const phone = this.#tickets.get(id);
-      if (!phone) return [];
-      return [[id, phone.receiptError ? expoError(phone.receiptError) : { status: 'ok' }] as const];
+      const ticket = this.#tickets.get(id);
+      if (!ticket) return [];
+      return [[id, ticket.error ? expoError(ticket.error) : { status: 'ok' }] as const];
     });
     return [200, { data: Object.fromEntries(receipts) }];
   }

@@ -66,7 +66,7 @@ async function checkBatch(scope: Scope): Promise<boolean> {
         .where('updatedAt', '<=', ticket.sentAt)
         .execute();
     }
-    if (outcome.status !== 'refused') await queueAgain(scope, ticket);
+    await queueAgain(scope, ticket, { byMail: outcome.status === 'refused' });
   }
   if (receipts.size > 0) {
     await db
@@ -77,14 +77,15 @@ async function checkBatch(scope: Scope): Promise<boolean> {
   return true;
 }
 
-/** It then goes to that device again or, if no device is left, by mail. */
+/** It goes to that device again, or by mail if the device is gone or would refuse it once more. */
 async function queueAgain(
   { db, now }: Scope,
   { notificationId, deviceId }: { notificationId: number; deviceId: string },
+  { byMail }: { byMail: boolean },
 ): Promise<void> {
   await db
     .updateTable('notifications')
-    .set({ pushedTo: sql`array_remove(pushed_to, ${deviceId})`, deliverAt: now })
+    .set({ pushedTo: sql`array_remove(pushed_to, ${deviceId})`, deliverAt: now, byMail })
     .where('id', '=', notificationId)
     .where('byMail', '=', false)
     .where('readAt', 'is', null)

@@ -4,6 +4,7 @@ import type { Scope } from '../../platform/scope';
 import { mailOf } from './mail';
 import type { Described } from './queries';
 import { drain, finish, retry } from './queue';
+import { wordingOf } from './wording';
 
 /** Mail servers limit the connections of one sender. */
 const AT_ONCE = 5;
@@ -34,7 +35,7 @@ export function sendMails(scope: Scope): Promise<void> {
 
 /** False if it is worth another try. */
 async function send(scope: Scope, row: Described): Promise<boolean> {
-  if (row.email === null) return true;
+  if (row.email === null || row.pushedTo.length > 0 || !wordingOf(row).mailed) return true;
   const mail = mailOf(row, row.email, scope.config.publicUrl);
   try {
     await scope.mailer.send(scope, mail);

@@ -12,6 +12,9 @@ import { wordingOf } from './wording';
 /** A push has 4,096 bytes in all, and a lock screen shows far less. */
 const MAX_BODY_LENGTH = 600;
 
+/** About five minutes of retries. Booking news that has reached no device by then goes by mail. */
+const TRIES_BEFORE_MAIL = 7;
+
 interface Attempt {
   row: Described;
   device: PushDevice;
@@ -81,18 +84,15 @@ async function record(scope: Scope, rows: Described[], attempts: Attempt[]): Pro
     having('gone').map(({ device }) => device.id),
   );
 
-  const unsettled = new Set(having('retry').map(({ row }) => row));
+  const failed = new Set(having('retry').map(({ row }) => row));
   const reached = new Set(having('sent').map(({ row }) => row));
-  const settled = rows.filter((row) => !unsettled.has(row));
-  const missed = settled.filter(
-    (row) => !reached.has(row) && row.pushedTo.length === 0 && wordingOf(row).mailed,
-  );
-  await retry(scope, [...unsettled]);
-  await passToMail(scope, missed);
-  await finish(
-    scope,
-    settled.filter((row) => !missed.includes(row)),
-  );
+  const next = new Map([retry, passToMail, finish].map((step) => [step, [] as Described[]]));
+  for (const row of rows) {
+    const needsMail = !reached.has(row) && row.pushedTo.length === 0 && wordingOf(row).mailed;
+    const mayRetry = failed.has(row) && !(needsMail && row.attempts >= TRIES_BEFORE_MAIL);
+    next.get(mayRetry ? retry : needsMail ? passToMail : finish)?.push(row);
+  }
+  for (const [step, rows] of next) await step(scope, rows);
 }
 
 async function markPushed(
