@@ -6,6 +6,7 @@ import { AddOn, Hair } from '../services/schemas';
 import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 
 export const MAX_WAITING_REQUESTS = 5;
+export const MAX_INSPIRATION_PHOTOS = 3;
 
 /** A total of several prices, in the currency's minor unit. */
 export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2_000_000_000));
@@ -31,7 +32,7 @@ export const BookingRequest = v.object({
   /** The pin of a home visit, if the client moved it. */
   lat: v.nullish(Latitude),
   lng: v.nullish(Longitude),
-  photoIds: photoIds(3),
+  photoIds: photoIds(MAX_INSPIRATION_PHOTOS),
   /** The total that the client saw. If it has changed, she is asked again. */
   expectedPriceCents: v.optional(Amount),
 });

@@ -1,70 +1,52 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ProviderProfile } from '@tresse/contract/providers/schemas';
-import { variantName } from '@tresse/contract/services/quote';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 
+import { ServiceRow } from '@/features/profile/service-row';
 import { describeError } from '@/platform/i18n/describe-error';
-import { useFormat } from '@/platform/i18n/use-format';
-import { RadioChips } from '@/ui/chip';
-import { CheckGroup, RadioGroup } from '@/ui/choices';
+import { Ruled } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 
+import { StepScreen } from './step-screen';
 import type { Choices } from './use-choices';
 
-export function ServiceStep({
-  stylist,
-  choices,
-}: {
-  stylist: ProviderProfile;
-  choices: Choices;
-}): ReactNode {
-  const { t } = useLingui();
-  const format = useFormat();
-  const { service, places, choose } = choices;
-  const option = (
-    item: { id: string; priceCents: number; durationMin: number },
-    label: string,
-  ) => ({
-    value: item.id,
-    label,
-    hint: format.duration(item.durationMin),
-    detail: format.price(item.priceCents, stylist.currency),
-  });
-  const placeNames = { salon: t`At the stylist’s`, client: t`At my home` };
+const AFRESH = {
+  variantId: undefined,
+  addOnIds: undefined,
+  startAt: undefined,
+  step: undefined,
+  again: undefined,
+};
 
+export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
+  const { t } = useLingui();
+  const { stylist, places, lapsed, advance } = choices;
+  const services = places.length > 0 ? stylist.services : [];
   return (
-    <>
-      <RadioGroup
-        label={t`Service`}
-        options={stylist.services.map((item) => option(item, item.name))}
-        value={service?.id}
-        onChange={(serviceId) => choose({ serviceId })}
-      />
-      {service && service.variants.length > 0 && (
-        <RadioGroup
-          label={t`Size and length`}
-          options={service.variants.map((item) => option(item, variantName(item)))}
-          value={choices.variantId}
-          onChange={(variantId) => choose({ variantId })}
+    <StepScreen choices={choices} step={1} title={t`Choose a service`}>
+      {lapsed && <Notice tone="caution" message={describeError({ code: 'service_unavailable' })} />}
+      {services.length === 0 && (
+        <EmptyState
+          icon={CalendarX}
+          title={
+            places.length > 0
+              ? t`No service can be booked yet.`
+              : t`Home visits cannot be booked at the moment.`
+          }
+          action={{ label: t`Find a stylist`, href: '/' }}
         />
       )}
-      {service && service.addOns.length > 0 && (
-        <CheckGroup
-          label={t`Add-ons`}
-          options={service.addOns.map((item) => option(item, item.name))}
-          value={choices.addOnIds}
-          onChange={(ids) => choose({ addOnIds: ids.join(',') })}
-        />
-      )}
-      {places.length > 1 && (
-        <RadioChips
-          label={t`Where?`}
-          options={places.map((value) => ({ value, label: placeNames[value] }))}
-          value={choices.place}
-          onChange={(place) => choose({ place })}
-        />
-      )}
-      {places.length === 0 && <Notice message={describeError({ code: 'place_not_offered' })} />}
-    </>
+      <Ruled>
+        {services.map((service) => (
+          <ServiceRow
+            key={service.id}
+            service={service}
+            currency={stylist.currency}
+            onPress={() => advance({ ...AFRESH, serviceId: service.id })}
+          />
+        ))}
+      </Ruled>
+    </StepScreen>
   );
 }

@@ -1,110 +1,128 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Slots } from '@tresse/contract/availability/schemas';
-import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { variantName } from '@tresse/contract/services/quote';
+import { useFocusEffect } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import Store from 'lucide-react-native/icons/store';
+import { type ReactNode, useCallback } from 'react';
 
+import { WaitForDay } from '@/features/waitlist/wait-for-day';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Chip, ChipStrip, ChipWrap } from '@/ui/chip';
-import { EmptyState } from '@/ui/empty-state';
+import { Button } from '@/ui/button';
+import { RadioChips } from '@/ui/chip';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
-import { Section } from '@/ui/section';
-import { SkeletonRows } from '@/ui/skeleton';
-import { Stack } from '@/ui/stack';
+import { Skeleton, SkeletonRows } from '@/ui/skeleton';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
-import type { Choices } from './use-choices';
+import { SlotPicker } from './slot-picker';
+import { StepScreen } from './step-screen';
+import { type Chosen, hasOptions } from './use-choices';
 
-export function TimeStep({
-  providerId,
-  serviceId,
-  choices,
-}: {
-  providerId: string;
-  serviceId: string;
-  choices: Choices;
-}): ReactNode {
+interface TimeStepProps {
+  choices: Chosen;
+  /** Why the time just sent was refused. Another then takes its place on this same screen. */
+  lost: string | undefined;
+}
+
+export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   const { t } = useLingui();
-  const { variantId, addOnIds, place } = choices;
+  const { stylist, chosen, linkWith } = choices;
+  const { addOnIds, ...visit } = chosen.visit;
   const query = api.getSlots.useQuery(
-    { id: providerId, serviceId, variantId, place, ...(addOnIds.length > 0 && { addOnIds }) },
+    { id: stylist.id, ...visit, ...(addOnIds.length > 0 && { addOnIds }) },
     { refetchOnMountOrArgChange: true },
   );
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  const pick = lost ? choices.set : choices.advance;
+
   return (
-    <QueryView
-      query={query}
-      loading={<SkeletonRows />}
-      failed={t`Could not load the free times`}
-      empty={{
-        when: ({ days }) => days.every(({ starts }) => starts.length === 0),
-        view: (
-          <EmptyState
-            icon={CalendarX}
-            title={t`No free time in the next 60 days`}
-            message={t`Go back and try a shorter service.`}
-          />
-        ),
-      }}
+    <StepScreen
+      choices={choices}
+      step={2}
+      title={t`Choose a time`}
+      back={hasOptions(chosen.service) ? linkWith({ step: undefined }) : undefined}
     >
-      {(slots) => <FreeTimes slots={slots} onPick={(startAt) => choices.choose({ startAt })} />}
-    </QueryView>
+      {lost ? <Notice tone="danger" message={lost} /> : null}
+      {hasOptions(chosen.service) && <Options choices={choices} />}
+      <Where choices={choices} />
+      <QueryView
+        query={query}
+        failed={t`Could not load the free times`}
+        empty={null}
+        loading={
+          <>
+            <Skeleton height={space.huge + space.lg} shape="control" />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(slots) => (
+          <SlotPicker
+            slots={slots}
+            firstDate={choices.date}
+            durationMin={chosen.quoted.durationMin}
+            onChange={(startAt) => pick({ startAt, step: 'time' })}
+            renderFullDay={(date) => (
+              <WaitForDay
+                request={{ ...chosen.visit, date }}
+                here={linkWith({ date, step: 'time' })}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </StepScreen>
   );
 }
 
-function FreeTimes({ slots, onPick }: { slots: Slots; onPick: (startAt: string) => void }) {
+/** "Book again" and the waitlist open this step directly, so it says what is being booked. */
+function Options({ choices }: { choices: Chosen }) {
+  const { t } = useLingui();
+  const { variant, addOns } = choices.chosen.quoted;
+  const names = [...(variant ? [variantName(variant)] : []), ...addOns.map(({ name }) => name)];
+  return (
+    <Row gap="sm" justify="space-between" style={{ marginVertical: -space.md }}>
+      <Text muted>{names.join(' · ') || t`No add-on`}</Text>
+      <Button
+        variant="quiet"
+        compact
+        label={t`Change`}
+        accessibilityLabel={t`Change the options`}
+        style={{ marginRight: -space.md }}
+        onPress={() => choices.advance({ step: undefined })}
+      />
+    </Row>
+  );
+}
+
+/** Asked with the time, since the stylist's journey takes some of her free times away. */
+function Where({ choices: { stylist, places, chosen, set } }: { choices: Chosen }) {
   const { t } = useLingui();
   const format = useFormat();
-  const [picked, setPicked] = useState<string>();
-  // The server's days are the stylist's, and those shown are the device's.
-  const starts = useMemo(
-    () => slots.days.flatMap((day) => day.starts).map((at) => ({ at, date: format.localDate(at) })),
-    [slots, format],
-  );
-  const dates = [...new Set(starts.map(({ date }) => date))];
-  const date = dates.find((day) => day === picked) ?? dates[0];
-  const times = starts
-    .filter((start) => start.date === date)
-    .map(({ at }) => ({ at, time: format.time(at) }));
-  const parts = [
-    [t`Morning`, '00:00', '12:00'],
-    [t`Afternoon`, '12:00', '18:00'],
-    [t`Evening`, '18:00', '24:00'],
-  ] as const;
-  const zone = zoneName(slots.timezone);
+  if (!places.includes('client')) return null;
 
+  const { town, travelRadiusKm: km, homeVisitFeeCents } = stylist;
+  const fee = format.price(homeVisitFeeCents, stylist.currency);
+  const reach =
+    homeVisitFeeCents > 0
+      ? t`Up to ${km} km from ${town}. The total includes a travel fee of ${fee}.`
+      : t`Up to ${km} km from ${town}, with no travel fee.`;
+  const looks = {
+    salon: { label: t`At the stylist’s`, icon: Store },
+    client: { label: t`At my home`, icon: House },
+  };
   return (
-    <>
-      <Stack role="radiogroup" aria-label={t`Day`}>
-        <ChipStrip>
-          {dates.map((day) => (
-            <Chip
-              key={day}
-              role="radio"
-              label={format.date(day)}
-              selected={day === date}
-              onPress={() => setPicked(day)}
-            />
-          ))}
-        </ChipStrip>
-      </Stack>
-      {times[0] && !clocksAgree(times[0].at, format.zone, slots.timezone) && (
-        <Notice message={t`Times are in your time zone. The stylist is on ${zone} time.`} />
-      )}
-      {parts.map(([title, from, until]) => {
-        const inPart = times.filter(({ time }) => from <= time && time < until);
-        return (
-          inPart.length > 0 && (
-            <Section key={title} title={title}>
-              <ChipWrap>
-                {inPart.map(({ at, time }) => (
-                  <Chip key={at} label={time} onPress={() => onPick(at)} />
-                ))}
-              </ChipWrap>
-            </Section>
-          )
-        );
-      })}
-    </>
+    <RadioChips
+      hideLabel
+      label={t`Where?`}
+      hint={chosen.visit.place === 'client' ? reach : undefined}
+      options={places.map((value) => ({ value, ...looks[value] }))}
+      value={chosen.visit.place}
+      onChange={(place) => set({ place })}
+    />
   );
 }

@@ -1,43 +1,91 @@
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import { Instant, LocalDate } from '@tresse/contract/primitives';
 import { quote, type Quote } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
+import * as v from 'valibot';
 
 import { useFlag } from '@/platform/flags';
 
-type Place = 'salon' | 'client';
-type Params = Partial<Record<'serviceId' | 'variantId' | 'addOnIds' | 'place' | 'startAt', string>>;
+export type VisitPlace = 'salon' | 'client';
 
-export interface Choices {
-  service: Service | undefined;
+/** `step=time` says that the options are settled, and `again` names a booking to copy. */
+export type Params = Partial<
+  Record<
+    'serviceId' | 'variantId' | 'addOnIds' | 'place' | 'date' | 'startAt' | 'step' | 'again',
+    string
+  >
+>;
+
+/** What is to be done and where: the request's own fields. */
+export interface Visit {
+  serviceId: string;
   variantId: string | undefined;
   addOnIds: string[];
-  places: Place[];
-  place: Place | undefined;
-  startAt: string | undefined;
-  quoted: Quote | null;
-  choose: (changes: Params) => void;
+  place: VisitPlace;
 }
 
-/** The choices live in the address, so that they survive signing in by a mailed link. */
+export interface Choices {
+  stylist: ProviderProfile;
+  params: Params;
+  places: VisitPlace[];
+  /** Undefined until a service is chosen. */
+  chosen: { service: Service; visit: Visit; quoted: Quote } | undefined;
+  /** The address names a service or an option that has left the menu. */
+  lapsed: boolean;
+  date: string | undefined;
+  startAt: string | undefined;
+  /** This flow's address, with these changes. */
+  linkWith: (changes: Params) => string;
+  /** Changes this step. */
+  set: (changes: Params) => void;
+  /** Opens the next step as a screen of its own, so that every kind of Back returns to this one. */
+  advance: (changes: Params) => void;
+}
+
+export type Chosen = Choices & { chosen: NonNullable<Choices['chosen']> };
+
+export const hasOptions = ({ variants, addOns }: Service): boolean =>
+  variants.length + addOns.length > 0;
+
+/** The choices live in the address, so that they survive a reload and signing in by a mailed link. */
 export function useChoices(stylist: ProviderProfile): Choices {
-  const params = useLocalSearchParams<Params>();
+  const { providerId, ...params } = useLocalSearchParams<Params & { providerId: string }>();
   const homeVisits = useFlag('mobileMode');
   const places = placesOffered(stylist.mode).filter((place) => place === 'salon' || homeVisits);
+  const place = places.find((offered) => offered === params.place) ?? places[0];
   const service = stylist.services.find(({ id }) => id === params.serviceId);
-  const picked = {
+
+  const askedAddOns = String(params.addOnIds ?? '')
+    .split(',')
+    .filter(Boolean);
+  const options = {
     variantId: service?.variants.find(({ id }) => id === params.variantId)?.id,
-    addOnIds:
-      service?.addOns.map(({ id }) => id).filter((id) => params.addOnIds?.includes(id)) ?? [],
-    place: places.find((place) => place === params.place) ?? places[0],
+    addOnIds: service?.addOns.map(({ id }) => id).filter((id) => askedAddOns.includes(id)) ?? [],
   };
+  const quoted = service && quote(service, stylist, { ...options, place });
+
+  function linkWith(changes: Params) {
+    const given = Object.entries({ ...params, ...changes }).filter(([, value]) => value);
+    return `/book/${providerId}?${new URLSearchParams(given).toString()}`;
+  }
   return {
-    ...picked,
-    service,
+    stylist,
+    params,
     places,
-    startAt: Number.isNaN(Date.parse(params.startAt ?? '')) ? undefined : params.startAt,
-    quoted: service ? quote(service, stylist, picked) : null,
-    choose: (changes) => router.setParams({ startAt: undefined, ...changes }),
+    chosen:
+      quoted && place
+        ? { service, quoted, visit: { serviceId: service.id, ...options, place } }
+        : undefined,
+    lapsed:
+      Boolean(params.serviceId && !service) ||
+      Boolean(params.variantId && !options.variantId) ||
+      options.addOnIds.length < new Set(askedAddOns).size,
+    date: v.is(LocalDate, params.date) ? params.date : undefined,
+    startAt: v.is(Instant, params.startAt) ? params.startAt : undefined,
+    linkWith,
+    set: (changes) => router.setParams(changes),
+    advance: (changes) => router.push(linkWith(changes)),
   };
 }

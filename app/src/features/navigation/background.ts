@@ -1,3 +1,4 @@
+import { keptBookingDraft } from '@/features/booking-flow/draft';
 import { keptDrafts } from '@/features/chat/drafts-slice';
 import { keptOutbox } from '@/features/chat/outbox-slice';
 import { useOutboxSender } from '@/features/chat/use-outbox-sender';
@@ -5,7 +6,7 @@ import { usePushes } from '@/features/notifications/use-pushes';
 import { useLiveUpdates } from '@/platform/socket/use-live-updates';
 import type { KeptSlice } from '@/platform/store/kept-slices';
 
-export const keptSlices: readonly KeptSlice[] = [keptOutbox, keptDrafts];
+export const keptSlices: readonly KeptSlice[] = [keptBookingDraft, keptOutbox, keptDrafts];
 
 /** What features keep running, whichever screen is open. */
 export function Background(): null {

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
 import { ProviderReviews } from '@/features/reviews/provider-reviews';
@@ -10,7 +9,6 @@ import { errorCodeOf } from '@/platform/api/call-error';
 import { BackButton } from '@/ui/back-button';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
-import { EmptyState } from '@/ui/empty-state';
 import { Columns } from '@/ui/panes';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -25,6 +23,7 @@ import { Portfolio } from './portfolio';
 import { Hours, Whereabouts } from './practical';
 import { ProfileActions } from './profile-actions';
 import { ServiceMenu } from './service-menu';
+import { StylistGone } from './stylist-gone';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useLingui();
@@ -39,12 +38,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen title={t`Stylist`} back="/" width="wide">
       {gone ? (
-        <EmptyState
-          icon={UserX}
-          title={t`This profile is not available`}
-          message={t`The link may be wrong, or this stylist is not taking bookings on Tresse.`}
-          action={{ label: t`Find a stylist`, href: '/' }}
-        />
+        <StylistGone />
       ) : (
         <Waiting
           query={query}

@@ -1,0 +1,67 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { DAY } from '@tresse/contract/durations';
+import { Photo } from '@tresse/contract/photos/schemas';
+import * as v from 'valibot';
+
+import { currentTime } from '@/platform/clock';
+import { personChanged } from '@/platform/session/session-slice';
+import type { AppThunk } from '@/platform/store/hooks';
+import { kept } from '@/platform/store/kept-slices';
+import type { RootState } from '@/platform/store/store';
+
+// What a client types for a booking may hold her street, so it stays on the device, and out of the
+// address that the sign-in mail carries.
+
+const Draft = v.object({
+  note: v.string(),
+  forName: v.string(),
+  addressText: v.optional(v.string()),
+  pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
+  photos: v.array(Photo),
+  /** The id under which this visit was first sent, so that a lost answer cannot make two. */
+  attempt: v.optional(v.object({ visit: v.string(), id: v.string() })),
+});
+export type Draft = v.InferOutput<typeof Draft>;
+
+const BLANK: Draft = { note: '', forName: '', pin: null, photos: [] };
+
+const State = v.object({
+  providerId: v.nullable(v.string()),
+  savedAt: v.pipe(
+    v.number(),
+    v.check((savedAt) => currentTime() - savedAt < DAY),
+  ),
+  draft: Draft,
+});
+type State = v.InferOutput<typeof State>;
+
+const initialState: State = { providerId: null, savedAt: 0, draft: BLANK };
+
+const slice = createSlice({
+  name: 'bookingDraft',
+  initialState,
+  reducers: {
+    saved: (_, { payload }: PayloadAction<State>) => payload,
+    draftSent: () => initialState,
+  },
+  extraReducers(builder) {
+    // A new object is saved again, and so passes from the visitor to the account she signs in to.
+    builder.addCase(personChanged, (state) => (state.providerId ? { ...state } : state));
+  },
+});
+
+export const keptBookingDraft = kept(slice, State);
+export const { draftSent } = slice.actions;
+
+export function selectDraft(root: RootState, providerId: string): Draft {
+  const state = (root as RootState & { bookingDraft: State }).bookingDraft;
+  return state.providerId === providerId ? state.draft : BLANK;
+}
+
+export const editDraft =
+  (providerId: string, changesTo: (draft: Draft) => Partial<Draft>): AppThunk =>
+  (dispatch, getState) => {
+    const before = selectDraft(getState(), providerId);
+    const draft = { ...before, ...changesTo(before) };
+    dispatch(slice.actions.saved({ providerId, savedAt: currentTime(), draft }));
+  };

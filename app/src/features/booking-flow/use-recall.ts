@@ -1,0 +1,61 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { Wait } from '@tresse/contract/waitlist/schemas';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useMe } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+
+import { editDraft } from './draft';
+import type { Choices } from './use-choices';
+
+type Earlier = Pick<Wait, 'serviceId' | 'variantId' | 'addOnIds' | 'place'>;
+
+function goToTimes({ serviceId, variantId, addOnIds, place }: Earlier) {
+  router.setParams({
+    serviceId,
+    variantId: variantId ?? undefined,
+    addOnIds: addOnIds.join(',') || undefined,
+    place,
+    step: 'time',
+    again: undefined,
+  });
+}
+
+/** The street is erased a month after a visit, and the town remains. */
+const detailsOf = ({ forName, place, addressText, town, lat, lng }: Booking) => ({
+  forName: forName ?? '',
+  ...(place === 'client' && {
+    addressText: addressText ?? town ?? '',
+    pin: lat === null || lng === null ? null : { lat, lng },
+  }),
+});
+
+/**
+ * Brings back the options of the booking named by `again`, or of the wait for the day in the link.
+ * True while they are on their way. If they cannot be had, the flow simply asks.
+ */
+export function useRecall({ stylist, params }: Choices): boolean {
+  const dispatch = useAppDispatch();
+  const { again, serviceId, date, step } = params;
+  const isClient = useMe()?.role === 'client';
+  const mayHaveWaited = isClient && Boolean(serviceId && date) && !step;
+  const bookings = api.getBooking.useQuery(again && isClient ? { id: again } : skipToken);
+  const waits = api.listWaits.useQuery(mayHaveWaited ? undefined : skipToken);
+  const booking = bookings.currentData;
+  const wait = waits.currentData?.items.find(
+    (item) => item.serviceId === serviceId && item.date === date,
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (booking) {
+        dispatch(editDraft(stylist.id, () => detailsOf(booking)));
+        goToTimes({ ...booking, addOnIds: booking.addOns.map(({ id }) => id) });
+      } else if (wait) goToTimes(wait);
+    }, [booking, wait, dispatch, stylist.id]),
+  );
+  return bookings.isLoading || waits.isLoading || Boolean(booking ?? wait);
+}

@@ -1,0 +1,137 @@
+import { BookingRequest, MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
+import { router, useNavigation, useRoute } from 'expo-router';
+import { useEffect, useState } from 'react';
+import * as v from 'valibot';
+
+import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { type Uploads, useUploads } from '@/features/photos/use-uploads';
+import { api } from '@/platform/api/api';
+import { errorCodeOf } from '@/platform/api/call-error';
+import { type Form, useForm } from '@/platform/forms/use-form';
+import { describeError } from '@/platform/i18n/describe-error';
+import { newId } from '@/platform/ids';
+import { useMe } from '@/platform/session/session';
+import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
+
+import { type Draft, draftSent, editDraft, selectDraft } from './draft';
+import type { Chosen } from './use-choices';
+
+const { entries } = BookingRequest;
+const AtTheStylists = v.object({
+  note: v.unwrap(entries.note),
+  forName: v.unwrap(entries.forName),
+  addressText: v.string(),
+});
+const AtHome = v.object({
+  ...AtTheStylists.entries,
+  addressText: v.pipe(v.unwrap(entries.addressText), v.minLength(1)),
+});
+
+const MENU_HAS_CHANGED = ['price_changed', 'service_unavailable', 'place_not_offered'];
+
+export interface RequestProps {
+  choices: Chosen;
+  startAt: string;
+  reloadMenu: () => unknown;
+  onTimeLost: (reason: string) => void;
+}
+
+export interface Request {
+  form: Form<v.InferInput<typeof AtTheStylists>>;
+  uploads: Uploads;
+  pin: Draft['pin'];
+  movePin: (pin: Draft['pin']) => void;
+}
+
+/** The last step's form. All of it is saved as it is typed, so no way out of the step loses any. */
+export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: RequestProps): Request {
+  const { stylist, chosen } = choices;
+  const dispatch = useAppDispatch();
+  const requireSignIn = useRequireSignIn();
+  const leaveFlow = useLeaveFlow();
+  const savedTown = useMe()?.addressText;
+  const draft = useAppSelector((state) => selectDraft(state, stylist.id));
+  const edit = (changes: Partial<Draft>) => dispatch(editDraft(stylist.id, () => changes));
+  const uploads = useDraftPhotos(stylist.id, draft);
+  const [requestBooking] = api.requestBooking.useMutation();
+  const atHome = chosen.visit.place === 'client';
+
+  const form = useForm({
+    schema: atHome ? AtHome : AtTheStylists,
+    defaultValues: {
+      note: draft.note,
+      forName: draft.forName,
+      addressText: draft.addressText ?? savedTown ?? '',
+    },
+    guard: false,
+    async onSubmit({ addressText, ...details }) {
+      const visit = JSON.stringify([chosen.visit, startAt]);
+      const id = draft.attempt?.visit === visit ? draft.attempt.id : newId();
+      edit({ attempt: { visit, id } });
+      if (!requireSignIn(choices.linkWith({}))) return;
+      try {
+        await requestBooking({
+          id,
+          ...chosen.visit,
+          startAt,
+          ...details,
+          ...(atHome && { addressText, ...draft.pin }),
+          photoIds: uploads.photoIds,
+          expectedPriceCents: chosen.quoted.priceCents,
+        }).unwrap();
+      } catch (error) {
+        const code = errorCodeOf(error) ?? '';
+        if (code.startsWith('slot_')) return onTimeLost(describeError(error));
+        // The new total must be on screen before she is asked again.
+        if (MENU_HAS_CHANGED.includes(code)) await reloadMenu();
+        throw error;
+      }
+      leaveFlow(`/bookings/${id}`);
+      dispatch(draftSent());
+    },
+  });
+
+  const { note, forName } = form.values;
+  const addressText = atHome ? form.values.addressText : undefined;
+  useEffect(() => {
+    dispatch(editDraft(stylist.id, () => ({ note, forName, ...(addressText !== undefined && { addressText }) })));
+  }, [dispatch, stylist.id, note, forName, addressText]);
+
+  return { form, uploads, pin: draft.pin, movePin: (pin) => edit({ pin }) };
+}
+
+/** Each photo joins the draft once it is sent, and is shown from there. */
+function useDraftPhotos(providerId: string, { photos }: Draft): Uploads {
+  const dispatch = useAppDispatch();
+  const [cancel] = useState(() => new AbortController());
+  const sending = useUploads({
+    max: MAX_INSPIRATION_PHOTOS - photos.length,
+    onUploaded(photo) {
+      dispatch(editDraft(providerId, (draft) => ({ photos: [...draft.photos, photo] })));
+    },
+  });
+  return {
+    ...sending,
+    items: [
+      ...photos.map((photo) => ({ key: photo.id, photo, progress: 1, cancel })),
+      ...sending.items,
+    ],
+    photoIds: photos.map(({ id }) => id),
+    remove(upload) {
+      if (sending.items.includes(upload)) return sending.remove(upload);
+      dispatch(editDraft(providerId, () => ({ photos: photos.filter(({ id }) => id !== upload.key) })));
+    },
+  };
+}
+
+/** Puts a screen in place of all the steps, so that Back from it does not book a second time. */
+function useLeaveFlow() {
+  const navigation = useNavigation();
+  const { name } = useRoute();
+  return (href: string) => {
+    const routes = navigation.getState()?.routes ?? [];
+    const steps = routes.length - 1 - routes.findLastIndex((route) => route.name !== name);
+    if (steps > 1) router.dismiss(steps - 1);
+    router.replace(href);
+  };
+}

@@ -1,0 +1,26 @@
+import type { Place } from '@tresse/contract/places/schemas';
+
+/** Enough to tell the town being typed from a word of the street, and few enough to forgive a typo. */
+const LETTERS_COMPARED = 3;
+
+const plain = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[^\p{L}\d]/gu, '')
+    .toLowerCase();
+
+/** Writes the chosen town in place of its half-typed name, and keeps the street and postcode. */
+export function completeAddress(typed: string, { town, formattedAddress }: Place): string {
+  const postcode = [...typed.matchAll(/\b\d{5}\b/g)].at(-1);
+  const afterPostcode = postcode ? postcode.index + postcode[0].length : 0;
+  const opening = plain(town).slice(0, LETTERS_COMPARED);
+  const wordStarts = [...typed.matchAll(/[^\s,]+/g)].map(({ index }) => index);
+  const townStart = wordStarts.findLast((index) => {
+    const letters = plain(typed.slice(index)).slice(0, LETTERS_COMPARED);
+    return index >= afterPostcode && letters !== '' && opening.startsWith(letters);
+  });
+
+  const kept = typed.slice(0, townStart).replace(/[\s,]+$/, '');
+  if (kept === '') return formattedAddress;
+  return `${kept}${kept.length === afterPostcode ? ' ' : ', '}${formattedAddress}`;
+}

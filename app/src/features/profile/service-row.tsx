@@ -1,0 +1,45 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Service } from '@tresse/contract/services/schemas';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '@/platform/i18n/use-format';
+import { ListRow } from '@/ui/list-row';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import type { Action } from '@/ui/touchable';
+
+interface ServiceRowProps extends Action {
+  service: Service;
+  currency: string;
+}
+
+export function ServiceRow({ service, currency, ...action }: ServiceRowProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const varies = service.variants.length > 1;
+  const duration = format.duration(service.durationMin);
+  const hair = { none: undefined, included: t`Hair included`, brought: t`Bring your own hair` };
+  return (
+    <ListRow
+      strong
+      title={service.name}
+      subtitle={[varies ? t`${duration} or more` : duration, hair[service.hair]]
+        .filter(Boolean)
+        .join(' · ')}
+      {...action}
+ chevron={Boolean(action.href ?? action.onPress)}
+      trailing={
+        <Stack align="flex-end">
+          {varies && <Text variant="caption" muted>{t`from`}</Text>}
+          <Text strong>{format.price(service.priceCents, currency)}</Text>
+        </Stack>
+      }
+    >
+      {service.description ? (
+        <Text variant="small" muted numberOfLines={2}>
+          {service.description}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Wait, WaitRequest } from '@tresse/contract/waitlist/schemas';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
+
+import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { useCanBook } from '@/features/profile/booking-link';
+import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
+import { describeError } from '@/platform/i18n/describe-error';
+import { useMe } from '@/platform/session/session';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+import { useLeaveWaitlist } from './use-leave-waitlist';
+
+interface WaitForDayProps {
+  request: WaitRequest;
+  /** Where to come back to after signing in. */
+  here: string;
+}
+
+const termsOf = ({ serviceId, date, variantId, addOnIds, place }: Wait | WaitRequest) =>
+  [serviceId, date, variantId, place, ...addOnIds].join();
+
+/** Joins or leaves the waitlist of a full day. */
+export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const requireSignIn = useRequireSignIn();
+  const disabled = !useOnline() && t`The waitlist needs a connection.`;
+  const waits = api.listWaits.useQuery(undefined, { skip: useMe()?.role !== 'client' });
+  const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
+  const leave = useLeaveWaitlist();
+  const wait = waits.data?.items.find((item) => termsOf(item) === termsOf(request));
+  if (!useCanBook()) return null;
+
+  async function join() {
+    if (!requireSignIn(here)) return;
+    const { error } = await joinWaitlist(request);
+    if (error) toast(describeError(error), 'danger');
+  }
+  return (
+    <Card tone={wait ? 'positive' : undefined}>
+      <Text strong aria-live="polite">
+        {wait ? t`You are on the waitlist` : t`A time may free up`}
+      </Text>
+      <Text variant="small">
+        {t`We tell you as soon as your appointment fits that day. The first to book gets the time.`}
+      </Text>
+      <Button
+        variant={wait ? 'secondary' : 'primary'}
+        icon={wait ? undefined : BellRing}
+        label={wait ? t`Leave the waitlist` : t`Join the waitlist`}
+        busy={isLoading || waits.isFetching}
+        disabled={disabled}
+        onPress={() => void (wait ? leave(wait) : join())}
+      />
+    </Card>
+  );
+}
