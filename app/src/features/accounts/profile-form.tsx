@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
 import { AvatarField } from '@/features/photos/avatar-field';
+import { PlaceField } from '@/features/places/place-field';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { type Form, useForm } from '@/platform/forms/use-form';
@@ -88,7 +89,7 @@ export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode 
         {...form.field('displayName')}
       />
       {!nameOnly && role === 'client' && (
-        <Field
+        <PlaceField
           label={t`Your town (optional)`}
           hint={t`To show you the nearest stylists first.`}
           {...form.field('addressText')}

@@ -14,7 +14,9 @@ export function ServiceNotes({ service }: { service: Service }): ReactNode {
   const { hair, hairPacks: packs, preparation } = service;
   if (hair === 'none' && !preparation) return null;
   const toBring = packs
-    ? t({ message: plural(packs, { one: 'Bring # pack of hair.', other: 'Bring # packs of hair.' }) })
+    ? t({
+        message: plural(packs, { one: 'Bring # pack of hair.', other: 'Bring # packs of hair.' }),
+      })
     : t`Bring your own hair extensions.`;
   return (
     <Stack gap="sm">

@@ -94,7 +94,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const { note, forName } = form.values;
   const addressText = atHome ? form.values.addressText : undefined;
   useEffect(() => {
-    dispatch(editDraft(stylist.id, () => ({ note, forName, ...(addressText !== undefined && { addressText }) })));
+    dispatch(
+      editDraft(stylist.id, () => ({
+        note,
+        forName,
+        ...(addressText !== undefined && { addressText }),
+      })),
+    );
   }, [dispatch, stylist.id, note, forName, addressText]);
 
   return { form, uploads, pin: draft.pin, movePin: (pin) => edit({ pin }) };
@@ -119,7 +125,9 @@ function useDraftPhotos(providerId: string, { photos }: Draft): Uploads {
     photoIds: photos.map(({ id }) => id),
     remove(upload) {
       if (sending.items.includes(upload)) return sending.remove(upload);
-      dispatch(editDraft(providerId, () => ({ photos: photos.filter(({ id }) => id !== upload.key) })));
+      dispatch(
+        editDraft(providerId, () => ({ photos: photos.filter(({ id }) => id !== upload.key) })),
+      );
     },
   };
 }

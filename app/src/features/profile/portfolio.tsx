@@ -5,7 +5,9 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { ReportButton } from '@/features/curation/report-button';
 import { useSkillNames } from '@/features/providers/skills';
+import { useMe } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Carousel } from '@/ui/carousel';
@@ -29,6 +31,10 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
   const [turnedTo, setTurnedTo] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
   const close = () => setViewed(null);
+
+  // A visitor would be sent to sign in behind the viewer.
+  const me = useMe();
+  const mayReport = Boolean(me?.role) && me?.id !== stylist.id;
 
   const looks = stylist.portfolio;
   const count = looks.length;
@@ -116,7 +122,12 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
         photos={looks}
         index={viewed}
         onClose={close}
-        renderActions={(look) => <BookLook stylist={stylist} look={look} onPress={close} />}
+        renderActions={(look) => (
+          <>
+            <BookLook stylist={stylist} look={look} onPress={close} />
+            {mayReport && <ReportButton subject="photo" id={look.photo.id} />}
+          </>
+        )}
       />
     </Stack>
   );

@@ -3,9 +3,11 @@ import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ReportButton } from '@/features/curation/report-button';
 import { ProviderReviews } from '@/features/reviews/provider-reviews';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
+import { useUserId } from '@/platform/session/session';
 import { BackButton } from '@/ui/back-button';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
@@ -58,6 +60,7 @@ export function ProfileScreen(): ReactNode {
 function Profile({ stylist, onRefresh }: { stylist: ProviderProfile; onRefresh: () => unknown }) {
   const { medium, wide, gutter } = useBreakpoint();
   const canBook = useCanBook();
+  const isOwn = useUserId() === stylist.id;
   const pictured = stylist.portfolio.length > 0;
   const overPhoto = pictured && !medium;
 
@@ -121,6 +124,11 @@ function Profile({ stylist, onRefresh }: { stylist: ProviderProfile; onRefresh: 
             <>
               {!wide && <Divider />}
               {practical}
+              {!isOwn && (
+                <Row>
+                  <ReportButton subject="profile" id={stylist.id} />
+                </Row>
+              )}
             </>
           }
         />

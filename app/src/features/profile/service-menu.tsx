@@ -24,7 +24,12 @@ export function ServiceMenu({ stylist }: { stylist: ProviderProfile }): ReactNod
     >
       <Ruled>
         {shown.map((service) => (
-          <ServiceRow key={service.id} service={service} currency={stylist.currency} href={canBook ? bookingLink(stylist.id, service.id) : undefined} />
+          <ServiceRow
+            key={service.id}
+            service={service}
+            currency={stylist.currency}
+            href={canBook ? bookingLink(stylist.id, service.id) : undefined}
+          />
         ))}
       </Ruled>
       {count > shown.length && (

@@ -27,7 +27,7 @@ export function ServiceRow({ service, currency, ...action }: ServiceRowProps): R
         .filter(Boolean)
         .join(' · ')}
       {...action}
- chevron={Boolean(action.href ?? action.onPress)}
+      chevron={Boolean(action.href ?? action.onPress)}
       trailing={
         <Stack align="flex-end">
           {varies && <Text variant="caption" muted>{t`from`}</Text>}

@@ -2,24 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import { CURRENCIES, currencyOfCountry } from '@tresse/contract/money/currencies';
 import type { Place } from '@tresse/contract/places/schemas';
 import type { Mode, OwnProvider } from '@tresse/contract/providers/schemas';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { api } from '@/platform/api/api';
+import { PinRow } from '@/features/places/pin-row';
+import { PlaceField } from '@/features/places/place-field';
+import { useTownOf } from '@/features/places/use-towns';
 import { useFlag } from '@/platform/flags';
-import { PinPicker } from '@/platform/map/pin-picker';
-import { useSettled } from '@/platform/use-settled';
-import { Button } from '@/ui/button';
 import { RadioGroup, SwitchRow } from '@/ui/choices';
-import { Field } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import type { Option } from '@/ui/option';
 import { Section } from '@/ui/section';
 import { Select } from '@/ui/select';
-import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 
 import { pinOf, type ProfileForm, setPin } from './profile-form';
 
@@ -60,7 +54,8 @@ export function Workplace({ form, saved }: Props): ReactNode {
           />
         )}
         <Stack gap="xs">
-          <Field
+          <PlaceField
+            withStreet
             label={mode === 'mobile' ? t`Where you set off from` : t`Your address`}
             hint={
               mode === 'mobile'
@@ -69,8 +64,6 @@ export function Workplace({ form, saved }: Props): ReactNode {
                   ? t`Street, postcode and town. Everyone can see it.`
                   : t`Street, postcode and town. A client sees the street only once you have confirmed a visit.`
             }
-            autoComplete="street-address"
-            autoCorrect={false}
             {...address}
             onChangeText={(typed) => {
               address.onChangeText(typed);
@@ -103,43 +96,23 @@ export function Workplace({ form, saved }: Props): ReactNode {
   );
 }
 
-/** The town that the gazetteer reads in an address, once she pauses in typing it. */
-function useTownOf(addressText: string): Place | undefined {
-  const q = useSettled(addressText.trim());
-  const skip = q.length < 2;
-  const { data } = api.suggestPlaces.useQuery({ q, limit: 1 }, { skip });
-  return skip ? undefined : data?.items[0];
-}
-
 function Pin({ form, place, isPublic }: { form: ProfileForm; place: Place; isPublic: boolean }) {
   const { t } = useLingui();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
   return (
     <>
-      <ListRow
-        icon={MapPin}
-        title={place.formattedAddress}
-        subtitle={t`Move the pin on the map`}
-        chevron
-        onPress={() => setOpen(true)}
+      <PinRow
+        town={place}
+        hint={
+          isPublic
+            ? t`Tap the map where your salon is.`
+            : t`Tap the map where you are. Clients only see your area, to about a kilometre.`
+        }
+        value={pinOf(form)}
+        onChange={(pin) => setPin(form, pin)}
       />
       {form.errorOf('lat') ? (
         <Notice tone="danger" message={t`The pin is too far from this town. Move it closer.`} />
       ) : null}
-      <Sheet
-        open={open}
-        title={t`Move the pin`}
-        onClose={close}
-        footer={<Button label={t`Done`} onPress={close} />}
-      >
-        <Text variant="small" muted>
-          {isPublic
-            ? t`Tap the map where your salon is.`
-            : t`Tap the map where you are. Clients only see your area, to about a kilometre.`}
-        </Text>
-        <PinPicker value={pinOf(form) ?? place} onChange={(pin) => setPin(form, pin)} />
-      </Sheet>
     </>
   );
 }
