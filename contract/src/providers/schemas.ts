@@ -67,6 +67,7 @@ export const Handle = v.pipe(
 
 /** How far the pin may be moved from the town that the address names. */
 export const MAX_PIN_SHIFT_KM = 100;
+export const MAX_TRAVEL_KM = 50;
 
 /** An optional field left out keeps its value, except that a new address resets the pin. */
 export const ProfileDraft = v.object({
@@ -74,7 +75,7 @@ export const ProfileDraft = v.object({
   skills: v.pipe(v.array(Skill), v.minLength(1), v.maxLength(SKILLS.length)),
   mode: Mode,
   addressText: text(1, 200),
-  travelRadiusKm: integer(1, 50),
+  travelRadiusKm: integer(1, MAX_TRAVEL_KM),
   lat: v.nullish(Latitude),
   lng: v.nullish(Longitude),
   addressIsPublic: v.optional(v.boolean()),

@@ -26,7 +26,7 @@ test('the day on which clocks go forward lasts 23 hours', () => {
   expect(instantAt('2027-03-28', '24:00', 'Europe/Paris')).toBe('2027-03-28T22:00:00.000Z');
 });
 
-test('wall times around clock changes resolve as Temporal resolves them', () => {
+test('wall times around clock changes agree with Temporal, a skipped one being the change', () => {
   const zones = ['Europe/Paris', 'America/Toronto', 'America/Havana', 'Australia/Lord_Howe'];
   const changes = ['03-14', '03-28', '04-04', '10-03', '10-31', '11-07'];
   fc.assert(
@@ -36,8 +36,10 @@ test('wall times around clock changes resolve as Temporal resolves them', () => 
       fc.nat(20),
       (zone, day, quarter) => {
         const time = wallTimeOfMinute(quarter * 15);
-        const expected = Temporal.PlainDateTime.from(`2027-${day}T${time}`).toZonedDateTime(zone);
-        expect(Date.parse(instantAt(`2027-${day}`, time, zone))).toBe(expected.epochMilliseconds);
+        const wall = Temporal.PlainDateTime.from(`2027-${day}T${time}`);
+        const earlier = wall.toZonedDateTime(zone, { disambiguation: 'earlier' });
+        const expected = wall.equals(earlier) ? earlier : earlier.getTimeZoneTransition('next');
+        expect(Date.parse(instantAt(`2027-${day}`, time, zone))).toBe(expected?.epochMilliseconds);
       },
     ),
     { seed: 1, numRuns: 500 },

@@ -5,6 +5,8 @@ import { memoize } from './memoize';
 /** An instant, as ISO text, epoch milliseconds or a date. */
 export type Moment = string | number | Date;
 
+const QUARTER_HOUR = 15 * MINUTE;
+
 const clockIn = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-GB', {
@@ -34,16 +36,24 @@ export const wallTimeOf = (moment: Moment, zone: string): string =>
   new Date(clockReading(moment, zone)).toISOString().slice(11, 16);
 
 /**
- * The ISO instant at which a zone's clocks show this day and time, which may be `24:00`. A repeated
- * time is its first occurrence, and a skipped one moves forward by the gap.
+ * The first instant at which a zone's clocks reach a reading, given as if it were UTC's. A time that
+ * the autumn change repeats is its first occurrence, and one that the spring change skips is reached
+ * at the change, so a later time is never an earlier instant.
  */
+export function instantOfReading(reading: number, zone: string): number {
+  const withOffsetOf = (near: number) => reading - (clockReading(near, zone) - near);
+  let instant = withOffsetOf(reading - DAY);
+  if (clockReading(instant, zone) === reading) return instant;
+
+  instant = withOffsetOf(reading + DAY);
+  while (clockReading(instant, zone) < reading) instant += QUARTER_HOUR;
+  return instant;
+}
+
+/** The ISO instant at which a zone's clocks reach this day and time, which may be `24:00`. */
 export function instantAt(date: string, time: string, zone: string): string {
   const reading = Date.parse(date) + minuteOfWallTime(time) * MINUTE;
-  const withOffsetOf = (near: number) => reading - (clockReading(near, zone) - near);
-  const before = withOffsetOf(reading - DAY);
-  const after = withOffsetOf(reading + DAY);
-  const match = [before, after].find((instant) => clockReading(instant, zone) === reading);
-  return new Date(match ?? before).toISOString();
+  return new Date(instantOfReading(reading, zone)).toISOString();
 }
 
 export const clocksAgree = (moment: Moment, zone: string, otherZone: string): boolean =>

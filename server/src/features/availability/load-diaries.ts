@@ -2,7 +2,7 @@ import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
 import { DAY } from '@tresse/contract/durations';
 import { sql, type RawBuilder } from 'kysely';
 
-import { prepared, type Param } from '../../platform/db/prepared';
+import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import type { Diary } from './diary';
@@ -12,6 +12,12 @@ export interface Window {
   from?: Date;
   until?: Date;
 }
+
+/** Wide enough for these dates in any zone. */
+export const windowOfDates = (now: Date, first?: string, last?: string): Window => ({
+  from: new Date(Math.max(+now, first ? Date.parse(first) - DAY : 0)),
+  until: last ? new Date(Date.parse(last) + 2 * DAY) : undefined,
+});
 
 export interface DiaryBounds {
   now: Date;
@@ -80,7 +86,7 @@ const selectMany = prepared((db, param: Param<DiaryBounds & { ids: readonly stri
   db
     .selectFrom('providers')
     .select(['userId', diaryColumn(param).as('diary')])
-    .where(sql<boolean>`user_id = any(${param('ids')}::uuid[])`),
+    .where(sql<boolean>`user_id = any(${unseen(param('ids'), 'uuid[]')})`),
 );
 
 export async function loadDiary(scope: Scope, id: string, window: Window = {}): Promise<Diary> {

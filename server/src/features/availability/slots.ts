@@ -1,6 +1,5 @@
 import type { availabilityEndpoints } from '@tresse/contract/availability/endpoints';
 import type { Slots } from '@tresse/contract/availability/schemas';
-import { DAY } from '@tresse/contract/durations';
 import type { Input } from '@tresse/contract/endpoint';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import { quote } from '@tresse/contract/services/quote';
@@ -12,7 +11,7 @@ import type { Call, Caller } from '../../platform/scope';
 import { isListed, mayPreview } from '../providers/listing';
 import type { Diary, Visit } from './diary';
 import { freeStarts } from './free-starts';
-import { boundsOf, diaryColumn, parseDiary, type DiaryBounds } from './load-diaries';
+import { boundsOf, diaryColumn, parseDiary, windowOfDates, type DiaryBounds } from './load-diaries';
 import { writeDay, writeStart } from './write-starts';
 import { dayOfDate } from './zone';
 
@@ -33,10 +32,7 @@ export async function listSlots(
   search: Input<typeof availabilityEndpoints.getSlots>,
 ): Promise<Slots> {
   const { id, serviceId, from, to } = search;
-  const bounds = boundsOf(now, {
-    from: new Date(Math.max(+now, from ? Date.parse(from) - DAY : 0)),
-    until: to ? new Date(Date.parse(to) + 2 * DAY) : undefined,
-  });
+  const bounds = boundsOf(now, windowOfDates(now, from, to));
   const [offer] = await selectOffer(db, { ...bounds, id, serviceId });
   if (!offer || !(offer.listed || mayPreview(caller, id))) throw notFound();
 

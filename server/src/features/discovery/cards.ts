@@ -1,81 +1,72 @@
 import type { ProviderCard, ProviderFilters } from '@tresse/contract/discovery/schemas';
+import { distanceKm } from '@tresse/contract/places/distance';
 import type { Page } from '@tresse/contract/primitives';
-import { placesOffered } from '@tresse/contract/providers/places-offered';
 import { sql } from 'kysely';
 
 import { keysetPage } from '../../platform/db/paging';
+import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
-import { firstFreeStart } from '../availability/free-starts';
-import { loadDiaries } from '../availability/load-diaries';
-import { dayOfDate } from '../availability/zone';
 import { photoOf } from '../photos/select';
 import { averageOf } from '../reviews/ratings';
 import { readListings, type Listing } from './listings';
+import { withNextFree, type WithNextFree } from './next-free';
 
 export type Card = Answer<ProviderCard>;
 
-export async function withNextFree<Found extends Listing>(
-  scope: Scope,
-  listings: Found[],
-  { freeOn, comesToMe }: ProviderFilters,
-): Promise<(Found & { nextFreeAt: Date | null })[]> {
-  const diaries = await loadDiaries(
-    scope,
-    listings.map(({ id }) => id),
-  );
-  const day = freeOn ? dayOfDate(freeOn) : undefined;
-  return listings.map((listing) => {
-    const diary = diaries.get(listing.id);
-    const durationMin = listing.shortestMin;
-    const place = comesToMe ? 'client' : placesOffered(listing.mode)[0];
-    const nextFreeAt =
-      diary && durationMin
-        ? firstFreeStart(
-            diary,
-            { durationMin, place },
-            { now: scope.now, firstDay: day, lastDay: day },
-          )
-        : null;
-    return { ...listing, nextFreeAt };
-  });
-}
+const selectFaces = prepared((db, param: Param<{ ids: string[]; skill: string }>) =>
+  db
+    .selectFrom('listedProviders as listed')
+    .leftJoin('ratings', 'ratings.providerId', 'listed.userId')
+    .select(['listed.userId as id', 'handle', 'displayName', 'skills', 'town', 'timezone'])
+    .select(['reviewCount', 'starSum', photoOf('listed.photoId').as('photo')])
+    .select(
+      sql<ProviderCard['cover']>`(
+        select cover from (
+          select photo_id from portfolio_items where provider_id = listed.user_id
+          order by skill = ${param('skill')} desc, position
+        ) item, lateral (select ${photoOf('item.photoId')} as cover offset 0) served
+        where cover is not null limit 1
+      )`.as('cover'),
+    )
+    .where(sql<boolean>`listed.user_id = any(${unseen(param('ids'), 'uuid[]')})`),
+);
 
+/** `timed` is for listings whose next free times are known already. */
 export async function cardsOf(
   scope: Scope,
   listings: Listing[],
   filters: ProviderFilters,
+  timed?: WithNextFree[],
 ): Promise<Card[]> {
-  const pictures = await scope.db
-    .selectFrom('users')
-    .select(['users.id', photoOf('users.photoId').as('photo')])
-    .select(
-      sql<ProviderCard['cover']>`(
-        select ${photoOf('item.photoId')} from portfolio_items item join photos on photos.id = item.photo_id
-        where item.provider_id = users.id and not photos.hidden and photos.audience <> 'nobody'
-        order by item.skill = ${filters.skill ?? ''} desc, item.position limit 1
-      )`.as('cover'),
-    )
-    .where(sql<boolean>`users.id = any(${listings.map(({ id }) => id)}::uuid[])`)
-    .execute();
-  const byId = new Map(pictures.map((row) => [row.id, row]));
+  if (listings.length === 0) return [];
+  const { lat, lng, skill = 'any' } = filters;
+  const [found, faces] = await Promise.all([
+    timed ?? withNextFree(scope, listings, filters),
+    selectFaces(scope.db, { ids: listings.map(({ id }) => id), skill }),
+  ]);
+  const faceOf = new Map(faces.map((face) => [face.id, face]));
 
-  return (await withNextFree(scope, listings, filters)).map((listing) => ({
-    ...listing,
-    photo: byId.get(listing.id)?.photo ?? null,
-    cover: byId.get(listing.id)?.cover ?? null,
-    distanceKm: listing.distanceKm && Math.round(listing.distanceKm * 10) / 10,
-    ratingAvg: averageOf(listing),
-    ratingCount: listing.reviewCount ?? 0,
-  }));
+  return found.flatMap((listing) => {
+    const face = faceOf.get(listing.id);
+    if (!face) return [];
+    const km = lat === undefined || lng === undefined ? null : distanceKm(listing, { lat, lng });
+    return {
+      ...listing,
+      ...face,
+      distanceKm: km && Math.round(km * 10) / 10,
+      ratingAvg: averageOf(face),
+      ratingCount: face.reviewCount ?? 0,
+    };
+  });
 }
 
 export async function getProviderCard(
   scope: Scope,
   { id, ...filters }: ProviderFilters & { id: string },
 ): Promise<Card> {
-  const [card] = await cardsOf(scope, await readListings(scope, filters, [id]), filters);
+  const [card] = await cardsOf(scope, await readListings(scope, [id], filters), filters);
   if (!card) throw notFound();
   return card;
 }
@@ -86,16 +77,13 @@ export async function listFavourites(
 ): Promise<Page<Card>> {
   const kept = call.db
     .selectFrom('favourites')
-    .innerJoin('listedProviders', 'userId', 'providerId')
-    .select('providerId')
+    .innerJoin('listings', 'listings.providerId', 'favourites.providerId')
+    .select('favourites.providerId')
     .where('clientId', '=', call.caller.id);
   const page = await keysetPage(kept, paging, {
-    by: ['favourites.createdAt', 'providerId'],
+    by: ['favourites.createdAt', 'favourites.providerId'],
     direction: 'desc',
   });
   const ids = page.items.map(({ providerId }) => providerId);
-  const listings = (await readListings(call, {}, ids)).sort(
-    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
-  );
-  return { ...page, items: await cardsOf(call, listings, {}) };
+  return { ...page, items: await cardsOf(call, await readListings(call, ids, {}), {}) };
 }

@@ -1,67 +1,89 @@
+import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
 import {
   MAX_PINS,
   type ProviderFilters,
   type ProviderPins,
   type ProviderSearch,
 } from '@tresse/contract/discovery/schemas';
+import { DAY } from '@tresse/contract/durations';
 import type { Page } from '@tresse/contract/primitives';
-import * as v from 'valibot';
 
 import { decodeCursor, encodeCursor } from '../../platform/db/paging';
 import type { Scope } from '../../platform/scope';
-import { cardsOf, withNextFree, type Card } from './cards';
-import { readListings, type Listing } from './listings';
-import { matchesText } from './text-match';
+import { cardsOf, type Card } from './cards';
+import { findListings, Position, type Listing, type ListingSearch } from './listings';
+import { withNextFree, type WithNextFree } from './next-free';
+import { readText } from './read-text';
 
-const Position = v.object({ rank: v.number(), id: v.string() });
-type Position = v.InferOutput<typeof Position>;
+/** How many diaries one request may open in search of someone free on a date. */
+const MAX_DIARIES = 2000;
 
-/** Everyone starts as if with these reviews, so that one five-star visit does not top the list. */
-const PRIOR = { reviews: 5, stars: 4 };
-
-export async function searchProviders(scope: Scope, search: ProviderSearch): Promise<Page<Card>> {
-  const after = search.cursor === undefined ? undefined : decodeCursor(Position, search.cursor);
-  const found = (await findInOrder(scope, search)).filter(
-    (listing) => !after || compare(listing, after) > 0,
-  );
-  const page = found.slice(0, search.limit);
-  const last = found.length > page.length ? page.at(-1) : undefined;
-  return {
-    items: await cardsOf(scope, page, search),
-    nextCursor: last ? encodeCursor({ rank: last.rank, id: last.id }) : null,
-  };
+interface Found {
+  listings: Listing[];
+  timed?: WithNextFree[];
+  /** Where to go on from, if there may be more. */
+  last: Position | undefined;
 }
+
+type Find = typeof findListings;
+
+/** Discover, on a way of finding listings. The benchmark compares the indexed one with a scan. */
+export const searchWith =
+  (find: Find) =>
+  async (scope: Scope, search: ProviderSearch): Promise<Page<Card>> => {
+    const after = search.cursor === undefined ? undefined : decodeCursor(Position, search.cursor);
+    const { listings, timed, last } = await findPage(scope, { ...search, after }, find);
+    return {
+      items: await cardsOf(scope, listings, search, timed),
+      nextCursor: last ? encodeCursor({ chord: last.chord, rank: last.rank, id: last.id }) : null,
+    };
+  };
+
+export const searchProviders = searchWith(findListings);
 
 export async function listProviderPins(
   scope: Scope,
   filters: ProviderFilters,
 ): Promise<ProviderPins> {
-  const found = await findInOrder(scope, filters);
-  return { items: found.slice(0, MAX_PINS), complete: found.length <= MAX_PINS };
+  const { listings, last } = await findPage(scope, { ...filters, limit: MAX_PINS }, findListings);
+  return { items: listings, complete: !last };
 }
 
-async function findInOrder(
+async function findPage(
   scope: Scope,
-  filters: ProviderFilters,
-): Promise<(Listing & Position)[]> {
-  const found = (await readListings(scope, filters))
-    .filter((listing) => suits(listing, filters))
-    .map((listing) => ({ ...listing, rank: listing.distanceKm ?? -weightedRating(listing) }))
-    .sort(compare);
-  return filters.freeOn
-    ? (await withNextFree(scope, found, filters)).filter(({ nextFreeAt }) => nextFreeAt)
-    : found;
+  { q, ...filters }: ListingSearch & ProviderFilters,
+  find: Find,
+): Promise<Found> {
+  const search = { ...filters, text: q ? await readText(scope, q) : undefined };
+  if (search.freeOn) return findFree(scope, search, search.freeOn, find);
+
+  const found = await find(scope, { ...search, limit: search.limit + 1 });
+  const listings = found.slice(0, search.limit);
+  return { listings, last: found.length > search.limit ? listings.at(-1) : undefined };
 }
 
-function suits(listing: Listing, { radiusKm = Infinity, comesToMe, q }: ProviderFilters): boolean {
-  const { distanceKm, mode, travelRadiusKm, displayName, skills, menuText } = listing;
-  if (comesToMe && mode === 'salon') return false;
-  const reach = comesToMe || mode === 'mobile' ? Math.min(radiusKm, travelRadiusKm) : radiusKm;
-  if (distanceKm !== null && distanceKm > reach) return false;
-  return !q || matchesText(q, [displayName, ...skills, menuText].join(' '));
+/** Opens diaries in growing batches, until it has found one more than the page holds. */
+async function findFree(
+  scope: Scope,
+  search: ListingSearch,
+  date: string,
+  find: Find,
+): Promise<Found> {
+  const daysAway = (Date.parse(date) - scope.now.getTime()) / DAY;
+  const isBookableSomewhere = daysAway > -2 && daysAway < HORIZON_DAYS;
+  if (!isBookableSomewhere) return { listings: [], last: undefined };
+
+  const free: WithNextFree<Listing & Position>[] = [];
+  let { after } = search;
+  let batch = Math.ceil(search.limit * 1.25);
+  for (let opened = 0; opened < MAX_DIARIES && free.length <= search.limit; batch *= 2) {
+    const limit = Math.min(batch, MAX_DIARIES - opened);
+    const open = await find(scope, { ...search, after, limit });
+    free.push(...(await withNextFree(scope, open, search)).filter(({ nextFreeAt }) => nextFreeAt));
+    opened += limit;
+    after = open[limit - 1];
+    if (!after) break;
+  }
+  const timed = free.slice(0, search.limit);
+  return { listings: timed, timed, last: free.length > search.limit ? timed.at(-1) : after };
 }
-
-const weightedRating = ({ starSum, reviewCount }: Listing): number =>
-  ((starSum ?? 0) + PRIOR.reviews * PRIOR.stars) / ((reviewCount ?? 0) + PRIOR.reviews);
-
-const compare = (a: Position, b: Position): number => a.rank - b.rank || a.id.localeCompare(b.id);

@@ -46,3 +46,10 @@ export function prepared<Values, Row>(
     return rows;
   };
 }
+
+/**
+ * A parameter that the planner does not look at. Given a list or a limit whose size it can see,
+ * PostgreSQL finds a plan made for it cheaper than the kept one, and so plans on every call.
+ */
+export const unseen = <Value>(value: RawBuilder<Value>, type: string): RawBuilder<Value> =>
+  sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;

@@ -1,0 +1,167 @@
+create extension if not exists unaccent;
+
+-- Kilometres from the Earth's centre. Straight lines between such points are in the same order as
+-- distances over the ground, and an index can give that order.
+create function earth_point(lat double precision, lng double precision) returns cube
+  immutable parallel safe
+  return cube(array[
+    6371.0088 * cos(radians(lat)) * cos(radians(lng)),
+    6371.0088 * cos(radians(lat)) * sin(radians(lng)),
+    6371.0088 * sin(radians(lat))
+  ]);
+
+-- The straight line that spans a distance over the ground.
+create function chord_of(ground_km double precision) returns double precision
+  immutable parallel safe
+  return 2 * 6371.0088 * sin(ground_km / (2 * 6371.0088));
+
+create function fold_text(typed text) returns text
+  stable parallel safe
+  return lower(unaccent(normalize(typed, nfkd)));
+
+-- Two words that are one slip of the finger apart have one of these in common.
+create function less_one_letter(word text) returns text[]
+  immutable parallel safe
+  return array(select overlay(word placing '' from at for 1) from generate_series(1, length(word) + 1) at);
+
+-- What Discover filters and orders by, for each listed provider. It holds her public point only.
+create view listing_sources as
+  select
+    listed.user_id as provider_id,
+    listed.lat,
+    listed.lng,
+    -- Lower is better. Everyone starts as if with five reviews of four stars, so that one perfect
+    -- visit does not top the list.
+    -(coalesce(star_sum, 0) + 5 * 4)::double precision / (coalesce(review_count, 0) + 5) as rank,
+    listed.mode,
+    chord_of(listed.travel_radius_km) as reach,
+    offered.skills,
+    listed.currency,
+    menu.lowest_prices,
+    menu.shortest_minutes,
+    array_to_tsvector(array_remove(regexp_split_to_array(
+      -- N'Diaye is found as "ndiaye" and as "diaye".
+      written.text || ' ' || translate(written.text, '''', ''),
+      -- Letters are given by range, since [:alpha:] depends on the database's locale.
+      '[^a-z0-9\u00c0-\u1fff\u3040-\ud7a3]+'
+    ), '')) as words
+  from listed_providers listed
+  left join ratings on ratings.provider_id = listed.user_id
+  cross join lateral (
+    select
+      jsonb_object_agg(coalesce(skill, 'any'), price_cents) as lowest_prices,
+      jsonb_object_agg(coalesce(skill, 'any'), duration_min) as shortest_minutes,
+      array_agg(skill) filter (where skill is not null) as skills,
+      min(names) filter (where skill is null) as names
+    from (
+      select skill, min(price_cents) as price_cents, min(duration_min) as duration_min,
+        string_agg(name, ' ') as names
+      from services where provider_id = listed.user_id and active
+      group by rollup (skill)
+    ) by_skill
+  ) menu
+  cross join lateral (
+    select array(select distinct unnest(listed.skills || menu.skills)) as skills
+  ) offered
+  cross join lateral (
+    select fold_text(concat_ws(
+      ' ', listed.display_name, menu.names, array_to_string(array_remove(offered.skills, 'other'), ' ')
+    )) as text
+    offset 0
+  ) written;
+
+-- The three tables below are derived from that view, by the triggers at the end of this file.
+create table listings (
+  provider_id uuid primary key,
+  lat double precision not null,
+  lng double precision not null,
+  rank double precision not null,
+  mode text not null check (mode in ('salon', 'mobile', 'both')),
+  -- Her travel radius, as a chord.
+  reach double precision not null,
+  -- Those that she declares and those of her services.
+  skills text[] not null,
+  currency text not null,
+  -- By skill, and over all her services under "any".
+  lowest_prices jsonb not null,
+  shortest_minutes jsonb not null,
+  words tsvector not null
+);
+create index listings_by_point on listings (lat, lng, rank, provider_id) include (mode, reach, skills);
+create index listings_by_rank on listings (rank, provider_id) include (mode, skills);
+create index listings_by_word on listings using gin (words) with (fastupdate = off);
+
+-- Each point once: thousands of providers may share their town's.
+create table listing_points (
+  lat double precision not null,
+  lng double precision not null,
+  point cube not null generated always as (earth_point(lat, lng)) stored,
+  primary key (lat, lng)
+);
+create index listing_points_nearest on listing_points using gist (point);
+
+create table listing_words (
+  word text collate "C" primary key,
+  -- How many listings have it.
+  uses integer not null
+);
+create index listing_words_by_slip on listing_words using gin (less_one_letter(word))
+  with (fastupdate = off);
+
+-- For after a bulk load, made with the triggers off.
+create function rebuild_listings() returns void language sql as $$
+  delete from listings;
+  delete from listing_points;
+  delete from listing_words;
+  insert into listings select * from listing_sources order by lat, lng, rank, provider_id;
+  insert into listing_points (lat, lng) select distinct lat, lng from listings;
+  insert into listing_words
+    select word, count(*) from listings, unnest(tsvector_to_array(words)) word group by word;
+$$;
+select rebuild_listings();
+
+-- Its argument names the column that holds the provider's id.
+create function refresh_listing() returns trigger language plpgsql as $$
+declare
+  provider uuid := to_jsonb(coalesce(new, old)) ->> tg_argv[0];
+  was listings;
+  fresh listings;
+  old_words text[];
+  new_words text[];
+begin
+  -- One refresh at a time, so that each sees what the last one committed. The triggers wait for the
+  -- commit, which makes this the last lock that a transaction takes: it cannot deadlock.
+  perform pg_advisory_xact_lock('listings'::regclass::oid::bigint);
+
+  select * into was from listings where provider_id = provider;
+  select * into fresh from listing_sources where provider_id = provider;
+  if was is not distinct from fresh then return null; end if;
+
+  delete from listings where provider_id = provider;
+  if fresh.provider_id is not null then
+    insert into listings values (fresh.*);
+    insert into listing_points (lat, lng) values (fresh.lat, fresh.lng) on conflict do nothing;
+  end if;
+  delete from listing_points where (lat, lng) = (was.lat, was.lng)
+    and not exists (select from listings where (lat, lng) = (was.lat, was.lng));
+
+  old_words := tsvector_to_array(coalesce(was.words, ''));
+  new_words := tsvector_to_array(coalesce(fresh.words, ''));
+  insert into listing_words select word, 1 from unnest(new_words) word where word <> all(old_words)
+    on conflict (word) do update set uses = listing_words.uses + 1;
+  update listing_words set uses = uses - 1 where word = any(old_words) and word <> all(new_words);
+  delete from listing_words where word = any(old_words) and uses = 0;
+  return null;
+end
+$$;
+
+create constraint trigger providers_refresh_listing after insert or update or delete on providers
+  initially deferred for each row execute function refresh_listing('user_id');
+create constraint trigger services_refresh_listing
+  after insert or delete or update of name, skill, price_cents, duration_min, active on services
+  initially deferred for each row execute function refresh_listing('provider_id');
+create constraint trigger ratings_refresh_listing after insert or update or delete on ratings
+  initially deferred for each row execute function refresh_listing('provider_id');
+create constraint trigger users_refresh_listing
+  after update of display_name, suspended_at, deleted_at on users
+  initially deferred for each row when (old.role = 'provider') execute function refresh_listing('id');
