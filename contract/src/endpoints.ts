@@ -7,6 +7,7 @@ import { calendarEndpoints } from './calendar/endpoints';
 import { chatEndpoints } from './chat/endpoints';
 import { clientsEndpoints } from './clients/endpoints';
 import { curationEndpoints } from './curation/endpoints';
+import { dashboardEndpoints } from './dashboard/endpoints';
 import { discoveryEndpoints } from './discovery/endpoints';
 import { favouritesEndpoints } from './favourites/endpoints';
 import { notificationsEndpoints } from './notifications/endpoints';
@@ -40,6 +41,7 @@ export const endpoints = {
   ...clientsEndpoints,
   ...favouritesEndpoints,
   ...discoveryEndpoints,
+  ...dashboardEndpoints,
   ...curationEndpoints,
 } as const;
 

@@ -7,6 +7,7 @@ import { calendarRoutes } from './features/calendar/routes';
 import { chatRoutes } from './features/chat/routes';
 import { clientsRoutes } from './features/clients/routes';
 import { curationRoutes } from './features/curation/routes';
+import { dashboardRoutes } from './features/dashboard/routes';
 import { discoveryRoutes } from './features/discovery/routes';
 import { favouritesRoutes } from './features/favourites/routes';
 import { notificationsRoutes } from './features/notifications/routes';
@@ -40,5 +41,6 @@ export const routes: Route[] = [
   ...clientsRoutes,
   ...favouritesRoutes,
   ...discoveryRoutes,
+  ...dashboardRoutes,
   ...curationRoutes,
 ];

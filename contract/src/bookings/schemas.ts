@@ -7,10 +7,12 @@ import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 
 export const MAX_WAITING_REQUESTS = 5;
 export const MAX_INSPIRATION_PHOTOS = 3;
+export const MAX_REASON_LENGTH = 300;
+export const MAX_AMOUNT = 2_000_000_000;
 
 /** A total of several prices, in the currency's minor unit. */
-export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(2_000_000_000));
-export const Reason = text(1, 300);
+export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_AMOUNT));
+export const Reason = text(1, MAX_REASON_LENGTH);
 export const VisitPlace = v.picklist(['salon', 'client']);
 
 const visit = {

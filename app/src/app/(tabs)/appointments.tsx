@@ -1,4 +1,4 @@
-import { BookingsScreen } from '@/features/bookings/bookings-screen';
+import { AppointmentsScreen } from '@/features/bookings/appointments-screen';
 import { gated } from '@/features/navigation/role-gate';
 
-export default gated('client', BookingsScreen);
+export default gated('client', AppointmentsScreen);

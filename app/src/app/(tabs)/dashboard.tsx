@@ -1,4 +1,4 @@
-import { BookingsScreen } from '@/features/bookings/bookings-screen';
+import { DashboardScreen } from '@/features/dashboard/dashboard-screen';
 import { gated } from '@/features/navigation/role-gate';
 
-export default gated('provider', BookingsScreen);
+export default gated('provider', DashboardScreen);

@@ -1,54 +1,46 @@
-import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import { MINUTE } from '@tresse/contract/durations';
 import type { ReactNode } from 'react';
 
-import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
-import { useMe } from '@/platform/session/session';
 import { Avatar } from '@/ui/avatar';
-import { Badge } from '@/ui/badge';
 import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 
-export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useLingui();
-  const [label, tone] = (
-    {
-      requested: [t`Awaiting an answer`, 'caution'],
-      confirmed: [t`Confirmed`, 'positive'],
-      declined: [booking.expired ? t`Expired` : t`Declined`, 'danger'],
-      cancelled_client: [t`Cancelled by the client`, 'neutral'],
-      cancelled_provider: [t`Cancelled by the stylist`, 'neutral'],
-      completed: [t`Completed`, 'accent'],
-      no_show: [t`No-show`, 'danger'],
-    } as const
-  )[booking.status];
-  return <Badge label={label} tone={tone} />;
+import { DateTile } from './date-tile';
+import { StandingBadge } from './status-badge';
+import { useOtherParty } from './use-other-party';
+import { joined, useSummary } from './use-summary';
+
+interface BookingRowProps {
+  booking: Booking;
+  /** In a list of one day's visits, which then leads with the hours. */
+  withinDay?: boolean;
 }
 
-export function BookingRow({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useLingui();
+export function BookingRow({ booking, withinDay }: BookingRowProps): ReactNode {
   const format = useFormat();
-  const isHers = useMe()?.id === booking.providerId;
-  const now = useNow();
-  const name = (isHers ? booking.clientName : booking.providerName) ?? t`Deleted account`;
-  const left =
-    isHers && booking.status === 'requested' && booking.deadlineAt
-      ? format.duration(Math.max(0, Math.floor((Date.parse(booking.deadlineAt) - now) / MINUTE)))
-      : undefined;
+  const { name, photo } = useOtherParty(booking);
+  const { day, hours, localStart, service, forWhom } = useSummary(booking);
+  const when = withinDay ? hours : joined(day, format.time(booking.startAt));
   return (
     <ListRow
       strong
       href={`/bookings/${booking.id}`}
-      leading={<Avatar name={name} photo={isHers ? booking.clientPhoto : booking.providerPhoto} />}
-      title={format.dateTime(booking.startAt)}
-      subtitle={`${booking.serviceName} · ${name}`}
+      leading={withinDay ? <Avatar name={name} photo={photo} /> : <DateTile at={booking.startAt} />}
+      title={withinDay ? joined(when, name) : service}
+      subtitle={joined(withinDay ? service : name, forWhom)}
     >
-      {left ? (
-        <Badge tone="caution" label={t`${left} left to answer`} />
-      ) : (
-        <StatusBadge booking={booking} />
+      {!withinDay && (
+        <Text variant="small" muted>
+          {when}
+        </Text>
       )}
+      {localStart && (
+        <Text variant="small" muted>
+          {localStart}
+        </Text>
+      )}
+      <StandingBadge booking={booking} />
     </ListRow>
   );
 }

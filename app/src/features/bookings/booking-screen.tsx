@@ -1,28 +1,41 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
-import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Globe from 'lucide-react-native/icons/globe';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useState } from 'react';
 
+import { DisputeSheet } from '@/features/curation/dispute-sheet';
+import { ReportButton } from '@/features/curation/report-button';
 import { homeOf } from '@/features/navigation/home';
-import { PhotoStrip } from '@/features/photos/photo-strip';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
-import { openDirections } from '@/platform/sharing/links';
-import { Avatar } from '@/ui/avatar';
-import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { Columns } from '@/ui/panes';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Stack } from '@/ui/stack';
+import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { BookingActions } from './booking-actions';
-import { StatusBadge } from './booking-row';
+import { AmountSheet } from './amount-sheet';
+import { CancelSheet, useCancelLabel } from './cancel-sheet';
+import { DateTile } from './date-tile';
+import { History } from './history';
+import { Particulars } from './particulars';
+import { Prompts, type SheetName } from './prompts';
+import { AddToCalendarButton, BookAgainButton, DirectionsButton, MessageButton } from './shortcuts';
+import { StatusBadge } from './status-badge';
+import { SHARING } from './step-button';
+import { useOtherParty } from './use-other-party';
+import { useRefetchAtNextChange } from './use-refetch-at-next-change';
+import { joined, useSummary } from './use-summary';
 
 export function BookingScreen(): ReactNode {
   const { t } = useLingui();
@@ -30,75 +43,134 @@ export function BookingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = api.getBooking.useQuery({ id });
   return (
-    <Screen title={t`Appointment`} back={me?.role === 'client' ? '/appointments' : homeOf(me)}>
+    <Screen
+      title={t`Appointment`}
+      width="wide"
+      back={me?.role === 'client' ? '/appointments' : homeOf(me)}
+      onRefresh={query.refetch}
+    >
       <QueryView
         query={query}
-        loading={<SkeletonRows />}
+        loading={<SkeletonRows avatar />}
         failed={t`Could not load this appointment`}
         empty={null}
       >
-        {(booking) => <Facts booking={booking} isHers={me?.id === booking.providerId} />}
+        {(booking) => <Visit key={booking.id} booking={booking} />}
       </QueryView>
     </Screen>
   );
 }
 
-function Facts({ booking, isHers }: { booking: BookingDetail; isHers: boolean }) {
+function Visit({ booking }: { booking: BookingDetail }) {
   const { t } = useLingui();
-  const format = useFormat();
-  const { startAt, addressText, timezone, forName } = booking;
-  const name = (isHers ? booking.clientName : booking.providerName) ?? t`Deleted account`;
-  const reason = booking.declineReason ?? booking.cancelReason;
-  const zone = zoneName(timezone);
+  const other = useOtherParty(booking);
+  const { localStart } = useSummary(booking);
+  useRefetchAtNextChange([booking]);
+  // The reminder's "cancel" link opens the question, and only its button answers it.
+  const { do: asked } = useLocalSearchParams<{ do?: string }>();
+  const [opened, setOpened] = useState<SheetName>();
+  const sheet = asked === 'cancel' && booking.actions.includes('cancel') ? 'cancel' : opened;
+  const close = () => {
+    setOpened(undefined);
+    if (asked) router.setParams({ do: undefined });
+  };
+
   return (
     <>
-      <Stack gap="sm">
-        <StatusBadge booking={booking} />
-        <Text variant="title">{format.day(startAt, 'long')}</Text>
-        <Text>{`${format.time(startAt)} – ${format.time(booking.endAt)} · ${format.duration(booking.durationMin)}`}</Text>
-      </Stack>
-      {!clocksAgree(startAt, format.zone, timezone) && (
-        <Notice message={t`Times are in your time zone. The stylist is on ${zone} time.`} />
-      )}
-      {reason ? <Notice tone="caution" message={reason} /> : null}
-      <Ruled>
-        <ListRow
-          strong
-          title={name}
-          subtitle={forName ? t`For ${forName}` : undefined}
-          leading={
-            <Avatar name={name} photo={isHers ? booking.clientPhoto : booking.providerPhoto} />
-          }
-          href={isHers ? undefined : `/stylists/${booking.providerId}`}
-        />
-        <ListRow
-          title={booking.serviceName}
-          subtitle={[booking.variantName, ...booking.addOns.map((addOn) => addOn.name)]
-            .filter(Boolean)
-            .join(' · ')}
-          value={format.price(booking.paidCents ?? booking.priceCents, booking.currency)}
-        />
-        <ListRow
-          title={booking.place === 'salon' ? t`At the stylist’s` : t`At the client’s home`}
-          subtitle={addressText ?? booking.town ?? undefined}
-          trailing={
-            addressText ? (
-              <Button
-                compact
-                variant="quiet"
-                label={t`Directions`}
-                onPress={() => void openDirections(addressText)}
+      <Columns
+        main={
+          <>
+            <When booking={booking} />
+            {localStart && (
+              <Notice
+                icon={Globe}
+                message={t`Times are in your time zone. On the spot it starts at: ${localStart}.`}
               />
-            ) : undefined
-          }
-        />
-        {booking.note ? <ListRow title={t`Note for the stylist`} subtitle={booking.note} /> : null}
-        {booking.preparation && !isHers ? (
-          <ListRow title={t`Before you come`} subtitle={booking.preparation} />
-        ) : null}
-      </Ruled>
-      <PhotoStrip photos={booking.photos} />
-      <BookingActions booking={booking} />
+            )}
+            <Prompts booking={booking} onOpen={setOpened} />
+            <Row wrap gap="sm">
+              <MessageButton booking={booking} style={SHARING} />
+              <DirectionsButton booking={booking} style={SHARING} />
+              <AddToCalendarButton booking={booking} style={SHARING} />
+              <BookAgainButton booking={booking} style={SHARING} />
+            </Row>
+            <Particulars booking={booking} />
+          </>
+        }
+        aside={
+          <>
+            <Changes booking={booking} onOpen={setOpened} />
+            <History
+              {...booking}
+              names={{ client: t`You`, provider: t`You`, [other.side]: other.name }}
+            />
+            {other.id && (
+              <Row>
+                <ReportButton subject="booking" id={booking.id} />
+              </Row>
+            )}
+          </>
+        }
+      />
+      {sheet === 'cancel' && <CancelSheet booking={booking} onClose={close} />}
+      {sheet === 'amount' && <AmountSheet booking={booking} onClose={close} />}
+      {sheet === 'dispute' && <DisputeSheet bookingId={booking.id} onClose={close} />}
     </>
+  );
+}
+
+function When({ booking }: { booking: BookingDetail }) {
+  const format = useFormat();
+  const { day, hours } = useSummary(booking);
+  return (
+    <Row gap="lg">
+      <DateTile large at={booking.startAt} />
+      <Stack grow gap="xs">
+        <Text variant="heading" level={2}>
+          {day}
+        </Text>
+        <Text>{joined(hours, format.duration(booking.durationMin))}</Text>
+        <StatusBadge booking={booking} />
+      </Stack>
+    </Row>
+  );
+}
+
+function Changes(props: { booking: BookingDetail; onOpen: (sheet: SheetName) => void }) {
+  const { booking, onOpen } = props;
+  const { t } = useLingui();
+  const { side } = useOtherParty(booking);
+  const cancelLabel = useCancelLabel(booking);
+  const { id, actions } = booking;
+  const rows = [
+    booking.reviewed && {
+      icon: Star,
+      title: t`See the review`,
+      href: side === 'provider' ? `/bookings/${id}/review` : '/studio/reviews',
+    },
+    actions.includes('move') && {
+      icon: CalendarSync,
+      title: t`Move the appointment`,
+      href: `/bookings/${id}/move`,
+    },
+    actions.includes('correct-amount') && {
+      icon: Pencil,
+      title: t`Correct the amount`,
+      onPress: () => onOpen('amount'),
+    },
+    actions.includes('cancel') && {
+      icon: CalendarX,
+      title: cancelLabel,
+      danger: true,
+      onPress: () => onOpen('cancel'),
+    },
+  ].filter((row) => row !== false);
+  if (rows.length === 0) return null;
+  return (
+    <Ruled>
+      {rows.map((row) => (
+        <ListRow key={row.title} {...row} />
+      ))}
+    </Ruled>
   );
 }

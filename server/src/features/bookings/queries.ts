@@ -122,7 +122,7 @@ export async function listBookings(
   return { ...page, items: page.items.map((booking) => present(booking, side, now)) };
 }
 
-function inView(view: NonNullable<Search['view']>, now: Date) {
+export function inView(view: NonNullable<Search['view']>, now: Date) {
   return (eb: ExpressionBuilder<DB, 'bookings'>) => {
     const open = eb('bookings.deadlineAt', '>', now);
     const over = eb('bookings.endAt', '<=', now);

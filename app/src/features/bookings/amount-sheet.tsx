@@ -1,0 +1,57 @@
+import { useLingui } from '@lingui/react/macro';
+import { type Booking, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
+import { priceToText, typedPrice } from '@tresse/contract/money/prices';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { FormSheet } from '@/features/curation/form-sheet';
+import { api } from '@/platform/api/api';
+import { useForm } from '@/platform/forms/use-form';
+import { useFormat } from '@/platform/i18n/use-format';
+import { PriceField } from '@/ui/field';
+import { useToast } from '@/ui/toast';
+
+/** Asks what was really paid, to complete a visit or to correct a completed one. */
+export function AmountSheet({
+  booking: { id, currency, paidCents, priceCents, status },
+  onClose,
+}: {
+  booking: Booking;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const toast = useToast();
+  const [complete] = api.completeBooking.useMutation();
+  const [correct] = api.correctAmount.useMutation();
+  const isDone = status === 'completed';
+  const form = useForm({
+    schema: v.object({ paidCents: typedPrice(currency, MAX_AMOUNT) }),
+    defaultValues: { paidCents: priceToText(paidCents ?? priceCents, currency, format.language) },
+    currency,
+    async onSubmit(paid) {
+      await (isDone ? correct : complete)({ id, ...paid }).unwrap();
+      const amount = format.price(paid.paidCents, currency);
+      toast(t`${amount} counted in your revenue.`);
+      onClose();
+    },
+  });
+  const booked = format.price(priceCents, currency);
+  return (
+    <FormSheet
+      title={isDone ? t`Correct the amount` : t`Mark as done`}
+      action={isDone ? t`Save` : t`Complete the visit`}
+      form={form}
+      onClose={onClose}
+    >
+      <PriceField
+        selectTextOnFocus
+        currency={currency}
+        label={t`Amount paid`}
+        hint={t`Booked at ${booked}.`}
+        onSubmitEditing={form.submit}
+        {...form.field('paidCents')}
+      />
+    </FormSheet>
+  );
+}

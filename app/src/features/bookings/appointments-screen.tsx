@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Star from 'lucide-react-native/icons/star';
+import { type ReactNode, useState } from 'react';
+
+import { InboxBell } from '@/features/notifications/inbox-bell';
+import { api } from '@/platform/api/api';
+import { Button } from '@/ui/button';
+import { Divider } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Row, Stack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
+
+import { BookingRow } from './booking-row';
+import { NextVisit } from './next-visit';
+import { BookAgainButton } from './shortcuts';
+
+type View = 'upcoming' | 'past';
+
+export function AppointmentsScreen(): ReactNode {
+  const { t } = useLingui();
+  const [view, setView] = useState<View>('upcoming');
+  const query = api.listBookings.useInfiniteQuery({ view });
+  const isPast = view === 'past';
+  return (
+    <Screen title={t`My appointments`} actions={<InboxBell />} scroll={false}>
+      <List
+        // One view's rows must not stand in for the other's while it loads.
+        query={{ ...query, data: query.currentData }}
+        gap="none"
+        header={
+          <Segmented
+            label={t`My appointments`}
+            options={[
+              { value: 'upcoming', label: t`Upcoming` },
+              { value: 'past', label: t`Past` },
+            ]}
+            value={view}
+            onChange={setView}
+          />
+        }
+        loading={<SkeletonRows avatar />}
+        failed={t`Could not load your appointments`}
+        empty={
+          <EmptyState
+            icon={CalendarDays}
+            title={isPast ? t`No past appointments` : t`No appointment coming up`}
+            message={
+              isPast
+                ? t`After a visit, come here to review it or book it again.`
+                : t`Choose a stylist by their work, and book in a few taps.`
+            }
+            action={{ label: t`Find a stylist`, href: '/' }}
+          />
+        }
+        renderItem={(booking, index) =>
+          index === 0 && !isPast ? (
+            <Stack style={{ paddingBottom: space.md }}>
+              <NextVisit booking={booking} />
+            </Stack>
+          ) : (
+            <>
+              <BookingRow booking={booking} />
+              {booking.status === 'completed' && <AfterVisit booking={booking} />}
+              <Divider />
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function AfterVisit({ booking }: { booking: Booking }) {
+  const { t } = useLingui();
+  return (
+    <Row wrap justify="flex-end" style={{ marginTop: -space.md, paddingBottom: space.xs }}>
+      {booking.actions.includes('review') && (
+        <Button
+          compact
+          variant="quiet"
+          icon={Star}
+          label={t`Leave a review`}
+          href={`/bookings/${booking.id}/review`}
+        />
+      )}
+      <BookAgainButton booking={booking} variant="quiet" />
+    </Row>
+  );
+}

@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import { type Booking, MAX_REASON_LENGTH } from '@tresse/contract/bookings/schemas';
+import { text } from '@tresse/contract/primitives';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { FormSheet } from '@/features/curation/form-sheet';
+import { api } from '@/platform/api/api';
+import { useForm } from '@/platform/forms/use-form';
+import { Field } from '@/ui/field';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+import { useOtherParty } from './use-other-party';
+import { joined, useSummary } from './use-summary';
+
+export function useCancelLabel({ status }: Booking): string {
+  const { t } = useLingui();
+  return status === 'requested' ? t`Withdraw the request` : t`Cancel the appointment`;
+}
+
+export function CancelSheet({
+  booking,
+  onClose,
+}: {
+  booking: Booking;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const label = useCancelLabel(booking);
+  const { id: readerId, name } = useOtherParty(booking);
+  const { day, hours, service } = useSummary(booking);
+  const [cancel] = api.cancelBooking.useMutation();
+  const form = useForm({
+    schema: v.object({ reason: text(0, MAX_REASON_LENGTH) }),
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await cancel({ id: booking.id, reason: reason || undefined }).unwrap();
+      if (readerId) toast(t`${name} has been told.`);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet danger title={label} action={label} form={form} onClose={onClose}>
+      <Stack gap="xxs">
+        <Text strong>{joined(day, hours)}</Text>
+        <Text>{joined(service, name)}</Text>
+        <Text variant="small" muted>
+          {t`The time becomes free for someone else. This cannot be undone.`}
+        </Text>
+      </Stack>
+      <Field
+        multiline
+        label={t`Reason (optional)`}
+        hint={readerId ? t`${name} will read it.` : t`${name} has no account, so will not be told.`}
+        limit={MAX_REASON_LENGTH}
+        {...form.field('reason')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useFormat } from '@/platform/i18n/use-format';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space, TARGET } from '@/ui/tokens';
+
+/** A leaf of a tear-off calendar. Screen readers skip it, since the date is written beside it. */
+export function DateTile({ at, large }: { at: string; large?: boolean }): ReactNode {
+  const styles = useStyles();
+  const format = useFormat();
+  return (
+    <View aria-hidden style={[styles.tile, large && styles.large]}>
+      <Text variant={large ? 'display' : 'heading'} color={large ? 'onAccent' : 'ink'}>
+        {Number(format.localDate(at).slice(-2))}
+      </Text>
+      <Text variant={large ? 'small' : 'caption'} strong color={large ? 'onAccent' : 'inkMuted'}>
+        {format.day(at, 'monthShort')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    minWidth: TARGET + space.xs,
+    padding: space.xs,
+    paddingBottom: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.sunken,
+  },
+  large: {
+    minWidth: TARGET + space.xxl,
+    padding: space.sm,
+    paddingBottom: space.md,
+    backgroundColor: colors.accent,
+  },
+}));

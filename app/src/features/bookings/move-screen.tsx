@@ -1,0 +1,177 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { instantAt } from '@tresse/contract/time/zones';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { type ReactNode, useState } from 'react';
+
+import { SlotPicker } from '@/features/booking-flow/slot-picker';
+import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
+import { useOnline } from '@/platform/connection/use-online';
+import { describeError } from '@/platform/i18n/describe-error';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
+import { QueryView, Waiting } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
+import { TimeField } from '@/ui/time-field';
+import { useToast } from '@/ui/toast';
+
+import { useOtherParty } from './use-other-party';
+
+export function MoveScreen(): ReactNode {
+  const { t } = useLingui();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = api.getBooking.useQuery({ id });
+  const booking = query.currentData;
+  if (booking?.actions.includes('move')) return <MoveForm booking={booking} />;
+  return (
+    <Screen title={t`Move the appointment`} back={`/bookings/${id}`}>
+      {booking ? (
+        <EmptyState
+          icon={CalendarX}
+          title={t`This appointment can’t be moved`}
+          message={t`Only a confirmed appointment can be moved, and only before it starts.`}
+          action={{ label: t`See the appointment`, href: `/bookings/${id}`, replace: true }}
+        />
+      ) : (
+        <Waiting
+          query={query}
+          loading={<SkeletonRows />}
+          failed={t`Could not load this appointment`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function MoveForm({ booking }: { booking: Booking }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const online = useOnline();
+  const toast = useToast();
+  const { name, side } = useOtherParty(booking);
+  const [move, { error, isLoading, reset }] = api.moveBooking.useMutation();
+  const [freely, setFreely] = useState(false);
+  const [startAt, setStartAt] = useState<string>();
+  const { id } = booking;
+  const atOnce = booking.clientId === null;
+  const present = format.dateTime(booking.startAt, 'long');
+  const time = startAt && startAt !== booking.startAt && format.dateTime(startAt);
+
+  function choose(chosen: string | undefined) {
+    reset();
+    setStartAt(chosen);
+  }
+  async function send(startAt: string) {
+    const { data } = await move({ id, startAt });
+    if (!data) return;
+    toast(atOnce ? t`The appointment is moved.` : t`${name} has been told.`);
+    router.dismissTo(`/bookings/${id}`);
+  }
+  const Picker = freely ? AnyTime : FreeTimes;
+  const label = atOnce ? t`Move to ${time}` : t`Propose ${time}`;
+
+  return (
+    <Screen
+      title={t`Move the appointment`}
+      subtitle={t`Now: ${present}`}
+      back={`/bookings/${id}`}
+      footer={
+        <>
+          {error && <Notice tone="danger" message={describeError(error)} />}
+          <Button
+            label={time ? label : t`Choose a new time`}
+            busy={isLoading}
+            disabled={online ? !time : t`This needs a connection.`}
+            onPress={() => startAt && void send(startAt)}
+          />
+        </>
+      }
+    >
+      <Text muted>
+        {atOnce
+          ? t`${name} has no account, so will not be told.`
+          : t`The present time holds until ${name} accepts.`}
+      </Text>
+      {side === 'client' && (
+        <Segmented
+          label={t`Choose a new time`}
+          options={[
+            { value: false, label: t`Free times` },
+            { value: true, label: t`Any other time` },
+          ]}
+          value={freely}
+          onChange={setFreely}
+        />
+      )}
+      <Picker booking={booking} value={startAt} onChange={choose} />
+    </Screen>
+  );
+}
+
+interface PickerProps {
+  booking: Booking;
+  value: string | undefined;
+  onChange: (startAt: string) => void;
+}
+
+function FreeTimes({ booking, ...choice }: PickerProps) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
+  return (
+    <QueryView
+      query={query}
+      loading={<SkeletonRows />}
+      failed={t`Could not load the free times`}
+      empty={null}
+    >
+      {(slots) => (
+        <SlotPicker
+          {...choice}
+          slots={{
+            ...slots,
+            days: slots.days.map((day) => ({
+              ...day,
+              starts: day.starts.filter((start) => start !== booking.startAt),
+            })),
+          }}
+          durationMin={booking.durationMin}
+          firstDate={format.localDate(choice.value ?? booking.startAt)}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+/** A stylist may go outside her hours. */
+function AnyTime({ booking, value = booking.startAt, onChange }: PickerProps) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const today = format.localDate(useNow());
+  const [date, time] = [format.localDate(value), format.time(value)];
+  return (
+    <>
+      <DateField
+        label={t`Day`}
+        today={today}
+        min={booking.clientId ? today : undefined}
+        value={date}
+        onChange={(day) => onChange(instantAt(day, time, format.zone))}
+      />
+      <TimeField
+        label={t`Start`}
+        hint={t`It may be outside your hours, but not over another visit.`}
+        value={time}
+        onChange={(start) => onChange(instantAt(date, start, format.zone))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { daysBetween } from '@tresse/contract/time/dates';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+
+import { useNow } from '@/platform/clock';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import { Divider } from '@/ui/divider';
+import { Icon } from '@/ui/icon';
+import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { DateTile } from './date-tile';
+import { DirectionsButton, MessageButton } from './shortcuts';
+import { StandingBadge } from './status-badge';
+import { SHARING } from './step-button';
+import { useOtherParty } from './use-other-party';
+import { joined, useSummary } from './use-summary';
+
+export function NextVisit({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { name, photo } = useOtherParty(booking);
+  const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
+  const days = daysBetween(format.localDate(useNow()), format.localDate(booking.startAt));
+  const inDays = t({ message: plural(days, { one: 'Tomorrow', other: 'In # days' }) });
+
+  return (
+    <Card gap="lg">
+      <Touchable href={`/bookings/${booking.id}`} feedback="fade" style={{ gap: space.lg }}>
+        <Row gap="lg">
+          <DateTile large at={booking.startAt} />
+          <Stack grow gap="xxs">
+            <Text variant="small" strong color="accent">
+              {days > 0 ? inDays : t`Today`}
+            </Text>
+            <Text variant="heading">{day}</Text>
+            <Text>{hours}</Text>
+            {localStart && (
+              <Text variant="small" muted>
+                {localStart}
+              </Text>
+            )}
+          </Stack>
+          <Icon icon={ChevronRight} color="inkMuted" />
+        </Row>
+        <Divider />
+        <Row gap="md" align="flex-start">
+          <Avatar name={name} photo={photo} />
+          <Stack grow gap="xxs">
+            <Text variant="name">{name}</Text>
+            <Text variant="small">{joined(service, forWhom, price)}</Text>
+            <Text variant="small" muted>
+              {joined(place, booking.addressText ?? booking.town)}
+            </Text>
+            <StandingBadge booking={booking} />
+          </Stack>
+        </Row>
+      </Touchable>
+      <Row wrap gap="sm">
+        <MessageButton booking={booking} style={SHARING} />
+        <DirectionsButton booking={booking} style={SHARING} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,241 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+
+import { PushOffer } from '@/features/notifications/push-offer';
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { RequestAnswer } from './request-answer';
+import { SHARING, StepButton, Steps } from './step-button';
+import { useOtherParty } from './use-other-party';
+
+export type SheetName = 'cancel' | 'amount' | 'dispute';
+
+interface PromptProps {
+  booking: BookingDetail;
+  onOpen: (sheet: SheetName) => void;
+}
+
+/** What the booking asks of the reader now, or tells her about its state. */
+export function Prompts(props: PromptProps): ReactNode {
+  const { booking } = props;
+  const { actions, proposal, status } = booking;
+  return (
+    <>
+      {status === 'requested' && <Request booking={booking} />}
+      {proposal && <Proposal booking={booking} proposal={proposal} />}
+      {actions.includes('complete') ? <Closing {...props} /> : <Attendance {...props} />}
+      {actions.includes('review') && <ReviewInvitation booking={booking} />}
+      {status === 'no_show' && <NoShow {...props} />}
+      <Ending booking={booking} />
+    </>
+  );
+}
+
+function Prompt(props: { title: string; message: string; children: ReactNode }) {
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="heading" level={2}>
+          {props.title}
+        </Text>
+        <Text variant="small" muted>
+          {props.message}
+        </Text>
+      </Stack>
+      {props.children}
+    </Card>
+  );
+}
+
+function useDeadline({ deadlineAt }: Booking) {
+  const format = useFormat();
+  return deadlineAt ? format.dateTime(deadlineAt, 'long') : '';
+}
+
+function Request({ booking }: { booking: Booking }) {
+  const { t } = useLingui();
+  const { name } = useOtherParty(booking);
+  const deadline = useDeadline(booking);
+  if (booking.actions.includes('accept')) {
+    return (
+      <Prompt title={t`New request`} message={t`Without an answer, it expires on ${deadline}.`}>
+        <RequestAnswer booking={booking} />
+      </Prompt>
+    );
+  }
+  return (
+    <>
+      <Notice message={t`This time is held for you. ${name} has until ${deadline} to answer.`} />
+      <PushOffer about="answer" />
+    </>
+  );
+}
+
+function Proposal(props: { booking: Booking; proposal: NonNullable<Booking['proposal']> }) {
+  const { booking, proposal } = props;
+  const { t } = useLingui();
+  const format = useFormat();
+  const { name } = useOtherParty(booking);
+  const [accept] = api.acceptMove.useMutation();
+  const [decline] = api.declineMove.useMutation();
+  const [withdraw] = api.withdrawMove.useMutation();
+  const { id } = booking;
+  const time = format.dateTime(proposal.startAt, 'long');
+
+  if (booking.actions.includes('withdraw-move')) {
+    return (
+      <Prompt
+        title={t`You proposed ${time}`}
+        message={t`The present time holds until ${name} accepts.`}
+      >
+        <Steps>
+          <StepButton
+            variant="secondary"
+            style={SHARING}
+            label={t`Withdraw my proposal`}
+            send={() => withdraw({ id })}
+          />
+        </Steps>
+      </Prompt>
+    );
+  }
+  return (
+    <Prompt
+      title={t`${name} proposes ${time}`}
+      message={t`The present time holds until you accept.`}
+    >
+      <Steps>
+        <StepButton
+          style={SHARING}
+          label={t`Accept the new time`}
+          send={() => accept({ id, startAt: proposal.startAt })}
+          done={t`The appointment is moved.`}
+        />
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`Keep the present time`}
+          send={() => decline({ id })}
+          done={t`${name} has been told.`}
+        />
+      </Steps>
+    </Prompt>
+  );
+}
+
+function Attendance({ booking, onOpen }: PromptProps) {
+  const { t } = useLingui();
+  const { name, side } = useOtherParty(booking);
+  const [confirm] = api.confirmAttendance.useMutation();
+  const { id, actions, attendance, status } = booking;
+  if (status !== 'confirmed' || attendance === null) return null;
+
+  if (attendance === 'confirmed') {
+    const message =
+      side === 'client' ? t`${name} is still coming.` : t`${name} knows that you are coming.`;
+    return <Notice tone="positive" message={message} />;
+  }
+  if (side === 'client')
+    return <Notice tone="caution" message={t`${name} has not answered “Still coming?” yet.`} />;
+  if (!actions.includes('confirm-attendance')) return null;
+  return (
+    <Prompt title={t`Still coming?`} message={t`${name} is keeping this time for you.`}>
+      <Steps>
+        <StepButton
+          style={{ width: '100%' }}
+          label={t`Yes, I’m coming`}
+          send={() => confirm({ id })}
+        />
+        <Button
+          variant="secondary"
+          style={SHARING}
+          label={t`Move it`}
+          href={`/bookings/${id}/move`}
+        />
+        <Button
+          variant="secondary"
+          style={SHARING}
+          label={t`Cancel it`}
+          onPress={() => onOpen('cancel')}
+        />
+      </Steps>
+    </Prompt>
+  );
+}
+
+function Closing({ booking, onOpen }: PromptProps) {
+  const { t } = useLingui();
+  const { id: readerId, name } = useOtherParty(booking);
+  const deadline = useDeadline(booking);
+  const [markNoShow] = api.markNoShow.useMutation();
+  return (
+    <Prompt
+      title={t`How did it go?`}
+      message={t`Otherwise it completes by itself on ${deadline}, at the booked price.`}
+    >
+      <Steps>
+        <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`The client did not come`}
+          send={() => markNoShow({ id: booking.id })}
+          question={{
+            title: t`${name} did not come?`,
+            message: readerId
+              ? t`The visit will not count in your revenue. ${name} will be told, and can dispute it for 30 days.`
+              : t`The visit will not count in your revenue.`,
+            confirmLabel: t`Mark as a no-show`,
+            cancelLabel: t`Back`,
+            destructive: true,
+          }}
+        />
+      </Steps>
+    </Prompt>
+  );
+}
+
+function ReviewInvitation({ booking }: { booking: Booking }) {
+  const { t } = useLingui();
+  const { name } = useOtherParty(booking);
+  return (
+    <Prompt title={t`How was your visit?`} message={t`Your review helps others choose ${name}.`}>
+      <Button icon={Star} label={t`Leave a review`} href={`/bookings/${booking.id}/review`} />
+    </Prompt>
+  );
+}
+
+function NoShow({ booking, onOpen }: PromptProps) {
+  const { t } = useLingui();
+  const { name } = useOtherParty(booking);
+  if (booking.actions.includes('dispute')) {
+    return (
+      <Notice
+        tone="caution"
+        message={t`${name} says that you did not come. If you did, a curator can put it right.`}
+        action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
+      />
+    );
+  }
+  if (!booking.disputed) return null;
+  return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
+    <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
+  ) : (
+    <Notice message={t`This no-show is disputed. A curator will decide.`} />
+  );
+}
+
+function Ending({ booking }: { booking: Booking }) {
+  const { t } = useLingui();
+  const reason = booking.declineReason ?? booking.cancelReason;
+  if (booking.expired) return <Notice message={t`This request was not answered in time.`} />;
+  return reason ? <Notice title={t`Reason`} message={reason} /> : null;
+}

@@ -1,0 +1,92 @@
+import { useLingui } from '@lingui/react/macro';
+import { type Booking, MAX_REASON_LENGTH, Reason } from '@tresse/contract/bookings/schemas';
+import { type ReactNode, useState } from 'react';
+import * as v from 'valibot';
+
+import { FormSheet } from '@/features/curation/form-sheet';
+import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
+import { useForm } from '@/platform/forms/use-form';
+import { Button } from '@/ui/button';
+import { Chip, ChipWrap } from '@/ui/chip';
+import { Field } from '@/ui/field';
+import { useToast } from '@/ui/toast';
+
+import { SHARING, StepButton, Steps } from './step-button';
+import { useOtherParty } from './use-other-party';
+
+export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const online = useOnline();
+  const { name } = useOtherParty(booking);
+  const [accept] = api.acceptBooking.useMutation();
+  const [declining, setDeclining] = useState(false);
+  return (
+    <>
+      <Steps>
+        <Button
+          variant="secondary"
+          style={SHARING}
+          label={t`Decline`}
+          accessibilityLabel={t`Decline the request from ${name}`}
+          disabled={!online}
+          onPress={() => setDeclining(true)}
+        />
+        <StepButton
+          style={SHARING}
+          label={t`Accept`}
+          accessibilityLabel={t`Accept the request from ${name}`}
+          send={() => accept({ id: booking.id })}
+          done={t`Accepted. ${name} has been told.`}
+        />
+      </Steps>
+      {declining && (
+        <DeclineSheet id={booking.id} name={name} onClose={() => setDeclining(false)} />
+      )}
+    </>
+  );
+}
+
+function DeclineSheet({ id, name, onClose }: { id: string; name: string; onClose: () => void }) {
+  const { t } = useLingui();
+  const toast = useToast();
+  const [decline] = api.declineBooking.useMutation();
+  const form = useForm({
+    schema: v.object({ reason: Reason }),
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await decline({ id, reason }).unwrap();
+      toast(t`Declined. ${name} has been told.`);
+      onClose();
+    },
+  });
+  const usualReasons = [
+    t`I’m not available at that time.`,
+    t`This style needs more time.`,
+    t`It’s too far for me.`,
+  ];
+  return (
+    <FormSheet
+      danger
+      title={t`Decline the request`}
+      action={t`Decline the request`}
+      form={form}
+      onClose={onClose}
+    >
+      <Field
+        multiline
+        label={t`Reason`}
+        hint={t`${name} will read it.`}
+        limit={MAX_REASON_LENGTH}
+        {...form.field('reason')}
+      />
+      {form.values.reason === '' && (
+        <ChipWrap>
+          {usualReasons.map((reason) => (
+            <Chip key={reason} label={reason} onPress={() => form.set('reason', reason)} />
+          ))}
+        </ChipWrap>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { ReactNode } from 'react';
+
+import { Avatar } from '@/ui/avatar';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { RequestAnswer } from './request-answer';
+import { StandingBadge } from './status-badge';
+import { useOtherParty } from './use-other-party';
+import { joined, useSummary } from './use-summary';
+
+/** Enough to answer a request without opening it. */
+export function RequestCard({ booking }: { booking: Booking }): ReactNode {
+  const { name, photo } = useOtherParty(booking);
+  const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
+  const details = [
+    localStart,
+    joined(service, ...booking.addOns.map((addOn) => addOn.name), price),
+    joined(forWhom, booking.place === 'client' && joined(place, booking.town)),
+  ];
+  return (
+    <Card gap="md" style={{ flexGrow: 1, paddingTop: 0 }}>
+      <Stack style={{ flexGrow: 1 }}>
+        <ListRow
+          strong
+          href={`/bookings/${booking.id}`}
+          leading={<Avatar name={name} photo={photo} />}
+          title={name}
+        >
+          <StandingBadge booking={booking} />
+        </ListRow>
+        <Stack gap="xxs">
+          <Text strong>{joined(day, hours)}</Text>
+          {details.filter(Boolean).map((detail) => (
+            <Text key={detail} variant="small" muted>
+              {detail}
+            </Text>
+          ))}
+          {booking.note ? (
+            <Text variant="small" numberOfLines={3}>
+              {booking.note}
+            </Text>
+          ) : null}
+        </Stack>
+      </Stack>
+      <RequestAnswer booking={booking} />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
+import { Screen } from '@/ui/screen';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import { RequestCard } from './request-card';
+
+export function RequestsScreen(): ReactNode {
+  const { t } = useLingui();
+  const { wide } = useBreakpoint();
+  const query = api.listBookings.useInfiniteQuery({ view: 'requests' });
+  return (
+    <Screen
+      title={t`Requests`}
+      subtitle={t`The most urgent first`}
+      back="/dashboard"
+      width="wide"
+      scroll={false}
+    >
+      <List
+        query={query}
+        columns={wide ? 2 : 1}
+        gap={wide ? 'xl' : 'md'}
+        loading={<SkeletonRows avatar />}
+        failed={t`Could not load your requests`}
+        empty={
+          <EmptyState
+            icon={Inbox}
+            title={t`No request is waiting`}
+            message={t`Put your link in your bio, and new requests will arrive here.`}
+            action={{ label: t`Share my link`, href: '/studio/share' }}
+          />
+        }
+        renderItem={(booking) => <RequestCard booking={booking} />}
+      />
+    </Screen>
+  );
+}

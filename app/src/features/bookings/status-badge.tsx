@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { HOUR, MINUTE } from '@tresse/contract/durations';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+
+import { useNow } from '@/platform/clock';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Badge } from '@/ui/badge';
+
+import { useOtherParty } from './use-other-party';
+
+const URGENT_WITHIN = 3 * HOUR;
+
+export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const [label, tone] = (
+    {
+      requested: [t`Awaiting an answer`, 'caution'],
+      confirmed: [t`Confirmed`, 'positive'],
+      declined: [booking.expired ? t`Expired` : t`Declined`, 'danger'],
+      cancelled_client: [t`Cancelled by the client`, 'neutral'],
+      cancelled_provider: [t`Cancelled by the stylist`, 'neutral'],
+      completed: [t`Completed`, 'accent'],
+      no_show: [t`No-show`, 'danger'],
+    } as const
+  )[booking.status];
+  return <Badge label={label} tone={tone} />;
+}
+
+/** For lists: what a booking is waiting for, or else its status. */
+export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const isStylist = useOtherParty(booking).side === 'client';
+  const { actions, attendance, deadlineAt, status } = booking;
+
+  if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;
+  if (actions.includes('complete')) return <Badge tone="caution" label={t`To close`} />;
+  if (booking.proposal)
+    return <Badge tone="accent" icon={CalendarSync} label={t`New time proposed`} />;
+  if (actions.includes('confirm-attendance'))
+    return <Badge tone="caution" label={t`Still coming?`} />;
+  if (isStylist && status === 'confirmed' && attendance === 'asked')
+    return <Badge tone="caution" label={t`No answer to “Still coming?”`} />;
+  if (isStylist && status === 'confirmed' && attendance === 'confirmed')
+    return <Badge tone="positive" icon={Check} label={t`Attendance confirmed`} />;
+  return <StatusBadge booking={booking} />;
+}
+
+function TimeLeft({ deadlineAt }: { deadlineAt: string }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const milliseconds = Math.max(MINUTE, Date.parse(deadlineAt) - useNow());
+  const left = format.duration(Math.floor(milliseconds / MINUTE));
+  return (
+    <Badge
+      icon={Hourglass}
+      tone={milliseconds < URGENT_WITHIN ? 'danger' : 'caution'}
+      label={t`${left} left to answer`}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Side } from '@tresse/contract/bookings/lifecycle';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { Photo } from '@tresse/contract/photos/schemas';
+
+import { useMe } from '@/platform/session/session';
+
+interface OtherParty {
+  side: Side;
+  /** Null for someone who has no account, or no longer has one. */
+  id: string | null;
+  name: string;
+  photo: Photo | null;
+}
+
+/** Whom the reader meets at this booking. */
+export function useOtherParty(booking: Booking): OtherParty {
+  const { t } = useLingui();
+  const { clientId, clientName, providerId, providerName } = booking;
+  return useMe()?.id === providerId
+    ? {
+        side: 'client',
+        id: clientName === null ? null : clientId,
+        name: clientName ?? t`Former client`,
+        photo: booking.clientPhoto,
+      }
+    : {
+        side: 'provider',
+        id: providerName === null ? null : providerId,
+        name: providerName ?? t`Deleted account`,
+        photo: booking.providerPhoto,
+      };
+}

@@ -1,0 +1,47 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
+
+import { useNow } from '@/platform/clock';
+import { useFormat } from '@/platform/i18n/use-format';
+
+interface Summary {
+  /** `samedi 6 mars`, with the year unless it is this one. */
+  day: string;
+  /** `10:00 – 13:30`, on the device's clock. */
+  hours: string;
+  /** The start on the stylist's clock, when that differs. */
+  localStart: string | undefined;
+  /** The service with its variant. */
+  service: string;
+  forWhom: string | undefined;
+  place: string;
+  price: string;
+}
+
+export const joined = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** A booking's facts, worded the same in every row, card and screen. */
+export function useSummary(booking: Booking): Summary {
+  const { t } = useLingui();
+  const format = useFormat();
+  const there = useFormat(booking.timezone);
+  const now = useNow();
+  const { startAt, endAt, timezone, forName } = booking;
+  const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
+  const zone = zoneName(timezone);
+  const time =
+    there.localDate(startAt) === format.localDate(startAt)
+      ? there.time(startAt)
+      : there.dateTime(startAt);
+  return {
+    day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
+    hours: `${format.time(startAt)} – ${format.time(endAt)}`,
+    localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
+    service: joined(booking.serviceName, booking.variantName),
+    forWhom: forName ? t`For ${forName}` : undefined,
+    place: booking.place === 'salon' ? t`At the stylist’s` : t`At the client’s home`,
+    price: format.price(booking.paidCents ?? booking.priceCents, booking.currency),
+  };
+}

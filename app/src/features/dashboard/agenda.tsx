@@ -1,0 +1,80 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { Dashboard } from '@tresse/contract/dashboard/schemas';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { BookingRow } from '@/features/bookings/booking-row';
+import { RequestCard } from '@/features/bookings/request-card';
+import { useRefetchAtNextChange } from '@/features/bookings/use-refetch-at-next-change';
+import { Button } from '@/ui/button';
+import { Ruled } from '@/ui/divider';
+import { IconButton } from '@/ui/icon-button';
+import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
+
+export function Requests({ requests, requestCount: count }: Dashboard): ReactNode {
+  const { t } = useLingui();
+  const waiting = t({
+    message: plural(count, { one: '# awaits your answer', other: '# await your answer' }),
+  });
+  return (
+    <Section title={t`Requests`} hint={count > 0 ? waiting : undefined}>
+      {count === 0 && (
+        <Notice
+          message={t`No request is waiting`}
+          action={{ label: t`Share my link`, href: '/studio/share' }}
+        />
+      )}
+      {requests.map((booking) => (
+        <RequestCard key={booking.id} booking={booking} />
+      ))}
+      {count > requests.length && (
+        <Button variant="soft" label={t`See all ${count} requests`} href="/requests" />
+      )}
+    </Section>
+  );
+}
+
+export function Day({ today, followUps, date }: Dashboard): ReactNode {
+  const { t } = useLingui();
+  useRefetchAtNextChange(today);
+  const count = today.length;
+  return (
+    <>
+      <Section
+        title={t`Today`}
+        hint={t({
+          message: plural(count, {
+            0: 'No appointment today',
+            one: '# appointment',
+            other: '# appointments',
+          }),
+        })}
+        action={
+          <IconButton
+            icon={Plus}
+            color="accent"
+            label={t`Add an appointment`}
+            href={`/studio/new-booking?date=${date}`}
+          />
+        }
+      >
+        <Ruled>
+          {today.map((booking) => (
+            <BookingRow withinDay key={booking.id} booking={booking} />
+          ))}
+        </Ruled>
+      </Section>
+      {followUps.length > 0 && (
+        <Section title={t`To follow up`}>
+          <Ruled>
+            {followUps.map((booking) => (
+              <BookingRow key={booking.id} booking={booking} />
+            ))}
+          </Ruled>
+        </Section>
+      )}
+    </>
+  );
+}

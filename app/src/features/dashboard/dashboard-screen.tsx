@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Images from 'lucide-react-native/icons/images';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { InboxBell } from '@/features/notifications/inbox-bell';
+import { PushOffer } from '@/features/notifications/push-offer';
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Grid } from '@/ui/panes';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { Day, Requests } from './agenda';
+import { Revenue, Satisfaction } from './figures';
+
+const SHORTCUT_WIDTH = 150;
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const query = api.getDashboard.useQuery();
+  return (
+    <Screen
+      title={t`Dashboard`}
+      subtitle={query.data && format.date(query.data.date, 'long')}
+      width="wide"
+      actions={<InboxBell />}
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        loading={<SkeletonRows avatar count={6} />}
+        failed={t`Could not load your dashboard`}
+        empty={null}
+      >
+        {(dashboard) => (
+          <>
+            <Pair first={<Requests {...dashboard} />} second={<Day {...dashboard} />} />
+            <PushOffer about="requests" />
+            <Pair first={<Revenue {...dashboard} />} second={<Satisfaction {...dashboard} />} />
+          </>
+        )}
+      </QueryView>
+      <Shortcuts />
+    </Screen>
+  );
+}
+
+function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {
+  const { wide } = useBreakpoint();
+  return (
+    <Stack gap={wide ? 'xxxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
+      <Stack gap="xl" grow={wide}>
+        {first}
+      </Stack>
+      <Stack gap="xl" grow={wide}>
+        {second}
+      </Stack>
+    </Stack>
+  );
+}
+
+function Shortcuts() {
+  const { t } = useLingui();
+  const { fontScale } = useWindowDimensions();
+  const { medium } = useBreakpoint();
+  const shortcuts = [
+    { icon: Inbox, label: t`Requests`, href: '/requests' },
+    { icon: CalendarDays, label: t`Calendar`, href: '/calendar' },
+    { icon: Scissors, label: t`Services`, href: '/studio/services' },
+    { icon: Images, label: t`Portfolio`, href: '/studio/portfolio' },
+  ];
+  return (
+    <Grid minWidth={SHORTCUT_WIDTH * fontScale * (medium ? 1.5 : 1)}>
+      {shortcuts.map(({ icon, label, href }) => (
+        <Card key={href} href={href}>
+          <Row gap="md">
+            <Icon icon={icon} color="accent" />
+            <Text strong>{label}</Text>
+          </Row>
+        </Card>
+      ))}
+    </Grid>
+  );
+}
