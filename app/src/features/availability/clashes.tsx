@@ -1,28 +1,145 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Clash } from '@tresse/contract/availability/schemas';
-import type { ReactNode } from 'react';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { type ReactNode, useState } from 'react';
 
-import { useFormat } from '@/platform/i18n/use-format';
-import { useMe } from '@/platform/session/session';
+import { api } from '@/platform/api/api';
+import { describeError } from '@/platform/i18n/describe-error';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { useConfirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
+import { Notice } from '@/ui/notice';
+import { Row, Stack } from '@/ui/stack';
 
-export function Clashes({ clashes }: { clashes: Clash[] }): ReactNode {
+import { useHerTime } from './use-her-time';
+
+/** Each card follows its own booking, so a long list is unfolded by steps. */
+const STEP = 5;
+
+interface ClashesProps {
+  title: string;
+  clashes: Clash[];
+  onKeep: (id: string) => void;
+}
+
+/** The bookings that a change has left standing, for her to keep, move or cancel. */
+export function Clashes({ title, clashes, onKeep }: ClashesProps): ReactNode {
   const { t } = useLingui();
-  const format = useFormat(useMe()?.timezone);
+  const [shown, setShown] = useState(STEP);
   if (clashes.length === 0) return null;
+  const left = clashes.length - shown;
   return (
-    <Card tone="caution">
-      <Text strong>{t`These appointments still stand:`}</Text>
-      {clashes.map(({ id, startAt, serviceName, clientName }) => (
-        <ListRow
-          key={id}
-          href={`/bookings/${id}`}
-          title={format.dateTime(startAt)}
-          subtitle={[serviceName, clientName].filter(Boolean).join(' · ')}
-        />
+    <Stack gap="md">
+      <Notice
+        tone="caution"
+        title={title}
+        message={t`These appointments still stand. Nothing changes unless you move or cancel them.`}
+      />
+      {clashes.slice(0, shown).map((clash) => (
+        <ClashCard key={clash.id} clash={clash} onKeep={() => onKeep(clash.id)} />
       ))}
+      {left > 0 && (
+        <Button
+          variant="quiet"
+          label={t`Show more (${left})`}
+          onPress={() => setShown(shown + STEP)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
+  const { t } = useLingui();
+  const { format } = useHerTime();
+  const booking = api.getBooking.useQuery({ id: clash.id }).data;
+  const { id, startAt, status, serviceName, clientName } = booking ?? clash;
+  const when = format.dateTime(startAt);
+
+  function outcome() {
+    if (status === 'declined') return t`Declined`;
+    if (status.startsWith('cancelled')) return t`Cancelled`;
+    if (startAt !== clash.startAt) return t`Moved`;
+    return booking?.proposal ? t`New time proposed` : undefined;
+  }
+  const settled = outcome();
+
+  return (
+    <Card padding="md" gap="xs">
+      <ListRow
+        strong
+        href={`/bookings/${id}`}
+        title={when}
+        subtitle={[clientName, serviceName].filter(Boolean).join(' · ')}
+      >
+        {settled ? <Badge label={settled} /> : null}
+      </ListRow>
+      {!settled && (
+        <Row wrap gap="sm">
+          <Button
+            compact
+            variant="soft"
+            label={t`Keep`}
+            accessibilityLabel={t`Keep: ${when}`}
+            onPress={onKeep}
+          />
+          {booking && <Remedies booking={booking} when={when} />}
+        </Row>
+      )}
     </Card>
+  );
+}
+
+function Remedies({ booking, when }: { booking: Booking; when: string }) {
+  const { t } = useLingui();
+  const confirm = useConfirm();
+  const [cancel, cancelling] = api.cancelBooking.useMutation();
+  const { id, actions, clientId } = booking;
+
+  async function askAndCancel() {
+    const isSure = await confirm({
+      title: t`Cancel this appointment?`,
+      message: clientId
+        ? t`Your client will be told.`
+        : t`This person has no account, so tell them yourself.`,
+      confirmLabel: t`Cancel the appointment`,
+      cancelLabel: t`Keep`,
+      destructive: true,
+    });
+    if (isSure) await cancel({ id });
+  }
+
+  return (
+    <>
+      {actions.includes('decline') && (
+        <Button compact variant="quiet" label={t`Answer the request`} href={`/bookings/${id}`} />
+      )}
+      {actions.includes('move') && (
+        <Button
+          compact
+          variant="quiet"
+          label={t`Move`}
+          accessibilityLabel={t`Move: ${when}`}
+          href={`/bookings/${id}/move`}
+        />
+      )}
+      {actions.includes('cancel') && (
+        <Button
+          compact
+          variant="quietDanger"
+          label={t`Cancel`}
+          accessibilityLabel={t`Cancel: ${when}`}
+          busy={cancelling.isLoading}
+          onPress={() => void askAndCancel()}
+        />
+      )}
+      {cancelling.error ? (
+        <Stack style={{ width: '100%' }}>
+          <Notice tone="danger" message={describeError(cancelling.error)} />
+        </Stack>
+      ) : null}
+    </>
   );
 }

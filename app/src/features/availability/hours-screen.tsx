@@ -1,138 +1,135 @@
 import { useLingui } from '@lingui/react/macro';
-import { WeeklyHours, type WeeklyRange } from '@tresse/contract/availability/schemas';
-import { addDays, weekdayOf } from '@tresse/contract/time/dates';
-import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type Clash, type OwnHours, WeeklyHours } from '@tresse/contract/availability/schemas';
+import { joinRanges } from '@tresse/contract/availability/weekly-ranges';
+import { datesFrom, weekdayOf } from '@tresse/contract/time/dates';
+import { zoneName } from '@tresse/contract/time/zones';
+import { type ReactNode, useState } from 'react';
 
+import { SaveBar } from '@/features/providers/save-bar';
+import { useStudioHome, WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
+import type { Back } from '@/ui/back-button';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
-import { Notice } from '@/ui/notice';
+import { Ruled } from '@/ui/divider';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Row, Stack } from '@/ui/stack';
-import { TimeField } from '@/ui/time-field';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 import { Clashes } from './clashes';
+import { CopySheet, type Weekday } from './copy-sheet';
+import { DayHours } from './day-hours';
+import { ExtraHoursList } from './extra-hours-list';
+import type { Times } from './time-range';
 
-const A_WEEK = Array.from({ length: 7 }, (_, days) => addDays('2024-01-01', days));
+const MONDAY_TO_SUNDAY = datesFrom('2024-01-01', 7);
+
+interface Frame {
+  title: string;
+  back: Back;
+}
 
 export function HoursScreen(): ReactNode {
   const { t } = useLingui();
+  const frame = { title: t`Weekly hours`, back: useStudioHome() };
+  return <WithOwnProvider {...frame}>{() => <WithHours {...frame} />}</WithOwnProvider>;
+}
+
+function WithHours(frame: Frame) {
+  const { t } = useLingui();
   const query = api.getHours.useQuery();
-  if (query.data) return <HoursForm saved={query.data.hours} />;
+  if (query.data) return <HoursForm {...frame} saved={query.data} />;
   return (
-    <Screen title={t`Weekly hours`} back="/account">
+    <Screen {...frame}>
       <Waiting query={query} loading={<SkeletonRows />} failed={t`Could not load your hours`} />
     </Screen>
   );
 }
 
-function HoursForm({ saved }: { saved: WeeklyRange[] }) {
+function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
   const { t } = useLingui();
   const format = useFormat();
   const toast = useToast();
-  const [save, { data }] = api.saveHours.useMutation();
+  const [save] = api.saveHours.useMutation();
+  const [clashes, setClashes] = useState<Clash[]>([]);
+  const [copied, setCopied] = useState<Weekday>();
   const form = useForm({
     schema: WeeklyHours,
-    defaultValues: { hours: saved },
-    onSubmit: (valid) =>
-      save(valid)
-        .unwrap()
-        .then(() => toast(t`Hours saved`)),
+    defaultValues: { hours: saved.hours },
+    async onSubmit(hours) {
+      setClashes((await save(hours).unwrap()).clashes);
+      toast(t`Hours saved`);
+    },
   });
   const { hours } = form.values;
-  const openDays = [...new Set(hours.map(({ weekday }) => weekday))];
+  const week = MONDAY_TO_SUNDAY.map((date) => ({
+    weekday: weekdayOf(date),
+    name: format.date(date, 'weekday'),
+    ranges: hours.filter(({ weekday }) => weekday === weekdayOf(date)),
+  }));
 
+  function setDays(weekdays: number[], ranges: Times[]) {
+    form.set('hours', [
+      ...hours.filter(({ weekday }) => !weekdays.includes(weekday)),
+      ...weekdays.flatMap((weekday) => ranges.map(({ start, end }) => ({ weekday, start, end }))),
+    ]);
+  }
+
+  // They take the form's place, since above it they would be out of sight.
+  if (clashes.length > 0) {
+    return (
+      <Screen
+        key="clashes"
+        {...frame}
+        footer={<Button label={t`Done`} onPress={() => setClashes([])} />}
+      >
+        <Clashes
+          title={t`Now outside your hours`}
+          clashes={clashes}
+          onKeep={(id) => setClashes(clashes.filter((clash) => clash.id !== id))}
+        />
+      </Screen>
+    );
+  }
+
+  const place = zoneName(saved.timezone);
   return (
-    <Screen
-      title={t`Weekly hours`}
-      back="/account"
-      footer={
-        <>
-          {form.error ? <Notice tone="danger" message={form.error} /> : null}
-          <Button label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
-    >
-      <Clashes clashes={data?.clashes ?? []} />
-      {A_WEEK.map((date) => {
-        const weekday = weekdayOf(date);
-        const day = format.date(date, 'weekday');
-        const ranges = hours.filter((range) => range.weekday === weekday);
-        const added =
-          ranges.length > 0 ? { start: '18:00', end: '20:00' } : { start: '09:00', end: '17:00' };
-        return (
-          <Section
-            key={date}
-            title={day}
-            hint={ranges.length > 0 ? undefined : t`Closed`}
-            action={
-              <Button
-                compact
-                variant="quiet"
-                label={t`Add hours`}
-                accessibilityLabel={t`Add hours: ${day}`}
-                onPress={() => form.set('hours', [...hours, { weekday, ...added }])}
-              />
-            }
-          >
-            {hours.map(
-              (range, index) =>
-                range.weekday === weekday && (
-                  <Row key={index} gap="sm" align="flex-end">
-                    <Stack grow>
-                      <TimeField
-                        label={t`Starts at`}
-                        value={range.start}
-                        onChange={(time) => form.set(`hours.${index}.start`, time)}
-                      />
-                    </Stack>
-                    <Stack grow>
-                      <TimeField
-                        label={t`Ends at`}
-                        max="24:00"
-                        value={range.end}
-                        error={form.errorOf(`hours.${index}.end`)}
-                        onChange={(time) => form.set(`hours.${index}.end`, time)}
-                      />
-                    </Stack>
-                    <IconButton
-                      icon={X}
-                      label={t`Remove these hours`}
-                      onPress={() =>
-                        form.set(
-                          'hours',
-                          hours.filter((other) => other !== range),
-                        )
-                      }
-                    />
-                  </Row>
-                ),
-            )}
-            {ranges.length > 0 && openDays.length > 1 && (
-              <Button
-                compact
-                variant="quiet"
-                label={t`Copy to the other open days`}
-                onPress={() =>
-                  form.set(
-                    'hours',
-                    openDays.flatMap((other) =>
-                      ranges.map((range) => ({ ...range, weekday: other })),
-                    ),
-                  )
-                }
-              />
-            )}
-          </Section>
-        );
-      })}
+    <Screen {...frame} footer={<SaveBar form={form} label={t`Save`} />}>
+      <Stack gap="sm">
+        <Text muted>
+          {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to keep a break.`}
+        </Text>
+        <Ruled>
+          {week.map((day) => (
+            <DayHours
+              key={day.weekday}
+              day={day.name}
+              ranges={day.ranges}
+              onChange={(ranges) => setDays([day.weekday], ranges)}
+              onCopy={() => setCopied(day)}
+            />
+          ))}
+        </Ruled>
+        {joinRanges(hours).length < hours.length && (
+          <Text variant="small" muted>{t`Ranges that touch or overlap count as one.`}</Text>
+        )}
+      </Stack>
+      <ExtraHoursList items={saved.extraHours} onClashes={setClashes} />
+      {copied && (
+        <CopySheet
+          source={copied}
+          week={week}
+          onClose={() => setCopied(undefined)}
+          onCopy={(weekdays) => {
+            setDays(weekdays, copied.ranges);
+            setCopied(undefined);
+          }}
+        />
+      )}
     </Screen>
   );
 }

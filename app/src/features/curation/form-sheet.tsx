@@ -13,7 +13,7 @@ interface FormSheetProps {
   /** The button's label. */
   action: string;
   danger?: boolean;
-  form: Pick<Form<FieldValues>, 'error' | 'isDirty' | 'isSubmitting' | 'submit'>;
+  form: Pick<Form<FieldValues>, 'error' | 'guarded' | 'isSubmitting' | 'submit'>;
   onClose: () => void;
   children: ReactNode;
 }

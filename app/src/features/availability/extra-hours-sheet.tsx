@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { ExtraHoursDraft } from '@tresse/contract/availability/schemas';
+import type { ReactNode } from 'react';
+
+import { SaveBar } from '@/features/providers/save-bar';
+import { api } from '@/platform/api/api';
+import { useForm } from '@/platform/forms/use-form';
+import { DateField } from '@/ui/date-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+import { TimeRange, timesFrom } from './time-range';
+import { useHerTime } from './use-her-time';
+
+interface Props {
+  date?: string;
+  time?: string;
+  onClose: () => void;
+}
+
+export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const { today } = useHerTime();
+  const [add] = api.addExtraHours.useMutation();
+  const form = useForm({
+    schema: ExtraHoursDraft,
+    defaultValues: { date: date ?? today, ...timesFrom(time, 180) },
+    guard: false,
+    async onSubmit(hours) {
+      await add(hours).unwrap();
+      toast(t`Extra hours added`);
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      open
+      title={t`Extra hours`}
+      onClose={onClose}
+      footer={<SaveBar form={form} label={t`Open these hours`} />}
+    >
+      <Text muted>{t`Clients can book them on top of your usual hours.`}</Text>
+      <DateField
+        label={t`Day`}
+        today={today}
+        min={today}
+        value={form.values.date}
+        error={form.errorOf('date')}
+        onChange={(day) => form.set('date', day)}
+      />
+      <TimeRange
+        value={form.values}
+        onChange={({ start, end }) => {
+          form.set('start', start);
+          form.set('end', end);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,159 @@
+import { useLingui } from '@lingui/react/macro';
+import { LocalDate } from '@tresse/contract/primitives';
+import { addDays, datesFrom, mondayOf } from '@tresse/contract/time/dates';
+import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+
+import { useHerTime } from '@/features/availability/use-her-time';
+import { useRemoveTimeOff } from '@/features/availability/use-remove-time-off';
+import { useFormat } from '@/platform/i18n/use-format';
+import { useBreakpoint } from '@/ui/breakpoints';
+import { Button } from '@/ui/button';
+import { MonthGrid } from '@/ui/month-grid';
+import { Waiting } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { AddSheets } from './add-sheets';
+import type { Spot } from './day-column';
+import type { DayPlan } from './day-plan';
+import { summaryOf } from './summary';
+import { TimeGrid } from './time-grid';
+import { Toolbar } from './toolbar';
+import { useSwipe } from './use-swipe';
+import { useWeek } from './use-week';
+import { WeekStrip } from './week-strip';
+
+const Page = v.object({
+  date: v.fallback(v.optional(LocalDate), undefined),
+  view: v.fallback(v.optional(v.picklist(['day', 'week'])), undefined),
+});
+const turnTo = (page: v.InferOutput<typeof Page>) => router.setParams(page);
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useLingui();
+  const { medium, wide, gutter } = useBreakpoint();
+  const { format, now, today } = useHerTime();
+  const { date = today, view = medium ? 'week' : 'day' } = v.parse(Page, useLocalSearchParams());
+  const [spot, setSpot] = useState<Spot>();
+  const removeTimeOff = useRemoveTimeOff();
+
+  const isWeek = view === 'week';
+  const dates = datesFrom(mondayOf(date), 7);
+  const { query, days } = useWeek(mondayOf(date));
+  const shown = isWeek ? days : days?.filter((day) => day.date === date);
+  const swipe = useSwipe((direction) =>
+    turnTo({ date: addDays(date, direction * (isWeek ? 7 : 1)) }),
+  );
+  const add = { icon: Plus, label: t`Add`, onPress: () => setSpot({ date }) };
+
+  return (
+    <Screen
+      title={t`Calendar`}
+      width="wide"
+      scroll={false}
+      actions={
+        <Row gap="md">
+          <Segmented
+            label={t`View`}
+            options={[
+              { value: 'day' as const, label: t`Day` },
+              { value: 'week' as const, label: t`Week` },
+            ]}
+            value={view}
+            onChange={(chosen) => turnTo({ view: chosen })}
+          />
+          {medium && <Button compact {...add} />}
+        </Row>
+      }
+    >
+      <Row
+        grow
+        gap="xxl"
+        align="stretch"
+        style={medium && { paddingHorizontal: gutter - space.lg }}
+      >
+        <Stack grow>
+          <Toolbar
+            date={date}
+            today={today}
+            isToday={isWeek ? dates.includes(today) : date === today}
+            summary={shown ? summaryOf(shown, format) : t`Loading`}
+            onGo={(day) => turnTo({ date: day })}
+          />
+          <WeekStrip
+            {...{ dates, days, today, format }}
+            chosen={isWeek ? undefined : date}
+            onChoose={(day) => turnTo({ date: day, view: 'day' })}
+          />
+          {shown && <ClockNotes days={shown} zone={format.zone} now={now} />}
+          <View {...swipe} style={styles.page}>
+            {shown ? (
+              <TimeGrid
+                days={shown}
+                format={format}
+                now={now}
+                onPressFree={setSpot}
+                onPressTimeOff={(timeOff) => void removeTimeOff(timeOff)}
+              />
+            ) : (
+              <Stack padding="lg">
+                <Waiting
+                  query={query}
+                  loading={<SkeletonRows />}
+                  failed={t`Could not load your calendar`}
+                />
+              </Stack>
+            )}
+          </View>
+        </Stack>
+        {wide && !isWeek && (
+          <View style={styles.month}>
+            <MonthGrid
+              key={date.slice(0, 7)}
+              today={today}
+              value={date}
+              onChange={(day) => turnTo({ date: day })}
+            />
+          </View>
+        )}
+      </Row>
+      {!medium && <Button variant="floating" compact {...add} style={styles.add} />}
+      {spot && <AddSheets spot={spot} onClose={() => setSpot(undefined)} />}
+    </Screen>
+  );
+}
+
+/** What would otherwise make the grid look wrong: another zone than the phone's, or a clock change. */
+function ClockNotes({ days, zone, now }: { days: DayPlan[]; zone: string; now: number }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const place = zoneName(zone);
+  const notes = clocksAgree(now, zone, format.zone) ? [] : [t`Shown in ${place} time.`];
+  for (const { date, shift } of days) {
+    const [day, length] = [format.date(date), format.duration(Math.abs(shift))];
+    if (shift > 0) notes.push(t`The clocks go forward ${length} on ${day}.`);
+    if (shift < 0) notes.push(t`The clocks go back ${length} on ${day}.`);
+  }
+  if (notes.length === 0) return null;
+  return (
+    <Text variant="caption" color="caution" style={styles.notes}>
+      {notes.join(' ')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, userSelect: 'none' },
+  month: { width: 336, paddingRight: space.lg },
+  notes: { flexShrink: 0, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  add: { position: 'absolute', right: space.lg, bottom: space.lg },
+});

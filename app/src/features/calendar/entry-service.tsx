@@ -1,0 +1,112 @@
+import { useLingui } from '@lingui/react/macro';
+import { placesOffered } from '@tresse/contract/providers/places-offered';
+import type { OwnProvider } from '@tresse/contract/providers/schemas';
+import { variantName } from '@tresse/contract/services/quote';
+import type { Service } from '@tresse/contract/services/schemas';
+import type { ReactNode } from 'react';
+
+import type { Form } from '@/platform/forms/use-form';
+import { useFormat } from '@/platform/i18n/use-format';
+import { CheckChips, RadioChips } from '@/ui/chip';
+import { Field, PriceField } from '@/ui/field';
+import { Select } from '@/ui/select';
+import { Row, Stack } from '@/ui/stack';
+import { DurationField } from '@/ui/time-field';
+
+import { type Choices, type EntryValues, quoted } from './entry-form';
+
+interface Props {
+  form: Form<EntryValues>;
+  services: Service[];
+  provider: OwnProvider;
+}
+
+/** What she will do, and where. Each choice fills in the price and duration from her menu. */
+export function EntryService({ form, services, provider }: Props): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { values } = form;
+  const { currency } = provider;
+  const service = services.find(({ id }) => id === values.serviceId);
+  const places = placesOffered(provider.mode);
+
+  function choose(change: Partial<Choices>) {
+    const choices = { ...values, ...change };
+    const changed = { ...change, ...quoted(choices, services, provider, format.language) };
+    for (const name of Object.keys(changed) as (keyof typeof changed)[]) {
+      form.set(name, changed[name]);
+    }
+  }
+  const terms = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
+    `${format.price(priceCents, currency)} · ${format.duration(durationMin)}`;
+
+  return (
+    <Stack gap="lg">
+      <Select
+        label={t`Service`}
+        options={services.map((it) => ({
+          value: it.id,
+          label: it.name,
+          hint: it.variants.length > 0 ? undefined : terms(it),
+        }))}
+        value={values.serviceId}
+        error={form.errorOf('serviceId')}
+        onChange={(serviceId) => choose({ serviceId, variantId: null, addOnIds: [] })}
+      />
+      {service && service.variants.length > 0 && (
+        <Select
+          label={t`Option`}
+          options={service.variants.map((it) => ({
+            value: it.id,
+            label: variantName(it),
+            hint: terms(it),
+          }))}
+          value={values.variantId}
+          error={form.errorOf('variantId')}
+          onChange={(variantId) => choose({ variantId })}
+        />
+      )}
+      {service && service.addOns.length > 0 && (
+        <CheckChips
+          label={t`Add-ons`}
+          options={service.addOns.map(({ id, name, priceCents }) => ({
+            value: id,
+            label: `${name} +${format.price(priceCents, currency)}`,
+          }))}
+          value={values.addOnIds}
+          onChange={(addOnIds) => choose({ addOnIds })}
+        />
+      )}
+      {places.length > 1 && (
+        <RadioChips
+          label={t`Where`}
+          options={[
+            { value: 'salon' as const, label: t`At my place` },
+            { value: 'client' as const, label: t`Home visit` },
+          ]}
+          value={values.place}
+          onChange={(place) => choose({ place })}
+        />
+      )}
+      {values.place === 'client' && (
+        <Field label={t`Address (optional)`} {...form.field('addressText')} />
+      )}
+      {service && (
+        <Row gap="sm" align="flex-start">
+          <Stack grow>
+            <DurationField
+              label={t`Duration`}
+              max={960}
+              value={values.durationMin}
+              error={form.errorOf('durationMin')}
+              onChange={(minutes) => form.set('durationMin', minutes)}
+            />
+          </Stack>
+          <Stack grow>
+            <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
+          </Stack>
+        </Row>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,173 @@
+import { useLingui } from '@lingui/react/macro';
+import { MINUTE } from '@tresse/contract/durations';
+import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
+import { placesOffered } from '@tresse/contract/providers/places-offered';
+import type { OwnProvider } from '@tresse/contract/providers/schemas';
+import type { Service } from '@tresse/contract/services/schemas';
+import { instantAt } from '@tresse/contract/time/zones';
+import { router, useLocalSearchParams } from 'expo-router';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { type ReactNode, useEffect, useState } from 'react';
+import * as v from 'valibot';
+
+import { useHerTime } from '@/features/availability/use-her-time';
+import { ClientPicker } from '@/features/clients/client-picker';
+import { SaveBar } from '@/features/providers/save-bar';
+import { WithOwnProvider } from '@/features/providers/with-own-provider';
+import { api } from '@/platform/api/api';
+import { errorCodeOf } from '@/platform/api/call-error';
+import { useForm } from '@/platform/forms/use-form';
+import { newId } from '@/platform/ids';
+import type { Back } from '@/ui/back-button';
+import { Divider } from '@/ui/divider';
+import { EmptyState } from '@/ui/empty-state';
+import { Field } from '@/ui/field';
+import { Waiting } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+import { entrySchema, quoted } from './entry-form';
+import { EntryService } from './entry-service';
+import { EntryTime } from './entry-time';
+
+/** What a link may fill in. */
+const Suggested = v.object({
+  date: v.fallback(v.optional(LocalDate), undefined),
+  time: v.fallback(WallTime, ''),
+  bookEntryId: v.fallback(Id, ''),
+  serviceId: v.fallback(Id, ''),
+});
+
+interface Frame {
+  title: string;
+  back: Back;
+  provider: OwnProvider;
+}
+
+export function NewBookingScreen(): ReactNode {
+  const { t } = useLingui();
+  const frame = { title: t`New appointment`, back: '/calendar' as const };
+  return (
+    <WithOwnProvider {...frame}>
+      {(provider) => <WithMenu {...frame} provider={provider} />}
+    </WithOwnProvider>
+  );
+}
+
+function WithMenu({ provider, ...frame }: Frame) {
+  const { t } = useLingui();
+  const query = api.listServices.useQuery();
+  const services = query.data?.items.filter(({ active }) => active);
+  if (services?.length) return <EntryForm {...frame} provider={provider} services={services} />;
+  return (
+    <Screen {...frame}>
+      {services ? (
+        <EmptyState
+          icon={Scissors}
+          title={t`Add a service first`}
+          message={t`An appointment takes its price and duration from your menu.`}
+          action={{ label: t`Open my services`, href: '/studio/services' }}
+        />
+      ) : (
+        <Waiting
+          query={query}
+          loading={<SkeletonRows />}
+          failed={t`Could not load your services`}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function EntryForm({ provider, services, ...frame }: Frame & { services: Service[] }) {
+  const { t } = useLingui();
+  const toast = useToast();
+  const { format, today } = useHerTime();
+  const { date = today, serviceId, ...suggested } = v.parse(Suggested, useLocalSearchParams());
+  // Kept across tries, so that one whose answer was lost is not entered twice.
+  const [id] = useState(newId);
+  const [enter, entering] = api.enterBooking.useMutation();
+
+  const first = services.length === 1 ? services[0] : services.find((it) => it.id === serviceId);
+  const choices = {
+    serviceId: first?.id ?? '',
+    variantId: null,
+    addOnIds: [],
+    place: placesOffered(provider.mode)[0],
+  };
+  const form = useForm({
+    schema: entrySchema(services, provider.currency),
+    defaultValues: {
+      ...suggested,
+      ...choices,
+      ...quoted(choices, services, provider, format.language),
+      date,
+      addressText: '',
+      forName: '',
+      note: '',
+    },
+    currency: provider.currency,
+    guard: !entering.isSuccess,
+    async onSubmit({ date: day, time, ...entry }) {
+      await enter({ ...entry, id, startAt: instantAt(day, time, format.zone) }).unwrap();
+      toast(t`Appointment added`);
+    },
+  });
+
+  const savedOn = entering.data && format.localDate(entering.data.startAt);
+  useEffect(() => {
+    if (savedOn) router.dismissTo({ pathname: '/calendar', params: { date: savedOn } });
+  }, [savedOn]);
+
+  const { values } = form;
+  const start = values.time && Date.parse(instantAt(values.date, values.time, format.zone));
+  const span = start ? { start, end: start + values.durationMin * MINUTE } : undefined;
+  const error =
+    form.error && errorCodeOf(entering.error) === 'slot_taken'
+      ? t`With its pause and journeys, this overlaps another appointment. Choose another time.`
+      : form.error;
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <>
+          {span && values.serviceId ? (
+            <Text variant="small" strong align="center">
+              {`${format.day(span.start)}, ${format.time(span.start)} – ${format.time(span.end)}`}
+            </Text>
+          ) : null}
+          <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
+        </>
+      }
+    >
+      <ClientPicker
+        value={values.bookEntryId || null}
+        error={form.errorOf('bookEntryId')}
+        onChange={(entryId) => form.set('bookEntryId', entryId)}
+      />
+      <EntryService {...{ form, services, provider }} />
+      <Divider />
+      <EntryTime form={form} span={entering.isSuccess ? undefined : span} />
+      <Divider />
+      <Stack gap="lg">
+        <Field
+          label={t`For someone else (optional)`}
+          hint={t`A child’s first name, for instance.`}
+          keypad="name"
+          {...form.field('forName')}
+        />
+        <Field
+          multiline
+          label={t`Note (optional)`}
+          hint={t`A client who has an account sees the appointment, and this note.`}
+          limit={300}
+          {...form.field('note')}
+        />
+      </Stack>
+    </Screen>
+  );
+}

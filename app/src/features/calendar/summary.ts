@@ -1,0 +1,28 @@
+import { plural, t } from '@lingui/core/macro';
+
+import type { Format } from '@/platform/i18n/use-format';
+
+import type { DayPlan } from './day-plan';
+
+/** `3 appointments · 9 h 30 · €245`. Requests are counted apart, and a no-show earns nothing. */
+export function summaryOf(days: DayPlan[], format: Format): string {
+  const all = days
+    .flatMap(({ visits }) => visits)
+    .filter(({ continued }) => !continued)
+    .map(({ booking }) => booking);
+  const booked = all.filter(({ status }) => status === 'confirmed' || status === 'completed');
+  const count = booked.length;
+  const waiting = all.filter(({ status }) => status === 'requested').length;
+
+  const takings = new Map<string, number>();
+  for (const { currency, paidCents, priceCents } of booked) {
+    takings.set(currency, (takings.get(currency) ?? 0) + (paidCents ?? priceCents));
+  }
+  const parts = [
+    count > 0 && plural(count, { one: '# appointment', other: '# appointments' }),
+    count > 0 && format.duration(booked.reduce((sum, { durationMin }) => sum + durationMin, 0)),
+    ...[...takings].map(([currency, cents]) => format.price(cents, currency)),
+    waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
+  ].filter(Boolean);
+  return parts.join(' · ') || t`Nothing booked`;
+}

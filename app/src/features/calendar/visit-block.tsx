@@ -1,0 +1,145 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import House from 'lucide-react-native/icons/house';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Format } from '@/platform/i18n/use-format';
+import { type Glyph, Icon } from '@/ui/icon';
+import { Row } from '@/ui/stack';
+import { Text, typeStyles } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { type ColorName, radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import type { Visit } from './day-plan';
+
+/** How much a column can hold: a day alone, one of seven on a desk, or one of seven on a phone. */
+export type Room = 'ample' | 'column' | 'sliver';
+
+type Look = 'requested' | 'confirmed' | 'completed' | 'no_show';
+
+const LOOKS: Record<Look, { ink: ColorName; icon?: Glyph }> = {
+  requested: { ink: 'accent', icon: Hourglass },
+  confirmed: { ink: 'onAccent' },
+  completed: { ink: 'accent', icon: Check },
+  no_show: { ink: 'danger', icon: UserX },
+};
+
+const lookOf = ({ status }: Booking): Look => (status in LOOKS ? (status as Look) : 'confirmed');
+
+interface VisitBlockProps {
+  visit: Visit;
+  box: { top: number; height: number };
+  room: Room;
+  format: Format;
+}
+
+export function VisitBlock({ visit, box, room, format }: VisitBlockProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { booking } = visit;
+  const look = lookOf(booking);
+  const { ink, icon } = LOOKS[look];
+
+  const status = {
+    requested: t`Awaiting an answer`,
+    confirmed: t`Confirmed`,
+    completed: t`Completed`,
+    no_show: t`No-show`,
+  }[look];
+  const name = booking.clientName ?? t`Deleted account`;
+  const who = booking.forName ? `${name} (${booking.forName})` : name;
+  const start = format.time(booking.startAt);
+  const times = `${start} – ${format.time(booking.endAt)}`;
+  const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
+  const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
+  const atHome = booking.place === 'client';
+  const home = atHome ? [t`Home visit`, booking.town].filter(Boolean).join(' · ') : '';
+  const flag = booking.proposal ? t`New time proposed` : look === 'confirmed' ? '' : status;
+
+  const variant = room === 'ample' ? 'small' : 'caption';
+  const lineHeight = typeStyles[variant].lineHeight * fontScale;
+  const lineCount = Math.floor((box.height - space.sm) / lineHeight);
+  const addOns = booking.addOns.map((addOn) => `+ ${addOn.name}`).join(' ');
+  const [headline = '', ...details] = {
+    ample:
+      lineCount < 2
+        ? [`${start} ${who} · ${booking.serviceName}`]
+        : [who, `${times} · ${service}`, flag, home, addOns, booking.note],
+    column: lineCount < 2 ? [`${start} ${who}`] : [who, times, booking.serviceName, flag, home],
+    sliver: [name.split(' ')[0], start],
+  }[room].filter(Boolean);
+  const shown = details.slice(0, Math.max(0, lineCount - 1));
+  const marks = (
+    <>
+      {icon && <Icon icon={icon} size="xs" color={ink} />}
+      {atHome && <Icon icon={House} size="xs" color={ink} />}
+    </>
+  );
+
+  return (
+    <Touchable
+      href={`/bookings/${booking.id}`}
+      aria-label={[who, format.day(booking.startAt), times, service, flag || status, home]
+        .filter(Boolean)
+        .join(', ')}
+      feedback="fade"
+      style={[styles.block, styles[look], styles[room], box, lineCount < 2 && styles.oneLine]}
+    >
+      <Row gap="xs">
+        <Text
+          strong
+          variant={variant}
+          color={ink}
+          numberOfLines={1}
+          ellipsizeMode={room === 'sliver' ? 'clip' : 'tail'}
+          style={[styles.headline, box.height < lineHeight && { lineHeight: box.height }]}
+        >
+          {headline}
+        </Text>
+        {room !== 'sliver' && marks}
+        {room === 'ample' && (
+          <Text strong variant={variant} color={ink} style={styles.price}>
+            {price}
+          </Text>
+        )}
+      </Row>
+      {shown.map((line, index) => (
+        <Text key={index} variant={variant} color={ink} numberOfLines={1}>
+          {line}
+        </Text>
+      ))}
+      {room === 'sliver' && lineCount > 2 && <Row gap="xxs">{marks}</Row>}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  block: { position: 'absolute', overflow: 'hidden', paddingVertical: space.xxs, borderWidth: 1.5 },
+  ample: {
+    left: space.xs,
+    right: space.sm,
+    paddingHorizontal: space.sm,
+    paddingTop: space.xs,
+    borderRadius: 2 * radius.photo,
+  },
+  column: {
+    left: space.xxs,
+    right: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: 1.5 * radius.photo,
+  },
+  sliver: { left: 1, right: 1, paddingLeft: 1, borderRadius: radius.photo },
+  oneLine: { justifyContent: 'center', paddingTop: 0, paddingBottom: 0 },
+  headline: { flexGrow: 1 },
+  price: { flexShrink: 0 },
+  requested: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.surface },
+  confirmed: { borderColor: colors.accent, backgroundColor: colors.accent },
+  completed: { borderColor: colors.accentSoft, backgroundColor: colors.accentSoft },
+  no_show: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
+}));
