@@ -1,5 +1,6 @@
 import { authJobs } from './features/auth/jobs';
 import { bookingsJobs } from './features/bookings/jobs';
+import { clientsJobs } from './features/clients/jobs';
 import { notificationsJobs } from './features/notifications/jobs';
 import { photosJobs } from './features/photos/jobs';
 import { waitlistJobs } from './features/waitlist/jobs';
@@ -10,5 +11,6 @@ export const jobs: Job[] = [
   ...photosJobs,
   ...notificationsJobs,
   ...bookingsJobs,
+  ...clientsJobs,
   ...waitlistJobs,
 ];

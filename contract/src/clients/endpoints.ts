@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
-import { ById, Id, pageOf, paging, text } from '../primitives';
-import { BookEntry, EntryDraft } from './schemas';
+import { ById, Id, LocalDate, pageOf, paging, text } from '../primitives';
+import { BookEntry, EntryDraft, ImportReport, MAX_IMPORT_BYTES } from './schemas';
 
 const read = { method: 'GET', access: 'provider', reads: ['clients', 'bookings'] } as const;
 // Her bookings show the names in her book.
 const write = { access: 'provider', changes: ['clients', 'bookings'] } as const;
+
+const Period = v.object({ from: LocalDate, to: LocalDate });
 
 export const clientsEndpoints = {
   listClients: {
@@ -45,5 +47,40 @@ export const clientsEndpoints = {
     path: '/me/clients/:id',
     summary: 'Remove someone who has no visit to come. Past visits stay in the takings',
     input: ById,
+  },
+  mergeClients: {
+    ...write,
+    method: 'POST',
+    path: '/me/clients/:id/merge',
+    summary: 'Fold a second entry for the same person into this one',
+    input: v.object({ id: Id, otherId: Id }),
+    output: BookEntry,
+  },
+  importClients: {
+    ...write,
+    method: 'POST',
+    path: '/me/clients/import',
+    summary: 'Add the people of a CSV or vCard file. Nobody is contacted',
+    upload: { maxBytes: MAX_IMPORT_BYTES },
+    output: ImportReport,
+  },
+  getTakings: {
+    ...read,
+    path: '/me/takings',
+    summary: 'What her completed visits brought in between two of her dates, by currency',
+    input: Period,
+    output: v.object({
+      totals: v.array(
+        v.object({ currency: v.string(), visits: v.number(), paidCents: v.number() }),
+      ),
+    }),
+  },
+  downloadTakings: {
+    method: 'GET',
+    path: '/me/takings.csv',
+    summary: 'Those visits as a spreadsheet, in the conventions of her language',
+    access: 'provider',
+    input: Period,
+    download: 'text/csv',
   },
 } as const satisfies EndpointTable;

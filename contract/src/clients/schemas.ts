@@ -55,6 +55,7 @@ export const ROW_REMARKS = [
   'phone_unreadable',
   'phone_rounded',
   'email_unreadable',
+  'notes_cut',
 ] as const;
 export type RowRemark = (typeof ROW_REMARKS)[number];
 
@@ -72,7 +73,7 @@ const Tally = v.object({ count: v.number(), rows: v.array(ReportedRow) });
 
 export const ImportReport = v.object({
   added: Tally,
-  /** Already in the book, which gained a phone or mail that it lacked. */
+  /** Already in the book, which gained a phone, mail or notes that it lacked. */
   completed: Tally,
   remarks: v.array(v.object({ reason: v.picklist(ROW_REMARKS), ...Tally.entries })),
 });

@@ -17,7 +17,7 @@ const WORDING: Record<
   place_unknown: msg`We couldn’t find this address. Add its postcode.`,
   not_a_picture: msg`This file isn’t a picture. Choose a JPEG, PNG, WebP or HEIC photo.`,
   file_unreadable: msg`This file can’t be read. Choose a CSV or vCard file.`,
-  columns_unknown: msg`This file has no column of names, phone numbers or email addresses.`,
+  columns_unknown: msg`No column of names was found. Add a first row with headings such as Name, Phone and Email.`,
   file_is_workbook: msg`This is a workbook or an archive. Open it, save it as CSV, then choose that file.`,
   quote_unclosed: ({ row = 1 }) =>
     msg`A quotation mark on row ${row} is never closed. Remove it, then try again.`,
@@ -47,6 +47,8 @@ const WORDING: Record<
   chat_closed: msg`This conversation can’t receive messages any more.`,
   already_reviewed: msg`You’ve already reviewed this appointment.`,
   client_has_visit: msg`This person has an appointment to come. Cancel it first.`,
+  two_accounts: msg`These two people each have their own Tresse account, so they can’t be merged.`,
+  notes_too_long: msg`Together, their notes are too long. Shorten one first.`,
   photo_quota_reached: msg`You have no room for more photos. Delete a few first.`,
   too_large: msg`This is too large to send.`,
   picture_too_large: msg`This photo is too large. The limit is 25 MB and 100 megapixels.`,

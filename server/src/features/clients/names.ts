@@ -7,3 +7,16 @@ export const named = (name: string): { name: string; nameKey: string } => ({
   name,
   nameKey: wordsOfName(name).join(' ') || name,
 });
+
+/**
+ * Whether two names could be one person's: each word of the shorter is in the longer, in any order,
+ * whole or as an initial. "DIALLO Awa", "Awa" and "Awa D." agree; "Inès Diallo" is her daughter.
+ */
+export function namesAgree(one: string, other: string): boolean {
+  const [shorter = [], longer = []] = [one, other]
+    .map(wordsOfName)
+    .sort((a, b) => a.length - b.length);
+  return shorter.every((word) =>
+    longer.some((match) => match === word || match === word[0] || match[0] === word),
+  );
+}

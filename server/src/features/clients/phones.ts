@@ -23,12 +23,11 @@ const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(
 export function readPhone(written: string, countryCode: string): string | null {
   const dialled = written
     .normalize('NFKC')
-    // A spreadsheet that took it for a quantity.
-    .replace(/(?<=\d{3})[.,]0{1,2}$/, (decimals, _, all: string) =>
-      /^[\d\s,]+$/.test(all.slice(0, -decimals.length)) ? '' : decimals,
-    )
     .replace(/\p{Cf}/gu, '')
-    .trim();
+    .trim()
+    // A spreadsheet that took it for a quantity: 612345678,00 or 612,345,678.
+    .replace(/(?<=\d{3})[.,]00?$/, '')
+    .replace(/(?<=\d),(?=\d{3}\b)/g, '');
   const home = homeOf(countryCode);
   const asWritten = parsePhone(dialled, home);
   const readings = [

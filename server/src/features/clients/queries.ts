@@ -62,11 +62,11 @@ function ownEntries({ caller, db, now }: Call) {
     .where('bookEntries.providerId', '=', caller.id);
 }
 
-/** Every word is in the name, or the text is part of the mail or of the number. */
+/** Every word is in the name, or the text begins the mail, or is part of the number. */
 function matches(typed: string): Expression<SqlBool> {
-  const words = wordsOfName(typed);
+  const words = typed.includes('@') ? [] : wordsOfName(typed);
   const inName = (words.length > 0 ? words : [typed]).map(
-    (word) => sql`strpos(book_entries.name_key, ${word}) > 0`,
+    (word) => sql`strpos(replace(book_entries.name_key, ' ', ''), ${word}) > 0`,
   );
   const ways = [
     sql.join(inName, sql` and `),

@@ -1,8 +1,11 @@
 import { clientsEndpoints as endpoints } from '@tresse/contract/clients/endpoints';
+import { HOUR } from '@tresse/contract/durations';
 
 import { route, type Route } from '../../platform/http/route';
 import { addClient, removeClient, updateClient } from './edit';
+import { mergeClients } from './merge';
 import { getClient, listClients } from './queries';
+import { downloadTakings, getTakings } from './takings';
 
 export const clientsRoutes: Route[] = [
   route(endpoints.listClients, listClients),
@@ -10,4 +13,7 @@ export const clientsRoutes: Route[] = [
   route(endpoints.addClient, addClient),
   route(endpoints.updateClient, updateClient),
   route(endpoints.removeClient, removeClient),
+  route(endpoints.mergeClients, mergeClients),
+  route(endpoints.getTakings, getTakings),
+  route(endpoints.downloadTakings, downloadTakings, { limit: { points: 60, per: HOUR } }),
 ];

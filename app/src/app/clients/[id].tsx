@@ -1,0 +1,4 @@
+import { ClientScreen } from '@/features/clients/client-screen';
+import { gated } from '@/features/navigation/role-gate';
+
+export default gated('provider', ClientScreen);

@@ -1,0 +1,128 @@
+import { useLingui } from '@lingui/react/macro';
+import type { BookEntry } from '@tresse/contract/clients/schemas';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { openLink } from '@/platform/sharing/links';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import type { Glyph } from '@/ui/icon';
+import { Section } from '@/ui/section';
+import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+
+import { EntryMenu } from './entry-menu';
+import { EntrySheet } from './entry-sheet';
+
+export function EntryCard({
+  entry,
+  onRemoved,
+}: {
+  entry: BookEntry;
+  onRemoved: () => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const [editing, setEditing] = useState(false);
+  const edit = () => setEditing(true);
+  return (
+    <Stack gap="xl">
+      <Row gap="lg">
+        <Avatar size="lg" name={entry.name} photo={entry.photo} />
+        <Stack grow gap="xxs">
+          <Text variant="title" level={2}>
+            {entry.name}
+          </Text>
+          {[entry.phoneText, entry.email].filter(Boolean).map((contact) => (
+            <Text key={contact} muted selectable>
+              {contact}
+            </Text>
+          ))}
+          {entry.userId && <Badge tone="accent" label={t`Books on Tresse`} />}
+        </Stack>
+        <EntryMenu entry={entry} onEdit={edit} onRemoved={onRemoved} />
+      </Row>
+      <Actions entry={entry} />
+      <Figures entry={entry} />
+      <Section
+        title={t`Private notes`}
+        action={<Button compact variant="quiet" icon={Pencil} label={t`Edit`} onPress={edit} />}
+      >
+        <Text selectable muted={!entry.notes}>
+          {entry.notes || t`Hair type, colours, sensitivities. Only you see them.`}
+        </Text>
+      </Section>
+      {editing && <EntrySheet entry={entry} onClose={() => setEditing(false)} />}
+    </Stack>
+  );
+}
+
+function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) {
+  const { t } = useLingui();
+  const toast = useToast();
+  async function open(url: string) {
+    if (!(await openLink(url))) toast(t`No app on this device can do that.`);
+  }
+  const link = (label: string, icon: Glyph, url: string) => (
+    <Button compact variant="secondary" icon={icon} label={label} onPress={() => void open(url)} />
+  );
+  return (
+    <Row wrap gap="sm">
+      <Button
+        compact
+        icon={CalendarPlus}
+        label={t`New appointment`}
+        href={`/studio/new-booking?bookEntryId=${id}`}
+      />
+      {userId && (
+        <Button
+          compact
+          variant="secondary"
+          icon={MessageCircle}
+          label={t`Message`}
+          href={`/messages/new?userId=${userId}`}
+        />
+      )}
+      {phone && link(t`Call`, Phone, `tel:${phone}`)}
+      {phone && link(t`SMS`, MessageSquareText, `sms:${phone}`)}
+      {email &&
+        link(t`Email`, Mail, `mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+    </Row>
+  );
+}
+
+function Figures({ entry }: { entry: BookEntry }) {
+  const { t } = useLingui();
+  const format = useFormat(api.getOwnProvider.useQuery().data?.timezone);
+  const { nextVisitAt, lastVisitAt, noShows } = entry;
+  const figure = (label: string, value: string, color?: 'danger') => (
+    <Stack accessible gap="xxs" style={{ flexGrow: 1 }}>
+      <Text variant="small" muted>
+        {label}
+      </Text>
+      <Text strong color={color}>
+        {value}
+      </Text>
+    </Stack>
+  );
+  return (
+    <Card>
+      <Row wrap gap="lg" align="flex-start">
+        {figure(t`Visits`, format.number(entry.visits))}
+        {figure(t`No-shows`, format.number(noShows), noShows > 0 ? 'danger' : undefined)}
+        {nextVisitAt
+          ? figure(t`Next visit`, format.day(nextVisitAt))
+          : lastVisitAt && figure(t`Last visit`, format.day(lastVisitAt, 'dayMonthYear'))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { ReactNode } from 'react';
+
+import { StatusBadge } from '@/features/bookings/booking-row';
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { QueryView } from '@/ui/query-view';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { EntryCard } from './entry-card';
+
+/** One person, then all of their appointments, latest first. It scrolls by itself. */
+export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => void }): ReactNode {
+  const { t } = useLingui();
+  const history = api.listBookings.useInfiniteQuery({ bookEntryId: id });
+  return (
+    <QueryView
+      query={api.getClient.useQuery({ id })}
+      loading={
+        <Stack padding="lg">
+          <SkeletonRows avatar />
+        </Stack>
+      }
+      failed={t`Could not load this person`}
+      empty={null}
+    >
+      {(entry) => (
+        <List
+          query={history}
+          header={
+            <Stack gap="xl">
+              <EntryCard entry={entry} onRemoved={onRemoved} />
+              <Text variant="heading" level={2}>{t`History`}</Text>
+            </Stack>
+          }
+          loading={<SkeletonRows />}
+          failed={t`Could not load the history`}
+          empty={<Text muted>{t`No appointment yet.`}</Text>}
+          renderItem={(booking) => <VisitRow booking={booking} />}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function VisitRow({ booking }: { booking: Booking }) {
+  const format = useFormat(booking.timezone);
+  const { status, paidCents, priceCents, currency } = booking;
+  const counts = status === 'completed' || status === 'confirmed' || status === 'requested';
+  return (
+    <ListRow
+      href={`/bookings/${booking.id}`}
+      title={[booking.serviceName, booking.variantName].filter(Boolean).join(' · ')}
+      subtitle={[
+        format.day(booking.startAt, 'dayMonthYear'),
+        format.time(booking.startAt),
+        booking.forName,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      value={counts ? format.price(paidCents ?? priceCents, currency) : undefined}
+    >
+      {status !== 'completed' && <StatusBadge booking={booking} />}
+    </ListRow>
+  );
+}

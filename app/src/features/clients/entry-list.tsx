@@ -1,0 +1,93 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { BookEntry } from '@tresse/contract/clients/schemas';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useSettled } from '@/platform/use-settled';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { SearchField } from '@/ui/field';
+import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+type RowAction = Omit<ComponentProps<typeof ListRow>, 'title'>;
+
+interface EntryListProps {
+  actionOf: (entry: BookEntry) => RowAction;
+  /** Offers to add someone, given what she had searched for. */
+  onAdd?: (typed: string) => void;
+  /** For a book with nobody in it. */
+  empty?: ReactNode;
+}
+
+/** Her book under a search field. */
+export function EntryList({ actionOf, onAdd, empty }: EntryListProps): ReactNode {
+  const { t } = useLingui();
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim());
+  const nobody = (
+    <Stack padding="xl">
+      <Text muted align="center">
+        {q ? t`Nobody matches “${q}”` : t`Your book is empty`}
+      </Text>
+    </Stack>
+  );
+  return (
+    <List
+      query={api.listClients.useInfiniteQuery({ q, limit: 50 })}
+      header={
+        <>
+          <SearchField
+            label={t`Name or phone`}
+            maxLength={100}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          {onAdd && (
+            <Button
+              variant="soft"
+              icon={UserPlus}
+              label={t`New client`}
+              onPress={() => onAdd(typed.trim())}
+            />
+          )}
+        </>
+      }
+      loading={<SkeletonRows avatar />}
+      failed={t`Could not load your client book`}
+      empty={q ? nobody : (empty ?? nobody)}
+      renderItem={(entry) => <EntryRow entry={entry} {...actionOf(entry)} />}
+    />
+  );
+}
+
+function EntryRow({ entry, ...action }: { entry: BookEntry } & RowAction) {
+  const { t } = useLingui();
+  const { visits, noShows } = entry;
+  const facts = [
+    entry.phoneText ?? entry.email,
+    visits > 0 && plural(visits, { one: '# visit', other: '# visits' }),
+  ];
+  return (
+    <ListRow
+      strong
+      chevron={false}
+      title={entry.name}
+      subtitle={
+        facts.filter(Boolean).join(' · ') || (entry.userId ? t`Books on Tresse` : undefined)
+      }
+      leading={<Avatar name={entry.name} photo={entry.photo} />}
+      {...action}
+    >
+      {noShows > 0 && (
+        <Badge tone="danger" label={plural(noShows, { one: '# no-show', other: '# no-shows' })} />
+      )}
+    </ListRow>
+  );
+}

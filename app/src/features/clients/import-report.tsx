@@ -1,0 +1,128 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ImportReport, RowRemark } from '@tresse/contract/clients/schemas';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Minus from 'lucide-react-native/icons/minus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+
+import { useFormat } from '@/platform/i18n/use-format';
+import { Ruled } from '@/ui/divider';
+import { type Glyph, Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+type Kind = 'added' | 'completed' | RowRemark;
+
+const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: MessageDescriptor]> = {
+  added: [Check, msg`People added`],
+  completed: [
+    Check,
+    msg`Entries completed`,
+    msg`Already in your book, where a phone, email or note was missing.`,
+  ],
+  already_in_book: [Minus, msg`Skipped: already in your book`],
+  repeated_in_file: [Minus, msg`Skipped: repeated in the file`],
+  no_name: [Minus, msg`Skipped: no name`],
+  phone_unreadable: [
+    TriangleAlert,
+    msg`Phone not understood`,
+    msg`It is kept in the person’s notes. A foreign number needs its + and country code.`,
+  ],
+  phone_rounded: [
+    TriangleAlert,
+    msg`Phone rounded by the spreadsheet`,
+    msg`Its last digits are lost. Format the column as text, then save the file again.`,
+  ],
+  email_unreadable: [
+    TriangleAlert,
+    msg`Email not understood`,
+    msg`It is kept in the person’s notes.`,
+  ],
+  notes_cut: [TriangleAlert, msg`Notes shortened`, msg`Only the first 2,000 characters are kept.`],
+};
+
+export function Report({
+  filename,
+  report,
+}: {
+  filename: string;
+  report: ImportReport;
+}): ReactNode {
+  const { t } = useLingui();
+  const { count } = report.added;
+  const groups = [
+    { reason: 'added' as const, ...report.added },
+    { reason: 'completed' as const, ...report.completed },
+    ...report.remarks,
+  ].filter((group) => group.count > 0);
+  return (
+    <>
+      <Stack role="status">
+        <Notice
+          tone={count > 0 ? 'positive' : 'neutral'}
+          title={
+            count > 0
+              ? plural(count, {
+                  one: '# person added to your book',
+                  other: '# people added to your book',
+                })
+              : t`Nobody new in this file`
+          }
+          message={filename}
+        />
+      </Stack>
+      <Ruled>
+        {groups.map((group) => (
+          <Group key={group.reason} {...group} />
+        ))}
+      </Ruled>
+    </>
+  );
+}
+
+function Group({ reason, count, rows }: ImportReport['added'] & { reason: Kind }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const [icon, title, detail] = WORDING[reason];
+  const needsHer = icon === TriangleAlert || reason === 'no_name';
+  const [open, setOpen] = useState(needsHer && count <= 5);
+  const more = format.number(count - rows.length);
+  return (
+    <Stack>
+      <ListRow
+        strong
+        aria-expanded={open}
+        leading={
+          <Icon
+            icon={icon}
+            color={icon === Check ? 'positive' : needsHer ? 'caution' : 'inkMuted'}
+          />
+        }
+        title={t(title)}
+        subtitle={detail && t(detail)}
+        value={format.number(count)}
+        trailing={<Icon icon={open ? ChevronUp : ChevronDown} color="inkMuted" />}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <Stack gap="sm" padding="md">
+          {rows.map(({ row, name, value }, index) => (
+            <Row key={index} gap="md" align="flex-start">
+              <Stack grow>
+                <Text variant="small">{[name, value].filter(Boolean).join(' · ') || '—'}</Text>
+              </Stack>
+              <Text variant="small" muted>{t`Row ${row}`}</Text>
+            </Row>
+          ))}
+          {count > rows.length && <Text variant="small" muted>{t`and ${more} more`}</Text>}
+        </Stack>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,109 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { addDays, firstOfMonth } from '@tresse/contract/time/dates';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactNode, useState } from 'react';
+
+import { WithOwnProvider } from '@/features/providers/with-own-provider';
+import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
+import { useOnline } from '@/platform/connection/use-online';
+import { describeError } from '@/platform/i18n/describe-error';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { RadioChips } from '@/ui/chip';
+import { DateRangeField } from '@/ui/date-field';
+import { Notice } from '@/ui/notice';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export function TakingsScreen(): ReactNode {
+  const { t } = useLingui();
+  const frame = { title: t`Takings`, back: '/account' } as const;
+  return (
+    <WithOwnProvider {...frame}>
+      {({ timezone }) => <Takings timezone={timezone} {...frame} />}
+    </WithOwnProvider>
+  );
+}
+
+/** Whole months, counted from today's. */
+const months = (today: string, start: number, count: number) => ({
+  from: firstOfMonth(today, start),
+  to: addDays(firstOfMonth(today, start + count), -1),
+});
+
+function Takings({ timezone, ...frame }: { timezone: string; title: string; back: '/account' }) {
+  const { t } = useLingui();
+  const format = useFormat(timezone);
+  const online = useOnline();
+  const today = format.localDate(useNow());
+  const month = Number(today.slice(5, 7)) - 1;
+  const [period, setPeriod] = useState(months(today, 0, 1));
+  const presets = [
+    { label: t`This month`, ...months(today, 0, 1) },
+    { label: t`Last month`, ...months(today, -1, 1) },
+    // The self-employed in France declare by month or by quarter.
+    { label: t`Last quarter`, ...months(today, -(month % 3) - 3, 3) },
+    { label: t`This year`, ...months(today, -month, 12) },
+    { label: t`Last year`, ...months(today, -month - 12, 12) },
+  ];
+  const { from, to } = period;
+  const query = api.getTakings.useQuery({ from, to });
+  const [download, { isLoading, error }] = api.downloadTakings.useMutation();
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <>
+          {error && <Notice tone="danger" message={describeError(error)} />}
+          <Button
+            icon={Download}
+            label={t`Download the spreadsheet`}
+            busy={isLoading}
+            disabled={online ? query.currentData?.totals.length === 0 : t`You’re offline.`}
+            onPress={() => void download({ from, to, filename: t`takings-${from}-${to}.csv` })}
+          />
+        </>
+      }
+    >
+      <RadioChips
+        label={t`Period`}
+        options={presets.map(({ label }, value) => ({ label, value }))}
+        value={presets.findIndex((preset) => preset.from === from && preset.to === to)}
+        onChange={(index) => setPeriod(presets[index] ?? period)}
+      />
+      <DateRangeField label={t`Dates`} today={today} value={period} onChange={setPeriod} />
+      <QueryView
+        query={query}
+        loading={<SkeletonRows />}
+        failed={t`Could not load your takings`}
+        empty={{
+          when: ({ totals }) => totals.length === 0,
+          view: <Notice message={t`No visit was completed in this period.`} />,
+        }}
+      >
+        {({ totals }) => (
+          <Card padding="xl" gap="lg">
+            {totals.map(({ currency, paidCents, visits }) => (
+              <Stack key={currency} gap="xxs">
+                <Text variant="figure">{format.price(paidCents, currency)}</Text>
+                <Text muted>
+                  {plural(visits, { one: '# completed visit', other: '# completed visits' })}
+                </Text>
+              </Stack>
+            ))}
+          </Card>
+        )}
+      </QueryView>
+      <Text variant="small" muted>
+        {t`One row for each completed visit, with what was really paid. It opens in Excel, Numbers or Google Sheets.`}
+      </Text>
+    </Screen>
+  );
+}

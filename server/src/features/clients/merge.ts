@@ -1,0 +1,52 @@
+import { MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
+
+import { notFound, Refusal } from '../../platform/refusal';
+import type { Call } from '../../platform/scope';
+import { fileBookings } from '../bookings/file';
+import { changeBook } from './edit';
+import { getClient, type ShownEntry } from './queries';
+
+/** The entry gains the other's visits and details. A second phone or mail goes in its notes. */
+export function mergeClients(
+  call: Call,
+  { id, otherId }: { id: string; otherId: string },
+): Promise<ShownEntry> {
+  return changeBook(call, async (call, { userId: providerId }) => {
+    const both = await call.db
+      .selectFrom('bookEntries')
+      .selectAll()
+      .where('providerId', '=', providerId)
+      .where('id', 'in', [id, otherId])
+      .execute();
+    const kept = both.find((entry) => entry.id === id);
+    const other = both.find((entry) => entry.id !== id);
+    if (!kept || !other) throw notFound();
+    if (kept.userId && other.userId) throw new Refusal('two_accounts');
+
+    const phone = kept.phone ?? other.phone;
+    const email = kept.email ?? other.email;
+    const notes = [...new Set([kept.notes, other.notes, other.phone, other.email])]
+      .filter((text) => text && text !== phone && text !== email)
+      .join('\n');
+    if (notes.length > MAX_NOTES_LENGTH) throw new Refusal('notes_too_long');
+
+    await fileBookings(call, { providerId, bookEntryId: otherId }, id);
+    await call.db.deleteFrom('bookEntries').where('id', '=', otherId).execute();
+    // What she wrote herself outlives the account, under the name that she gave it.
+    const hers = kept.origin === 'booking' ? other : kept;
+    await call.db
+      .updateTable('bookEntries')
+      .set({
+        userId: kept.userId ?? other.userId,
+        origin: hers.origin,
+        name: hers.name,
+        nameKey: hers.nameKey,
+        phone,
+        email,
+        notes,
+      })
+      .where('id', '=', id)
+      .execute();
+    return getClient(call, { id });
+  });
+}
