@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
-import { StatusBadge } from '@/features/bookings/booking-row';
+import { StatusBadge } from '@/features/bookings/status-badge';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { List } from '@/ui/list';
