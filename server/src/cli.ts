@@ -5,9 +5,11 @@ const HELP = `Tresse, a booking marketplace for Afro and natural hair
 
 Usage: tresse COMMAND
 
-  serve    Serve your marketplace: API, web app and jobs on one port
-  demo     Serve a marketplace of fictional people, from its own data folder
-  --help   Show this
+  serve         Serve your marketplace: API, web app and jobs on one port
+  demo          Serve a marketplace of fictional people, from its own data folder
+  backup FILE   Write its data and photos to one zip file
+  restore FILE  Load a backup into a database that holds no account
+  --help        Show this
 
 Settings are environment variables. The main ones:
 
@@ -30,7 +32,27 @@ async function main([command, ...operands]: string[]): Promise<void> {
   if (command === undefined || asksForHelp) return print(HELP);
   if (command === 'serve' && operands.length === 0) return serve(readSettings());
   if (command === 'demo' && operands.length === 0) return serve(readDemoSettings());
+  if (command === 'backup' || command === 'restore') return transfer(command, operands);
   throw new StartupError(`Unknown command: ${[command, ...operands].join(' ')}. Try --help.`);
+}
+
+async function transfer(command: 'backup' | 'restore', [file, ...rest]: string[]): Promise<void> {
+  if (!file || rest.length > 0) throw new StartupError(`Usage: tresse ${command} FILE`);
+  const settings = readSettings();
+  const { rows, jobs, photoFiles, lostPhotoFiles } =
+    command === 'backup'
+      ? await (await import('./backup/back-up')).backUp(settings, file)
+      : await (await import('./backup/restore')).restore(settings, file);
+
+  const contents = `${rows} rows, ${jobs} queued jobs and ${photoFiles} photo files`;
+  print(command === 'backup' ? `Saved ${contents} to ${file}` : `Restored ${contents}`);
+  if (lostPhotoFiles > 0) {
+    console.error(
+      `The backup lacks ${lostPhotoFiles} photo files, which the storage did not hold when it ` +
+        'was made. Were DATA_DIR and S3_URL the same as the server’s?',
+    );
+    process.exitCode = 2;
+  }
 }
 
 async function serve(settings: Settings): Promise<void> {

@@ -3,19 +3,33 @@ import path from 'node:path';
 
 import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
+import type pg from 'pg';
 
 import { shipped } from '../shipped';
 import { StartupError } from '../startup-error';
 import type { Database } from './database';
 
-/** Brings the job queue's tables and ours up to date. Several processes may do so at once. */
-export async function migrate(database: Database): Promise<void> {
+export async function shippedMigrations(): Promise<string[]> {
+  const files = await readdir(shipped.migrations);
+  return files.filter((file) => file.endsWith('.sql')).map((file) => path.basename(file, '.sql'));
+}
+
+/** Names the setting, so that a wrong address or password does not end in a stack trace. */
+export async function requireAnswer(pool: pg.Pool): Promise<void> {
+  await pool.query('select').catch((cause: NodeJS.ErrnoException) => {
+    throw new StartupError(`DATABASE_URL does not answer: ${cause.message || cause.code}`);
+  });
+}
+
+/**
+ * Brings the job queue's tables and ours up to date, or ours only as far as the migrations named.
+ * Several processes may do so at once.
+ */
+export async function migrate(database: Database, names?: readonly string[]): Promise<void> {
   // A pool of its own, since a migration may take longer than a request's query is allowed.
   const pool = database.createPool({ max: 1 });
   try {
-    await pool.query('select').catch((cause: NodeJS.ErrnoException) => {
-      throw new StartupError(`DATABASE_URL does not answer: ${cause.message || cause.code}`);
-    });
+    await requireAnswer(pool);
     await runMigrations({
       pgPool: pool,
       concurrency: 1,
@@ -25,7 +39,9 @@ export async function migrate(database: Database): Promise<void> {
     const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
     const migrator = new Migrator({
       db,
-      provider: { getMigrations: readMigrations },
+      provider: {
+        getMigrations: async () => migrationsNamed(names ?? (await shippedMigrations())),
+      },
       allowUnorderedMigrations: true,
     });
     const { error, results } = await migrator.migrateToLatest();
@@ -38,13 +54,13 @@ export async function migrate(database: Database): Promise<void> {
   }
 }
 
-async function readMigrations(): Promise<Record<string, Migration>> {
+function migrationsNamed(names: readonly string[]): Record<string, Migration> {
   const migrations: Record<string, Migration> = {};
-  for (const file of await readdir(shipped.migrations)) {
-    if (path.extname(file) !== '.sql') continue;
-    migrations[path.basename(file, '.sql')] = {
+  for (const name of names) {
+    const file = path.join(shipped.migrations, `${name}.sql`);
+    migrations[name] = {
       async up(db) {
-        await sql.raw(await readFile(path.join(shipped.migrations, file), 'utf8')).execute(db);
+        await sql.raw(await readFile(file, 'utf8')).execute(db);
       },
     };
   }
