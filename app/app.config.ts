@@ -1,3 +1,4 @@
+import linkedPaths from '@tresse/contract/linked-paths.json';
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'app.tresse';
@@ -10,8 +11,6 @@ const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
 if (process.env.EAS_BUILD_PROFILE === 'production' && !linkHost) {
   throw new Error('A store build needs EXPO_PUBLIC_API_URL, the https address of your server.');
 }
-
-const LINKED_PATHS = ['/stylists/', '/book/', '/bookings/', '/messages', '/sign-in/link'];
 
 const INDIGO = '#332C85';
 
@@ -65,7 +64,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: LINKED_PATHS.map((pathPrefix) => ({
+            data: linkedPaths.map((pathPrefix) => ({
               scheme: 'https',
               host: linkHost,
               pathPrefix,

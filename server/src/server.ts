@@ -7,8 +7,10 @@ import type { Settings } from './platform/config';
 import { openDatabase, type Database } from './platform/db/database';
 import { migrate } from './platform/db/migrate';
 import { createApp } from './platform/http/app';
+import { serveAppLinks } from './platform/http/app-links';
 import { sessionTokenOf } from './platform/http/credentials';
 import { listen } from './platform/http/listener';
+import { protectPages } from './platform/http/page-headers';
 import { startWorker } from './platform/jobs/worker';
 import { createLog } from './platform/log';
 import { serveMetrics } from './platform/metrics';
@@ -73,7 +75,11 @@ export async function startServer(
     app = await createApp({ server: listener.server, services, routes, identify });
     await app.register(socketRoute, { pool: socketPool, ...socketAccess(services) });
     if (config.metrics.port) closers.push(await serveMetrics(app, services, config.metrics.port));
-    await app.register(webApp);
+    serveAppLinks(app, settings);
+    await app.register(async (pages) => {
+      await protectPages(pages, config);
+      await pages.register(webApp);
+    });
     await app.ready();
 
     if (runsJobs) closers.push(startWorker(services, database, jobs));

@@ -39,10 +39,20 @@ const email = (message: string) =>
     v.transform((text) => v.parse(Email, text)),
   );
 
-const EmailList = v.pipe(
+const listOf = <Entry>(entry: v.GenericSchema<string, Entry>) =>
+  v.optional(
+    v.pipe(
+      v.string(),
+      v.transform((list) => list.split(',').flatMap((text) => text.trim() || [])),
+      v.array(entry),
+    ),
+    '',
+  );
+
+const Fingerprint = v.pipe(
   v.string(),
-  v.transform((list) => list.split(',').filter((entry) => entry.trim() !== '')),
-  v.array(email('must be mail addresses separated by commas')),
+  v.toUpperCase(),
+  v.regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be SHA-256 fingerprints, as 14:6D:E9:…'),
 );
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -59,7 +69,7 @@ const Variables = v.object({
   MAIL_FROM: v.optional(
     v.pipe(v.string(), v.includes('@', 'must be a sender, such as Tresse <hello@example.com>')),
   ),
-  CURATOR_EMAILS: v.optional(EmailList, ''),
+  CURATOR_EMAILS: listOf(email('must be mail addresses separated by commas')),
   S3_URL: v.optional(url('http', 'https')),
   S3_REGION: v.optional(v.string(), 'us-east-1'),
   S3_ACCESS_KEY_ID: v.optional(v.string(), ''),
@@ -68,9 +78,15 @@ const Variables = v.object({
     v.union([v.literal('none'), url('http', 'https')], 'must be an http(s) address, or none'),
     'https://tiles.openfreemap.org/styles/positron',
   ),
+  MAP_ORIGINS: listOf(Origin),
   SENTRY_DSN: v.optional(url('http', 'https')),
   EXPO_ACCESS_TOKEN: v.optional(v.string()),
   PUSH_RELAY_URL: v.optional(url('http', 'https')),
+  APP_ID: v.optional(v.string(), 'app.tresse'),
+  APPLE_TEAM_ID: v.optional(
+    v.pipe(v.string(), v.regex(/^[\dA-Z]{10}$/, 'must be ten capital letters or digits')),
+  ),
+  ANDROID_FINGERPRINTS: listOf(Fingerprint),
   OPERATOR_NAME: v.optional(v.string()),
   OPERATOR_EMAIL: v.optional(email('must be a mail address')),
   OPERATOR_ADDRESS: v.optional(v.string()),
@@ -128,9 +144,15 @@ const Environment = v.pipe(
             secretAccessKey: env.S3_SECRET_ACCESS_KEY,
           },
     mapStyleUrl: env.MAP_STYLE_URL === 'none' ? null : env.MAP_STYLE_URL,
+    mapOrigins: env.MAP_ORIGINS,
     sentryDsn: env.SENTRY_DSN ?? null,
     expoAccessToken: env.EXPO_ACCESS_TOKEN,
     pushRelayUrl: env.PUSH_RELAY_URL,
+    phoneApp: {
+      id: env.APP_ID,
+      appleTeamId: env.APPLE_TEAM_ID,
+      androidFingerprints: env.ANDROID_FINGERPRINTS,
+    },
     operator: {
       name: env.OPERATOR_NAME ?? null,
       email: env.OPERATOR_EMAIL ?? null,
@@ -161,14 +183,10 @@ export function readSettings(variables: Variables = process.env): Settings {
 
 /** Anyone can enter the demo as a curator, so it never touches real data, mail or storage. */
 export function readDemoSettings(variables: Variables = process.env): Settings {
-  const { HOST, PORT, PUBLIC_URL, DATA_DIR, MAP_STYLE_URL, PUSH_RELAY_URL, LOG_LEVEL } =
-    withoutBlanks(variables);
+  const { DATA_DIR, LOG_LEVEL } = withoutBlanks(variables);
+  const harmless = ['HOST', 'PORT', 'PUBLIC_URL', 'MAP_STYLE_URL', 'MAP_ORIGINS', 'PUSH_RELAY_URL'];
   const settings = readSettings({
-    HOST,
-    PORT,
-    PUBLIC_URL,
-    MAP_STYLE_URL,
-    PUSH_RELAY_URL,
+    ...Object.fromEntries(harmless.map((name) => [name, variables[name]])),
     DATA_DIR: DATA_DIR ? path.join(DATA_DIR, 'demo') : './demo-data',
     CURATOR_EMAILS: DEMO_EMAILS.curator,
     LOG_LEVEL: LOG_LEVEL ?? 'warn',

@@ -19,7 +19,6 @@ type Handler = (request: FastifyRequest, reply: FastifyReply) => Promise<Fastify
 const API_HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'x-content-type-options': 'nosniff',
 };
 
 /** The way of every call: who it is, whether they may, what they sent, the verb, its answer. */
