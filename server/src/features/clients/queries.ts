@@ -8,6 +8,7 @@ import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
+import { earnedCents } from '../bookings/earned';
 import { photoOf } from '../photos/select';
 import { wordsOfName } from './names';
 import { showPhone } from './phones';
@@ -32,14 +33,11 @@ export async function getClient(call: Call, { id }: { id: string }): Promise<Sho
   );
 }
 
-/** A confirmed visit past its deadline is completed, even if its job is late. */
-export const isCompleted = (now: Date): Expression<SqlBool> =>
-  sql`(bookings.status = 'completed' or (bookings.status = 'confirmed' and bookings.deadline_at <= ${now}))`;
-
 function ownEntries({ caller, db, now }: Call) {
   const overVisits = <Result>(aggregate: string, condition: Expression<unknown>) => sql<Result>`(
     select ${sql.raw(aggregate)} from bookings where book_entry_id = book_entries.id and ${condition}
   )`;
+  const isCompleted = sql`${earnedCents(now)} is not null`;
   const isAhead = sql`status = 'confirmed' and end_at > ${now}`;
   return db
     .selectFrom('bookEntries')
@@ -54,9 +52,9 @@ function ownEntries({ caller, db, now }: Call) {
       'bookEntries.userId',
       'providers.countryCode',
       photoOf('users.photoId').as('photo'),
-      overVisits<number>('count(*)', isCompleted(now)).as('visits'),
+      overVisits<number>('count(*)', isCompleted).as('visits'),
       overVisits<number>('count(*)', sql`status = 'no_show'`).as('noShows'),
-      overVisits<Date | null>('max(start_at)', isCompleted(now)).as('lastVisitAt'),
+      overVisits<Date | null>('max(start_at)', isCompleted).as('lastVisitAt'),
       overVisits<Date | null>('min(start_at)', isAhead).as('nextVisitAt'),
     ])
     .where('bookEntries.providerId', '=', caller.id);

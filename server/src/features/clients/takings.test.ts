@@ -63,6 +63,7 @@ test('only her completed visits count, on the day of their start in her zone', a
 test('currencies have their own totals and columns, and English abroad has commas', async () => {
   const provider = await market.provider({ language: 'en' });
   await visit(provider, '2027-03-02T09:00:00.000Z');
+  await provider.archiveService(provider.service);
   const { bio, skills, mode, travelRadiusKm } = await provider.getOwnProvider();
   await provider.saveProvider({
     bio,
@@ -72,14 +73,13 @@ test('currencies have their own totals and columns, and English abroad has comma
     addressText: 'Dakar',
     currency: 'XOF',
   });
-  await provider.enterBooking({
-    id: randomUUID(),
-    serviceId: provider.service.id,
-    bookEntryId: (await provider.addClient({ name: 'Binta' })).id,
-    place: 'salon',
-    startAt: '2027-03-03T09:00:00.000Z',
+  const service = await provider.addService({
+    name: 'Twists',
+    skill: 'twists',
+    durationMin: 60,
     priceCents: 15_000,
   });
+  await visit({ ...provider, service }, '2027-03-03T09:00:00.000Z');
   market.clock.set('2027-03-20T08:00:00.000Z');
 
   expect((await provider.getTakings(MARCH)).totals).toEqual([

@@ -11,10 +11,10 @@ import { translator } from '../../platform/i18n/translator';
 import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
+import { earnedCents } from '../bookings/earned';
 import { isInFrance } from '../places/countries';
 import { findOwnProvider } from '../providers/lock';
 import french from './locales/fr.json';
-import { isCompleted } from './queries';
 
 interface Period {
   from: string;
@@ -29,8 +29,6 @@ const CONVENTIONS = {
   en: { delimiter: ',', decimalMark: '.' },
 };
 
-const paid = sql<number>`coalesce(bookings.paid_cents, bookings.price_cents)`;
-
 export async function getTakings(
   call: Call,
   period: Period,
@@ -40,7 +38,7 @@ export async function getTakings(
     .select(({ fn }) => [
       'currency',
       fn.countAll<number>().as('visits'),
-      fn.sum<number>(paid).as('paidCents'),
+      fn.sum<number>(earnedCents(call.now)).as('paidCents'),
     ])
     .groupBy('currency')
     .orderBy('currency')
@@ -56,7 +54,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
     .select(({ fn }) => fn.coalesce('bookEntries.name', 'users.displayName').as('client'))
     .select(['startAt', 'serviceName', 'variantName', 'place', 'priceCents', 'currency', 'note'])
     .select(sql<string[]>`jsonb_path_query_array(add_ons, '$[*].name')`.as('addOnNames'))
-    .select(paid.as('paidCents'))
+    .select(earnedCents(call.now).$notNull().as('paidCents'))
     .orderBy('startAt')
     .execute();
 
@@ -120,5 +118,5 @@ function completedVisits({ caller, db, now }: Call, { from, to }: Period, timezo
     .where('bookings.providerId', '=', caller.id)
     .where('startAt', '>=', startOfDate(timezone, from))
     .where('startAt', '<', startOfDate(timezone, addDays(to, 1)))
-    .where(isCompleted(now));
+    .where(earnedCents(now), 'is not', null);
 }

@@ -1,0 +1,10 @@
+/** Someone as a file gives them, before anything is checked. */
+export interface Contact {
+  /** The spreadsheet's row, or the card's rank, from 1. */
+  row: number;
+  name: string;
+  /** Mobiles first. */
+  phones: string[];
+  emails: string[];
+  notes: string;
+}

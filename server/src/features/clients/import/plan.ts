@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  MAX_REPORTED_ROWS,
+  ROW_REMARKS,
+  type ImportReport,
+  type RowRemark,
+} from '@tresse/contract/clients/schemas';
+
+import { showPhone } from '../phones';
+import { BookIndex, type Entry } from './book-index';
+import type { Person } from './person';
+
+type Result = 'added' | 'completed' | RowRemark;
+
+/** What an import will do to a book, worked out one person at a time. It never replaces a value. */
+export class Plan {
+  readonly index = new BookIndex();
+  readonly added = new Set<Entry>();
+  readonly completed = new Set<Entry>();
+  private readonly tallies = new Map<Result, ImportReport['added']>();
+
+  constructor(private readonly countryCode: string) {}
+
+  place(person: Person): void {
+    if (!person.name) return this.count('no_name', person);
+    const [phone = null] = person.phones;
+    const [email = null] = person.emails;
+    const known = this.index.find(person);
+
+    if (!known) {
+      const entry = { id: randomUUID(), name: person.name, phone, email, notes: person.notes };
+      this.added.add(entry);
+      this.index.add(entry);
+      return this.countKept('added', person);
+    }
+    const isRepeat = this.added.has(known);
+    if ((known.phone || !phone) && (known.email || !email) && (known.notes || !person.notes)) {
+      return this.count(isRepeat ? 'repeated_in_file' : 'already_in_book', person);
+    }
+    known.phone ??= phone;
+    known.email ??= email;
+    known.notes ||= person.notes;
+    this.index.add(known);
+    if (!isRepeat) this.completed.add(known);
+    this.countKept(isRepeat ? 'repeated_in_file' : 'completed', person);
+  }
+
+  report(): ImportReport {
+    return {
+      added: this.tallyOf('added'),
+      completed: this.tallyOf('completed'),
+      remarks: ROW_REMARKS.map((reason) => ({ reason, ...this.tallyOf(reason) })).filter(
+        ({ count }) => count > 0,
+      ),
+    };
+  }
+
+  private countKept(result: Result, person: Person): void {
+    this.count(result, person);
+    for (const { reason, value } of person.flaws) this.count(reason, person, value);
+  }
+
+  private count(result: Result, { row, name, phones, emails }: Person, value?: string): void {
+    const tally = this.tallyOf(result);
+    this.tallies.set(result, tally);
+    if (++tally.count > MAX_REPORTED_ROWS) return;
+    const contact = phones[0] ? showPhone(phones[0], this.countryCode) : emails[0];
+    tally.rows.push({ row, name, value: value ?? contact ?? '' });
+  }
+
+  private tallyOf(result: Result): ImportReport['added'] {
+    return this.tallies.get(result) ?? { count: 0, rows: [] };
+  }
+}

@@ -1,0 +1,139 @@
+import { expect, test } from 'vitest';
+
+import { readPeople } from './read-file';
+
+const read = (content: string | Buffer) => readPeople(Buffer.from(content), 'FR');
+const lines = (...texts: string[]) => texts.join('\r\n');
+
+const ZOE = { name: 'Zoé N’Diaye', phones: ['+33612345678'], emails: ['zoe@example.com'] };
+const FRENCH = lines('Prénom;Nom;Tél. portable;E-mail', 'Zoé;N’Diaye;612345678;Zoe@Example.com');
+
+test.each<[string, string | Buffer]>([
+  ['French Excel in UTF-8', `\ufeff${FRENCH}`],
+  ['French Excel in Windows-1252', Buffer.from(FRENCH.replace('’', '\x92'), 'latin1')],
+  ['Excel’s Unicode text', Buffer.from(`\ufeff${FRENCH.replaceAll(';', '\t')}`, 'utf16le')],
+  ['big-endian UTF-16', Buffer.from(`\ufeff${FRENCH}`, 'utf16le').swap16()],
+  ['old Mac line breaks', FRENCH.replace('\r\n', '\r')],
+  ['a sep= line, a title and empty rows', lines('sep=;', 'Clientes;;;', '', FRENCH, ';;;', '')],
+  [
+    'Google Contacts',
+    lines(
+      'First Name,Middle Name,Last Name,Phonetic First Name,Organization Name,E-mail 1 - Label,E-mail 1 - Value,Phone 1 - Label,Phone 1 - Value',
+      'Zoé,,N’Diaye,Zo-ay,Acme,* Home,zoe@example.com,Mobile,06 12 34 56 78 ::: +33612345678',
+    ),
+  ],
+  [
+    'the older Google Contacts',
+    lines(
+      'Name,Given Name,Family Name,E-mail 1 - Type,E-mail 1 - Value,Phone 1 - Value',
+      'Zoé N’Diaye,Zoé,N’Diaye,*,zoe@example.com,0612345678',
+    ),
+  ],
+  [
+    'French Outlook',
+    lines(
+      '"Prénom","Nom","Téléphone de l\'assistant(e)","Télécopie (bureau)","Tél. mobile","Adresse de messagerie","Type de messagerie","Nom complet de l\'adresse de messagerie"',
+      '"Zoé","N’Diaye","0145678901","0145678902","0612345678","zoe@example.com","SMTP","Zoé (zoe@example.com)"',
+    ),
+  ],
+  [
+    'a booking tool',
+    lines(
+      'Client ID,first_name,lastName,Accepts Email Marketing,Mobile Number,Email Address,Last Visit',
+      "81,Zoé,N’Diaye,Yes,'+33612345678,zoe@example.com,2026-12-01",
+    ),
+  ],
+  [
+    'a list typed by hand',
+    lines(
+      'Nom et prénom | N° de téléphone | Courriel',
+      ' Zoé  N’Diaye | ="0612345678" | zoe@example.com ',
+    ),
+  ],
+  [
+    'an Android vCard 2.1',
+    lines(
+      'BEGIN:VCARD',
+      'VERSION:2.1',
+      'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=4E=E2=80=',
+      '=99=44=69=61=79=65;=5A=6F=C3=A9;;;',
+      'PHOTO;ENCODING=BASE64;JPEG:/9j/4AAQ',
+      ' SkZJRg==',
+      '',
+      'TEL;CELL;PREF:06 12 34 56 78',
+      'EMAIL;HOME:zoe@example.com',
+      'END:VCARD',
+    ),
+  ],
+  [
+    'an Outlook vCard 2.1',
+    lines(
+      'BEGIN:VCARD',
+      'VERSION:2.1',
+      'FN;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:Zo=E9 N=92Diaye',
+      'TEL;WORK;FAX:0145678902',
+      'TEL;CELL;VOICE:0612345678',
+      'EMAIL;PREF;INTERNET:zoe@example.com',
+      'END:VCARD',
+    ),
+  ],
+  [
+    'an iPhone vCard 3.0',
+    'BEGIN:VCARD\nVERSION:3.0\nN:\nFN:Zoé N’Di\n aye\nitem1.EMAIL;type=INTERNET:zoe@example.com\nitem2.TEL;type=pref:+33 6 12 34 56 78\nEND:VCARD\n',
+  ],
+  [
+    'a vCard 4.0',
+    lines(
+      'BEGIN:VCARD',
+      'VERSION:4.0',
+      'FN:Zoé N’Diaye',
+      'PHOTO:data:image/png;base64,AAAA',
+      'TEL;VALUE=uri;TYPE="voice,cell":tel:+33-6-12-34-56-78',
+      'EMAIL:zoe@example.com',
+      'END:VCARD',
+    ),
+  ],
+])('reads %s', (_, content) => {
+  expect(read(content)).toMatchObject([{ ...ZOE, notes: '', flaws: [] }]);
+});
+
+test('the mobile is kept, and other numbers go in the notes', () => {
+  const person = {
+    phones: ['+33612345678', '+33145678901'],
+    notes: '01 45 67 89 01\n4C, dry\nNo heat',
+  };
+  expect(
+    read('Name,Home Phone,Mobile,Notes\nAwa,0145678901,0612345678,"4C, dry\r\nNo heat"'),
+  ).toMatchObject([person]);
+  expect(read('Nom;Tel;Remarques\nAwa;0612345678 / 0145678901;"4C, dry\nNo heat"')).toMatchObject([
+    person,
+  ]);
+  expect(
+    read(
+      'BEGIN:VCARD\nFN:Awa\nTEL;TYPE=home:0145678901\nTEL;TYPE=cell:0612345678\nNOTE:4C\\, dry\\nNo heat\nEND:VCARD',
+    ),
+  ).toMatchObject([person]);
+});
+
+test('a name loses what cannot be stored, and nothing else', () => {
+  const people = read('Name,Phone\nAwa "Tata" Sy,\n=2+3,\n\u202aBin\x07ta 💜\u202c,');
+  expect(people.map(({ name }) => name)).toEqual(['Awa "Tata" Sy', '=2+3', 'Binta 💜']);
+});
+
+test.each<[string, string | Buffer, object]>([
+  ['nothing', '', { code: 'file_unreadable' }],
+  [
+    'a picture',
+    Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'),
+    { code: 'file_unreadable' },
+  ],
+  ['a workbook', Buffer.from('504b030414000600', 'hex'), { code: 'file_is_workbook' }],
+  ['another table', 'Date;Montant\n01/03;45', { code: 'columns_unknown' }],
+  [
+    'an open quote',
+    'Name,Phone\nAwa,1\n"Binta,2\nCoumba,3',
+    { code: 'quote_unclosed', details: { figures: { row: 3 } } },
+  ],
+])('refuses %s, naming the cause', (_, content, refusal) => {
+  expect(() => read(content)).toThrow(expect.objectContaining(refusal));
+});
