@@ -1,91 +1,98 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import type { ReactNode } from 'react';
 
-import { PhotoStrip } from '@/features/photos/photo-strip';
+import { Bio } from '@/features/profile/identity';
+import { Hours, Whereabouts } from '@/features/profile/practical';
 import { api } from '@/platform/api/api';
-import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
-import { Field } from '@/ui/field';
 import { ListRow } from '@/ui/list-row';
-import { QueryView } from '@/ui/query-view';
-import { SkeletonRows } from '@/ui/skeleton';
-import { Row, Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Notice } from '@/ui/notice';
+import { Section } from '@/ui/section';
 
-export function Applicant({ id, onDecided }: { id: string; onDecided: () => void }): ReactNode {
+import { ContactSheet } from './contact-sheet';
+import { Decision } from './decision';
+import type { Opened } from './desk';
+import { Dossier } from './dossier';
+import { Portrait } from './portrait';
+
+interface ApplicantProps {
+  opened: Opened;
+  earlierNote?: string | null;
+}
+
+export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
+  const { id } = opened;
   const query = api.getProvider.useQuery({ id });
-  const [approve, approving] = api.approveProvider.useMutation();
-  const [reject, rejecting] = api.rejectProvider.useMutation();
-  const [note, setNote] = useState('');
-  const error = approving.error ?? rejecting.error;
-
-  async function decide(send: typeof approve | typeof reject) {
-    if (!(await send({ id, note })).error) onDecided();
-  }
+  const [approve] = api.approveProvider.useMutation();
+  const [reject] = api.rejectProvider.useMutation();
 
   return (
-    <Stack grow>
-      <ScrollView tabIndex={0}>
-        <Stack gap="lg" padding="lg">
-          <QueryView
-            query={query}
-            loading={<SkeletonRows />}
-            failed={t`Could not load the applications`}
-            empty={null}
-          >
-            {({ displayName, bio, portfolio, services, currency }) => (
-              <>
-                <Text variant="title" level={2}>
-                  {displayName}
-                </Text>
-                <Text>{bio}</Text>
-                <PhotoStrip photos={portfolio.map(({ photo }) => photo)} />
-                <Ruled>
-                  {services.map((service) => (
-                    <ListRow
-                      key={service.id}
-                      title={service.name}
-                      subtitle={format.duration(service.durationMin)}
-                      value={format.price(service.priceCents, currency)}
-                    />
-                  ))}
-                </Ruled>
-              </>
-            )}
-          </QueryView>
-        </Stack>
-      </ScrollView>
-      <Stack gap="sm" padding="lg">
-        <Field
+    <Dossier
+      query={query}
+      decision={({ displayName: name }) => (
+        <Decision
+          opened={opened}
           label={t`Note to the applicant`}
-          hint={t`Needed to reject.`}
-          limit={500}
-          value={note}
-          onChangeText={setNote}
-          error={error ? describeError(error) : undefined}
+          hint={t`Needed to reject: say what to change.`}
+          onDecided={opened.close}
+          choices={[
+            {
+              label: t`Reject`,
+              variant: 'danger',
+              needsNote: true,
+              done: t`${name} has your note, and can apply again.`,
+              send: (note) => reject({ id, note }).unwrap(),
+            },
+            {
+              label: t`Approve`,
+              variant: 'primary',
+              done: t`${name} is now in Discover.`,
+              send: (note) => approve({ id, note }).unwrap(),
+            },
+          ]}
         />
-        <Row gap="md">
-          <Button
-            grow
-            variant="danger"
-            label={t`Reject`}
-            disabled={!note.trim()}
-            busy={rejecting.isLoading}
-            onPress={() => void decide(reject)}
+      )}
+    >
+      {(stylist) => (
+        <>
+          <Portrait name={stylist.displayName} photo={stylist.photo} facts={stylist.town} />
+          {earlierNote ? (
+            <Notice
+              tone="caution"
+              title={t`Rejected before, with this note`}
+              message={earlierNote}
+            />
+          ) : null}
+          {stylist.portfolio.length === 0 && <Notice message={t`The portfolio is empty.`} />}
+          <ContactSheet items={stylist.portfolio} />
+          <Bio stylist={stylist} />
+          <Menu stylist={stylist} />
+          <Whereabouts stylist={stylist} />
+          <Hours stylist={stylist} />
+        </>
+      )}
+    </Dossier>
+  );
+}
+
+function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile }) {
+  const { t } = useLingui();
+  const format = useFormat();
+  return (
+    <Section title={t`Services`} hint={services.length === 0 ? t`No service yet.` : undefined}>
+      <Ruled>
+        {services.map((service) => (
+          <ListRow
+            key={service.id}
+            title={service.name}
+            subtitle={format.duration(service.durationMin)}
+            value={format.price(service.priceCents, currency)}
           />
-          <Button
-            grow
-            label={t`Approve`}
-            busy={approving.isLoading}
-            onPress={() => void decide(approve)}
-          />
-        </Row>
-      </Stack>
-    </Stack>
+        ))}
+      </Ruled>
+    </Section>
   );
 }

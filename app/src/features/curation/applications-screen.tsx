@@ -1,48 +1,66 @@
 import { useLingui } from '@lingui/react/macro';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { api } from '@/platform/api/api';
+import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
+import { Avatar } from '@/ui/avatar';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
-import { TwoPane } from '@/ui/panes';
-import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 
 import { Applicant } from './applicant';
+import { Desk } from './desk';
 
 export function ApplicationsScreen(): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const query = api.listApplications.useInfiniteQuery();
-  const [openId, setOpenId] = useState<string>();
-  const close = () => setOpenId(undefined);
+  const queue = itemsOf(query.data);
   return (
-    <Screen title={t`Applications`} width="wide" scroll={false} back={openId ? close : undefined}>
-      <TwoPane
-        list={
-          <List
-            query={query}
-            loading={<SkeletonRows />}
-            failed={t`Could not load the applications`}
-            empty={<EmptyState icon={ClipboardCheck} title={t`No application is waiting`} />}
-            renderItem={({ id, displayName, town, appliedAt }) => (
-              <ListRow
-                strong
-                chevron
-                title={displayName}
-                subtitle={`${town} · ${format.day(appliedAt)}`}
-                selected={id === openId}
-                onPress={() => setOpenId(id)}
-              />
-            )}
+    <Desk
+      title={t`Applications`}
+      list={(rowOf) => (
+        <List
+          query={query}
+          loading={<SkeletonRows />}
+          failed={t`Could not load the applications`}
+          empty={
+            <EmptyState
+              icon={ClipboardCheck}
+              title={t`No application is waiting`}
+              message={t`A stylist appears here once their profile is saved.`}
+            />
+          }
+          renderItem={({ id, displayName, photo, town, appliedAt }) => (
+            <ListRow
+              strong
+              chevron
+              leading={<Avatar name={displayName ?? ''} photo={photo} />}
+              title={displayName ?? ''}
+              subtitle={`${town} · ${format.day(appliedAt)}`}
+              {...rowOf(id)}
+            />
+          )}
+        />
+      )}
+      detail={(opened) => (
+        <Applicant
+          key={opened.id}
+          opened={opened}
+          earlierNote={queue.find(({ id }) => id === opened.id)?.curatorNote}
+        />
+      )}
+      placeholder={
+        queue.length > 0 && (
+          <EmptyState
+            icon={ClipboardCheck}
+            title={t`Choose an application`}
+            message={t`The oldest is at the top.`}
           />
-        }
-        detail={openId ? <Applicant key={openId} id={openId} onDecided={close} /> : null}
-        placeholder={<EmptyState icon={ClipboardCheck} title={t`Choose an application`} />}
-      />
-    </Screen>
+        )
+      }
+    />
   );
 }

@@ -15,7 +15,7 @@ import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
 import { FormSheet } from './form-sheet';
-import { REASON_NAMES } from './reasons';
+import { REASON_NAMES } from './words';
 
 export function useReportTitle(subject: ReportSubject): string {
   const { t } = useLingui();

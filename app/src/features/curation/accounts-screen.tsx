@@ -1,0 +1,63 @@
+import { useLingui } from '@lingui/react/macro';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useSettled } from '@/platform/use-settled';
+import { Avatar } from '@/ui/avatar';
+import { EmptyState } from '@/ui/empty-state';
+import { SearchField } from '@/ui/field';
+import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { SkeletonRows } from '@/ui/skeleton';
+
+import { AccountFile, Standing } from './account-file';
+import { Desk } from './desk';
+
+export function AccountsScreen(): ReactNode {
+  const { t } = useLingui();
+  const [typed, setTyped] = useState('');
+  const query = api.searchAccounts.useInfiniteQuery({ q: useSettled(typed) });
+  return (
+    <Desk
+      title={t`Accounts`}
+      list={(rowOf) => (
+        <List
+          query={query}
+          header={
+            <SearchField label={t`Name or email address`} value={typed} onChangeText={setTyped} />
+          }
+          loading={<SkeletonRows />}
+          failed={t`Could not load the accounts`}
+          empty={
+            <EmptyState
+              icon={UserSearch}
+              title={t`No account matches`}
+              message={t`Try a part of the name or address.`}
+            />
+          }
+          renderItem={(account) => (
+            <ListRow
+              strong
+              chevron
+              leading={<Avatar name={account.displayName ?? account.email} photo={account.photo} />}
+              title={account.displayName ?? account.email}
+              subtitle={account.displayName ? account.email : undefined}
+              {...rowOf(account.id)}
+            >
+              <Standing account={account} />
+            </ListRow>
+          )}
+        />
+      )}
+      detail={(opened) => <AccountFile key={opened.id} opened={opened} />}
+      placeholder={
+        <EmptyState
+          icon={UserSearch}
+          title={t`Choose an account`}
+          message={t`See its history, suspend it or reinstate it.`}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Person } from '@tresse/contract/accounts/schemas';
+import type { CaseDetail } from '@tresse/contract/curation/schemas';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Avatar } from '@/ui/avatar';
+import { Ruled } from '@/ui/divider';
+import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { Decision } from './decision';
+import type { Opened } from './desk';
+import { Dossier } from './dossier';
+import { EvidenceView } from './evidence-view';
+import { useOutcomes } from './use-outcomes';
+import { DELETED_ACCOUNT, REASON_NAMES, SUBJECT_NAMES } from './words';
+
+export function CaseFile({ opened }: { opened: Opened }): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const query = api.getCase.useQuery({ id: opened.id });
+  return (
+    <Dossier query={query} decision={(found) => <Verdict found={found} opened={opened} />}>
+      {({ subject, reported, evidence, statements }) => (
+        <>
+          <Stack gap="sm">
+            <Text variant="title" level={2}>
+              {t(SUBJECT_NAMES[subject])}
+            </Text>
+            <PersonRow
+              person={reported}
+              subtitle={subject === 'no_show' ? t`Marked the no-show` : t`The reported account`}
+            />
+            <EvidenceView subject={subject} evidence={evidence} />
+          </Stack>
+          <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
+            <Ruled>
+              {statements.map(({ id, reporter, reason, text, createdAt }) => (
+                <PersonRow
+                  key={id}
+                  person={reporter}
+                  subtitle={[reason && t(REASON_NAMES[reason]), format.dateTime(createdAt)]
+                    .filter(Boolean)
+                    .join(' · ')}
+                >
+                  {text ? <Text>{text}</Text> : null}
+                </PersonRow>
+              ))}
+            </Ruled>
+          </Section>
+        </>
+      )}
+    </Dossier>
+  );
+}
+
+function Verdict({ found, opened }: { found: CaseDetail; opened: Opened }) {
+  const { t } = useLingui();
+  const wording = useOutcomes(found.subject);
+  const [decide] = api.decideCase.useMutation();
+  return (
+    <Decision
+      opened={opened}
+      label={t`Note`}
+      hint={
+        found.outcomes.includes('suspend')
+          ? t`Needed to suspend. The person then reads it.`
+          : t`Optional. Only curators read it, in the log.`
+      }
+      onDecided={opened.close}
+      choices={found.outcomes.map((outcome) => ({
+        ...wording[outcome],
+        send: (note) => decide({ id: found.id, outcome, note }).unwrap(),
+      }))}
+    />
+  );
+}
+
+interface PersonRowProps {
+  person: Person | null;
+  subtitle: string;
+  children?: ReactNode;
+}
+
+function PersonRow({ person, ...rest }: PersonRowProps) {
+  const { t } = useLingui();
+  const name = person?.displayName ?? t(DELETED_ACCOUNT);
+  return (
+    <ListRow
+      strong
+      leading={<Avatar name={name} photo={person?.photo} />}
+      title={name}
+      href={person?.displayName ? `/curation/accounts?open=${person.id}` : undefined}
+      {...rest}
+    />
+  );
+}

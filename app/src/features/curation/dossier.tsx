@@ -1,0 +1,49 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useBreakpoint } from '@/ui/breakpoints';
+import { type Query, QueryView } from '@/ui/query-view';
+import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { makeStyles } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+
+interface DossierProps<Data> {
+  query: Query<Data>;
+  /** Fixed below, and only once there is something to judge. */
+  decision: (data: Data) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+export function Dossier<Data>({ query, decision, children }: DossierProps<Data>): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const sides = { paddingHorizontal: useBreakpoint().gutter };
+  const bar = query.currentData && decision(query.currentData);
+  return (
+    <Stack grow>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, sides]}>
+        <QueryView
+          query={query}
+          loading={<SkeletonRows />}
+          failed={t`Could not open this`}
+          empty={null}
+        >
+          {children}
+        </QueryView>
+      </ScrollView>
+      {bar ? <Stack style={[styles.bar, sides]}>{bar}</Stack> : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
+  bar: {
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import type { CaseSubject, Evidence } from '@tresse/contract/curation/schemas';
+import type { ReactNode } from 'react';
+
+import { useFormat } from '@/platform/i18n/use-format';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Stack } from '@/ui/stack';
+import { Stars } from '@/ui/stars';
+import { Text } from '@/ui/text';
+
+import { ContactSheet } from './contact-sheet';
+
+interface EvidenceViewProps {
+  subject: CaseSubject;
+  evidence: Evidence;
+}
+
+export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNode {
+  const { t } = useLingui();
+  const { text, photos, stars, reply, visit } = evidence;
+  const format = useFormat(visit?.timezone);
+  if (!text && photos.length === 0 && !stars && !visit) {
+    return <Notice message={t`There is nothing to show: it is empty, or has been removed.`} />;
+  }
+  return (
+    <Card>
+      {stars ? <Stars value={stars} size="md" /> : null}
+      {visit && (
+        <Stack>
+          <Text strong>{visit.serviceName}</Text>
+          <Text muted>{format.dateTime(visit.startAt, 'full')}</Text>
+        </Stack>
+      )}
+      {text ? <Text selectable>{text}</Text> : null}
+      <ContactSheet items={photos.map((photo) => ({ photo }))} />
+      {reply ? (
+        <Stack>
+          <Text variant="small" strong>{t`The stylist’s reply`}</Text>
+          <Text selectable>{reply}</Text>
+        </Stack>
+      ) : null}
+      {subject === 'message' && (
+        <Text variant="caption" muted>{t`The rest of the conversation stays private.`}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
+
+import type { Choice } from './decision';
+
+type Wording = Omit<Choice, 'send'>;
+
+export function useSuspension(): Wording {
+  const { t } = useLingui();
+  return {
+    label: t`Suspend the account`,
+    variant: 'danger',
+    needsNote: true,
+    done: t`The account is suspended.`,
+    question: {
+      title: t`Suspend this account?`,
+      message: t`Its profile is hidden and its chat stops. Its requests and upcoming appointments are cancelled for good, and the other people are told.`,
+      destructive: true,
+    },
+  };
+}
+
+export function useOutcomes(subject: CaseSubject): Record<Outcome, Wording> {
+  const { t } = useLingui();
+  const closed = t`The report is closed.`;
+  const forGood = { message: t`This can’t be undone.`, destructive: true };
+  return {
+    keep: { label: t`Keep`, variant: 'secondary', done: closed },
+    dismiss:
+      subject === 'no_show'
+        ? { label: t`Keep the no-show`, variant: 'secondary', done: t`The dispute is closed.` }
+        : { label: t`Dismiss`, variant: 'secondary', done: closed },
+    hide: {
+      label: t`Hide`,
+      variant: 'danger',
+      done: t`It is now hidden.`,
+      question: { ...forGood, title: t`Hide it from everyone?` },
+    },
+    hide_reply: {
+      label: t`Hide the reply only`,
+      variant: 'secondary',
+      done: t`It is now hidden.`,
+      question: { ...forGood, title: t`Hide the reply and keep the review?` },
+    },
+    uphold: {
+      label: t`Count as attended`,
+      variant: 'primary',
+      done: t`The appointment now counts as attended.`,
+    },
+    suspend: useSuspension(),
+  };
+}
