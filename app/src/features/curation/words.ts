@@ -22,7 +22,7 @@ export const SUBJECT_NAMES: Record<CaseSubject, MessageDescriptor> = {
 
 export const FLAG_WORDS: Record<FlagName, Record<'name' | 'effect', MessageDescriptor>> = {
   mobileMode: {
-    name: msg`Home visits`,
+    name: msg`Appointments at home`,
     effect: msg`When off, no new home visit can be booked. Those already booked go ahead.`,
   },
 };
