@@ -23,7 +23,8 @@ interface CopySheetProps {
   onClose: () => void;
 }
 
-const inWords = (ranges: Times[]) => ranges.map(({ start, end }) => `${start} – ${end}`).join(', ');
+const inWords = (ranges: Times[]) =>
+  ranges.map(({ start, end }) => `${start}\u00a0–\u00a0${end}`).join(', ');
 
 export function CopySheet({ source, week, onCopy, onClose }: CopySheetProps): ReactNode {
   const { t } = useLingui();

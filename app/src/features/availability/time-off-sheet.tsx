@@ -71,7 +71,7 @@ export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNo
   return (
     <Sheet
       open
-      title={t`Time off`}
+      title={t`New time off`}
       onClose={form.guarded(onClose)}
       footer={<SaveBar form={form} label={t`Save`} />}
     >

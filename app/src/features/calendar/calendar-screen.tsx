@@ -5,7 +5,7 @@ import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
@@ -20,7 +20,8 @@ import { Segmented } from '@/ui/segmented';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
 
 import { AddSheets } from './add-sheets';
 import type { Spot } from './day-column';
@@ -40,6 +41,7 @@ const turnTo = (page: v.InferOutput<typeof Page>) => router.setParams(page);
 
 export function CalendarScreen(): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const { medium, wide, gutter } = useBreakpoint();
   const { format, now, today } = useHerTime();
   const { date = today, view = medium ? 'week' : 'day' } = v.parse(Page, useLocalSearchParams());
@@ -135,6 +137,7 @@ export function CalendarScreen(): ReactNode {
 /** What would otherwise make the grid look wrong: another zone than the phone's, or a clock change. */
 function ClockNotes({ days, zone, now }: { days: DayPlan[]; zone: string; now: number }) {
   const { t } = useLingui();
+  const styles = useStyles();
   const format = useFormat();
   const place = zoneName(zone);
   const notes = clocksAgree(now, zone, format.zone) ? [] : [t`Shown in ${place} time.`];
@@ -151,9 +154,17 @@ function ClockNotes({ days, zone, now }: { days: DayPlan[]; zone: string; now: n
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, userSelect: 'none' },
   month: { width: 336, paddingRight: space.lg },
   notes: { flexShrink: 0, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  add: { position: 'absolute', right: space.lg, bottom: space.lg },
-});
+  // The ring keeps the button apart from the visits, which are of its colour.
+  add: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    padding: 3,
+    borderRadius: radius.full,
+    backgroundColor: colors.canvas,
+  },
+}));

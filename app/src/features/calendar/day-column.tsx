@@ -59,7 +59,7 @@ export function DayColumn(props: DayColumnProps): ReactNode {
         }}
       />
       {day.timeOff.map(({ timeOff, ...stretch }) => {
-        const words = timeOff.note || t`Time off`;
+        const words = timeOff.note || t`Away`;
         const hiddenAbove = stretch.until > topMinute + 60 ? topMinute - stretch.from : 0;
         return (
           <Touchable
@@ -83,7 +83,13 @@ export function DayColumn(props: DayColumnProps): ReactNode {
         );
       })}
       {day.held.map((stretch) => (
-        <View key={stretch.from} style={[styles.held, boxOf(stretch)]} />
+        <View key={stretch.from} aria-hidden style={[styles.held, boxOf(stretch)]}>
+          {room !== 'sliver' && stretch.until - stretch.from >= 30 && (
+            <Text variant="caption" color="accent" numberOfLines={1}>
+              {stretch.isJourney ? t`Travel` : t`Pause`}
+            </Text>
+          )}
+        </View>
       ))}
       {day.visits.map((visit) => (
         <VisitBlock key={visit.booking.id} box={boxOf(visit)} {...{ visit, room, format }} />
@@ -116,11 +122,11 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   held: {
     position: 'absolute',
-    left: '10%',
-    right: '10%',
-    borderRadius: radius.photo,
-    backgroundColor: colors.accent,
-    opacity: 0.2,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    backgroundColor: colors.accentSoft,
     pointerEvents: 'none',
   },
   now: {

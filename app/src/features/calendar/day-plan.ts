@@ -23,8 +23,8 @@ export interface DayPlan {
   date: string;
   open: Stretch[];
   timeOff: (Stretch & { timeOff: TimeOff })[];
-  /** What the visits keep free, their journeys and pauses included. */
-  held: Stretch[];
+  /** What is kept free around the visits. A home visit's pause is part of its journey back. */
+  held: (Stretch & { isJourney: boolean })[];
   visits: Visit[];
   /** By how many minutes the clocks go forward that day. Negative when they go back. */
   shift: number;
@@ -83,9 +83,14 @@ export function planDay(calendar: Calendar, date: string): DayPlan {
     timeOff: calendar.timeOff.flatMap((timeOff) =>
       within(timeOff.startAt, timeOff.endAt).map((stretch) => ({ ...stretch, timeOff })),
     ),
-    held: calendar.bookings
-      .filter((it) => it.blockedFrom !== it.startAt || it.blockedUntil !== it.endAt)
-      .flatMap(({ blockedFrom, blockedUntil }) => within(blockedFrom, blockedUntil)),
+    held: calendar.bookings.flatMap(({ blockedFrom, startAt, endAt, blockedUntil, place }) =>
+      [...within(blockedFrom, startAt), ...within(endAt, blockedUntil)]
+        .filter(({ from, until }) => from < until)
+        .map((stretch) => ({
+          ...stretch,
+          isJourney: place === 'client' && blockedFrom !== startAt,
+        })),
+    ),
     visits: calendar.bookings.flatMap((booking) =>
       within(booking.startAt, booking.endAt).map((stretch) => ({
         ...stretch,

@@ -1,13 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { HeldBooking } from '@tresse/contract/calendar/schemas';
-import { addDays } from '@tresse/contract/time/dates';
+import type { Calendar, HeldBooking } from '@tresse/contract/calendar/schemas';
 import type { ReactNode } from 'react';
 
 import { useHerTime } from '@/features/availability/use-her-time';
-import { api } from '@/platform/api/api';
 import type { Form } from '@/platform/forms/use-form';
+import type { Format } from '@/platform/i18n/use-format';
 import { DateField } from '@/ui/date-field';
-import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
@@ -16,49 +14,20 @@ import { planDay } from './day-plan';
 import type { EntryValues } from './entry-form';
 import { fitOf } from './fit';
 
-interface Props {
+const inWords = ({ startAt, endAt, clientName, serviceName }: HeldBooking, format: Format) =>
+  `${format.time(startAt)} – ${format.time(endAt)} · ${clientName ?? serviceName}`;
+
+interface EntryTimeProps {
   form: Form<EntryValues>;
-  /** Undefined until a time is chosen. */
-  span: { start: number; end: number } | undefined;
+  calendar: Calendar | undefined;
 }
 
 /** The day and time, with what that day already holds. */
-export function EntryTime({ form, span }: Props): ReactNode {
+export function EntryTime({ form, calendar }: EntryTimeProps): ReactNode {
   const { t } = useLingui();
-  const { format, now, today } = useHerTime();
+  const { format, today } = useHerTime();
   const { date, time } = form.values;
-  const calendar = api.getCalendar.useQuery({ from: date, to: addDays(date, 1) }).currentData;
   const visits = calendar ? planDay(calendar, date).visits : [];
-  // Once it is sent, the visit would be found overlapping itself.
-  const fit = calendar && span && !form.isSubmitting && fitOf(calendar, span.start, span.end);
-
-  const inWords = ({ startAt, endAt, clientName, serviceName }: HeldBooking) =>
-    `${format.time(startAt)} – ${format.time(endAt)} · ${clientName ?? serviceName}`;
-
-  function advice() {
-    if (!fit) return null;
-    if (fit.kind === 'overlap') {
-      const other = inWords(fit.booking);
-      const free = format.time(fit.booking.blockedUntil);
-      return (
-        <Notice tone="danger" message={t`This overlaps ${other}, which holds you until ${free}.`} />
-      );
-    }
-    if (span.end <= now) {
-      return <Notice message={t`This time is past. The visit will count in your revenue.`} />;
-    }
-    if (fit.kind === 'free') return null;
-    return (
-      <Notice
-        tone="caution"
-        message={
-          fit.kind === 'time_off'
-            ? t`This is during your time off. You can add it all the same.`
-            : t`This is outside your hours. You can add it all the same.`
-        }
-      />
-    );
-  }
 
   return (
     <Stack gap="md">
@@ -80,17 +49,57 @@ export function EntryTime({ form, span }: Props): ReactNode {
           />
         </Stack>
       </Row>
-      {advice()}
       {visits.length > 0 && (
         <Stack gap="xxs">
           <Text variant="small" strong muted>{t`Already that day`}</Text>
           {visits.map(({ booking }) => (
             <Text key={booking.id} variant="small" muted>
-              {inWords(booking)}
+              {inWords(booking, format)}
             </Text>
           ))}
         </Stack>
       )}
+    </Stack>
+  );
+}
+
+interface EntrySpanProps {
+  start: number;
+  end: number;
+  calendar: Calendar | undefined;
+}
+
+/** When the visit ends, and anything that she should know of that time. */
+export function EntrySpan({ start, end, calendar }: EntrySpanProps): ReactNode {
+  const { t } = useLingui();
+  const { format, now } = useHerTime();
+  const fit = calendar && fitOf(calendar, start, end);
+
+  function advice() {
+    if (fit?.kind === 'overlap') {
+      const other = inWords(fit.booking, format);
+      const free = format.time(fit.booking.blockedUntil);
+      return t`This overlaps ${other}, which holds you until ${free}.`;
+    }
+    if (end <= now) return t`This time is past. The visit will count in your revenue.`;
+    if (fit?.kind === 'time_off')
+      return t`This is during your time off. You can add it all the same.`;
+    if (fit?.kind === 'outside_hours')
+      return t`This is outside your hours. You can add it all the same.`;
+    return undefined;
+  }
+  const words = advice();
+
+  return (
+    <Stack aria-live="polite">
+      <Text variant="small" strong align="center">
+        {`${format.day(start)}, ${format.time(start)} – ${format.time(end)}`}
+      </Text>
+      {words ? (
+        <Text variant="small" align="center" color={fit?.kind === 'overlap' ? 'danger' : 'caution'}>
+          {words}
+        </Text>
+      ) : null}
     </Stack>
   );
 }

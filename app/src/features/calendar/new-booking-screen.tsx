@@ -4,6 +4,7 @@ import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import type { Service } from '@tresse/contract/services/schemas';
+import { addDays } from '@tresse/contract/time/dates';
 import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -26,12 +27,11 @@ import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 import { entrySchema, quoted } from './entry-form';
 import { EntryService } from './entry-service';
-import { EntryTime } from './entry-time';
+import { EntrySpan, EntryTime } from './entry-time';
 
 /** What a link may fill in. */
 const Suggested = v.object({
@@ -123,11 +123,12 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   }, [savedOn]);
 
   const { values } = form;
-  const start = values.time && Date.parse(instantAt(values.date, values.time, format.zone));
-  const span = start ? { start, end: start + values.durationMin * MINUTE } : undefined;
+  const twoDays = { from: values.date, to: addDays(values.date, 1) };
+  const calendar = api.getCalendar.useQuery(twoDays).currentData;
+  const start = values.time ? Date.parse(instantAt(values.date, values.time, format.zone)) : null;
   const error =
     form.error && errorCodeOf(entering.error) === 'slot_taken'
-      ? t`With its pause and journeys, this overlaps another appointment. Choose another time.`
+      ? t`Two appointments can’t overlap, pauses and journeys included. Choose another time.`
       : form.error;
 
   return (
@@ -135,10 +136,18 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
       {...frame}
       footer={
         <>
-          {span && values.serviceId ? (
-            <Text variant="small" strong align="center">
-              {`${format.day(span.start)}, ${format.time(span.start)} – ${format.time(span.end)}`}
-            </Text>
+          {start !== null && values.serviceId ? (
+            <EntrySpan
+              start={start}
+              end={start + values.durationMin * MINUTE}
+              // Once it is saved, the visit would be found overlapping itself.
+              calendar={
+                calendar && {
+                  ...calendar,
+                  bookings: calendar.bookings.filter((it) => it.id !== id),
+                }
+              }
+            />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
         </>
@@ -151,7 +160,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
       />
       <EntryService {...{ form, services, provider }} />
       <Divider />
-      <EntryTime form={form} span={entering.isSuccess ? undefined : span} />
+      <EntryTime form={form} calendar={calendar} />
       <Divider />
       <Stack gap="lg">
         <Field

@@ -16,7 +16,8 @@ import type { Room } from './visit-block';
 /** The width of the hours' labels, which the days' headings leave free too. */
 export const GUTTER = 44;
 
-const HOUR_HEIGHTS: Record<Room, number> = { ample: 60, column: 56, sliver: 52 };
+/** Low enough for a day of long styles to fit, and high enough for half an hour to be pressed. */
+const HOUR_HEIGHTS: Record<Room, number> = { ample: 54, column: 50, sliver: 50 };
 const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
 const LEAST_COLUMN = 84;
 

@@ -86,7 +86,7 @@ export function WeekStrip({
 const useStyles = makeStyles(({ colors }) => ({
   alone: { paddingHorizontal: space.xs },
   heading: { paddingLeft: GUTTER },
-  day: { flex: 1, alignItems: 'center', paddingBottom: space.xs, borderRadius: radius.control },
+  day: { flex: 1, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.control },
   disc: {
     width: space.xxl,
     height: space.xxl,
