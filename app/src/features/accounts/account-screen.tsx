@@ -13,7 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { RoleMenus } from './menus';
+import { AboutMenu, PrivacyMenu, RoleMenus } from './menus';
 import { Settings } from './settings';
 import { SignOutButton } from './sign-out-button';
 
@@ -33,13 +33,20 @@ export function AccountScreen(): ReactNode {
                 tone="danger"
                 title={t`Your account is suspended`}
                 message={me.suspension.reason}
+                action={{ label: t`Contact us`, href: '/legal/contact' }}
               />
             )}
             {me && <RoleMenus me={me} />}
             <Settings key={me?.id} me={me} />
           </Stack>
         }
-        aside={<Stack gap="xl">{userId && <SignOutButton />}</Stack>}
+        aside={
+          <Stack gap="xl">
+            {me && <PrivacyMenu me={me} />}
+            <AboutMenu />
+            {userId && <SignOutButton />}
+          </Stack>
+        }
       />
     </Screen>
   );

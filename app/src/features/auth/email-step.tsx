@@ -1,4 +1,4 @@
-import { useLingui } from '@lingui/react/macro';
+import { Trans, useLingui } from '@lingui/react/macro';
 import { CodeRequest } from '@tresse/contract/auth/schemas';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -11,6 +11,7 @@ import { useLanguage } from '@/ui/language';
 import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { TextLink } from '@/ui/text-link';
 
 interface Props {
   email: string;
@@ -55,6 +56,12 @@ export function EmailStep({ email, next, onSent }: Props): ReactNode {
         />
         {form.error && <Notice tone="danger" message={form.error} />}
         <Button label={t`Send me a code`} busy={form.isSubmitting} onPress={form.submit} />
+        <Text variant="small" muted>
+          <Trans>
+            By continuing you accept the <TextLink href="/legal/terms">terms of use</TextLink>. Our{' '}
+            <TextLink href="/legal/privacy">privacy policy</TextLink> says what we keep and why.
+          </Trans>
+        </Text>
       </Stack>
     </>
   );

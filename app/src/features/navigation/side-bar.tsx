@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { useUserId } from '@/platform/session/session';
+import { CountBadge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -58,6 +59,9 @@ export function SideBar(): ReactNode {
               <Text variant={wide ? 'body' : 'caption'} color={color} strong={tab.current}>
                 {tab.label}
               </Text>
+              <View style={wide ? styles.badgeInRow : styles.badgeOnIcon}>
+                <CountBadge count={tab.count} />
+              </View>
             </TabLink>
           );
         })}
@@ -85,5 +89,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
   current: { backgroundColor: colors.accentSoft },
+  badgeInRow: { marginLeft: 'auto' },
+  badgeOnIcon: { position: 'absolute', top: space.xs, right: space.xl },
   foot: { marginTop: 'auto', paddingTop: space.lg },
 }));

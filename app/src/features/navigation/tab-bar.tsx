@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CountBadge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -27,6 +28,9 @@ export function TabBar(): ReactNode {
           <TabLink key={tab.href} tab={tab} style={styles.tab}>
             <View style={[styles.pill, tab.current && styles.currentPill]}>
               <Icon icon={tab.icon} color={color} />
+              <View style={styles.badge}>
+                <CountBadge count={tab.count} />
+              </View>
             </View>
             <Text
               variant="caption"
@@ -63,4 +67,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.full },
   currentPill: { backgroundColor: colors.accentSoft },
+  badge: { position: 'absolute', top: -space.xs, left: space.xxl - space.xxs },
 }));

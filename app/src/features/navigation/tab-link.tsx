@@ -18,7 +18,7 @@ export function TabLink({ tab, style, children }: Props): ReactNode {
       ? { 'aria-current': tab.current ? 'page' : undefined }
       : { 'aria-selected': tab.current };
   return (
-    <Touchable href={tab.href} aria-label={tab.label} {...state} style={style}>
+    <Touchable href={tab.href} aria-label={tab.spoken} {...state} style={style}>
       {children}
     </Touchable>
   );
