@@ -5,6 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
+import { Waits } from '@/features/waitlist/waits';
 import { api } from '@/platform/api/api';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
@@ -27,6 +28,8 @@ export function AppointmentsScreen(): ReactNode {
   const [view, setView] = useState<View>('upcoming');
   const query = api.listBookings.useInfiniteQuery({ view });
   const isPast = view === 'past';
+  const isEmpty = query.currentData?.pages[0]?.items.length === 0;
+  const waits = !isPast && <Waits />;
   return (
     <Screen title={t`My appointments`} actions={<InboxBell />} scroll={false}>
       <List
@@ -34,16 +37,20 @@ export function AppointmentsScreen(): ReactNode {
         query={{ ...query, data: query.currentData }}
         gap="none"
         header={
-          <Segmented
-            label={t`My appointments`}
-            options={[
-              { value: 'upcoming', label: t`Upcoming` },
-              { value: 'past', label: t`Past` },
-            ]}
-            value={view}
-            onChange={setView}
-          />
+          <>
+            <Segmented
+              label={t`My appointments`}
+              options={[
+                { value: 'upcoming', label: t`Upcoming` },
+                { value: 'past', label: t`Past` },
+              ]}
+              value={view}
+              onChange={setView}
+            />
+            {isEmpty && waits}
+          </>
         }
+        footer={<Stack style={{ paddingTop: space.xl }}>{waits}</Stack>}
         loading={<SkeletonRows avatar />}
         failed={t`Could not load your appointments`}
         empty={

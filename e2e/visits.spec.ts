@@ -1,0 +1,111 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { expectAccessible } from './support/accessibility';
+import { press } from './support/press';
+import { test } from './support/test';
+
+const THURSDAY_AT_TEN = '2035-03-08T09:00:00.000Z';
+
+test('a request arrives on an open screen, and is declined with a reason', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const studio = await open(stylist, '/requests');
+  await expect(studio.getByText('No request is waiting')).toBeVisible();
+  const { id } = await make.request(client, stylist, { forName: 'Inaya', note: 'Tender scalp' });
+  await expect(studio.getByText('For Inaya')).toBeVisible();
+  await expectAccessible(studio);
+
+  await press(studio, 'Decline the request from Awa Diallo');
+  await press(studio, 'Decline the request');
+  const reason = studio.getByRole('textbox', { name: 'Reason' });
+  await expect(reason).toHaveAttribute('aria-invalid', 'true');
+  await reason.fill('Away that day');
+  await press(studio, 'Decline the request');
+  await expect(studio.getByText('No request is waiting')).toBeVisible();
+
+  const page = await open(client, `/bookings/${id}`);
+  await expect(page.getByText('Away that day')).toBeVisible();
+});
+
+test('a move is refused, proposed again and accepted, then saved to a calendar', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const { id } = await make.booking(client, stylist, { startAt: THURSDAY_AT_TEN });
+  const [page, studio] = await Promise.all([
+    open(client, '/appointments'),
+    open(stylist, `/bookings/${id}`),
+  ]);
+  const nextVisit = page.getByRole('link', { name: /In 3 days.*10:00 – 11:00/ });
+  await expect(nextVisit).toBeVisible();
+  await expectAccessible(page);
+  await nextVisit.click();
+  await page.getByRole('link', { name: 'Move the appointment' }).click();
+  await press(page, '10:30, until 11:30');
+  await expectAccessible(page);
+  await press(page, 'Propose Thu 8 Mar at 10:30');
+  await expect(page.getByText('You proposed Thursday 8 March at 10:30')).toBeVisible();
+  await press(studio, 'Keep the present time');
+  await expect(page.getByText('New time refused')).toBeVisible();
+
+  await studio.getByRole('link', { name: 'Move the appointment' }).click();
+  await studio.getByRole('tab', { name: 'Any other time' }).click();
+  await studio.getByRole('button', { name: /^Start/ }).click();
+  await studio.getByRole('dialog').getByText('19:00').click();
+  await press(studio, 'Propose Thu 8 Mar at 19:00');
+  await expect(page.getByText('Fatou Sow proposes Thursday 8 March at 19:00')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Accept the new time');
+  await expect(studio.getByText('19:00 – 20:00')).toBeVisible();
+
+  const saving = page.waitForEvent('download');
+  await press(page, 'Add to calendar');
+  expect(await readFile(await (await saving).path(), 'utf8')).toContain('DTSTART:20350308T180000Z');
+});
+
+test.describe('as time passes', () => {
+  test.use({ ownServer: true });
+
+  test('“Still coming?” is answered from the mail’s links, then the amount is settled', async ({
+    make,
+    open,
+    clock,
+  }) => {
+    const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+    const { id, endAt } = await make.booking(client, stylist, { startAt: THURSDAY_AT_TEN });
+    const studio = await open(stylist, '/dashboard');
+    await expect(studio.getByText('No appointment today')).toBeVisible();
+    await clock.set('2035-03-07T10:00:00+01:00');
+    await studio.getByRole('link', { name: /No answer to “Still coming\?”/ }).click();
+
+    const page = await open(client, `/bookings/${id}?do=cancel`);
+    await press(page.getByRole('dialog', { name: 'Cancel the appointment' }), 'Close');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.goto(`/bookings/${id}?do=confirm`);
+    await expect(page.getByRole('heading', { name: 'Still coming?' })).toBeVisible();
+    expect(await client.getBooking({ id })).toMatchObject({
+      status: 'confirmed',
+      attendance: 'asked',
+    });
+    await press(page, 'Yes, I’m coming');
+    await expect(studio.getByText('Awa Diallo is still coming.')).toBeVisible();
+
+    await clock.set(endAt);
+    await studio.reload();
+    await press(studio, 'Mark as done');
+    await studio.getByLabel('Amount paid').fill('45,50 €');
+    await expectAccessible(studio);
+    await press(studio, 'Complete the visit');
+    await press(studio, 'Correct the amount');
+    await expect(studio.getByRole('textbox', { name: 'Amount paid' })).toHaveValue('45.50');
+    await studio.getByRole('textbox', { name: 'Amount paid' }).fill('60');
+    await press(studio, 'Save');
+    await expect(page.getByText('Amount corrected · €60')).toBeVisible();
+    expect(await stylist.getDashboard()).toMatchObject({ monthRevenueCents: 6000 });
+  });
+});
