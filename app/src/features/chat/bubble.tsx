@@ -49,7 +49,7 @@ export function Bubble({
         {picture}
         <Row wrap align="flex-end" style={styles.words}>
           {text ? (
-            <Text selectable muted={isRemark}>
+            <Text selectable muted={isRemark} style={styles.text}>
               <LinkedText text={text} />
             </Text>
           ) : null}
@@ -79,5 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
   close: { marginTop: space.xs },
   apart: { marginTop: space.md },
   words: { columnGap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
+  // Without it, a browser clips a long word instead of breaking it.
+  text: { maxWidth: '100%' },
   status: { marginLeft: 'auto' },
 }));

@@ -70,7 +70,7 @@ export function InboxScreen(): ReactNode {
         query={inbox}
         loading={<SkeletonRows />}
         failed={t`Could not load your notifications`}
-        header={<PushOffer about="settings" />}
+        header={<PushOffer about="inbox" />}
         empty={
           <EmptyState
             icon={Bell}

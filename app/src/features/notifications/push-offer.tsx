@@ -11,7 +11,7 @@ import { requestPushPermission, usePushPermission } from './use-push-permission'
 
 interface PushOfferProps {
   /** What the person is waiting for. Only `settings` also explains a refusal. */
-  about: 'answer' | 'requests' | 'messages' | 'settings';
+  about: 'answer' | 'requests' | 'messages' | 'inbox' | 'settings';
 }
 
 /** The system asks only once, so it is asked where the reason is plain, and only after a press. */
@@ -21,11 +21,13 @@ export function PushOffer({ about }: PushOfferProps): ReactNode {
   if (!useMe()?.notificationsEnabled) return null;
 
   if (permission === 'askable') {
+    const everything = t`Get your appointments, reminders and messages on this device.`;
     const reasons = {
       answer: t`Hear as soon as your stylist answers, and get a reminder before your appointment.`,
       requests: t`Hear of each new request at once: you have 24 hours to answer.`,
       messages: t`Hear of new messages, even when Tresse is closed.`,
-      settings: t`Get your appointments, reminders and messages on this device.`,
+      inbox: everything,
+      settings: everything,
     };
     return (
       <Notice

@@ -1,0 +1,180 @@
+import { expect, type Page } from '@playwright/test';
+
+import { jpeg } from '../server/test/pictures/pictures';
+import { expectAccessible } from './support/accessibility';
+import { attachPicture, bubble, conversation, mark, write } from './support/chat';
+import { frontDoor } from './support/front-door';
+import { signIn } from './support/session';
+import { test } from './support/test';
+
+const banner = (page: Page) => page.getByText('Offline', { exact: true });
+
+const installed = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+const onDevice = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** Answers are saved a moment after they are shown. */
+const saved = (page: Page, text: string) => expect.poll(() => onDevice(page)).toContain(text);
+
+/** Closes the app, and opens it afresh on the same device. */
+async function reopen(page: Page, path: string): Promise<Page> {
+  const context = page.context();
+  await page.close();
+  const next = await context.newPage();
+  await next.goto(path);
+  return next;
+}
+
+test('with no network, what was seen opens, and what is written outlives the app', async ({
+  make,
+  open,
+}) => {
+  const { client, stylist, threadId, path, texts } = await conversation(make);
+  await make.booking(client, stylist);
+  let page = await open(client, '/appointments', { serviceWorkers: 'allow' });
+  await saved(page, 'Box braids');
+  await installed(page);
+  await page.goto('/messages');
+  await page.getByRole('link', { name: /Fatou Sow/ }).click();
+  await saved(page, `${threadId}/messages`);
+
+  await page.context().setOffline(true);
+  page = await reopen(page, '/appointments');
+  await expect(banner(page)).toBeVisible();
+  await expect(page.getByText('Box braids').first()).toBeVisible();
+
+  await page.goto('/messages');
+  await expect(page.getByText('Chat unavailable')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('link', { name: /Fatou Sow/ }).click();
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await attachPicture(page, await jpeg());
+  await write(page, 'Like this');
+  await write(page, 'But longer');
+  await saved(page, 'Like this');
+
+  page = await reopen(page, path);
+  await expect(mark(page, 'Like this', 'Waiting to be sent')).toBeVisible();
+  await expect(bubble(page, 'Like this').locator('img')).toHaveJSProperty('naturalWidth', 80);
+
+  const context = page.context();
+  await page.close();
+  await context.setOffline(false);
+  await (await context.newPage()).goto('/account');
+  await expect.poll(texts).toEqual(['Hello', 'Like this', 'But longer']);
+  expect((await stylist.listMessages({ threadId })).items[1]?.photo).toMatchObject({ width: 80 });
+});
+
+test('while the API answers 503, a request shows but cannot be accepted', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const { id } = await make.request(client, stylist);
+  const page = await open(stylist, `/bookings/${id}`);
+  await saved(page, `/bookings/${id}`);
+
+  const json = { error: { code: 'unavailable', message: 'The database is unreachable.' } };
+  await page.route('**/api/**', (route) => route.fulfill({ status: 503, json }));
+  await page.reload();
+  await expect(banner(page)).toBeVisible();
+  await expect(page.getByText('Awa Diallo').first()).toBeVisible();
+  const accept = page.getByRole('button', { name: 'Accept' });
+  await expect(accept).toBeDisabled();
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(accept).toBeEnabled();
+  await expect(banner(page)).toBeHidden();
+});
+
+test('a message that the server refuses says why, and can be sent again or removed', async ({
+  make,
+  open,
+}) => {
+  const { client, stylist, path, texts } = await conversation(make);
+  const page = await open(client, path);
+  await expect(bubble(page, 'Hello')).toBeVisible();
+  await page.context().setOffline(true);
+  await write(page, 'Keep me');
+  await write(page, 'Forget me');
+  await stylist.blockUser(client);
+  await page.context().setOffline(false);
+
+  await expect(bubble(page, 'Forget me')).toContainText('can’t receive messages any more');
+  await expectAccessible(page);
+  await bubble(page, 'Forget me').getByRole('button', { name: 'Remove' }).click();
+  await stylist.unblockUser(client);
+  await bubble(page, 'Keep me').getByRole('button', { name: 'Try again' }).click();
+  await expect(mark(page, 'Keep me', 'Sent')).toBeVisible();
+  expect(await texts()).toEqual(['Hello', 'Keep me']);
+});
+
+test('one person’s threads, drafts and outbox are never shown to the next', async ({
+  make,
+  open,
+  server,
+}) => {
+  const [{ client, path, texts }, next] = await Promise.all([
+    conversation(make),
+    make.client({ displayName: 'Binta' }),
+  ]);
+  const page = await open(client, path);
+  await page.route(/\/messages$/, (route) => route.fulfill({ status: 500 }));
+  await write(page, 'Unsent secret');
+  await page.getByRole('textbox', { name: 'Your message' }).fill('Draft secret');
+  await saved(page, 'Hello');
+
+  await page.goto('/account');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => onDevice(page)).not.toMatch(/secret|Hello|Awa|Fatou/);
+
+  await page.unrouteAll();
+  await signIn(page.context(), server.url, next.token);
+  await page.reload();
+  await saved(page, 'Binta');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto(path);
+  await expect(page.getByText('Chat unavailable')).toBeVisible();
+  await expect(page.getByText(/secret|Hello|Fatou/)).toHaveCount(0);
+  expect(await texts()).toEqual(['Hello']);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the web app is installable, and its offline shell follows a deploy', async ({
+    page,
+    context,
+    server,
+  }) => {
+    const door = await frontDoor(server.url);
+    try {
+      await page.goto(`${door.url}/account`);
+      await installed(page);
+      const devTools = await context.newCDPSession(page);
+      const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+      // A test's browser is a private window, which never offers to install.
+      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+      door.deploy('second');
+      await page.reload();
+      await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
+      await page.evaluate(async () => {
+        const taken = new Promise(
+          (resolve) => (navigator.serviceWorker.oncontrollerchange = resolve),
+        );
+        await (await navigator.serviceWorker.ready).update();
+        await taken;
+      });
+    } finally {
+      door.close();
+    }
+
+    await page.goto(`${door.url}/sign-in`);
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
+    await expect(page.getByLabel('Email address')).toBeVisible();
+    await expect(banner(page)).toBeVisible();
+  });
+});
