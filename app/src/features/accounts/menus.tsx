@@ -38,11 +38,7 @@ export function RoleMenus({ me }: { me: Me }): ReactNode {
   return (
     <>
       <Ruled>
-        <ListRow
-          icon={Bell}
-          title={t`Notifications`}
-          href="/inbox"
-        />
+        <ListRow icon={Bell} title={t`Notifications`} href="/inbox" />
         {me.role === 'client' && <ListRow icon={Heart} title={t`Favourites`} href="/favourites" />}
         <ListRow icon={UserPen} title={t`Edit profile`} href="/account/profile" />
       </Ruled>
