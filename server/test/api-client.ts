@@ -49,16 +49,9 @@ export function apiClient(serverUrl: string, headers: Record<string, string> = {
     });
 
   async function call(endpoint: Endpoint, input: object = {}, file?: Blob | Uint8Array) {
-    const rest = new Map<string, unknown>(Object.entries(input));
-    const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => {
-      const value = encodeURIComponent(String(rest.get(name)));
-      rest.delete(name);
-      return value;
-    });
-    const { method } = endpoint;
-    const response = takesQuery(endpoint)
-      ? await send(`${path}?${queryOf(rest)}`, { method, body: file && formOf(file) })
-      : await send(path, { method, json: Object.fromEntries(rest) });
+    const { path, json } = addressOf(endpoint, input);
+    const body = file && { body: formOf(file) };
+    const response = await send(path, { method: endpoint.method, json, ...body });
 
     if (!response.ok) {
       throw new Refused(response.status, v.parse(ErrorBody, await response.json()).error);
@@ -74,6 +67,18 @@ export function apiClient(serverUrl: string, headers: Record<string, string> = {
       : (input?: object) => call(endpoint, input),
   ]);
   return { ...Object.fromEntries(methods), fetch: send } as Api;
+}
+
+/** Shares an input out among the path, and the query or the JSON body. */
+export function addressOf(endpoint: Endpoint, input: object): { path: string; json?: object } {
+  const rest = new Map<string, unknown>(Object.entries(input));
+  const path = endpoint.path.replace(/:(\w+)/g, (_match, name: string) => {
+    const value = encodeURIComponent(String(rest.get(name)));
+    rest.delete(name);
+    return value;
+  });
+  if (!takesQuery(endpoint)) return { path, json: Object.fromEntries(rest) };
+  return { path: rest.size > 0 ? `${path}?${queryOf(rest)}` : path };
 }
 
 function queryOf(values: Map<string, unknown>): string {

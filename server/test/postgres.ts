@@ -19,7 +19,10 @@ export interface Postgres {
 }
 
 /** A private cluster from the machine's PostgreSQL, in a temporary folder and on a free port. */
-export async function startPostgres({ durable = false } = {}): Promise<Postgres> {
+export async function startPostgres({
+  durable = false,
+  tuning = [] as string[],
+} = {}): Promise<Postgres> {
   const folder = fs.mkdtempSync(path.join(tmpdir(), 'tresse-postgres-'));
   const user = unprivilegedUser();
   if (user) fs.chownSync(folder, user.uid, user.gid);
@@ -36,6 +39,7 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
     'lc_messages=C',
     `fsync=${durable}`,
     `full_page_writes=${durable}`,
+    ...tuning,
   ].flatMap((setting) => ['-c', setting]);
 
   async function launch(): Promise<() => Promise<void>> {

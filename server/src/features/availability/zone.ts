@@ -7,29 +7,39 @@ import { instantOfReading } from '@tresse/contract/time/zones';
  * 1970, and a day is a calendar date counted in days since 1 January 1970.
  */
 
-/** Asking `Intl` takes as long as finding weeks of starts, so each midnight is asked for once. */
-const midnights = new Map<string, Map<number, number>>();
+interface Bounds {
+  from: number;
+  until: number;
+}
 
-function midnightOf(timezone: string, day: number): number {
-  let known = midnights.get(timezone);
-  if (!known) midnights.set(timezone, (known = new Map<number, number>()));
-  let midnight = known.get(day);
-  if (midnight === undefined) known.set(day, (midnight = instantOfReading(day * DAY, timezone)));
-  return midnight;
+/** Asking `Intl` takes as long as finding weeks of starts, so it is asked about each day once. */
+const knownDays = new Map<string, Map<number, Bounds>>();
+
+function boundsOf(timezone: string, day: number): Bounds {
+  let days = knownDays.get(timezone);
+  if (!days) knownDays.set(timezone, (days = new Map<number, Bounds>()));
+  return days.get(day) ?? learn(days, timezone, day);
+}
+
+function learn(days: Map<number, Bounds>, timezone: string, day: number): Bounds {
+  const from = instantOfReading(day * DAY, timezone);
+  const bounds = { from, until: instantOfReading((day + 1) * DAY, timezone) };
+  days.set(day, bounds);
+  return bounds;
 }
 
 export function dayAt(timezone: string, instant: number): number {
   const day = Math.floor(instant / DAY);
-  if (instant < midnightOf(timezone, day)) return day - 1;
-  return instant < midnightOf(timezone, day + 1) ? day : day + 1;
+  const { from, until } = boundsOf(timezone, day);
+  if (instant < from) return day - 1;
+  return instant < until ? day : day + 1;
 }
 
 /** The first instant at which the zone's clocks reach a minute of a day. */
 export function instantAt(timezone: string, day: number, minute: number): number {
-  const midnight = midnightOf(timezone, day);
-  if (minute === 0) return midnight;
-  return midnightOf(timezone, day + 1) - midnight === DAY
-    ? midnight + minute * MINUTE
+  const { from, until } = boundsOf(timezone, day);
+  return minute === 0 || until - from === DAY
+    ? from + minute * MINUTE
     : onDayOfChange(day * DAY + minute * MINUTE, timezone);
 }
 
