@@ -89,6 +89,20 @@ test('while the API answers 503, a request shows but cannot be accepted', async 
   await expect(banner(page)).toBeHidden();
 });
 
+test('booking is disabled with a reason until the network is back', async ({ make, open }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const choices = `serviceId=${stylist.service.id}&step=time&startAt=2035-03-09T09:00:00.000Z`;
+  const page = await open(client, `/book/${stylist.id}?${choices}`);
+  const send = page.getByRole('button', { name: 'Send the request' });
+  await expect(send).toBeEnabled();
+
+  await page.context().setOffline(true);
+  await expect(send).toBeDisabled();
+  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(send).toBeEnabled();
+});
+
 test('a message that the server refuses says why, and can be sent again or removed', async ({
   make,
   open,

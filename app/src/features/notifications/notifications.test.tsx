@@ -1,0 +1,126 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aClient } from '@test/people';
+import { NOW, renderScreen } from '@test/render';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { InboxScreen } from './inbox-screen';
+import { PushOffer } from './push-offer';
+import { usePushes } from './use-pushes';
+
+const TOKEN = 'ExponentPushToken[abc]';
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {
+    ...jest.requireActual<{ default: object }>('expo-constants').default,
+    easConfig: { projectId: 'project' },
+  },
+}));
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  isRunningInExpoGo: () => false,
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getExpoPushTokenAsync: () => Promise.resolve({ data: 'ExponentPushToken[abc]' }),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+const system = jest.mocked(Notifications);
+
+function systemAnswers(before: object, after = before) {
+  system.getPermissionsAsync.mockResolvedValue(before as never);
+  system.requestPermissionsAsync.mockImplementation(() => {
+    system.getPermissionsAsync.mockResolvedValue(after as never);
+    return Promise.resolve(after as never);
+  });
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  system.getLastNotificationResponse.mockReturnValue(null);
+  system.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
+  systemAnswers({ granted: true });
+});
+
+function Settings() {
+  usePushes();
+  return <PushOffer about="settings" />;
+}
+
+const answers = { registerDevice: null, unregisterDevice: null, readNotifications: null };
+const openSettings = () => renderScreen(<Settings />, { as: aClient(), answers });
+
+const tapOn = (path: string) =>
+  ({ notification: { request: { content: { data: { path, notificationId: 7 } } } } }) as never;
+
+test('the system is asked only after a press, and the phone is then registered', async () => {
+  systemAnswers({ granted: false, canAskAgain: true }, { granted: true });
+  const { server } = await openSettings();
+  const offer = await screen.findByRole('button', { name: 'Turn on notifications' });
+  expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(system.setNotificationChannelAsync.mock.calls.map(([id]) => id)).toEqual(
+    Platform.OS === 'android' ? ['bookings', 'reminders', 'messages', 'news'] : [],
+  );
+
+  fireEvent.press(offer);
+  await waitFor(() =>
+    expect(server.received('registerDevice')).toEqual([{ platform: Platform.OS, token: TOKEN }]),
+  );
+  expect(screen.queryByText('Turn on notifications')).toBeNull();
+});
+
+test('after a refusal the news goes by mail, and the settings are one press away', async () => {
+  const opened = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  systemAnswers({ granted: false, canAskAgain: false });
+  const { server } = await openSettings();
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  expect(opened).toHaveBeenCalled();
+  await waitFor(() => expect(server.received('unregisterDevice')).not.toEqual([]));
+  expect(server.received('registerDevice')).toEqual([]);
+});
+
+test('a tapped push opens its subject and is read, also when it launched the app', async () => {
+  system.getLastNotificationResponse.mockReturnValueOnce(tapOn('/bookings/1'));
+  const { server, url } = await openSettings();
+  await waitFor(() => expect(url()).toBe('/bookings/1'));
+  expect(server.received('readNotifications')).toEqual([{ from: 7, to: 7 }]);
+
+  const [onTap] = system.addNotificationResponseReceivedListener.mock.lastCall ?? [];
+  await act(async () => onTap?.(tapOn('/messages/2')));
+  await waitFor(() => expect(url()).toBe('/messages/2'));
+});
+
+test('opening the inbox reads it, and what was new stays marked', async () => {
+  const news = {
+    id: 7,
+    kind: 'booking_confirmed' as const,
+    bookingId: null,
+    title: 'Fatou confirmed your appointment',
+    body: 'Knotless',
+    path: '/bookings/1',
+    createdAt: NOW,
+  };
+  let read = false;
+  const { server, url } = await renderScreen(<InboxScreen />, {
+    as: aClient(),
+    answers: {
+      listNotifications: () => ({ items: [{ ...news, read }], nextCursor: null }),
+      readNotifications() {
+        read = true;
+        return null;
+      },
+    },
+  });
+  await waitFor(() => expect(server.received('listNotifications')).toHaveLength(2));
+  expect(server.received('readNotifications')).toEqual([{ to: 7 }]);
+  expect(screen.getByLabelText('Unread')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText(news.title));
+  expect(url()).toBe('/bookings/1');
+});
