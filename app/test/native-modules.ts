@@ -44,3 +44,16 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('@legendapp/list/react-native', () => ({
   LegendList: jest.requireActual<{ FlatList: unknown }>('react-native').FlatList,
 }));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  dismissAllNotificationsAsync: () => Promise.resolve(),
+}));

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Answers, refusal } from '@test/fake-server';
 import { aClient, aStylist } from '@test/people';
 import { NOW, pass, renderRoutes } from '@test/render';
@@ -128,8 +128,7 @@ test('blocking warns first, and a refusal changes nothing', async () => {
   await press('Block');
   const [, warning, buttons] = asked.mock.lastCall ?? [];
   expect(warning).toMatch(/will be cancelled/);
-  buttons?.find(({ style }) => style === 'cancel')?.onPress?.();
-  await pass(0);
+  await act(async () => buttons?.find(({ style }) => style === 'cancel')?.onPress?.());
   expect(server.received('blockUser')).toEqual([]);
 });
 

@@ -21,17 +21,6 @@ jest.mock('expo', () => ({
   ...jest.requireActual<object>('expo'),
   isRunningInExpoGo: () => false,
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getExpoPushTokenAsync: () => Promise.resolve({ data: 'ExponentPushToken[abc]' }),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
 const system = jest.mocked(Notifications);
 
 function systemAnswers(before: object, after = before) {
@@ -44,6 +33,7 @@ function systemAnswers(before: object, after = before) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  system.getExpoPushTokenAsync.mockResolvedValue({ type: 'expo', data: TOKEN });
   system.getLastNotificationResponse.mockReturnValue(null);
   system.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
   systemAnswers({ granted: true });
