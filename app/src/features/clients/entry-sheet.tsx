@@ -5,7 +5,6 @@ import { type ReactNode, useState } from 'react';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { useForm } from '@/platform/forms/use-form';
-import { useGuardedClose } from '@/platform/forms/use-guarded-close';
 import { newId } from '@/platform/ids';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
@@ -30,7 +29,6 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
   const isNumber = /^[\d\s+.]+$/.test(typed);
   const form = useForm({
     schema: EntryDraft,
-    guard: false,
     defaultValues: {
       name: entry?.name ?? (isNumber ? '' : typed),
       phone: entry?.phoneText ?? (isNumber ? typed : ''),
@@ -43,7 +41,7 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       onSaved?.(saved);
     },
   });
-  const close = useGuardedClose(form.isDirty, onClose);
+  const close = form.guarded(onClose);
 
   return (
     <Sheet
