@@ -1,4 +1,7 @@
 import type { ProviderCard } from '@tresse/contract/discovery/schemas';
+import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import { type Service, ServiceDraft } from '@tresse/contract/services/schemas';
+import * as v from 'valibot';
 
 export const idOf = (serial: number): string =>
   `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
@@ -21,5 +24,32 @@ export const aCard = (changes?: Partial<ProviderCard>): ProviderCard => ({
   lowestPriceCents: 4500,
   distanceKm: null,
   nextFreeAt: null,
+  ...changes,
+});
+
+export const aService = (changes?: Partial<Service>): Service => ({
+  ...v.parse(ServiceDraft, {
+    name: 'Knotless',
+    skill: 'braids',
+    durationMin: 210,
+    priceCents: 8500,
+  }),
+  id: idOf(2),
+  variants: [],
+  addOns: [],
+  active: true,
+  ...changes,
+});
+
+export const aProfile = (changes?: Partial<ProviderProfile>): ProviderProfile => ({
+  ...aCard(),
+  bio: 'Braids since 2015.',
+  salonAddress: null,
+  travelRadiusKm: 10,
+  homeVisitFeeCents: 0,
+  ratingBreakdown: [0, 0, 0, 0, 0],
+  services: [aService()],
+  portfolio: [],
+  hours: [{ weekday: 2, start: '09:00', end: '18:00' }],
   ...changes,
 });

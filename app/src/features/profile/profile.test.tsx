@@ -1,35 +1,16 @@
 import { refusal } from '@test/fake-server';
 import { aStylist } from '@test/people';
 import { renderRoutes } from '@test/render';
-import { aCard, idOf } from '@test/stylists';
+import { aProfile, aService, idOf } from '@test/stylists';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ProviderProfile } from '@tresse/contract/providers/schemas';
-import { ServiceDraft } from '@tresse/contract/services/schemas';
-import * as v from 'valibot';
 
 import { ProfileScreen } from './profile-screen';
 
-const draft = { name: 'Knotless', skill: 'braids', durationMin: 210, priceCents: 8500 };
-const service = {
-  ...v.parse(ServiceDraft, draft),
-  id: idOf(2),
-  variants: [],
-  addOns: [],
-  active: true,
-};
+const service = aService();
 const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
-
-const profile: ProviderProfile = {
-  ...aCard(),
-  bio: 'Braids since 2015.',
-  salonAddress: null,
-  travelRadiusKm: 10,
-  homeVisitFeeCents: 0,
-  ratingBreakdown: [0, 0, 0, 0, 0],
-  services: [service],
+const profile = aProfile({
   portfolio: [{ id: idOf(4), photo, caption: 'Mid-back', skill: 'braids', serviceId: service.id }],
-  hours: [{ weekday: 2, start: '09:00', end: '18:00' }],
-};
+});
 
 const open = (options?: Parameters<typeof renderRoutes>[1]) =>
   renderRoutes(

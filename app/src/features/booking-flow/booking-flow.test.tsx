@@ -1,0 +1,105 @@
+import { refusal } from '@test/fake-server';
+import { aClient } from '@test/people';
+import { pass, renderRoutes } from '@test/render';
+import { aProfile, aService, idOf } from '@test/stylists';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Slots } from '@tresse/contract/availability/schemas';
+import { router } from 'expo-router';
+
+import { BookingFlowScreen } from './booking-flow';
+import { keptBookingDraft } from './draft';
+
+const TEN = '2027-03-10T09:00:00.000Z';
+const slots: Slots = {
+  timezone: 'Europe/Paris',
+  days: [
+    { date: '2027-03-08', starts: [], full: false },
+    { date: '2027-03-09', starts: [], full: true },
+    { date: '2027-03-10', starts: [TEN], full: false },
+    { date: '2027-03-11', starts: ['2027-03-11T13:00:00.000Z'], full: false },
+  ],
+};
+const service = aService();
+const profile = aProfile({ mode: 'salon', services: [service] });
+const TIMES = `/book/${profile.id}?serviceId=${service.id}`;
+const LAST_STEP = `${TIMES}&startAt=${TEN}`;
+
+type Options = NonNullable<Parameters<typeof renderRoutes>[1]>;
+const open = (url: string, answers?: Options['answers']) =>
+  renderRoutes(
+    { 'book/[providerId]': BookingFlowScreen },
+    {
+      url,
+      as: aClient(),
+      keptSlices: [keptBookingDraft],
+      answers: { getProvider: profile, getSlots: slots, listWaits: { items: [] }, ...answers },
+    },
+  );
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await pass(0);
+}
+
+test('opens on the first free day, and Back returns from the last step to the day chosen', async () => {
+  await open(TIMES);
+  expect(await screen.findByRole('radio', { name: 'Wednesday 10 March' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Monday 8 March' })).toBeDisabled();
+  await press('Thursday 11 March', 'radio');
+  await press('14:00, until 17:30');
+  expect(await screen.findByText('Thu 11 Mar · 14:00 – 17:30')).toBeVisible();
+
+  act(() => router.back());
+  expect(await screen.findByRole('radio', { name: 'Thursday 11 March' })).toBeChecked();
+});
+
+test('a new price is shown and asked about before it is sent', async () => {
+  const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
+  await screen.findAllByText('€85');
+  server.answer({ getProvider: { ...profile, services: [{ ...service, priceCents: 9500 }] } });
+  await press('Send the request');
+  expect(await screen.findByText(/The price has just changed/)).toBeVisible();
+  expect(screen.queryByText('€85')).toBeNull();
+
+  await press('Send the request');
+  const sent = server.received('requestBooking');
+  expect(sent.map((request) => request.expectedPriceCents)).toEqual([8500, 9500]);
+});
+
+test('the note and the request’s id outlast a failure and a restart', async () => {
+  const { server, restart } = await open(LAST_STEP, { requestBooking: refusal('internal') });
+  fireEvent.changeText(await screen.findByLabelText(/Note for the stylist/), '4C hair');
+  await press('Send the request');
+  await screen.findByText(/Something went wrong/);
+
+  await restart();
+  await press('Send the request');
+  const [first, second] = server.received('requestBooking');
+  expect(second).toMatchObject({ id: first?.id, note: '4C hair' });
+});
+
+test('offline, sending is disabled with a reason', async () => {
+  const { server } = await open(LAST_STEP);
+  await screen.findByText('Confirm your request');
+  server.setReachable(false);
+  await press('Send the request');
+  expect(await screen.findByText('Booking needs a connection.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send the request' })).toBeDisabled();
+});
+
+test('an add-on that has left the menu is pointed out, not silently dropped', async () => {
+  await open(`${LAST_STEP}&step=time&addOnIds=${idOf(9)}`);
+  expect(await screen.findByText('This service or option is no longer offered.')).toBeVisible();
+  await press('Choose a time');
+  expect(await screen.findByRole('button', { name: /^10:00/ })).toBeVisible();
+});
+
+test('a full day offers its waitlist, and the next free day', async () => {
+  const { server } = await open(`${TIMES}&date=2027-03-09`, { joinWaitlist: { id: idOf(8) } });
+  await press('Join the waitlist');
+  expect(server.received('joinWaitlist')).toMatchObject([
+    { serviceId: service.id, date: '2027-03-09' },
+  ]);
+  await press('See the free times on Wed 10 Mar');
+  expect(screen.getByRole('button', { name: /^10:00/ })).toBeVisible();
+});
