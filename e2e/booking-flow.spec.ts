@@ -4,10 +4,9 @@ import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
 import { day, shown, times } from './support/booking-flow';
 import { choosePictures } from './support/pictures';
-import { WIDE } from './support/screens';
+import { press } from './support/press';
 import { test } from './support/test';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const title = (page: Page) => page.getByRole('heading', { level: 1 });
 
 const KNOTLESS = {
@@ -29,7 +28,7 @@ test('a client sees the true price and end of a long style, and books it for her
   open,
 }) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist({ service: KNOTLESS })]);
-  const page = await open(client, `/stylists/${stylist.id}`, WIDE);
+  const page = await open(client, `/stylists/${stylist.id}`);
   await page.getByRole('link', { name: 'Book', exact: true }).click();
   await page.getByRole('button', { name: /Knotless/ }).click();
   await page.getByRole('radio', { name: 'Small' }).click();
@@ -37,7 +36,7 @@ test('a client sees the true price and end of a long style, and books it for her
   await page.getByRole('checkbox', { name: /Wash/ }).click();
   await expect(shown(page, '€120')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Choose a time');
+  await press(page, 'Continue');
   await day(page, 'Friday 9 March').click();
   await expect(times(page).last()).toHaveText('10:30until 18:00');
   await expectAccessible(page);
@@ -54,10 +53,10 @@ test('a client sees the true price and end of a long style, and books it for her
   await expect(day(page, 'Friday 9 March')).toBeChecked();
   await page.goBack();
   await expect(page.getByRole('radio', { name: /Waist/ })).toBeChecked();
-  await press(page, 'Choose a time');
+  await press(page, 'Continue');
   await day(page, 'Friday 9 March').click();
   await times(page, '09:00').click();
-  await expect(shown(page, /09:00 – 16:30/)).toBeVisible();
+  await expect(shown(page, 'Fri 9 Mar · 09:00 – 16:30')).toBeVisible();
   await press(page, 'Send the request');
   await expect(page).toHaveURL(/\/bookings\//);
   expect(await stylist.getBooking({ id: page.url().slice(-36) })).toMatchObject({

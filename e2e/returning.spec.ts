@@ -1,12 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { DAY } from '@tresse/contract/durations';
 
 import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
 import { day, shown, times } from './support/booking-flow';
+import { press } from './support/press';
+import { WIDE } from './support/screens';
 import { test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const WASH = { name: 'Wash', priceCents: 2000, durationMin: 30 };
 
 test('from a profile, a client books a simple service on the day she likes in 4 taps', async ({
@@ -22,7 +23,7 @@ test('from a profile, a client books a simple service on the day she likes in 4 
   await page.getByRole('link', { name: /Box braids/ }).tap();
   await day(page, 'Wednesday 7 March').tap();
   await times(page, '10:00').tap();
-  await button(page, 'Send the request').tap();
+  await page.getByRole('button', { name: 'Send the request' }).tap();
   await expect(page).toHaveURL(/\/bookings\//);
   expect(await page.evaluate('window.taps')).toBe(4);
   expect((await stylist.listBookings()).items).toMatchObject([
@@ -54,12 +55,12 @@ test('a client waits for a full day, is told of a cancellation and books it', as
     make.stylist({ hours, service: { addOns: [WASH] } }),
   ]);
   const held = await make.booking(other, stylist);
-  const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`, WIDE);
   await page.getByRole('checkbox', { name: /Wash/ }).click();
-  await button(page, 'Choose a time').click();
+  await press(page, 'Continue');
   await expect(day(page, 'Saturday 17 March')).toBeChecked();
   await day(page, 'Saturday 10 March, full').click();
-  await button(page, 'Join the waitlist').click();
+  await press(page, 'Join the waitlist');
   await expect(page.getByText('You are on the waitlist')).toBeVisible();
   await expectAccessible(page);
 
@@ -68,7 +69,7 @@ test('a client waits for a full day, is told of a cancellation and books it', as
   await page.getByText('A slot has opened with Fatou Sow').click();
   await expect(day(page, 'Saturday 10 March')).toBeChecked();
   await times(page, '10:00').click();
-  await button(page, 'Send the request').click();
+  await press(page, 'Send the request');
   await expect(page).toHaveURL(/\/bookings\//);
   expect((await client.listBookings()).items).toMatchObject([{ addOns: [WASH] }]);
   expect((await client.listWaits()).items).toEqual([]);
@@ -94,7 +95,7 @@ test.describe('weeks later', () => {
     const page = await open(client, '/inbox');
     await page.getByText('Time to redo your style?').click();
     await times(page).first().click();
-    await button(page, 'Send the request').click();
+    await press(page, 'Send the request');
     await expect(page).toHaveURL(/\/bookings\//);
     const { items } = await client.listBookings({ view: 'upcoming' });
     expect(items).toMatchObject([{ ...same, addOns: [WASH], priceCents: 7000 }]);
@@ -114,12 +115,12 @@ test.describe('in the demo', () => {
       .first()
       .click();
     await page.getByRole('radio', { name: /€/ }).first().click();
-    await button(page, 'Choose a time').click();
+    await press(page, 'Continue');
     await times(page).first().click();
-    await button(page, 'Sign in to book').click();
-    await button(page, 'As a client').click();
+    await press(page, 'Sign in to book');
+    await press(page, 'As a client');
     // From here on the app speaks her language.
-    await button(page, 'Envoyer la demande').click();
+    await press(page, 'Envoyer la demande');
     await expect(page).toHaveURL(/\/bookings\//);
 
     await page.goto('/appointments');

@@ -2,9 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/accessibility';
 import { day, shown, times } from '../support/booking-flow';
+import { press } from '../support/press';
 import { test } from '../support/test';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const follow = (page: Page, name: string | RegExp) => page.getByRole('link', { name }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const MONDAYS = [{ weekday: 1, start: '09:00', end: '17:00' }];

@@ -90,7 +90,7 @@ test('offline, sending is disabled with a reason', async () => {
 test('an add-on that has left the menu is pointed out, not silently dropped', async () => {
   await open(`${LAST_STEP}&step=time&addOnIds=${idOf(9)}`);
   expect(await screen.findByText('This service or option is no longer offered.')).toBeVisible();
-  await press('Choose a time');
+  await press('Continue');
   expect(await screen.findByRole('button', { name: /^10:00/ })).toBeVisible();
 });
 

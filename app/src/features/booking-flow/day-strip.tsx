@@ -40,6 +40,7 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
   const [calendarOpen, setCalendarOpen] = useState(false);
   const strip = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const alignedTo = useRef(0);
 
   const bleed = medium ? 0 : gutter;
   const tile = Math.max(TILE_WIDTH * fontScale, medium ? (width + space.sm) / WEEK - space.sm : 0);
@@ -47,7 +48,9 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
   const index = days.findIndex(({ date }) => date === value);
   useEffect(() => {
     const left = index * pitch;
-    if (left >= offset.current && left + tile + bleed <= offset.current + width + 1) return;
+    const inSight = left >= offset.current && left + tile + bleed <= offset.current + width + 1;
+    if (inSight && alignedTo.current === pitch) return;
+    alignedTo.current = pitch;
     strip.current?.scrollTo({ x: Math.max(0, left - pitch), animated: false });
   }, [index, pitch, tile, bleed, width]);
   const turn = (weeks: number) => () =>

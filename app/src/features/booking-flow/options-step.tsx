@@ -32,7 +32,7 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
       title={service.name}
       action={
         <Button
-          label={t`Choose a time`}
+          label={t`Continue`}
           disabled={quoted.needsVariant}
           onPress={() => choices.advance({ ...options, step: 'time', startAt: undefined })}
         />

@@ -21,7 +21,7 @@ import { Touchable } from '@/ui/touchable';
 import { DayStrip } from './day-strip';
 import { daysIn, isFree, isOpen } from './days';
 
-const TIME_WIDTH = 96;
+const TIME_WIDTH = 80;
 
 interface TimeChoice {
   value?: string | null;
@@ -34,6 +34,7 @@ interface SlotPickerProps extends TimeChoice {
   slots: Slots;
   /** The day to open on, if it is free or full. Otherwise the next free one. */
   firstDate?: string;
+  onDateChange?: (date: string) => void;
   /** Drawn under a day that only bookings keep from having a start. */
   renderFullDay?: (date: string) => ReactNode;
 }
@@ -42,6 +43,7 @@ interface SlotPickerProps extends TimeChoice {
 export function SlotPicker({
   slots,
   firstDate,
+  onDateChange,
   renderFullDay,
   ...choice
 }: SlotPickerProps): ReactNode {
@@ -66,6 +68,11 @@ export function SlotPicker({
     );
   }
 
+  function pickDay(date: string) {
+    setPicked(date);
+    onDateChange?.(date);
+  }
+
   const [start] = day.starts;
   const zone = zoneName(slots.timezone);
   const other = nextFree(day.date) ?? days.findLast(isFree);
@@ -73,7 +80,7 @@ export function SlotPicker({
   const otherName = other && format.date(other.date);
   return (
     <Stack gap="xl">
-      <DayStrip days={days} value={day.date} onChange={setPicked} />
+      <DayStrip days={days} value={day.date} onChange={pickDay} />
       {start && !clocksAgree(start, format.zone, slots.timezone) && (
         <Notice
           icon={Globe}
@@ -90,7 +97,7 @@ export function SlotPicker({
         <Button
           variant="quiet"
           label={t`See the free times on ${otherName}`}
-          onPress={() => setPicked(other.date)}
+          onPress={() => pickDay(other.date)}
         />
       )}
     </Stack>

@@ -64,6 +64,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
           <SlotPicker
             slots={slots}
             firstDate={choices.date}
+            onDateChange={(date) => choices.set({ date, step: 'time' })}
             durationMin={chosen.quoted.durationMin}
             onChange={(startAt) => pick({ startAt, step: 'time' })}
             renderFullDay={(date) => (
@@ -85,8 +86,10 @@ function Options({ choices }: { choices: Chosen }) {
   const { variant, addOns } = choices.chosen.quoted;
   const names = [...(variant ? [variantName(variant)] : []), ...addOns.map(({ name }) => name)];
   return (
-    <Row gap="sm" justify="space-between" style={{ marginVertical: -space.md }}>
-      <Text muted>{names.join(' · ') || t`No add-on`}</Text>
+    <Row gap="sm" justify="space-between" style={{ marginTop: -space.xs, marginBottom: -space.lg }}>
+      <Text variant="small" strong>
+        {names.join(' · ') || t`No add-on`}
+      </Text>
       <Button
         variant="quiet"
         compact
