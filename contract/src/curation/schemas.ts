@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { Me, Person } from '../accounts/schemas';
-import { STATUSES } from '../bookings/lifecycle';
 import { BookingEvent } from '../bookings/schemas';
 import { Photo } from '../photos/schemas';
 import { Id, Instant, text } from '../primitives';
@@ -91,8 +90,8 @@ export const Evidence = v.object({
       serviceName: v.string(),
       startAt: Instant,
       timezone: v.string(),
-      status: v.picklist(STATUSES),
-      history: v.array(v.pick(BookingEvent, ['at', 'actor', 'kind'])),
+      currency: v.string(),
+      history: v.array(BookingEvent),
     }),
   ),
 });

@@ -3,6 +3,7 @@ import type { Person } from '@tresse/contract/accounts/schemas';
 import type { CaseDetail } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
+import { History } from '@/features/bookings/history';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
@@ -52,6 +53,9 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
               ))}
             </Ruled>
           </Section>
+          {evidence.visit && (
+            <History {...evidence.visit} names={{ client: t`Client`, provider: t`Stylist` }} />
+          )}
         </>
       )}
     </Dossier>

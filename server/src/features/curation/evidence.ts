@@ -12,13 +12,13 @@ type Read = (db: Db, id: string) => Promise<Answer<Evidence> | undefined>;
 const visit: Read = async (db, id) => {
   const { note, photos, ...booking } = await db
     .selectFrom('bookings')
-    .select(['note', 'serviceName', 'startAt', 'timezone', 'status'])
+    .select(['note', 'serviceName', 'startAt', 'timezone', 'currency'])
     .select(photosOf('bookings.photoIds').as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   const history = await db
     .selectFrom('bookingEvents')
-    .select(['at', 'actor', 'kind'])
+    .select(['at', 'actor', 'kind', 'startAt', 'amountCents'])
     .where('bookingId', '=', id)
     .orderBy('id')
     .$narrowType<{ kind: EventKind }>()
