@@ -13,13 +13,19 @@ async function chooseFile(page: Page, button: string, buffer: Buffer) {
   await (await opening).setFiles({ name: 'clientes.csv', mimeType: 'text/csv', buffer });
 }
 
-test('a stylist imports her Excel list twice, finds someone and keeps a note', async ({ make, open }) => {
+test('a stylist imports her Excel list twice, finds someone and keeps a note', async ({
+  make,
+  open,
+}) => {
   const page = await open(await make.stylist(), '/clients');
   await page.getByRole('link', { name: 'Import my contacts' }).click();
   await chooseFile(page, 'Choose a file', Buffer.from('Date;Montant\n01/03;45'));
   await expect(page.getByRole('alert')).toContainText('No column of names was found');
 
-  const list = Buffer.from('Prénom;Nom;Portable\r\nZoé;Sané;612345678\r\nAwa;Ba;06 12\r\n;;0781223344', 'latin1');
+  const list = Buffer.from(
+    'Prénom;Nom;Portable\r\nZoé;Sané;612345678\r\nAwa;Ba;06 12\r\n;;0781223344',
+    'latin1',
+  );
   await chooseFile(page, 'Choose a file', list);
   await expect(page.getByText('2 people added to your book')).toBeVisible();
   await expect(page.getByText('Awa Ba · 06 12')).toBeVisible();
@@ -43,7 +49,10 @@ test('a stylist imports her Excel list twice, finds someone and keeps a note', a
   await expect(page.getByRole('button', { name: 'Client, Zoé Sané' })).toBeVisible();
 });
 
-test('someone who books appears in the open book, and is merged with her duplicate', async ({ make, open }) => {
+test('someone who books appears in the open book, and is merged with her duplicate', async ({
+  make,
+  open,
+}) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
   await stylist.addClient({ name: 'Tata Awa', phone: '0612345678' });
   const page = await open(stylist, '/clients', WIDE);

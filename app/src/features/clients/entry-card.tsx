@@ -55,7 +55,16 @@ export function EntryCard({
       <Figures entry={entry} />
       <Section
         title={t`Private notes`}
-        action={<Button compact variant="quiet" icon={Pencil} label={t`Edit`} onPress={edit} />}
+        action={
+          <Button
+            compact
+            variant="quiet"
+            icon={Pencil}
+            label={t`Edit`}
+            accessibilityLabel={t`Edit the notes`}
+            onPress={edit}
+          />
+        }
       >
         <Text selectable muted={!entry.notes}>
           {entry.notes || t`Hair type, colours, sensitivities. Only you see them.`}
