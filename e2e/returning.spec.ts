@@ -59,7 +59,11 @@ test('a client waits for a full day, is told of a cancellation and books it', as
   await page.getByRole('checkbox', { name: /Wash/ }).click();
   await press(page, 'Continue');
   await expect(day(page, 'Saturday 17 March')).toBeChecked();
-  await day(page, 'Saturday 10 March, full').click();
+  await press(page, 'Later days');
+  await expect(day(page, 'Saturday 24 March')).toBeInViewport();
+  await press(page, 'Open the calendar');
+  await press(page, 'Saturday 10 March 2035');
+  await expect(day(page, 'Saturday 10 March, full')).toBeInViewport();
   await press(page, 'Join the waitlist');
   await expect(page.getByText('You are on the waitlist')).toBeVisible();
   await expectAccessible(page);

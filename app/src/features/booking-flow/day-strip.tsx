@@ -53,7 +53,7 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
     alignedTo.current = pitch;
     strip.current?.scrollTo({ x: Math.max(0, left - pitch), animated: false });
   }, [index, pitch, tile, bleed, width]);
-  const turn = (weeks: number) => () =>
+  const turn = (weeks: number) =>
     strip.current?.scrollTo({ x: (Math.round(offset.current / pitch) + weeks * WEEK) * pitch });
 
   return (
@@ -62,8 +62,10 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
         <Text strong style={{ flex: 1, textTransform: 'capitalize' }}>
           {format.date(value, 'monthYear')}
         </Text>
-        {medium && <IconButton icon={ChevronLeft} label={t`Earlier days`} onPress={turn(-1)} />}
-        {medium && <IconButton icon={ChevronRight} label={t`Later days`} onPress={turn(1)} />}
+        {medium && (
+          <IconButton icon={ChevronLeft} label={t`Earlier days`} onPress={() => turn(-1)} />
+        )}
+        {medium && <IconButton icon={ChevronRight} label={t`Later days`} onPress={() => turn(1)} />}
         <IconButton
           icon={CalendarDays}
           label={t`Open the calendar`}

@@ -15,7 +15,7 @@ import type { RootState } from '@/platform/store/store';
 const Draft = v.object({
   note: v.string(),
   forName: v.string(),
-  addressText: v.optional(v.string()),
+  addressText: v.string(),
   pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
   photos: v.array(Photo),
   /** The id under which this visit was first sent, so that a lost answer cannot make two. */
@@ -23,7 +23,7 @@ const Draft = v.object({
 });
 export type Draft = v.InferOutput<typeof Draft>;
 
-const BLANK: Draft = { note: '', forName: '', pin: null, photos: [] };
+const BLANK: Draft = { note: '', forName: '', addressText: '', pin: null, photos: [] };
 
 const State = v.object({
   providerId: v.nullable(v.string()),

@@ -24,11 +24,11 @@ function goToTimes({ serviceId, variantId, addOnIds, place }: Earlier) {
   });
 }
 
-/** The street is erased a month after a visit, and the town remains. */
-const detailsOf = ({ forName, place, addressText, town, lat, lng }: Booking) => ({
+/** The street is erased a month after a visit, and is then asked for again. */
+const detailsOf = ({ forName, place, addressText, lat, lng }: Booking) => ({
   forName: forName ?? '',
   ...(place === 'client' && {
-    addressText: addressText ?? town ?? '',
+    addressText: addressText ?? '',
     pin: lat === null || lng === null ? null : { lat, lng },
   }),
 });

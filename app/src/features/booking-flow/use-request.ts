@@ -10,7 +10,6 @@ import { errorCodeOf } from '@/platform/api/call-error';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
 import { newId } from '@/platform/ids';
-import { useMe } from '@/platform/session/session';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 
 import { type Draft, draftSent, editDraft, selectDraft } from './draft';
@@ -49,7 +48,6 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const leaveFlow = useLeaveFlow();
-  const savedTown = useMe()?.addressText;
   const draft = useAppSelector((state) => selectDraft(state, stylist.id));
   const edit = (changes: Partial<Draft>) => dispatch(editDraft(stylist.id, () => changes));
   const uploads = useDraftPhotos(stylist.id, draft);
@@ -61,7 +59,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     defaultValues: {
       note: draft.note,
       forName: draft.forName,
-      addressText: draft.addressText ?? savedTown ?? '',
+      addressText: draft.addressText,
     },
     guard: false,
     async onSubmit({ addressText, ...details }) {
@@ -91,14 +89,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     },
   });
 
-  const { note, forName } = form.values;
-  const addressText = atHome ? form.values.addressText : undefined;
+  const { note, forName, addressText } = form.values;
   useEffect(() => {
     dispatch(
       editDraft(stylist.id, () => ({
         note,
         forName,
-        ...(addressText !== undefined && { addressText }),
+        addressText,
       })),
     );
   }, [dispatch, stylist.id, note, forName, addressText]);

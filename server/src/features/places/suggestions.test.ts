@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+
+import { testMarketplace } from '../../../test/marketplace';
+import { geocoder } from './geocoder';
+
+const market = testMarketplace();
+
+// A form keeps only the text of the suggestion chosen, and the server reads it again on saving.
+test.each([
+  'Montreuil',
+  'Saint-Denis',
+  'Sainte-Mar',
+  'Paris 1',
+  'Valence',
+  'Lond',
+  'Saint-Louis',
+  'Villen',
+  'Marseille',
+])('each suggestion for %s, written after a street, is read as that same town', async (typed) => {
+  for (const language of ['fr', 'en'] as const) {
+    const towns = await geocoder.suggest(market.scope, typed, 4, language);
+    expect(towns).not.toEqual([]);
+    for (const town of towns) {
+      for (const street of ['', '3 rue des Lilas, ']) {
+        const address = street + town.formattedAddress;
+        expect.soft(await geocoder.resolve(market.scope, address, language), address).toEqual(town);
+      }
+    }
+  }
+});
