@@ -14,6 +14,7 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Mail from 'lucide-react-native/icons/mail';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Shield from 'lucide-react-native/icons/shield';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -71,6 +72,7 @@ function StudioMenus({ me }: { me: Me }) {
           <ListRow icon={CalendarOff} title={t`Time off`} href="/studio/time-off" />
           <ListRow icon={SlidersHorizontal} title={t`Booking rules`} href="/studio/rules" />
           <ListRow icon={CalendarSync} title={t`Calendar feed`} href="/studio/calendar-feed" />
+          <ListRow icon={ReceiptText} title={t`Takings`} href="/studio/takings" />
         </Ruled>
       </Section>
     </>

@@ -78,7 +78,13 @@ function Takings({ timezone, ...frame }: { timezone: string; title: string; back
         value={presets.findIndex((preset) => preset.from === from && preset.to === to)}
         onChange={(index) => setPeriod(presets[index] ?? period)}
       />
-      <DateRangeField label={t`Dates`} today={today} value={period} onChange={setPeriod} />
+      <DateRangeField
+        label={t`Dates`}
+        today={today}
+        hint={[...new Set([from, to].map((date) => format.date(date, 'monthYear')))].join(' – ')}
+        value={period}
+        onChange={setPeriod}
+      />
       <QueryView
         query={query}
         loading={<SkeletonRows />}

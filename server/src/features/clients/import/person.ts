@@ -62,7 +62,7 @@ export function personOf(contact: Contact, countryCode: string): Person {
 
   return {
     row: contact.row,
-    name: oneLine(contact.name, MAX_NAME_LENGTH),
+    name: /[\p{L}\p{N}\p{So}]/u.test(contact.name) ? oneLine(contact.name, MAX_NAME_LENGTH) : '',
     phones,
     emails,
     notes: storable(notes, MAX_NOTES_LENGTH),

@@ -55,7 +55,7 @@ test.each<[string, string | Buffer]>([
     lines(
       'BEGIN:VCARD',
       'VERSION:2.1',
-      'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=4E=E2=80=',
+      'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=4E=E2=80= ',
       '=99=44=69=61=79=65;=5A=6F=C3=A9;;;',
       'PHOTO;ENCODING=BASE64;JPEG:/9j/4AAQ',
       ' SkZJRg==',
@@ -116,8 +116,8 @@ test('the mobile is kept, and other numbers go in the notes', () => {
 });
 
 test('a name loses what cannot be stored, and nothing else', () => {
-  const people = read('Name,Phone\nAwa "Tata" Sy,\n=2+3,\n\u202aBin\x07ta 💜\u202c,');
-  expect(people.map(({ name }) => name)).toEqual(['Awa "Tata" Sy', '=2+3', 'Binta 💜']);
+  const people = read('Name,Phone\nAwa "Tata" Sy,\n=2+3,\n\u202aBin\0ta 💜\u202c,\n***,');
+  expect(people.map(({ name }) => name)).toEqual(['Awa "Tata" Sy', '=2+3', 'Binta 💜', '']);
 });
 
 test.each<[string, string | Buffer, object]>([

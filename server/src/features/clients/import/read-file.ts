@@ -1,13 +1,13 @@
 import chardet from 'chardet';
+import iconv from 'iconv-lite';
 
 import { Refusal } from '../../../platform/refusal';
 import { readCsv } from './csv';
-import { decode } from './decode';
 import { personOf, type Person } from './person';
 import { CARD_START, readVcards } from './vcard';
 
 /** A short list of names is too little to tell one legacy alphabet from another. */
-const UNICODE = /^UTF-(?:8|16)/;
+const UNICODE = /^UTF-/;
 /** How .xlsx, .ods, .numbers and .zip files begin, and how .xls files do. */
 const WORKBOOK = /^(?:504b0304|d0cf11e0)/;
 
@@ -16,8 +16,8 @@ export function readPeople(bytes: Buffer, countryCode: string): Person[] {
   const encoding = chardet
     .analyse(bytes)
     .find(({ name, confidence }) => UNICODE.test(name) && confidence > 25);
-  const text = decode(bytes, encoding?.name ?? 'windows-1252');
-  if (!text.trim() || text.slice(0, 1000).includes('\0')) throw new Refusal('file_unreadable');
+  const text = iconv.decode(bytes, encoding?.name ?? 'windows-1252');
+  if (!text.trim() || text.slice(0, 1000).includes('\0\0')) throw new Refusal('file_unreadable');
 
   const contacts = CARD_START.test(text.slice(0, 1000)) ? readVcards(text) : readCsv(text);
   return contacts.map((contact) => personOf(contact, countryCode));

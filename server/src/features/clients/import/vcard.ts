@@ -1,10 +1,9 @@
-import { isUtf8 } from 'node:buffer';
-
 import { MAX_IMPORT_ROWS } from '@tresse/contract/clients/schemas';
+import iconv from 'iconv-lite';
+import libqp from 'libqp';
 
 import { Refusal } from '../../../platform/refusal';
 import type { Contact } from './contact';
-import { decode } from './decode';
 
 export const CARD_START = /^[ \t\uFEFF]*BEGIN:VCARD[ \t]*$/im;
 
@@ -21,7 +20,10 @@ interface Property {
   value: string;
 }
 
-/** Reads versions 2.1, 3.0 and 4.0, as far as a client book needs them. */
+/**
+ * Reads versions 2.1, 3.0 and 4.0, as far as a client book needs them. Android exports 2.1, which
+ * ical.js refuses, and whose encoded lines the vcf package cuts short.
+ */
 export function readVcards(text: string): Contact[] {
   const cards = text.split(CARD_START, MAX_IMPORT_ROWS + 2).slice(1);
   if (cards.length > MAX_IMPORT_ROWS) throw new Refusal('import_too_large');
@@ -37,9 +39,9 @@ function unfold(card: string): string[] {
     const isFolded = goesOn || /^[ \t]/.test(line);
     if (!isFolded) isEncoded = QUOTED_PRINTABLE.test(line);
     const piece = isFolded && !goesOn ? line.slice(1) : line;
-    goesOn = isEncoded && line.endsWith('=');
+    goesOn = isEncoded && line.trimEnd().endsWith('=');
     const start = isFolded ? (lines.pop() ?? '') : '';
-    lines.push(start + (goesOn ? piece.slice(0, -1) : piece));
+    lines.push(start + (goesOn ? piece.trimEnd().slice(0, -1) : piece));
   }
   return lines;
 }
@@ -55,13 +57,13 @@ function propertyOf(line: string): Property | [] {
   };
 }
 
-/** Android names UTF-8. Outlook names a Windows alphabet, or nothing. */
 function unquoted(value: string, parameters: string): string {
-  const isLatin = /CHARSET="?(?:WINDOWS|ISO-8859|CP)/.test(parameters);
-  return value.replace(/(?:=[\dA-F]{2})+/gi, (run) => {
-    const bytes = Buffer.from(run.replaceAll('=', ''), 'hex');
-    return decode(bytes, !isLatin && isUtf8(bytes) ? 'utf-8' : 'windows-1252');
-  });
+  const [, charset = ''] = /CHARSET="?([\w-]+)/.exec(parameters) ?? [];
+  // Outlook leaves out the charset when it is Windows' own.
+  return iconv.decode(
+    libqp.decode(value),
+    iconv.encodingExists(charset) ? charset : 'windows-1252',
+  );
 }
 
 function contactOf(properties: Property[], row: number): Contact {
