@@ -49,7 +49,8 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   await press(page, '10:30, until 11:30');
   await expectAccessible(page);
   await press(page, 'Propose Thu 8 Mar at 10:30');
-  await expect(page.getByText('You proposed Thursday 8 March at 10:30')).toBeVisible();
+  await expect(page.getByText('You proposed a new time')).toBeVisible();
+  await expect(studio.getByText('Thursday 8 March · 10:30 – 11:30')).toBeVisible();
   await press(studio, 'Keep the present time');
   await expect(page.getByText('New time refused')).toBeVisible();
 
@@ -58,10 +59,10 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   await studio.getByRole('button', { name: /^Start/ }).click();
   await studio.getByRole('dialog').getByText('19:00').click();
   await press(studio, 'Propose Thu 8 Mar at 19:00');
-  await expect(page.getByText('Fatou Sow proposes Thursday 8 March at 19:00')).toBeVisible();
+  await expect(page.getByText('Thursday 8 March · 19:00 – 20:00')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Accept the new time');
-  await expect(studio.getByText('19:00 – 20:00')).toBeVisible();
+  await expect(studio.getByText('19:00 – 20:00 · 1')).toBeVisible();
 
   const saving = page.waitForEvent('download');
   await press(page, 'Add to calendar');

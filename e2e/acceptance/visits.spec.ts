@@ -29,7 +29,8 @@ test('Check 6: accepting sends a push, and reminders follow 24 h and 2 h before'
 }) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
   const phone = pushes.phone();
-  await client.registerDevice(phone.device);
+  const onHerPhone = await make.person(client.email);
+  await onHerPhone.registerDevice(phone.device);
   const { id } = await make.request(client, stylist, { startAt: THURSDAY_AT_TEN });
   const page = await open(client, `/bookings/${id}`);
   await expect(page.getByText('Awaiting an answer')).toBeVisible();

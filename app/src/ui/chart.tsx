@@ -29,6 +29,12 @@ interface ChartProps {
 
 const HEIGHT = TARGET * 3;
 
+/** To one significant figure, for the top of a scale. */
+function roundUp(value: number) {
+  const unit = 10 ** Math.floor(Math.log10(value));
+  return Math.ceil(value / unit) * unit;
+}
+
 /** A line over time. Each point can be read by touch, pointer, keyboard or screen reader. */
 export function Chart({
   label,
@@ -40,9 +46,13 @@ export function Chart({
 }: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [{ width }, onLayout] = useSize();
-  const [chosen, setChosen] = useState(points.length - 1);
+  const [chosen, setChosen] = useState(() => {
+    const latest = points.findLastIndex(({ value }) => value !== null);
+    return latest < 0 ? points.length - 1 : latest;
+  });
 
-  const [low, high] = range ?? [0, Math.max(1, ...points.map(({ value }) => value ?? 0))];
+  const peak = Math.max(...points.map(({ value }) => value ?? 0));
+  const [low, high] = range ?? [0, roundUp(Math.max(1, peak))];
   const x = (index: number) => ((index + 0.5) * width) / points.length;
   const y = (value: number) =>
     space.sm + (1 - (value - low) / (high - low)) * (HEIGHT - 2 * space.sm);
@@ -62,38 +72,60 @@ export function Chart({
         </Text>
         <Text strong>{read(points[chosen])}</Text>
       </Row>
-      <View onLayout={onLayout} style={{ height: HEIGHT }}>
-        <Svg aria-hidden width={width} height={HEIGHT} style={{ position: 'absolute' }}>
-          {[low, (low + high) / 2, high].map((value) => (
-            <Line key={value} x1={0} x2={width} y1={y(value)} y2={y(value)} stroke={colors.line} />
-          ))}
-          <Path d={area().curve(curveMonotoneX).y0(y(low))(path) ?? ''} fill={ink} opacity={0.1} />
-          <Path
-            d={line().curve(curveMonotoneX)(path) ?? ''}
-            fill="none"
-            stroke={ink}
-            strokeWidth={2}
-          />
-          {dots.map(({ index, at: [cx, cy] }) => (
-            <Circle key={index} cx={cx} cy={cy} r={index === chosen ? 6 : 2.5} fill={ink} />
-          ))}
-        </Svg>
-        <Row grow align="stretch" role="radiogroup" aria-label={label}>
-          {points.map((point, index) => (
-            <Touchable
-              key={index}
-              role="radio"
-              aria-checked={index === chosen}
-              aria-label={`${point.label}, ${read(point)}`}
-              tabIndex={index === chosen ? 0 : -1}
-              onPress={() => setChosen(index)}
-              onFocus={() => setChosen(index)}
-              onHoverIn={() => setChosen(index)}
-              style={{ flex: 1, borderRadius: radius.photo }}
+      <Row gap="xs" align="stretch">
+        <View onLayout={onLayout} style={{ flex: 1, height: HEIGHT }}>
+          <Svg aria-hidden width={width} height={HEIGHT} style={{ position: 'absolute' }}>
+            {[low, (low + high) / 2, high].map((value) => (
+              <Line
+                key={value}
+                x1={0}
+                x2={width}
+                y1={y(value)}
+                y2={y(value)}
+                stroke={colors.line}
+              />
+            ))}
+            <Path
+              d={area().curve(curveMonotoneX).y0(y(low))(path) ?? ''}
+              fill={ink}
+              opacity={0.1}
             />
-          ))}
-        </Row>
-      </View>
+            <Path
+              d={line().curve(curveMonotoneX)(path) ?? ''}
+              fill="none"
+              stroke={ink}
+              strokeWidth={2}
+            />
+            {dots.map(({ index, at: [cx, cy] }) => (
+              <Circle key={index} cx={cx} cy={cy} r={index === chosen ? 6 : 2.5} fill={ink} />
+            ))}
+          </Svg>
+          <Row grow align="stretch" role="radiogroup" aria-label={label}>
+            {points.map((point, index) => (
+              <Touchable
+                key={index}
+                role="radio"
+                aria-checked={index === chosen}
+                aria-label={`${point.label}, ${read(point)}`}
+                tabIndex={index === chosen ? 0 : -1}
+                onPress={() => setChosen(index)}
+                onFocus={() => setChosen(index)}
+                onHoverIn={() => setChosen(index)}
+                style={{ flex: 1, borderRadius: radius.photo }}
+              />
+            ))}
+          </Row>
+        </View>
+        {peak > 0 && (
+          <Stack aria-hidden justify="space-between" align="flex-end">
+            {[high, low].map((value) => (
+              <Text key={value} variant="caption" muted>
+                {format(value)}
+              </Text>
+            ))}
+          </Stack>
+        )}
+      </Row>
       <Row gap="sm" justify="space-between" aria-hidden>
         {[points[0], points.at(-1)].map((point, end) => (
           <Text key={end} variant="caption" muted>

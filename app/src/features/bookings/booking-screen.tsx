@@ -23,6 +23,7 @@ import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { AmountSheet } from './amount-sheet';
 import { CancelSheet, useCancelLabel } from './cancel-sheet';
@@ -44,7 +45,7 @@ export function BookingScreen(): ReactNode {
   const query = api.getBooking.useQuery({ id });
   return (
     <Screen
-      title={t`Appointment`}
+      title={query.currentData?.serviceName ?? t`Appointment`}
       width="wide"
       back={me?.role === 'client' ? '/appointments' : homeOf(me)}
       onRefresh={query.refetch}
@@ -105,7 +106,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
               names={{ client: t`You`, provider: t`You`, [other.side]: other.name }}
             />
             {other.id && (
-              <Row>
+              <Row style={{ marginLeft: -space.md }}>
                 <ReportButton subject="booking" id={booking.id} />
               </Row>
             )}

@@ -12,7 +12,7 @@ export function DateTile({ at, large }: { at: string; large?: boolean }): ReactN
   const format = useFormat();
   return (
     <View aria-hidden style={[styles.tile, large && styles.large]}>
-      <Text variant={large ? 'display' : 'heading'} color={large ? 'onAccent' : 'ink'}>
+      <Text strong variant={large ? 'figure' : 'body'} color={large ? 'onAccent' : 'ink'}>
         {Number(format.localDate(at).slice(-2))}
       </Text>
       <Text variant={large ? 'small' : 'caption'} strong color={large ? 'onAccent' : 'inkMuted'}>
@@ -27,15 +27,14 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'flex-start',
     alignItems: 'center',
     minWidth: TARGET + space.xs,
-    padding: space.xs,
-    paddingBottom: space.sm,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.sunken,
   },
   large: {
-    minWidth: TARGET + space.xxl,
-    padding: space.sm,
-    paddingBottom: space.md,
+    minWidth: TARGET + space.xl,
+    paddingVertical: space.md,
     backgroundColor: colors.accent,
   },
 }));

@@ -17,7 +17,7 @@ import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { DateTile } from './date-tile';
-import { DirectionsButton, MessageButton } from './shortcuts';
+import { ComingButton, DirectionsButton, MessageButton } from './shortcuts';
 import { StandingBadge } from './status-badge';
 import { SHARING } from './step-button';
 import { useOtherParty } from './use-other-party';
@@ -27,7 +27,7 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { name, photo } = useOtherParty(booking);
-  const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
+  const { day, hours, localStart, service, forWhom, place, address, price } = useSummary(booking);
   const days = daysBetween(format.localDate(useNow()), format.localDate(booking.startAt));
   const inDays = t({ message: plural(days, { one: 'Tomorrow', other: 'In # days' }) });
 
@@ -57,13 +57,14 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
             <Text variant="name">{name}</Text>
             <Text variant="small">{joined(service, forWhom, price)}</Text>
             <Text variant="small" muted>
-              {joined(place, booking.addressText ?? booking.town)}
+              {joined(place, address)}
             </Text>
             <StandingBadge booking={booking} />
           </Stack>
         </Row>
       </Touchable>
       <Row wrap gap="sm">
+        <ComingButton booking={booking} />
         <MessageButton booking={booking} style={SHARING} />
         <DirectionsButton booking={booking} style={SHARING} />
       </Row>

@@ -54,15 +54,10 @@ function Party({ booking }: { booking: Booking }) {
 
 function Place({ booking }: { booking: Booking }) {
   const { t } = useLingui();
-  const { place } = useSummary(booking);
-  const { addressText, town } = booking;
+  const { place, address } = useSummary(booking);
   return (
-    <ListRow
-      icon={booking.place === 'salon' ? MapPin : House}
-      title={place}
-      subtitle={addressText ?? town ?? undefined}
-    >
-      {!addressText && booking.status === 'requested' && (
+    <ListRow icon={booking.place === 'salon' ? MapPin : House} title={place} subtitle={address}>
+      {!booking.addressText && booking.status === 'requested' && (
         <Text variant="small" muted>{t`The address is shown once the request is accepted.`}</Text>
       )}
     </ListRow>

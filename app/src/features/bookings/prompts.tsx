@@ -7,12 +7,12 @@ import { PushOffer } from '@/features/notifications/push-offer';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
-import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
 
+import { Prompt } from './prompt';
+import { Proposal } from './proposal';
 import { RequestAnswer } from './request-answer';
+import { ComingButton } from './shortcuts';
 import { SHARING, StepButton, Steps } from './step-button';
 import { useOtherParty } from './use-other-party';
 
@@ -36,22 +36,6 @@ export function Prompts(props: PromptProps): ReactNode {
       {status === 'no_show' && <NoShow {...props} />}
       <Ending booking={booking} />
     </>
-  );
-}
-
-function Prompt(props: { title: string; message: string; children: ReactNode }) {
-  return (
-    <Card>
-      <Stack gap="xxs">
-        <Text variant="heading" level={2}>
-          {props.title}
-        </Text>
-        <Text variant="small" muted>
-          {props.message}
-        </Text>
-      </Stack>
-      {props.children}
-    </Card>
   );
 }
 
@@ -79,62 +63,9 @@ function Request({ booking }: { booking: Booking }) {
   );
 }
 
-function Proposal(props: { booking: Booking; proposal: NonNullable<Booking['proposal']> }) {
-  const { booking, proposal } = props;
-  const { t } = useLingui();
-  const format = useFormat();
-  const { name } = useOtherParty(booking);
-  const [accept] = api.acceptMove.useMutation();
-  const [decline] = api.declineMove.useMutation();
-  const [withdraw] = api.withdrawMove.useMutation();
-  const { id } = booking;
-  const time = format.dateTime(proposal.startAt, 'long');
-
-  if (booking.actions.includes('withdraw-move')) {
-    return (
-      <Prompt
-        title={t`You proposed ${time}`}
-        message={t`The present time holds until ${name} accepts.`}
-      >
-        <Steps>
-          <StepButton
-            variant="secondary"
-            style={SHARING}
-            label={t`Withdraw my proposal`}
-            send={() => withdraw({ id })}
-          />
-        </Steps>
-      </Prompt>
-    );
-  }
-  return (
-    <Prompt
-      title={t`${name} proposes ${time}`}
-      message={t`The present time holds until you accept.`}
-    >
-      <Steps>
-        <StepButton
-          style={SHARING}
-          label={t`Accept the new time`}
-          send={() => accept({ id, startAt: proposal.startAt })}
-          done={t`The appointment is moved.`}
-        />
-        <StepButton
-          variant="secondary"
-          style={SHARING}
-          label={t`Keep the present time`}
-          send={() => decline({ id })}
-          done={t`${name} has been told.`}
-        />
-      </Steps>
-    </Prompt>
-  );
-}
-
 function Attendance({ booking, onOpen }: PromptProps) {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
-  const [confirm] = api.confirmAttendance.useMutation();
   const { id, actions, attendance, status } = booking;
   if (status !== 'confirmed' || attendance === null) return null;
 
@@ -149,11 +80,7 @@ function Attendance({ booking, onOpen }: PromptProps) {
   return (
     <Prompt title={t`Still coming?`} message={t`${name} is keeping this time for you.`}>
       <Steps>
-        <StepButton
-          style={{ width: '100%' }}
-          label={t`Yes, I’m coming`}
-          send={() => confirm({ id })}
-        />
+        <ComingButton booking={booking} />
         <Button
           variant="secondary"
           style={SHARING}

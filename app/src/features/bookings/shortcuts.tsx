@@ -18,6 +18,20 @@ import { useOtherParty } from './use-other-party';
 
 type Props = { booking: Booking } & Pick<ButtonProps, 'variant' | 'style'>;
 
+export function ComingButton({ booking: { id, actions } }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const [confirm] = api.confirmAttendance.useMutation();
+  if (!actions.includes('confirm-attendance')) return null;
+  return (
+    <StepButton
+      style={{ width: '100%' }}
+      label={t`Yes, I’m coming`}
+      send={() => confirm({ id })}
+      done={t`Thank you. See you soon!`}
+    />
+  );
+}
+
 export function MessageButton({ booking, ...look }: Props): ReactNode {
   const { t } = useLingui();
   const { id } = useOtherParty(booking);
@@ -58,10 +72,11 @@ export function DirectionsButton({ booking, ...look }: Props): ReactNode {
   );
 }
 
+/** For the client. A stylist subscribes to her whole diary instead. */
 export function AddToCalendarButton({ booking, ...look }: Props): ReactNode {
   const { t } = useLingui();
   const [download] = api.downloadBookingEvent.useMutation();
-  if (booking.status !== 'confirmed' || booking.actions.includes('complete')) return null;
+  if (useOtherParty(booking).side === 'client' || booking.status !== 'confirmed') return null;
   return (
     <StepButton
       compact

@@ -16,6 +16,8 @@ interface Summary {
   service: string;
   forWhom: string | undefined;
   place: string;
+  /** As much of it as the reader may see. */
+  address: string;
   price: string;
 }
 
@@ -28,7 +30,7 @@ export function useSummary(booking: Booking): Summary {
   const format = useFormat();
   const there = useFormat(booking.timezone);
   const now = useNow();
-  const { startAt, endAt, timezone, forName } = booking;
+  const { startAt, endAt, timezone, forName, addressText, town } = booking;
   const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
   const zone = zoneName(timezone);
   const time =
@@ -42,6 +44,7 @@ export function useSummary(booking: Booking): Summary {
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forName ? t`For ${forName}` : undefined,
     place: booking.place === 'salon' ? t`At the stylist’s` : t`At the client’s home`,
+    address: joined(addressText, !(town && addressText?.includes(town)) && town),
     price: format.price(booking.paidCents ?? booking.priceCents, booking.currency),
   };
 }

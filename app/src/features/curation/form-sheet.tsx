@@ -12,12 +12,20 @@ interface FormSheetProps {
   title: string;
   /** The button's label. */
   action: string;
+  danger?: boolean;
   form: Pick<Form<FieldValues>, 'error' | 'guarded' | 'isSubmitting' | 'submit'>;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function FormSheet({ title, action, form, onClose, children }: FormSheetProps): ReactNode {
+export function FormSheet({
+  title,
+  action,
+  danger,
+  form,
+  onClose,
+  children,
+}: FormSheetProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const close = form.guarded(onClose);
@@ -31,6 +39,7 @@ export function FormSheet({ title, action, form, onClose, children }: FormSheetP
           {form.error && <Notice tone="danger" message={form.error} />}
           <Button
             label={action}
+            variant={danger ? 'danger' : 'primary'}
             busy={form.isSubmitting}
             disabled={!online && t`You’re offline.`}
             onPress={form.submit}

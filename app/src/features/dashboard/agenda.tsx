@@ -12,6 +12,8 @@ import { Ruled } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
 
 export function Requests({ requests, requestCount: count }: Dashboard): ReactNode {
   const { t } = useLingui();
@@ -52,12 +54,14 @@ export function Day({ today, followUps, date }: Dashboard): ReactNode {
           }),
         })}
         action={
-          <IconButton
-            icon={Plus}
-            color="accent"
-            label={t`Add an appointment`}
-            href={`/studio/new-booking?date=${date}`}
-          />
+          <Stack style={{ marginVertical: -space.md }}>
+            <IconButton
+              icon={Plus}
+              color="accent"
+              label={t`Add an appointment`}
+              href={`/studio/new-booking?date=${date}`}
+            />
+          </Stack>
         }
       >
         <Ruled>

@@ -69,7 +69,11 @@ function PublishedReview({ booking }: { booking: Booking }) {
               message={t`Our curators have hidden this review. Only you can see it.`}
             />
           )}
-          <ReviewItem review={review} stylistName={booking.providerName ?? t`The stylist`} />
+          <ReviewItem
+            review={review}
+            reportable={Boolean(review.reply) && !review.hidden}
+            stylistName={booking.providerName ?? t`The stylist`}
+          />
           {booking.providerName !== null && (
             <Button
               variant="secondary"

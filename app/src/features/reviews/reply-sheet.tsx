@@ -2,13 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_REVIEW_LENGTH, ReplyDraft, type Review } from '@tresse/contract/reviews/schemas';
 import type { ReactNode } from 'react';
 
+import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
-import { useOnline } from '@/platform/connection/use-online';
-import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -23,7 +20,6 @@ export function ReplySheet({
 }): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
-  const online = useOnline();
   const [reply] = api.replyToReview.useMutation();
   const form = useForm({
     schema: ReplyDraft,
@@ -34,26 +30,10 @@ export function ReplySheet({
       onClose();
     },
   });
-  const close = form.guarded(onClose);
   const name = review.authorName ?? t`Former client`;
 
   return (
-    <Sheet
-      open
-      title={t`Reply to ${name}`}
-      onClose={close}
-      footer={
-        <>
-          {form.error && <Notice tone="danger" message={form.error} />}
-          <Button
-            label={t`Publish reply`}
-            busy={form.isSubmitting}
-            disabled={!online && t`You’re offline.`}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <FormSheet title={t`Reply to ${name}`} action={t`Publish reply`} form={form} onClose={onClose}>
       <Stack gap="xs">
         <Stars value={review.stars} />
         {review.text ? (
@@ -69,6 +49,6 @@ export function ReplySheet({
         limit={MAX_REVIEW_LENGTH}
         {...form.field('text')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

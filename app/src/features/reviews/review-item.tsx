@@ -3,6 +3,7 @@ import type { Review } from '@tresse/contract/reviews/schemas';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 
+import { ReportButton } from '@/features/curation/report-button';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
@@ -17,11 +18,18 @@ interface ReviewItemProps {
   review: Review;
   /** Who replied. Left out when that is the reader. */
   stylistName?: string;
+  /** False for the reader’s own review, while it holds only her own words. */
+  reportable?: boolean;
   /** Buttons, beneath it. */
   children?: ReactNode;
 }
 
-export function ReviewItem({ review, stylistName: name, children }: ReviewItemProps): ReactNode {
+export function ReviewItem({
+  review,
+  stylistName: name,
+  reportable = true,
+  children,
+}: ReviewItemProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const format = useFormat();
@@ -41,6 +49,7 @@ export function ReviewItem({ review, stylistName: name, children }: ReviewItemPr
             </Text>
           </Row>
         </Stack>
+        {reportable && <ReportButton variant="icon" subject="review" id={review.id} />}
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
       <PhotoStrip photos={review.photos} />

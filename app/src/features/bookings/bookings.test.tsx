@@ -1,0 +1,137 @@
+import { aBooking } from '@test/bookings';
+import { refusal } from '@test/fake-server';
+import { aClient, aStylist } from '@test/people';
+import { pass, renderRoutes, renderScreen } from '@test/render';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Me } from '@tresse/contract/accounts/schemas';
+import type { BookingDetail } from '@tresse/contract/bookings/schemas';
+import { MINUTE } from '@tresse/contract/durations';
+import { Alert, Linking } from 'react-native';
+
+import { AppointmentsScreen } from './appointments-screen';
+import { BookingScreen } from './booking-screen';
+import { MoveScreen } from './move-screen';
+
+/** On Thursday 11 March from 10:00 to 13:00 in Paris. */
+const aVisit = (changes?: Partial<BookingDetail>): BookingDetail => ({
+  ...aBooking({
+    startAt: '2027-03-11T09:00:00.000Z',
+    endAt: '2027-03-11T12:00:00.000Z',
+    deadlineAt: '2027-03-13T12:00:00.000Z',
+    actions: ['move', 'cancel'],
+    priceCents: 8500,
+    addressText: '12 rue des Rosiers, Paris',
+  }),
+  photos: [],
+  preparation: '',
+  hair: 'none',
+  hairPacks: null,
+  reminders: [],
+  history: [],
+  ...changes,
+});
+
+const { id } = aVisit();
+const ROUTES = { 'bookings/[id]/index': BookingScreen, 'bookings/[id]/move': MoveScreen };
+
+const show = (as: Me, booking: BookingDetail, rest = '') =>
+  renderRoutes(ROUTES, { as, url: `/bookings/${id}${rest}`, answers: { getBooking: booking } });
+
+async function press(name: string | RegExp) {
+  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
+}
+
+test('the next visit leads, and a past one can be reviewed or booked again', async () => {
+  const done = aVisit({ status: 'completed', deadlineAt: null, actions: ['review'] });
+  const { url } = await renderScreen(<AppointmentsScreen />, {
+    as: aClient(),
+    answers: {
+      listBookings: ({ view }) => ({
+        items: [view === 'past' ? done : aVisit()],
+        nextCursor: null,
+      }),
+    },
+  });
+  await screen.findByText('In 3 days');
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await press('Directions');
+  expect(openURL).toHaveBeenCalledWith(expect.stringContaining('12%20rue%20des%20Rosiers'));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
+  await screen.findByRole('link', { name: 'Leave a review' });
+  fireEvent.press(screen.getByRole('link', { name: 'Book again' }));
+  expect(url()).toBe(`/book/${done.providerId}?again=${id}`);
+});
+
+test('a visit abroad is on the device’s clock, with its own noted and its price in parts', async () => {
+  await show(
+    aClient(),
+    aVisit({
+      timezone: 'America/Martinique',
+      startAt: '2027-03-11T01:00:00.000Z',
+      endAt: '2027-03-11T04:00:00.000Z',
+      place: 'client',
+      homeVisitFeeCents: 1000,
+      addOns: [{ id, name: 'Beads', priceCents: 500, durationMin: 15 }],
+      actions: [],
+    }),
+  );
+  await screen.findByText(/02:00 – 05:00/);
+  expect(screen.getByText(/Wed 10 Mar at 21:00, Martinique time/)).toBeOnTheScreen();
+  for (const price of ['€70', '€5', '€10', '€85'])
+    expect(screen.getByText(price)).toBeOnTheScreen();
+  for (const absent of ['Directions', 'Cancel the appointment', 'Move the appointment'])
+    expect(screen.queryByText(absent)).toBeNull();
+});
+
+test('the mail’s link only asks, and a failed cancellation keeps its reason', async () => {
+  const { server } = await show(aClient(), aVisit(), '?do=cancel');
+  fireEvent.changeText(await screen.findByLabelText('Reason (optional)'), 'I am ill');
+  expect(server.received('cancelBooking')).toEqual([]);
+
+  server.answer({ cancelBooking: refusal('internal') });
+  await press('Cancel the appointment');
+  await screen.findByText('Something went wrong on our side. Try again.');
+  const cancelled = aVisit({ status: 'cancelled_client', deadlineAt: null, actions: [] });
+  server.answer({ cancelBooking: cancelled, getBooking: cancelled });
+  await press('Cancel the appointment');
+  await screen.findByText('Cancelled by the client');
+  expect(server.received('cancelBooking').at(-1)).toEqual({ id, reason: 'I am ill' });
+});
+
+test('the end of a visit brings its buttons, and a no-show is asked about first', async () => {
+  const running = aVisit({ endAt: '2027-03-08T08:01:00.000Z', actions: [] });
+  const { server } = await show(aStylist(), running);
+  await screen.findByText('Awa Diallo');
+  server.answer({ getBooking: { ...running, actions: ['complete', 'no-show'] } });
+  await pass(MINUTE);
+
+  const alert = jest.spyOn(Alert, 'alert');
+  await press('The client did not come');
+  await waitFor(() => expect(alert).toHaveBeenCalled());
+  expect(server.received('markNoShow')).toEqual([]);
+  act(() =>
+    alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Mark as a no-show')?.onPress?.(),
+  );
+  await waitFor(() => expect(server.received('markNoShow')).toEqual([{ id }]));
+});
+
+test('a proposed time that was taken meanwhile is reported', async () => {
+  const startAt = '2027-03-12T09:00:00.000Z';
+  const { server } = await show(
+    aStylist(),
+    aVisit({
+      proposal: { by: 'client', startAt, endAt: '2027-03-12T12:00:00.000Z' },
+      actions: ['accept-move', 'decline-move'],
+    }),
+  );
+  server.answer({ acceptMove: refusal('slot_taken') });
+  await press('Accept the new time');
+  await screen.findByText(/This time was just taken/);
+  expect(server.received('acceptMove')).toEqual([{ id, startAt }]);
+});
+
+test('a visit that has started cannot be moved', async () => {
+  await show(aClient(), aVisit({ actions: [] }), '/move');
+  expect(await screen.findByText('This appointment can’t be moved')).toBeOnTheScreen();
+});

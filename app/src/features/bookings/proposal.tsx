@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+
+import { Prompt } from './prompt';
+import { SHARING, StepButton, Steps } from './step-button';
+import { useOtherParty } from './use-other-party';
+import { joined, useSummary } from './use-summary';
+
+export function Proposal({
+  booking,
+  proposal,
+}: {
+  booking: Booking;
+  proposal: NonNullable<Booking['proposal']>;
+}): ReactNode {
+  const { t } = useLingui();
+  const { name } = useOtherParty(booking);
+  const [accept] = api.acceptMove.useMutation();
+  const [decline] = api.declineMove.useMutation();
+  const [withdraw] = api.withdrawMove.useMutation();
+  const { id } = booking;
+  const { day, hours, localStart } = useSummary({ ...booking, ...proposal });
+  const time = joined(day, hours, localStart);
+
+  if (booking.actions.includes('withdraw-move')) {
+    return (
+      <Prompt
+        title={t`You proposed a new time`}
+        subject={time}
+        message={t`The present time holds until ${name} accepts.`}
+      >
+        <Steps>
+          <StepButton
+            variant="secondary"
+            style={SHARING}
+            label={t`Withdraw my proposal`}
+            send={() => withdraw({ id })}
+          />
+        </Steps>
+      </Prompt>
+    );
+  }
+  return (
+    <Prompt
+      title={t`${name} proposes a new time`}
+      subject={time}
+      message={t`The present time holds until you accept.`}
+    >
+      <Steps>
+        <StepButton
+          style={SHARING}
+          label={t`Accept the new time`}
+          send={() => accept({ id, startAt: proposal.startAt })}
+          done={t`The appointment is moved.`}
+        />
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`Keep the present time`}
+          send={() => decline({ id })}
+          done={t`${name} has been told.`}
+        />
+      </Steps>
+    </Prompt>
+  );
+}

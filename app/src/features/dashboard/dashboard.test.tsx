@@ -1,0 +1,60 @@
+import { aBooking } from '@test/bookings';
+import { aStylist } from '@test/people';
+import { pass, renderScreen } from '@test/render';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { Dashboard } from '@tresse/contract/dashboard/schemas';
+import { MINUTE } from '@tresse/contract/durations';
+
+import { DashboardScreen } from './dashboard-screen';
+
+const request = aBooking({
+  status: 'requested',
+  deadlineAt: '2027-03-08T10:30:00.000Z',
+  actions: ['accept', 'decline'],
+});
+
+const dashboard: Dashboard = {
+  timezone: 'Europe/Paris',
+  currency: 'EUR',
+  date: '2027-03-08',
+  requestCount: 5,
+  requests: [request],
+  today: [aBooking({ clientName: 'Binta', attendance: 'asked' })],
+  followUps: [],
+  monthRevenueCents: 12500,
+  monthVisitCount: 3,
+  monthExpectedCents: 0,
+  previousMonthRevenueCents: 90000,
+  otherMonthRevenue: [{ currency: 'GBP', cents: 4000 }],
+  ratingAvg: null,
+  ratingCount: 0,
+  weeks: [
+    { monday: '2027-03-01', revenueCents: 12500, ratingAvg: null },
+    { monday: '2027-03-08', revenueCents: 0, ratingAvg: null },
+  ],
+};
+
+const show = () =>
+  renderScreen(<DashboardScreen />, { as: aStylist(), answers: { getDashboard: dashboard } });
+
+test('it counts down a request, names who has not answered, and adds no two currencies', async () => {
+  await show();
+  await screen.findByText(/2\sh\s30 left to answer/);
+  await pass(MINUTE);
+  expect(screen.getByText(/2\sh\s29 left to answer/)).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'See all 5 requests' })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: /Binta/ })).toHaveTextContent(/No answer to/);
+  expect(screen.getByText('€125 + £40')).toBeOnTheScreen();
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test('once the connection is lost, a request stays in view and says why it cannot be answered', async () => {
+  const { server } = await show();
+  const accept = { name: 'Accept the request from Awa Diallo' };
+  await screen.findByRole('button', accept);
+  server.setReachable(false);
+  fireEvent.press(screen.getByRole('button', accept));
+  await screen.findByText('This needs a connection.');
+  expect(screen.getByRole('button', accept)).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Decline/ })).toBeDisabled();
+});
