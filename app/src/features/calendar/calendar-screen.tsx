@@ -1,12 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { LocalDate } from '@tresse/contract/primitives';
 import { addDays, datesFrom, mondayOf } from '@tresse/contract/time/dates';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
-import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
 import { useRemoveTimeOff } from '@/features/availability/use-remove-time-off';
@@ -29,22 +26,17 @@ import type { DayPlan } from './day-plan';
 import { summaryOf } from './summary';
 import { TimeGrid } from './time-grid';
 import { Toolbar } from './toolbar';
+import { usePage } from './use-page';
 import { useSwipe } from './use-swipe';
 import { useWeek } from './use-week';
 import { WeekStrip } from './week-strip';
-
-const Page = v.object({
-  date: v.fallback(v.optional(LocalDate), undefined),
-  view: v.fallback(v.optional(v.picklist(['day', 'week'])), undefined),
-});
-const turnTo = (page: v.InferOutput<typeof Page>) => router.setParams(page);
 
 export function CalendarScreen(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const { medium, wide, gutter } = useBreakpoint();
   const { format, now, today } = useHerTime();
-  const { date = today, view = medium ? 'week' : 'day' } = v.parse(Page, useLocalSearchParams());
+  const [{ date = today, view = medium ? 'week' : 'day' }, turnTo] = usePage();
   const [spot, setSpot] = useState<Spot>();
   const removeTimeOff = useRemoveTimeOff();
 

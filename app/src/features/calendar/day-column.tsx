@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { TimeOff } from '@tresse/contract/availability/schemas';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { periodInWords } from '@/features/availability/period';
@@ -11,7 +11,7 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { type DayPlan, startAtTap, type Stretch } from './day-plan';
+import { type DayPlan, startAtTap, type Stretch, type Visit } from './day-plan';
 import { Hatching } from './hatching';
 import { type Room, VisitBlock } from './visit-block';
 
@@ -37,14 +37,20 @@ interface DayColumnProps extends Presses {
   nowMinute: number | undefined;
 }
 
+const NO_VISITS: Visit[] = [];
+
+const boxAt = ({ from, until }: Stretch, minuteHeight: number) => ({
+  top: from * minuteHeight + 1,
+  height: (until - from) * minuteHeight - 1,
+});
+
 export function DayColumn(props: DayColumnProps): ReactNode {
   const { day, minuteHeight, topMinute, room, format, nowMinute } = props;
   const { t } = useLingui();
   const styles = useStyles();
-  const boxOf = ({ from, until }: Stretch) => ({
-    top: from * minuteHeight + 1,
-    height: (until - from) * minuteHeight - 1,
-  });
+  const boxOf = (stretch: Stretch) => boxAt(stretch, minuteHeight);
+  // Drawn at once, a full week of visits would freeze the turn of the page.
+  const visits = useDeferredValue(day.visits, NO_VISITS);
 
   return (
     <View role="group" aria-label={format.date(day.date, 'long')} style={styles.column}>
@@ -91,9 +97,7 @@ export function DayColumn(props: DayColumnProps): ReactNode {
           )}
         </View>
       ))}
-      {day.visits.map((visit) => (
-        <VisitBlock key={visit.booking.id} box={boxOf(visit)} {...{ visit, room, format }} />
-      ))}
+      <Visits {...{ visits, minuteHeight, room, format }} />
       {nowMinute !== undefined && (
         <View testID="now" style={[styles.now, { top: nowMinute * minuteHeight - 1 }]}>
           <View style={styles.nowDot} />
@@ -102,6 +106,15 @@ export function DayColumn(props: DayColumnProps): ReactNode {
     </View>
   );
 }
+
+type VisitsProps = Pick<DayColumnProps, 'minuteHeight' | 'room' | 'format'> & { visits: Visit[] };
+
+/** Keyed by rank, so that the next week reuses these blocks. */
+const Visits = memo(function Visits({ visits, minuteHeight, ...look }: VisitsProps) {
+  return visits.map((visit, rank) => (
+    <VisitBlock key={rank} visit={visit} box={boxAt(visit, minuteHeight)} {...look} />
+  ));
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   column: { flex: 1, borderLeftWidth: 1, borderColor: colors.line },

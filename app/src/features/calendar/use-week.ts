@@ -15,14 +15,14 @@ interface Week {
   days: DayPlan[] | undefined;
 }
 
-/** A week of her diary. The next one is fetched behind it, so that turning the page is at once. */
+/** A week of her diary. Its neighbours are fetched behind it, so that the page turns at once. */
 export function useWeek(monday: string): Week {
   const query = api.getCalendar.useQuery(weekFrom(monday));
   const prefetch = apiSlice.usePrefetch('getCalendar');
   const calendar = query.currentData;
 
   useEffect(() => {
-    if (calendar) prefetch(weekFrom(addDays(monday, 7)));
+    if (calendar) for (const days of [7, -7]) prefetch(weekFrom(addDays(monday, days)));
   }, [calendar, monday, prefetch]);
 
   const days = useMemo(
