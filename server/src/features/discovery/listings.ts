@@ -37,18 +37,21 @@ export interface ListingSearch extends Omit<ProviderFilters, 'q'> {
 }
 
 /** The statement for a search: which filters it has, and the parameters that they read. */
-export interface Clauses {
+interface Clauses {
   param: Param<Values>;
+  has: (filter: (typeof FILTERS)[number]) => boolean;
   /** The searcher's point, or undefined without one. */
   here: RawBuilder<unknown> | undefined;
   /** Whether the row named `listings`, which is this far away, suits and lies after the cursor. */
   suits: (chord: RawBuilder<unknown>) => RawBuilder<boolean>;
+  /** The part of `suits` that is about the date, if the search has one. */
+  isOpen: RawBuilder<unknown> | false;
   /** What is selected from the row named `listings`, besides the chord. */
   columns: RawBuilder<unknown>;
 }
 
 /** A way of reaching the listings that suit, in order. */
-export type Path = (clauses: Clauses) => RawBuilder<Listing & Position>;
+type Path = (clauses: Clauses) => RawBuilder<Listing & Position>;
 
 type Values = Omit<ListingSearch, 'text' | 'after'> &
   Position & { now: Date; tsquery: string | undefined };
@@ -93,6 +96,8 @@ function clausesOf(filters: string[], param: Param<Values>): Clauses {
   const skill = has('skill') ? unseen(param('skill'), 'text') : sql.lit('any');
   const here = has('lat') ? sql`(select earth_point(${param('lat')}, ${param('lng')}))` : undefined;
 
+  const isOpen =
+    has('freeOn') && hasHoursLeft(param, sql`(shortest_minutes ->> ${skill})::integer`);
   const suits = (chord: RawBuilder<unknown>) => {
     const cursor = sql`${unseen(param('rank'), 'float8')}, ${unseen(param('id'), 'uuid')}`;
     const conditions = [
@@ -105,11 +110,11 @@ function clausesOf(filters: string[], param: Param<Values>): Clauses {
       has('comesToMe') && sql`mode <> 'salon'`,
       has('skill') && sql`${skill} = any(skills)`,
       has('tsquery') && sql`words @@ ${unseen(param('tsquery'), 'tsquery')}`,
-      has('freeOn') && hasHoursLeft(param, sql`(shortest_minutes ->> ${skill})::integer`),
+      isOpen,
     ];
     return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
   };
-  return { param, here, suits, columns: sql`${columnsFor(skill)}, rank` };
+  return { param, has, here, suits, isOpen, columns: sql`${columnsFor(skill)}, rank` };
 }
 
 const columnsFor = (skill: RawBuilder<unknown>) => sql`
