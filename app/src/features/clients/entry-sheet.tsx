@@ -2,14 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import { type BookEntry, EntryDraft, MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
 import { type ReactNode, useState } from 'react';
 
+import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
-import { useOnline } from '@/platform/connection/use-online';
 import { useForm } from '@/platform/forms/use-form';
 import { newId } from '@/platform/ids';
-import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
 
 interface EntrySheetProps {
   /** Without one, the sheet adds someone. */
@@ -22,7 +19,6 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetProps): ReactNode {
   const { t } = useLingui();
-  const online = useOnline();
   const [id] = useState(() => entry?.id ?? newId());
   const [add] = api.addClient.useMutation();
   const [update] = api.updateClient.useMutation();
@@ -44,21 +40,11 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
   const close = form.guarded(onClose);
 
   return (
-    <Sheet
-      open
+    <FormSheet
       title={entry ? t`Edit details` : t`New client`}
-      onClose={close}
-      footer={
-        <>
-          {form.error && <Notice tone="danger" message={form.error} />}
-          <Button
-            label={entry ? t`Save` : t`Add to my book`}
-            busy={form.isSubmitting}
-            disabled={!online && t`You’re offline.`}
-            onPress={form.submit}
-          />
-        </>
-      }
+      action={entry ? t`Save` : t`Add to my book`}
+      form={form}
+      onClose={onClose}
     >
       <Field keypad="name" autoComplete="off" label={t`Name`} {...form.field('name')} />
       <Field
@@ -80,6 +66,6 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
         limit={MAX_NOTES_LENGTH}
         {...form.field('notes')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS } from '@tresse/contract/clients/schemas';
+import { MAX_IMPORT_ROWS, MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { Refusal } from '../../../platform/refusal';
@@ -11,6 +11,7 @@ const HEADER_WITHIN = 30;
 /** Excel saves rows that were only ever formatted, so empty ones get their own allowance. */
 const MAX_LINES = 10 * MAX_IMPORT_ROWS;
 const MAX_LINE_LENGTH = 100_000;
+const MAX_CELL_LENGTH = 2 * MAX_NOTES_LENGTH;
 const LINE_BREAKS = ['\r\n', '\n', '\r'];
 
 interface Header {
@@ -77,7 +78,9 @@ function findHeader(text: string): Header {
 
 function contactOf(cells: string[], columns: Columns, row: number): Contact {
   const all = (kind: keyof Columns) =>
-    columns[kind].map((index) => plainText(cells[index] ?? '')).filter(Boolean);
+    columns[kind]
+      .map((index) => plainText((cells[index] ?? '').slice(0, MAX_CELL_LENGTH)))
+      .filter(Boolean);
   const first = (kind: keyof Columns) => all(kind)[0] ?? '';
 
   // Beside a column of surnames, "Name" is the whole name, or else the first name.
@@ -94,7 +97,9 @@ function contactOf(cells: string[], columns: Columns, row: number): Contact {
         /:::|[\n;|]|\s(?:ou|or)\s|(?<=(?:\d\D{0,2}){9})[/,]\s*(?=[+(]?\d(?:\D{0,2}\d){8})/,
       ),
     ),
-    emails: all('email').flatMap((cell) => cell.split(/:::|(?<=@\S{1,200})\s*[\n;,/]/)),
+    emails: all('email').flatMap((cell) =>
+      cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
+    ),
     notes: all('notes').join('\n'),
   };
 }

@@ -115,6 +115,12 @@ test('the mobile is kept, and other numbers go in the notes', () => {
   ).toMatchObject([person]);
 });
 
+test('the first accent may come after a large photo', () => {
+  const card = `BEGIN:VCARD\nPHOTO;ENCODING=b:${'AAAA'.repeat(20_000)}\nFN:Zoé\nEND:VCARD`;
+  expect(read(card)).toMatchObject([{ name: 'Zoé' }]);
+  expect(read(Buffer.from(card, 'latin1'))).toMatchObject([{ name: 'Zoé' }]);
+});
+
 test('a name loses what cannot be stored, and nothing else', () => {
   const people = read('Name,Phone\nAwa "Tata" Sy,\n=2+3,\n\u202aBin\0ta 💜\u202c,\n***,');
   expect(people.map(({ name }) => name)).toEqual(['Awa "Tata" Sy', '=2+3', 'Binta 💜', '']);

@@ -12,6 +12,8 @@ const WANTED =
   /^(?:[\w-]+\.)?(FN|N|NICKNAME|ORG|TEL|EMAIL|NOTE)(;(?:[^:"]|"[^"]*"){0,500})?:(.*)$/is;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const MAX_PROPERTY_LENGTH = 20_000;
+/** More than the largest file holds of a folded photo. */
+const MAX_LINES = 500_000;
 
 interface Property {
   name: string;
@@ -35,7 +37,7 @@ function unfold(card: string): string[] {
   const lines: string[] = [];
   let isEncoded = false;
   let goesOn = false;
-  for (const line of card.split(/\r{0,2}\n|\r/)) {
+  for (const line of card.split(/\r{0,2}\n|\r/, MAX_LINES)) {
     const isFolded = goesOn || /^[ \t]/.test(line);
     if (!isFolded) isEncoded = QUOTED_PRINTABLE.test(line);
     const piece = isFolded && !goesOn ? line.slice(1) : line;
