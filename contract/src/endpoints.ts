@@ -14,6 +14,7 @@ import { notificationsEndpoints } from './notifications/endpoints';
 import { photosEndpoints } from './photos/endpoints';
 import { placesEndpoints } from './places/endpoints';
 import { portfolioEndpoints } from './portfolio/endpoints';
+import { privacyEndpoints } from './privacy/endpoints';
 import { providersEndpoints } from './providers/endpoints';
 import { reviewsEndpoints } from './reviews/endpoints';
 import { servicesEndpoints } from './services/endpoints';
@@ -43,6 +44,7 @@ export const endpoints = {
   ...discoveryEndpoints,
   ...dashboardEndpoints,
   ...curationEndpoints,
+  ...privacyEndpoints,
 } as const;
 
 export type Endpoints = typeof endpoints;

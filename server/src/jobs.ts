@@ -3,6 +3,7 @@ import { bookingsJobs } from './features/bookings/jobs';
 import { clientsJobs } from './features/clients/jobs';
 import { notificationsJobs } from './features/notifications/jobs';
 import { photosJobs } from './features/photos/jobs';
+import { privacyJobs } from './features/privacy/jobs';
 import { waitlistJobs } from './features/waitlist/jobs';
 import type { Job } from './platform/jobs/job';
 
@@ -13,4 +14,5 @@ export const jobs: Job[] = [
   ...bookingsJobs,
   ...clientsJobs,
   ...waitlistJobs,
+  ...privacyJobs,
 ];

@@ -14,6 +14,7 @@ import { notificationsRoutes } from './features/notifications/routes';
 import { photosRoutes } from './features/photos/routes';
 import { placesRoutes } from './features/places/routes';
 import { portfolioRoutes } from './features/portfolio/routes';
+import { privacyRoutes } from './features/privacy/routes';
 import { providersRoutes } from './features/providers/routes';
 import { reviewsRoutes } from './features/reviews/routes';
 import { servicesRoutes } from './features/services/routes';
@@ -43,4 +44,5 @@ export const routes: Route[] = [
   ...discoveryRoutes,
   ...dashboardRoutes,
   ...curationRoutes,
+  ...privacyRoutes,
 ];

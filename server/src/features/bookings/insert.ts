@@ -9,7 +9,7 @@ import { heldSpan } from '../availability/diary';
 import type { ProviderRow } from '../providers/lock';
 import type { Home } from './home-visit';
 import type { ServiceRow } from './offer';
-import { replanReminders } from './reminders';
+import { planAhead } from './plan';
 import { tell } from './tell';
 
 /** The three ways in which a booking begins. */
@@ -55,7 +55,7 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
   if (!inserted)
     throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
 
-  if (row.status === 'confirmed') await replanReminders(scope, row);
+  await planAhead(scope, row);
   // A visit entered after the fact is no news to the client.
   await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
 }

@@ -1,12 +1,24 @@
-import { HOUR, SECOND } from '@tresse/contract/durations';
+import { HOUR, MINUTE } from '@tresse/contract/durations';
 
-import { sweep, type Job } from '../../platform/jobs/job';
+import { job, sweep, type Job } from '../../platform/jobs/job';
 import { sendDueReminders } from './reminders';
-import { applyDeadlines, eraseOldStreets } from './upkeep';
+import { applyAllDeadlines, applyDeadlines, eraseOldStreets } from './upkeep';
 
-// What is due is written on the bookings and reminders themselves, so a job cut short loses nothing.
+declare module '../../platform/jobs/job' {
+  interface JobPayloads {
+    'bookings.deadline': { providerId: string };
+    'bookings.reminder': Record<string, never>;
+  }
+}
+
+// What is due is written on the bookings and reminders themselves, so running twice changes nothing.
 export const bookingsJobs: Job[] = [
-  sweep('bookings.deadlines', 2 * SECOND, applyDeadlines),
-  sweep('bookings.reminders', 2 * SECOND, sendDueReminders),
+  job('bookings.deadline', applyDeadlines),
+  job('bookings.reminder', sendDueReminders),
+  // Catches up in bulk at a start, and sends a reminder that its job found locked.
+  sweep('bookings.overdue', MINUTE, async (scope) => {
+    await applyAllDeadlines(scope);
+    await sendDueReminders(scope);
+  }),
   sweep('bookings.streets', HOUR, eraseOldStreets),
 ];

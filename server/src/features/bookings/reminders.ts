@@ -1,32 +1,7 @@
-import { HOUR } from '@tresse/contract/durations';
-
 import { inTransaction, type Scope } from '../../platform/scope';
 import { notify } from '../notifications/notify';
-import type { StoredBooking } from './stored';
-
-const LEAD_TIMES = [
-  { kind: 'h24', before: 24 * HOUR },
-  { kind: 'h2', before: 2 * HOUR },
-] as const;
 
 const BATCH = 500;
-
-/** Leaves exactly the reminders that the booking's status and start call for. */
-export async function replanReminders(
-  { db, now }: Scope,
-  { id, status, startAt, clientId }: Pick<StoredBooking, 'id' | 'status' | 'startAt' | 'clientId'>,
-): Promise<void> {
-  if (!clientId) return;
-  await db.deleteFrom('reminders').where('bookingId', '=', id).execute();
-  if (status !== 'confirmed') return;
-
-  const ahead = LEAD_TIMES.map(({ kind, before }) => ({
-    bookingId: id,
-    kind,
-    sendAt: new Date(+startAt - before),
-  })).filter(({ sendAt }) => sendAt >= now);
-  if (ahead.length > 0) await db.insertInto('reminders').values(ahead).execute();
-}
 
 export async function sendDueReminders(scope: Scope): Promise<void> {
   while ((await inTransaction(scope, sendBatch)) === BATCH);

@@ -10,7 +10,7 @@ import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { announceFreedTime } from '../providers/freed-time';
-import { replanReminders } from './reminders';
+import { dropPlans, planAhead } from './plan';
 import type { StoredBooking } from './stored';
 import { tell } from './tell';
 
@@ -71,7 +71,10 @@ export async function applyStep(
       })
       .execute();
   }
-  if (after.revision !== before.revision) await replanReminders(scope, after);
+  if (after.revision !== before.revision) {
+    await dropPlans(scope, before);
+    await planAhead(scope, after);
+  }
   if (before.startAt > scope.now && (after.deadlineAt === null || changes.startAt)) {
     await announceFreedTime(scope, before.providerId);
   }

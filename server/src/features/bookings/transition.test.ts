@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { newsOf } from '../../../test/inbox';
 import { testMarketplace } from '../../../test/marketplace';
 import { sendDueReminders } from './reminders';
-import { applyDeadlines } from './upkeep';
+import { applyAllDeadlines } from './upkeep';
 
 const market = testMarketplace();
 const pair = () => Promise.all([market.client(), market.provider()]);
@@ -165,13 +165,33 @@ describe('at the same moment', () => {
     const [client, provider] = await pair();
     const booking = await market.booking(client, provider);
     market.clock.advance(DAY - 1);
-    const expiry = applyDeadlines({ ...market.scope, now: after(booking.createdAt, DAY) });
+    const expiry = applyAllDeadlines({ ...market.scope, now: after(booking.createdAt, DAY) });
     await Promise.allSettled([provider.acceptBooking(booking), expiry]);
 
     const { status, history } = await client.getBooking(booking);
     expect(history).toHaveLength(2);
     expect(await newsOf(client, booking)).toEqual([`booking_${status}`]);
   });
+});
+
+test('the queue holds the deadline and reminders of a booking as it stands, and no others', async () => {
+  const [client, provider] = await pair();
+  const booking = await market.booking(client, provider);
+  const queued = async () =>
+    (await market.waitingJobs())
+      .filter(({ key }) => key?.startsWith(`booking:${booking.id}`))
+      .map(({ name, runAt }) => [name, runAt]);
+  expect(await queued()).toEqual([['bookings.deadline', after(booking.createdAt, DAY)]]);
+
+  await provider.acceptBooking(booking);
+  expect(await queued()).toEqual([
+    ['bookings.reminder', after(booking.startAt, -DAY)],
+    ['bookings.reminder', after(booking.startAt, -2 * HOUR)],
+    ['bookings.deadline', after(booking.endAt, 2 * DAY)],
+  ]);
+
+  await client.cancelBooking(booking);
+  expect(await queued()).toEqual([]);
 });
 
 describe('reminders', () => {

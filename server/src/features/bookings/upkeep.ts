@@ -6,15 +6,21 @@ import { lockDiary } from './lock';
 const STREET_KEPT = 30 * DAY;
 
 /** Declines the requests left unanswered and completes the visits left open. */
-export async function applyDeadlines(scope: Scope): Promise<void> {
+export async function applyDeadlines(
+  scope: Scope,
+  { providerId }: { providerId: string },
+): Promise<void> {
+  await inTransaction(scope, (scope) => lockDiary(scope, providerId));
+}
+
+export async function applyAllDeadlines(scope: Scope): Promise<void> {
   const diaries = await scope.db
     .selectFrom('bookings')
     .select('providerId')
     .distinct()
     .where('deadlineAt', '<=', scope.now)
     .execute();
-  for (const { providerId } of diaries)
-    await inTransaction(scope, (scope) => lockDiary(scope, providerId));
+  for (const diary of diaries) await applyDeadlines(scope, diary);
 }
 
 export async function eraseOldStreets({ db, now }: Scope): Promise<void> {

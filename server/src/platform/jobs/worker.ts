@@ -30,16 +30,15 @@ export function startWorker(
   }
 
   const sweeper = new Sweeper(services, jobs);
-  // graphile-worker fails at every poll when it has no task, as when every job is a sweep.
-  let crew = Object.keys(tasks).length > 0 ? startCrew(database, tasks, log) : undefined;
+  let crew = startCrew(database, tasks, log);
   let stopping = false;
 
   async function supervise(): Promise<void> {
     for (let tick = 0; !stopping; tick++) {
       // graphile-worker gives up when it cannot record a job's end for too long.
-      if (crew?.hasEnded) crew = startCrew(database, tasks, log);
+      if (crew.hasEnded) crew = startCrew(database, tasks, log);
       sweeper.startDue();
-      if (crew && tick % TICKS_BETWEEN_RESCUES === 0) {
+      if (tick % TICKS_BETWEEN_RESCUES === 0) {
         await rescueJobs(db, crew.workers.id).catch((err: unknown) =>
           log.warn({ err }, 'could not look for abandoned jobs'),
         );
@@ -51,7 +50,7 @@ export function startWorker(
 
   return async () => {
     stopping = true;
-    await Promise.all([supervising, sweeper.finish(), crew?.stop()]);
+    await Promise.all([supervising, sweeper.finish(), crew.stop()]);
   };
 }
 
