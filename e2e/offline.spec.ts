@@ -125,6 +125,22 @@ test('a message that the server refuses says why, and can be sent again or remov
   expect(await texts()).toEqual(['Hello', 'Keep me']);
 });
 
+test('a message queued in a tab that is then closed is sent by another', async ({ make, open }) => {
+  const { client, path, texts } = await conversation(make);
+  const staying = await open(client, path);
+  const closing = await staying.context().newPage();
+  await closing.goto(path);
+  for (const tab of [staying, closing]) await expect(bubble(tab, 'Hello')).toBeVisible();
+
+  await staying.context().setOffline(true);
+  await write(closing, 'From one');
+  await expect(bubble(staying, 'From one')).toBeVisible();
+  await closing.close();
+  await write(staying, 'From the other');
+  await staying.context().setOffline(false);
+  await expect.poll(texts).toEqual(['Hello', 'From one', 'From the other']);
+});
+
 test('one person’s threads, drafts and outbox are never shown to the next', async ({
   make,
   open,

@@ -23,6 +23,7 @@ import { selectDraft, typed } from './drafts-slice';
 import { queueMessage } from './outbox';
 
 const MAX_PICTURES = 4;
+const PREVIEW_WIDTH = 76;
 
 export function Composer({ threadId }: { threadId: string }): ReactNode {
   const { t } = useLingui();
@@ -30,11 +31,12 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   const { medium } = useBreakpoint();
   const draft = useAppSelector((state) => selectDraft(state, threadId));
   const [pictures, setPictures] = useState<Picture[]>([]);
+  const [preparing, setPreparing] = useState(0);
   const [fault, setFault] = useState<string>();
 
   const text = draft.trim();
   const excess = text.length - MAX_MESSAGE_LENGTH;
-  const canSend = excess <= 0 && (text !== '' || pictures.length > 0);
+  const canSend = excess <= 0 && preparing === 0 && (text !== '' || pictures.length > 0);
   const room = MAX_PICTURES - pictures.length;
   const type = (text: string) => dispatch(typed({ threadId, text }));
 
@@ -44,9 +46,13 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
     if (picked === 'denied')
       return setFault(t`Allow the camera in your phone’s settings to take a photo.`);
     if (picked === 'failed') return setFault(t`This photo couldn’t be added. Try again.`);
-    for (const picture of picked.slice(0, room)) {
+    const added = picked.slice(0, room);
+    setPreparing(added.length);
+    // One at a time, since each is decoded whole in memory.
+    for (const picture of added) {
       const prepared = await preparePicture(picture);
       setPictures((pictures) => [...pictures, prepared]);
+      setPreparing((count) => count - 1);
     }
   }
 
@@ -64,11 +70,11 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
 
   return (
     <Stack gap="sm">
-      {pictures.length > 0 && (
+      {pictures.length + preparing > 0 && (
         <Row gap="sm" wrap>
           {pictures.map((picture) => (
             <View key={picture.uri}>
-              <Photo photo={{ uri: picture.uri }} alt={t`Photo`} width={76} fixed />
+              <Photo photo={{ uri: picture.uri }} alt={t`Photo`} width={PREVIEW_WIDTH} fixed />
               <View style={styles.remove}>
                 <IconButton
                   icon={X}
@@ -78,6 +84,9 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
                 />
               </View>
             </View>
+          ))}
+          {Array.from({ length: preparing }, (_, index) => (
+            <Photo key={index} photo={null} alt="" width={PREVIEW_WIDTH} fixed />
           ))}
         </Row>
       )}
@@ -91,7 +100,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
           icon={ImagePlus}
           color="accent"
           label={t`Add a photo`}
-          disabled={room <= 0}
+          disabled={room <= 0 || preparing > 0}
           onPress={() => void add('library')}
         />
         <Stack grow>
@@ -106,7 +115,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
             {...(Platform.OS === 'web' && inBrowser(medium ? send : undefined))}
           />
         </Stack>
-        {hasCamera() && draft === '' && pictures.length === 0 ? (
+        {hasCamera() && draft === '' && pictures.length + preparing === 0 ? (
           <IconButton
             icon={Camera}
             color="accent"

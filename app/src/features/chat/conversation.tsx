@@ -67,17 +67,16 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
       )}
       <Divider />
       <Stack style={[sides, { paddingVertical: space.sm }]}>
-        {isReporting ? (
+        {isReporting && (
           <Notice
             icon={Flag}
             message={t`Choose the message to report. Moderation will see only that one.`}
             action={{ label: t`Cancel`, onPress: onReported }}
           />
-        ) : thread.closed ? (
-          <Closed thread={thread} />
-        ) : (
-          <Composer threadId={thread.id} />
         )}
+        <Stack style={isReporting && { display: 'none' }}>
+          {thread.closed ? <Closed thread={thread} /> : <Composer threadId={thread.id} />}
+        </Stack>
       </Stack>
       {reportedId && (
         <ReportSheet
@@ -123,7 +122,7 @@ function useReadReceipt({ id, unreadCount }: Thread, history: LoadedHistory['his
   const isDue = online && inForeground && isFocused && unreadCount > 0;
   const seq = history?.messages.at(-1)?.seq;
   useEffect(() => {
-    if (isDue && seq) readThread({ id, seq });
+    if (isDue && seq) void readThread({ id, seq });
   }, [readThread, isDue, id, seq]);
 }
 

@@ -16,7 +16,7 @@ export function NewThreadScreen(): ReactNode {
   const { t } = useLingui();
   const [openThread, { data: opened, error }] = api.openThread.useMutation();
   useEffect(() => {
-    openThread({ userId });
+    void openThread({ userId });
   }, [openThread, userId]);
 
   // With no connection, a thread that is already in the saved list can still be written in.

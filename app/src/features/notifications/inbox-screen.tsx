@@ -97,7 +97,7 @@ function useReadOnSight(notifications: Notification[]): number[] {
   const isFocused = useIsFocused();
   const to = online && inForeground && isFocused ? notifications[0]?.id : undefined;
   useEffect(() => {
-    if (to) readNotifications({ to });
+    if (to) void readNotifications({ to });
   }, [readNotifications, to]);
   return wasUnread;
 }

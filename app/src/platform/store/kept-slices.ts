@@ -1,8 +1,13 @@
-import type { Reducer, Store } from '@reduxjs/toolkit';
+import { createAction, type Reducer, type Store } from '@reduxjs/toolkit';
 import type * as v from 'valibot';
 
 import { selectUserId, type SessionState } from '../session/session-slice';
-import { type Owner, readPersonal, writePersonal } from './personal-storage';
+import {
+  onPersonalWrittenElsewhere,
+  type Owner,
+  readPersonal,
+  writePersonal,
+} from './personal-storage';
 
 /** State that is saved at each change, restored at the next start and dropped with the session. */
 export interface KeptSlice {
@@ -11,10 +16,19 @@ export interface KeptSlice {
   schema: v.GenericSchema;
 }
 
+const adopted = createAction<{ name: string; value: unknown }>('kept/adopted');
+
 export const kept = <State>(
   { name, reducer }: { name: string; reducer: Reducer<State> },
   schema: v.GenericSchema<unknown, State>,
-): KeptSlice => ({ name, reducer, schema });
+): KeptSlice => ({
+  name,
+  schema,
+  reducer: (state: State | undefined, action) =>
+    adopted.match(action) && action.payload.name === name
+      ? action.payload.value
+      : reducer(state, action),
+});
 
 export async function readKept(
   slices: readonly KeptSlice[],
@@ -34,6 +48,7 @@ export function keepSlices(
   store: Store<{ session: SessionState }>,
   slices: readonly KeptSlice[],
 ): void {
+  const owner = () => selectUserId(store.getState()) ?? null;
   let previous: Record<string, unknown> = store.getState();
   store.subscribe(() => {
     const state: Record<string, unknown> = store.getState();
@@ -41,8 +56,16 @@ export function keepSlices(
     previous = state;
     if (changed.length === 0) return;
 
-    const owner = selectUserId(store.getState()) ?? null;
-    lastWrite = Promise.all(changed.map(({ name }) => writePersonal(name, owner, state[name])));
+    lastWrite = Promise.all(changed.map(({ name }) => writePersonal(name, owner(), state[name])));
     lastWrite.catch(console.warn);
   });
+
+  // Otherwise this tab's next write would erase what another has saved, such as a queued message.
+  async function adopt({ name, schema }: KeptSlice): Promise<void> {
+    const value = await readPersonal(name, owner(), schema);
+    if (value === undefined) return;
+    previous = { ...previous, [name]: value };
+    store.dispatch(adopted({ name, value }));
+  }
+  for (const slice of slices) onPersonalWrittenElsewhere(slice.name, () => void adopt(slice));
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
+import { onWriteElsewhere } from '../session/other-tabs';
+
 // Each value is stamped with its owner, and read back only for that person. Even what a tab wrote
 // late, or what a crash left behind, cannot reach the next one.
 
@@ -29,3 +31,6 @@ export async function readPersonal<Value>(
 
 export const writePersonal = (name: string, owner: Owner, value: unknown): Promise<void> =>
   AsyncStorage.setItem(PREFIX + name, JSON.stringify({ owner, value }));
+
+export const onPersonalWrittenElsewhere = (name: string, listener: () => void): (() => void) =>
+  onWriteElsewhere(PREFIX + name, listener);

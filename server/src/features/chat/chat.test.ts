@@ -144,7 +144,9 @@ test('a photo is served to the two of them, and to neither once hidden', async (
   const { id } = await client.sendMessage({ threadId, id: randomUUID(), photoId: photo.id });
   const statuses = () =>
     Promise.all(
-      [client, provider, stranger].map(async (reader) => (await reader.fetch(new URL(photo.url).pathname)).status),
+      [client, provider, stranger].map(
+        async (reader) => (await reader.fetch(new URL(photo.url).pathname)).status,
+      ),
     );
   expect(await statuses()).toEqual([200, 200, 404]);
 

@@ -83,12 +83,14 @@ test('the reminder leaves 24 hours before, and repeats how to prepare', async ()
   }
 });
 
-test('a refusal’s reason is quoted', async () => {
+test('a refusal’s reason is quoted, with no price to pay', async () => {
   const [client, provider] = await pair();
   const { id } = await market.booking(client, provider);
   await provider.declineBooking({ id, reason: 'Away that week' });
   await deliver();
-  expect(mailServer.mailsTo(client.email)[0]?.text).toContain('“Away that week”');
+  const [mail] = mailServer.mailsTo(client.email);
+  expect(mail?.text).toContain('“Away that week”');
+  expect(mail?.text).not.toContain('€');
 });
 
 test.each([

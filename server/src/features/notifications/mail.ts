@@ -35,6 +35,8 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
 function factsOf(i18n: Translator, row: Described): Mail['facts'] {
   const { startAt, endAt, timezone, priceCents, currency, language } = row;
   if (!startAt || !endAt || !timezone || priceCents === null || !currency) return [];
+  // A place and a price to pay would make a visit that is off look as if it were on.
+  if (row.status !== 'requested' && row.status !== 'confirmed') return [];
   const town = row.town ?? '';
   const facts = [
     {
