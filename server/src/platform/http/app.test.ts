@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
 import { MINUTE } from '@tresse/contract/durations';
 import { Id, Instant, integer } from '@tresse/contract/primitives';
 import { pino } from 'pino';
@@ -150,6 +153,31 @@ test('files go up within their limit, and come down with their name and version'
   expect((await upload('1', { 'if-none-match': '"v1"' })).status).toBe(304);
   expect((await upload('x'.repeat(3_000_000))).status).toBe(413);
   expect((await send('/file', { json: {} })).status).toBe(400);
+});
+
+test('a sender’s uploads take turns, and one that is abandoned gives up its own', async () => {
+  const authorization = 'Bearer uploader';
+  const stalled = [];
+  // More than have a turn, so that some are abandoned while they wait.
+  for (let count = 0; count < 10; count++) {
+    const headers = { authorization, 'content-type': 'multipart/form-data; boundary=b' };
+    const upload = request(`${listener.url}/api/v1/file`, { method: 'POST', headers });
+    upload.on('error', () => undefined);
+    upload.write('--b\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\n1');
+    await once(listener.server, 'request');
+    stalled.push(upload);
+  }
+  const body = new FormData();
+  body.set('file', new Blob(['1']));
+  let isAnswered = false;
+  const hers = send('/file', { method: 'POST', body, headers: { authorization } });
+  void hers.then(() => (isAnswered = true));
+  await once(listener.server, 'request');
+
+  expect((await send('/file', { method: 'POST', body })).status).toBe(200);
+  expect(isAnswered).toBe(false);
+  for (const upload of stalled.reverse()) upload.destroy();
+  expect((await hers).status).toBe(200);
 });
 
 test('a failure is logged under its request id, and logs hold no token, id or query', async () => {

@@ -9,7 +9,8 @@ import { sessionTokenOf, setSessionCookie } from './credentials';
 import { inputReader, readUpload } from './input';
 import { networkAddressOf } from './network-address';
 import { answerWriter } from './output';
-import type { Route, Transport } from './route';
+import type { Route, Transport, Upload } from './route';
+import { inUploadTurn } from './upload-turns';
 
 /** Finds whose session a token opens. */
 export type Identify = (scope: Scope, token: string) => Promise<Caller | null>;
@@ -25,6 +26,7 @@ const API_HEADERS = {
 export function handlerOf(route: Route, services: Services, identify: Identify): Handler {
   const { endpoint, verb, anonymous, tooLarge } = route;
   const { config } = services;
+  const { upload } = endpoint;
   const limit = route.limit && { ...route.limit, name: `${endpoint.method} ${endpoint.path}` };
   const readInput = inputReader(endpoint);
   const writeAnswer = answerWriter(endpoint);
@@ -42,10 +44,14 @@ export function handlerOf(route: Route, services: Services, identify: Identify):
     checkAccess(endpoint, caller);
 
     const input = readInput(request);
-    if (limit) await spend(scope, limit, caller?.id ?? transport.networkAddress());
-    const file = endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes, tooLarge));
+    const sender = () => caller?.id ?? transport.networkAddress();
+    if (limit) await spend(scope, limit, sender());
 
-    const answer = await verb({ ...scope, caller, transport, file } as never, input as never);
+    const run = (file?: Upload) =>
+      verb({ ...scope, caller, transport, file } as never, input as never);
+    const answer = await (upload
+      ? inUploadTurn(sender(), () => readUpload(request, upload.maxBytes, tooLarge).then(run))
+      : run());
     return writeAnswer(reply, answer);
   };
 }
