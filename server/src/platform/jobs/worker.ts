@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Logger, runTaskList, type TaskList, type WorkerPool } from 'graphile-worker';
@@ -15,6 +16,7 @@ const CONCURRENCY = 8;
 /** Also how soon a jump of the clock is noticed. */
 const TICK_MS = 500;
 const TICKS_BETWEEN_RESCUES = 30;
+const FIRST_FETCH_WITHIN_MS = 5000;
 
 /** Runs jobs and sweeps as they fall due. Returns how to stop, once running jobs have ended. */
 export function startWorker(
@@ -67,6 +69,7 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
     // Shows other processes that this crew is alive: see `rescueJobs`.
     onConnect: (client) => client.query(`set application_name = '${workers.id}'`),
   });
+  const events = new EventEmitter();
   const workers = runTaskList(
     {
       noHandleSignals: true,
@@ -76,6 +79,7 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
           localQueue: { size: CONCURRENCY },
           pollInterval: TICK_MS,
           useNodeTime: true,
+          events,
           preparedStatements: !database.embedded,
           // Only the batched forms retry when the database is away.
           completeJobBatchDelay: 0,
@@ -91,6 +95,10 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
     pool,
   );
 
+  // graphile-worker keeps the outcome of its first query for good, a lost connection included.
+  const giveUp = setTimeout(() => void crew.stop(), FIRST_FETCH_WITHIN_MS).unref();
+  events.once('localQueue:getJobs:complete', () => clearTimeout(giveUp));
+
   const ended = workers.promise
     .catch((err: unknown) => log.error({ err }, 'the job workers stopped'))
     .then(() => {
@@ -101,6 +109,7 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
     workers,
     hasEnded: false,
     async stop() {
+      clearTimeout(giveUp);
       if (!crew.hasEnded) await workers.gracefulShutdown();
       await ended;
     },
