@@ -16,12 +16,13 @@ import { SkeletonRows } from '@/ui/skeleton';
 import { homeOf } from './home';
 import { useTabs } from './use-tabs';
 
-/** `member` is a client or a provider, and `anyRole` a curator too. */
-type Audience = 'client' | 'provider' | 'curator' | 'member' | 'anyRole';
+/** `member` is a client or a provider, `anyRole` a curator too, and `signedIn` needs no role. */
+type Audience = 'client' | 'provider' | 'curator' | 'member' | 'anyRole' | 'signedIn';
 
 const admits = (audience: Audience, { role }: Me) =>
-  role !== null &&
-  (audience === role || audience === 'anyRole' || (audience === 'member' && role !== 'curator'));
+  audience === 'signedIn' ||
+  (role !== null &&
+    (audience === role || audience === 'anyRole' || (audience === 'member' && role !== 'curator')));
 
 /** Shows a private screen to those it is for, afresh for each person, and a way in to the others. */
 export function RoleGate({

@@ -1,4 +1,5 @@
 import { inTransaction, type Scope } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
 import { notify } from '../notifications/notify';
 
 const BATCH = 500;
@@ -13,7 +14,7 @@ async function sendBatch(scope: Scope): Promise<number> {
   const due = await db
     .selectFrom('reminders')
     .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
-    .select(['bookingId', 'kind', 'clientId', 'startAt'])
+    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt'])
     .where('sentAt', 'is', null)
     .where('sendAt', '<=', now)
     .orderBy('sendAt')
@@ -37,13 +38,22 @@ async function sendBatch(scope: Scope): Promise<number> {
     .execute();
 
   const inTime = due.filter(({ startAt }) => now < startAt);
-  const asked = inTime.filter(({ kind }) => kind === 'h24').map(({ bookingId }) => bookingId);
+  const asked = inTime.filter(({ kind }) => kind === 'h24');
   if (asked.length > 0) {
     await db
       .updateTable('bookings')
       .set({ attendance: 'asked' })
-      .where('id', 'in', asked)
+      .where(
+        'id',
+        'in',
+        asked.map(({ bookingId }) => bookingId),
+      )
       .execute();
+    await announce(
+      scope,
+      asked.map(({ providerId }) => providerId),
+      ['bookings'],
+    );
   }
   await notify(
     scope,

@@ -1,0 +1,105 @@
+import { useLingui } from '@lingui/react/macro';
+import { isConfirmationWord } from '@tresse/contract/privacy/endpoints';
+import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Download from 'lucide-react-native/icons/download';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Archive from 'lucide-react-native/icons/archive';
+import { type ReactNode, useState } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useOnline } from '@/platform/connection/use-online';
+import { describeError } from '@/platform/i18n/describe-error';
+import { forgetSession, useMe } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
+import { Button } from '@/ui/button';
+import { Ruled } from '@/ui/divider';
+import { Field } from '@/ui/field';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { useToast } from '@/ui/toast';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useLingui();
+  const toast = useToast();
+  const online = useOnline();
+  const dispatch = useAppDispatch();
+  const [confirm, setConfirm] = useState('');
+  const [deleteMe, { isLoading, error }] = api.deleteMe.useMutation();
+
+  async function leave() {
+    const outcome = await deleteMe({ confirm });
+    if (outcome.error) return;
+    dispatch(forgetSession());
+    router.dismissTo('/');
+    toast(t`Your account is deleted.`);
+  }
+
+  return (
+    <Screen
+      title={t`Delete my account`}
+      back="/account"
+      footer={
+        <>
+          {error && <Notice tone="danger" message={describeError(error)} />}
+          <Button
+            variant="danger"
+            label={t`Delete my account for good`}
+            busy={isLoading}
+            disabled={online ? !isConfirmationWord(confirm) : t`You’re offline.`}
+            onPress={() => void leave()}
+          />
+        </>
+      }
+    >
+      <Consequences />
+      <Field
+        label={t`Type DELETE to confirm`}
+        hint={t`This cannot be undone. You can start afresh later with the same email address.`}
+        value={confirm}
+        onChangeText={setConfirm}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+    </Screen>
+  );
+}
+
+function Consequences() {
+  const { t } = useLingui();
+  const stylist = useMe()?.role === 'provider';
+  return (
+    <Ruled>
+      <ListRow
+        icon={CalendarX}
+        title={t`Your upcoming appointments are cancelled`}
+        subtitle={
+          stylist
+            ? t`Clients with an account are told. Tell those whose appointments you entered yourself.`
+            : t`The stylists are told.`
+        }
+      />
+      <ListRow
+        icon={Eraser}
+        title={t`Your details are erased`}
+        subtitle={
+          stylist
+            ? t`Your profile, services, photos, reviews, conversations and client book.`
+            : t`Your name, addresses, photos, notes and conversations.`
+        }
+      />
+      <ListRow
+        icon={Archive}
+        title={t`What stays, without your name`}
+        subtitle={
+          stylist
+            ? t`Your clients keep the date, service and price of their visits.`
+            : t`The stars and text of your reviews, signed “Former client”. Stylists keep the date, service and price of your visits.`
+        }
+      />
+      <ListRow icon={Download} title={t`Download my data first`} href="/account/data" />
+    </Ruled>
+  );
+}

@@ -1,0 +1,36 @@
+import { refusal } from '@test/fake-server';
+import { aStylist } from '@test/people';
+import { renderRoutes } from '@test/render';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { gated } from '@/features/navigation/role-gate';
+
+import { DeleteAccountScreen } from './delete-account-screen';
+import { LegalScreen } from './legal-screen';
+
+const routes = {
+  index: () => null,
+  'account/delete': gated('signedIn', DeleteAccountScreen),
+  'legal/[page]': LegalScreen,
+};
+
+test('deleting waits for the word, and a failure leaves the account as it was', async () => {
+  const { url } = await renderRoutes(routes, {
+    as: aStylist(),
+    url: '/account/delete',
+    answers: { deleteMe: refusal('internal') },
+  });
+  expect(await screen.findByText(/conversations and client book/)).toBeVisible();
+  const button = () => screen.getByRole('button', { name: 'Delete my account for good' });
+  expect(button()).toBeDisabled();
+
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'supprimer ');
+  fireEvent.press(button());
+  expect(await screen.findByRole('alert')).toBeVisible();
+  expect(url()).toBe('/account/delete');
+});
+
+test('a visitor reads how stylists are ranked', async () => {
+  await renderRoutes(routes, { url: '/legal/ranking' });
+  expect(await screen.findByText('The order of results')).toBeVisible();
+});
