@@ -2,6 +2,7 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { LogEntry } from '@tresse/contract/curation/schemas';
+import Archive from 'lucide-react-native/icons/archive';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -25,7 +26,7 @@ const ACTIONS: Record<LogEntry['action'], [MessageDescriptor, Glyph]> = {
   hide: [msg`Content hidden`, EyeOff],
   hide_reply: [msg`Reply hidden`, EyeOff],
   keep: [msg`Content kept`, Check],
-  dismiss: [msg`Dismissed`, X],
+  dismiss: [msg`Dismissed`, Archive],
   uphold: [msg`Counted as attended`, Scale],
   suspend: [msg`Account suspended`, Ban],
   reinstate: [msg`Account reinstated`, RotateCcw],

@@ -4,12 +4,13 @@ import HeartIcon from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { InboxBell } from '@/features/notifications/inbox-bell';
 import { api, itemsOf } from '@/platform/api/api';
 import { useFlag } from '@/platform/flags';
-import { useMe } from '@/platform/session/session';
+import { useMe, useUserId } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -18,7 +19,7 @@ import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
 import { radius, space, TARGET } from '@/ui/tokens';
 
-import { FilterChips } from './filter-chips';
+import { FilterChips, SkillChips } from './filter-chips';
 import { NO_FILTERS, useFilters } from './filters';
 import { NoStylists } from './no-stylists';
 import { PlaceSheet } from './place-sheet';
@@ -31,6 +32,7 @@ export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
   const { wide, gutter } = useBreakpoint();
   const me = useMe();
+  const userId = useUserId();
   const [filters, change] = useFilters();
   const origin = useOrigin(filters);
   const homeVisits = useFlag('mobileMode');
@@ -47,6 +49,13 @@ export function DiscoverScreen(): ReactNode {
   };
   const search: ProviderFilters = { ...point, ...narrowing };
   const stylists = api.searchProviders.useInfiniteQuery(search);
+  const { hasNextPage, isFetching, error, fetchNextPage } = stylists;
+  // With a date chosen, a page can be empty and still not be the last.
+  const keepLooking =
+    hasNextPage && !isFetching && !error && stylists.data?.pages.at(-1)?.items.length === 0;
+  useEffect(() => {
+    if (keepLooking) void fetchNextPage();
+  }, [keepLooking, fetchNextPage, stylists.data]);
 
   const unknownPlace = place !== undefined && !point;
   const mapped = filters.view === 'map' && !unknownPlace;
@@ -54,13 +63,28 @@ export function DiscoverScreen(): ReactNode {
   const filtered = Object.values(narrowing).some(Boolean);
   const empty = <NoStylists onClear={filtered ? () => change(NO_FILTERS) : undefined} />;
 
-  const chips = (
+  const toggle = (
+    <Button
+      variant="floating"
+      icon={mapped ? LayoutGrid : MapIcon}
+      label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
+      onPress={() => change({ view: mapped ? undefined : 'map' })}
+      style={styles.toggle}
+    />
+  );
+  const filterChips = (
     <FilterChips
       filters={filters}
       onChange={change}
       placed={Boolean(point)}
       onChoosePlace={choosePlace}
     />
+  );
+  const chips = (
+    <Stack>
+      <SkillChips filters={filters} onChange={change} />
+      {!wide && filterChips}
+    </Stack>
   );
   const list = (
     <StylistGrid
@@ -79,27 +103,45 @@ export function DiscoverScreen(): ReactNode {
           )}
         </Stack>
       }
+      footer={
+        <Button
+          variant="quiet"
+          compact
+          label={t`How stylists are ranked`}
+          href="/legal/ranking"
+          style={styles.last}
+        />
+      }
     />
   );
 
   return (
     <Screen
       title={t`Discover`}
+      subtitle={userId ? undefined : t`Afro and natural hair, by selected stylists.`}
       width={mapped && wide ? 'full' : 'wide'}
       scroll={false}
       actions={
         me?.role === 'client' && (
-          <IconButton icon={HeartIcon} label={t`Favourites`} href="/favourites" />
+          <>
+            <IconButton icon={HeartIcon} label={t`Favourites`} href="/favourites" />
+            <InboxBell />
+          </>
         )
       }
     >
       <Stack gap="xs" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
-        <SearchBar
-          q={filters.q}
-          onSearch={(q) => change({ q })}
-          place={place}
-          onChoosePlace={choosePlace}
-        />
+        <Row gap="lg">
+          <Stack grow>
+            <SearchBar
+              q={filters.q}
+              onSearch={(q) => change({ q })}
+              place={place}
+              onChoosePlace={choosePlace}
+            />
+          </Stack>
+          {wide && filterChips}
+        </Row>
         {mapped && !wide && chips}
       </Stack>
       <Row grow align="stretch">
@@ -107,18 +149,11 @@ export function DiscoverScreen(): ReactNode {
         {mapped && (
           <Stack grow style={wide && styles.mapBeside}>
             <StylistMap search={search} empty={empty} />
+            {toggle}
           </Stack>
         )}
       </Row>
-      {(mapped || canMap) && (
-        <Button
-          variant="floating"
-          icon={mapped ? LayoutGrid : MapIcon}
-          label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
-          onPress={() => change({ view: mapped ? undefined : 'map' })}
-          style={styles.toggle}
-        />
-      )}
+      {!mapped && canMap && toggle}
       {choosingPlace && (
         <PlaceSheet origin={origin} onChange={change} onClose={() => setChoosingPlace(false)} />
       )}

@@ -29,15 +29,37 @@ interface FilterChipsProps {
   onChoosePlace: () => void;
 }
 
+export function SkillChips({
+  filters: { skill },
+  onChange,
+}: Pick<FilterChipsProps, 'filters' | 'onChange'>): ReactNode {
+  const { t } = useLingui();
+  const skillNames = useSkillNames();
+  return (
+    <ChipStrip>
+      <ChipWrap role="radiogroup" aria-label={t`Skill`}>
+        {[undefined, ...SKILLS].map((choice) => (
+          <Chip
+            key={choice ?? 'all'}
+            role="radio"
+            label={choice ? skillNames[choice] : t`All styles`}
+            selected={choice === skill}
+            onPress={() => onChange({ skill: choice })}
+          />
+        ))}
+      </ChipWrap>
+    </ChipStrip>
+  );
+}
+
 export function FilterChips({
-  filters: { skill, km, date, home },
+  filters: { km, date, home },
   onChange,
   placed,
   onChoosePlace,
 }: FilterChipsProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const skillNames = useSkillNames();
   const homeVisits = useFlag('mobileMode');
   const today = format.localDate(useNow());
   const [sheet, setSheet] = useState<'distance' | 'date'>();
@@ -51,19 +73,6 @@ export function FilterChips({
   const day = date && format.date(date);
   return (
     <Stack>
-      <ChipStrip>
-        <ChipWrap role="radiogroup" aria-label={t`Skill`}>
-          {[undefined, ...SKILLS].map((choice) => (
-            <Chip
-              key={choice ?? 'all'}
-              role="radio"
-              label={choice ? skillNames[choice] : t`All styles`}
-              selected={choice === skill}
-              onPress={() => onChange({ skill: choice })}
-            />
-          ))}
-        </ChipWrap>
-      </ChipStrip>
       <ChipStrip>
         <Chip
           quiet

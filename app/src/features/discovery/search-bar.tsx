@@ -9,7 +9,7 @@ import { Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
-import { radius, space, TARGET, widths } from '@/ui/tokens';
+import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 interface SearchBarProps {
@@ -25,7 +25,7 @@ export function SearchBar({ q, onSearch, place, onChoosePlace }: SearchBarProps)
   const [typed, setTyped] = useTypedSearch(q, onSearch);
   const where = place ?? t`Anywhere`;
   return (
-    <Row gap="sm" align="stretch" style={styles.bar}>
+    <Row gap="sm" align="stretch">
       <Stack grow>
         <SearchField
           label={t`Search for a style or a stylist`}
@@ -67,7 +67,6 @@ function useTypedSearch(q: string | undefined, onSearch: SearchBarProps['onSearc
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: { maxWidth: widths.reading },
   place: {
     flexDirection: 'row',
     alignItems: 'center',
