@@ -4,5 +4,9 @@ import type { Me } from '@tresse/contract/accounts/schemas';
 export function homeOf(me: Me | undefined): string {
   if (me?.role === 'curator') return '/curation';
   if (me?.role !== 'provider') return '/';
-  return me.providerStatus === 'approved' ? '/dashboard' : '/application';
+  return isApplying(me) ? '/application' : '/dashboard';
 }
+
+/** A suspended stylist is not: the application's page would tell her that clients can book. */
+export const isApplying = ({ providerStatus }: Me): boolean =>
+  providerStatus !== 'approved' && providerStatus !== 'suspended';

@@ -19,6 +19,8 @@ import type { Glyph } from '@/ui/icon';
 
 import { useBadges } from './use-badges';
 
+import { isApplying } from './home';
+
 export interface Tab {
   href: string;
   label: string;
@@ -77,7 +79,7 @@ const FOR_CURATORS = [
 function tabsOf(me: Me | undefined) {
   if (me?.role === 'curator') return FOR_CURATORS;
   if (me?.role !== 'provider') return FOR_CLIENTS;
-  return [me.providerStatus === 'approved' ? DASHBOARD : APPLICATION, ...FOR_STYLISTS];
+  return [isApplying(me) ? APPLICATION : DASHBOARD, ...FOR_STYLISTS];
 }
 
 export function useTabs(): Tab[] {
