@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
+import type { ProviderOptions } from '../server/test/people';
 import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
+import { press } from './support/press';
 import { test } from './support/test';
 
 test.describe('on an empty marketplace', () => {
@@ -43,6 +45,46 @@ test.describe('on an empty marketplace', () => {
     await page.getByRole('button', { name: 'Stylist, from €50' }).click();
     await expect(cards).toHaveText([/Inès Ba/]);
     await expectAccessible(page);
+  });
+
+  test('she finds who is free on a date and who comes to her, and scrolls to the last', async ({
+    make,
+    page,
+  }) => {
+    const curator = await make.curator();
+    const stylist = async (
+      displayName: string,
+      weekday: number,
+      profile: ProviderOptions['profile'],
+    ) => {
+      const hours = [{ weekday, start: '14:00', end: '18:00' }];
+      await curator.approveProvider(await make.applicant({ displayName, hours, profile }));
+    };
+    await Promise.all([
+      stylist('Fatou Sow', 5, { mode: 'salon' }),
+      stylist('Inès Ba', 5, { mode: 'both' }),
+      stylist('Maya Roux', 5, { mode: 'both', addressText: 'Lyon' }),
+      ...Array.from({ length: 20 }, (_, index) => stylist(`Tuesday ${index}`, 2, { mode: 'both' })),
+    ]);
+    await page.goto('/?place=Paris&lat=48.86&lng=2.35');
+    const cards = page.getByRole('link', { name: /From €50/ });
+    await expect(cards.filter({ hasText: 'Free tomorrow, 14:00' }).first()).toBeVisible();
+    await expect(async () => {
+      await cards.last().scrollIntoViewIfNeeded({ timeout: 500 });
+      await expect(cards.last()).toContainText('Maya Roux', { timeout: 200 });
+    }).toPass();
+
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, -10_000);
+    await press(page, 'Date');
+    await page
+      .getByRole('dialog')
+      .getByLabel(/Friday,? 9 March/)
+      .click();
+    await expect(cards).toHaveText([/Free Fri 9 Mar, 14:00/, /Free Fri 9 Mar, 14:00/, /Maya Roux/]);
+    await page.getByRole('checkbox', { name: 'Comes to me' }).click();
+    await expect(cards).toHaveText([/Inès Ba/]);
+    await expect(page).toHaveURL(/date=2035-03-09&home=yes/);
   });
 });
 

@@ -75,6 +75,17 @@ test('clearing the filters of an empty search empties the field too', async () =
   expect(screen.getByLabelText('Search for a style or a stylist')).toHaveDisplayValue('');
 });
 
+test('empty pages that are not the last are looked past', async () => {
+  await renderScreen(<DiscoverScreen />, {
+    url: '/?date=2027-03-12',
+    answers: {
+      searchProviders: ({ cursor = '' }) =>
+        cursor.length < 2 ? { items: [], nextCursor: `${cursor}x` } : pageOf(aCard()),
+    },
+  });
+  expect(await screen.findByText('Fatou Keita')).toBeVisible();
+});
+
 test('a pin that two stylists share shows each in turn', async () => {
   const cards = [aCard(), aCard({ id: idOf(2), displayName: 'Inès Ba' })];
   await renderScreen(<DiscoverScreen />, {
