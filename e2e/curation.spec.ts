@@ -89,11 +89,8 @@ test('a reported photo is hidden, and a disputed no-show becomes a visit', async
   await press(page, 'Report this photo');
   await page.getByRole('radio', { name: 'Shows someone without their consent' }).click();
   await page.getByRole('textbox', { name: 'Details (optional)' }).fill('That is me.');
-  await expectAccessible(page);
   await press(page, 'Send the report');
-  await expect(
-    page.getByText('A curator will look at it.').filter({ visible: true }),
-  ).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('A curator will look at it.')).toBeVisible();
 
   await press(desk, /Reported photo/);
   await expect(desk.getByText('That is me.')).toBeVisible();
@@ -106,6 +103,7 @@ test('a reported photo is hidden, and a disputed no-show becomes a visit', async
   await page.goto(`/bookings/${booking.id}`);
   await press(page, /^Dispute/);
   await page.getByRole('textbox', { name: 'What happened?' }).fill('I was there.');
+  await expectAccessible(page);
   await press(page, 'Send the dispute');
   await press(desk, /Disputed no-show/);
   await expect(desk.getByText('I was there.')).toBeVisible();

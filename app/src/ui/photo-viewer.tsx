@@ -12,6 +12,7 @@ import { useSize } from './size';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 import { FixedScheme, makeStyles } from './theme';
+import { ToastProvider } from './toast';
 import { space, TARGET, widths } from './tokens';
 
 interface Shown {
@@ -41,7 +42,10 @@ export function PhotoViewer<Item extends Shown>(props: PhotoViewerProps<Item>): 
     >
       <StatusBar style="light" />
       <FixedScheme value="dark">
-        <Viewer {...props} />
+        {/* The app's own toasts would be beneath the modal. */}
+        <ToastProvider>
+          <Viewer {...props} />
+        </ToastProvider>
       </FixedScheme>
     </Modal>
   );
