@@ -13,6 +13,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { openLink } from '@/platform/sharing/links';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import type { Glyph } from '@/ui/icon';
@@ -24,6 +25,9 @@ import { useToast } from '@/ui/toast';
 import { EntryMenu } from './entry-menu';
 import { EntrySheet } from './entry-sheet';
 
+/** Unlike `grow`, it keeps its own width, so a full row wraps. */
+const FILL = { flexGrow: 1 };
+
 export function EntryCard({
   entry,
   onRemoved,
@@ -32,6 +36,7 @@ export function EntryCard({
   onRemoved: () => void;
 }): ReactNode {
   const { t } = useLingui();
+  const { medium } = useBreakpoint();
   const [editing, setEditing] = useState(false);
   const edit = () => setEditing(true);
   return (
@@ -39,7 +44,7 @@ export function EntryCard({
       <Row gap="lg">
         <Avatar size="lg" name={entry.name} photo={entry.photo} />
         <Stack grow gap="xxs">
-          <Text variant="title" level={2}>
+          <Text variant={medium ? 'title' : 'heading'} level={2}>
             {entry.name}
           </Text>
           {[entry.phoneText, entry.email].filter(Boolean).map((contact) => (
@@ -82,12 +87,20 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
     if (!(await openLink(url))) toast(t`No app on this device can do that.`);
   }
   const link = (label: string, icon: Glyph, url: string) => (
-    <Button compact variant="secondary" icon={icon} label={label} onPress={() => void open(url)} />
+    <Button
+      compact
+      variant="secondary"
+      style={FILL}
+      icon={icon}
+      label={label}
+      onPress={() => void open(url)}
+    />
   );
   return (
     <Row wrap gap="sm">
       <Button
         compact
+        style={FILL}
         icon={CalendarPlus}
         label={t`New appointment`}
         href={`/studio/new-booking?bookEntryId=${id}`}
@@ -96,6 +109,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
         <Button
           compact
           variant="secondary"
+          style={FILL}
           icon={MessageCircle}
           label={t`Message`}
           href={`/messages/new?userId=${userId}`}
@@ -114,7 +128,7 @@ function Figures({ entry }: { entry: BookEntry }) {
   const format = useFormat(api.getOwnProvider.useQuery().data?.timezone);
   const { nextVisitAt, lastVisitAt, noShows } = entry;
   const figure = (label: string, value: string, color?: 'danger') => (
-    <Stack accessible gap="xxs" style={{ flexGrow: 1 }}>
+    <Stack accessible gap="xxs" style={FILL}>
       <Text variant="small" muted>
         {label}
       </Text>

@@ -5,7 +5,6 @@ import type { Page } from '@tresse/contract/primitives';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { keysetPage } from '../../platform/db/paging';
-import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { earnedCents } from '../bookings/earned';
@@ -13,7 +12,10 @@ import { photoOf } from '../photos/select';
 import { wordsOfName } from './names';
 import { showPhone } from './phones';
 
-export type ShownEntry = Answer<BookEntry>;
+export type ShownEntry = Omit<BookEntry, 'lastVisitAt' | 'nextVisitAt'> & {
+  lastVisitAt: Date | null;
+  nextVisitAt: Date | null;
+};
 
 export async function listClients(
   call: Call,
