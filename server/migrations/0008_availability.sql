@@ -4,7 +4,7 @@ create table weekly_hours (
   weekday integer not null check (weekday between 0 and 6),
   start_minute integer not null,
   end_minute integer not null check (end_minute > start_minute),
-  primary key (provider_id, weekday, start_minute)
+  primary key (provider_id, weekday, start_minute) include (end_minute)
 );
 
 create table extra_hours (

@@ -35,10 +35,7 @@ create view listing_sources as
     -(coalesce(star_sum, 0) + 5 * 4)::double precision / (coalesce(review_count, 0) + 5) as rank,
     listed.mode,
     chord_of(listed.travel_radius_km) as reach,
-    offered.skills,
-    listed.currency,
-    menu.lowest_prices,
-    menu.shortest_minutes,
+    offered.skills || 'any'::text as skills,
     array_to_tsvector(array_remove(regexp_split_to_array(
       -- N'Diaye is found as "ndiaye" and as "diaye".
       written.text || ' ' || translate(written.text, '''', ''),
@@ -48,20 +45,11 @@ create view listing_sources as
   from listed_providers listed
   left join ratings on ratings.provider_id = listed.user_id
   cross join lateral (
-    select
-      jsonb_object_agg(coalesce(skill, 'any'), price_cents) as lowest_prices,
-      jsonb_object_agg(coalesce(skill, 'any'), duration_min) as shortest_minutes,
-      array_agg(skill) filter (where skill is not null) as skills,
-      min(names) filter (where skill is null) as names
-    from (
-      select skill, min(price_cents) as price_cents, min(duration_min) as duration_min,
-        string_agg(name, ' ') as names
-      from services where provider_id = listed.user_id and active
-      group by rollup (skill)
-    ) by_skill
+    select array_agg(skill) as skills, string_agg(name, ' ') as names
+    from services where provider_id = listed.user_id and active
   ) menu
   cross join lateral (
-    select array(select distinct unnest(listed.skills || menu.skills)) as skills
+    select array(select distinct unnest(listed.skills || menu.skills) order by 1) as skills
   ) offered
   cross join lateral (
     select fold_text(concat_ws(
@@ -70,7 +58,7 @@ create view listing_sources as
     offset 0
   ) written;
 
--- The three tables below are derived from that view, by the triggers at the end of this file.
+-- The four tables of this file are derived, and kept current by the triggers at its end.
 create table listings (
   provider_id uuid primary key,
   lat double precision not null,
@@ -79,26 +67,23 @@ create table listings (
   mode text not null check (mode in ('salon', 'mobile', 'both')),
   -- Her travel radius, as a chord.
   reach double precision not null,
-  -- Those that she declares and those of her services.
+  -- Those that she declares, those of her services, and "any".
   skills text[] not null,
-  currency text not null,
-  -- By skill, and over all her services under "any".
-  lowest_prices jsonb not null,
-  shortest_minutes jsonb not null,
   words tsvector not null
 );
 create index listings_by_point on listings (lat, lng, rank, provider_id) include (mode, reach, skills);
-create index listings_by_rank on listings (rank, provider_id) include (mode, skills);
+create index listings_by_rank on listings (rank, provider_id) include (lat, lng, mode, skills);
 create index listings_by_word on listings using gin (words) with (fastupdate = off);
 
--- Each point once: thousands of providers may share their town's.
+-- Each point once for each skill on offer there: thousands of providers may share their town's.
 create table listing_points (
+  skill text collate "C" not null,
   lat double precision not null,
   lng double precision not null,
   point cube not null generated always as (earth_point(lat, lng)) stored,
-  primary key (lat, lng)
+  primary key (lat, lng, skill)
 );
-create index listing_points_nearest on listing_points using gist (point);
+create index listing_points_nearest on listing_points using gist (skill, point);
 
 create table listing_words (
   word text collate "C" primary key,
@@ -108,13 +93,60 @@ create table listing_words (
 create index listing_words_by_slip on listing_words using gin (less_one_letter(word))
   with (fastupdate = off);
 
+create function card_photo(photo_id uuid) returns json
+  stable parallel safe
+  return (
+    select json_build_object('id', id, 'width', width, 'height', height, 'thumbhash', thumbhash)
+    from photos where id = photo_id and not hidden and audience <> 'nobody'
+  );
+
+-- All that a card shows but for what changes with the searcher and the time: a row for each skill.
+create view card_sources as
+  select listings.provider_id, chosen.skill, currency, menu.*, json_build_object(
+    'handle', handle,
+    'displayName', display_name,
+    'skills', listed.skills,
+    'town', town,
+    'timezone', timezone,
+    'reviewCount', coalesce(review_count, 0),
+    'starSum', coalesce(star_sum, 0),
+    'photo', card_photo(listed.photo_id),
+    'cover', card_photo((
+      select photo_id from portfolio_items item join photos on photos.id = photo_id
+      where item.provider_id = listings.provider_id and not hidden and audience <> 'nobody'
+      order by item.skill = chosen.skill desc, position limit 1
+    ))
+  )::text as face
+  from listings
+  join listed_providers listed on listed.user_id = listings.provider_id
+  left join ratings on ratings.provider_id = listings.provider_id
+  cross join unnest(listings.skills) chosen (skill)
+  cross join lateral (
+    select min(price_cents) as lowest_price_cents, min(duration_min) as shortest_min
+    from services
+    where provider_id = listings.provider_id and active and chosen.skill in (skill, 'any')
+  ) menu;
+
+create table listing_cards (
+  provider_id uuid not null,
+  skill text collate "C" not null,
+  currency text not null,
+  lowest_price_cents integer,
+  shortest_min integer,
+  face text not null,
+  primary key (provider_id, skill)
+);
+
 -- For after a bulk load, made with the triggers off.
 create function rebuild_listings() returns void language sql as $$
   delete from listings;
   delete from listing_points;
   delete from listing_words;
+  delete from listing_cards;
   insert into listings select * from listing_sources order by lat, lng, rank, provider_id;
-  insert into listing_points (lat, lng) select distinct lat, lng from listings;
+  insert into listing_cards select * from card_sources;
+  insert into listing_points (skill, lat, lng)
+    select distinct unnest(skills), lat, lng from listings order by 1, 2, 3;
   insert into listing_words
     select word, count(*) from listings, unnest(tsvector_to_array(words)) word group by word;
 $$;
@@ -135,15 +167,18 @@ begin
 
   select * into was from listings where provider_id = provider;
   select * into fresh from listing_sources where provider_id = provider;
-  if was is not distinct from fresh then return null; end if;
 
   delete from listings where provider_id = provider;
+  delete from listing_cards where provider_id = provider;
   if fresh.provider_id is not null then
     insert into listings values (fresh.*);
-    insert into listing_points (lat, lng) values (fresh.lat, fresh.lng) on conflict do nothing;
+    insert into listing_cards select * from card_sources where provider_id = provider;
+    insert into listing_points (skill, lat, lng)
+      select unnest(fresh.skills), fresh.lat, fresh.lng on conflict do nothing;
   end if;
-  delete from listing_points where (lat, lng) = (was.lat, was.lng)
-    and not exists (select from listings where (lat, lng) = (was.lat, was.lng));
+  delete from listing_points where (lat, lng) = (was.lat, was.lng) and not exists (
+    select from listings where (lat, lng) = (was.lat, was.lng) and skill = any(skills)
+  );
 
   old_words := tsvector_to_array(coalesce(was.words, ''));
   new_words := tsvector_to_array(coalesce(fresh.words, ''));
@@ -162,6 +197,11 @@ create constraint trigger services_refresh_listing
   initially deferred for each row execute function refresh_listing('provider_id');
 create constraint trigger ratings_refresh_listing after insert or update or delete on ratings
   initially deferred for each row execute function refresh_listing('provider_id');
+create constraint trigger portfolio_refresh_listing after insert or update or delete on portfolio_items
+  initially deferred for each row execute function refresh_listing('provider_id');
+create constraint trigger photos_refresh_listing after update of hidden, audience on photos
+  initially deferred for each row when (old.audience in ('listing', 'public'))
+  execute function refresh_listing('owner_id');
 create constraint trigger users_refresh_listing
-  after update of display_name, suspended_at, deleted_at on users
+  after update of display_name, photo_id, suspended_at, deleted_at on users
   initially deferred for each row when (old.role = 'provider') execute function refresh_listing('id');

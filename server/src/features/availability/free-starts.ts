@@ -60,8 +60,13 @@ export function freeStarts(diary: Diary, visit: Visit, search: Search): DayOfSta
   return days;
 }
 
+/** Most diaries have room within a few days, so those are searched before the whole horizon. */
 export function firstFreeStart(diary: Diary, visit: Visit, search: Search): Date | null {
-  const start = freeStarts(diary, visit, { ...search, limit: 1 }).at(-1)?.starts[0];
+  const { now, firstDay = dayAt(diary.timezone, now.getTime()), lastDay = Infinity } = search;
+  const firstBy = (lastDay: number) =>
+    freeStarts(diary, visit, { now, firstDay, lastDay, limit: 1 }).at(-1)?.starts[0];
+  const soon = firstDay + 3;
+  const start = (soon < lastDay ? firstBy(soon) : undefined) ?? firstBy(lastDay);
   return start === undefined ? null : new Date(start);
 }
 

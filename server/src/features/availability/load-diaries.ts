@@ -36,44 +36,79 @@ export const boundsOf = (now: Date, { from = now, until }: Window): DiaryBounds 
 
 const ms = (column: string) => sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::int8`;
 
-/**
- * Selects the diary of the row named `providers`. It comes as JSON text, for `parseDiary`, which
- * spares each of its many small objects the renaming of keys that every other value goes through.
- */
-export function diaryColumn(param: Param<DiaryBounds>): RawBuilder<string> {
-  const from = sql`${param('from')}::timestamptz`;
-  const until = sql`${param('until')}::timestamptz`;
-  const list = (rows: RawBuilder<unknown>) =>
-    sql`(select coalesce(json_agg(item), '[]') from (${rows}) item)`;
+/** Lists of numbers are quicker to write and read than JSON objects, and a page loads twenty diaries. */
+type PackedDiary = [
+  timezone: string,
+  noticeMin: number,
+  pauseMin: number,
+  travelMin: number,
+  dailyCap: number | null,
+  fixedStarts: number[],
+  hours: [weekday: number, startMin: number, endMin: number][],
+  extraHours: [day: number, startMin: number, endMin: number][],
+  timeOff: [from: number, until: number][],
+  bookings: [id: string, start: string, from: string, until: string][],
+];
 
-  return sql`json_build_object(
-    'timezone', providers.timezone,
-    'noticeMin', providers.notice_hours * 60,
-    'pauseMin', providers.pause_min,
-    'travelMin', providers.travel_min,
-    'dailyCap', providers.daily_cap,
-    'fixedStarts', providers.fixed_start_minutes,
-    'hours', ${list(sql`
-      select weekday, start_minute as "startMin", end_minute as "endMin"
-      from weekly_hours where provider_id = providers.user_id`)},
-    'extraHours', ${list(sql`
-      select date - date '1970-01-01' as day, start_minute as "startMin", end_minute as "endMin"
+/** Selects the diary of the row named `providers`, as text for `parseDiary`. */
+export function diaryColumn(param: Param<DiaryBounds>): RawBuilder<string> {
+  const from = unseen(param('from'), 'timestamptz');
+  const until = unseen(param('until'), 'timestamptz');
+
+  return sql`json_build_array(
+    providers.timezone, providers.notice_hours * 60, providers.pause_min, providers.travel_min,
+    providers.daily_cap, providers.fixed_start_minutes,
+    array(
+      select array[weekday, start_minute, end_minute]
+      from weekly_hours where provider_id = providers.user_id),
+    array(
+      select array[date - date '1970-01-01', start_minute, end_minute]
       from extra_hours
-      where provider_id = providers.user_id and date between ${from}::date and ${until}::date`)},
-    'timeOff', ${list(sql`
-      select ${ms('start_at')} as "from", ${ms('end_at')} as until
+      where provider_id = providers.user_id and date between ${from}::date and ${until}::date),
+    array(
+      select array[${ms('start_at')}, ${ms('end_at')}]
       from unavailability
-      where provider_id = providers.user_id and end_at > ${from} and start_at < ${until}`)},
-    'bookings', ${list(sql`
-      select id, ${ms('start_at')} as start, ${ms('blocked_from')} as "from", ${ms('blocked_until')} as until
+      where provider_id = providers.user_id and end_at > ${from} and start_at < ${until}),
+    array(
+      select array[id, ${ms('start_at')}, ${ms('blocked_from')}, ${ms('blocked_until')}]::text[]
       from bookings
       where provider_id = providers.user_id and start_at between ${from} and ${until}
         and (status in ('confirmed', 'completed', 'no_show')
-          or status = 'requested' and deadline_at > ${param('now')})`)}
+          or status = 'requested' and deadline_at > ${param('now')}))
   )::text`;
 }
 
-export const parseDiary = (json: string): Diary => JSON.parse(json) as Diary;
+export function parseDiary(json: string): Diary {
+  const [
+    timezone,
+    noticeMin,
+    pauseMin,
+    travelMin,
+    dailyCap,
+    fixedStarts,
+    hours,
+    extraHours,
+    timeOff,
+    bookings,
+  ] = JSON.parse(json) as PackedDiary;
+  return {
+    timezone,
+    noticeMin,
+    pauseMin,
+    travelMin,
+    dailyCap,
+    fixedStarts,
+    hours: hours.map(([weekday, startMin, endMin]) => ({ weekday, startMin, endMin })),
+    extraHours: extraHours.map(([day, startMin, endMin]) => ({ day, startMin, endMin })),
+    timeOff: timeOff.map(([from, until]) => ({ from, until })),
+    bookings: bookings.map(([id, start, from, until]) => ({
+      id,
+      start: +start,
+      from: +from,
+      until: +until,
+    })),
+  };
+}
 
 const selectOne = prepared((db, param: Param<DiaryBounds & { id: string }>) =>
   db
@@ -82,25 +117,8 @@ const selectOne = prepared((db, param: Param<DiaryBounds & { id: string }>) =>
     .where('userId', '=', param('id')),
 );
 
-const selectMany = prepared((db, param: Param<DiaryBounds & { ids: readonly string[] }>) =>
-  db
-    .selectFrom('providers')
-    .select(['userId', diaryColumn(param).as('diary')])
-    .where(sql<boolean>`user_id = any(${unseen(param('ids'), 'uuid[]')})`),
-);
-
 export async function loadDiary(scope: Scope, id: string, window: Window = {}): Promise<Diary> {
   const [row] = await selectOne(scope.db, { ...boundsOf(scope.now, window), id });
   if (!row) throw notFound();
   return parseDiary(row.diary);
-}
-
-export async function loadDiaries(
-  scope: Scope,
-  ids: readonly string[],
-  window: Window = {},
-): Promise<Map<string, Diary>> {
-  if (ids.length === 0) return new Map();
-  const rows = await selectMany(scope.db, { ...boundsOf(scope.now, window), ids });
-  return new Map(rows.map(({ userId, diary }) => [userId, parseDiary(diary)]));
 }

@@ -1,72 +1,84 @@
 import type { ProviderCard, ProviderFilters } from '@tresse/contract/discovery/schemas';
+import type { Photo } from '@tresse/contract/photos/schemas';
+import { photoPath } from '@tresse/contract/photos/sizes';
 import { distanceKm } from '@tresse/contract/places/distance';
 import type { Page } from '@tresse/contract/primitives';
-import { sql } from 'kysely';
+import { placesOffered } from '@tresse/contract/providers/places-offered';
 
 import { keysetPage } from '../../platform/db/paging';
-import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
-import { photoOf } from '../photos/select';
+import { firstFreeStart } from '../availability/free-starts';
+import { parseDiary } from '../availability/load-diaries';
+import { dayOfDate } from '../availability/zone';
 import { averageOf } from '../reviews/ratings';
-import { readListings, type Listing } from './listings';
-import { withNextFree, type WithNextFree } from './next-free';
+import { findByIds } from './listings';
+import type { Listing } from './statement';
 
 export type Card = Answer<ProviderCard>;
 
-const selectFaces = prepared((db, param: Param<{ ids: string[]; skill: string }>) =>
-  db
-    .selectFrom('listedProviders as listed')
-    .leftJoin('ratings', 'ratings.providerId', 'listed.userId')
-    .select(['listed.userId as id', 'handle', 'displayName', 'skills', 'town', 'timezone'])
-    .select(['reviewCount', 'starSum', photoOf('listed.photoId').as('photo')])
-    .select(
-      sql<ProviderCard['cover']>`(
-        select cover from (
-          select photo_id from portfolio_items where provider_id = listed.user_id
-          order by skill = ${param('skill')} desc, position
-        ) item, lateral (select ${photoOf('item.photoId')} as cover offset 0) served
-        where cover is not null limit 1
-      )`.as('cover'),
-    )
-    .where(sql<boolean>`listed.user_id = any(${unseen(param('ids'), 'uuid[]')})`),
-);
+/** As the view `card_sources` writes it. */
+type Face = Pick<ProviderCard, 'handle' | 'displayName' | 'skills' | 'town' | 'timezone'> &
+  Record<'reviewCount' | 'starSum', number> &
+  Record<'photo' | 'cover', Omit<Photo, 'url'> | null>;
 
-/** `timed` is for listings whose next free times are known already. */
-export async function cardsOf(
-  scope: Scope,
-  listings: Listing[],
-  filters: ProviderFilters,
-  timed?: WithNextFree[],
-): Promise<Card[]> {
-  if (listings.length === 0) return [];
-  const { lat, lng, skill = 'any' } = filters;
-  const [found, faces] = await Promise.all([
-    timed ?? withNextFree(scope, listings, filters),
-    selectFaces(scope.db, { ids: listings.map(({ id }) => id), skill }),
-  ]);
-  const faceOf = new Map(faces.map((face) => [face.id, face]));
+export const FOR_CARDS = { withFace: true, withDiary: true };
 
-  return found.flatMap((listing) => {
-    const face = faceOf.get(listing.id);
-    if (!face) return [];
-    const km = lat === undefined || lng === undefined ? null : distanceKm(listing, { lat, lng });
-    return {
-      ...listing,
-      ...face,
-      distanceKm: km && Math.round(km * 10) / 10,
-      ratingAvg: averageOf(face),
-      ratingCount: face.reviewCount ?? 0,
-    };
-  });
+/** The first free start of her shortest service; with `freeOn`, on that date. */
+export function nextFreeAt(
+  { diary, shortestMin, mode }: Listing,
+  { freeOn, comesToMe }: ProviderFilters,
+  now: Date,
+): Date | null {
+  if (!diary || !shortestMin) return null;
+  const day = freeOn ? dayOfDate(freeOn) : undefined;
+  return firstFreeStart(
+    parseDiary(diary),
+    { durationMin: shortestMin, place: comesToMe ? 'client' : placesOffered(mode)[0] },
+    { now, firstDay: day, lastDay: day },
+  );
+}
+
+export function cardOf(listing: Listing, filters: ProviderFilters, now: Date): Card {
+  const face = JSON.parse(String(listing.face)) as Face;
+  const { lat, lng } = filters;
+  const km = lat === undefined || lng === undefined ? null : distanceKm(listing, { lat, lng });
+  return {
+    id: listing.id,
+    handle: face.handle,
+    displayName: face.displayName,
+    photo: withUrl(face.photo),
+    skills: face.skills,
+    mode: listing.mode,
+    town: face.town,
+    lat: listing.lat,
+    lng: listing.lng,
+    timezone: face.timezone,
+    currency: listing.currency,
+    ratingAvg: averageOf(face),
+    ratingCount: face.reviewCount,
+    cover: withUrl(face.cover),
+    lowestPriceCents: listing.lowestPriceCents,
+    distanceKm: km && Math.round(km * 10) / 10,
+    nextFreeAt: nextFreeAt(listing, filters, now),
+  };
+}
+
+const withUrl = (photo: Face['photo']): Photo | null =>
+  photo && Object.assign(photo, { url: photoPath(photo.id, 'large') });
+
+async function cardsOf(scope: Scope, ids: string[], filters: ProviderFilters): Promise<Card[]> {
+  const { skill, freeOn } = filters;
+  const found = await findByIds(scope, { ids, skill, freeOn, limit: ids.length, ...FOR_CARDS });
+  return found.map((listing) => cardOf(listing, filters, scope.now));
 }
 
 export async function getProviderCard(
   scope: Scope,
   { id, ...filters }: ProviderFilters & { id: string },
 ): Promise<Card> {
-  const [card] = await cardsOf(scope, await readListings(scope, [id], filters), filters);
+  const [card] = await cardsOf(scope, [id], filters);
   if (!card) throw notFound();
   return card;
 }
@@ -85,5 +97,5 @@ export async function listFavourites(
     direction: 'desc',
   });
   const ids = page.items.map(({ providerId }) => providerId);
-  return { ...page, items: await cardsOf(call, await readListings(call, ids, {}), {}) };
+  return { ...page, items: await cardsOf(call, ids, {}) };
 }

@@ -9,8 +9,9 @@ import { FILLERS, synonymsOf } from './glossary';
 export interface TextSearch {
   /** What a listing's words must satisfy, as a `tsquery`. */
   tsquery: string;
-  /** About how many listings in the whole marketplace do. */
+  /** About how many listings in the whole marketplace do, and out of how many. */
   matches: number;
+  outOf: number;
 }
 
 /** A word that was typed, as the listings know it. */
@@ -20,17 +21,23 @@ interface Lookup {
   /** The uses of the words that it begins, and of its synonyms. */
   begun: number;
   synonymous: number;
+  /** The words that it begins, if they are few. */
+  completions: string[] | null;
   /** If it begins no word, those that it may be a misspelling of. */
   near: { word: string; uses: number }[] | null;
 }
 
 const SHORTEST_TYPO = 4;
 
+/** The index skips through the listings of a whole word, but must read all those of a beginning. */
+const FEW_WORDS = 8;
+
 const lookUp = prepared(
   (_db, param: Param<{ typed: string[]; synonyms: string[] }>) => sql<Lookup>`
     select
       folded.word,
       begun.uses as begun,
+      case when cardinality(begun.words) <= ${sql.lit(FEW_WORDS)} then begun.words end as completions,
       (select coalesce(sum(uses), 0) from listing_words
         where word = any(string_to_array(asked.synonyms, ' '))) as synonymous,
       case when begun.uses = 0 and length(folded.word) >= ${sql.lit(SHORTEST_TYPO)} then (
@@ -42,7 +49,7 @@ const lookUp = prepared(
       with ordinality asked (typed, synonyms, position)
     cross join lateral (select fold_text(asked.typed) collate "C" as word offset 0) folded
     cross join lateral (
-      select coalesce(sum(uses), 0) as uses from listing_words
+      select coalesce(sum(uses), 0) as uses, coalesce(array_agg(word), '{}') as words from listing_words
       where word >= folded.word and word < folded.word || chr(1114111)
     ) begun
     order by asked.position`,
@@ -58,16 +65,17 @@ export async function readText({ db }: Scope, text: string): Promise<TextSearch 
   const synonyms = typed.map(synonymsOf);
   const lookups = await lookUp(db, { typed, synonyms: synonyms.map((words) => words.join(' ')) });
 
-  const terms = lookups.map(({ word, begun, synonymous, near }, index) => {
+  const terms = lookups.map(({ word, begun, synonymous, completions, near }, index) => {
     const known = near ?? [];
     const meant = closestSpellings(
       word,
       known.map(({ word }) => word),
     );
     const corrected = known.filter(({ word }) => meant.includes(word));
-    const others = [...(synonyms[index] ?? []), ...meant];
+    const whole = new Set([word, ...(completions ?? []), ...(synonyms[index] ?? []), ...meant]);
+    const choices = [...Array.from(whole, quoted), ...(completions ? [] : [`${quoted(word)}:*`])];
     return {
-      tsquery: `(${[`${quoted(word)}:*`, ...others.map(quoted)].join(' | ')})`,
+      tsquery: `(${choices.join(' | ')})`,
       uses: corrected.reduce((sum, { uses }) => sum + uses, Math.max(begun, synonymous)),
     };
   });
@@ -76,6 +84,7 @@ export async function readText({ db }: Scope, text: string): Promise<TextSearch 
   const [rarest = 0, ...others] = terms.map(({ uses }) => uses).sort((a, b) => a - b);
   return {
     tsquery: terms.map(({ tsquery }) => tsquery).join(' & '),
+    outOf: listings,
     matches: others.reduce((left, uses) => left * Math.min(1, uses / listings), rarest),
   };
 }

@@ -5,8 +5,11 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { testMarketplace, type Marketplace } from '../../../test/marketplace';
 import type { Provider } from '../../../test/people';
+import { jpeg } from '../../../test/pictures/pictures';
 import { liftSuspension, setSuspension } from '../accounts/suspension';
+import { hidePhotos } from '../photos/audience';
 import { countReview } from '../reviews/ratings';
+import { FOR_CARDS } from './cards';
 import { findListings } from './listings';
 
 const PARIS = { lat: 48.8534, lng: 2.3488 };
@@ -173,7 +176,12 @@ describe('among neighbours', () => {
     await market.provider({ displayName: 'Zolani', profile: { addressText: 'Cannes' } });
     for (const point of [inNice, {}]) {
       const find = (matches: number) =>
-        findListings(market.scope, { ...point, text: { tsquery: 'zola:*', matches }, limit: 5 });
+        findListings(market.scope, {
+          ...point,
+          ...FOR_CARDS,
+          text: { tsquery: 'zola:*', matches, outOf: 1e6 },
+          limit: 5,
+        });
       expect(await find(2)).toHaveLength(2);
       expect(await find(1e6)).toEqual(await find(2));
     }
@@ -203,11 +211,38 @@ describe('among neighbours', () => {
     expect(await names({ q: 'kadiatou' })).toEqual(['Kadiatou']);
   });
 
+  test('a card follows her portrait and her portfolio, and drops a hidden photo', async () => {
+    const provider = await market.provider({
+      displayName: 'Rokia',
+      profile: { addressText: 'Lille', skills: ['braids', 'locs'] },
+    });
+    const upload = async () => (await provider.uploadPhoto(await jpeg())).id;
+    const [portrait, braids, locs] = [await upload(), await upload(), await upload()];
+    await provider.updateMe({ photoId: portrait });
+    const item = await provider.addPortfolioItem({ photoId: braids, skill: 'braids' });
+    await provider.addPortfolioItem({ photoId: locs, skill: 'locs' });
+    await provider.movePortfolioItem({ id: item.id, position: 0 });
+    const photos = async (search: Search = {}) => {
+      const [card] = (await market.visitor.searchProviders({ q: 'rokia', ...search })).items;
+      return [card?.photo?.id, card?.cover?.id];
+    };
+    expect(await photos()).toEqual([portrait, braids]);
+    expect(await photos({ skill: 'locs' })).toEqual([portrait, locs]);
+    const { photo } = await market.visitor.getProvider({ id: provider.id });
+    expect(await market.visitor.getProviderCard({ id: provider.id })).toMatchObject({ photo });
+
+    await hidePhotos(market.scope, [portrait, locs]);
+    expect(await photos({ skill: 'locs' })).toEqual([undefined, braids]);
+    await provider.removePortfolioItem({ id: item.id });
+    expect(await photos()).toEqual([undefined, undefined]);
+  });
+
   const derivedTables = () =>
     Promise.all(
-      ['listings', 'listing_points', 'listing_words'].map(
+      ['listings', 'listing_cards', 'listing_points', 'listing_words'].map(
         async (table) =>
-          (await sql`select * from ${sql.table(table)} order by 1, 2`.execute(market.db)).rows,
+          (await sql`select kept::text from ${sql.table(table)} kept order by 1`.execute(market.db))
+            .rows,
       ),
     );
 

@@ -10,31 +10,28 @@ import type { Page } from '@tresse/contract/primitives';
 
 import { decodeCursor, encodeCursor } from '../../platform/db/paging';
 import type { Scope } from '../../platform/scope';
-import { cardsOf, type Card } from './cards';
-import { findListings, Position, type Listing, type ListingSearch } from './listings';
-import { withNextFree, type WithNextFree } from './next-free';
+import { cardOf, FOR_CARDS, nextFreeAt, type Card } from './cards';
+import { findListings } from './listings';
 import { readText } from './read-text';
+import { Position, type Find, type Listing, type ListingSearch } from './statement';
 
 /** How many diaries one request may open in search of someone free on a date. */
 const MAX_DIARIES = 2000;
 
 interface Found {
   listings: Listing[];
-  timed?: WithNextFree[];
   /** Where to go on from, if there may be more. */
   last: Position | undefined;
 }
-
-type Find = typeof findListings;
 
 /** Discover, on a way of finding listings. The benchmark compares the indexed one with a scan. */
 export const searchWith =
   (find: Find) =>
   async (scope: Scope, search: ProviderSearch): Promise<Page<Card>> => {
     const after = search.cursor === undefined ? undefined : decodeCursor(Position, search.cursor);
-    const { listings, timed, last } = await findPage(scope, { ...search, after }, find);
+    const { listings, last } = await findPage(scope, { ...search, ...FOR_CARDS, after }, find);
     return {
-      items: await cardsOf(scope, listings, search, timed),
+      items: listings.map((listing) => cardOf(listing, search, scope.now)),
       nextCursor: last ? encodeCursor({ chord: last.chord, rank: last.rank, id: last.id }) : null,
     };
   };
@@ -45,7 +42,8 @@ export async function listProviderPins(
   scope: Scope,
   filters: ProviderFilters,
 ): Promise<ProviderPins> {
-  const { listings, last } = await findPage(scope, { ...filters, limit: MAX_PINS }, findListings);
+  const search = { ...filters, limit: MAX_PINS, withFace: false, withDiary: !!filters.freeOn };
+  const { listings, last } = await findPage(scope, search, findListings);
   return { items: listings, complete: !last };
 }
 
@@ -73,17 +71,17 @@ async function findFree(
   const isBookableSomewhere = daysAway > -2 && daysAway < HORIZON_DAYS;
   if (!isBookableSomewhere) return { listings: [], last: undefined };
 
-  const free: WithNextFree<Listing & Position>[] = [];
+  const free: Listing[] = [];
   let { after } = search;
   let batch = Math.ceil(search.limit * 1.25);
   for (let opened = 0; opened < MAX_DIARIES && free.length <= search.limit; batch *= 2) {
     const limit = Math.min(batch, MAX_DIARIES - opened);
     const open = await find(scope, { ...search, after, limit });
-    free.push(...(await withNextFree(scope, open, search)).filter(({ nextFreeAt }) => nextFreeAt));
+    free.push(...open.filter((listing) => nextFreeAt(listing, search, scope.now)));
     opened += limit;
     after = open[limit - 1];
     if (!after) break;
   }
-  const timed = free.slice(0, search.limit);
-  return { listings: timed, timed, last: free.length > search.limit ? timed.at(-1) : after };
+  const listings = free.slice(0, search.limit);
+  return { listings, last: free.length > search.limit ? listings.at(-1) : after };
 }

@@ -6,6 +6,7 @@ import { copied, deleted, owned, type Treatment } from './treatment';
 
 /** Tables that say nothing of a person, or only follow another table by trigger or cascade. */
 export const OTHER_TABLES = [
+  'cardSources',
   'deletionRequests',
   'flags',
   'gazetteerVersion',
@@ -13,6 +14,7 @@ export const OTHER_TABLES = [
   'listedProviders',
   'listingPoints',
   'listingSources',
+  'listingCards',
   'listingWords',
   'listings',
   'placeAreas',
