@@ -71,6 +71,8 @@ export async function readUpload(
   maxBytes: number,
   tooLarge: ErrorCode = 'too_large',
 ): Promise<Upload> {
+  // The parser would wait for ever on a request that was abandoned before its turn came.
+  if (request.raw.destroyed) throw new Refusal('invalid');
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1, parts: 10 } });
     if (part?.fieldname === 'file') return { bytes: await part.toBuffer(), name: part.filename };
