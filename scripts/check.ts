@@ -15,8 +15,8 @@ if (unknown) {
 }
 
 const chosen = CHECKS.filter((check) => names.length === 0 || names.includes(check.name));
-const missing = await installMissing(chosen.flatMap((check) => check.needs ?? []));
-const blocked = chosen.filter((check) => check.needs && missing.includes(check.needs));
+const missing = await installMissing([...new Set(chosen.flatMap((check) => check.needs ?? []))]);
+const blocked = chosen.filter((check) => check.needs?.some((need) => missing.includes(need)));
 const queue = chosen.filter((check) => !blocked.includes(check));
 const passed: Check[] = [];
 const failed: Check[] = [];

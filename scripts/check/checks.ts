@@ -8,7 +8,7 @@ export interface Check {
   command: string;
   cwd?: string;
   env?: Record<string, string>;
-  needs?: Program;
+  needs?: Program[];
   /** The part of a passing check's output that is worth showing. */
   summary?: RegExp;
 }
@@ -24,7 +24,7 @@ export const CHECKS: Check[] = [
     name: 'journeys',
     // A journey spends part of its time waiting, so it takes two to keep a core busy.
     command: `playwright test --workers ${Math.max(2, workers)}`,
-    needs: CHROMIUM,
+    needs: [CHROMIUM],
     summary: /\d+ passed(?= \()/,
   },
   {
@@ -36,7 +36,13 @@ export const CHECKS: Check[] = [
   {
     name: 'server',
     command: `vitest run --maxWorkers ${workers}`,
-    needs: POSTGRESQL,
+    needs: [POSTGRESQL],
+    summary: /(?<=Tests +)\d.*/,
+  },
+  {
+    name: 'drills',
+    command: `vitest run --config drills/vitest.config.ts --maxWorkers ${Math.max(2, workers)}`,
+    needs: [CHROMIUM, POSTGRESQL],
     summary: /(?<=Tests +)\d.*/,
   },
   {

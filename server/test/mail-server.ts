@@ -40,6 +40,11 @@ export class MailServer {
     return new Promise((resolve) => this.#server.close(resolve));
   }
 
+  /** The code in the last mail to this address. */
+  codeFor(address: string): string {
+    return /\b\d{6}\b/.exec(this.mailsTo(address).at(-1)?.text ?? '')?.[0] ?? '';
+  }
+
   mailsTo(address: string): ParsedMail[] {
     return this.#received
       .filter(({ recipients }) => recipients.includes(address))
