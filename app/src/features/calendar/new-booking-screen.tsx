@@ -134,6 +134,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   return (
     <Screen
       {...frame}
+      width="form"
       footer={
         <>
           {start !== null && values.serviceId ? (

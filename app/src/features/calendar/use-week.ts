@@ -22,7 +22,7 @@ export function useWeek(monday: string): Week {
   const calendar = query.currentData;
 
   useEffect(() => {
-    if (calendar) for (const days of [7, -7]) prefetch(weekFrom(addDays(monday, days)));
+    if (calendar) for (const days of [7, -7]) void prefetch(weekFrom(addDays(monday, days)));
   }, [calendar, monday, prefetch]);
 
   const days = useMemo(

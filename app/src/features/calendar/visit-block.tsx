@@ -140,6 +140,6 @@ const useStyles = makeStyles(({ colors }) => ({
   price: { flexShrink: 0 },
   requested: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.surface },
   confirmed: { borderColor: colors.accent, backgroundColor: colors.accent },
-  completed: { borderColor: colors.accentSoft, backgroundColor: colors.accentSoft },
+  completed: { borderColor: colors.surface, backgroundColor: colors.accentSoft },
   no_show: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
 }));

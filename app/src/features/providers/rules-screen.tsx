@@ -69,7 +69,7 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
   const noticeChoices = [...new Set([...NOTICE_HOURS, rules.noticeHours])].sort((a, b) => a - b);
 
   return (
-    <Screen {...frame} footer={<SaveBar form={form} label={t`Save`} />}>
+    <Screen {...frame} width="form" footer={<SaveBar form={form} label={t`Save`} />}>
       <Text
         muted
       >{t`All of these are optional. They never change appointments already made.`}</Text>

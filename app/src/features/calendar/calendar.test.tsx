@@ -1,0 +1,136 @@
+import { aCalendar, aVisit } from '@test/calendar';
+import { refusal } from '@test/fake-server';
+import { anOwnProvider } from '@test/own-provider';
+import { aStylist } from '@test/people';
+import { renderRoutes } from '@test/render';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Service } from '@tresse/contract/services/schemas';
+
+import { CalendarScreen } from './calendar-screen';
+import { planDay, rulerOf, startAtTap } from './day-plan';
+import { fitOf } from './fit';
+import { NewBookingScreen } from './new-booking-screen';
+
+const id = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
+const morning = aVisit('2027-03-08T09:00:00.000Z', '2027-03-08T11:00:00.000Z', {
+  clientName: 'Nadia Sy',
+  blockedUntil: '2027-03-08T11:15:00.000Z',
+});
+
+describe('a day’s column', () => {
+  test.each([
+    ['Europe/Paris', '2027-03-28', '2027-03-28T00:30Z', '01:30', 90],
+    ['Europe/Paris', '2027-03-28', '2027-03-28T08:00Z', '10:00', 600],
+    ['Europe/Paris', '2027-10-31', '2027-10-31T00:30Z', 'the first 02:30', 135],
+    ['Europe/Paris', '2027-10-31', '2027-10-31T01:30Z', 'the second 02:30', 165],
+    ['Europe/Paris', '2027-10-31', '2027-10-31T09:00Z', '10:00', 600],
+    ['Europe/Paris', '2027-10-31', '2027-11-01T02:00Z', 'the next day', 1440],
+    ['America/Santiago', '2027-09-05', '2027-09-05T04:00Z', 'a day that starts at 01:00', 60],
+    ['America/Santiago', '2027-04-03', '2027-04-04T03:30Z', 'the second 23:30', 1425],
+    ['Australia/Lord_Howe', '2027-10-03', '2027-10-02T23:00Z', '10:00', 600],
+  ])('in %s on %s places %s, %s, at minute %i', (zone, date, instant, _clock, minute) => {
+    expect(rulerOf(date, zone).minuteOf(Date.parse(instant))).toBe(minute);
+  });
+
+  test('a tap takes its half hour, but never starts inside a pause', () => {
+    const day = planDay(aCalendar({ bookings: [morning] }), '2027-03-08');
+    expect([590, 725, 740, 1440].map((minute) => startAtTap(day, minute))).toEqual([
+      570, 735, 735, 1410,
+    ]);
+  });
+
+  test('a visit over midnight is within her hours only if both days are open', () => {
+    const night = [Date.parse('2027-03-08T22:00Z'), Date.parse('2027-03-09T00:00Z')] as const;
+    const hours = [{ weekday: 1, start: '20:00', end: '24:00' }];
+    const extraHours = [{ id: id(1), date: '2027-03-09', start: '00:00', end: '01:00' }];
+    expect(fitOf(aCalendar({ hours }), ...night).kind).toBe('outside_hours');
+    expect(fitOf(aCalendar({ hours, extraHours }), ...night).kind).toBe('free');
+  });
+});
+
+const knotless: Service = {
+  id: id(2),
+  name: 'Knotless',
+  skill: 'braids',
+  priceCents: 6000,
+  durationMin: 240,
+  variants: [{ id: id(3), row: 'Small', column: 'Waist', priceCents: 9000, durationMin: 300 }],
+  addOns: [],
+  description: '',
+  hair: 'none',
+  hairPacks: null,
+  preparation: '',
+  redoAfterWeeks: null,
+  active: true,
+};
+const provider = anOwnProvider();
+
+const open = (url: string, answers = {}) =>
+  renderRoutes(
+    { calendar: CalendarScreen, 'studio/new-booking': NewBookingScreen },
+    {
+      as: aStylist(),
+      url,
+      answers: {
+        getOwnProvider: { ...provider, rules: { ...provider.rules, homeVisitFeeCents: 1000 } },
+        listServices: { items: [knotless] },
+        getCalendar: aCalendar({ bookings: [morning] }),
+        ...answers,
+      },
+    },
+  );
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a week that fails to load is never shown as free', async () => {
+  const { server } = await open('/calendar?date=nonsense', {
+    getCalendar: ({ from }: { from: string }) =>
+      from === '2027-03-08' ? aCalendar({ bookings: [morning] }) : refusal('unavailable'),
+  });
+  expect(await screen.findByLabelText(/^Nadia Sy, Mon 8 Mar, 10:00 – 12:00/)).toBeVisible();
+
+  await press('Next week');
+  expect(await screen.findByText('Could not load your calendar')).toBeVisible();
+  expect(screen.queryByText('Nothing booked')).toBeNull();
+
+  server.answer({ getCalendar: aCalendar() });
+  await press('Try again');
+  expect(await screen.findByText('Nothing booked')).toBeVisible();
+});
+
+test('a tap on a free time opens a new appointment at that time', async () => {
+  const { url } = await open('/calendar?view=day');
+  const free = await screen.findByTestId('free-2027-03-08');
+  fireEvent(free, 'responderRelease', { nativeEvent: { locationY: 0 } });
+  await press(/Add an appointment/);
+  await waitFor(() => expect(url()).toBe('/studio/new-booking?date=2027-03-08&time=00%3A00'));
+});
+
+test('an entered visit takes its quote, and a second try keeps its id', async () => {
+  const { server, url } = await open(
+    `/studio/new-booking?date=2027-03-28&time=10:00&bookEntryId=${id(4)}`,
+    { enterBooking: refusal('internal') },
+  );
+  await press('Add to my calendar');
+  expect(await screen.findByText(/Some details aren’t valid/)).toBeVisible();
+  expect(server.received('enterBooking')).toEqual([]);
+
+  await press(/^Option,/);
+  await press(/Small, Waist/, 'radio');
+  await press('Home visit', 'radio');
+  expect(screen.getByText('Sun 28 Mar, 10:00 – 15:00')).toBeVisible();
+  await press('Add to my calendar');
+  expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+
+  server.answer({ enterBooking: morning });
+  await press('Add to my calendar');
+  await waitFor(() => expect(url()).toBe('/calendar?date=2027-03-08'));
+  const [first, second] = server.received('enterBooking');
+  expect(second).toEqual(first);
+  expect(first).toMatchObject({
+    startAt: '2027-03-28T08:00:00.000Z',
+    variantId: id(3),
+    priceCents: 10_000,
+    durationMin: 300,
+  });
+});
