@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
 import { aStylist } from '@test/people';
-import { renderScreen } from '@test/render';
+import { pass, renderScreen } from '@test/render';
 import { type BookEntry, MAX_IMPORT_BYTES } from '@tresse/contract/clients/schemas';
 import { Linking } from 'react-native';
 
@@ -32,6 +32,7 @@ const nothing = { items: [], nextCursor: null };
 
 async function press(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await pass(0);
 }
 
 test('someone who is not in the book is added from the picker, through a refused number', async () => {

@@ -37,7 +37,6 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       onSaved?.(saved);
     },
   });
-  const close = form.guarded(onClose);
 
   return (
     <FormSheet
