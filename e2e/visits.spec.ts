@@ -8,7 +8,7 @@ import { test } from './support/test';
 
 const THURSDAY_AT_TEN = '2035-03-08T09:00:00.000Z';
 
-test('a request arrives on an open screen, and is declined with a reason', async ({
+test('a request arrives on an open screen, and is declined with a reason or withdrawn', async ({
   make,
   open,
 }) => {
@@ -29,6 +29,11 @@ test('a request arrives on an open screen, and is declined with a reason', async
 
   const page = await open(client, `/bookings/${id}`);
   await expect(page.getByText('Away that day')).toBeVisible();
+
+  await page.goto(`/bookings/${(await make.request(client, stylist)).id}`);
+  await press(page, 'Withdraw the request');
+  await press(page.getByRole('dialog'), 'Withdraw the request');
+  await expect(page.getByText('Request withdrawn')).toBeVisible();
 });
 
 test('a move is refused, proposed again and accepted, then saved to a calendar', async ({
@@ -67,6 +72,19 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   const saving = page.waitForEvent('download');
   await press(page, 'Add to calendar');
   expect(await readFile(await (await saving).path(), 'utf8')).toContain('DTSTART:20350308T180000Z');
+});
+
+test('the reminder’s link survives signing in', async ({ make, page, server }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const { id } = await make.booking(client, stylist);
+  await page.goto(`/bookings/${id}?do=cancel`);
+  await press(page, 'Sign in');
+  await page.getByLabel('Email address').fill(client.email);
+  await press(page, 'Send me a code');
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await page.goto(server.signInMail(client.email).link);
+  await press(page, 'Sign me in');
+  await expect(page.getByRole('dialog', { name: 'Cancel the appointment' })).toBeVisible();
 });
 
 test.describe('as time passes', () => {
@@ -108,5 +126,19 @@ test.describe('as time passes', () => {
     await press(studio, 'Save');
     await expect(page.getByText('Amount corrected · €60')).toBeVisible();
     expect(await stylist.getDashboard()).toMatchObject({ monthRevenueCents: 6000 });
+  });
+
+  test('a no-show is marked, then disputed', async ({ make, open, clock }) => {
+    const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+    const { id, endAt } = await make.booking(client, stylist);
+    await clock.set(endAt);
+    const path = `/bookings/${id}`;
+    const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
+    await press(studio, 'The client did not come');
+    await press(studio, 'Mark as a no-show');
+    await press(page, 'Dispute the no-show');
+    await page.getByLabel('What happened?').fill('I was there at ten.');
+    await press(page, 'Send the dispute');
+    await expect(studio.getByText('This no-show is disputed.')).toBeVisible();
   });
 });
