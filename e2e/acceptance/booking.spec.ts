@@ -9,6 +9,13 @@ const follow = (page: Page, name: string | RegExp) => page.getByRole('link', { n
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const MONDAYS = [{ weekday: 1, start: '09:00', end: '17:00' }];
 
+async function askForMail(page: Page, email: string) {
+  await page.goto('/sign-in');
+  await page.getByLabel('Email address').fill(email);
+  await press(page, 'Send me a code');
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+}
+
 test.describe('on an empty marketplace', () => {
   test.use({ ownServer: true });
 
@@ -18,10 +25,7 @@ test.describe('on an empty marketplace', () => {
     server,
   }) => {
     const email = make.email();
-    await page.goto('/sign-in');
-    await page.getByLabel('Email address').fill(email);
-    await press(page, 'Send me a code');
-    await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+    await askForMail(page, email);
     await page.goto(server.signInMail(email).link);
     await press(page, 'Sign me in');
     await page.getByRole('radio').first().click();
@@ -37,10 +41,7 @@ test.describe('on an empty marketplace', () => {
     server,
   }) => {
     const email = make.email();
-    await page.goto('/sign-in');
-    await page.getByLabel('Email address').fill(email);
-    await press(page, 'Send me a code');
-    await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+    await askForMail(page, email);
     await page.getByRole('textbox').fill(server.codeFor(email));
     await page.getByRole('radio', { name: /I’m a stylist/ }).click();
     await field(page, 'Your name').fill('Fatou Sow');
