@@ -37,8 +37,6 @@ interface DayColumnProps extends Presses {
   nowMinute: number | undefined;
 }
 
-const NO_VISITS: Visit[] = [];
-
 const boxAt = ({ from, until }: Stretch, minuteHeight: number) => ({
   top: from * minuteHeight + 1,
   height: (until - from) * minuteHeight - 1,
@@ -50,7 +48,7 @@ export function DayColumn(props: DayColumnProps): ReactNode {
   const styles = useStyles();
   const boxOf = (stretch: Stretch) => boxAt(stretch, minuteHeight);
   // Drawn at once, a full week of visits would freeze the turn of the page.
-  const visits = useDeferredValue(day.visits, NO_VISITS);
+  const visits = useDeferredValue(day.visits);
 
   return (
     <View role="group" aria-label={format.date(day.date, 'long')} style={styles.column}>
