@@ -11,7 +11,7 @@ import { shipped } from '../../../platform/shipped';
 import { findOwnProvider } from '../../providers/lock';
 import { changeBook, requireRoomFor } from '../edit';
 import { named } from '../names';
-import type { Entry } from './book-index';
+import type { Entry } from './matcher';
 import type { Outcome, Task } from './contacts.worker';
 import { Plan } from './plan';
 
@@ -40,7 +40,7 @@ export async function importClients(call: Call, bytes: Uint8Array): Promise<Impo
       .orderBy('id')
       .execute();
     const plan = new Plan(countryCode);
-    await inBatches(book, (entries) => entries.forEach((entry) => plan.index.add(entry)));
+    await inBatches(book, (entries) => entries.forEach((entry) => plan.matcher.add(entry)));
     await inBatches(read.people, (people) => people.forEach((person) => plan.place(person)));
     requireRoomFor(book.length + plan.added.size);
     await inBatches([...plan.added, ...plan.completed], (entries) => write(call, entries));

@@ -8,14 +8,14 @@ import {
 } from '@tresse/contract/clients/schemas';
 
 import { showPhone } from '../phones';
-import { BookIndex, type Entry } from './book-index';
+import { Matcher, type Entry } from './matcher';
 import type { Person } from './person';
 
 type Result = 'added' | 'completed' | RowRemark;
 
 /** What an import will do to a book, worked out one person at a time. It never replaces a value. */
 export class Plan {
-  readonly index = new BookIndex();
+  readonly matcher = new Matcher();
   readonly added = new Set<Entry>();
   readonly completed = new Set<Entry>();
   private readonly tallies = new Map<Result, ImportReport['added']>();
@@ -26,12 +26,12 @@ export class Plan {
     if (!person.name) return this.count('no_name', person);
     const [phone = null] = person.phones;
     const [email = null] = person.emails;
-    const known = this.index.find(person);
+    const known = this.matcher.find(person);
 
     if (!known) {
       const entry = { id: randomUUID(), name: person.name, phone, email, notes: person.notes };
       this.added.add(entry);
-      this.index.add(entry);
+      this.matcher.add(entry);
       return this.countKept('added', person);
     }
     const isRepeat = this.added.has(known);
@@ -41,7 +41,7 @@ export class Plan {
     known.phone ??= phone;
     known.email ??= email;
     known.notes ||= person.notes;
-    this.index.add(known);
+    this.matcher.add(known);
     if (!isRepeat) this.completed.add(known);
     this.countKept(isRepeat ? 'repeated_in_file' : 'completed', person);
   }

@@ -13,7 +13,7 @@ export interface Entry {
 const MAX_SHARING = 20;
 
 /** Finds the entry that a person from a file already has. */
-export class BookIndex {
+export class Matcher {
   private readonly byContact = new Map<string, Entry[]>();
   private readonly byName = new Map<string, Entry>();
   private readonly exactly = new Map<string, Entry>();
