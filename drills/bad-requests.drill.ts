@@ -13,6 +13,7 @@ import { Dice, report, sized, Tally } from './support/run';
 import { send } from './support/send';
 import { buildWorld, type World } from './support/world';
 
+const NO_ANSWER = 599;
 const HEAP_MB = 192;
 const WORLDS = sized(1, 10);
 /** In each world, shared among the endpoints by how many fields they have. */
@@ -39,16 +40,16 @@ async function badRequest(call: Call, world: World, dice: Dice) {
   const caller = FINAL.includes(call.name)
     ? await world.site.client()
     : dice.pick(call.callersIn(world));
-  const outcome = await send(caller, endpoint, input, extras).catch((error: Error) => ({
-    // A server may hang up on a body that it has refused before it has all been sent.
-    status: error.name === 'TimeoutError' || !hasBrokenBody ? 599 : 413,
-    body: inspect(error),
+  // A server may hang up on a request that it refuses for its size before it has all been sent.
+  const mayBeHuge = hasBrokenBody || JSON.stringify(input).length > 3000;
+  const { status } = await send(caller, endpoint, input, extras).catch((error: Error) => ({
+    status: mayBeHuge && error.name !== 'TimeoutError' ? 413 : NO_ANSWER,
   }));
   const shown = inspect(
     { input, ...extras },
     { maxStringLength: 60, maxArrayLength: 3, depth: 4, breakLength: Infinity },
   );
-  return { ...outcome, shown };
+  return { status, shown: shown.slice(0, 1000) };
 }
 
 test('no bad request gets a 500, hangs, or exhausts the memory', async () => {

@@ -32,7 +32,7 @@ export async function send(
     return inUrl(input[name]);
   });
   const query = Object.entries(takesQuery(endpoint) ? rest : {}).flatMap(([name, value]) =>
-    [value ?? []].flat().map((entry) => `${name}=${inUrl(entry)}`),
+    [value ?? []].flat().map((entry) => `${inUrl(name)}=${inUrl(entry)}`),
   );
   const form = new FormData();
   if (file) form.set('file', new Blob([new Uint8Array(file)]));
