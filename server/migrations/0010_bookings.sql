@@ -59,11 +59,13 @@ create table bookings (
     provider_id with =, tstzrange(blocked_from, blocked_until) with &&
   ) where (status in ('requested', 'confirmed', 'completed', 'no_show'))
 );
-create index bookings_by_provider on bookings (provider_id, start_at, id);
+create index bookings_by_provider on bookings (provider_id, start_at, id)
+  include (status, deadline_at, blocked_from, blocked_until);
 create index bookings_by_client on bookings (client_id, start_at, id) where client_id is not null;
 create index bookings_by_pair on bookings (provider_id, client_id, start_at) where client_id is not null;
 create index bookings_by_book_entry on bookings (book_entry_id, start_at) where book_entry_id is not null;
-create index bookings_open_by_provider on bookings (provider_id, deadline_at) where deadline_at is not null;
+create index bookings_open_by_provider on bookings (provider_id, start_at, id, deadline_at)
+  where deadline_at is not null;
 create index bookings_by_deadline on bookings (deadline_at) where deadline_at is not null;
 create index bookings_with_street on bookings (end_at) where address_text is not null;
 

@@ -39,7 +39,7 @@ export const curationEndpoints = {
   countWaiting: {
     ...look,
     path: '/curation/waiting',
-    summary: 'How many applications and cases await a curator',
+    summary: 'How many applications and cases await a curator, up to 100 of each',
     output: v.object({ applications: v.number(), cases: v.number() }),
   },
   listApplications: {

@@ -1,8 +1,9 @@
 import { deadlineOf } from '@tresse/contract/bookings/lifecycle';
 import { MINUTE } from '@tresse/contract/durations';
 import { variantName, type Quote } from '@tresse/contract/services/quote';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
+import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { heldSpan } from '../availability/diary';
@@ -38,26 +39,45 @@ interface NewBooking {
 export async function insertBooking(scope: Scope, draft: NewBooking): Promise<void> {
   const { actor, tells } = BEGINNINGS[draft.beginning];
   const row = rowOf(draft, scope.now);
-  const inserted = await scope.db
-    .with('booked', (db) =>
-      db
-        .insertInto('bookings')
-        .values(row)
-        // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('id'),
-    )
-    .insertInto('bookingEvents')
-    .columns(['bookingId', 'at', 'actor', 'kind'])
-    .expression(sql`select id, ${scope.now}, ${actor}, ${draft.beginning} from booked`)
-    .returning('bookingId')
-    .executeTakeFirst();
+  insertRow ??= prepareInsert(row);
+  const [inserted] = await insertRow(scope.db, { ...row, actor, beginning: draft.beginning });
   if (!inserted)
     throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
 
-  await planAhead(scope, row);
+  const { providerId, clientId, bookEntryId } = row;
+  const isNewClient = clientId !== null && bookEntryId === null;
+  await planAhead(
+    scope,
+    row,
+    isNewClient ? [{ name: 'clients.file', payload: { providerId, clientId } }] : [],
+  );
   // A visit entered after the fact is no news to the client.
   await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
+}
+
+type Row = ReturnType<typeof rowOf>;
+
+let insertRow: ReturnType<typeof prepareInsert> | undefined;
+
+/** Every row has the same columns, so the first one can name them. */
+function prepareInsert(first: Row) {
+  return prepared((db, param: Param<Row & { actor: string; beginning: string }>) => {
+    const columns = Object.keys(first) as (keyof Row)[];
+    const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
+    return db
+      .with('booked', (db) =>
+        db
+          .insertInto('bookings')
+          .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
+          // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
+          .onConflict((conflict) => conflict.doNothing())
+          .returning(['id', 'createdAt']),
+      )
+      .insertInto('bookingEvents')
+      .columns(['bookingId', 'at', 'actor', 'kind'])
+      .expression(sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`)
+      .returning('bookingId');
+  });
 }
 
 export async function bookingExists({ db }: Scope, id: string): Promise<boolean> {

@@ -1,10 +1,25 @@
 import { lapseOf } from '@tresse/contract/bookings/lifecycle';
 
+import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
 import { lockProvider, type ProviderRow } from '../providers/lock';
 import { applyStep } from './step';
 import { belongsTo, storedBookings, type StoredBooking } from './stored';
+
+const selectOverdue = prepared((db, param: Param<{ providerId: string; now: Date }>) =>
+  storedBookings(db)
+    .where('providerId', '=', param('providerId'))
+    .where('deadlineAt', '<=', param('now')),
+);
+
+const selectLockedAccount = prepared((db, param: Param<{ userId: string }>) =>
+  db
+    .selectFrom('users')
+    .select(['suspendedAt', 'deletedAt'])
+    .where('id', '=', param('userId'))
+    .forNoKeyUpdate(),
+);
 
 /**
  * Every write to a provider's bookings starts here, inside a transaction: they then happen one at a
@@ -12,10 +27,7 @@ import { belongsTo, storedBookings, type StoredBooking } from './stored';
  */
 export async function lockDiary(scope: Scope, providerId: string): Promise<ProviderRow> {
   const provider = await lockProvider(scope, providerId);
-  const overdue = await storedBookings(scope.db)
-    .where('providerId', '=', providerId)
-    .where('deadlineAt', '<=', scope.now)
-    .execute();
+  const overdue = await selectOverdue(scope.db, { providerId, now: scope.now });
   for (const booking of overdue) {
     const lapse = lapseOf(booking, scope.now);
     if (lapse) await applyStep(scope, booking, 'system', lapse.step, { at: lapse.at });
@@ -47,11 +59,8 @@ export async function lockBooking(
  * Keeps an account's bookings with different providers in single file. Take it before any diary, or
  * two transactions could wait for each other.
  */
-export function lockAccount({ db }: Scope, userId: string) {
-  return db
-    .selectFrom('users')
-    .select(['suspendedAt', 'deletedAt'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(notFound);
+export async function lockAccount({ db }: Scope, userId: string) {
+  const [account] = await selectLockedAccount(db, { userId });
+  if (!account) throw notFound();
+  return account;
 }

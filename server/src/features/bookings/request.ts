@@ -5,7 +5,6 @@ import type * as v from 'valibot';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import { readFlags } from '../../platform/flags';
-import { enqueue } from '../../platform/jobs/queue';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { attachPhotos } from '../photos/audience';
@@ -60,9 +59,6 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
       startAt,
       home,
     });
-    if (!standing.bookEntryId) {
-      await enqueue(call, 'clients.file', { providerId, clientId: call.caller.id });
-    }
     return findBooking(call, id);
   });
 }

@@ -3,7 +3,7 @@ import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 
 import type { Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
-import { notify } from '../notifications/notify';
+import { BOOKING_TOPICS, notify } from '../notifications/notify';
 import type { StoredBooking } from './stored';
 
 /** Notifies the side that did not act, and refreshes the open screens of both. */
@@ -14,6 +14,6 @@ export async function tell(
   kind: NotificationKind | undefined,
 ): Promise<void> {
   const [reader, other] = actor === 'client' ? [providerId, clientId] : [clientId, providerId];
-  if (kind && reader) await notify(scope, { userId: reader, kind, bookingId: id });
-  await announce(scope, kind ? [other] : [reader, other], ['bookings', 'availability', 'clients']);
+  if (kind && reader) await notify(scope, { userId: reader, kind, bookingId: id }, other);
+  else await announce(scope, [reader, other], BOOKING_TOPICS);
 }

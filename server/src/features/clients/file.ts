@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
+import { prepared, type Param } from '../../platform/db/prepared';
 import { inTransaction, type Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { fileBookings } from '../bookings/file';
@@ -11,17 +14,49 @@ interface Pair {
   clientId: string;
 }
 
+/**
+ * Locked, so that an account being deleted leaves no name behind. The commit need not wait for the
+ * disk, and hold up bookings meanwhile: if a crash loses it, the job's end is lost too and it runs again.
+ */
+const lockAccounts = prepared((db, param: Param<Pair>) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'email'])
+    .select(sql`set_config('synchronous_commit', 'off', true)`.as('setting'))
+    .where('id', 'in', [param('clientId'), param('providerId')])
+    .where('deletedAt', 'is', null)
+    .forShare(),
+);
+
+const selectKnown = prepared((db, param: Param<Pair & { email: string }>) =>
+  db
+    .selectFrom('bookEntries')
+    .select(['id', 'name', 'userId'])
+    .where('providerId', '=', param('providerId'))
+    .where((eb) =>
+      eb('userId', '=', param('clientId')).or(
+        eb('email', '=', param('email')).and('userId', 'is', null),
+      ),
+    ),
+);
+
+const insertEntry = prepared(
+  (db, param: Param<Pair & ReturnType<typeof named> & { id: string; now: Date }>) =>
+    db.insertInto('bookEntries').values({
+      id: param('id'),
+      providerId: param('providerId'),
+      userId: param('clientId'),
+      origin: 'booking',
+      name: param('name'),
+      nameKey: param('nameKey'),
+      createdAt: param('now'),
+    }),
+);
+
 /** Gives someone who has booked through the marketplace an entry in that provider's book. */
 export function fileClient(scope: Scope, pair: Pair): Promise<void> {
   return inTransaction(scope, async (scope) => {
-    // Locked, so that an account being deleted leaves no name behind.
-    const accounts = await scope.db
-      .selectFrom('users')
-      .select(['id', 'displayName', 'email'])
-      .where('id', 'in', [pair.clientId, pair.providerId])
-      .where('deletedAt', 'is', null)
-      .forShare()
-      .execute();
+    const accounts = await lockAccounts(scope.db, pair);
     const { displayName: name, email } = accounts.find(({ id }) => id === pair.clientId) ?? {};
     if (accounts.length < 2 || !name || !email) return;
 
@@ -33,15 +68,11 @@ export function fileClient(scope: Scope, pair: Pair): Promise<void> {
 
 async function entryFor(
   { db, now }: Scope,
-  { providerId, clientId: userId }: Pair,
+  pair: Pair,
   { name, email }: { name: string; email: string },
 ): Promise<string> {
-  const known = await db
-    .selectFrom('bookEntries')
-    .select(['id', 'name', 'userId'])
-    .where('providerId', '=', providerId)
-    .where((eb) => eb('userId', '=', userId).or(eb.and({ email }).and('userId', 'is', null)))
-    .execute();
+  const userId = pair.clientId;
+  const known = await selectKnown(db, { ...pair, email });
   const linked = known.find((entry) => entry.userId === userId);
   if (linked) return linked.id;
 
@@ -52,9 +83,6 @@ async function entryFor(
     return hers.id;
   }
   const id = randomUUID();
-  await db
-    .insertInto('bookEntries')
-    .values({ id, providerId, userId, origin: 'booking', ...named(name), createdAt: now })
-    .execute();
+  await insertEntry(db, { ...pair, ...named(name), id, now });
   return id;
 }

@@ -1,4 +1,5 @@
 import type { Case, CaseDetail, CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
+import { MAX_UNREAD_COUNT } from '@tresse/contract/notifications/schemas';
 import type { Page } from '@tresse/contract/primitives';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -78,11 +79,14 @@ export async function getCase(
 }
 
 export function countWaiting({ db }: Call): Promise<{ applications: number; cases: number }> {
-  const count = sql<number>`count(*)::int`.as('count');
+  const upToMax = (rows: RawBuilder<unknown>) =>
+    sql<number>`(select count(*)::int from ${rows} waiting)`;
+  const applications = pendingApplications(db).select('userId').orderBy('appliedAt');
+  const cases = openReports(db).where(IS_FIRST).select('id').orderBy('createdAt');
   return db
     .selectNoFrom([
-      pendingApplications(db).select(count).$asScalar().$notNull().as('applications'),
-      openReports(db).where(IS_FIRST).select(count).$asScalar().$notNull().as('cases'),
+      upToMax(sql`${applications.limit(MAX_UNREAD_COUNT)}`).as('applications'),
+      upToMax(sql`${cases.limit(MAX_UNREAD_COUNT)}`).as('cases'),
     ])
     .executeTakeFirstOrThrow();
 }
