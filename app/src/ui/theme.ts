@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useDeviceIsDark } from './device-scheme';
 import { type Colors, palettes } from './tokens';
 
 export type Scheme = keyof typeof palettes;
@@ -19,7 +20,7 @@ const themes: Record<Scheme, Theme> = {
 export const FixedScheme = createContext<Scheme | null>(null);
 
 export function useTheme(): Theme {
-  const device = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const device = useDeviceIsDark() ? 'dark' : 'light';
   return themes[use(FixedScheme) ?? device];
 }
 

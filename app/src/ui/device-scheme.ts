@@ -1,0 +1,3 @@
+import { useColorScheme } from 'react-native';
+
+export const useDeviceIsDark = (): boolean => useColorScheme() === 'dark';

@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+
+// With react-native-web's hook each component keeps a copy of its own, and a switch while some are
+// mounting leaves the page half light and half dark. Here there is one value, set by the event alone.
+const query = matchMedia('(prefers-color-scheme: dark)');
+let isDark = query.matches;
+query.addEventListener('change', ({ matches }) => (isDark = matches));
+
+function subscribe(listener: () => void): () => void {
+  query.addEventListener('change', listener);
+  return () => query.removeEventListener('change', listener);
+}
+
+export const useDeviceIsDark = (): boolean => useSyncExternalStore(subscribe, () => isDark);
