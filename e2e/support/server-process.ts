@@ -71,3 +71,11 @@ export class ServerProcess {
     await once(this.child, 'exit');
   }
 }
+
+/** The last one that the local mailer printed for this address. */
+export function signInMailIn(output: string, email: string): { code: string; link: string } {
+  const [, ...mails] = output.split(`sign-in code for ${email}: `);
+  const [, code, link] = /^(\d{6})[^]*?(http\S+)/.exec(mails.at(-1) ?? '') ?? [];
+  if (!code || !link) throw new Error(`No sign-in mail was sent to ${email}.`);
+  return { code, link };
+}

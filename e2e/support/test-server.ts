@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { Site } from '../../server/test/people';
-import { ServerProcess } from './server-process';
+import { ServerProcess, signInMailIn } from './server-process';
 
 /** Every server starts on this Monday at 08:00 in Paris, so no test depends on the day it runs. */
 export const START = new Date('2035-03-05T08:00:00+01:00');
@@ -69,10 +69,7 @@ export class TestServer implements Site {
 
   /** The last sign-in mail to this address. In a browser, first wait for the code's screen. */
   signInMail(email: string): { code: string; link: string } {
-    const [, ...mails] = this.output.split(`sign-in code for ${email}: `);
-    const [, code, link] = /^(\d{6})[^]*?(http\S+)/.exec(mails.at(-1) ?? '') ?? [];
-    if (!code || !link) throw new Error(`No sign-in mail was sent to ${email}.`);
-    return { code, link };
+    return signInMailIn(this.output, email);
   }
 
   codeFor(email: string): string {
