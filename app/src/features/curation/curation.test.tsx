@@ -83,7 +83,8 @@ test('a case shows what was reported, and offers the outcomes that the server al
     as: aCurator(),
     answers: { listCases: pageOf(found), getCase: found, decideCase: null },
   });
-  await press(/Reported review.*Deleted account.*2 reports/);
+  expect(await screen.findByText('2 reports')).toBeVisible();
+  await press(/Deleted account/);
   for (const words of ['Awful.', 'Never come back.', 'Rude.', 'Hide the reply only']) {
     expect(await screen.findByText(words)).toBeVisible();
   }
