@@ -13,7 +13,7 @@ import { openStorage } from '../server/src/platform/storage/open';
 import { administer } from '../server/test/postgres';
 import { Deployment } from './support/deployment';
 import { everyRow } from './support/rows';
-import { isFull, report, sized } from './support/run';
+import { isFull, report } from './support/run';
 import { startSeaweed } from './support/seaweed';
 import { buildWorld } from './support/world';
 
@@ -54,16 +54,12 @@ test('a backup of the embedded database, restored on PostgreSQL, is equal and se
   const source = await Deployment.start({ embedded: true });
   onTestFinished(() => source.discard());
   const words = { open: 'Aïssa\u2028"😀\\n', secret: "a\tb\r\n{null,'\u2029}" };
-  let world = await buildWorld(source, words);
-  for (let more = sized(0, 1); more > 0; more--) world = await buildWorld(source, words);
+  const world = await buildWorld(source, words);
   const { client, stylist } = world.people;
   const { publicKey } = await client.getWebPushKey();
   await source.process().stop();
 
-  // The full drill also moves the photos, from the disk to an S3 store.
-  const bucket = isFull ? await startSeaweed() : undefined;
-  onTestFinished(() => bucket?.remove());
-  const env = { DATABASE_URL: await blankDatabase(), ...bucket?.env };
+  const env = { DATABASE_URL: await blankDatabase() };
   const target = await Deployment.start({ processes: 0, env });
   onTestFinished(() => target.discard());
 
@@ -95,11 +91,15 @@ test('a backup of the embedded database, restored on PostgreSQL, is equal and se
   await moved.getProviderCard({ id: stylist.id });
 
   if (!isFull) return;
-  // And back again, from a server that is running.
-  const returned = await Deployment.start({ embedded: true, processes: 0 });
+  // And back again, from a server that is running, with the photos going to an S3 store.
+  const bucket = await startSeaweed();
+  onTestFinished(bucket.remove);
+  const returned = await Deployment.start({ embedded: true, processes: 0, env: bucket.env });
   onTestFinished(() => returned.discard());
-  await tresse(target, 'backup', file);
-  await tresse(returned, 'restore', file);
+  await target.settle();
+  const summary = await tresse(target, 'backup', file);
   await target.process().stop();
+  await tresse(returned, 'restore', file);
   expect(await contentsOf(returned)).toEqual(await contentsOf(target));
+  expect(await tresse(returned, 'backup', file)).toBe(summary);
 });

@@ -194,6 +194,8 @@ test.runIf(isFull)('processes share photos through SeaweedFS, which goes away to
   onTestFinished(() => cable.remove());
   const shared = await Deployment.start({ env: { ...bucket.env, S3_URL: cable.url } });
   onTestFinished(() => shared.discard());
+  // The store refuses a signature from another day.
+  await shared.setTime(Date.now());
   shared.env.DATA_DIR += '-of-another-machine';
   await shared.launch(1);
 

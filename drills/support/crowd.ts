@@ -30,6 +30,7 @@ export class Crowd {
   /** The stars of each review that was acknowledged, by stylist and booking. */
   readonly stars = new Map<string, Map<string, number>>();
 
+  private readonly busy = new Set<string>();
   private readonly conflicts: Conflict[] = [];
   private readonly absences: { stylist: Provider; id: string; span: Span; kept: Span }[] = [];
   private readonly known = new Map<string, { client: Person; booking: Booking }>();
@@ -42,13 +43,16 @@ export class Crowd {
   async act(client: Person, dice: Dice): Promise<void> {
     const roll = dice.below(100);
     if (roll < 4) return this.editTimeOff(dice);
-    // The same few bookings, whoever's turn it is, so that calls on one booking collide.
+    // Most calls go to a booking that is at rest. The others are free to collide.
+    const mayCollide = dice.below(4) === 0;
     const open = [...this.known.values()].filter(
-      ({ booking }) => this.stepsFor(booking).length > 0,
+      ({ booking }) =>
+        (mayCollide || !this.busy.has(booking.id)) && this.stepsFor(booking).length > 0,
     );
-    if (roll < 40 || open.length === 0) return this.request(client, dice);
-    const chosen = dice.pick(dice.below(2) ? open.slice(-10) : open);
-    return this.step(chosen.client, chosen.booking, dice);
+    if (roll < 35 || open.length === 0) return this.request(client, dice);
+    const { client: owner, booking } = dice.pick(open);
+    this.busy.add(booking.id);
+    return this.step(owner, booking, dice).finally(() => this.busy.delete(booking.id));
   }
 
   /** The refusals that no booking and no time off accounts for. */

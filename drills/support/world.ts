@@ -25,8 +25,9 @@ export async function buildWorld(site: Deployment, { open, secret }: Words) {
     newProvider(site, { displayName: open, profile: { addressText: inParis(secret) } });
   const option = { priceCents: 1000, durationMin: 30 };
 
-  const [curator, client, bystander, applicant, secondApplicant, stylist] = await Promise.all([
-    site.curator(),
+  const curator = await site.curator();
+  await curator.switchFlag({ name: 'mobileMode', enabled: true });
+  const [client, bystander, applicant, secondApplicant, stylist] = await Promise.all([
     site.client({ displayName: open, addressText: inParis(secret) }),
     site.client({ displayName: open }),
     apply(),
@@ -42,7 +43,7 @@ export async function buildWorld(site: Deployment, { open, secret }: Words) {
       },
     }),
   ]);
-  await curator.switchFlag({ name: 'mobileMode', enabled: true });
+
   const serviceId = stylist.service.id;
   const spare = await stylist.addService({
     name: open,
