@@ -1,4 +1,5 @@
 import { readDemoSettings, readSettings, type Settings } from './platform/config';
+import { keepHeapSmall } from './platform/heap';
 import { StartupError } from './platform/startup-error';
 
 const HELP = `Tresse, a booking marketplace for Afro and natural hair
@@ -57,6 +58,7 @@ async function transfer(command: 'backup' | 'restore', [file, ...rest]: string[]
 
 async function serve(settings: Settings): Promise<void> {
   print('Starting Tresse…');
+  keepHeapSmall();
   // Loaded late, so that help and faulty settings are answered at once.
   const { startServer } = await import('./server');
   const seed = settings.demo ? (await import('./demo/seed')).seedDemo : undefined;
