@@ -98,6 +98,7 @@ test('a reported photo is hidden, and a disputed no-show becomes a visit', async
   await press(desk, 'Hide');
   await press(question(desk, 'Hide it from everyone?'), 'Hide');
   await expect(desk.getByText('No report is waiting')).toBeVisible();
+  await expect(desk).toHaveURL('/curation/reports');
   expect((await page.request.get(photo.url)).status()).toBe(404);
 
   await page.goto(`/bookings/${booking.id}`);

@@ -85,6 +85,8 @@ test.describe('on an empty marketplace', () => {
     await page.getByRole('checkbox', { name: 'Comes to me' }).click();
     await expect(cards).toHaveText([/Inès Ba/]);
     await expect(page).toHaveURL(/date=2035-03-09&home=yes/);
+    await page.getByRole('checkbox', { name: 'Comes to me' }).click();
+    await expect(page).toHaveURL(/date=2035-03-09$/);
   });
 });
 
