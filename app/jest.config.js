@@ -19,6 +19,15 @@ const COMPILED = [
 // Screens show times in the device's zone, which must not be this machine's.
 process.env.TZ = 'Europe/Paris';
 
+const babelFor = (platform) => [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    // Jest runs CommonJS, where `import()` has to become `require`.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  },
+];
+
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
@@ -30,9 +39,7 @@ module.exports = {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
-    transform: {
-      '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
-    },
+    transform: { '\\.mjs$': babelFor(platform), '\\.[jt]sx?$': babelFor(platform) },
     transformIgnorePatterns: [
       `/node_modules/(?!(${COMPILED.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

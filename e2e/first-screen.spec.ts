@@ -1,13 +1,15 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { test } from './support/test';
 
-// The goal is 400 kB and is not met yet. Until it is, this keeps the first screen from growing.
-const BUDGET_KB = 430;
+const BUDGET_KB = 400;
 
-test('the first screen keeps to its budget', { tag: '@compressed' }, async ({ page }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await expect(page.getByRole('link', { name: 'Discover' })).toBeVisible();
+// The larger of the two catalogues.
+test.use({ locale: 'fr-FR' });
+
+async function expectWithinBudget(page: Page, path: string, sign: string) {
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await expect(page.locator('#root').getByText(sign).first()).toBeVisible();
 
   const sizes = await page.evaluate(() =>
     (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
@@ -15,7 +17,15 @@ test('the first screen keeps to its budget', { tag: '@compressed' }, async ({ pa
       .map(({ name, encodedBodySize }) => ({ name, kB: encodedBodySize / 1000 })),
   );
   const total = sizes.reduce((sum, { kB }) => sum + kB, 0);
-  console.log(`first screen: ${total.toFixed(0)} kB of JavaScript`);
+  console.log(`${sign}: ${total.toFixed(1)} kB of JavaScript`);
   expect(total).toBeGreaterThan(0);
   expect(total, JSON.stringify(sizes, null, 2)).toBeLessThanOrEqual(BUDGET_KB);
+}
+
+test('Discover keeps to the budget', { tag: '@compressed' }, async ({ page }) => {
+  await expectWithinBudget(page, '/', 'Découvrir');
+});
+
+test('a stylist’s link keeps to the budget', { tag: '@compressed' }, async ({ page, make }) => {
+  await expectWithinBudget(page, `/stylists/${(await make.stylist()).id}`, 'Box braids');
 });

@@ -1,6 +1,7 @@
 import { EXPO_OFFLINE, runQuietly } from '../run.js';
 import { bundleServer } from './bundle-server.js';
 import { compressFolder } from './compress.js';
+import { holdScripts } from './hold-scripts.js';
 
 /**
  * @typedef {object} Step
@@ -32,19 +33,17 @@ export const STEPS = [
   {
     name: 'web',
     title: 'Exporting the web app (a minute or two the first time)',
-    inputs: ['app', 'contract/src', 'package-lock.json'],
+    inputs: ['app', 'contract/src', 'scripts/build/hold-scripts.js', 'package-lock.json'],
     settings: Object.entries(process.env)
       .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
       .sort(),
     output: 'dist/web',
-    run: (output) =>
-      runQuietly(
-        `expo export --platform web --output-dir ../${output} && tsx service-worker/build.ts ../${output}`,
-        {
-          cwd: 'app',
-          env: EXPO_OFFLINE,
-        },
-      ),
+    async run(output) {
+      const options = { cwd: 'app', env: EXPO_OFFLINE };
+      await runQuietly(`expo export --platform web --output-dir ../${output}`, options);
+      await holdScripts(`${output}/index.html`);
+      await runQuietly(`tsx service-worker/build.ts ../${output}`, options);
+    },
   },
   {
     // A new export empties the folder, and this step's stamp goes with it.

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { identify, liveSessions } from './features/auth/sessions';
 import { loadGazetteer } from './features/places/load-gazetteer';
+import { previewOfLink } from './features/providers/link-preview';
 import { jobs } from './jobs';
 import type { Settings } from './platform/config';
 import { openDatabase, type Database } from './platform/db/database';
@@ -78,7 +79,7 @@ export async function startServer(
     serveAppLinks(app, settings);
     await app.register(async (pages) => {
       await protectPages(pages, config);
-      await pages.register(webApp);
+      await pages.register(webApp, { previewOf: (path) => previewOfLink(services, path) });
     });
     await app.ready();
 

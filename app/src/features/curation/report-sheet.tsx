@@ -15,18 +15,8 @@ import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
 import { FormSheet } from './form-sheet';
+import { useReportTitle } from './report-title';
 import { REASON_NAMES } from './words';
-
-export function useReportTitle(subject: ReportSubject): string {
-  const { t } = useLingui();
-  return {
-    review: t`Report this review`,
-    photo: t`Report this photo`,
-    message: t`Report this message`,
-    profile: t`Report this profile`,
-    booking: t`Report this appointment`,
-  }[subject];
-}
 
 interface ReportSheetProps {
   subject: ReportSubject;

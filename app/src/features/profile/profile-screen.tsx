@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { ReportButton } from '@/features/curation/report-button';
 import { ProviderReviews } from '@/features/reviews/provider-reviews';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
+import { dismissLinkPreview } from '@/platform/link-preview';
 import { useUserId } from '@/platform/session/session';
 import { BackButton } from '@/ui/back-button';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -32,6 +33,9 @@ export function ProfileScreen(): ReactNode {
   const { medium } = useBreakpoint();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = api.getProvider.useQuery({ id });
+  useEffect(() => {
+    if (!query.isLoading) dismissLinkPreview();
+  }, [query.isLoading]);
   // Unlike an outage, this makes the cached profile untrue.
   const gone = errorCodeOf(query.error) === 'not_found';
   if (query.currentData && !gone) {

@@ -1,3 +1,1 @@
-import { mergeCatalogues } from './merge-catalogues';
-
-export const messages = mergeCatalogues(require.context('../..', true, /\/locales\/en\.po$/));
+export const catalogues = require.context('../..', true, /\/locales\/en\.po$/);

@@ -6,8 +6,9 @@ import '@formatjs/intl-pluralrules/locale-data/fr.js';
 import type { Messages } from '@lingui/core';
 import type { Language } from '@tresse/contract/primitives';
 
-import { messages as en } from './english';
-import { messages as fr } from './french';
+import { catalogues as en } from './english';
+import { catalogues as fr } from './french';
+import { mergeCatalogues } from './merge-catalogues';
 
 export const loadMessages = (language: Language): Promise<Messages> =>
-  Promise.resolve({ en, fr }[language]);
+  Promise.resolve(mergeCatalogues({ en, fr }[language]));

@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 import { shipped } from '../shipped';
+import { withPreview, type LinkPreview } from './link-preview';
 
 const SHELL = 'index.html';
 
@@ -14,10 +15,15 @@ const FINGERPRINTED = /^\/(_expo\/static|assets)\//;
 /** A miss here must not get the shell: a browser would take it for data, or run it as a script. */
 const NOT_A_SCREEN = /^\/(api|_expo|assets)([/?]|$)/;
 
+interface Options {
+  root?: string;
+  previewOf: (path: string) => Promise<LinkPreview | null>;
+}
+
 /** Serves the exported web app: each file under its own name, and the shell for every screen. */
 export async function webApp(
   app: FastifyInstance,
-  { root = shipped.web }: { root?: string },
+  { root = shipped.web, previewOf }: Options,
 ): Promise<void> {
   await app.register(fastifyStatic, {
     root,
@@ -35,6 +41,11 @@ export async function webApp(
   app.get('/*', async (request, reply) => {
     if (NOT_A_SCREEN.test(request.url)) return reply.callNotFound();
     const shell = await readFile(path.join(root, SHELL), 'utf8');
-    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(shell);
+    // The app itself says that a profile is gone, or shows its saved copy during an outage.
+    const preview = await previewOf(request.url).catch(() => null);
+    return reply
+      .type('text/html; charset=utf-8')
+      .header('cache-control', 'no-cache')
+      .send(preview ? withPreview(shell, preview) : shell);
   });
 }
