@@ -118,6 +118,7 @@ function addressOf(screen: string): string {
     book: shown.stylist[0],
     bookings: kept.bookings[1],
     clients: kept.entries[0],
+    legal: 'privacy',
     messages: kept.threads[0],
     services: shown.spareService[0],
     stylists: shown.stylist[0],

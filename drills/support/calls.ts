@@ -122,7 +122,7 @@ export function valueOf(schema: JsonSchema, field: string, world: World, text?: 
   if (schema.format === 'uuid') return randomUUID();
   if (schema.format === 'email') return `${randomUUID()}@example.com`;
   if (schema.format === 'date-time')
-    return quarterAt(now + 10 * DAY + (instants++ % 400) * 2 * HOUR);
+    return quarterAt(now + 10 * DAY + (instants++ % 750) * 1.5 * HOUR);
   if (schema.format === 'date') {
     return new Date(now + (field === 'from' ? -2 : 20) * DAY).toISOString().slice(0, 10);
   }

@@ -28,10 +28,12 @@ export async function openDatabase(settings: DatabaseSettings, log: Log): Promis
   const backend: Backend = embedded
     ? await (await import('./embedded')).openEmbedded(settings.dataDir, log)
     : {
-        // Compiling a plan to machine code takes longer than any query here.
         connection: {
           connectionString: settings.databaseUrl,
+          // Compiling a plan to machine code takes longer than any query here.
           options: '-c jit=off -c timezone=UTC',
+          // A process that is cut off would keep a stylist's diary locked until TCP gave up.
+          idle_in_transaction_session_timeout: 60_000,
         },
       };
 
