@@ -95,6 +95,7 @@ const cellsOf = (table: string): string[] =>
 test('a link preview escapes it', async () => {
   const page = await (await fetch(`${site.url}/stylists/${world.people.stylist.id}`)).text();
 
+  expect(page).toContain('&lt;img src=x&gt;');
   expect(page).not.toContain(TAG);
   expect(page.match(/<\/head>/g)).toHaveLength(1);
 });

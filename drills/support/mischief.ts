@@ -87,7 +87,7 @@ function spoilt(
   return dice.pick([
     text,
     text,
-    `${String(value ?? 'abc')} ${text}`,
+    `${typeof value === 'string' ? value : 'abc'} ${text}`,
     text.repeat(longest).slice(0, longest),
   ]);
 }
