@@ -117,6 +117,15 @@ describe('input', () => {
   });
 });
 
+test('an address too long to read is refused, and its connection is not offered again', async () => {
+  const answer = await send(`/things/${ID}?name=${'x'.repeat(17_000)}`);
+  expect(answer.headers.get('connection')).toBe('close');
+  expect([answer.status, await answer.json()]).toMatchObject([
+    413,
+    { error: { code: 'too_large' } },
+  ]);
+});
+
 test('an answer holds only what the contract declares, with dates in ISO 8601', async () => {
   expect(await outcome('/owners')).toEqual([
     200,

@@ -7,7 +7,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 
 import { notFound } from '../refusal';
 import type { Services } from '../scope';
-import { sendError } from './errors';
+import { refuseUnreadable, sendError } from './errors';
 import { handlerOf, type Identify } from './handler';
 import type { Route } from './route';
 
@@ -31,6 +31,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: (_address, hop) => hop < services.config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseUnreadable,
   });
 
   app.setErrorHandler(sendError);

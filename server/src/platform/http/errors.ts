@@ -1,3 +1,6 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import { ERRORS, type ApiError } from '@tresse/contract/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -18,6 +21,24 @@ export function sendError(thrown: unknown, request: FastifyRequest, reply: Fasti
     .header('cache-control', 'no-store')
     .removeHeader('content-disposition')
     .send({ error });
+}
+
+/**
+ * For what Node cannot read as a request. Fastify's own answer does not say that the connection
+ * ends, so a proxy would send someone's next request down it.
+ */
+export function refuseUnreadable(error: { code: string }, socket: Socket): void {
+  const code = error.code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid';
+  const [status, message] = ERRORS[code];
+  const body = JSON.stringify({ error: { code, message } satisfies ApiError });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json; charset=utf-8',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }
 
 function asRefusal(thrown: unknown): Refusal {
