@@ -78,7 +78,7 @@ try {
       db: database.db.withoutPlugins(),
       dialect: new PostgresDialect({ dateParser: 'string', numericParser: 'number' }),
       camelCase: true,
-      excludePattern: '{graphile_worker.*,*.listing_*,*.card_sources}',
+      excludePattern: '{graphile_worker.*,*.listing_*,*.card_sources,*.routines}',
       typeMapping: { int8: 'number', numeric: 'number', timestamptz: 'Date' },
       customImports: IMPORTS,
       overrides: { columns: COLUMN_TYPES },

@@ -24,3 +24,11 @@ create table unavailability (
   note text not null default ''
 );
 create index unavailability_by_provider on unavailability (provider_id, end_at);
+
+-- The part of a diary that has no dates, packed as `load-diaries.ts` reads it.
+create view routines as
+  select user_id as provider_id, json_build_array(
+    timezone, notice_hours * 60, pause_min, travel_min, daily_cap, fixed_start_minutes,
+    array(select array[weekday, start_minute, end_minute] from weekly_hours where provider_id = user_id)
+  )::text as routine
+  from providers;

@@ -116,9 +116,10 @@ create view card_sources as
       where item.provider_id = listings.provider_id and not hidden and audience <> 'nobody'
       order by item.skill = chosen.skill desc, position limit 1
     ))
-  )::text as face
+  )::text as face, routine
   from listings
   join listed_providers listed on listed.user_id = listings.provider_id
+  join routines on routines.provider_id = listings.provider_id
   left join ratings on ratings.provider_id = listings.provider_id
   cross join unnest(listings.skills) chosen (skill)
   cross join lateral (
@@ -134,6 +135,7 @@ create table listing_cards (
   lowest_price_cents integer,
   shortest_min integer,
   face text not null,
+  routine text not null,
   primary key (provider_id, skill)
 );
 
@@ -161,6 +163,10 @@ declare
   old_words text[];
   new_words text[];
 begin
+  -- All of a transaction's changes are made by now, so once is enough.
+  if current_setting('tresse.refreshed', true) = provider::text then return null; end if;
+  perform set_config('tresse.refreshed', provider::text, true);
+
   -- One refresh at a time, so that each sees what the last one committed. The triggers wait for the
   -- commit, which makes this the last lock that a transaction takes: it cannot deadlock.
   perform pg_advisory_xact_lock('listings'::regclass::oid::bigint);
@@ -194,6 +200,8 @@ create constraint trigger providers_refresh_listing after insert or update or de
   initially deferred for each row execute function refresh_listing('user_id');
 create constraint trigger services_refresh_listing
   after insert or delete or update of name, skill, price_cents, duration_min, active on services
+  initially deferred for each row execute function refresh_listing('provider_id');
+create constraint trigger hours_refresh_listing after insert or update or delete on weekly_hours
   initially deferred for each row execute function refresh_listing('provider_id');
 create constraint trigger ratings_refresh_listing after insert or update or delete on ratings
   initially deferred for each row execute function refresh_listing('provider_id');

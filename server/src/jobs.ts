@@ -1,6 +1,5 @@
 import { authJobs } from './features/auth/jobs';
 import { bookingsJobs } from './features/bookings/jobs';
-import { clientsJobs } from './features/clients/jobs';
 import { notificationsJobs } from './features/notifications/jobs';
 import { photosJobs } from './features/photos/jobs';
 import { privacyJobs } from './features/privacy/jobs';
@@ -12,7 +11,6 @@ export const jobs: Job[] = [
   ...photosJobs,
   ...notificationsJobs,
   ...bookingsJobs,
-  ...clientsJobs,
   ...waitlistJobs,
   ...privacyJobs,
 ];

@@ -38,59 +38,50 @@ const ms = (column: string) => sql`(date_part('epoch', ${sql.ref(column)}) * 100
 
 /** Lists of numbers are quicker to write and read than JSON objects, and a page loads twenty diaries. */
 type PackedDiary = [
-  timezone: string,
-  noticeMin: number,
-  pauseMin: number,
-  travelMin: number,
-  dailyCap: number | null,
-  fixedStarts: number[],
-  hours: [weekday: number, startMin: number, endMin: number][],
+  routine: [
+    timezone: string,
+    noticeMin: number,
+    pauseMin: number,
+    travelMin: number,
+    dailyCap: number | null,
+    fixedStarts: number[],
+    hours: [weekday: number, startMin: number, endMin: number][],
+  ],
   extraHours: [day: number, startMin: number, endMin: number][],
   timeOff: [from: number, until: number][],
   bookings: [id: string, start: string, from: string, until: string][],
 ];
 
-/** Selects the diary of the row named `providers`, as text for `parseDiary`. */
-export function diaryColumn(param: Param<DiaryBounds>): RawBuilder<string> {
+/** Selects a provider's diary, as text for `parseDiary`. `routine` is for a copy that is at hand. */
+export function diaryColumn(
+  param: Param<DiaryBounds>,
+  providerId: RawBuilder<unknown>,
+  routine: RawBuilder<unknown> = sql`(select routine from routines where provider_id = ${providerId})`,
+): RawBuilder<string> {
   const from = unseen(param('from'), 'timestamptz');
   const until = unseen(param('until'), 'timestamptz');
 
-  return sql`json_build_array(
-    providers.timezone, providers.notice_hours * 60, providers.pause_min, providers.travel_min,
-    providers.daily_cap, providers.fixed_start_minutes,
-    array(
-      select array[weekday, start_minute, end_minute]
-      from weekly_hours where provider_id = providers.user_id),
+  return sql`'[' || ${routine} || ',' || substr(json_build_array(
     array(
       select array[date - date '1970-01-01', start_minute, end_minute]
       from extra_hours
-      where provider_id = providers.user_id and date between ${from}::date and ${until}::date),
+      where provider_id = ${providerId} and date between ${from}::date and ${until}::date),
     array(
       select array[${ms('start_at')}, ${ms('end_at')}]
       from unavailability
-      where provider_id = providers.user_id and end_at > ${from} and start_at < ${until}),
+      where provider_id = ${providerId} and end_at > ${from} and start_at < ${until}),
     array(
       select array[id, ${ms('start_at')}, ${ms('blocked_from')}, ${ms('blocked_until')}]::text[]
       from bookings
-      where provider_id = providers.user_id and start_at between ${from} and ${until}
+      where provider_id = ${providerId} and start_at between ${from} and ${until}
         and (status in ('confirmed', 'completed', 'no_show')
           or status = 'requested' and deadline_at > ${param('now')}))
-  )::text`;
+  )::text, 2)`;
 }
 
 export function parseDiary(json: string): Diary {
-  const [
-    timezone,
-    noticeMin,
-    pauseMin,
-    travelMin,
-    dailyCap,
-    fixedStarts,
-    hours,
-    extraHours,
-    timeOff,
-    bookings,
-  ] = JSON.parse(json) as PackedDiary;
+  const [routine, extraHours, timeOff, bookings] = JSON.parse(json) as PackedDiary;
+  const [timezone, noticeMin, pauseMin, travelMin, dailyCap, fixedStarts, hours] = routine;
   return {
     timezone,
     noticeMin,
@@ -113,7 +104,7 @@ export function parseDiary(json: string): Diary {
 const selectOne = prepared((db, param: Param<DiaryBounds & { id: string }>) =>
   db
     .selectFrom('providers')
-    .select(diaryColumn(param).as('diary'))
+    .select(diaryColumn(param, sql`providers.user_id`).as('diary'))
     .where('userId', '=', param('id')),
 );
 

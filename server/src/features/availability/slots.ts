@@ -21,7 +21,11 @@ const selectOffer = prepared((db, param: Param<DiaryBounds & { id: string; servi
     .innerJoin('providers', 'providers.userId', 'services.providerId')
     .innerJoin('users', 'users.id', 'providers.userId')
     .select(['services.priceCents', 'services.durationMin', 'variants', 'addOns', 'active', 'mode'])
-    .select(['homeVisitFeeCents', isListed.as('listed'), diaryColumn(param).as('diary')])
+    .select([
+      'homeVisitFeeCents',
+      isListed.as('listed'),
+      diaryColumn(param, sql`providers.user_id`).as('diary'),
+    ])
     .where('services.id', '=', param('serviceId'))
     .where('services.providerId', '=', param('id'))
     .where(sql<boolean>`users.deleted_at is null`),

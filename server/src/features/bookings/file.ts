@@ -1,24 +1,68 @@
+import { randomUUID } from 'node:crypto';
+
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { Scope } from '../../platform/scope';
+import { named, namesAgree } from '../accounts/names';
 
-type Which = { providerId: string } & ({ clientId: string } | { bookEntryId: string });
+interface Pair {
+  providerId: string;
+  clientId: string;
+}
+
+type Which = Pair | { providerId: string; bookEntryId: string };
 
 /** Puts a provider's bookings under an entry of her client book. Her diary must be locked. */
 export async function fileBookings({ db }: Scope, which: Which, entryId: string): Promise<void> {
-  if ('clientId' in which) await fileByClient(db, { ...which, entryId });
-  else
-    await db
-      .updateTable('bookings')
-      .set({ bookEntryId: entryId })
-      .where((eb) => eb.and(which))
-      .execute();
+  await db
+    .updateTable('bookings')
+    .set({ bookEntryId: entryId })
+    .where((eb) => eb.and(which))
+    .execute();
 }
 
-const fileByClient = prepared(
-  (db, param: Param<Record<'providerId' | 'clientId' | 'entryId', string>>) =>
-    db
-      .updateTable('bookings')
-      .set({ bookEntryId: param('entryId') })
-      .where('providerId', '=', param('providerId'))
-      .where('clientId', '=', param('clientId')),
+const selectUnlinked = prepared((db, param: Param<{ providerId: string; email: string }>) =>
+  db
+    .selectFrom('bookEntries')
+    .select(['id', 'name'])
+    .where('providerId', '=', param('providerId'))
+    .where('email', '=', param('email'))
+    .where('userId', 'is', null),
 );
+
+const insertEntry = prepared(
+  (db, param: Param<Pair & ReturnType<typeof named> & { id: string; now: Date }>) =>
+    db.insertInto('bookEntries').values({
+      id: param('id'),
+      providerId: param('providerId'),
+      userId: param('clientId'),
+      origin: 'booking',
+      name: param('name'),
+      nameKey: param('nameKey'),
+      createdAt: param('now'),
+    }),
+);
+
+/**
+ * Gives someone who books through the marketplace an entry in that provider's book, and returns its
+ * id. Her account and the diary must be locked, so that a deletion leaves no name behind.
+ */
+export async function fileClient(
+  { db, now }: Scope,
+  pair: Pair,
+  { name, email }: { name: string; email: string },
+): Promise<string> {
+  // A family can share an address, so the name must agree too.
+  const unlinked = await selectUnlinked(db, { ...pair, email });
+  const hers = unlinked.find((entry) => namesAgree(entry.name, name));
+  if (hers) {
+    await db
+      .updateTable('bookEntries')
+      .set({ userId: pair.clientId })
+      .where('id', '=', hers.id)
+      .execute();
+    return hers.id;
+  }
+  const id = randomUUID();
+  await insertEntry(db, { ...pair, ...named(name), id, now });
+  return id;
+}

@@ -44,13 +44,7 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
   if (!inserted)
     throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
 
-  const { providerId, clientId, bookEntryId } = row;
-  const isNewClient = clientId !== null && bookEntryId === null;
-  await planAhead(
-    scope,
-    row,
-    isNewClient ? [{ name: 'clients.file', payload: { providerId, clientId } }] : [],
-  );
+  await planAhead(scope, row);
   // A visit entered after the fact is no news to the client.
   await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
 }

@@ -16,7 +16,7 @@ const selectOverdue = prepared((db, param: Param<{ providerId: string; now: Date
 const selectLockedAccount = prepared((db, param: Param<{ userId: string }>) =>
   db
     .selectFrom('users')
-    .select(['suspendedAt', 'deletedAt'])
+    .select(['displayName', 'suspendedAt', 'deletedAt'])
     .where('id', '=', param('userId'))
     .forNoKeyUpdate(),
 );

@@ -60,7 +60,10 @@ export async function listMoveSlots(call: Call, { id }: { id: string }): Promise
 async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side, startAt: Date) {
   const length = +booking.endAt - +booking.startAt;
   const visit: Visit = { durationMin: length / MINUTE, place: booking.place };
-  if (chosenBy === 'client') await requireFreeStart(call, booking, visit, startAt);
+  if (chosenBy === 'client') {
+    const diary = await loadDiary(call, booking.providerId, { from: startAt, until: startAt });
+    requireFreeStart(withoutBooking(diary, booking.id), visit, startAt, call.now);
+  }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= call.now) throw new Refusal('slot_unavailable');
 

@@ -16,12 +16,8 @@ const LEAD_TIMES = [
 
 const keyOf = (id: string, kind: 'deadline' | 'h24' | 'h2'): string => `booking:${id}:${kind}`;
 
-/** Sets up the deadline and the reminders that the booking's status and start call for. `more` joins their statement. */
-export async function planAhead(
-  scope: Scope,
-  booking: Planned,
-  more: JobRequest[] = [],
-): Promise<void> {
+/** Sets up the deadline and the reminders that the booking's status and start call for. */
+export async function planAhead(scope: Scope, booking: Planned): Promise<void> {
   const { id, providerId, deadlineAt } = booking;
   if (!deadlineAt) return;
 
@@ -40,7 +36,6 @@ export async function planAhead(
       runAt: sendAt,
       key: keyOf(id, kind),
     })),
-    ...more,
   ]);
 }
 

@@ -7,8 +7,10 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { readFlags } from '../../platform/flags';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { boundsOf, diaryColumn, parseDiary, type DiaryBounds } from '../availability/load-diaries';
 import { attachPhotos } from '../photos/audience';
 import type { ProviderRow } from '../providers/lock';
+import { fileBookings, fileClient } from './file';
 import { requireFreeStart } from './free-start';
 import { locateHome, requireWithinReach, type Home } from './home-visit';
 import { insertBooking } from './insert';
@@ -26,7 +28,8 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     const { providerId } = service;
     const account = await lockAccount(call, call.caller.id);
     const provider = await lockDiary(call, providerId);
-    const standing = await readStanding(call, id, providerId);
+    const startAt = new Date(request.startAt);
+    const standing = await readStanding(call, { id, providerId }, startAt);
     if (standing.isRetry) return findBooking(call, id);
 
     if (account.deletedAt) throw new Refusal('signed_out');
@@ -36,8 +39,12 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
 
     const home = await requirePlace(call, provider, request);
     const quote = requireQuote(service, provider, request);
-    const startAt = new Date(request.startAt);
-    await requireFreeStart(call, { id, providerId }, { ...quote, place: request.place }, startAt);
+    requireFreeStart(
+      parseDiary(standing.diary),
+      { ...quote, place: request.place },
+      startAt,
+      call.now,
+    );
     if (expectedPriceCents !== undefined && expectedPriceCents !== quote.priceCents) {
       throw new Refusal('price_changed', { figures: { priceCents: quote.priceCents } });
     }
@@ -48,11 +55,15 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     }
 
     await attachPhotos(call, photoIds, { sharedWith: providerId });
+    const pair = { providerId, clientId: call.caller.id };
+    const person = { name: account.displayName ?? '', email: call.caller.email };
+    const bookEntryId = standing.bookEntryId ?? (await fileClient(call, pair, person));
+    if (standing.hasUnfiled) await fileBookings(call, pair, bookEntryId);
     await insertBooking(call, {
       ...request,
       beginning: isInstant ? 'instant' : 'requested',
       clientId: call.caller.id,
-      bookEntryId: standing.bookEntryId,
+      bookEntryId,
       provider,
       service,
       quote,
@@ -87,10 +98,13 @@ interface Standing {
   hasVisited: boolean;
   waitingRequests: number;
   bookEntryId: string | null;
+  /** Earlier bookings of hers, whose entry the provider has removed. */
+  hasUnfiled: boolean;
+  diary: string;
 }
 
 const selectStanding = prepared(
-  (_, param: Param<{ id: string; clientId: string; providerId: string; now: Date }>) => {
+  (_, param: Param<DiaryBounds & { id: string; clientId: string; providerId: string }>) => {
     const client = param('clientId');
     const provider = param('providerId');
     return sql<Standing>`
@@ -110,17 +124,26 @@ const selectStanding = prepared(
         where client_id = ${client} and start_at > ${param('now')}
           and status = 'requested' and deadline_at > ${param('now')}
       ) as waiting_requests,
-      (select id from book_entries where provider_id = ${provider} and user_id = ${client}) as book_entry_id`;
+      (select id from book_entries where provider_id = ${provider} and user_id = ${client}) as book_entry_id,
+      exists (
+        select from bookings
+        where provider_id = ${provider} and client_id = ${client} and book_entry_id is null
+      ) as has_unfiled,
+      ${diaryColumn(param, provider)} as diary`;
   },
 );
 
-/** Where the client stands with this provider, in one round trip. */
+/** Where the client stands with this provider, and her diary around the start, in one round trip. */
 async function readStanding(
   { caller, db, now }: Call,
-  id: string,
-  providerId: string,
+  booking: { id: string; providerId: string },
+  startAt: Date,
 ): Promise<Standing> {
-  const [standing] = await selectStanding(db, { id, clientId: caller.id, providerId, now });
+  const [standing] = await selectStanding(db, {
+    ...booking,
+    ...boundsOf(now, { from: startAt, until: startAt }),
+    clientId: caller.id,
+  });
   if (!standing) throw new Error('A select without a table returns one row');
   return standing;
 }

@@ -8,7 +8,7 @@ import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockOwnProvider, type ProviderRow } from '../providers/lock';
-import { named } from './names';
+import { named } from '../accounts/names';
 import { readPhone } from './phones';
 import { getClient, type ShownEntry } from './queries';
 

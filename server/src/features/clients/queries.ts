@@ -9,7 +9,7 @@ import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { earnedCents } from '../bookings/earned';
 import { photoOf } from '../photos/select';
-import { wordsOfName } from './names';
+import { wordsOfName } from '../accounts/names';
 import { showPhone } from './phones';
 
 export type ShownEntry = Omit<BookEntry, 'lastVisitAt' | 'nextVisitAt'> & {

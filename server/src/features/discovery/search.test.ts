@@ -201,6 +201,12 @@ describe('among neighbours', () => {
     expect(await names({ q: 'kadiatou silk' })).toEqual(['Kadiatou']);
     expect([await names({ q: 'oumou' }), await names({ q: 'fulani' })]).toEqual([[], []]);
 
+    await provider.saveHours({ hours: [{ weekday: 4, start: '10:00', end: '12:00' }] });
+    await provider.saveRules({ fixedStarts: ['10:30'] });
+    expect(await market.visitor.getProviderCard({ id: provider.id })).toMatchObject({
+      nextFreeAt: '2027-03-04T09:30:00.000Z',
+    });
+
     await setSuspension(market.scope, provider.id, 'Spam');
     expect(await names({ q: 'kadiatou' })).toEqual([]);
     const kept = await derivedTables();

@@ -87,12 +87,12 @@ export function finder(path: Path): Find {
 }
 
 function withDetails(found: RawBuilder<unknown>, { param, has }: Shape) {
-  const diary = sql`(select ${diaryColumn(param)} from providers where user_id = found.provider_id)`;
+  const diary = diaryColumn(param, sql`found.provider_id`, sql`routine`);
   return sql<Listing>`
     select found.provider_id as id, lat, lng, mode, rank, chord, card.*
-      ${has('withDiary') ? sql`, ${diary} as diary` : sql``}
     from (${found}) found cross join lateral (
-      select currency, lowest_price_cents, shortest_min ${has('withFace') ? sql`, face` : sql``}
+      select currency, lowest_price_cents, shortest_min
+        ${has('withFace') ? sql`, face` : sql``} ${has('withDiary') ? sql`, ${diary} as diary` : sql``}
       from listing_cards
       where provider_id = found.provider_id and skill = ${unseen(param('skill'), 'text')} limit 1
     ) card

@@ -22,6 +22,7 @@ export const OTHER_TABLES = [
   'places',
   'pushTickets',
   'rateLimits',
+  'routines',
   'threads',
 ] as const;
 

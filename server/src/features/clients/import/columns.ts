@@ -1,4 +1,4 @@
-import { wordsOfName } from '../names';
+import { wordsOfName } from '../../accounts/names';
 
 /** Says nothing of what a column holds: "Nom du client", "Phone 1 - Value", "Tél. (optional)". */
 const FILLER = new Set(

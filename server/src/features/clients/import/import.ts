@@ -10,7 +10,7 @@ import type { Call } from '../../../platform/scope';
 import { shipped } from '../../../platform/shipped';
 import { findOwnProvider } from '../../providers/lock';
 import { changeBook, requireRoomFor } from '../edit';
-import { named } from '../names';
+import { named } from '../../accounts/names';
 import type { Entry } from './matcher';
 import type { Outcome, Task } from './contacts.worker';
 import { Plan } from './plan';

@@ -1,4 +1,4 @@
-import { namesAgree, wordsOfName } from '../names';
+import { namesAgree, wordsOfName } from '../../accounts/names';
 import type { Person } from './person';
 
 export interface Entry {
