@@ -52,7 +52,7 @@ export function List<Item extends { id: string | number }>({
   const lines = useMemo(() => inLinesOf(columns, items), [columns, items]);
 
   function renderEnd() {
-    if (!pages) return <Waiting {...waiting} />;
+    if (!pages) return null;
     if (!query.hasNextPage) return items.length === 0 ? empty : footer;
     return (
       <Button
@@ -89,9 +89,13 @@ export function List<Item extends { id: string | number }>({
       )}
       ItemSeparatorComponent={gap ? undefined : Divider}
       ListHeaderComponent={
-        <Stack gap="lg" style={Boolean(header) && styles.header}>
-          {header}
-        </Stack>
+        <>
+          <Stack gap="lg" style={Boolean(header) && styles.header}>
+            {header}
+          </Stack>
+          {/* Not in the footer, which would be seen to jump when the rows arrive. */}
+          {!pages && <Waiting {...waiting} />}
+        </>
       }
       ListFooterComponent={<View>{renderEnd()}</View>}
       onEndReachedThreshold={1.5}

@@ -1,19 +1,20 @@
 import { API_PREFIX } from '../endpoint';
 
-export const PHOTO_SIZES = ['small', 'medium', 'large'] as const;
+export const PHOTO_SIZES = ['small', 'card', 'medium', 'large'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 /** In pixels. The largest size fits in a square of this side. */
 export const LONGEST_EDGE = 2048;
 
 /** The smaller sizes go by their short edge, since they are shown cropped to fill a frame. */
-export const SHORT_EDGES = { small: 320, medium: 800 } as const;
+export const SHORT_EDGES = { small: 320, card: 440, medium: 800 } as const;
 
 /** The smallest size that fills a frame this many device pixels wide. */
 export function sizeToFill(pixels: number): PhotoSize {
   // A quarter more is not visible at arm's length, and saves a whole size on most phones.
   const needed = pixels / 1.25;
   if (needed <= SHORT_EDGES.small) return 'small';
+  if (needed <= SHORT_EDGES.card) return 'card';
   return needed <= SHORT_EDGES.medium ? 'medium' : 'large';
 }
 

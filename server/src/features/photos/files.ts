@@ -3,7 +3,7 @@ import { PHOTO_SIZES, type PhotoSize } from '@tresse/contract/photos/sizes';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 
-const FORMATS = { small: 'webp', medium: 'webp', large: 'jpeg' } as const;
+const FORMATS = { small: 'webp', card: 'webp', medium: 'webp', large: 'jpeg' } as const;
 
 export const mediaTypeOf = (size: PhotoSize): string => `image/${FORMATS[size]}`;
 

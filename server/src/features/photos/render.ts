@@ -71,7 +71,7 @@ async function renderSizes(bytes: Buffer): Promise<Rendering> {
   const files: Rendering['files'] = [
     { size: 'large', bytes: await pixels().jpeg({ quality: 82 }).toBuffer() },
   ];
-  for (const size of ['medium', 'small'] as const) {
+  for (const size of ['medium', 'card', 'small'] as const) {
     const edge = SHORT_EDGES[size];
     if (Math.min(width, height) <= edge) continue;
     const resized = pixels().resize(edge, edge, { fit: 'outside' });

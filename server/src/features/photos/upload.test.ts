@@ -89,7 +89,7 @@ describe('what is accepted', () => {
 });
 
 describe('what is kept', () => {
-  test('three sizes and a thumbhash, with no metadata in any', async () => {
+  test('four sizes and a thumbhash, with no metadata in any', async () => {
     const original = await quartered(2400, 3000).withExif(GPS_TAGS).jpeg().toBuffer();
     expect((await sharp(original).metadata()).exif).toBeDefined();
     const { id, thumbhash } = await awa.uploadPhoto(original);
@@ -102,10 +102,11 @@ describe('what is kept', () => {
     }
     expect(sizes).toEqual([
       ['webp', 320],
+      ['webp', 440],
       ['webp', 800],
       ['jpeg', 1638],
     ]);
-    expect(await storedFiles(id)).toHaveLength(3);
+    expect(await storedFiles(id)).toHaveLength(4);
     expect(thumbHashToApproximateAspectRatio(Buffer.from(thumbhash, 'base64'))).toBeLessThan(1);
   });
 

@@ -25,7 +25,7 @@ export async function previewOfLink(
     description: bio || services.map(({ name }) => name).join(' · '),
     photo: cover
       ? {
-          shown: photoPath(cover.id, 'medium'),
+          shown: photoPath(cover.id, 'card'),
           shared: config.publicUrl + photoPath(cover.id, 'large'),
         }
       : null,

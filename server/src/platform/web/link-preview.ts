@@ -6,7 +6,7 @@ export interface LinkPreview {
   heading: string;
   title: string;
   description: string;
-  /** `shown` is the size that the app will ask for, and `shared` a JPEG, which every scraper reads. */
+  /** `shown` is small enough to arrive at once, and `shared` a JPEG, which every scraper reads. */
   photo: { shown: string; shared: string } | null;
 }
 
