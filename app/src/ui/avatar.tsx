@@ -26,7 +26,7 @@ export function Avatar({ name, photo, size = 'md' }: AvatarProps): ReactNode {
         <Text
           variant="heading"
           color="accent"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize: side * 0.44, lineHeight: side * 0.6 }}
         >
           {Array.from(name.trim())[0]?.toUpperCase()}

@@ -1,11 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useTextScale } from './text-scale';
 import { space } from './tokens';
 
 export interface Breakpoint {
   /** From 720: a side bar instead of tabs, dialogs instead of sheets. */
   medium: boolean;
-  /** From 1080: room for two panes. */
+  /** From 1080, or more where text is enlarged: room for two panes. */
   wide: boolean;
   /** The margin at each side of a screen. */
   gutter: number;
@@ -14,5 +15,6 @@ export interface Breakpoint {
 export function useBreakpoint(): Breakpoint {
   const { width } = useWindowDimensions();
   const medium = width >= 720;
-  return { medium, wide: width >= 1080, gutter: medium ? space.xxl : space.lg };
+  const wide = width >= 1080 * Math.max(1, useTextScale());
+  return { medium, wide, gutter: medium ? space.xxl : space.lg };
 }

@@ -12,6 +12,7 @@ import { IconButton } from './icon-button';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { useLanguage } from './language';
 import { Text, typeStyles } from './text';
+import { atTextScale } from './text-scale';
 import { useTheme } from './theme';
 import { space, TARGET } from './tokens';
 
@@ -94,7 +95,12 @@ export function Field({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.lines, { color: colors.ink }, style]}
+          style={atTextScale([
+            styles.input,
+            input.multiline && styles.lines,
+            { color: colors.ink },
+            style,
+          ])}
         />
         {suffix ? <Text muted>{suffix}</Text> : null}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
 
 import { fonts } from './fonts';
+import { atTextScale } from './text-scale';
 import { useTheme } from './theme';
 import type { ColorName } from './tokens';
 
@@ -15,6 +16,14 @@ export const typeStyles = {
   small: { ...fonts.regular, fontSize: 15, lineHeight: 20 },
   caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
 } as const;
+
+/** Large type grows less than the rest, as the platforms' own does, so that words still fit. */
+const GROWTH_LIMITS: Partial<Record<keyof typeof typeStyles, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.65,
+  figure: 1.5,
+};
 
 export interface TextProps extends NativeProps {
   /** `display`, `title`, `heading` and `name` are serif; `figure` is for a large number. */
@@ -38,6 +47,7 @@ export function Text({
   align,
   level,
   style,
+  maxFontSizeMultiplier,
   children,
   ...rest
 }: TextProps): ReactNode {
@@ -45,18 +55,23 @@ export function Text({
   const nested = use(Nested);
   const type = variant ?? (nested ? undefined : 'body');
   const ink = color ?? (muted ? 'inkMuted' : nested ? undefined : 'ink');
+  const limit = maxFontSizeMultiplier ?? (type && GROWTH_LIMITS[type]);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        { flexShrink: 1 },
-        type && typeStyles[type],
-        strong && fonts.strong,
-        ink && { color: colors[ink] },
-        align && { textAlign: align },
-        style,
-      ]}
+      maxFontSizeMultiplier={limit}
+      style={atTextScale(
+        [
+          { flexShrink: 1 },
+          type && typeStyles[type],
+          strong && fonts.strong,
+          ink && { color: colors[ink] },
+          align && { textAlign: align },
+          style,
+        ],
+        limit,
+      )}
     >
       <Nested value>{children}</Nested>
     </NativeText>

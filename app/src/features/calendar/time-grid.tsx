@@ -6,6 +6,7 @@ import type { Format } from '@/platform/i18n/use-format';
 import { useSize } from '@/ui/size';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 
@@ -29,13 +30,13 @@ interface TimeGridProps extends Presses {
 
 export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): ReactNode {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const [{ width }, onLayout] = useSize(window);
+  const textScale = Math.max(1, useTextScale());
+  const [{ width }, onLayout] = useSize(useWindowDimensions());
   const scroller = useRef<ScrollView>(null);
 
-  const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN;
+  const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN * textScale;
   const room: Room = days.length === 1 ? 'ample' : isNarrow ? 'sliver' : 'column';
-  const minuteHeight = (HOUR_HEIGHTS[room] * Math.max(1, window.fontScale)) / 60;
+  const minuteHeight = (HOUR_HEIGHTS[room] * textScale) / 60;
   const today = format.localDate(now);
   const topMinute = Math.max(0, firstBusyMinute(days) - 30);
 

@@ -5,12 +5,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Format } from '@/platform/i18n/use-format';
 import { type Glyph, Icon } from '@/ui/icon';
 import { Row } from '@/ui/stack';
 import { Text, typeStyles } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { type ColorName, radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -41,7 +41,7 @@ interface VisitBlockProps {
 export function VisitBlock({ visit, box, room, format }: VisitBlockProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { booking } = visit;
   const look = lookOf(booking);
   const { ink, icon } = LOOKS[look];
@@ -63,7 +63,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const flag = booking.proposal ? t`New time proposed` : look === 'confirmed' ? '' : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';
-  const lineHeight = typeStyles[variant].lineHeight * fontScale;
+  const lineHeight = typeStyles[variant].lineHeight * textScale;
   const lineCount = Math.floor((box.height - space.sm) / lineHeight);
   const addOns = booking.addOns.map((addOn) => `+ ${addOn.name}`).join(' ');
   const [headline = '', ...details] = {

@@ -4,7 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { PushOffer } from '@/features/notifications/push-offer';
@@ -19,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 
 import { Day, Requests } from './agenda';
 import { Revenue, Satisfaction } from './figures';
@@ -72,7 +72,7 @@ function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {
 
 function Shortcuts() {
   const { t } = useLingui();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { medium } = useBreakpoint();
   const shortcuts = [
     { icon: Inbox, label: t`Requests`, href: '/requests' },
@@ -81,7 +81,7 @@ function Shortcuts() {
     { icon: Images, label: t`Portfolio`, href: '/studio/portfolio' },
   ];
   return (
-    <Grid minWidth={SHORTCUT_WIDTH * fontScale * (medium ? 1.5 : 1)}>
+    <Grid minWidth={SHORTCUT_WIDTH * textScale * (medium ? 1.5 : 1)}>
       {shortcuts.map(({ icon, label, href }) => (
         <Card key={href} href={href}>
           <Row gap="md">
