@@ -2,11 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { ExtraHoursDraft } from '@tresse/contract/availability/schemas';
 import type { ReactNode } from 'react';
 
-import { SaveBar } from '@/features/providers/save-bar';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { DateField } from '@/ui/date-field';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
@@ -35,12 +34,7 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
     },
   });
   return (
-    <Sheet
-      open
-      title={t`Extra hours`}
-      onClose={onClose}
-      footer={<SaveBar form={form} label={t`Open these hours`} />}
-    >
+    <FormSheet title={t`Extra hours`} action={t`Open these hours`} form={form} onClose={onClose}>
       <Text muted>{t`Clients can book them on top of your usual hours.`}</Text>
       <DateField
         label={t`Day`}
@@ -57,6 +51,6 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
           form.set('end', end);
         }}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

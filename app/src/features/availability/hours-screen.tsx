@@ -5,9 +5,9 @@ import { datesFrom, weekdayOf } from '@tresse/contract/time/dates';
 import { zoneName } from '@tresse/contract/time/zones';
 import { type ReactNode, useState } from 'react';
 
-import { SaveBar } from '@/features/providers/save-bar';
 import { useStudioHome, WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import type { Back } from '@/ui/back-button';

@@ -4,13 +4,12 @@ import { instantAt } from '@tresse/contract/time/zones';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { SaveBar } from '@/features/providers/save-bar';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { SwitchRow } from '@/ui/choices';
 import { DateRangeField } from '@/ui/date-field';
 import { Field } from '@/ui/field';
-import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
 import { TimeRange, timesFrom } from './time-range';
@@ -69,12 +68,7 @@ export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNo
   const { days, wholeDays, times } = form.values;
 
   return (
-    <Sheet
-      open
-      title={t`New time off`}
-      onClose={form.guarded(onClose)}
-      footer={<SaveBar form={form} label={t`Save`} />}
-    >
+    <FormSheet title={t`New time off`} action={t`Save`} form={form} onClose={onClose}>
       <DateRangeField
         label={t`Days`}
         today={today}
@@ -105,6 +99,6 @@ export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNo
         limit={200}
         {...form.field('note')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

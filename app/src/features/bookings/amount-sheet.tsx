@@ -4,8 +4,8 @@ import { priceToText, typedPrice } from '@tresse/contract/money/prices';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import { PriceField } from '@/ui/field';

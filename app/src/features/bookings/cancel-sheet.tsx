@@ -4,8 +4,8 @@ import { text } from '@tresse/contract/primitives';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/stack';

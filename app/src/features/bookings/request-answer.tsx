@@ -3,9 +3,9 @@ import { type Booking, MAX_REASON_LENGTH, Reason } from '@tresse/contract/bookin
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
-import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Button } from '@/ui/button';
 import { Chip, ChipWrap } from '@/ui/chip';

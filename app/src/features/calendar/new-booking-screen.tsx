@@ -13,10 +13,10 @@ import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
 import { ClientPicker } from '@/features/clients/client-picker';
-import { SaveBar } from '@/features/providers/save-bar';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { useForm } from '@/platform/forms/use-form';
 import { newId } from '@/platform/ids';
 import type { Back } from '@/ui/back-button';

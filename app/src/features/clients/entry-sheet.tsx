@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { type BookEntry, EntryDraft, MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
 import { type ReactNode, useState } from 'react';
 
-import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { newId } from '@/platform/ids';
 import { Field } from '@/ui/field';

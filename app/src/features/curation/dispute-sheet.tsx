@@ -3,12 +3,11 @@ import { DisputeDraft, MAX_STATEMENT_LENGTH } from '@tresse/contract/curation/sc
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
-
-import { FormSheet } from './form-sheet';
 
 export function DisputeSheet({
   bookingId,

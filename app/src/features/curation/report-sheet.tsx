@@ -9,12 +9,12 @@ import {
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { RadioGroup } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
-import { FormSheet } from './form-sheet';
 import { useReportTitle } from './report-title';
 import { REASON_NAMES } from './words';
 

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { AvatarField } from '@/features/photos/avatar-field';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { useMe } from '@/platform/session/session';
 import { CheckChips } from '@/ui/chip';
 import { Field } from '@/ui/field';
@@ -13,7 +14,6 @@ import { Stack } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 
 import { useProfileForm } from './profile-form';
-import { SaveBar } from './save-bar';
 import { useSkillOptions } from './skills';
 import { useStudioHome, WithOwnProvider } from './with-own-provider';
 import { Workplace } from './workplace';

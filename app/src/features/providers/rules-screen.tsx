@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import type { Back } from '@/ui/back-button';
@@ -23,7 +24,6 @@ import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
-import { SaveBar } from './save-bar';
 import { useStudioHome, WithOwnProvider } from './with-own-provider';
 
 const NOTICE_HOURS = [2, 4, 12, 24, 48, 72, 7 * 24, 14 * 24];

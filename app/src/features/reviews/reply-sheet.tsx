@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_REVIEW_LENGTH, ReplyDraft, type Review } from '@tresse/contract/reviews/schemas';
 import type { ReactNode } from 'react';
 
-import { FormSheet } from '@/features/curation/form-sheet';
 import { api } from '@/platform/api/api';
+import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/stack';

@@ -7,8 +7,8 @@ import { type ReactNode, useState } from 'react';
 
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { useSkillOptions } from '@/features/providers/skills';
-import { SaveBar } from '@/features/providers/save-bar';
 import { api } from '@/platform/api/api';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import { RadioChips } from '@/ui/chip';

@@ -14,10 +14,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { SaveBar } from '@/features/providers/save-bar';
 import { useSkillNames } from '@/features/providers/skills';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckRow } from '@/ui/choices';

@@ -1,18 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
-import { useOnline } from '@/platform/connection/use-online';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
-interface SaveBarProps {
+import { useOnline } from '../connection/use-online';
+
+export interface SaveBarProps {
   form: { error: string | undefined; isSubmitting: boolean; submit: () => void };
   label: string;
+  danger?: boolean;
   disabled?: boolean | string;
 }
 
 /** A form's footer: its button, under the reason why the last save failed. */
-export function SaveBar({ form, label, disabled }: SaveBarProps): ReactNode {
+export function SaveBar({ form, label, danger, disabled }: SaveBarProps): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   return (
@@ -20,8 +22,9 @@ export function SaveBar({ form, label, disabled }: SaveBarProps): ReactNode {
       {form.error ? <Notice tone="danger" message={form.error} /> : null}
       <Button
         label={label}
+        variant={danger ? 'danger' : 'primary'}
         busy={form.isSubmitting}
-        disabled={online ? disabled : t`You can save once you’re back online.`}
+        disabled={online ? disabled : t`You’re offline.`}
         onPress={form.submit}
       />
     </>
