@@ -6,7 +6,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import { useBlocking } from '@/features/blocks/use-blocking';
-import { ReportSheet } from '@/features/curation/report-sheet';
+import { LazyReportSheet } from '@/features/curation/lazy-report-sheet';
 import { api } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
@@ -79,7 +79,7 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
         </Stack>
       </Stack>
       {reportedId && (
-        <ReportSheet
+        <LazyReportSheet
           subject="message"
           id={reportedId}
           onClose={() => {

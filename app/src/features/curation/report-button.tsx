@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReportSubject } from '@tresse/contract/curation/schemas';
 import Flag from 'lucide-react-native/icons/flag';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 
+import { LazyReportSheet } from './lazy-report-sheet';
 import { useReportTitle } from './report-title';
-
-// Keeps the form library out of the profile, which a stylist's link opens first.
-const ReportSheet = lazy(async () => ({ default: (await import('./report-sheet')).ReportSheet }));
 
 interface ReportButtonProps {
   subject: ReportSubject;
@@ -46,9 +44,7 @@ export function ReportButton({ subject, id, variant = 'text' }: ReportButtonProp
           onPress={onPress}
         />
       )}
-      <Suspense>
-        {open && <ReportSheet subject={subject} id={id} onClose={() => setOpen(false)} />}
-      </Suspense>
+      {open && <LazyReportSheet subject={subject} id={id} onClose={() => setOpen(false)} />}
     </>
   );
 }
