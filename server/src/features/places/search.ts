@@ -107,8 +107,10 @@ async function completionsOf(
   words: Word[],
   limit: number,
 ): Promise<(PlaceRow & { weight: number })[]> {
-  const afterStreet = words.slice(words.findLastIndex(({ role }) => role === 'street') + 1);
-  if (afterStreet.some(({ role }) => role === 'runOn')) return [];
-  const prefix = afterStreet.map((word) => word.text).join(' ');
+  const streetEnd = words.findLastIndex(({ role }) => role === 'street' || role === 'runOn');
+  const prefix = words
+    .slice(streetEnd + 1)
+    .map((word) => word.text)
+    .join(' ');
   return prefix.length >= SHORTEST_PREFIX ? placesStartingWith(db, prefix, limit) : [];
 }

@@ -28,3 +28,9 @@ test.each([
     }
   }
 });
+
+test('a town is completed after a street of several words, and a word of the street is not', async () => {
+  const suggest = (typed: string) => geocoder.suggest(market.scope, typed, 1);
+  expect(await suggest('4 rue Victor Hugo, Meau')).toMatchObject([{ town: 'Meaux' }]);
+  expect(await suggest('4 rue Victor Hug')).toEqual([]);
+});
