@@ -18,6 +18,8 @@ test('a client writes with a photo, and the stylist sees it come and answers', a
   const phone = await open(client, `/messages/new?userId=${stylist.id}`);
   await expect(phone.getByRole('link', { name: /Next appointment.*Box braids/ })).toBeVisible();
   await attachPicture(phone, await jpeg());
+  // The picture is part of the draft.
+  await phone.reload();
   await write(phone, 'Like this? <b>See</b> https://looks.example/42.');
   await expect(mark(phone, 'Like this?', 'Sent')).toBeVisible();
 
@@ -54,7 +56,7 @@ test('without its socket a thread polls, and catches up with no gap or repeat', 
     await log.evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(bubble(page, 'Hello')).toBeInViewport({ timeout: 200 });
   }).toPass();
-  expect((await log.innerText()).match(/Note \d+\./g)?.reverse()).toEqual(sent);
+  expect((await log.innerText()).match(/Note \d+\./g)).toEqual(sent);
 
   // What is being read stays where it is.
   await say(stylist, 'One more');

@@ -9,7 +9,7 @@ import { Platform, StyleSheet, type TextInputProps, type TextStyle, View } from 
 
 import { preparePicture } from '@/features/photos/upload-picture';
 import { hasCamera, pickPictures } from '@/platform/pictures/pick';
-import type { Picture, PictureSource } from '@/platform/pictures/picture';
+import type { PictureSource } from '@/platform/pictures/picture';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Field } from '@/ui/field';
@@ -19,8 +19,9 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space, TARGET } from '@/ui/tokens';
 
-import { selectDraft, typed } from './drafts-slice';
-import { queueMessage } from './outbox';
+import { attachPicture, detachPicture, queueDraft } from './draft';
+import { drafted, selectDraft } from './drafts-slice';
+import { KeptPhoto } from './kept-photo';
 
 const MAX_PICTURES = 4;
 const PREVIEW_WIDTH = 76;
@@ -29,16 +30,15 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   const { t } = useLingui();
   const dispatch = useAppDispatch();
   const { medium } = useBreakpoint();
-  const draft = useAppSelector((state) => selectDraft(state, threadId));
-  const [pictures, setPictures] = useState<Picture[]>([]);
+  const { text, pictureIds } = useAppSelector((state) => selectDraft(state, threadId));
   const [preparing, setPreparing] = useState(0);
   const [fault, setFault] = useState<string>();
 
-  const text = draft.trim();
-  const excess = text.length - MAX_MESSAGE_LENGTH;
-  const canSend = excess <= 0 && preparing === 0 && (text !== '' || pictures.length > 0);
-  const room = MAX_PICTURES - pictures.length;
-  const type = (text: string) => dispatch(typed({ threadId, text }));
+  const { length } = text.trim();
+  const excess = length - MAX_MESSAGE_LENGTH;
+  const canSend = excess <= 0 && preparing === 0 && length + pictureIds.length > 0;
+  const room = MAX_PICTURES - pictureIds.length;
+  const hasPictures = pictureIds.length + preparing > 0;
 
   async function add(source: PictureSource): Promise<void> {
     setFault(undefined);
@@ -50,37 +50,32 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
     setPreparing(added.length);
     // One at a time, since each is decoded whole in memory.
     for (const picture of added) {
-      const prepared = await preparePicture(picture);
-      setPictures((pictures) => [...pictures, prepared]);
+      await dispatch(attachPicture(threadId, await preparePicture(picture))).catch(() =>
+        setFault(t`This device has no room to save the photo. Free some space and try again.`),
+      );
       setPreparing((count) => count - 1);
     }
   }
 
   function send(): void {
     if (!canSend) return;
-    type('');
-    setPictures([]);
     setFault(undefined);
-    dispatch(queueMessage(threadId, text, pictures)).catch(() => {
-      type(draft);
-      setPictures(pictures);
-      setFault(t`This device has no room to save the photo. Free some space and try again.`);
-    });
+    dispatch(queueDraft(threadId));
   }
 
   return (
     <Stack gap="sm">
-      {pictures.length + preparing > 0 && (
+      {hasPictures && (
         <Row gap="sm" wrap>
-          {pictures.map((picture) => (
-            <View key={picture.uri}>
-              <Photo photo={{ uri: picture.uri }} alt={t`Photo`} width={PREVIEW_WIDTH} fixed />
+          {pictureIds.map((id) => (
+            <View key={id}>
+              <KeptPhoto id={id} width={PREVIEW_WIDTH} fixed />
               <View style={styles.remove}>
                 <IconButton
                   icon={X}
                   variant="raised"
                   label={t`Remove the photo`}
-                  onPress={() => setPictures(pictures.filter((other) => other !== picture))}
+                  onPress={() => dispatch(detachPicture(threadId, id))}
                 />
               </View>
             </View>
@@ -109,13 +104,13 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
             placeholder={t`Your message`}
             hideLabel
             multiline
-            value={draft}
-            onChangeText={type}
+            value={text}
+            onChangeText={(typed) => dispatch(drafted({ threadId, text: typed }))}
             style={styles.input}
             {...(Platform.OS === 'web' && inBrowser(medium ? send : undefined))}
           />
         </Stack>
-        {hasCamera() && draft === '' && pictures.length + preparing === 0 ? (
+        {hasCamera() && text === '' && !hasPictures ? (
           <IconButton
             icon={Camera}
             color="accent"

@@ -9,6 +9,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { renderInvertedScroll } from '@/ui/inverted-scroll';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { space } from '@/ui/tokens';
 
@@ -72,6 +73,7 @@ export function MessageList({ loaded, outgoing, other, onReport }: MessageListPr
       <FlatList
         ref={list}
         inverted
+        renderScrollComponent={renderInvertedScroll}
         data={lines}
         keyExtractor={({ id }) => id}
         renderItem={renderLine}

@@ -1,13 +1,11 @@
 import { uploadPicture } from '@/features/photos/upload-picture';
 import { api } from '@/platform/api/api';
 import { type CallError, isCallError } from '@/platform/api/call-error';
-import { newId } from '@/platform/ids';
-import { forgetPicture, keepPicture, keptPicture } from '@/platform/pictures/keep';
-import type { Picture } from '@/platform/pictures/picture';
+import { forgetPicture, keptPicture } from '@/platform/pictures/keep';
 import type { AppThunk } from '@/platform/store/hooks';
 import { whenKept } from '@/platform/store/kept-slices';
 
-import { isWaiting, type Outgoing, queued, removed, selectOutbox, updated } from './outbox-slice';
+import { isWaiting, type Outgoing, removed, selectOutbox, updated } from './outbox-slice';
 
 /** Failures that say nothing against the message itself. */
 const PASSING: CallError['code'][] = [
@@ -18,20 +16,6 @@ const PASSING: CallError['code'][] = [
   'too_often',
   'unreadable_answer',
 ];
-
-/** One message for each picture, with the text under the last. Rejects if a picture cannot be kept. */
-export const queueMessage =
-  (threadId: string, text: string, pictures: Picture[]): AppThunk<Promise<void>> =>
-  async (dispatch) => {
-    const messages: Outgoing[] = [];
-    for (const picture of pictures) {
-      const id = newId();
-      await keepPicture(id, picture);
-      messages.push({ id, threadId, text: '', hasPicture: true });
-    }
-    const last = messages.pop() ?? { id: newId(), threadId, hasPicture: false };
-    dispatch(queued([...messages, { ...last, text }]));
-  };
 
 /** The upload may have been swept since, so the picture is sent again. */
 export const retryMessage =

@@ -2,21 +2,19 @@ import { useLingui } from '@lingui/react/macro';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeError } from '@/platform/i18n/describe-error';
-import { keptPicture } from '@/platform/pictures/keep';
-import type { Picture } from '@/platform/pictures/picture';
 import { useAppDispatch } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { Photo } from '@/ui/photo';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { Bubble, PICTURE_WIDTH } from './bubble';
+import { KeptPhoto } from './kept-photo';
 import { dropMessage, retryMessage } from './outbox';
 import type { Outgoing } from './outbox-slice';
 
@@ -33,7 +31,12 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
 
   return (
     <View role="group" aria-label={t`You`}>
-      <Bubble isMine text={text} picture={hasPicture && <KeptPhoto id={id} />} status={status()} />
+      <Bubble
+        isMine
+        text={text}
+        picture={hasPicture && <KeptPhoto id={id} width={PICTURE_WIDTH} shape="square" />}
+        status={status()}
+      />
       {refusal && (
         <Stack align="flex-end" style={{ paddingTop: space.xs }}>
           <Text role="alert" variant="caption" color="danger" align="right">
@@ -56,21 +59,5 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
         </Stack>
       )}
     </View>
-  );
-}
-
-function KeptPhoto({ id }: { id: string }) {
-  const { t } = useLingui();
-  const [picture, setPicture] = useState<Picture>();
-  useEffect(() => {
-    keptPicture(id).then(setPicture, console.warn);
-  }, [id]);
-  return (
-    <Photo
-      photo={picture && { uri: picture.uri }}
-      alt={t`Photo`}
-      width={PICTURE_WIDTH}
-      shape="square"
-    />
   );
 }

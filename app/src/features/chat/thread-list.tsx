@@ -51,7 +51,15 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
           />
         )
       }
-      footer={online && hasThreads && !openId && <PushOffer about="messages" />}
+      footer={
+        online &&
+        hasThreads &&
+        !openId && (
+          <Stack style={{ paddingTop: space.lg }}>
+            <PushOffer about="messages" />
+          </Stack>
+        )
+      }
       empty={
         <EmptyState
           icon={MessageCircle}
