@@ -5,10 +5,12 @@ import { pass, renderRoutes } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert } from 'react-native';
 
+import { keptOutbox } from '@/features/chat/outbox-slice';
 import { Frame } from '@/features/navigation/frame';
 import { gated } from '@/features/navigation/role-gate';
 import { TabsLayout } from '@/features/navigation/tabs-layout';
 import { api } from '@/platform/api/api';
+import { writePersonal } from '@/platform/store/personal-storage';
 import { Text } from '@/ui/text';
 
 import { AccountScreen } from './account-screen';
@@ -31,6 +33,9 @@ const routes = {
   'account/profile': gated('member', EditProfileScreen),
 };
 
+const open = (options: Parameters<typeof renderRoutes>[1]) =>
+  renderRoutes(routes, { keptSlices: [keptOutbox], ...options });
+
 const awa = aClient();
 
 test.each([
@@ -39,13 +44,13 @@ test.each([
   ['an applicant', '/application', aStylist({ providerStatus: 'pending' })],
   ['a curator', '/curation', aCurator()],
 ])('%s lands on %s', async (_who, home, me) => {
-  const { url } = await renderRoutes(routes, { as: me });
+  const { url } = await open({ as: me });
   await waitFor(() => expect(url()).toBe(home));
 });
 
 test('a refused name is shown by its field, and leaving with it asks first', async () => {
   const fields = { displayName: { code: 'too_long', limit: 40 } } as const;
-  const { url } = await renderRoutes(routes, {
+  const { url } = await open({
     as: awa,
     url: '/account',
     answers: { updateMe: refusal('invalid', { fields }) },
@@ -63,7 +68,7 @@ test('a refused name is shown by its field, and leaving with it asks first', asy
 
 test('a saved profile shows on the Account tab', async () => {
   const renamed = aClient({ displayName: 'Awa D.' });
-  const { server, url } = await renderRoutes(routes, { as: awa, url: '/account' });
+  const { server, url } = await open({ as: awa, url: '/account' });
   fireEvent.press(await screen.findByText('Edit profile'));
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Awa D.');
   server.answer({ updateMe: renamed, getMe: renamed });
@@ -73,12 +78,12 @@ test('a saved profile shows on the Account tab', async () => {
 });
 
 test('a suspended account is told why', async () => {
-  await renderRoutes(routes, { as: aClient({ suspension: { reason: 'Spam' } }), url: '/account' });
+  await open({ as: aClient({ suspension: { reason: 'Spam' } }), url: '/account' });
   expect(await screen.findByText('Spam')).toBeOnTheScreen();
 });
 
 test('what was seen opens after a cold start offline, and is renewed when the server is back', async () => {
-  const { server, restart } = await renderRoutes(routes, {
+  const { server, restart } = await open({
     as: awa,
     url: '/messages',
     answers: { countUnreadThreads: { count: 2 } },
@@ -102,7 +107,7 @@ test.each([
   ['signing out', { signOut: null }, 'Sign out'],
   ['an expired session', { updateMe: refusal('signed_out') }, 'Français'],
 ])('%s leaves nothing of the person on the device', async (_how, answers, button) => {
-  const { server, restart } = await renderRoutes(routes, { as: awa, url: '/account', answers });
+  const { server, restart } = await open({ as: awa, url: '/account', answers });
   await pass(1000);
   const everything = async () =>
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -115,4 +120,15 @@ test.each([
   expect(await everything()).not.toMatch(new RegExp(`${awa.email}|${awa.id}`));
   await restart();
   expect(server.lastAuthorization()).toBeUndefined();
+});
+
+test('signing out asks first while a message is waiting to be sent', async () => {
+  const asked = jest.spyOn(Alert, 'alert');
+  const { server, restart } = await open({ as: awa, url: '/account', answers: { signOut: null } });
+  const waiting = { id: 'one', threadId: 'fatou', text: 'On my way', hasPicture: false };
+  await writePersonal(keptOutbox.name, awa.id, [waiting]);
+  await restart();
+  fireEvent.press(await screen.findByText('Sign out'));
+  await waitFor(() => expect(asked.mock.lastCall?.[0]).toBe('Some messages are not sent'));
+  expect(server.received('signOut')).toEqual([]);
 });

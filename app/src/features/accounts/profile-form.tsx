@@ -85,6 +85,7 @@ export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode 
         }
         keypad="name"
         autoComplete="name"
+        autoFocus={nameOnly}
         onSubmitEditing={nameOnly ? form.submit : undefined}
         {...form.field('displayName')}
       />

@@ -11,12 +11,13 @@ import { useMe, useUserId } from '@/platform/session/session';
 import { Button } from '@/ui/button';
 import { RadioGroup } from '@/ui/choices';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 
 import { LanguageChoice } from './language-choice';
 import { type MemberRole, ProfileFields, SaveProfile, useProfileForm } from './profile-form';
 
 /** Someone who came from these is about to book or write, and is asked for a name only. */
-const ON_THE_WAY_TO_A_STYLIST = /^\/(book|stylists)\//;
+const ON_THE_WAY_TO_A_STYLIST = /^\/(book\/|stylists\/|messages\/new)/;
 
 export function SetupScreen(): ReactNode {
   const { t } = useLingui();
@@ -54,7 +55,9 @@ function Setup({ me, hurried }: { me: Me; hurried: boolean }) {
       back="/"
       footer={<SaveProfile form={form} label={t`Continue`} />}
     >
-      {!nameOnly && (
+      {nameOnly ? (
+        <Text variant="display" level={2}>{t`What shall we call you?`}</Text>
+      ) : (
         <RadioGroup<MemberRole>
           label={t`What brings you here?`}
           hint={t`An account is one or the other, for good.`}

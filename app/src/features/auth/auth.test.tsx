@@ -1,13 +1,17 @@
 import { refusal } from '@test/fake-server';
-import { aClient } from '@test/people';
+import { aClient, aStylist } from '@test/people';
 import { pass, renderRoutes } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CODE_MINUTES } from '@tresse/contract/auth/schemas';
+import { MINUTE } from '@tresse/contract/durations';
 import { useState } from 'react';
 
 import { SetupScreen } from '@/features/accounts/setup-screen';
+import { Heart } from '@/features/favourites/heart';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 
+import { keptAwaitedCode } from './awaited-code';
 import { LinkScreen } from './link-screen';
 import { useRequireSignIn } from './require-sign-in';
 import { SignInScreen } from './sign-in-screen';
@@ -31,15 +35,19 @@ const routes = {
   'book/[id]': Booking,
   'sign-in/index': SignInScreen,
   'sign-in/link': LinkScreen,
+  'stylists/[id]': () => <Heart stylist={{ id: aStylist().id, displayName: 'Fatou' }} />,
   setup: SetupScreen,
 };
+
+const open = (options: Parameters<typeof renderRoutes>[1]) =>
+  renderRoutes(routes, { keptSlices: [keptAwaitedCode], ...options });
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('a newcomer signs in from a booking, gives a name, and finds her note as she left it', async () => {
-  const { server, url } = await renderRoutes(routes, {
+  const { server, url } = await open({
     url: '/book/fatou?serviceId=1',
     answers: { requestCode: null, signInWithCode: session, getMe: newcomer, updateMe: awa },
   });
@@ -63,7 +71,7 @@ test('a newcomer signs in from a booking, gives a name, and finds her note as sh
 });
 
 test('a bad address and a wrong code are explained, and a new code can be asked for', async () => {
-  const { server } = await renderRoutes(routes, {
+  const { server } = await open({
     url: '/sign-in',
     answers: { requestCode: null, signInWithCode: refusal('code_invalid') },
   });
@@ -79,6 +87,31 @@ test('a bad address and a wrong code are explained, and a new code can be asked 
   await pass(31_000);
   await press('Send a new code');
   await screen.findByText('Too many tries. Try again in 12 minutes.');
+});
+
+test('the code’s field is there again after a restart, for as long as the code lasts', async () => {
+  const { restart } = await open({ url: '/sign-in', answers: { requestCode: null } });
+  await type('Email address', 'awa@example.com');
+  await press('Send me a code');
+  await screen.findByLabelText('6-digit code');
+  await restart();
+  expect(await screen.findByText('awa@example.com')).toBeVisible();
+
+  await pass(CODE_MINUTES * MINUTE);
+  await restart();
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('');
+});
+
+test('a visitor’s heart is given once she has signed in', async () => {
+  const { server } = await open({
+    url: '/stylists/fatou',
+    answers: { requestCode: null, signInWithCode: session, getMe: awa, addFavourite: null },
+  });
+  await press('Add Fatou to favourites');
+  await type('Email address', 'awa@example.com');
+  await press('Send me a code');
+  await type('6-digit code', '123456');
+  await waitFor(() => expect(server.received('addFavourite')).toEqual([{ id: aStylist().id }]));
 });
 
 test.each([
@@ -99,7 +132,7 @@ test.each([
 });
 
 test('a phone can be pointed at another server', async () => {
-  await renderRoutes(routes, { url: '/sign-in' });
+  await open({ url: '/sign-in' });
   await press('Change server');
   await type('Server address', 'Salon.example/');
   const fetched = jest.spyOn(globalThis, 'fetch');

@@ -9,6 +9,7 @@ import { api } from '@/platform/api/api';
 import { currentTime, useNow } from '@/platform/clock';
 import { useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useAppDispatch } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { useLanguage } from '@/ui/language';
@@ -18,6 +19,7 @@ import { Text, typeStyles } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 
+import { codeSent } from './awaited-code';
 import { useSignIn } from './use-sign-in';
 
 /** An address gets five mails an hour, which impatience would soon use up. */
@@ -88,6 +90,7 @@ export function CodeStep({ email, next, onChangeAddress }: Props): ReactNode {
 function Resend({ email, next, onSent }: Omit<Props, 'onChangeAddress'> & { onSent: () => void }) {
   const { t } = useLingui();
   const toast = useToast();
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const [requestCode, { isLoading, error }] = api.requestCode.useMutation();
   const [sentAt, setSentAt] = useState(currentTime);
@@ -96,6 +99,7 @@ function Resend({ email, next, onSent }: Omit<Props, 'onChangeAddress'> & { onSe
 
   async function resend() {
     if ((await requestCode({ email, language, next })).error) return;
+    dispatch(codeSent(email));
     setSentAt(currentTime());
     toast(t`A new code is on its way.`);
     onSent();

@@ -5,6 +5,7 @@ import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
+import { useAppDispatch } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { useLanguage } from '@/ui/language';
@@ -12,6 +13,8 @@ import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { TextLink } from '@/ui/text-link';
+
+import { codeSent } from './awaited-code';
 
 interface Props {
   email: string;
@@ -21,6 +24,7 @@ interface Props {
 
 export function EmailStep({ email, next, onSent }: Props): ReactNode {
   const { t } = useLingui();
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const [requestCode] = api.requestCode.useMutation();
   const form = useForm({
@@ -29,6 +33,7 @@ export function EmailStep({ email, next, onSent }: Props): ReactNode {
     guard: false,
     async onSubmit(valid) {
       await requestCode({ ...valid, language, next }).unwrap();
+      dispatch(codeSent(valid.email));
       onSent(valid.email);
     },
   });

@@ -5,8 +5,10 @@ import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { CAN_CHOOSE_SERVER } from '@/platform/api/server-address';
 import { useConfig } from '@/platform/flags';
 import { useUserId } from '@/platform/session/session';
+import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { Screen } from '@/ui/screen';
 
+import { codeGivenUp, selectAwaitedEmail } from './awaited-code';
 import { CodeStep } from './code-step';
 import { DemoSignIn } from './demo-sign-in';
 import { EmailStep } from './email-step';
@@ -19,10 +21,15 @@ export function SignInScreen(): ReactNode {
   const next = useNext();
   const signedIn = Boolean(useUserId());
   const isDemo = useConfig()?.demo;
-  const [{ email, sent }, setMail] = useState({ email: '', sent: false });
+  const dispatch = useAppDispatch();
+  const awaited = useAppSelector(selectAwaitedEmail);
+  const [{ email, sent }, setMail] = useState({ email: awaited ?? '', sent: Boolean(awaited) });
   useMoveOnOnceSignedIn(next);
 
-  const changeAddress = () => setMail({ email, sent: false });
+  function changeAddress() {
+    dispatch(codeGivenUp());
+    setMail({ email, sent: false });
+  }
   return (
     <Screen title={t`Sign in`} width="form" back={sent ? changeAddress : (next ?? '/')}>
       {signedIn ? (

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 
-import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { useOnceSignedIn } from '@/features/auth/require-sign-in';
 import { api, apiSlice } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useMe } from '@/platform/session/session';
@@ -22,7 +22,6 @@ export function Heart({ stylist: { id, displayName: name }, raised }: HeartProps
   const role = useMe()?.role;
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const requireSignIn = useRequireSignIn();
   const { data } = api.listFavouriteIds.useQuery(undefined, {
     skip: role !== 'client',
     // A heart is mounted for each card that scrolls into view.
@@ -30,17 +29,17 @@ export function Heart({ stylist: { id, displayName: name }, raised }: HeartProps
   });
   const [add] = api.addFavourite.useMutation();
   const [remove] = api.removeFavourite.useMutation();
+  const keep = useOnceSignedIn(() => change(true));
   if (role && role !== 'client') return null;
   const kept = role === 'client' && data !== undefined && data.ids.includes(id);
 
-  async function toggle() {
-    if (!requireSignIn()) return;
+  async function change(wanted: boolean) {
     const guess = dispatch(
       apiSlice.util.updateQueryData('listFavouriteIds', undefined, ({ ids }) => ({
-        ids: kept ? ids.filter((other) => other !== id) : [...ids, id],
+        ids: wanted ? [...ids, id] : ids.filter((other) => other !== id),
       })),
     );
-    const { error } = await (kept ? remove : add)({ id });
+    const { error } = await (wanted ? add : remove)({ id });
     if (!error) return;
     guess.undo();
     toast(describeError(error), 'danger');
@@ -53,7 +52,7 @@ export function Heart({ stylist: { id, displayName: name }, raised }: HeartProps
       label={kept ? t`Remove ${name} from favourites` : t`Add ${name} to favourites`}
       color={kept ? 'accent' : 'ink'}
       filled={kept}
-      onPress={() => void toggle()}
+      onPress={kept ? () => void change(false) : keep}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { keptAwaitedCode } from '@/features/auth/awaited-code';
 import { keptBookingDraft } from '@/features/booking-flow/draft';
 import { keptDrafts } from '@/features/chat/drafts-slice';
 import { keptOutbox } from '@/features/chat/outbox-slice';
@@ -6,7 +7,12 @@ import { usePushes } from '@/features/notifications/use-pushes';
 import { useLiveUpdates } from '@/platform/socket/use-live-updates';
 import type { KeptSlice } from '@/platform/store/kept-slices';
 
-export const keptSlices: readonly KeptSlice[] = [keptBookingDraft, keptOutbox, keptDrafts];
+export const keptSlices: readonly KeptSlice[] = [
+  keptAwaitedCode,
+  keptBookingDraft,
+  keptOutbox,
+  keptDrafts,
+];
 
 /** What features keep running, whichever screen is open. */
 export function Background(): null {

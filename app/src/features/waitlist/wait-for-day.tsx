@@ -3,7 +3,7 @@ import type { Wait, WaitRequest } from '@tresse/contract/waitlist/schemas';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
-import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { useOnceSignedIn } from '@/features/auth/require-sign-in';
 import { useCanBook } from '@/features/profile/booking-link';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
@@ -29,19 +29,17 @@ const termsOf = ({ serviceId, date, variantId, addOnIds, place }: Wait | WaitReq
 export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
-  const requireSignIn = useRequireSignIn();
   const disabled = !useOnline() && t`The waitlist needs a connection.`;
   const waits = api.listWaits.useQuery(undefined, { skip: useMe()?.role !== 'client' });
   const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
   const leave = useLeaveWaitlist();
   const wait = waits.data?.items.find((item) => termsOf(item) === termsOf(request));
-  if (!useCanBook()) return null;
-
-  async function join() {
-    if (!requireSignIn(here)) return;
+  const join = useOnceSignedIn(async () => {
     const { error } = await joinWaitlist(request);
     if (error) toast(describeError(error), 'danger');
-  }
+  }, here);
+  if (!useCanBook()) return null;
+
   return (
     <Card tone={wait ? 'positive' : undefined}>
       <Text strong aria-live="polite">
@@ -56,7 +54,7 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
         label={wait ? t`Leave the waitlist` : t`Join the waitlist`}
         busy={isLoading || waits.isFetching}
         disabled={disabled}
-        onPress={() => void (wait ? leave(wait) : join())}
+        onPress={wait ? () => void leave(wait) : join}
       />
     </Card>
   );
