@@ -85,6 +85,13 @@ test.describe('on an empty marketplace', () => {
     await page.getByRole('checkbox', { name: 'Comes to me' }).click();
     await expect(cards).toHaveText([/Inès Ba/]);
     await expect(page).toHaveURL(/date=2035-03-09&home=yes/);
+
+    await cards.click();
+    await page.getByRole('link', { name: /Box braids/ }).click();
+    await expect(page).toHaveURL(/date=2035-03-09/);
+    await expect(page.getByRole('radio', { name: 'At my home' })).toBeChecked();
+    await page.goBack();
+    await page.goBack();
     await page.getByRole('checkbox', { name: 'Comes to me' }).click();
     await expect(page).toHaveURL(/date=2035-03-09$/);
   });

@@ -1,3 +1,4 @@
+import { aBooking } from '@test/bookings';
 import { refusal } from '@test/fake-server';
 import { aClient } from '@test/people';
 import { pass, renderRoutes } from '@test/render';
@@ -76,6 +77,25 @@ test('the note and the request’s id outlast a failure and a restart', async ()
   await press('Send the request');
   const [first, second] = server.received('requestBooking');
   expect(second).toMatchObject({ id: first?.id, note: '4C hair' });
+});
+
+test('an earlier address and first name are one press away', async () => {
+  const earlier = aBooking({
+    place: 'client',
+    addressText: '3 rue des Lilas, Paris',
+    forName: 'Maya',
+  });
+  const { server } = await open(`${LAST_STEP}&place=client`, {
+    getProvider: { ...profile, mode: 'both' },
+    listBookings: { items: [earlier], nextCursor: null },
+  });
+  await press('3 rue des Lilas, Paris');
+  await press(/It is for someone else/, 'switch');
+  await press('Maya');
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([
+    { addressText: earlier.addressText, forName: 'Maya' },
+  ]);
 });
 
 test('offline, sending is disabled with a reason', async () => {

@@ -1,29 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { PhotosField } from '@/features/photos/photos-field';
-import { PinRow } from '@/features/places/pin-row';
-import { PlaceField } from '@/features/places/place-field';
-import { useTownOf } from '@/features/places/use-towns';
 import { useCanBook } from '@/features/profile/booking-link';
 import { useOnline } from '@/platform/connection/use-online';
 import { useMe } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { SwitchRow } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { Labelled } from '@/ui/labelled';
 import { Notice } from '@/ui/notice';
-import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { ForSomeoneElse } from './for-someone-else';
+import { HomeAddress } from './home-address';
 import { ServiceNotes } from './service-notes';
 import { StepScreen } from './step-screen';
 import { Summary } from './summary';
 import { hasOptions } from './use-choices';
-import { type Request, type RequestProps, useRequest } from './use-request';
+import { type RequestProps, useRequest } from './use-request';
 
 export function ConfirmStep(props: RequestProps): ReactNode {
   const { t } = useLingui();
@@ -35,6 +32,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const signedIn = Boolean(useMe()?.role);
   const offline = !useOnline() && t`Booking needs a connection.`;
   const notAClient = !useCanBook() && t`Booking needs a client account.`;
+  const tooFar = request.home.overKm > 0 && t`Your address is too far for a home visit.`;
   const photosLabel = t`Inspiration photos (optional)`;
 
   return (
@@ -49,7 +47,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           <Button
             label={signedIn ? t`Send the request` : t`Sign in to book`}
             busy={form.isSubmitting}
-            disabled={offline || notAClient || uploads.unsettled}
+            disabled={offline || notAClient || tooFar || uploads.unsettled}
             onPress={form.submit}
           />
         </>
@@ -60,7 +58,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           <Summary choices={choices} />
         </Card>
       )}
-      {visit.place === 'client' && <Home request={request} />}
+      {visit.place === 'client' && <HomeAddress choices={choices} request={request} />}
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
       <ServiceNotes service={service} />
       <ForSomeoneElse form={form} />
@@ -86,52 +84,5 @@ export function ConfirmStep(props: RequestProps): ReactNode {
         {t`The stylist answers within 24 hours. You pay in person, and you can cancel until the appointment starts.`}
       </Text>
     </StepScreen>
-  );
-}
-
-function Home({ request: { form, pin, movePin } }: { request: Request }) {
-  const { t } = useLingui();
-  const town = useTownOf(form.values.addressText);
-  const address = form.field('addressText');
-  return (
-    <Stack gap="xs">
-      <PlaceField
-        withStreet
-        label={t`Your address`}
-        hint={t`Street, postcode and town. The stylist sees the street only after accepting.`}
-        {...address}
-        onChangeText={(typed) => {
-          address.onChangeText(typed);
-          if (pin) movePin(null);
-        }}
-      />
-      {town && (
-        <PinRow
-          town={town}
-          hint={t`Tap the map where you live. The distance is measured to this pin.`}
-          value={pin}
-          onChange={movePin}
-        />
-      )}
-    </Stack>
-  );
-}
-
-function ForSomeoneElse({ form }: Pick<Request, 'form'>) {
-  const { t } = useLingui();
-  const [on, setOn] = useState(form.values.forName !== '');
-  return (
-    <Stack gap="xs">
-      <SwitchRow
-        label={t`It is for someone else`}
-        hint={t`Your child, for example`}
-        value={on}
-        onChange={(next) => {
-          setOn(next);
-          if (!next) form.set('forName', '');
-        }}
-      />
-      {on && <Field label={t`Their first name`} keypad="name" {...form.field('forName')} />}
-    </Stack>
   );
 }

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -14,6 +14,7 @@ import { Sheet } from '@/ui/sheet';
 import { useSize } from '@/ui/size';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -35,7 +36,7 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
   const format = useFormat();
   const today = format.localDate(useNow());
   const { medium, gutter } = useBreakpoint();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [{ width }, onLayout] = useSize();
   const [calendarOpen, setCalendarOpen] = useState(false);
   const strip = useRef<ScrollView>(null);
@@ -43,7 +44,7 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
   const alignedTo = useRef(0);
 
   const bleed = medium ? 0 : gutter;
-  const tile = Math.max(TILE_WIDTH * fontScale, medium ? (width + space.sm) / WEEK - space.sm : 0);
+  const tile = Math.max(TILE_WIDTH * textScale, medium ? (width + space.sm) / WEEK - space.sm : 0);
   const pitch = tile + space.sm;
   const index = days.findIndex(({ date }) => date === value);
   useEffect(() => {

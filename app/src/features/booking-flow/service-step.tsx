@@ -7,9 +7,12 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
+import { Photo } from '@/ui/photo';
 
 import { StepScreen } from './step-screen';
 import type { Choices } from './use-choices';
+
+const LOOK_WIDTH = 56;
 
 const AFRESH = {
   variantId: undefined,
@@ -23,6 +26,8 @@ export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
   const { t } = useLingui();
   const { stylist, places, lapsed, advance } = choices;
   const services = places.length > 0 ? stylist.services : [];
+  const looks = services.map(({ id }) => stylist.portfolio.find((look) => look.serviceId === id));
+  const pictured = looks.some(Boolean);
   return (
     <StepScreen choices={choices} step={1} title={t`Choose a service`}>
       {lapsed && <Notice tone="caution" message={describeError({ code: 'service_unavailable' })} />}
@@ -38,11 +43,14 @@ export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
         />
       )}
       <Ruled>
-        {services.map((service) => (
+        {services.map((service, index) => (
           <ServiceRow
             key={service.id}
             service={service}
             currency={stylist.currency}
+            leading={
+              pictured && <Photo fixed photo={looks[index]?.photo} alt="" width={LOOK_WIDTH} />
+            }
             onPress={() => advance({ ...AFRESH, serviceId: service.id })}
           />
         ))}

@@ -5,7 +5,6 @@ import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
@@ -14,6 +13,7 @@ import { Notice } from '@/ui/notice';
 import { Grid } from '@/ui/panes';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -107,7 +107,7 @@ export function SlotPicker({
 function Times({ starts, ...choice }: TimeChoice & { starts: string[] }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const parts = [
     [t`Night`, '00:00', '05:00'],
     [t`Morning`, '05:00', '12:00'],
@@ -124,7 +124,7 @@ function Times({ starts, ...choice }: TimeChoice & { starts: string[] }) {
         <Text variant="name" level={2}>
           {title}
         </Text>
-        <Grid minWidth={TIME_WIDTH * fontScale} gap="sm">
+        <Grid minWidth={TIME_WIDTH * textScale} gap="sm">
           {inPart.map((start) => (
             <Time key={start.startAt} {...start} {...choice} />
           ))}

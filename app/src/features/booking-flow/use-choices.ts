@@ -6,6 +6,7 @@ import type { Service } from '@tresse/contract/services/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
 
+import { bookingLink } from '@/features/profile/booking-link';
 import { useFlag } from '@/platform/flags';
 
 export type VisitPlace = 'salon' | 'client';
@@ -66,10 +67,7 @@ export function useChoices(stylist: ProviderProfile): Choices {
   };
   const quoted = service && quote(service, stylist, { ...options, place });
 
-  function linkWith(changes: Params) {
-    const given = Object.entries({ ...params, ...changes }).filter(([, value]) => value);
-    return `/book/${providerId}?${new URLSearchParams(given).toString()}`;
-  }
+  const linkWith = (changes: Params) => bookingLink(providerId, { ...params, ...changes });
   return {
     stylist,
     params,

@@ -1,10 +1,14 @@
 import { BookingRequest, MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
+import { kmBeyondReach } from '@tresse/contract/places/reach';
+import type { Place } from '@tresse/contract/places/schemas';
 import { router, useNavigation, useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { type Uploads, useUploads } from '@/features/photos/use-uploads';
+import { namesTown } from '@/features/places/complete-address';
+import { useTownOf } from '@/features/places/use-towns';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { type Form, useForm } from '@/platform/forms/use-form';
@@ -38,8 +42,14 @@ export interface RequestProps {
 export interface Request {
   form: Form<v.InferInput<typeof AtTheStylists>>;
   uploads: Uploads;
-  pin: Draft['pin'];
-  movePin: (pin: Draft['pin']) => void;
+  home: {
+    /** Undefined until the address names one. */
+    town: Place | undefined;
+    pin: Draft['pin'];
+    movePin: (pin: Draft['pin']) => void;
+    /** How much further it is than the stylist travels. */
+    overKm: number;
+  };
 }
 
 /** The last step's form. All of it is saved as it is typed, so no way out of the step loses any. */
@@ -91,16 +101,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
 
   const { note, forName, addressText } = form.values;
   useEffect(() => {
-    dispatch(
-      editDraft(stylist.id, () => ({
-        note,
-        forName,
-        addressText,
-      })),
-    );
+    dispatch(editDraft(stylist.id, () => ({ note, forName, addressText })));
   }, [dispatch, stylist.id, note, forName, addressText]);
 
-  return { form, uploads, pin: draft.pin, movePin: (pin) => edit({ pin }) };
+  const likeliest = useTownOf(atHome ? addressText : '');
+  const town = atHome && likeliest && namesTown(addressText, likeliest) ? likeliest : undefined;
+  const overKm = town ? kmBeyondReach(stylist, draft.pin ?? town, town) : 0;
+  return { form, uploads, home: { town, overKm, pin: draft.pin, movePin: (pin) => edit({ pin }) } };
 }
 
 /** Each photo joins the draft once it is sent, and is shown from there. */

@@ -27,6 +27,7 @@ import { SearchBar } from './search-bar';
 import { StylistGrid } from './stylist-grid';
 import { StylistMap } from './stylist-map';
 import { useOrigin } from './use-origin';
+import { wishesOf } from './wishes';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
@@ -89,6 +90,7 @@ export function DiscoverScreen(): ReactNode {
   const list = (
     <StylistGrid
       query={stylists}
+      wishes={wishesOf(search)}
       failed={t`Could not load the stylists`}
       empty={empty}
       header={
@@ -155,7 +157,12 @@ export function DiscoverScreen(): ReactNode {
       </Row>
       {!mapped && canMap && toggle}
       {choosingPlace && (
-        <PlaceSheet origin={origin} onChange={change} onClose={() => setChoosingPlace(false)} />
+        <PlaceSheet
+          origin={origin}
+          typedPlace={filters.place}
+          onChange={change}
+          onClose={() => setChoosingPlace(false)}
+        />
       )}
     </Screen>
   );

@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { shadows, space } from '@/ui/tokens';
 
 import { StylistCard } from './stylist-card';
+import { wishesOf } from './wishes';
 
 interface PinCardProps {
   /** The stylists behind one pin. */
@@ -42,7 +43,14 @@ export function PinCard({ ids, search, onClose }: PinCardProps): ReactNode {
             failed={t`Could not load this stylist`}
             empty={null}
           >
-            {(stylist) => <StylistCard beside stylist={stylist} photoWidth={PHOTO_WIDTH} />}
+            {(stylist) => (
+              <StylistCard
+                beside
+                stylist={stylist}
+                wishes={wishesOf(search)}
+                photoWidth={PHOTO_WIDTH}
+              />
+            )}
           </QueryView>
         </Stack>
         <Stack style={{ margin: -space.sm }}>

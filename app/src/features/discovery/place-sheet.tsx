@@ -5,11 +5,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 
+import { TownRows } from '@/features/places/town-rows';
 import { api } from '@/platform/api/api';
 import type { Refused } from '@/platform/location';
 import { useSettled } from '@/platform/use-settled';
 import { Button } from '@/ui/button';
-import { Ruled } from '@/ui/divider';
 import { SearchField } from '@/ui/field';
 import { useLanguage } from '@/ui/language';
 import { ListRow } from '@/ui/list-row';
@@ -23,11 +23,13 @@ import type { Origin } from './use-origin';
 
 interface PlaceSheetProps {
   origin: Origin;
+  /** The town typed earlier, if the search starts from one. */
+  typedPlace: string | undefined;
   onChange: ChangeFilters;
   onClose: () => void;
 }
 
-export function PlaceSheet({ origin, onChange, onClose }: PlaceSheetProps): ReactNode {
+export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheetProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   const [typed, setTyped] = useState('');
@@ -82,6 +84,13 @@ export function PlaceSheet({ origin, onChange, onClose }: PlaceSheetProps): Reac
           {position && position !== 'waiting' && (
             <Notice tone="danger" icon={MapPinOff} message={refusals[position]} />
           )}
+          {typedPlace && (
+            <Button
+              variant="quiet"
+              label={t`Stop searching around ${typedPlace}`}
+              onPress={() => choose()}
+            />
+          )}
         </>
       ) : (
         <QueryView
@@ -100,18 +109,7 @@ export function PlaceSheet({ origin, onChange, onClose }: PlaceSheetProps): Reac
             ),
           }}
         >
-          {({ items }) => (
-            <Ruled>
-              {items.map((place) => (
-                <ListRow
-                  key={`${place.formattedAddress} ${place.lat}`}
-                  icon={MapPin}
-                  title={place.formattedAddress}
-                  onPress={() => choose(place)}
-                />
-              ))}
-            </Ruled>
-          )}
+          {({ items }) => <TownRows towns={items} onChoose={choose} />}
         </QueryView>
       )}
     </Sheet>

@@ -24,6 +24,8 @@ interface StylistCardProps {
   /** The facts beside the photo instead of beneath it. */
   beside?: boolean;
   priority?: boolean;
+  /** From `wishesOf`. */
+  wishes?: string;
 }
 
 export function StylistCard({
@@ -31,12 +33,13 @@ export function StylistCard({
   photoWidth,
   beside,
   priority,
+  wishes = '',
 }: StylistCardProps): ReactNode {
   const photo = stylist.cover ?? stylist.photo;
   return (
     <View>
       <Touchable
-        href={`/stylists/${stylist.handle}`}
+        href={`/stylists/${stylist.handle}${wishes}`}
         feedback="fade"
         style={[styles.card, beside && styles.beside]}
       >

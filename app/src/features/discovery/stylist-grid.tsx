@@ -7,6 +7,7 @@ import { List } from '@/ui/list';
 import { useSize } from '@/ui/size';
 import { Skeleton } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
+import { useTextScale } from '@/ui/text-scale';
 import { PHOTO_RATIO, space, widths } from '@/ui/tokens';
 
 import { StylistCard } from './stylist-card';
@@ -14,18 +15,20 @@ import { StylistCard } from './stylist-card';
 type StylistGridProps = Pick<
   ComponentProps<typeof List<ProviderCard>>,
   'query' | 'failed' | 'empty' | 'header' | 'footer'
->;
+> &
+  Pick<ComponentProps<typeof StylistCard>, 'wishes'>;
 
 /** The least room for a card and its gap, at the usual text size. */
 const CARD_ROOM = { phone: 160, desk: 220 };
 const MOST_COLUMNS = 4;
 
-export function StylistGrid(props: StylistGridProps): ReactNode {
+export function StylistGrid({ wishes, ...props }: StylistGridProps): ReactNode {
   const { medium, gutter } = useBreakpoint();
   const window = useWindowDimensions();
   const [{ width }, onLayout] = useSize({ ...window, width: Math.min(window.width, widths.wide) });
+  const textScale = useTextScale();
   const room = width - 2 * gutter;
-  const fitting = Math.floor(room / (CARD_ROOM[medium ? 'desk' : 'phone'] * window.fontScale));
+  const fitting = Math.floor(room / (CARD_ROOM[medium ? 'desk' : 'phone'] * textScale));
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
   return (
     <Stack grow onLayout={onLayout}>
@@ -35,7 +38,12 @@ export function StylistGrid(props: StylistGridProps): ReactNode {
         gap="xl"
         loading={<CardSkeletons columns={columns} />}
         renderItem={(stylist, index) => (
-          <StylistCard stylist={stylist} photoWidth={room / columns} priority={index < columns} />
+          <StylistCard
+            stylist={stylist}
+            wishes={wishes}
+            photoWidth={room / columns}
+            priority={index < columns}
+          />
         )}
       />
     </Stack>

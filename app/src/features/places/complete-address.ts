@@ -3,15 +3,21 @@ import type { Place } from '@tresse/contract/places/schemas';
 /** Enough to tell the town being typed from a word of the street, and few enough to forgive a typo. */
 const LETTERS_COMPARED = 3;
 
+const POSTCODE = /\b\d{5}\b/g;
+
 const plain = (text: string) =>
   text
     .normalize('NFD')
     .replace(/[^\p{L}\d]/gu, '')
     .toLowerCase();
 
+/** False while the town is half typed, when the best suggestion is only a guess. */
+export const namesTown = (typed: string, { town }: Place): boolean =>
+  typed.search(POSTCODE) >= 0 || plain(typed).includes(plain(town));
+
 /** Writes the chosen town in place of its half-typed name, and keeps the street and postcode. */
 export function completeAddress(typed: string, { town, formattedAddress }: Place): string {
-  const postcode = [...typed.matchAll(/\b\d{5}\b/g)].at(-1);
+  const postcode = [...typed.matchAll(POSTCODE)].at(-1);
   const afterPostcode = postcode ? postcode.index + postcode[0].length : 0;
   const opening = plain(town).slice(0, LETTERS_COMPARED);
   const wordStarts = [...typed.matchAll(/[^\s,]+/g)].map(({ index }) => index);

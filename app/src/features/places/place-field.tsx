@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Place } from '@tresse/contract/places/schemas';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '@/ui/card';
-import { Ruled } from '@/ui/divider';
 import { Field, type FieldProps } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
-import { completeAddress } from './complete-address';
+import { completeAddress, namesTown } from './complete-address';
+import { TownRows } from './town-rows';
 import { useTowns } from './use-towns';
 
 interface PlaceFieldProps extends FieldProps {
@@ -28,7 +26,9 @@ export function PlaceField({ withStreet, ...field }: PlaceFieldProps): ReactNode
   const { value } = field;
   const towns = useTowns(suggesting ? value : '');
   // An address that names one town in full has nothing left to choose.
-  const isSettled = towns.length === 1 && towns.every(({ town }) => value.includes(town));
+  const isSettled =
+    towns.length === 1 &&
+    towns.every((place) => (withStreet ? namesTown(value, place) : value.includes(place.town)));
 
   function choose(place: Place) {
     setSuggesting(false);
@@ -48,16 +48,7 @@ export function PlaceField({ withStreet, ...field }: PlaceFieldProps): ReactNode
       {suggesting && towns.length > 0 && !isSettled && (
         <Card padding="none" style={{ paddingHorizontal: space.md }}>
           <Stack role="group" aria-label={t`Suggested towns`}>
-            <Ruled>
-              {towns.map((place) => (
-                <ListRow
-                  key={`${place.formattedAddress} ${place.lat}`}
-                  icon={MapPin}
-                  title={place.formattedAddress}
-                  onPress={() => choose(place)}
-                />
-              ))}
-            </Ruled>
+            <TownRows towns={towns} onChoose={choose} />
           </Stack>
         </Card>
       )}

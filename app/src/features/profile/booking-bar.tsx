@@ -12,13 +12,14 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { widths } from '@/ui/tokens';
 
-import { bookingLink } from './booking-link';
+import { useBookingLink } from './booking-link';
 
 export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
   const { medium } = useBreakpoint();
   const format = useFormat();
   const requireSignIn = useRequireSignIn();
+  const linkTo = useBookingLink(stylist.id);
   const prices = stylist.services.map(({ priceCents }) => priceCents);
   const price = prices.length > 0 ? format.price(Math.min(...prices), stylist.currency) : '';
 
@@ -39,12 +40,7 @@ export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode
       )}
       <Row grow gap="md" style={medium && { maxWidth: widths.form * 0.75 }}>
         <Button grow variant="secondary" icon={MessageCircle} label={t`Message`} onPress={write} />
-        <Button
-          grow
-          label={t`Book`}
-          href={bookingLink(stylist.id)}
-          disabled={prices.length === 0}
-        />
+        <Button grow label={t`Book`} href={linkTo()} disabled={prices.length === 0} />
       </Row>
     </Row>
   );

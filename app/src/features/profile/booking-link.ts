@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { type Href, useLocalSearchParams } from 'expo-router';
 
 import { useMe } from '@/platform/session/session';
 
@@ -8,5 +8,18 @@ export function useCanBook(): boolean {
   return !role || role === 'client';
 }
 
-export const bookingLink = (providerId: string, serviceId?: string): Href =>
-  serviceId ? `/book/${providerId}?serviceId=${serviceId}` : `/book/${providerId}`;
+/** Gives the address that starts a booking, with the day and place searched for in Discover. */
+export function useBookingLink(providerId: string): (serviceId?: string) => Href {
+  const { date, place } = useLocalSearchParams<{ date?: string; place?: string }>();
+  return (serviceId) => bookingLink(providerId, { serviceId, date, place });
+}
+
+/** Leaves out what is not chosen yet. */
+export function bookingLink(
+  providerId: string,
+  choices: Record<string, string | undefined>,
+): string {
+  const given = Object.entries(choices).flatMap(([name, value]) => (value ? [[name, value]] : []));
+  const query = new URLSearchParams(given).toString();
+  return `/book/${providerId}${query && `?${query}`}`;
+}

@@ -1,22 +1,30 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useSkillNames } from '@/features/providers/skills';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
+import { Button } from '@/ui/button';
 import { Row, Stack } from '@/ui/stack';
 import { Rating } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+/** In characters. */
+const LONG_NAME = 24;
+const LONG_BIO = 320;
+const BIO_LINES = 5;
+
 export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { medium } = useBreakpoint();
+  const onPhone = stylist.displayName.length > LONG_NAME ? 'heading' : 'title';
   return (
     <Row gap="lg">
       <Avatar name={stylist.displayName} photo={stylist.photo} size="lg" />
       <Stack grow>
-        <Text level={1} variant={medium ? 'display' : 'title'}>
+        <Text level={1} variant={medium ? 'display' : onPhone}>
           {stylist.displayName}
         </Text>
         <Row wrap style={{ columnGap: space.md }}>
@@ -31,10 +39,26 @@ export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
 }
 
 export function Bio({ stylist }: { stylist: ProviderProfile }): ReactNode {
+  const { t } = useLingui();
+  const { medium } = useBreakpoint();
   const skillNames = useSkillNames();
+  const [unfolded, setUnfolded] = useState(false);
+  // On a phone, a long one would push the services out of sight.
+  const folded = !medium && !unfolded && stylist.bio.length > LONG_BIO;
   return (
     <Stack gap="md">
-      {stylist.bio ? <Text>{stylist.bio}</Text> : null}
+      {stylist.bio ? (
+        <Text numberOfLines={folded ? BIO_LINES : undefined}>{stylist.bio}</Text>
+      ) : null}
+      {folded && (
+        <Button
+          compact
+          variant="quiet"
+          label={t`Read more`}
+          style={{ alignSelf: 'flex-start', margin: -space.md }}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
       <Row wrap gap="sm">
         {stylist.skills.map((skill) => (
           <Badge key={skill} label={skillNames[skill]} />

@@ -20,7 +20,7 @@ import { Text } from '@/ui/text';
 import { PHOTO_RATIO, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { bookingLink, useCanBook } from './booking-link';
+import { useBookingLink, useCanBook } from './booking-link';
 
 /** A carousel from edge to edge on a phone, and a row of photos when there is room. */
 export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode {
@@ -141,11 +141,10 @@ interface BookLookProps extends Omit<ButtonProps, 'label'> {
 function BookLook({ stylist, look, ...button }: BookLookProps) {
   const { t } = useLingui();
   const canBook = useCanBook();
+  const linkTo = useBookingLink(stylist.id);
   const service = stylist.services.find(({ id }) => id === look.serviceId);
   if (!canBook || !service) return null;
-  return (
-    <Button {...button} label={t`Book this look`} href={bookingLink(stylist.id, service.id)} />
-  );
+  return <Button {...button} label={t`Book this look`} href={linkTo(service.id)} />;
 }
 
 const styles = StyleSheet.create({

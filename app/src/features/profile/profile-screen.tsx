@@ -129,7 +129,7 @@ function Profile({ stylist, onRefresh }: { stylist: ProviderProfile; onRefresh: 
               {!wide && <Divider />}
               {practical}
               {!isOwn && (
-                <Row>
+                <Row style={{ marginLeft: -space.md }}>
                   <ReportButton subject="profile" id={stylist.id} />
                 </Row>
               )}

@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { Section } from '@/ui/section';
 
-import { bookingLink, useCanBook } from './booking-link';
+import { useBookingLink, useCanBook } from './booking-link';
 import { ServiceRow } from './service-row';
 
 const SHOWN_AT_FIRST = 8;
@@ -14,6 +14,7 @@ const SHOWN_AT_FIRST = 8;
 export function ServiceMenu({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
   const canBook = useCanBook();
+  const linkTo = useBookingLink(stylist.id);
   const [all, setAll] = useState(false);
   const count = stylist.services.length;
   const shown = all ? stylist.services : stylist.services.slice(0, SHOWN_AT_FIRST);
@@ -28,7 +29,7 @@ export function ServiceMenu({ stylist }: { stylist: ProviderProfile }): ReactNod
             key={service.id}
             service={service}
             currency={stylist.currency}
-            href={canBook ? bookingLink(stylist.id, service.id) : undefined}
+            href={canBook ? linkTo(service.id) : undefined}
           />
         ))}
       </Ruled>

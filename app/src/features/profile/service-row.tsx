@@ -11,9 +11,10 @@ import type { Action } from '@/ui/touchable';
 interface ServiceRowProps extends Action {
   service: Service;
   currency: string;
+  leading?: ReactNode;
 }
 
-export function ServiceRow({ service, currency, ...action }: ServiceRowProps): ReactNode {
+export function ServiceRow({ service, currency, leading, ...action }: ServiceRowProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const varies = service.variants.length > 1;
@@ -22,6 +23,7 @@ export function ServiceRow({ service, currency, ...action }: ServiceRowProps): R
   return (
     <ListRow
       strong
+      leading={leading}
       title={service.name}
       subtitle={[varies ? t`${duration} or more` : duration, hair[service.hair]]
         .filter(Boolean)

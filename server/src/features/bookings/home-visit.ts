@@ -1,11 +1,9 @@
-import { distanceKm, type Point } from '@tresse/contract/places/distance';
+import type { Point } from '@tresse/contract/places/distance';
+import { kmBeyondReach } from '@tresse/contract/places/reach';
 
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { geocoder } from '../places/geocoder';
-
-/** A pin says where in the town the home is. Past this, it cannot vouch for an address far away. */
-const TOWN_REACH_KM = 15;
 
 export interface Home extends Point {
   town: string;
@@ -30,12 +28,8 @@ export async function locateHome(scope: Scope, { addressText, lat, lng }: Addres
 
 /** Measured from her public point, or refusals would let someone close in on her home. */
 export function requireWithinReach(provider: Point & { travelRadiusKm: number }, home: Home): void {
-  const distance = Math.max(
-    distanceKm(provider, home),
-    distanceKm(provider, home.townCentre) - TOWN_REACH_KM,
-  );
-  const radiusKm = provider.travelRadiusKm;
-  if (distance > radiusKm) {
-    throw new Refusal('too_far', { figures: { overKm: Math.ceil(distance - radiusKm), radiusKm } });
+  const overKm = kmBeyondReach(provider, home, home.townCentre);
+  if (overKm > 0) {
+    throw new Refusal('too_far', { figures: { overKm, radiusKm: provider.travelRadiusKm } });
   }
 }

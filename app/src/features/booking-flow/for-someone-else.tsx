@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import { type ReactNode, useState } from 'react';
+
+import { Chip, ChipWrap } from '@/ui/chip';
+import { SwitchRow } from '@/ui/choices';
+import { Field } from '@/ui/field';
+import { Stack } from '@/ui/stack';
+
+import { useEarlier } from './use-earlier';
+import type { Request } from './use-request';
+
+export function ForSomeoneElse({ form }: Pick<Request, 'form'>): ReactNode {
+  const { t } = useLingui();
+  const [on, setOn] = useState(form.values.forName !== '');
+  return (
+    <Stack gap="xs">
+      <SwitchRow
+        label={t`It is for someone else`}
+        hint={t`Your child, for example`}
+        value={on}
+        onChange={(next) => {
+          setOn(next);
+          if (!next) form.set('forName', '');
+        }}
+      />
+      {on && <Field label={t`Their first name`} keypad="name" {...form.field('forName')} />}
+      {on && form.values.forName === '' && (
+        <EarlierNames onChoose={(name) => form.set('forName', name)} />
+      )}
+    </Stack>
+  );
+}
+
+function EarlierNames({ onChoose }: { onChoose: (name: string) => void }) {
+  return (
+    <ChipWrap>
+      {useEarlier(({ forName }) => forName).map((name) => (
+        <Chip key={name} label={name} onPress={() => onChoose(name)} />
+      ))}
+    </ChipWrap>
+  );
+}
