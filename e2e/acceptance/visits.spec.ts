@@ -110,7 +110,7 @@ test('Check 9: a cancelled booking has no review button, and the server refuses 
   const page = await open(client, `/bookings/${id}`);
   await press(page, 'Cancel the appointment');
   await press(page.getByRole('dialog'), 'Cancel the appointment');
-  await expect(page.getByText('Cancelled by the client')).toBeVisible();
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
 
   await clock.set(new Date(Date.parse(endAt) + 3 * DAY));
   await page.reload();

@@ -3,10 +3,13 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 
+import { FavouriteRows } from '@/features/favourites/favourite-rows';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { Waits } from '@/features/waitlist/waits';
 import { api } from '@/platform/api/api';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
@@ -21,6 +24,8 @@ import { BookingRow } from './booking-row';
 import { NextVisit } from './next-visit';
 import { BookAgainButton } from './shortcuts';
 
+const ASIDE_WIDTH = 400;
+
 type View = 'upcoming' | 'past';
 
 export function AppointmentsScreen(): ReactNode {
@@ -29,57 +34,78 @@ export function AppointmentsScreen(): ReactNode {
   const query = api.listBookings.useInfiniteQuery({ view });
   const isPast = view === 'past';
   const isEmpty = query.currentData?.pages[0]?.items.length === 0;
-  const waits = !isPast && <Waits />;
+  const { wide } = useBreakpoint();
+  const waits = !isPast && !wide && <Waits />;
   return (
-    <Screen title={t`My appointments`} actions={<InboxBell />} scroll={false}>
-      <List
-        // One view's rows must not stand in for the other's while it loads.
-        query={{ ...query, data: query.currentData }}
-        gap="none"
-        header={
-          <>
-            <Segmented
-              label={t`My appointments`}
-              options={[
-                { value: 'upcoming', label: t`Upcoming` },
-                { value: 'past', label: t`Past` },
-              ]}
-              value={view}
-              onChange={setView}
-            />
-            {isEmpty && waits}
-          </>
-        }
-        footer={<Stack style={{ paddingTop: space.xl }}>{waits}</Stack>}
-        loading={<SkeletonRows avatar />}
-        failed={t`Could not load your appointments`}
-        empty={
-          <EmptyState
-            icon={CalendarDays}
-            title={isPast ? t`No past appointments` : t`No appointment coming up`}
-            message={
-              isPast
-                ? t`After a visit, come here to review it or book it again.`
-                : t`Choose a stylist by their work, and book in a few taps.`
-            }
-            action={{ label: t`Find a stylist`, href: '/' }}
-          />
-        }
-        renderItem={(booking, index) =>
-          index === 0 && !isPast ? (
-            <Stack style={{ paddingBottom: space.md }}>
-              <NextVisit booking={booking} />
-            </Stack>
-          ) : (
+    <Screen title={t`My appointments`} actions={<InboxBell />} width="wide" scroll={false}>
+      <Row grow align="stretch">
+        <List
+          // One view's rows must not stand in for the other's while it loads.
+          query={{ ...query, data: query.currentData }}
+          gap="none"
+          header={
             <>
-              <BookingRow booking={booking} />
-              {booking.status === 'completed' && <AfterVisit booking={booking} />}
-              <Divider />
+              <Segmented
+                label={t`My appointments`}
+                options={[
+                  { value: 'upcoming', label: t`Upcoming` },
+                  { value: 'past', label: t`Past` },
+                ]}
+                value={view}
+                onChange={setView}
+              />
+              {isEmpty && waits}
             </>
-          )
-        }
-      />
+          }
+          footer={<Stack style={{ paddingTop: space.xl }}>{waits}</Stack>}
+          loading={<SkeletonRows avatar />}
+          failed={t`Could not load your appointments`}
+          empty={
+            <EmptyState
+              icon={CalendarDays}
+              title={isPast ? t`No past appointments` : t`No appointment coming up`}
+              message={
+                isPast
+                  ? t`After a visit, come here to review it or book it again.`
+                  : t`Choose a stylist by their work, and book in a few taps.`
+              }
+              action={{ label: t`Find a stylist`, href: '/' }}
+            />
+          }
+          renderItem={(booking, index) =>
+            index === 0 && !isPast ? (
+              <Stack style={{ paddingBottom: space.md }}>
+                <NextVisit booking={booking} />
+              </Stack>
+            ) : (
+              <>
+                <BookingRow booking={booking} />
+                {booking.status === 'completed' && <AfterVisit booking={booking} />}
+                <Divider />
+              </>
+            )
+          }
+        />
+        {wide && <Aside />}
+      </Row>
     </Screen>
+  );
+}
+
+function Aside() {
+  const { gutter } = useBreakpoint();
+  return (
+    <ScrollView
+      style={{ flexGrow: 0, width: ASIDE_WIDTH }}
+      contentContainerStyle={{
+        gap: space.xl,
+        paddingHorizontal: gutter,
+        paddingVertical: space.md,
+      }}
+    >
+      <Waits />
+      <FavouriteRows />
+    </ScrollView>
   );
 }
 

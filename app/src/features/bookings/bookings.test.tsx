@@ -95,7 +95,7 @@ test('the mail’s link only asks, and a failed cancellation keeps its reason', 
   const cancelled = aVisit({ status: 'cancelled_client', deadlineAt: null, actions: [] });
   server.answer({ cancelBooking: cancelled, getBooking: cancelled });
   await press('Cancel the appointment');
-  await screen.findByText('Cancelled by the client');
+  await screen.findByText('Cancelled');
   expect(server.received('cancelBooking').at(-1)).toEqual({ id, reason: 'I am ill' });
 });
 

@@ -124,7 +124,7 @@ function Preparation({ booking }: { booking: BookingDetail }) {
   }[booking.hair];
   if (!hair && !preparation) return null;
   return (
-    <Section title={side === 'provider' ? t`Before you come` : t`Preparation you asked for`}>
+    <Section title={side === 'provider' ? t`Before the appointment` : t`Preparation you asked for`}>
       {hair && <Text strong>{hair}</Text>}
       {preparation ? <Text>{preparation}</Text> : null}
     </Section>

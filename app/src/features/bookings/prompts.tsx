@@ -57,7 +57,11 @@ function Request({ booking }: { booking: Booking }) {
   }
   return (
     <>
-      <Notice message={t`This time is held for you. ${name} has until ${deadline} to answer.`} />
+      <Notice
+        tone="positive"
+        title={t`Your request is sent`}
+        message={t`This time is held for you. ${name} has until ${deadline} to answer.`}
+      />
       <PushOffer about="answer" />
     </>
   );

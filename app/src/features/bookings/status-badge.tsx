@@ -16,13 +16,14 @@ const URGENT_WITHIN = 3 * HOUR;
 
 export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
+  const isStylist = useOtherParty(booking).side === 'client';
   const [label, tone] = (
     {
       requested: [t`Awaiting an answer`, 'caution'],
       confirmed: [t`Confirmed`, 'positive'],
       declined: [booking.expired ? t`Expired` : t`Declined`, 'danger'],
-      cancelled_client: [t`Cancelled by the client`, 'neutral'],
-      cancelled_provider: [t`Cancelled by the stylist`, 'neutral'],
+      cancelled_client: [isStylist ? t`Cancelled by the client` : t`Cancelled`, 'neutral'],
+      cancelled_provider: [isStylist ? t`Cancelled` : t`Cancelled by the stylist`, 'neutral'],
       completed: [t`Completed`, 'accent'],
       no_show: [t`No-show`, 'danger'],
     } as const

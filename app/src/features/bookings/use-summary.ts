@@ -5,6 +5,8 @@ import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 
+import { useOtherParty } from './use-other-party';
+
 interface Summary {
   /** `samedi 6 mars`, with the year unless it is this one. */
   day: string;
@@ -37,13 +39,17 @@ export function useSummary(booking: Booking): Summary {
     there.localDate(startAt) === format.localDate(startAt)
       ? there.time(startAt)
       : there.dateTime(startAt);
+  const places =
+    useOtherParty(booking).side === 'provider'
+      ? { salon: t`At the stylist’s`, client: t`At your home` }
+      : { salon: t`At your place of work`, client: t`At the client’s home` };
   return {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
     hours: `${format.time(startAt)} – ${format.time(endAt)}`,
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forName ? t`For ${forName}` : undefined,
-    place: booking.place === 'salon' ? t`At the stylist’s` : t`At the client’s home`,
+    place: places[booking.place],
     address: joined(addressText, !(town && addressText?.includes(town)) && town),
     price: format.price(booking.paidCents ?? booking.priceCents, booking.currency),
   };

@@ -37,22 +37,7 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      title={t`Delete my account`}
-      back="/account"
-      footer={
-        <>
-          {error && <Notice tone="danger" message={describeError(error)} />}
-          <Button
-            variant="danger"
-            label={t`Delete my account for good`}
-            busy={isLoading}
-            disabled={online ? !isConfirmationWord(confirm) : t`You’re offline.`}
-            onPress={() => void leave()}
-          />
-        </>
-      }
-    >
+    <Screen title={t`Delete my account`} back="/account" width="form">
       <Consequences />
       <Field
         label={t`Type DELETE to confirm`}
@@ -62,6 +47,14 @@ export function DeleteAccountScreen(): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
+      />
+      {error && <Notice tone="danger" message={describeError(error)} />}
+      <Button
+        variant="danger"
+        label={t`Delete my account for good`}
+        busy={isLoading}
+        disabled={online ? !isConfirmationWord(confirm) : t`You’re offline.`}
+        onPress={() => void leave()}
       />
     </Screen>
   );

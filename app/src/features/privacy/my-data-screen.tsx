@@ -20,25 +20,7 @@ export function MyDataScreen(): ReactNode {
   const [download, { isLoading, isSuccess, error }] = api.downloadMyData.useMutation();
 
   return (
-    <Screen
-      title={t`My data`}
-      back="/account"
-      footer={
-        <>
-          {error && <Notice tone="danger" message={describeError(error)} />}
-          {isSuccess && (
-            <Notice tone="positive" message={t`Your file is ready. Keep it somewhere private.`} />
-          )}
-          <Button
-            icon={Download}
-            label={t`Download my data`}
-            busy={isLoading}
-            disabled={!online && t`You’re offline.`}
-            onPress={() => void download({ filename: 'tresse.zip' })}
-          />
-        </>
-      }
-    >
+    <Screen title={t`My data`} back="/account" width="form">
       <Text>{t`One zip file with everything that Tresse holds about you.`}</Text>
       <Ruled>
         <ListRow
@@ -52,6 +34,17 @@ export function MyDataScreen(): ReactNode {
           subtitle={t`Each in the largest size that we keep.`}
         />
       </Ruled>
+      {error && <Notice tone="danger" message={describeError(error)} />}
+      {isSuccess && (
+        <Notice tone="positive" message={t`Your file is ready. Keep it somewhere private.`} />
+      )}
+      <Button
+        icon={Download}
+        label={t`Download my data`}
+        busy={isLoading}
+        disabled={!online && t`You’re offline.`}
+        onPress={() => void download({ filename: 'tresse.zip' })}
+      />
     </Screen>
   );
 }
