@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  TextInput,
+  View,
+} from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -21,6 +27,35 @@ export function FormScroll({
       extraKeyboardSpace={footerHeight}
       keyboardShouldPersistTaps="handled"
     />
+  );
+}
+
+/** For use inside `AvoidKeyboard`. As it shrinks it keeps the focused field in view, which iOS does not. */
+export function ShrinkingScroll({ contentContainerStyle, children }: ScrollViewProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const scrolled = useRef(0);
+
+  function revealField({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const field = TextInput.State.currentlyFocusedInput() as View | null;
+    if (!content.current) return;
+    field?.measureLayout(content.current, (_left, top, _width, height) => {
+      const y = Math.min(top, top + height + space.xl - layout.height);
+      if (y > scrolled.current) scroller.current?.scrollTo({ y, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealField}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+    >
+      <View ref={content} collapsable={false} style={contentContainerStyle}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -14,6 +14,8 @@ export function FormScroll({
   );
 }
 
+export const ShrinkingScroll = ScrollView;
+
 export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactNode => children;
 
 export const AvoidKeyboard = AboveKeyboard;

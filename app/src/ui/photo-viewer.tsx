@@ -2,17 +2,17 @@ import { useLingui } from '@lingui/react/macro';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Carousel } from './carousel';
 import { IconButton } from './icon-button';
+import { Modal } from './modal';
 import { Photo, type Picture } from './photo';
 import { useSize } from './size';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 import { FixedScheme, makeStyles } from './theme';
-import { ToastProvider } from './toast';
 import { space, TARGET, widths } from './tokens';
 
 interface Shown {
@@ -34,18 +34,10 @@ export function PhotoViewer<Item extends Shown>(props: PhotoViewerProps<Item>): 
   const { t } = useLingui();
   if (props.index === null) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t`Photos`}
-      onRequestClose={props.onClose}
-    >
+    <Modal label={t`Photos`} onClose={props.onClose}>
       <StatusBar style="light" />
       <FixedScheme value="dark">
-        {/* The app's own toasts would be beneath the modal. */}
-        <ToastProvider>
-          <Viewer {...props} />
-        </ToastProvider>
+        <Viewer {...props} />
       </FixedScheme>
     </Modal>
   );
@@ -59,13 +51,18 @@ function Viewer<Item extends Shown>({
 }: PhotoViewerProps<Item>) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const [size, onLayout] = useSize(useWindowDimensions());
   const [chosen, setChosen] = useState(first ?? 0);
   const index = Math.min(chosen, photos.length - 1);
   const current = photos[index];
   return (
-    <View style={[styles.room, { paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      style={[
+        styles.room,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
       <Row justify="flex-end" padding="xs">
         <IconButton icon={X} label={t`Close`} onPress={onClose} />
       </Row>

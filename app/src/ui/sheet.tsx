@@ -1,13 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './backdrop';
 import { useBreakpoint } from './breakpoints';
 import { IconButton } from './icon-button';
-import { AvoidKeyboard } from './keyboard';
+import { AvoidKeyboard, ShrinkingScroll } from './keyboard';
+import { Modal } from './modal';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -27,37 +28,39 @@ interface SheetProps {
 }
 
 /** At the bottom of a phone, and a dialog in a wide window. Its content lives while it is open. */
-export function Sheet({
-  open,
+export function Sheet({ open, ...panel }: SheetProps): ReactNode {
+  if (!open) return null;
+  return (
+    <Modal label={panel.title} onClose={panel.onClose}>
+      <Panel {...panel} />
+    </Modal>
+  );
+}
+
+function Panel({
   title,
   onClose,
   footer,
   tall,
   scroll = true,
   children,
-}: SheetProps): ReactNode {
+}: Omit<SheetProps, 'open'>) {
   const { t } = useLingui();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { medium } = useBreakpoint();
-  if (!open) return null;
+  const clearOfBars = { marginTop: top, marginRight: right, marginLeft: left };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <>
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
       <AvoidKeyboard>
-        <View style={[styles.stage, medium && styles.centred, { marginTop: insets.top }]}>
+        <View style={[styles.stage, medium && styles.centred, clearOfBars]}>
           <Backdrop onPress={onClose} />
           <View
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
-              medium ? styles.dialog : { paddingBottom: insets.bottom },
+              medium ? [styles.dialog, { marginBottom: bottom }] : { paddingBottom: bottom },
               tall && styles.tall,
             ]}
           >
@@ -68,9 +71,7 @@ export function Sheet({
               <IconButton icon={X} label={t`Close`} onPress={onClose} />
             </Row>
             {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
+              <ShrinkingScroll contentContainerStyle={styles.body}>{children}</ShrinkingScroll>
             ) : (
               children
             )}
@@ -82,7 +83,7 @@ export function Sheet({
           </View>
         </View>
       </AvoidKeyboard>
-    </Modal>
+    </>
   );
 }
 

@@ -1,8 +1,19 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announce';
+import { AboveKeyboard } from './keyboard';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, shadows, space, widths } from './tokens';
@@ -18,10 +29,18 @@ const readingTime = (message: string) => 3000 + message.length * 50;
 
 const CLEAR_OF_BARS = 88;
 
+interface Shown {
+  toast: { message: string; tone?: 'danger' } | undefined;
+  /** The open modals, from the lowest to the one on top. */
+  layers: string[];
+  setLayers: Dispatch<SetStateAction<string[]>>;
+}
+
+const ShownContext = createContext<Shown>({ toast: undefined, layers: [], setLayers: () => [] });
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; tone?: 'danger' }>();
+  const [toast, setToast] = useState<Shown['toast']>();
+  const [layers, setLayers] = useState<string[]>([]);
   const show = useCallback<ShowToast>((message, tone) => setToast({ message, tone }), []);
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -32,17 +51,40 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={show}>
-      {children}
-      <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_BARS }]}>
-        {toast && (
+      <ShownContext value={{ toast, layers, setLayers }}>
+        {children}
+        <Layer toast={layers.length === 0 ? toast : undefined} />
+      </ShownContext>
+    </ToastContext>
+  );
+}
+
+/** Nothing outside a modal can be drawn over it, so the topmost one shows the toasts itself. */
+export function ToastLayer(): ReactNode {
+  const id = useId();
+  const { toast, layers, setLayers } = use(ShownContext);
+  useEffect(() => {
+    setLayers((others) => [...others, id]);
+    return () => setLayers((all) => all.filter((other) => other !== id));
+  }, [id, setLayers]);
+  return <Layer toast={layers.at(-1) === id ? toast : undefined} />;
+}
+
+function Layer({ toast }: Pick<Shown, 'toast'>) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_BARS }]}>
+      {toast && (
+        <AboveKeyboard>
           <View style={[styles.toast, toast.tone && styles.danger]}>
             <Text variant="small" strong color="canvas">
               {toast.message}
             </Text>
           </View>
-        )}
-      </View>
-    </ToastContext>
+        </AboveKeyboard>
+      )}
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { ConfirmProvider } from './confirm';
 import { type Host, HostContext } from './host';
+import { RememberWindowInsets } from './insets';
 import { Root } from './root';
 import { ToastProvider } from './toast';
 
@@ -14,9 +15,11 @@ export function UiProvider({
   return (
     <HostContext value={host}>
       <Root>
-        <ToastProvider>
-          <ConfirmProvider>{children}</ConfirmProvider>
-        </ToastProvider>
+        <RememberWindowInsets>
+          <ToastProvider>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </ToastProvider>
+        </RememberWindowInsets>
       </Root>
     </HostContext>
   );

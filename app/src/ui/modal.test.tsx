@@ -1,0 +1,81 @@
+import { renderScreen } from '@test/render';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './button';
+import { BottomInsetHandled, RememberWindowInsets } from './insets';
+import { Screen } from './screen';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { useToast } from './toast';
+
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+function Sharing() {
+  const toast = useToast();
+  const [open, setOpen] = useState(true);
+  return (
+    <Sheet open={open} title="Share" onClose={() => setOpen(false)}>
+      <Button label="Copy" onPress={() => toast('Copied')} />
+    </Sheet>
+  );
+}
+
+test('a toast is drawn over an open sheet, and outlasts it', async () => {
+  await renderScreen(<Sharing />);
+  press('Copy');
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Copied')).toBeOnTheScreen();
+  expect(screen.getAllByText('Copied')).toHaveLength(1);
+  press('Close');
+  expect(screen.queryByText('Share')).toBeNull();
+  expect(screen.getByText('Copied')).toBeOnTheScreen();
+});
+
+test('a sheet opened from a tab keeps clear of the home bar, since it covers the tab bar', async () => {
+  const Room = () => <Text>{`${useSafeAreaInsets().bottom} below`}</Text>;
+  await renderScreen(
+    <SafeAreaInsetsContext value={{ top: 59, right: 0, bottom: 34, left: 0 }}>
+      <RememberWindowInsets>
+        <BottomInsetHandled>
+          <Sheet open title="Filters" onClose={jest.fn()}>
+            <Room />
+          </Sheet>
+        </BottomInsetHandled>
+      </RememberWindowInsets>
+    </SafeAreaInsetsContext>,
+  );
+  expect(screen.getByText('34 below')).toBeOnTheScreen();
+});
+
+test('when the keyboard shrinks a sheet, the focused field is scrolled into view', async () => {
+  const field = {
+    measureLayout: (_within: unknown, answer: (...box: number[]) => void) =>
+      answer(0, 400, 300, 44),
+  };
+  const focus = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
+  await renderScreen(<Sharing />);
+  focus.mockReturnValue(field as never);
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  const { scrollTo } = scroller.instance as { scrollTo: jest.Mock };
+  const shrinkTo = (height: number) =>
+    fireEvent(scroller, 'layout', { nativeEvent: { layout: { height } } });
+
+  shrinkTo(500);
+  expect(scrollTo).not.toHaveBeenCalled();
+  shrinkTo(200);
+  expect(scrollTo).toHaveBeenCalledWith({ y: 268, animated: false });
+  focus.mockRestore();
+});
+
+test('Android’s back button does what the screen’s own does', async () => {
+  const stepBack = jest.fn();
+  await renderScreen(
+    <Screen title="Your code" back={stepBack}>
+      {null}
+    </Screen>,
+  );
+  act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
+  expect(stepBack).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
