@@ -3,13 +3,15 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'app.tresse';
 const MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const FIREBASE_FILE = process.env.GOOGLE_SERVICES_JSON;
 const API_URL = process.env.EXPO_PUBLIC_API_URL;
 
 const server = API_URL ? new URL(API_URL) : undefined;
 /** Links to the server's pages open in the app. Phones verify that over https only. */
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
-if (process.env.EAS_BUILD_PROFILE === 'production' && !linkHost) {
-  throw new Error('A store build needs EXPO_PUBLIC_API_URL, the https address of your server.');
+// A built app has no development machine to fall back on, and Android refuses it plain http.
+if (process.env.EAS_BUILD_PROFILE && !linkHost) {
+  throw new Error('A build needs EXPO_PUBLIC_API_URL, the https address of your server.');
 }
 
 const INDIGO = '#332C85';
@@ -51,7 +53,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would carry one phone's cached messages and addresses to another.
     allowBackup: false,
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    googleServicesFile: FIREBASE_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -74,11 +76,16 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { bundler: 'metro', output: 'single', lang: 'fr', favicon: './assets/favicon.png' },
-  extra: { hasMapsKey: Boolean(MAPS_KEY), eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: {
+    hasMapsKey: Boolean(MAPS_KEY),
+    hasFirebase: Boolean(FIREBASE_FILE),
+    eas: { projectId: process.env.EAS_PROJECT_ID },
+  },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
     ['expo-localization', { supportedLocales: ['fr', 'en'] }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // From Android 12 a move to a new phone ignores `allowBackup`, and obeys this plugin's rules.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: INDIGO }],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     [

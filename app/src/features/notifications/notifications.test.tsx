@@ -1,8 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { aClient } from '@test/people';
-import { NOW, renderScreen } from '@test/render';
+import { aClient, aStylist } from '@test/people';
+import { NOW, pass, renderRoutes, renderScreen } from '@test/render';
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
+
+import { RootLayout } from '@/features/navigation/root-layout';
+import { TabsLayout } from '@/features/navigation/tabs-layout';
 
 import { InboxScreen } from './inbox-screen';
 import { PushOffer } from './push-offer';
@@ -15,12 +20,14 @@ jest.mock('expo-constants', () => ({
   default: {
     ...jest.requireActual<{ default: object }>('expo-constants').default,
     easConfig: { projectId: 'project' },
+    expoConfig: { scheme: 'tresse', extra: { hasFirebase: true } },
   },
 }));
 jest.mock('expo', () => ({
   ...jest.requireActual<object>('expo'),
   isRunningInExpoGo: () => false,
 }));
+jest.mock('@/platform/socket/use-live-updates', () => ({ useLiveUpdates: jest.fn() }));
 const system = jest.mocked(Notifications);
 
 function systemAnswers(before: object, after = before) {
@@ -85,6 +92,34 @@ test('a tapped push opens its subject and is read, also when it launched the app
   const [onTap] = system.addNotificationResponseReceivedListener.mock.lastCall ?? [];
   await act(async () => onTap?.(tapOn('/messages/2')));
   await waitFor(() => expect(url()).toBe('/messages/2'));
+});
+
+test('a push that launches the app wins over the way to a stylist’s home screen', async () => {
+  system.getLastNotificationResponse.mockReturnValueOnce(tapOn('/bookings/1'));
+  const blank = () => null;
+  const { url } = await renderRoutes(
+    {
+      _layout: RootLayout,
+      '(tabs)/_layout': TabsLayout,
+      '(tabs)/index': blank,
+      '(tabs)/dashboard': blank,
+      'bookings/[id]': blank,
+    },
+    { as: aStylist(), answers },
+  );
+  await pass(1000);
+  expect(url()).toBe('/bookings/1');
+  act(() => router.back());
+  await waitFor(() => expect(url()).toBe('/dashboard'));
+});
+
+test('an Android build without Firebase offers no pushes', async () => {
+  const extra = jest.replaceProperty(Constants.expoConfig ?? { extra: {} }, 'extra', {});
+  systemAnswers({ granted: false, canAskAgain: true });
+  await openSettings();
+  await pass(0);
+  expect(screen.queryByText('Turn on notifications') !== null).toBe(Platform.OS === 'ios');
+  extra.restore();
 });
 
 test('opening the inbox reads it, and what was new stays marked', async () => {

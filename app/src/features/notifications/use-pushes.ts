@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { type Href, router } from 'expo-router';
+import { type Href, router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { homeOf } from '@/features/navigation/home';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { dismissPushes, nameChannels, onPushOpened } from '@/platform/push/push';
-import { useUserId } from '@/platform/session/session';
+import { useMe, useUserId } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
 
 import { registerDevice } from './register-device';
@@ -18,6 +19,9 @@ export function usePushes(): void {
   const userId = useUserId();
   const online = useOnline();
   const permission = usePushPermission();
+  // The app opens on `/`. The redirect from there to a stylist's home would replace the subject.
+  const home = homeOf(useMe());
+  const isRedirecting = usePathname() === '/' && home !== '/';
 
   useEffect(() => {
     nameChannels({
@@ -34,11 +38,11 @@ export function usePushes(): void {
 
   useEffect(() => {
     if (userId === null) dismissPushes().catch(console.warn);
-    if (!userId) return;
+    if (!userId || isRedirecting) return;
     return onPushOpened(({ path, notificationId }) => {
       router.navigate(path as Href);
       const only = { from: notificationId, to: notificationId };
       void dispatch(api.readNotifications.initiate(only, { track: false }));
     });
-  }, [dispatch, userId]);
+  }, [dispatch, userId, isRedirecting]);
 }

@@ -1,2 +1,2 @@
-/** `unsupported` covers Expo Go, a build with no EAS project, and Safari outside the home screen. */
+/** `unsupported` covers Expo Go, a build without EAS or Firebase, and Safari outside the home screen. */
 export type PushPermission = 'granted' | 'askable' | 'denied' | 'unsupported';

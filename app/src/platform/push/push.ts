@@ -9,7 +9,10 @@ import type { PushPermission } from './permission';
 
 const projectId: unknown =
   Constants.easConfig?.projectId ?? Constants.expoConfig?.extra?.eas?.projectId;
-const isSupported = (): boolean => typeof projectId === 'string' && !isRunningInExpoGo();
+const isSupported = (): boolean =>
+  typeof projectId === 'string' &&
+  !isRunningInExpoGo() &&
+  (Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasFirebase === true);
 
 function permissionOf(status: Notifications.NotificationPermissionsStatus): PushPermission {
   if (status.granted) return 'granted';
