@@ -10,7 +10,8 @@ const QUARTER_HOUR = 15 * MINUTE;
 const clockIn = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      // Hermes on iOS may know only the names that Apple lists, where this zone has its former one.
+      timeZone: timeZone === 'Asia/Kolkata' ? 'Asia/Calcutta' : timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

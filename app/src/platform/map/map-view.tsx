@@ -1,7 +1,7 @@
 import type { Point } from '@tresse/contract/places/distance';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, type Region } from 'react-native-maps';
 
@@ -9,7 +9,7 @@ import { useSize } from '@/ui/size';
 import { useTheme } from '@/ui/theme';
 
 import type { Bounds } from './geometry';
-import type { MapProps } from './map-props';
+import type { MapProps, Viewport } from './map-props';
 import { MapUnavailable } from './map-unavailable';
 
 /** Without a key, Google's map closes the app. Expo Go brings its own. */
@@ -29,6 +29,11 @@ const regionOf = ([west, south, east, north]: Bounds): Region => ({
   longitudeDelta: Math.min(350, (east - west) * MARGIN),
 });
 
+const viewportOf = ({ latitude, longitude, longitudeDelta }: Region, width: number): Viewport => ({
+  centre: { lat: latitude, lng: longitude },
+  zoom: Math.log2((360 / longitudeDelta) * (width / 512)),
+});
+
 /** Fills its parent. */
 export function MapView({
   label,
@@ -41,9 +46,18 @@ export function MapView({
   const { colors, scheme } = useTheme();
   const map = useRef<NativeMap>(null);
   const [{ width }, onLayout] = useSize();
+  const [isReady, setReady] = useState(false);
+  // A map that is not ready drops the order to move.
   useEffect(() => {
-    map.current?.animateToRegion(regionOf(frame));
-  }, [frame]);
+    if (isReady) map.current?.animateToRegion(regionOf(frame));
+  }, [frame, isReady]);
+
+  // A map need not report the region on which it opens, and may do so before it is measured.
+  const [region, setRegion] = useState(() => regionOf(frame));
+  const report = useEffectEvent((viewport: Viewport) => onViewportChange?.(viewport));
+  useEffect(() => {
+    if (width > 0) report(viewportOf(region, width));
+  }, [region, width]);
 
   if (!canDraw()) return <MapUnavailable />;
   return (
@@ -61,12 +75,8 @@ export function MapView({
         onPress={({ nativeEvent: { action, coordinate: at } }) => {
           if (action !== 'marker-press') onPress?.({ lat: at.latitude, lng: at.longitude });
         }}
-        onRegionChangeComplete={({ latitude, longitude, longitudeDelta }) => {
-          onViewportChange?.({
-            centre: { lat: latitude, lng: longitude },
-            zoom: Math.log2((360 / longitudeDelta) * (width / 512)),
-          });
-        }}
+        onMapReady={() => setReady(true)}
+        onRegionChangeComplete={(shown) => setRegion(shown)}
       >
         {ring && (
           <Circle
@@ -79,7 +89,8 @@ export function MapView({
         )}
         {markers.map((marker) => (
           <Marker
-            key={marker.key}
+            // Android shows a picture of the view, which it takes again only if the size changes.
+            key={[marker.key, marker.label, marker.raised, scheme].join()}
             coordinate={coordinate(marker)}
             anchor={{ x: 0.5, y: 0.5 }}
             zIndex={marker.raised ? 1 : 0}
@@ -87,7 +98,8 @@ export function MapView({
             stopPropagation
             onPress={marker.onPress}
           >
-            {marker.view}
+            {/* That picture has the size of the first native child, without its margin. */}
+            <View collapsable={false}>{marker.view}</View>
           </Marker>
         ))}
       </NativeMap>

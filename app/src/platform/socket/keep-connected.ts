@@ -56,9 +56,12 @@ export function keepConnected({ onEvent, onDown }: Handlers): () => void {
   function close(): void {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onclose = socket.onmessage = null;
-    socket.close();
+    const closing = socket;
     socket = undefined;
+    closing.onclose = closing.onmessage = null;
+    // Android ignores `close` while it connects, and would leave this socket open for good.
+    closing.onopen = () => closing.close();
+    closing.close();
   }
 
   function reopen(code?: number): void {

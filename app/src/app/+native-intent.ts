@@ -1,0 +1,1 @@
+export { linkToOpen as redirectSystemPath } from '@/platform/incoming-links';
