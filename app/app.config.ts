@@ -23,6 +23,7 @@ const reasons = {
     NSPhotoLibraryUsageDescription:
       'Tresse uses the photos you choose for a profile, a booking, a review or a message.',
     NSLocationWhenInUseUsageDescription: 'Tresse uses your location to find stylists near you.',
+    NSMotionUsageDescription: 'Tresse does not use your motion or fitness activity.',
   },
   fr: {
     NSCameraUsageDescription:
@@ -31,6 +32,8 @@ const reasons = {
       'Tresse utilise les photos que vous choisissez pour un profil, un rendez-vous, un avis ou un message.',
     NSLocationWhenInUseUsageDescription:
       'Tresse utilise votre position pour trouver des stylistes près de vous.',
+    NSMotionUsageDescription:
+      'Tresse n’utilise pas vos données de mouvement ni d’activité physique.',
   },
 };
 
@@ -111,7 +114,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: reasons.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never asked for, but the module links Core Motion, so the App Store requires a reason.
+        motionUsagePermission: reasons.en.NSMotionUsageDescription,
       },
     ],
   ],

@@ -33,6 +33,9 @@ async function build(names) {
   }
 }
 
+// EAS installs the packages to build a phone app, which needs none of this.
+if (process.env.EAS_BUILD) process.exit(0);
+
 process.chdir(path.dirname(import.meta.dirname));
 try {
   await build(process.argv.slice(2));
