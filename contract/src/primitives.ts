@@ -87,6 +87,11 @@ export const paging = {
   limit: v.optional(integer(1, 100), 20),
 };
 
+export interface Paging {
+  cursor?: string;
+  limit: number;
+}
+
 export const pageOf = <Item extends v.GenericSchema>(item: Item) =>
   v.object({ items: v.array(item), nextCursor: v.nullable(v.string()) });
 

@@ -1,5 +1,3 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
-
 import { SECOND } from '@tresse/contract/durations';
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
@@ -7,6 +5,7 @@ import { sql } from 'kysely';
 import { currentTime } from './clock';
 import { listen } from './http/listener';
 import type { Db, Services } from './scope';
+import { hashOf, matchesHash } from './secrets';
 
 /** Prometheus metrics, on a port of their own that no proxy publishes. Returns how to stop. */
 export async function serveMetrics(
@@ -42,7 +41,7 @@ export async function serveMetrics(
   const { token } = config.metrics;
   const listener = await listen(config.host, port);
   listener.serve(({ headers }, response) => {
-    if (token && !isSame(headers.authorization ?? '', `Bearer ${token}`)) {
+    if (token && !matchesHash(headers.authorization ?? '', hashOf(`Bearer ${token}`))) {
       response.writeHead(401).end();
       return;
     }
@@ -60,6 +59,3 @@ async function jobDelay(db: Db): Promise<number> {
     where run_at <= ${now} and locked_at is null and attempts < max_attempts`.execute(db);
   return (now.getTime() - (rows[0]?.oldest ?? now).getTime()) / SECOND;
 }
-
-const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
-const isSame = (one: string, other: string): boolean => timingSafeEqual(digest(one), digest(other));

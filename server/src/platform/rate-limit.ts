@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { SECOND } from '@tresse/contract/durations';
 import { CompiledQuery } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -7,6 +5,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { nameStatement } from './db/prepared';
 import { Refusal } from './refusal';
 import type { Db, Scope } from './scope';
+import { hashOf } from './secrets';
 
 /** At most `points` in the `per` milliseconds that follow the first, counted across processes. */
 export interface RateLimit {
@@ -47,8 +46,7 @@ export async function deleteExpiredRateLimits({ db, now }: Scope): Promise<void>
 }
 
 /** The table holds no mail or network address. */
-const digest = (subject: string): string =>
-  createHash('sha256').update(subject).digest('base64url');
+const digest = (subject: string): string => hashOf(subject).toString('base64url');
 
 function limiter(db: Db, { name, points, per }: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({

@@ -1,7 +1,7 @@
 import type { AccountChanges, Me } from '@tresse/contract/accounts/schemas';
 import type * as v from 'valibot';
 
-import { Refusal } from '../../platform/refusal';
+import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { attachPhotos, releasePhotos } from '../photos/audience';
@@ -26,8 +26,7 @@ export function updateMe(call: Call, changes: Changes): Promise<Me> {
     const { photoId = current.photoId } = changes;
     if (role !== current.role) {
       if (current.role || caller.role === 'curator') throw new Refusal('role_fixed');
-      if (!displayName)
-        throw new Refusal('invalid', { fields: { displayName: { code: 'required' } } });
+      if (!displayName) throw invalidField('displayName', 'required');
     }
     // A suspended person keeps her private settings, but cannot change what others see.
     const changesLook = displayName !== current.displayName || photoId !== current.photoId;

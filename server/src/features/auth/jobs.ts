@@ -4,8 +4,8 @@ import { sweep, type Job } from '../../platform/jobs/job';
 import { deleteExpiredRateLimits } from '../../platform/rate-limit';
 
 export const authJobs: Job[] = [
-  sweep('sweep_rate_limits', HOUR, deleteExpiredRateLimits),
-  sweep('sweep_sign_ins', HOUR, async ({ db, now }) => {
+  sweep('auth.rateLimits', HOUR, deleteExpiredRateLimits),
+  sweep('auth.signIns', HOUR, async ({ db, now }) => {
     await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
     await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
   }),

@@ -1,4 +1,6 @@
-import { CODE_MINUTES } from '@tresse/contract/auth/schemas';
+import { randomInt } from 'node:crypto';
+
+import { CODE_LENGTH, CODE_MINUTES } from '@tresse/contract/auth/schemas';
 import { HOUR, MINUTE } from '@tresse/contract/durations';
 import type { Input } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
@@ -7,13 +9,15 @@ import type { HttpCall } from '../../platform/http/route';
 import { refund, spend, type RateLimit } from '../../platform/rate-limit';
 import { Refusal } from '../../platform/refusal';
 import type { Caller } from '../../platform/scope';
-import { hashOf, newCode, newToken } from './secrets';
+import { hashOf, newToken } from '../../platform/secrets';
 import { signInMail } from './sign-in-mail';
 
 const MAILS_TO_ADDRESS: RateLimit = { name: 'mails_to_address', points: 5, per: HOUR };
 
 /** Mobile operators put many people behind one address. */
 const MAILS_FROM_NETWORK: RateLimit = { name: 'mails_from_network', points: 200, per: HOUR };
+
+const newCode = (): string => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
 /** Never looks for an account, so neither its answer nor its speed tells who has one. */
 export async function requestCode(

@@ -8,9 +8,9 @@ import { sql } from 'kysely';
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { HttpCall } from '../../platform/http/route';
 import type { Caller, Scope } from '../../platform/scope';
+import { hashOf, newToken } from '../../platform/secrets';
 import { openAccount } from '../accounts/open-account';
 import { roleOf } from '../accounts/roles';
-import { hashOf, newToken } from './secrets';
 
 const LIFETIME = 30 * DAY;
 const CURATOR_LIFETIME = DAY;

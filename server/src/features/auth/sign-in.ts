@@ -1,5 +1,3 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import type { Session } from '@tresse/contract/auth/schemas';
 import { DAY, HOUR } from '@tresse/contract/durations';
 import type { Input } from '@tresse/contract/endpoint';
@@ -10,7 +8,7 @@ import type { HttpCall } from '../../platform/http/route';
 import { refund, spend, type RateLimit } from '../../platform/rate-limit';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Caller } from '../../platform/scope';
-import { hashOf } from './secrets';
+import { hashOf, matchesHash } from '../../platform/secrets';
 import { openSession } from './sessions';
 
 const TRIES_PER_CODE = 5;
@@ -35,7 +33,7 @@ export async function signInWithCode(
     .where('tries', '<', TRIES_PER_CODE)
     .returning(['codeHash', 'linkHash'])
     .executeTakeFirst();
-  if (!mailed || !timingSafeEqual(mailed.codeHash, hashOf(code))) throw new Refusal('code_invalid');
+  if (!mailed || !matchesHash(code, mailed.codeHash)) throw new Refusal('code_invalid');
 
   await refund(call, GUESSES_FROM_NETWORK, network);
   await refund(call, GUESSES_AT_ADDRESS, email);

@@ -12,10 +12,11 @@ import { placesOffered } from '@tresse/contract/providers/places-offered';
 import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates';
 
 import type { Answer } from '../../platform/http/route';
-import { notFound, Refusal } from '../../platform/refusal';
+import { invalidField, notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { findOwnProvider, lockOwnProvider } from '../providers/lock';
 import { announceFreedTime } from '../providers/freed-time';
+import { onTheClock } from '../providers/on-the-clock';
 import { leftOutside, standingBookings } from './clashes';
 import type { Diary, Visit } from './diary';
 import { firstFreeStart } from './free-starts';
@@ -71,15 +72,11 @@ export function addExtraHours(call: Call, draft: Omit<ExtraHours, 'id'>): Promis
   return inTransaction(call, async (call) => {
     const { userId: providerId, timezone } = await lockOwnProvider(call);
     const { date, start, end } = draft;
-    if (date < localDate(timezone, call.now)) {
-      throw new Refusal('invalid', { fields: { date: { code: 'invalid' } } });
-    }
+    if (date < localDate(timezone, call.now)) throw invalidField('date', 'invalid');
     const upcoming = await upcomingExtraHours(call, timezone);
     const same = upcoming.find((it) => it.date === date && it.start === start && it.end === end);
     if (same) return same;
-    if (upcoming.length >= MAX_EXTRA_HOURS) {
-      throw new Refusal('limit_reached', { figures: { limit: MAX_EXTRA_HOURS } });
-    }
+    requireRoom(upcoming.length + 1, MAX_EXTRA_HOURS);
 
     const id = randomUUID();
     const minutes = { startMinute: minuteOfWallTime(start), endMinute: minuteOfWallTime(end) };
@@ -125,12 +122,7 @@ async function upcomingExtraHours(call: Call, timezone: string): Promise<ExtraHo
     .orderBy('date')
     .orderBy('startMinute')
     .execute();
-  return rows.map(({ id, date, startMinute, endMinute }) => ({
-    id,
-    date,
-    start: wallTimeOfMinute(startMinute),
-    end: wallTimeOfMinute(endMinute),
-  }));
+  return rows.map(onTheClock);
 }
 
 /** Up to a whole day, found by asking the slot function about a diary with nothing in it. */

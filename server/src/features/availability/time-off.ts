@@ -4,7 +4,7 @@ import type { Clash, TimeOff, TimeOffDraft } from '@tresse/contract/availability
 import { addDays } from '@tresse/contract/time/dates';
 
 import type { Answer } from '../../platform/http/route';
-import { notFound, Refusal } from '../../platform/refusal';
+import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announceFreedTime } from '../providers/freed-time';
 import { lockOwnProvider } from '../providers/lock';
@@ -25,9 +25,7 @@ export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes
   return inTransaction(call, async (call) => {
     // Under the lock, a booking made at the same moment is either refused or among the clashes.
     const { userId: providerId, timezone } = await lockOwnProvider(call);
-    if ((await upcomingTimeOff(call)).length >= MAX_UPCOMING) {
-      throw new Refusal('limit_reached', { figures: { limit: MAX_UPCOMING } });
-    }
+    requireRoom((await upcomingTimeOff(call)).length + 1, MAX_UPCOMING);
     const timeOff = { id: randomUUID(), ...spanOf(draft, timezone), note: draft.note ?? '' };
     await call.db
       .insertInto('unavailability')

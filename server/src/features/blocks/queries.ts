@@ -1,14 +1,11 @@
 import type { Person } from '@tresse/contract/accounts/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 
 import { keysetPage } from '../../platform/db/paging';
 import type { Call } from '../../platform/scope';
 import { photoOf } from '../photos/select';
 
-export function listBlocks(
-  { caller, db }: Call,
-  paging: { cursor?: string; limit: number },
-): Promise<Page<Person>> {
+export function listBlocks({ caller, db }: Call, paging: Paging): Promise<Page<Person>> {
   const blocked = db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')

@@ -1,9 +1,9 @@
 import type { BookingEntry } from '@tresse/contract/bookings/schemas';
-import { sql } from 'kysely';
 import type * as v from 'valibot';
 
 import { notFound } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { eitherBlocks } from '../accounts/blocked';
 import { geocoder } from '../places/geocoder';
 import { requireQuarterHour } from './free-start';
 import type { Home } from './home-visit';
@@ -52,9 +52,8 @@ async function reachableAccount({ caller, db }: Call, bookEntryId: string): Prom
       join
         .onRef('users.id', '=', 'bookEntries.userId')
         .on('users.suspendedAt', 'is', null)
-        .on('users.deletedAt', 'is', null).on(sql<boolean>`not exists (
-          select from blocks where (blocker_id, blocked_id) in ((users.id, ${caller.id}), (${caller.id}, users.id))
-        )`),
+        .on('users.deletedAt', 'is', null)
+        .on((eb) => eb.not(eitherBlocks('users.id', 'bookEntries.providerId'))),
     )
     .select('users.id')
     .where('bookEntries.id', '=', bookEntryId)

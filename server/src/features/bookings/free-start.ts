@@ -1,6 +1,6 @@
 import { MINUTE } from '@tresse/contract/durations';
 
-import { Refusal } from '../../platform/refusal';
+import { invalidField, Refusal } from '../../platform/refusal';
 import type { Diary, Visit } from '../availability/diary';
 import { judgeStart } from '../availability/free-starts';
 
@@ -13,6 +13,5 @@ export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now:
 
 /** A provider may pick any quarter hour, inside her hours or not. */
 export function requireQuarterHour(startAt: Date): void {
-  if (+startAt % (15 * MINUTE) !== 0)
-    throw new Refusal('invalid', { fields: { startAt: { code: 'not_quarter_hour' } } });
+  if (+startAt % (15 * MINUTE) !== 0) throw invalidField('startAt', 'not_quarter_hour');
 }

@@ -1,7 +1,7 @@
 import type { Point } from '@tresse/contract/places/distance';
 import { kmBeyondReach } from '@tresse/contract/places/reach';
 
-import { Refusal } from '../../platform/refusal';
+import { invalidField, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { geocoder } from '../places/geocoder';
 
@@ -18,7 +18,7 @@ interface Address {
 }
 
 export async function locateHome(scope: Scope, { addressText, lat, lng }: Address): Promise<Home> {
-  if (!addressText) throw new Refusal('invalid', { fields: { addressText: { code: 'required' } } });
+  if (!addressText) throw invalidField('addressText', 'required');
   const place = await geocoder.resolve(scope, addressText);
   if (!place)
     throw new Refusal('place_unknown', { fields: { addressText: { code: 'unknown_place' } } });

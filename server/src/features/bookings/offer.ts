@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { DB } from '../../platform/db/schema.generated';
-import { notFound, Refusal } from '../../platform/refusal';
+import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 
 export type ServiceRow = Selectable<DB['services']>;
@@ -26,7 +26,6 @@ export function requireQuote(
 ): Quote {
   const quoted = service.active ? quote(service, provider, choice) : null;
   if (!quoted) throw new Refusal('service_unavailable');
-  if (quoted.needsVariant)
-    throw new Refusal('invalid', { fields: { variantId: { code: 'required' } } });
+  if (quoted.needsVariant) throw invalidField('variantId', 'required');
   return quoted;
 }

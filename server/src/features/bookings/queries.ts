@@ -65,13 +65,7 @@ export async function getBooking(
     .where('bookings.id', '=', id)
     .where(belongsTo(caller))
     .executeTakeFirstOrThrow(notFound);
-  const history = await db
-    .selectFrom('bookingEvents')
-    .select(['at', 'actor', 'kind', 'startAt', 'amountCents'])
-    .$narrowType<{ kind: EventKind }>()
-    .where('bookingId', '=', id)
-    .orderBy('id')
-    .execute();
+  const history = await historyOf(db, id);
   const reminders = await db
     .selectFrom('reminders')
     .select(['kind', 'sendAt'])
@@ -92,6 +86,16 @@ export async function getBooking(
     });
   }
   return { ...booking, ...shown, history, reminders };
+}
+
+export function historyOf(db: Db, bookingId: string) {
+  return db
+    .selectFrom('bookingEvents')
+    .select(['at', 'actor', 'kind', 'startAt', 'amountCents'])
+    .$narrowType<{ kind: EventKind }>()
+    .where('bookingId', '=', bookingId)
+    .orderBy('id')
+    .execute();
 }
 
 type Search = Input<typeof endpoints.listBookings>;

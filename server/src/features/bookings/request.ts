@@ -7,6 +7,7 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { readFlags } from '../../platform/flags';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { eitherBlocks } from '../accounts/blocked';
 import { boundsOf, diaryColumn, parseDiary, type DiaryBounds } from '../availability/load-diaries';
 import { attachPhotos } from '../photos/audience';
 import type { ProviderRow } from '../providers/lock';
@@ -111,10 +112,7 @@ const selectStanding = prepared(
     select
       exists (select from bookings where id = ${param('id')}) as is_retry,
       exists (select from listed_providers where user_id = ${provider}) as is_listed,
-      exists (
-        select from blocks
-        where (blocker_id, blocked_id) in ((${client}, ${provider}), (${provider}, ${client}))
-      ) as is_blocked,
+      ${eitherBlocks(client, provider)} as is_blocked,
       exists (
         select from bookings
         where provider_id = ${provider} and client_id = ${client} and status = 'completed'

@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-
 import { DAY } from '@tresse/contract/durations';
 import { API_PREFIX } from '@tresse/contract/endpoint';
 import { calendarEndpoints } from '@tresse/contract/calendar/endpoints';
@@ -7,6 +5,7 @@ import { calendarEndpoints } from '@tresse/contract/calendar/endpoints';
 import type { Download } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
+import { newToken } from '../../platform/secrets';
 import { present } from '../bookings/present';
 import { joinedBookings } from '../bookings/queries';
 import { findOwnProvider } from '../providers/lock';
@@ -39,7 +38,7 @@ export async function getCalendarFeed(call: Call): Promise<Feed> {
 export async function renewCalendarFeed(call: Call): Promise<Feed> {
   const { caller, db, now } = call;
   await findOwnProvider(call);
-  const feed = { key: randomBytes(32).toString('base64url'), createdAt: now };
+  const feed = { key: newToken(), createdAt: now };
   await db
     .insertInto('calendarFeeds')
     .values({ providerId: caller.id, ...feed })

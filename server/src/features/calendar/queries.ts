@@ -1,15 +1,16 @@
 import { MAX_CALENDAR_DAYS } from '@tresse/contract/calendar/endpoints';
 import type { Calendar } from '@tresse/contract/calendar/schemas';
-import { addDays, daysBetween, wallTimeOfMinute } from '@tresse/contract/time/dates';
+import { addDays, daysBetween } from '@tresse/contract/time/dates';
 
 import type { Answer } from '../../platform/http/route';
-import { Refusal } from '../../platform/refusal';
+import { invalidField } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
 import { present } from '../bookings/present';
 import { joinedBookings } from '../bookings/queries';
 import { holdsTimeBetween } from '../bookings/stored';
 import { findOwnProvider } from '../providers/lock';
+import { onTheClock } from '../providers/on-the-clock';
 
 export async function getCalendar(
   call: Call,
@@ -17,11 +18,8 @@ export async function getCalendar(
 ): Promise<Answer<Calendar>> {
   const { caller, db, now } = call;
   const days = daysBetween(from, to) + 1;
-  if (days < 1) throw new Refusal('invalid', { fields: { to: { code: 'ends_before_start' } } });
-  if (days > MAX_CALENDAR_DAYS)
-    throw new Refusal('invalid', {
-      fields: { to: { code: 'too_many', limit: MAX_CALENDAR_DAYS } },
-    });
+  if (days < 1) throw invalidField('to', 'ends_before_start');
+  if (days > MAX_CALENDAR_DAYS) throw invalidField('to', 'too_many', MAX_CALENDAR_DAYS);
 
   const { timezone } = await findOwnProvider(call);
   const [start, end] = [startOfDate(timezone, from), startOfDate(timezone, addDays(to, 1))];
@@ -57,12 +55,4 @@ export async function getCalendar(
     extraHours: extraHours.map(onTheClock),
     timeOff,
   };
-}
-
-function onTheClock<Row extends { startMinute: number; endMinute: number }>({
-  startMinute,
-  endMinute,
-  ...rest
-}: Row) {
-  return { ...rest, start: wallTimeOfMinute(startMinute), end: wallTimeOfMinute(endMinute) };
 }

@@ -1,20 +1,16 @@
-import type { Person } from '@tresse/contract/accounts/schemas';
 import type { Message, MessagePage, Thread } from '@tresse/contract/chat/schemas';
 import { MAX_UNREAD_COUNT } from '@tresse/contract/notifications/schemas';
 import type { Photo } from '@tresse/contract/photos/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { sql } from 'kysely';
 
+import { countUpTo } from '../../platform/db/count';
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
-import type { Call, Db } from '../../platform/scope';
+import type { Call, Db, Scope } from '../../platform/scope';
+import { personOf } from '../accounts/person';
 import { photoOf } from '../photos/select';
-
-interface Paging {
-  cursor?: string;
-  limit: number;
-}
 
 /** The threads that the caller may see. One that a client opened but never wrote in is hers only. */
 export function ownThreads({ db, caller }: Call) {
@@ -62,10 +58,6 @@ export function shownMessages(db: Db) {
 }
 
 function shownThreads(call: Call) {
-  const other = sql<Person>`(
-    select json_build_object('id', id, 'displayName', display_name, 'photo', ${photoOf('users.photoId')})
-    from users where id = member.other_id
-  )`;
   const lastMessage = sql<Message | null>`(
     select json_build_object(
       'id', id, 'seq', seq, 'senderId', sender_id, 'hidden', hidden,
@@ -77,7 +69,7 @@ function shownThreads(call: Call) {
   return ownThreads(call).select([
     'threads.id',
     'member.unreadCount',
-    other.as('other'),
+    personOf('member.otherId').$notNull().as('other'),
     lastMessage.as('lastMessage'),
     closure.as('closed'),
   ]);
@@ -106,17 +98,23 @@ export interface Pair {
   providerId: string;
 }
 
+/** Those whose open screens may show a conversation with her. */
+export async function correspondentsOf({ db }: Scope, userId: string): Promise<string[]> {
+  const threads = await db
+    .selectFrom('threadMembers')
+    .select('otherId')
+    .where('userId', '=', userId)
+    .execute();
+  return threads.map(({ otherId }) => otherId);
+}
+
 export function countUnreadThreads({ db, caller }: Call): Promise<{ count: number }> {
   const unread = db
     .selectFrom('threadMembers')
     .select('userId')
     .where('userId', '=', caller.id)
-    .where('unreadCount', '>', sql.lit(0))
-    .limit(MAX_UNREAD_COUNT);
-  return db
-    .selectFrom(unread.as('unread'))
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+    .where('unreadCount', '>', sql.lit(0));
+  return db.selectNoFrom(countUpTo(MAX_UNREAD_COUNT, unread).as('count')).executeTakeFirstOrThrow();
 }
 
 export async function listMessages(

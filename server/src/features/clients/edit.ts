@@ -4,7 +4,7 @@ import { MAX_BOOK_ENTRIES } from '@tresse/contract/clients/schemas';
 import type { Input } from '@tresse/contract/endpoint';
 import type { endpoints } from '@tresse/contract/endpoints';
 
-import { notFound, Refusal } from '../../platform/refusal';
+import { invalidField, notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockOwnProvider, type ProviderRow } from '../providers/lock';
@@ -47,7 +47,7 @@ export function addClient(
       .select((eb) => eb.fn.countAll<number>().as('size'))
       .where('providerId', '=', provider.userId)
       .executeTakeFirstOrThrow();
-    requireRoomFor(size);
+    requireRoom(size, MAX_BOOK_ENTRIES);
     return getClient(call, { id });
   });
 }
@@ -88,16 +88,10 @@ export function removeClient(call: Call, { id }: { id: string }): Promise<void> 
   });
 }
 
-export function requireRoomFor(size: number): void {
-  if (size > MAX_BOOK_ENTRIES) {
-    throw new Refusal('limit_reached', { figures: { limit: MAX_BOOK_ENTRIES } });
-  }
-}
-
 /** Undefined leaves the stored number alone, and an empty text removes it. */
 function requirePhone(typed: string | null | undefined, { countryCode }: ProviderRow) {
   if (!typed) return typed === undefined ? undefined : null;
   const phone = readPhone(typed, countryCode);
-  if (!phone) throw new Refusal('invalid', { fields: { phone: { code: 'not_phone' } } });
+  if (!phone) throw invalidField('phone', 'not_phone');
   return phone;
 }

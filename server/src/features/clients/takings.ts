@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 
 import type { Download } from '../../platform/http/route';
 import { translator } from '../../platform/i18n/translator';
-import { Refusal } from '../../platform/refusal';
+import { invalidField } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
 import { earnedCents } from '../bookings/earned';
@@ -112,7 +112,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
 }
 
 function completedVisits({ caller, db, now }: Call, { from, to }: Period, timezone: string) {
-  if (to < from) throw new Refusal('invalid', { fields: { to: { code: 'ends_before_start' } } });
+  if (to < from) throw invalidField('to', 'ends_before_start');
   return db
     .selectFrom('bookings')
     .where('bookings.providerId', '=', caller.id)

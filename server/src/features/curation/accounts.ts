@@ -1,5 +1,5 @@
 import type { Account, AccountDetail } from '@tresse/contract/curation/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { sql } from 'kysely';
 
 import { keysetPage } from '../../platform/db/paging';
@@ -14,7 +14,7 @@ const WORDS = sql`plain_text(coalesce(display_name, '') || ' ' || email)`;
 /** Every word typed must be part of the name or the address. */
 export function searchAccounts(
   call: Call,
-  { q, ...paging }: { q: string; cursor?: string; limit: number },
+  { q, ...paging }: Paging & { q: string },
 ): Promise<Page<Answer<Account>>> {
   let found = accounts(call);
   for (const word of q.split(/\s+/).filter(Boolean)) {

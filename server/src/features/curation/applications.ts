@@ -1,5 +1,5 @@
 import type { Application } from '@tresse/contract/curation/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
@@ -17,10 +17,7 @@ export function pendingApplications(db: Db) {
     .where('deletedAt', 'is', null);
 }
 
-export function listApplications(
-  { db }: Call,
-  paging: { cursor?: string; limit: number },
-): Promise<Page<Answer<Application>>> {
+export function listApplications({ db }: Call, paging: Paging): Promise<Page<Answer<Application>>> {
   const pending = pendingApplications(db)
     .select(['users.id', 'displayName', 'town', 'appliedAt', 'curatorNote'])
     .select(photoOf('users.photoId').as('photo'));

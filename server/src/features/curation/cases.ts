@@ -1,15 +1,16 @@
 import type { Case, CaseDetail, CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
 import { MAX_UNREAD_COUNT } from '@tresse/contract/notifications/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { sql, type RawBuilder } from 'kysely';
 
+import { countUpTo } from '../../platform/db/count';
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db } from '../../platform/scope';
+import { personOf } from '../accounts/person';
 import { pendingApplications } from './applications';
 import { readEvidence } from './evidence';
-import { personOf } from './person';
 
 const OUTCOMES: Record<CaseSubject, Outcome[]> = {
   review: ['keep', 'hide'],
@@ -46,10 +47,7 @@ const cases = (db: Db) =>
     .select(personOf('reports.reportedId').as('reported'))
     .select(sql<number>`(select count(*)::int from ${OF_THE_CASE})`.as('reportCount'));
 
-export function listCases(
-  { db }: Call,
-  paging: { cursor?: string; limit: number },
-): Promise<Page<Answer<Case>>> {
+export function listCases({ db }: Call, paging: Paging): Promise<Page<Answer<Case>>> {
   return keysetPage(cases(db).where(IS_FIRST), paging, {
     by: ['createdAt', 'id'],
     direction: 'asc',
@@ -79,14 +77,12 @@ export async function getCase(
 }
 
 export function countWaiting({ db }: Call): Promise<{ applications: number; cases: number }> {
-  const upToMax = (rows: RawBuilder<unknown>) =>
-    sql<number>`(select count(*)::int from ${rows} waiting)`;
   const applications = pendingApplications(db).select('userId').orderBy('appliedAt');
   const cases = openReports(db).where(IS_FIRST).select('id').orderBy('createdAt');
   return db
     .selectNoFrom([
-      upToMax(sql`${applications.limit(MAX_UNREAD_COUNT)}`).as('applications'),
-      upToMax(sql`${cases.limit(MAX_UNREAD_COUNT)}`).as('cases'),
+      countUpTo(MAX_UNREAD_COUNT, applications).as('applications'),
+      countUpTo(MAX_UNREAD_COUNT, cases).as('cases'),
     ])
     .executeTakeFirstOrThrow();
 }

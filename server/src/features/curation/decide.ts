@@ -1,6 +1,6 @@
 import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
 
-import { Refusal } from '../../platform/refusal';
+import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockBooking } from '../bookings/lock';
@@ -28,9 +28,7 @@ export function decideCase(
   return inTransaction(call, async (call) => {
     const { subject, subjectId, reportedId: userId, outcomes } = await getCase(call, { id });
     if (!outcomes.includes(outcome)) throw new Refusal('not_possible');
-    if (outcome === 'suspend' && !note) {
-      throw new Refusal('invalid', { fields: { note: { code: 'required' } } });
-    }
+    if (outcome === 'suspend' && !note) throw invalidField('note', 'required');
 
     // Of two curators who decide at once, the second finds nothing left to close.
     await call.db

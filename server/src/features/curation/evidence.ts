@@ -1,9 +1,9 @@
-import type { EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { CaseSubject, Evidence } from '@tresse/contract/curation/schemas';
 import { sql } from 'kysely';
 
 import type { Answer } from '../../platform/http/route';
 import type { Db } from '../../platform/scope';
+import { historyOf } from '../bookings/queries';
 import { photosOf } from '../photos/select';
 
 type Read = (db: Db, id: string) => Promise<Answer<Evidence> | undefined>;
@@ -16,14 +16,7 @@ const visit: Read = async (db, id) => {
     .select(photosOf('bookings.photoIds').as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const history = await db
-    .selectFrom('bookingEvents')
-    .select(['at', 'actor', 'kind', 'startAt', 'amountCents'])
-    .where('bookingId', '=', id)
-    .orderBy('id')
-    .$narrowType<{ kind: EventKind }>()
-    .execute();
-  return { text: note, photos, visit: { ...booking, history } };
+  return { text: note, photos, visit: { ...booking, history: await historyOf(db, id) } };
 };
 
 const READ: Record<CaseSubject, Read> = {

@@ -1,12 +1,12 @@
 import type { CaseSubject, LogEntry } from '@tresse/contract/curation/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import type { FlagName } from '@tresse/contract/system/flags';
 
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import type { Call, Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
-import { personOf } from './person';
+import { personOf } from '../accounts/person';
 
 interface Action {
   action: LogEntry['action'];
@@ -42,7 +42,7 @@ export async function refreshConsoles(scope: Scope): Promise<void> {
 
 export function listActions(
   { db }: Call,
-  { userId, ...paging }: { userId?: string; cursor?: string; limit: number },
+  { userId, ...paging }: Paging & { userId?: string },
 ): Promise<Page<Answer<LogEntry>>> {
   let actions = db
     .selectFrom('curatorActions')

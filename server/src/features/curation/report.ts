@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { NewReport, ReportSubject } from '@tresse/contract/curation/schemas';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 
 import type { Reports } from '../../platform/db/schema.generated';
 import { notFound, Refusal } from '../../platform/refusal';
@@ -11,6 +11,7 @@ import { takeStep } from '../bookings/step';
 import { belongsTo } from '../bookings/stored';
 import { showPhotosToCurators } from '../photos/audience';
 import { findVisiblePhoto } from '../photos/serve';
+import { findKnownPerson } from '../providers/listing';
 import { refreshConsoles } from './log';
 
 interface Found {
@@ -49,21 +50,9 @@ const FIND: Record<ReportSubject, (call: Call, id: string) => Promise<Found>> = 
     return { reportedId: senderId, privatePhotoIds: photoId ? [photoId] : [] };
   },
 
-  profile({ db, caller }, id) {
-    const pair = sql`(provider_id, client_id) in ((${id}, ${caller.id}), (${caller.id}, ${id}))`;
-    return db
-      .selectFrom('users')
-      .select('id as reportedId')
-      .where('id', '=', id)
-      .where('deletedAt', 'is', null)
-      .where(
-        sql<boolean>`(
-          exists (select from listed_providers where user_id = ${id})
-          or exists (select from threads where ${pair})
-          or exists (select from bookings where ${pair})
-        )`,
-      )
-      .executeTakeFirstOrThrow(notFound);
+  async profile(call, id) {
+    await findKnownPerson(call, id);
+    return { reportedId: id };
   },
 
   async booking({ db, caller }, id) {

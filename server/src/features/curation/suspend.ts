@@ -4,6 +4,7 @@ import { announce } from '../../platform/sockets/announce';
 import { liftSuspension, setSuspension } from '../accounts/suspension';
 import { endOpenBookings } from '../bookings/end-open';
 import { lockAccount } from '../bookings/lock';
+import { correspondentsOf } from '../chat/queries';
 import { notify } from '../notifications/notify';
 import { record } from './log';
 
@@ -47,15 +48,5 @@ async function lockLivingAccount(call: Call, id: string): Promise<void> {
 /** Those she chats with see the conversation close, or open again. */
 async function tell(call: Call, userId: string, kind: 'account_suspended' | 'account_reinstated') {
   await notify(call, { userId, kind });
-  const threads = await call.db
-    .selectFrom('threadMembers')
-    .select('otherId')
-    .where('userId', '=', userId)
-    .where('lastMessageAt', 'is not', null)
-    .execute();
-  await announce(
-    call,
-    threads.map(({ otherId }) => otherId),
-    ['threads'],
-  );
+  await announce(call, await correspondentsOf(call, userId), ['threads']);
 }

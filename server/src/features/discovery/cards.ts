@@ -2,7 +2,7 @@ import type { ProviderCard, ProviderFilters } from '@tresse/contract/discovery/s
 import type { Photo } from '@tresse/contract/photos/schemas';
 import { photoPath } from '@tresse/contract/photos/sizes';
 import { distanceKm } from '@tresse/contract/places/distance';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 
 import { keysetPage } from '../../platform/db/paging';
@@ -83,10 +83,7 @@ export async function getProviderCard(
   return card;
 }
 
-export async function listFavourites(
-  call: Call,
-  paging: { cursor?: string; limit: number },
-): Promise<Page<Card>> {
+export async function listFavourites(call: Call, paging: Paging): Promise<Page<Card>> {
   const kept = call.db
     .selectFrom('favourites')
     .innerJoin('listings', 'listings.providerId', 'favourites.providerId')

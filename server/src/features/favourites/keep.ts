@@ -1,15 +1,9 @@
-import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
+import { requireListed } from '../providers/listing';
 
-export async function addFavourite(
-  { caller, db, now }: Call,
-  { id }: { id: string },
-): Promise<void> {
-  await db
-    .selectFrom('listedProviders')
-    .select('userId')
-    .where('userId', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+export async function addFavourite(call: Call, { id }: { id: string }): Promise<void> {
+  const { caller, db, now } = call;
+  await requireListed(call, id);
   await db
     .insertInto('favourites')
     .values({ clientId: caller.id, providerId: id, createdAt: now })

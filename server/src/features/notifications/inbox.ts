@@ -1,6 +1,7 @@
 import { MAX_UNREAD_COUNT, type Notification } from '@tresse/contract/notifications/schemas';
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 
+import { countUpTo } from '../../platform/db/count';
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import type { Call, Scope } from '../../platform/scope';
@@ -10,7 +11,7 @@ import { inLanguage, wordingOf } from './wording';
 
 export async function listNotifications(
   { db, caller }: Call,
-  paging: { cursor?: string; limit: number },
+  paging: Paging,
 ): Promise<Page<Answer<Notification>>> {
   const own = describedNotifications(db).where('notifications.userId', '=', caller.id);
   const page = await keysetPage(own, paging, { by: ['notifications.id'], direction: 'desc' });
@@ -30,12 +31,8 @@ export function countUnreadNotifications({ db, caller }: Call): Promise<{ count:
     .selectFrom('notifications')
     .select('userId')
     .where('userId', '=', caller.id)
-    .where('readAt', 'is', null)
-    .limit(MAX_UNREAD_COUNT);
-  return db
-    .selectFrom(unread.as('unread'))
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
+    .where('readAt', 'is', null);
+  return db.selectNoFrom(countUpTo(MAX_UNREAD_COUNT, unread).as('count')).executeTakeFirstOrThrow();
 }
 
 export async function readNotifications(

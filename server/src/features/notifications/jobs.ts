@@ -7,10 +7,10 @@ import { sendMails } from './send-mails';
 import { sendPushes } from './send-pushes';
 
 export const notificationsJobs: Job[] = [
-  sweep('checkPushReceipts', MINUTE, checkReceipts),
-  sweep('sendPushes', SECOND, sendPushes),
-  sweep('sendMails', SECOND, sendMails),
-  sweep('emptyDevOutbox', HOUR, emptyDevOutbox),
+  sweep('notifications.receipts', MINUTE, checkReceipts),
+  sweep('notifications.pushes', SECOND, sendPushes),
+  sweep('notifications.mails', SECOND, sendMails),
+  sweep('notifications.devOutbox', HOUR, emptyDevOutbox),
 ];
 
 async function emptyDevOutbox({ db, now }: Scope): Promise<void> {

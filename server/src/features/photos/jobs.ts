@@ -3,4 +3,4 @@ import { HOUR } from '@tresse/contract/durations';
 import { sweep, type Job } from '../../platform/jobs/job';
 import { sweepPhotos } from './sweep';
 
-export const photosJobs: Job[] = [sweep('sweep_photos', HOUR, sweepPhotos)];
+export const photosJobs: Job[] = [sweep('photos.unused', HOUR, sweepPhotos)];

@@ -7,7 +7,7 @@ import {
 } from '@tresse/contract/portfolio/schemas';
 import { sql } from 'kysely';
 
-import { notFound, Refusal } from '../../platform/refusal';
+import { notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { attachPhotos, releasePhotos } from '../photos/audience';
 import { lockProvider } from '../providers/lock';
@@ -22,9 +22,7 @@ export function addItem(
     const items = await lockItems(call);
     const added = items.find(({ photoId }) => photoId === item.photoId);
     if (added) return ownItem(call, added.id);
-    if (items.length >= MAX_PORTFOLIO_ITEMS) {
-      throw new Refusal('limit_reached', { figures: { limit: MAX_PORTFOLIO_ITEMS } });
-    }
+    requireRoom(items.length + 1, MAX_PORTFOLIO_ITEMS);
 
     await checkOwnService(call, item.serviceId);
     await attachPhotos(call, [item.photoId], 'listing');

@@ -4,6 +4,7 @@ import { TOPICS } from '@tresse/contract/topics';
 import { inTransaction, type Call, type Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { endOpenBookings } from '../bookings/end-open';
+import { correspondentsOf } from '../chat/queries';
 import { PERSONAL_TABLES } from './personal-tables';
 
 /** A request that was under way as the account went may still write. The second pass takes that. */
@@ -13,7 +14,7 @@ export function deleteAccount(call: Call): Promise<void> {
   return inTransaction(call, async (call) => {
     const { db, now, caller } = call;
     await endOpenBookings(call, caller.id);
-    await announce(call, await acquaintancesOf(call, caller.id), TOPICS);
+    await announce(call, await correspondentsOf(call, caller.id), TOPICS);
     await erase(call, caller.id);
     await db
       .insertInto('deletionRequests')
@@ -44,14 +45,4 @@ export async function completeDeletions(scope: Scope): Promise<void> {
 
 async function erase(scope: Scope, id: string): Promise<void> {
   for (const table of Object.values(PERSONAL_TABLES)) await table.erase?.(scope, id);
-}
-
-/** Those whose open screens may show a conversation with her. */
-async function acquaintancesOf({ db }: Scope, id: string): Promise<string[]> {
-  const threads = await db
-    .selectFrom('threadMembers')
-    .select('otherId')
-    .where('userId', '=', id)
-    .execute();
-  return threads.map(({ otherId }) => otherId);
 }

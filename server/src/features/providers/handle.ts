@@ -4,7 +4,7 @@ import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import pg from 'pg';
 
 import type { Answer } from '../../platform/http/route';
-import { Refusal } from '../../platform/refusal';
+import { invalidField } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { readOwnProvider } from './own-profile';
 
@@ -38,7 +38,7 @@ export async function saveHandle(
       .execute();
   } catch (error) {
     if (error instanceof pg.DatabaseError && error.constraint === 'providers_handle_key') {
-      throw new Refusal('invalid', { fields: { handle: { code: 'duplicate' } } });
+      throw invalidField('handle', 'duplicate');
     }
     throw error;
   }

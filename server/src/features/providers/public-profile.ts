@@ -1,6 +1,5 @@
 import { Id } from '@tresse/contract/primitives';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
-import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import * as v from 'valibot';
@@ -9,6 +8,7 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Caller, Db, Scope } from '../../platform/scope';
 import { photoOf } from '../photos/select';
+import { onTheClock } from './on-the-clock';
 import { SERVICE_COLUMNS } from './service-columns';
 import { isListed, mayPreview } from './listing';
 
@@ -75,12 +75,5 @@ export async function readProfile(
   const { listed, hours, ...profile } = found;
   if (!listed && !mayPreview(caller, profile.id)) throw notFound();
 
-  return {
-    ...profile,
-    hours: hours.map(({ weekday, startMinute, endMinute }) => ({
-      weekday,
-      start: wallTimeOfMinute(startMinute),
-      end: wallTimeOfMinute(endMinute),
-    })),
-  };
+  return { ...profile, hours: hours.map(onTheClock) };
 }

@@ -9,7 +9,7 @@ import {
 
 import { readFlags } from '../../platform/flags';
 import type { Answer } from '../../platform/http/route';
-import { notFound, Refusal } from '../../platform/refusal';
+import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { geocoder } from '../places/geocoder';
 import { handlesFor } from './handle';
@@ -76,11 +76,7 @@ async function locate(call: Call, draft: ProfileDraft, saved?: ProviderRow) {
   if (!place) {
     throw new Refusal('place_unknown', { fields: { addressText: { code: 'unknown_place' } } });
   }
-  if ((lat == null) !== (lng == null)) {
-    throw new Refusal('invalid', {
-      fields: { [lat == null ? 'lat' : 'lng']: { code: 'required' } },
-    });
-  }
+  if ((lat == null) !== (lng == null)) throw invalidField(lat == null ? 'lat' : 'lng', 'required');
 
   const unmoved = saved?.addressText === addressText ? saved : undefined;
   const pin = {
@@ -88,8 +84,7 @@ async function locate(call: Call, draft: ProfileDraft, saved?: ProviderRow) {
     lng: lng ?? unmoved?.exactLng ?? place.lng,
   };
   if (distanceKm(pin, place) > MAX_PIN_SHIFT_KM) {
-    const tooFar = { code: 'too_large', limit: MAX_PIN_SHIFT_KM } as const;
-    throw new Refusal('invalid', { fields: { lat: tooFar } });
+    throw invalidField('lat', 'too_large', MAX_PIN_SHIFT_KM);
   }
 
   // A new address may be her home, so it is public only if she says so again.

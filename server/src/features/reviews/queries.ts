@@ -7,6 +7,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db, Scope } from '../../platform/scope';
 import { photosOf } from '../photos/select';
+import { requireListed } from '../providers/listing';
 
 export type ShownReview = Answer<Review>;
 
@@ -14,11 +15,7 @@ export async function listProviderReviews(
   scope: Scope,
   { id, ...search }: ReviewSearch & { id: string },
 ): Promise<Page<ShownReview>> {
-  await scope.db
-    .selectFrom('listedProviders')
-    .select('userId')
-    .where('userId', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  await requireListed(scope, id);
   return listReviews(scope, id, search);
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SERVICES, type Service, type ServiceDraft } from '@tresse/contract/services/schemas';
 import { sql } from 'kysely';
 
-import { notFound, Refusal } from '../../platform/refusal';
+import { notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announceFreedTime } from '../providers/freed-time';
 import { lockOwnProvider } from '../providers/lock';
@@ -90,9 +90,7 @@ function insertServices(call: Call, drafts: ServiceDraft[], pathOf: (index: numb
       .select((eb) => eb.fn.countAll<number>().as('count'))
       .where('providerId', '=', providerId)
       .executeTakeFirstOrThrow();
-    if (count + drafts.length > MAX_SERVICES) {
-      throw new Refusal('limit_reached', { figures: { limit: MAX_SERVICES } });
-    }
+    requireRoom(count + drafts.length, MAX_SERVICES);
 
     const rows = drafts.map((draft, index) => ({
       ...rowOf(draft),

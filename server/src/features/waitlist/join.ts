@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { instantAt } from '@tresse/contract/time/zones';
 import { MAX_WAITS, type WaitRequest } from '@tresse/contract/waitlist/schemas';
 
-import { notFound, Refusal } from '../../platform/refusal';
+import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call, type Scope } from '../../platform/scope';
+import { eitherBlocks } from '../accounts/blocked';
 import { listSlots } from '../availability/slots';
 import { lockAccount, lockDiary } from '../bookings/lock';
 import { findService, requireQuote } from '../bookings/offer';
-import { eitherBlocks, listWaits } from './queries';
+import { listWaits } from './queries';
 
 /** Under the diary's lock, so a time freed at this moment is either seen here or told of later. */
 export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: string }> {
@@ -28,9 +29,7 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
 
     const { items } = await listWaits(call);
     const others = items.filter((wait) => wait.serviceId !== serviceId || wait.date !== date);
-    if (others.length >= MAX_WAITS) {
-      throw new Refusal('limit_reached', { figures: { limit: MAX_WAITS } });
-    }
+    requireRoom(others.length + 1, MAX_WAITS);
 
     const terms = {
       variantId: variantId ?? null,

@@ -2,15 +2,8 @@ import type { Wait } from '@tresse/contract/waitlist/schemas';
 import { sql } from 'kysely';
 
 import type { Call, Scope } from '../../platform/scope';
+import { eitherBlocks } from '../accounts/blocked';
 import { photoOf } from '../photos/select';
-
-/** Selects whether either of the users in these two columns has blocked the other. */
-export const eitherBlocks = (one: string, other: string) => sql<boolean>`exists (
-  select from blocks
-  where (blocker_id, blocked_id) in (
-    (${sql.ref(one)}, ${sql.ref(other)}), (${sql.ref(other)}, ${sql.ref(one)})
-  )
-)`;
 
 const BOOKED_THAT_DAY = sql`
   select from bookings

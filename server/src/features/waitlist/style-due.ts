@@ -2,8 +2,8 @@ import { DAY } from '@tresse/contract/durations';
 
 import { enqueue } from '../../platform/jobs/queue';
 import { inTransaction, type Scope } from '../../platform/scope';
+import { eitherBlocks } from '../accounts/blocked';
 import { notify } from '../notifications/notify';
-import { eitherBlocks } from './queries';
 
 const WEEK = 7 * DAY;
 

@@ -1,9 +1,9 @@
-import type { Page } from '@tresse/contract/primitives';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { sql, type Expression, type SelectQueryBuilder, type StringReference } from 'kysely';
 import pg from 'pg';
 import * as v from 'valibot';
 
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 
 interface Order<Column> {
   /** Never null, and unique together: end with the id. An index should hold them in this order. */
@@ -18,7 +18,7 @@ interface Order<Column> {
  */
 export async function keysetPage<Tables, From extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, From, Row>,
-  { cursor, limit }: { cursor?: string | undefined; limit: number },
+  { cursor, limit }: Paging,
   { by, direction }: Order<NoInfer<StringReference<Tables, From>>>,
 ): Promise<Page<Row>> {
   const columns = by.map((column) => (typeof column === 'string' ? sql.ref(column) : column));
@@ -57,8 +57,7 @@ export function decodeCursor<Position>(
   return result.output;
 }
 
-const badCursor = (): Refusal =>
-  new Refusal('invalid', { fields: { cursor: { code: 'invalid' } } });
+const badCursor = (): Refusal => invalidField('cursor', 'invalid');
 
 /** SQLSTATE class 22: a value that is not of its column's type. */
 const isUnreadableValue = (error: unknown): boolean =>

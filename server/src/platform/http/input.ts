@@ -5,7 +5,7 @@ import type { JsonSchema } from '@valibot/to-json-schema';
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
-import { notFound, Refusal } from '../refusal';
+import { invalidField, notFound, Refusal } from '../refusal';
 import { jsonSchemaOf } from './json-schema';
 import type { Upload } from './route';
 
@@ -82,5 +82,5 @@ export async function readUpload(
     }
     // Anything else is a body that is not multipart, or was cut short: the file is missing.
   }
-  throw new Refusal('invalid', { fields: { file: { code: 'required' } } });
+  throw invalidField('file', 'required');
 }

@@ -1,15 +1,15 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import type { ImportReport } from '@tresse/contract/clients/schemas';
+import { MAX_BOOK_ENTRIES, type ImportReport } from '@tresse/contract/clients/schemas';
 import { SECOND } from '@tresse/contract/durations';
 import { sql } from 'kysely';
 import { Piscina } from 'piscina';
 
-import { Refusal } from '../../../platform/refusal';
+import { Refusal, requireRoom } from '../../../platform/refusal';
 import type { Call } from '../../../platform/scope';
 import { shipped } from '../../../platform/shipped';
 import { findOwnProvider } from '../../providers/lock';
-import { changeBook, requireRoomFor } from '../edit';
+import { changeBook } from '../edit';
 import { named } from '../../accounts/names';
 import type { Entry } from './matcher';
 import type { Outcome, Task } from './contacts.worker';
@@ -42,7 +42,7 @@ export async function importClients(call: Call, bytes: Uint8Array): Promise<Impo
     const plan = new Plan(countryCode);
     await inBatches(book, (entries) => entries.forEach((entry) => plan.matcher.add(entry)));
     await inBatches(read.people, (people) => people.forEach((person) => plan.place(person)));
-    requireRoomFor(book.length + plan.added.size);
+    requireRoom(book.length + plan.added.size, MAX_BOOK_ENTRIES);
     await inBatches([...plan.added, ...plan.completed], (entries) => write(call, entries));
     return plan.report();
   });
