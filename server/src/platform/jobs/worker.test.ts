@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '@tresse/contract/durations';
+import { DAY, HOUR, MINUTE } from '@tresse/contract/durations';
 import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 
@@ -82,6 +82,20 @@ test('a job that a killed process held is taken over', async () => {
     where payload ->> 'text' = 'rescued'`.execute(market.db);
   await start();
   await noted('rescued');
+});
+
+test('a job is taken over from a crew that is connected, but has held it for minutes', async () => {
+  await enqueue(market.scope, 'test_note', { text: 'forgotten' });
+  await market.db.connection().execute(async (silentCrew) => {
+    await sql`set application_name = 'pool-silent'`.execute(silentCrew);
+    await sql`
+      update graphile_worker._private_jobs
+      set locked_by = 'pool-silent', locked_at = ${market.clock.now()}, attempts = 1
+      where payload ->> 'text' = 'forgotten'`.execute(silentCrew);
+    market.clock.advance(3 * MINUTE);
+    await start();
+    await noted('forgotten');
+  });
 });
 
 test('a job that a living process holds is left to it', async () => {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { MINUTE } from '@tresse/contract/durations';
 import { Logger, runTaskList, type TaskList, type WorkerPool } from 'graphile-worker';
 import { sql } from 'kysely';
 
@@ -17,6 +18,8 @@ const CONCURRENCY = 8;
 const TICK_MS = 500;
 const TICKS_BETWEEN_RESCUES = 30;
 const FIRST_FETCH_WITHIN_MS = 5000;
+/** Far longer than any job takes. One that is still running then runs twice, as any job may. */
+const LONGEST_LOCK = 2 * MINUTE;
 
 /** Runs jobs and sweeps as they fall due. Returns how to stop, once running jobs have ended. */
 export function startWorker(
@@ -37,7 +40,7 @@ export function startWorker(
 
   async function supervise(): Promise<void> {
     for (let tick = 0; !stopping; tick++) {
-      // graphile-worker gives up when it cannot record a job's end for too long.
+      // graphile-worker gives up when it cannot record a job's end.
       if (crew.hasEnded) crew = startCrew(database, tasks, log);
       sweeper.startDue();
       if (tick % TICKS_BETWEEN_RESCUES === 0) {
@@ -81,7 +84,7 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
           useNodeTime: true,
           events,
           preparedStatements: !database.embedded,
-          // Only the batched forms retry when the database is away.
+          // Batched, a job's end that cannot be recorded stops the crew, which frees the job.
           completeJobBatchDelay: 0,
           failJobBatchDelay: 0,
           logger: new Logger(() => (level: string, message) => {
@@ -117,12 +120,19 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
   return crew;
 }
 
-/** A killed process leaves its jobs locked for 4 hours. Frees those of crews with no connection. */
+/**
+ * graphile-worker leaves an abandoned job locked for 4 hours. This frees at once those of a crew
+ * with no connection, as after a kill, and soon those of one that only seems to hold them: its
+ * machine is gone without hanging up, or the answer to its fetch was lost on the way.
+ */
 async function rescueJobs(db: Db, ownCrewId: string): Promise<void> {
   await sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_by <> ${ownCrewId}
-      and not exists (select from pg_stat_activity where application_name = locked_by)
+    where locked_at < ${new Date(+currentTime() - LONGEST_LOCK)}
+      or (
+        locked_by <> ${ownCrewId}
+        and not exists (select from pg_stat_activity where application_name = locked_by)
+      )
     having count(*) > 0`.execute(db);
 }
