@@ -6,6 +6,7 @@ import {
   departments,
   frenchRegions,
   groupBy,
+  intercommunalities,
   landmarks,
   readableNames,
   towns,
@@ -41,13 +42,11 @@ const arrondissements = groupBy(communes, (commune) => commune.commune ?? []);
 /** INSEE's communes, placed by GeoNames, with their arrondissements and districts. */
 export function frenchEntries(): Entry[] {
   const ownPoints = new Map(current.map((commune) => [commune, ownPoint(commune)]));
-  const placed = current.filter((commune) => ownPoints.get(commune));
-  const neighbours = groupBy(placed, neighbourhoodsOf);
+  const borrowedPoint = lenderOf(ownPoints);
 
   const entries = current.flatMap((commune) => {
     const own = ownPoints.get(commune);
-    const [lender] = neighbourhoodsOf(commune).flatMap((key) => neighbours.get(key)?.[0] ?? []);
-    const point = own ?? (lender && ownPoints.get(lender));
+    const point = own ?? borrowedPoint(commune);
     if (!point) return [];
     const entry = entryOf(commune, point, own ? 'town' : 'village');
     return [entry, ...arrondissementsOf(commune, entry), ...districtsOf(commune, entry)];
@@ -61,9 +60,35 @@ export function frenchEntries(): Entry[] {
   ];
 }
 
-/** Where a village borrows its point from: its postcode's main town, else its arrondissement's. */
-const neighbourhoodsOf = ({ codesPostaux = [], arrondissement }: Commune): string[] =>
-  arrondissement ? [...codesPostaux, `arrondissement ${arrondissement}`] : codesPostaux;
+/** A village takes the point of its postcode's main town, else the middle of its smallest area. */
+function lenderOf(ownPoints: Map<Commune, Point | undefined>) {
+  const placed = [...ownPoints].flatMap(([commune, point]) => (point ? { commune, point } : []));
+  const byPostcode = groupBy(placed, ({ commune }) => commune.codesPostaux ?? []);
+  const byArea = groupBy(placed, ({ commune }) => areasOf(commune));
+
+  return (village: Commune): Point | undefined => {
+    const [mainTown] = (village.codesPostaux ?? []).flatMap((code) => byPostcode.get(code) ?? []);
+    if (mainTown) return mainTown.point;
+    const neighbours =
+      areasOf(village)
+        .map((area) => byArea.get(area))
+        .find(Boolean) ?? [];
+    return middleOf(neighbours.map(({ point }) => point));
+  };
+}
+
+/** The smallest first. Polynesia has no arrondissements, and its islands lie too far apart to lend. */
+function areasOf({ code, arrondissement }: Commune): string[] {
+  if (!arrondissement) return [];
+  const group = intercommunalities.get(code);
+  return group ? [`${group} in ${arrondissement}`, group, arrondissement] : [arrondissement];
+}
+
+function middleOf(points: Point[]): Point | undefined {
+  const mean = (axis: 'lat' | 'lng') =>
+    Number((points.reduce((sum, point) => sum + point[axis], 0) / points.length).toFixed(5));
+  return points[0] && { lat: mean('lat'), lng: mean('lng'), timezone: points[0].timezone };
+}
 
 const townsOf = ({ code, anciensCodes = [] }: Commune): Town[] =>
   [code, ...anciensCodes].flatMap((each) => townsByCode.get(each) ?? []);
