@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { chromium } from '@playwright/test';
-import { DemoRole } from '@tresse/contract/auth/schemas';
+import { Role } from '@tresse/contract/accounts/schemas';
 import * as v from 'valibot';
 
 import { chromiumOptions } from '../e2e/support/chromium';
@@ -40,7 +40,7 @@ if (paths.length === 0) {
 }
 
 async function photograph(url: string): Promise<void> {
-  const role = options.as && v.parse(DemoRole, options.as);
+  const role = options.as && v.parse(Role, options.as);
   const token = role ? (await apiClient(url).signInToDemo({ role })).token : options.token;
   const browser = await chromium.launch(chromiumOptions());
   try {

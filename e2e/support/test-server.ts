@@ -7,7 +7,7 @@ import type { Site } from '../../server/test/people';
 import { ServerProcess, signInMailIn } from './server-process';
 
 /** Every server starts on this Monday at 08:00 in Paris, so no test depends on the day it runs. */
-export const START = new Date('2035-03-05T08:00:00+01:00');
+const START = new Date('2035-03-05T08:00:00+01:00');
 
 /** An address gets only five mails an hour, so each curator of a test has a new one. */
 const CURATORS = Array.from({ length: 2000 }, (_, n) => `curator-${n}@example.com`);

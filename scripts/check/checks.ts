@@ -58,6 +58,7 @@ export const CHECKS: Check[] = [
   { name: 'format', command: 'prettier --check .' },
   { name: 'translations', command: 'npm run i18n:check' },
   { name: 'imports', command: 'npm run lint:imports' },
+  { name: 'unused', command: 'npm run unused' },
   {
     name: 'expo-versions',
     command: 'expo install --check',

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { Role } from '../accounts/schemas';
 import { Email, Language, problem } from '../primitives';
 
 export const CODE_LENGTH = 6;
@@ -38,10 +39,7 @@ export const LinkSignIn = v.object({
   cookie,
 });
 
-export const DemoRole = v.picklist(['client', 'provider', 'curator']);
-export type DemoRole = v.InferOutput<typeof DemoRole>;
-
-export const DemoSignIn = v.object({ role: DemoRole, cookie });
+export const DemoSignIn = v.object({ role: Role, cookie });
 
 export const Session = v.object({ token: v.nullable(v.string()), userId: v.string() });
 export type Session = v.InferOutput<typeof Session>;

@@ -71,7 +71,7 @@ export interface Step {
 
 /** Everything that can happen to a booking. The server enforces it and the app draws its buttons. */
 // prettier-ignore
-export const LIFECYCLE = [
+const LIFECYCLE = [
   { action: 'accept',             by: ['provider'], from: 'requested', to: 'confirmed',          event: 'accepted',             tells: 'booking_confirmed' },
   { action: 'decline',            by: ['provider'], from: 'requested', to: 'declined',           event: 'declined',             tells: 'booking_declined' },
   { action: 'cancel',             by: ['client'],   from: 'requested', to: 'cancelled_client',   event: 'withdrawn',            tells: 'booking_cancelled' },
