@@ -10,3 +10,7 @@ interface Account {
 export function roleOf({ curatorEmails }: Config, { email, role }: Account): Caller['role'] {
   return email !== null && curatorEmails.includes(email) ? 'curator' : role;
 }
+
+/** A suspended curator keeps her role, but no longer sees what is other people's. */
+export const isCurating = (caller: Caller | null): boolean =>
+  caller?.role === 'curator' && !caller.suspended;

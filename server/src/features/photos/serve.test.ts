@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import type { Api } from '../../../test/api-client';
 import { testMarketplace } from '../../../test/marketplace';
 import { jpeg } from '../../../test/pictures/pictures';
+import { liftSuspension, setSuspension } from '../accounts/suspension';
 import { hidePhotos, releasePhotosOf, showPhotosToCurators } from './audience';
 
 const market = testMarketplace();
@@ -71,6 +72,11 @@ test('an applicant’s portfolio goes to curators, and to everyone once she is a
   const { id } = await fatou.uploadPhoto(await jpeg());
   await fatou.addPortfolioItem({ photoId: id, skill: 'braids' });
   expect(await statuses(id, fatou, curator, market.visitor)).toEqual([200, 200, 404]);
+
+  await setSuspension(market.scope, curator.id, 'Under review');
+  expect(await statuses(id, curator)).toEqual([404]);
+  await expect(curator.getProvider({ id: fatou.id })).rejects.toMatchObject({ status: 404 });
+  await liftSuspension(market.scope, curator.id);
 
   await curator.approveProvider({ id: fatou.id });
   expect(await statuses(id, market.visitor)).toEqual([200]);

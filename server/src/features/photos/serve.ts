@@ -3,6 +3,7 @@ import type { PhotoSize } from '@tresse/contract/photos/sizes';
 import type { Download } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Caller } from '../../platform/scope';
+import { isCurating } from '../accounts/roles';
 import { mediaTypeOf, readPhotoFile } from './files';
 
 /** Whoever has seen a photo keeps it for a day. A shared cache drops a hidden one in five minutes. */
@@ -43,7 +44,7 @@ export async function findVisiblePhoto(
   const isListing = photo.audience === 'listing';
   const isPublic = photo.audience === 'public' || (isListing && photo.listedId !== null);
   const isParty = caller !== null && [photo.ownerId, photo.otherPartyId].includes(caller.id);
-  const isCurating = caller?.role === 'curator' && (isListing || photo.reported);
-  if (!isPublic && !isParty && !isCurating) throw notFound();
+  const isUnderReview = isCurating(caller) && (isListing || photo.reported);
+  if (!isPublic && !isParty && !isUnderReview) throw notFound();
   return { ...photo, isPublic };
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { notFound } from '../../platform/refusal';
 import type { Call, Caller, Scope } from '../../platform/scope';
+import { isCurating } from '../accounts/roles';
 
 /** Selects whether clients can see the row named `providers`. */
 export const isListed = sql<boolean>`exists (
@@ -10,7 +11,7 @@ export const isListed = sql<boolean>`exists (
 
 /** A provider who is not listed is seen only by herself and by curators. */
 export const mayPreview = (caller: Caller | null, providerId: string): boolean =>
-  caller?.id === providerId || caller?.role === 'curator';
+  caller?.id === providerId || isCurating(caller);
 
 export async function requireListed({ db }: Scope, providerId: string): Promise<void> {
   await db
