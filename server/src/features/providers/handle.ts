@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Answer } from '../../platform/http/route';
 import { invalidField } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
+import { foldText } from '../places/keys';
 import { readOwnProvider } from './own-profile';
 
 /** Her name, then her name and town, then her name and ever longer numbers. */
@@ -17,10 +18,8 @@ export function* handlesFor(displayName: string, town: string): Generator<string
 }
 
 function slug(words: string, maxLength: number): string {
-  return words
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{Mark}|['’]/gu, '')
+  return foldText(words)
+    .replace(/['’]/g, '')
     .replace(/[^a-z0-9]+/g, '-')
     .slice(0, maxLength)
     .replace(/^-|-$/g, '');

@@ -225,9 +225,11 @@ describe('her link', () => {
     ]);
   });
 
-  test('exists for a name with no Latin letter', async () => {
-    const saved = await (await newcomer('ሰላም ✨')).saveProvider(profile);
-    expect(saved.handle).toBe('styliste');
+  test.each([
+    ['Sœur Lætitia', 'soeur-laetitia'],
+    ['ሰላም ✨', 'styliste'],
+  ])('for %s is %s', async (name, handle) => {
+    expect(await (await newcomer(name)).saveProvider(profile)).toMatchObject({ handle });
   });
 
   test('can be chosen unless it is taken, and opens her profile in any case', async () => {
