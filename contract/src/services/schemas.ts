@@ -95,3 +95,4 @@ export const Service = v.object({
 export type Service = v.InferOutput<typeof Service>;
 
 export const Menu = v.object({ items: v.array(Service) });
+export type Menu = v.InferOutput<typeof Menu>;

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_SERVICES, type Service, type ServiceDraft } from '@tresse/contract/services/schemas';
+import {
+  MAX_SERVICES,
+  type Menu,
+  type Service,
+  type ServiceDraft,
+} from '@tresse/contract/services/schemas';
 import { sql } from 'kysely';
 
 import { notFound, requireRoom } from '../../platform/refusal';
@@ -9,10 +14,6 @@ import { announceFreedTime } from '../providers/freed-time';
 import { lockOwnProvider } from '../providers/lock';
 import { checkPriceCap } from '../providers/price-cap';
 import { SERVICE_COLUMNS } from '../providers/service-columns';
-
-interface Menu {
-  items: Service[];
-}
 
 export async function listServices({ db, caller }: Call): Promise<Menu> {
   const items = await db
@@ -52,12 +53,13 @@ export const archiveService = (call: Call, { id }: { id: string }): Promise<Serv
 
 export function restoreService(call: Call, { id }: { id: string }): Promise<Service> {
   return inTransaction(call, async (call) => {
-    const { currency } = await lockOwnProvider(call);
+    const { userId, currency } = await lockOwnProvider(call);
     const service = await updateOwn(call, id)
       .set({ active: true })
       .executeTakeFirstOrThrow(notFound);
     // Her currency may have changed while it was archived.
     checkPriceCap(currency, pricesOf(service));
+    await announceFreedTime(call, userId);
     return service;
   });
 }

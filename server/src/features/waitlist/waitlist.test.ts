@@ -68,6 +68,16 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('tells of a time that was freed while the service was archived, once it is back', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    await join(waiter, stylist);
+    await stylist.archiveService(stylist.service);
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await stylist.restoreService(stylist.service);
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('ends for whoever books the day, and goes on for the others', async () => {
     const { stylist, holder, waiter, first, second } = await fullDay();
     const quicker = await market.client();
