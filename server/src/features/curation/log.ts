@@ -4,8 +4,8 @@ import type { FlagName } from '@tresse/contract/system/flags';
 
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
-import type { Call, Scope } from '../../platform/scope';
-import { announce } from '../../platform/sockets/announce';
+import type { Call } from '../../platform/scope';
+import { refreshConsoles } from '../accounts/consoles';
 import { personOf } from '../accounts/person';
 
 interface Action {
@@ -23,21 +23,6 @@ export async function record(call: Call, { note, ...action }: Action): Promise<v
     .values({ ...action, note: note ?? '', curatorId: call.caller.id, at: call.now })
     .execute();
   await refreshConsoles(call);
-}
-
-export async function refreshConsoles(scope: Scope): Promise<void> {
-  const { curatorEmails } = scope.config;
-  if (curatorEmails.length === 0) return;
-  const curators = await scope.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', 'in', curatorEmails)
-    .execute();
-  await announce(
-    scope,
-    curators.map(({ id }) => id),
-    ['curation'],
-  );
 }
 
 export function listActions(

@@ -6,13 +6,13 @@ import type { Insertable } from 'kysely';
 import type { Reports } from '../../platform/db/schema.generated';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { refreshConsoles } from '../accounts/consoles';
 import { lockOwnBooking } from '../bookings/lock';
 import { takeStep } from '../bookings/step';
 import { belongsTo } from '../bookings/stored';
 import { showPhotosToCurators } from '../photos/audience';
 import { findVisiblePhoto } from '../photos/serve';
 import { findKnownPerson } from '../providers/listing';
-import { refreshConsoles } from './log';
 
 interface Found {
   reportedId: string | null;

@@ -3,6 +3,7 @@ import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import type { Answer } from '../../platform/http/route';
 import { Refusal } from '../../platform/refusal';
 import { inTransaction, type Call, type Scope } from '../../platform/scope';
+import { refreshConsoles } from '../accounts/consoles';
 import { notify } from '../notifications/notify';
 import { lockOwnProvider, lockProvider } from './lock';
 import { readOwnProvider } from './own-profile';
@@ -23,6 +24,7 @@ export function applyAgain(call: Call): Promise<Answer<OwnProvider>> {
         .set({ status: 'pending', appliedAt: call.now })
         .where('userId', '=', userId)
         .execute();
+      await refreshConsoles(call);
     }
     return readOwnProvider(call);
   });

@@ -11,6 +11,7 @@ import { readFlags } from '../../platform/flags';
 import type { Answer } from '../../platform/http/route';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { refreshConsoles } from '../accounts/consoles';
 import { geocoder } from '../places/geocoder';
 import { handlesFor } from './handle';
 import type { ProviderRow } from './lock';
@@ -59,6 +60,7 @@ export function saveProfile(call: Call, draft: ProfileDraft): Promise<Answer<Own
           .executeTakeFirst();
         if (filed) break;
       }
+      await refreshConsoles(call);
     }
     return readOwnProvider(call);
   });

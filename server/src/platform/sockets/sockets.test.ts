@@ -62,6 +62,18 @@ test('a request and a message reach their stylist on another server, and nobody 
   expect(await heardSoFar(bystander, theirs)).toEqual([]);
 });
 
+test('an application reaches the curator’s open console, and again after a rejection', async () => {
+  const curator = await market.curator();
+  const desk = await connect(curator);
+  const applicant = await market.provider({ approved: false });
+  expect(await heardSoFar(curator, desk)).toEqual(['curation']);
+
+  await curator.rejectProvider({ id: applicant.id, note: 'Add photos' });
+  await heardSoFar(curator, desk);
+  await applicant.applyAgain();
+  expect(await heardSoFar(curator, desk)).toEqual(['curation']);
+});
+
 test('what is rolled back is never announced', async () => {
   const client = await market.client();
   const line = await connect(client);
