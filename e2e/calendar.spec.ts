@@ -108,6 +108,7 @@ test('she taps a free time and enters a visit for someone new, never over anothe
 
   await choose(page, /^Starts at,/, '14:00');
   await expect(page.getByText(/This is outside your hours/)).toBeVisible();
+  await expect(page.getByText(/Two appointments can’t overlap/)).toBeHidden();
   await field(page, 'Price').fill('110,50');
   await press(page, 'Add to my calendar');
 
@@ -123,6 +124,16 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   });
   const { days } = await fatou.getSlots({ id: fatou.id, serviceId: fatou.service.id, ...tuesday });
   expect(days[0]?.starts.at(-1)).toBe('2035-03-06T11:00:00.000Z');
+
+  await page.goto('/studio/new-booking?date=2035-03-07');
+  await press(page, /^Client,/);
+  await press(page, /Binta Ba/);
+  await press(page, /^Same as last time/);
+  const starts = page.getByRole('radiogroup', { name: /^Free for 7\sh\s30/ }).getByRole('radio');
+  await expect(starts).toHaveText(['09:00']);
+  await starts.click();
+  await press(page, 'Add to my calendar');
+  expect(await drawnBetween(page, 'Wednesday 7 March', /Binta.*Small, Waist/)).toEqual([9, 16.5]);
 });
 
 test('a swipe turns the day, and a closed one can be opened for once', async ({ make, open }) => {

@@ -8,6 +8,8 @@ export interface Breakpoint {
   medium: boolean;
   /** From 1080, or more where text is enlarged: room for two panes. */
   wide: boolean;
+  /** Enlarged text on a phone: what usually shares a line goes one above the other. */
+  cramped: boolean;
   /** The margin at each side of a screen. */
   gutter: number;
 }
@@ -15,6 +17,6 @@ export interface Breakpoint {
 export function useBreakpoint(): Breakpoint {
   const { width } = useWindowDimensions();
   const medium = width >= 720;
-  const wide = width >= 1080 * Math.max(1, useTextScale());
-  return { medium, wide, gutter: medium ? space.xxl : space.lg };
+  const room = width / Math.max(1, useTextScale());
+  return { medium, wide: room >= 1080, cramped: room < 290, gutter: medium ? space.xxl : space.lg };
 }

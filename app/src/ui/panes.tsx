@@ -24,6 +24,16 @@ export function Columns({ main, aside }: { main: ReactNode; aside: ReactNode }):
   );
 }
 
+/** Fields or buttons in equal parts of a line, or one above the other when that is cramped. */
+export function SideBySide({ children }: { children: ReactNode }): ReactNode {
+  const { cramped } = useBreakpoint();
+  return (
+    <Stack gap="sm" style={!cramped && { flexDirection: 'row' }}>
+      {Children.map(children, (child) => (child ? <Stack grow={!cramped}>{child}</Stack> : null))}
+    </Stack>
+  );
+}
+
 interface TwoPaneProps {
   list: ReactNode;
   /** Null while nothing is chosen. */

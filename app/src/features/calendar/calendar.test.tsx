@@ -5,13 +5,15 @@ import { aStylist } from '@test/people';
 import { renderRoutes } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Service } from '@tresse/contract/services/schemas';
+import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 
 import { CalendarScreen } from './calendar-screen';
 import { planDay, rulerOf, startAtTap } from './day-plan';
-import { fitOf } from './fit';
+import { fitOf, type Margins, openingsOf } from './fit';
 import { NewBookingScreen } from './new-booking-screen';
 
 const id = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
+const NO_MARGINS = { before: 0, after: 0 };
 const morning = aVisit('2027-03-08T09:00:00.000Z', '2027-03-08T11:00:00.000Z', {
   clientName: 'Nadia Sy',
   blockedUntil: '2027-03-08T11:15:00.000Z',
@@ -43,8 +45,21 @@ describe('a day’s column', () => {
     const night = [Date.parse('2027-03-08T22:00Z'), Date.parse('2027-03-09T00:00Z')] as const;
     const hours = [{ weekday: 1, start: '20:00', end: '24:00' }];
     const extraHours = [{ id: id(1), date: '2027-03-09', start: '00:00', end: '01:00' }];
-    expect(fitOf(aCalendar({ hours }), ...night).kind).toBe('outside_hours');
-    expect(fitOf(aCalendar({ hours, extraHours }), ...night).kind).toBe('free');
+    expect(fitOf(aCalendar({ hours }), ...night, NO_MARGINS).kind).toBe('outside_hours');
+    expect(fitOf(aCalendar({ hours, extraHours }), ...night, NO_MARGINS).kind).toBe('free');
+  });
+
+  test('a visit needs room for its own journeys and pause', () => {
+    const hours = [{ weekday: 1, start: '08:00', end: '15:00' }];
+    const calendar = aCalendar({ hours, bookings: [morning] });
+    const startsWith = (margins: Margins) =>
+      openingsOf(planDay(calendar, '2027-03-08'), 60, margins).map(wallTimeOfMinute);
+    const early = [Date.parse('2027-03-08T08:00Z'), Date.parse('2027-03-08T09:00Z')] as const;
+
+    expect(startsWith(NO_MARGINS)).toEqual(['08:00', '09:00', '12:15', '13:00', '14:00']);
+    expect(startsWith({ before: 30, after: 45 })).toEqual(['12:45', '13:00']);
+    expect(fitOf(calendar, ...early, NO_MARGINS).kind).toBe('free');
+    expect(fitOf(calendar, ...early, { before: 0, after: 15 }).kind).toBe('overlap');
   });
 });
 

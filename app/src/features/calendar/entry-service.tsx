@@ -9,11 +9,13 @@ import type { Form } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
+import { SideBySide } from '@/ui/panes';
 import { Select } from '@/ui/select';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
 import { type Choices, type EntryValues, quoted } from './entry-form';
+import { LastTime } from './last-time';
 
 interface Props {
   form: Form<EntryValues>;
@@ -42,6 +44,9 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
 
   return (
     <Stack gap="lg">
+      {values.bookEntryId && !service ? (
+        <LastTime bookEntryId={values.bookEntryId} services={services} onChoose={choose} />
+      ) : null}
       <Select
         label={t`Service`}
         options={services.map((it) => ({
@@ -92,20 +97,17 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
         <Field label={t`Address (optional)`} {...form.field('addressText')} />
       )}
       {service && (
-        <Row gap="sm" align="flex-start">
-          <Stack grow>
-            <DurationField
-              label={t`Duration`}
-              max={960}
-              value={values.durationMin}
-              error={form.errorOf('durationMin')}
-              onChange={(minutes) => form.set('durationMin', minutes)}
-            />
-          </Stack>
-          <Stack grow>
-            <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
-          </Stack>
-        </Row>
+        <SideBySide>
+          <DurationField
+            label={t`Duration`}
+            max={960}
+            value={values.durationMin}
+            error={form.errorOf('durationMin')}
+            onChange={(minutes) => form.set('durationMin', minutes)}
+          />
+
+          <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
+        </SideBySide>
       )}
     </Stack>
   );

@@ -1,17 +1,35 @@
 import type { Calendar, HeldBooking } from '@tresse/contract/calendar/schemas';
+import { MINUTE } from '@tresse/contract/durations';
+import type { BookingRules } from '@tresse/contract/providers/schemas';
 import { addDays } from '@tresse/contract/time/dates';
 import { localDateOf } from '@tresse/contract/time/zones';
 
-import { planDay, rulerOf } from './day-plan';
+import { DAY_MINUTES, type DayPlan, planDay, rulerOf } from './day-plan';
+
+const QUARTERS = Array.from({ length: DAY_MINUTES / 15 }, (_, index) => index * 15);
 
 export type Fit =
   { kind: 'overlap'; booking: HeldBooking } | { kind: 'time_off' | 'outside_hours' | 'free' };
 
-/** How a visit would sit in her diary. It is advice: the server decides, with its pause counted. */
-export function fitOf(calendar: Calendar, start: number, end: number): Fit {
-  const meets = (from: string, until: string) =>
-    Date.parse(from) < end && start < Date.parse(until);
-  const booking = calendar.bookings.find((it) => meets(it.blockedFrom, it.blockedUntil));
+/** The minutes that a visit keeps free on either side. */
+export interface Margins {
+  before: number;
+  after: number;
+}
+
+export function marginsOf(
+  { travelMin, pauseMin }: BookingRules,
+  place: HeldBooking['place'],
+): Margins {
+  const journey = place === 'client' ? travelMin : 0;
+  return { before: journey, after: journey + pauseMin };
+}
+
+/** How a visit would sit in her diary. It is advice: the server decides. */
+export function fitOf(calendar: Calendar, start: number, end: number, margins: Margins): Fit {
+  const meets = (from: string, until: string, { before, after } = { before: 0, after: 0 }) =>
+    Date.parse(from) < end + after * MINUTE && start - before * MINUTE < Date.parse(until);
+  const booking = calendar.bookings.find((it) => meets(it.blockedFrom, it.blockedUntil, margins));
   if (booking) return { kind: 'overlap', booking };
   if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt))) return { kind: 'time_off' };
 
@@ -23,4 +41,21 @@ export function fitOf(calendar: Calendar, start: number, end: number): Fit {
     return from === until || open.some((range) => range.from <= from && until <= range.until);
   });
   return { kind: isInHours ? 'free' : 'outside_hours' };
+}
+
+/** The starts worth offering within her hours: the first of each free stretch, then full hours. */
+export function openingsOf(
+  { open, visits, held, timeOff }: DayPlan,
+  durationMin: number,
+  { before, after }: Margins,
+): number[] {
+  const fits = (start: number) => {
+    const [from, until] = [start - before, start + durationMin + before];
+    return (
+      open.some((range) => range.from <= from && until <= range.until) &&
+      timeOff.every((it) => it.until <= from || until <= it.from) &&
+      [...visits, ...held].every((it) => it.until <= from || start + durationMin + after <= it.from)
+    );
+  };
+  return QUARTERS.filter((start) => fits(start) && (start % 60 === 0 || !fits(start - 15)));
 }

@@ -32,6 +32,7 @@ import { useToast } from '@/ui/toast';
 import { entrySchema, quoted } from './entry-form';
 import { EntryService } from './entry-service';
 import { EntrySpan, EntryTime } from './entry-time';
+import { marginsOf } from './fit';
 
 /** What a link may fill in. */
 const Suggested = v.object({
@@ -126,10 +127,12 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const twoDays = { from: values.date, to: addDays(values.date, 1) };
   const calendar = api.getCalendar.useQuery(twoDays).currentData;
   const start = values.time ? Date.parse(instantAt(values.date, values.time, format.zone)) : null;
-  const error =
-    form.error && errorCodeOf(entering.error) === 'slot_taken'
-      ? t`Two appointments can’t overlap, pauses and journeys included. Choose another time.`
-      : form.error;
+  const margins = marginsOf(provider.rules, values.place);
+  const wasTaken = errorCodeOf(entering.error) === 'slot_taken';
+  const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
+  const overlap = t`Two appointments can’t overlap, pauses and journeys included. Choose another time.`;
+  // That refusal no longer holds once she has chosen another time.
+  const error = form.error && wasTaken ? (isSameTime ? overlap : undefined) : form.error;
 
   return (
     <Screen
@@ -141,6 +144,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
             <EntrySpan
               start={start}
               end={start + values.durationMin * MINUTE}
+              margins={margins}
               // Once it is saved, the visit would be found overlapping itself.
               calendar={
                 calendar && {
@@ -161,7 +165,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
       />
       <EntryService {...{ form, services, provider }} />
       <Divider />
-      <EntryTime form={form} calendar={calendar} />
+      <EntryTime {...{ form, calendar, margins }} />
       <Divider />
       <Stack gap="lg">
         <Field

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -29,14 +30,15 @@ interface TimeGridProps extends Presses {
 }
 
 export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const textScale = Math.max(1, useTextScale());
   const [{ width }, onLayout] = useSize(useWindowDimensions());
   const scroller = useRef<ScrollView>(null);
 
-  const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN * textScale;
+  const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN;
   const room: Room = days.length === 1 ? 'ample' : isNarrow ? 'sliver' : 'column';
-  const minuteHeight = (HOUR_HEIGHTS[room] * textScale) / 60;
+  const minuteHeight = (HOUR_HEIGHTS[room] * (room === 'sliver' ? 1 : textScale)) / 60;
   const today = format.localDate(now);
   const topMinute = Math.max(0, firstBusyMinute(days) - 30);
 
@@ -48,6 +50,8 @@ export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): Reac
   return (
     <ScrollView
       ref={scroller}
+      role="group"
+      aria-label={t`Hours of the day`}
       tabIndex={0}
       showsVerticalScrollIndicator={false}
       style={styles.scroller}

@@ -53,7 +53,7 @@ export function Toolbar({ date, today, isToday, summary, onGo }: ToolbarProps): 
             </Text>
             <Icon icon={ChevronDown} size="sm" color="inkMuted" />
           </Row>
-          <Text variant="caption" muted numberOfLines={1}>
+          <Text variant="caption" muted numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {summary}
           </Text>
         </Touchable>

@@ -63,16 +63,26 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const flag = booking.proposal ? t`New time proposed` : look === 'confirmed' ? '' : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';
-  const lineHeight = typeStyles[variant].lineHeight * textScale;
+  // A sliver holds a few letters at best. The day's own page shows them enlarged.
+  const limit = room === 'sliver' ? 1 : undefined;
+  const type = { variant, color: ink, maxFontSizeMultiplier: limit } as const;
+  const lineHeight = typeStyles[variant].lineHeight * (limit ?? textScale);
   const lineCount = Math.floor((box.height - space.sm) / lineHeight);
   const addOns = booking.addOns.map((addOn) => `+ ${addOn.name}`).join(' ');
   const [headline = '', ...details] = {
     ample:
       lineCount < 2
         ? [`${start} ${who} · ${booking.serviceName}`]
-        : [who, `${times} · ${service}`, flag, home, addOns, booking.note],
+        : [
+            who,
+            ...(lineCount > 3 ? [times, service] : [`${times} · ${service}`]),
+            flag,
+            home,
+            addOns,
+            booking.note,
+          ],
     column: lineCount < 2 ? [`${start} ${who}`] : [who, times, booking.serviceName, flag, home],
-    sliver: [name.split(' ')[0], start],
+    sliver: [...name.split(' ').slice(0, lineCount > 3 ? 2 : 1), start],
   }[room].filter(Boolean);
   const shown = details.slice(0, Math.max(0, lineCount - 1));
   const marks = (
@@ -94,8 +104,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
       <Row gap="xs">
         <Text
           strong
-          variant={variant}
-          color={ink}
+          {...type}
           numberOfLines={1}
           ellipsizeMode={room === 'sliver' ? 'clip' : 'tail'}
           style={[styles.headline, box.height < lineHeight && { lineHeight: box.height }]}
@@ -104,17 +113,17 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         </Text>
         {room !== 'sliver' && marks}
         {room === 'ample' && (
-          <Text strong variant={variant} color={ink} style={styles.price}>
+          <Text strong {...type} style={styles.price}>
             {price}
           </Text>
         )}
       </Row>
       {shown.map((line, index) => (
-        <Text key={index} variant={variant} color={ink} numberOfLines={1}>
+        <Text key={index} {...type} numberOfLines={1}>
           {line}
         </Text>
       ))}
-      {room === 'sliver' && lineCount > 2 && <Row gap="xxs">{marks}</Row>}
+      {room === 'sliver' && lineCount > shown.length + 1 && <Row gap="xxs">{marks}</Row>}
     </Touchable>
   );
 }
