@@ -33,7 +33,7 @@ export function CopySheet({ source, week, onCopy, onClose }: CopySheetProps): Re
   return (
     <Sheet
       open
-      title={t`Copy to other days`}
+      title={t`Copy the hours`}
       onClose={onClose}
       footer={
         <Button label={t`Copy`} disabled={chosen.length === 0} onPress={() => onCopy(chosen)} />

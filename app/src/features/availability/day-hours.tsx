@@ -12,28 +12,25 @@ import { space, TARGET } from '@/ui/tokens';
 
 import { TimeRange, type Times, timesFrom } from './time-range';
 
-const USUAL_DAY = { start: '09:00', end: '17:00' };
 const MAX_RANGES = 10;
 const NAME_WIDTH = 120;
 
 /** Two hours after a break of one, or else the morning that her evening leaves free. */
 function nextRange(ranges: Times[]): Times {
-  const lastEnd = ranges
-    .map(({ end }) => end)
-    .sort()
-    .at(-1);
-  if (!lastEnd) return USUAL_DAY;
+  const lastEnd = ranges.reduce((latest, { end }) => (end > latest ? end : latest), '00:00');
   return timesFrom(lastEnd < '23:00' ? timesFrom(lastEnd, 60).end : '07:00', 120);
 }
 
 interface DayHoursProps {
   day: string;
   ranges: Times[];
+  /** What a closed day opens with. */
+  usual: Times[];
   onChange: (ranges: Times[]) => void;
   onCopy: () => void;
 }
 
-export function DayHours({ day, ranges, onChange, onCopy }: DayHoursProps): ReactNode {
+export function DayHours({ day, ranges, usual, onChange, onCopy }: DayHoursProps): ReactNode {
   const { t } = useLingui();
   const { wide } = useBreakpoint();
   const isOpen = ranges.length > 0;
@@ -59,7 +56,7 @@ export function DayHours({ day, ranges, onChange, onCopy }: DayHoursProps): Reac
         color="accent"
         label={t`Add hours: ${day}`}
         disabled={ranges.length >= MAX_RANGES}
-        onPress={() => onChange([...ranges, nextRange(ranges)])}
+        onPress={() => onChange(isOpen ? [...ranges, nextRange(ranges)] : usual)}
       />
     </Row>
   );
@@ -98,7 +95,7 @@ export function DayHours({ day, ranges, onChange, onCopy }: DayHoursProps): Reac
   return (
     <Stack style={{ paddingTop: space.xs, paddingBottom: isOpen ? space.lg : space.xs }}>
       <Row gap="md">
-        <Row grow gap="md">
+        <Row grow wrap style={{ columnGap: space.md }}>
           {name}
           {closed}
         </Row>

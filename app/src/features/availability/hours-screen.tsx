@@ -25,8 +25,11 @@ import { CopySheet, type Weekday } from './copy-sheet';
 import { DayHours } from './day-hours';
 import { ExtraHoursList } from './extra-hours-list';
 import type { Times } from './time-range';
+import { UsualWeeks } from './usual-weeks';
 
 const MONDAY_TO_SUNDAY = datesFrom('2024-01-01', 7);
+/** Long enough for the longest style among the templates. */
+const FULL_DAY = [{ start: '09:00', end: '19:00' }];
 
 interface Frame {
   title: string;
@@ -71,6 +74,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
     name: format.date(date, 'weekday'),
     ranges: hours.filter(({ weekday }) => weekday === weekdayOf(date)),
   }));
+  const usual = week.find(({ ranges }) => ranges.length > 0)?.ranges ?? FULL_DAY;
 
   function setDays(weekdays: number[], ranges: Times[]) {
     form.set('hours', [
@@ -103,12 +107,14 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
         <Text muted>
           {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to keep a break.`}
         </Text>
+        {hours.length === 0 && <UsualWeeks onChoose={(weekdays) => setDays(weekdays, usual)} />}
         <Ruled>
           {week.map((day) => (
             <DayHours
               key={day.weekday}
               day={day.name}
               ranges={day.ranges}
+              usual={usual}
               onChange={(ranges) => setDays([day.weekday], ranges)}
               onCopy={() => setCopied(day)}
             />

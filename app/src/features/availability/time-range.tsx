@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates';
 import type { ReactNode } from 'react';
 
-import { Row, Stack } from '@/ui/stack';
+import { SideBySide } from '@/ui/panes';
 import { TimeField } from '@/ui/time-field';
 
 export interface Times {
@@ -31,27 +31,24 @@ export function TimeRange({ value, onChange, of, overnight }: TimeRangeProps): R
   const { start, end } = value;
   const length = Math.max(15, minuteOfWallTime(end) - minuteOfWallTime(start));
   return (
-    <Row gap="sm" align="flex-start">
-      <Stack grow>
-        <TimeField
-          hideLabel={Boolean(of)}
-          label={of ? t`Start: ${of}` : t`Starts at`}
-          value={start}
-          onChange={(time) =>
-            onChange(overnight || time < end ? { start: time, end } : timesFrom(time, length))
-          }
-        />
-      </Stack>
-      <Stack grow>
-        <TimeField
-          hideLabel={Boolean(of)}
-          label={of ? t`End: ${of}` : t`Ends at`}
-          min={overnight ? '00:00' : timesFrom(start, 15).end}
-          max="24:00"
-          value={end}
-          onChange={(time) => onChange({ start, end: time })}
-        />
-      </Stack>
-    </Row>
+    <SideBySide>
+      <TimeField
+        hideLabel={Boolean(of)}
+        label={of ? t`Start: ${of}` : t`Starts at`}
+        value={start}
+        onChange={(time) =>
+          onChange(overnight || time < end ? { start: time, end } : timesFrom(time, length))
+        }
+      />
+
+      <TimeField
+        hideLabel={Boolean(of)}
+        label={of ? t`End: ${of}` : t`Ends at`}
+        min={overnight ? '00:00' : timesFrom(start, 15).end}
+        max="24:00"
+        value={end}
+        onChange={(time) => onChange({ start, end: time })}
+      />
+    </SideBySide>
   );
 }
