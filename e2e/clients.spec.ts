@@ -19,6 +19,9 @@ test('a stylist imports her Excel list twice, finds someone and keeps a note', a
 }) => {
   const page = await open(await make.stylist(), '/clients');
   await page.getByRole('link', { name: 'Import my contacts' }).click();
+  const saving = page.waitForEvent('download');
+  await press(page, 'Download a sample');
+  const sample = await readFile(await (await saving).path());
   await chooseFile(page, 'Choose a file', Buffer.from('Date;Montant\n01/03;45'));
   await expect(page.getByRole('alert')).toContainText('No column of names was found');
 
@@ -33,6 +36,11 @@ test('a stylist imports her Excel list twice, finds someone and keeps a note', a
   await expectAccessible(page);
   await chooseFile(page, 'Import another file', list);
   await expect(page.getByText('Nobody new in this file')).toBeVisible();
+  await chooseFile(page, 'Import another file', sample);
+  await expect(page.getByText('2 people added to your book')).toBeVisible();
+  const card = 'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Léa Ondo\r\nTEL:+33639982003\r\nEND:VCARD\r\n';
+  await chooseFile(page, 'Import another file', Buffer.from(card));
+  await expect(page.getByText('1 person added to your book')).toBeVisible();
 
   await press(page, 'See my book');
   await page.getByRole('searchbox').fill('zoe');

@@ -8,6 +8,7 @@ import { Icon } from '@/ui/icon';
 import { Labelled, useBoxStyles } from '@/ui/labelled';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { EntryList } from './entry-list';
@@ -45,7 +46,7 @@ export function ClientPicker({ value, onChange, error }: ClientPickerProps): Rea
         onPress={() => setStep('choosing')}
         style={[box.box, Boolean(error) && box.invalid]}
       >
-        <Text muted={!chosen} style={{ flex: 1 }}>
+        <Text muted={!chosen} style={{ flex: 1, paddingVertical: space.sm }}>
           {shown}
         </Text>
         <Icon icon={ChevronDown} color="inkMuted" />

@@ -3,6 +3,7 @@ import type { BookEntry } from '@tresse/contract/clients/schemas';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -36,13 +37,13 @@ export function EntryCard({
   onRemoved: () => void;
 }): ReactNode {
   const { t } = useLingui();
-  const { medium } = useBreakpoint();
+  const { medium, cramped } = useBreakpoint();
   const [editing, setEditing] = useState(false);
   const edit = () => setEditing(true);
   return (
     <Stack gap="xl">
       <Row gap="lg">
-        <Avatar size="lg" name={entry.name} photo={entry.photo} />
+        {!cramped && <Avatar size="lg" name={entry.name} photo={entry.photo} />}
         <Stack grow gap="xxs">
           <Text variant={medium ? 'title' : 'heading'} level={2}>
             {entry.name}
@@ -82,6 +83,7 @@ export function EntryCard({
 
 function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) {
   const { t } = useLingui();
+  const { medium } = useBreakpoint();
   const toast = useToast();
   async function open(url: string) {
     if (!(await openLink(url))) toast(t`No app on this device can do that.`);
@@ -100,7 +102,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
     <Row wrap gap="sm">
       <Button
         compact
-        style={FILL}
+        style={medium ? FILL : { width: '100%' }}
         icon={CalendarPlus}
         label={t`New appointment`}
         href={`/studio/new-booking?bookEntryId=${id}`}
@@ -117,6 +119,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
       )}
       {phone && link(t`Call`, Phone, `tel:${phone}`)}
       {phone && link(t`SMS`, MessageSquareText, `sms:${phone}`)}
+      {phone && link('WhatsApp', MessageCircleMore, `https://wa.me/${phone.replace('+', '')}`)}
       {email &&
         link(t`Email`, Mail, `mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
     </Row>

@@ -21,6 +21,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 
 import { Report } from './import-report';
+import { SampleButton } from './sample-button';
 
 export function ImportScreen(): ReactNode {
   const { t } = useLingui();
@@ -96,7 +97,9 @@ function Guide() {
             icon={FileSpreadsheet}
             title={t`A spreadsheet`}
             subtitle={t`Save it as CSV, with headings such as Name, Phone, Email and Notes.`}
-          />
+          >
+            <SampleButton />
+          </ListRow>
           <ListRow
             icon={CalendarDays}
             title={t`Another booking tool`}
