@@ -23,6 +23,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   const { id: photoId } = await applicant.uploadPhoto(await jpeg());
   await applicant.addPortfolioItem({ photoId, caption: 'Fulani', skill: 'braids' });
   const booking = await make.booking(client, stylist);
+  await make.applicant({ displayName: 'Léa Ondo' });
   const desk = await open(await make.curator(), '/curation', WIDE);
 
   await press(desk, /Inès Ba/);
@@ -32,6 +33,8 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await expectAccessible(desk);
   await desk.getByRole('textbox', { name: 'Note to the applicant' }).fill('Add more photos.');
   await press(desk, 'Reject');
+  await expect(desk.getByRole('heading', { name: 'Léa Ondo' })).toBeVisible();
+  await press(desk, 'Approve');
   await expect(desk.getByText('No application is waiting')).toBeVisible();
   expect((await applicant.getMe()).providerStatus).toBe('rejected');
 
@@ -64,6 +67,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await expect(desk.getByRole('main').getByRole('link')).toHaveText([
     /Account reinstated.*They were hers/,
     /Account suspended.*Stolen photos/,
+    /Application approved.*Léa Ondo/,
     /Application rejected.*Inès Ba/,
     /Application approved.*Fatou Sow/,
   ]);

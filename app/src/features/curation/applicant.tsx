@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
+import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { Bio } from '@/features/profile/identity';
@@ -37,7 +38,7 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
           opened={opened}
           label={t`Note to the applicant`}
           hint={t`Needed to reject: say what to change.`}
-          onDecided={opened.close}
+          onDecided={opened.moveOn}
           choices={[
             {
               label: t`Reject`,
@@ -81,6 +82,12 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
 function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile }) {
   const { t } = useLingui();
   const format = useFormat();
+  function priceRangeOf({ priceCents, variants }: Service) {
+    const highest = Math.max(priceCents, ...variants.map((variant) => variant.priceCents));
+    return [...new Set([priceCents, highest])]
+      .map((cents) => format.price(cents, currency))
+      .join(' – ');
+  }
   return (
     <Section title={t`Services`} hint={services.length === 0 ? t`No service yet.` : undefined}>
       <Ruled>
@@ -89,7 +96,7 @@ function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile })
             key={service.id}
             title={service.name}
             subtitle={format.duration(service.durationMin)}
-            value={format.price(service.priceCents, currency)}
+            value={priceRangeOf(service)}
           />
         ))}
       </Ruled>

@@ -21,6 +21,7 @@ export function ApplicationsScreen(): ReactNode {
   return (
     <Desk
       title={t`Applications`}
+      queue={queue}
       list={(rowOf) => (
         <List
           query={query}

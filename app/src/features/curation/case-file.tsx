@@ -75,7 +75,7 @@ function Verdict({ found, opened }: { found: CaseDetail; opened: Opened }) {
           ? t`Needed to suspend. The person then reads it.`
           : t`Optional. Only curators read it, in the log.`
       }
-      onDecided={opened.close}
+      onDecided={opened.moveOn}
       choices={found.outcomes.map((outcome) => ({
         ...wording[outcome],
         send: (note) => decide({ id: found.id, outcome, note }).unwrap(),

@@ -35,9 +35,11 @@ export function CasesScreen(): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const query = api.listCases.useInfiniteQuery();
+  const queue = itemsOf(query.data);
   return (
     <Desk
       title={t`Reports`}
+      queue={queue}
       list={(rowOf) => (
         <List
           query={query}
@@ -66,7 +68,7 @@ export function CasesScreen(): ReactNode {
       )}
       detail={(opened) => <CaseFile key={opened.id} opened={opened} />}
       placeholder={
-        itemsOf(query.data).length > 0 && (
+        queue.length > 0 && (
           <EmptyState
             icon={Flag}
             title={t`Choose a report`}

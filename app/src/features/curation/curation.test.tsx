@@ -89,7 +89,7 @@ test('a case shows what was reported, and offers the outcomes that the server al
     expect(await screen.findByText(words)).toBeVisible();
   }
   expect(screen.queryByText('Suspend the account')).toBeNull();
-  await press('Keep');
+  await press('Leave it visible');
   expect(server.received('decideCase')).toEqual([{ id: idOf(7), outcome: 'keep', note: '' }]);
   expect(screen.queryByText('Awful.')).toBeNull();
 });

@@ -10,11 +10,14 @@ export interface Opened {
   id: string;
   note: string;
   setNote: (note: string) => void;
-  close: () => void;
+  /** Once it is decided: on to the next in the queue at a desk, and back to the list on a phone. */
+  moveOn: () => void;
 }
 
 interface DeskProps {
   title: string;
+  /** What waits for a decision, in order. */
+  queue?: { id: string }[];
   /** `rowOf` gives the props that make a ListRow open its item. */
   list: (rowOf: (id: string) => { selected: boolean; onPress: () => void }) => ReactNode;
   detail: (opened: Opened) => ReactNode;
@@ -22,11 +25,15 @@ interface DeskProps {
 }
 
 /** The open item is in the address, and a half-written note waits while another is looked at. */
-export function Desk({ title, list, detail, placeholder }: DeskProps): ReactNode {
+export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps): ReactNode {
   const { wide } = useBreakpoint();
   const { open: id } = useLocalSearchParams<{ open?: string }>();
   const [notes, setNotes] = useState<Record<string, string>>({});
   const close = () => router.setParams({ open: undefined });
+  function moveOn() {
+    const next = queue[queue.findIndex((item) => item.id === id) + 1];
+    router.setParams({ open: wide ? next?.id : undefined });
+  }
   return (
     <Screen title={title} width="wide" scroll={false} back={id && !wide ? close : undefined}>
       <TwoPane
@@ -40,7 +47,7 @@ export function Desk({ title, list, detail, placeholder }: DeskProps): ReactNode
                 id,
                 note: notes[id] ?? '',
                 setNote: (note) => setNotes((others) => ({ ...others, [id]: note })),
-                close,
+                moveOn,
               })
             : null
         }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useBreakpoint } from '@/ui/breakpoints';
+import { focusOnOpen } from '@/ui/focus';
 import { type Query, QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
@@ -11,7 +12,7 @@ import { space } from '@/ui/tokens';
 
 interface DossierProps<Data> {
   query: Query<Data>;
-  /** Fixed below, and only once there is something to judge. */
+  /** Only once there is something to judge. Fixed below, unless it would fill the screen. */
   decision: (data: Data) => ReactNode;
   children: (data: Data) => ReactNode;
 }
@@ -19,11 +20,12 @@ interface DossierProps<Data> {
 export function Dossier<Data>({ query, decision, children }: DossierProps<Data>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const sides = { paddingHorizontal: useBreakpoint().gutter };
+  const { gutter, cramped } = useBreakpoint();
+  const sides = { paddingHorizontal: gutter };
   const bar = query.currentData && decision(query.currentData);
   return (
     <Stack grow>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, sides]}>
+      <ScrollView ref={focusOnOpen} tabIndex={0} contentContainerStyle={[styles.content, sides]}>
         <QueryView
           query={query}
           loading={<SkeletonRows />}
@@ -32,8 +34,9 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         >
           {children}
         </QueryView>
+        {cramped ? bar : null}
       </ScrollView>
-      {bar ? <Stack style={[styles.bar, sides]}>{bar}</Stack> : null}
+      {bar && !cramped ? <Stack style={[styles.bar, sides]}>{bar}</Stack> : null}
     </Stack>
   );
 }

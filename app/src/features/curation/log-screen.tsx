@@ -14,7 +14,7 @@ export function LogScreen(): ReactNode {
   const { t } = useLingui();
   const query = api.listCuratorActions.useInfiniteQuery();
   return (
-    <Screen title={t`Action log`} scroll={false}>
+    <Screen title={t`Action log`} width="wide" scroll={false}>
       <List
         query={query}
         loading={<SkeletonRows />}

@@ -2,6 +2,7 @@ import type { Person } from '@tresse/contract/accounts/schemas';
 import type { ReactNode } from 'react';
 
 import { Avatar } from '@/ui/avatar';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
@@ -12,10 +13,11 @@ interface PortraitProps {
 }
 
 export function Portrait({ name, photo, facts }: PortraitProps): ReactNode {
+  const { cramped } = useBreakpoint();
   return (
-    <Row gap="lg">
+    <Row gap="lg" wrap={cramped}>
       <Avatar name={name} photo={photo} size="lg" />
-      <Stack grow>
+      <Stack grow={!cramped} style={{ flexShrink: 1 }}>
         <Text variant="title" level={2}>
           {name}
         </Text>

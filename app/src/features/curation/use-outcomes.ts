@@ -25,7 +25,7 @@ export function useOutcomes(subject: CaseSubject): Record<Outcome, Wording> {
   const closed = t`The report is closed.`;
   const forGood = { message: t`This can’t be undone.`, destructive: true };
   return {
-    keep: { label: t`Keep`, variant: 'secondary', done: closed },
+    keep: { label: t`Leave it visible`, variant: 'secondary', done: closed },
     dismiss:
       subject === 'no_show'
         ? { label: t`Keep the no-show`, variant: 'secondary', done: t`The dispute is closed.` }

@@ -56,7 +56,12 @@ export function SideBar(): ReactNode {
               style={[styles.tab, wide && styles.row, tab.current && styles.current]}
             >
               <Icon icon={tab.icon} color={color} />
-              <Text variant={wide ? 'body' : 'caption'} color={color} strong={tab.current}>
+              <Text
+                variant={wide ? 'body' : 'caption'}
+                color={color}
+                strong={tab.current}
+                maxFontSizeMultiplier={1.2}
+              >
                 {tab.label}
               </Text>
               <View style={wide ? styles.badgeInRow : styles.badgeOnIcon}>
@@ -90,6 +95,6 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.md },
   current: { backgroundColor: colors.accentSoft },
   badgeInRow: { marginLeft: 'auto' },
-  badgeOnIcon: { position: 'absolute', top: space.xs, right: space.xl },
+  badgeOnIcon: { position: 'absolute', top: space.xs, left: '54%' },
   foot: { marginTop: 'auto', paddingTop: space.lg },
 }));

@@ -37,7 +37,7 @@ export function TabBar(): ReactNode {
               color={color}
               strong={tab.current}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
               {tab.label}
             </Text>

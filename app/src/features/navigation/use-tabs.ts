@@ -12,6 +12,7 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
 import { useMe } from '@/platform/session/session';
@@ -70,10 +71,11 @@ const FOR_STYLISTS = [
 
 const FOR_CURATORS = [
   tab('/curation', msg`Applications`, ClipboardCheck),
-  tab('/curation/reports', msg({ message: 'Reports', context: 'tab' }), Flag),
+  tab('/curation/reports', msg`Reports`, Flag),
   tab('/curation/accounts', msg`Accounts`, Users),
   tab('/curation/log', msg`Log`, ScrollText),
-  ACCOUNT,
+  // Beside “Accounts”, its usual name would be mistaken for it.
+  { ...ACCOUNT, name: msg`Settings`, icon: Settings },
 ];
 
 function tabsOf(me: Me | undefined) {

@@ -1,0 +1,3 @@
+export function focusOnOpen(pane: HTMLElement | null): void {
+  pane?.focus({ preventScroll: true });
+}
