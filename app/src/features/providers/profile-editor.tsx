@@ -57,18 +57,24 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
       }
     >
       <Stack gap="lg">
-        <AvatarField
-          name={form.values.displayName}
-          photo={form.values.photo}
-          onChange={(photo) => form.set('photo', photo)}
-          onBusyChange={setUploading}
-        />
-        <Field
-          label={t`Your name`}
-          hint={t`Your own name or your salon’s, as clients will see it.`}
-          keypad="name"
-          {...form.field('displayName')}
-        />
+        {/* A newcomer gave these on the screen before. */}
+        {saved && (
+          <>
+            {' '}
+            <AvatarField
+              name={form.values.displayName}
+              photo={form.values.photo}
+              onChange={(photo) => form.set('photo', photo)}
+              onBusyChange={setUploading}
+            />
+            <Field
+              label={t`Your name`}
+              hint={t`Your own name or your salon’s, as clients will see it.`}
+              keypad="name"
+              {...form.field('displayName')}
+            />
+          </>
+        )}
         <CheckChips
           label={t`Your specialities`}
           options={skillOptions}

@@ -19,9 +19,10 @@ import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
+import { SideBySide } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
@@ -85,16 +86,10 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
       <Text variant="small" muted align="center">
         {t`Put it in your Instagram bio or on WhatsApp. It opens your profile with no account and nothing to install.`}
       </Text>
-      <Row gap="sm">
-        <Button grow icon={Copy} label={t`Copy`} onPress={() => void copy()} />
-        <Button
-          grow
-          variant="secondary"
-          icon={Share}
-          label={t`Share`}
-          onPress={() => void share()}
-        />
-      </Row>
+      <SideBySide>
+        <Button icon={Copy} label={t`Copy`} onPress={() => void copy()} />
+        <Button variant="secondary" icon={Share} label={t`Share`} onPress={() => void share()} />
+      </SideBySide>
       <Button
         variant="quiet"
         icon={Download}
