@@ -34,7 +34,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   if (count <= 0) return null;
   return (
     <View style={[styles.count, { backgroundColor: colors.accent }]}>
-      <Text variant="caption" strong color="onAccent" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" strong color="onAccent" align="center" maxFontSizeMultiplier={1.1}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

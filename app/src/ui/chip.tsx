@@ -23,6 +23,8 @@ interface ChipProps extends Action {
   /** Without an outline, for a second line of chips under the main one. */
   quiet?: boolean;
   disabled?: boolean;
+  /** -1 leaves it to the arrow keys, in a group too long to tab through. */
+  tabIndex?: 0 | -1;
 }
 
 export function Chip({
@@ -54,7 +56,7 @@ export function Chip({
         ]}
       >
         {icon && <Icon icon={icon} size="sm" color={ink} />}
-        <Text variant="small" strong color={ink} numberOfLines={1}>
+        <Text variant="small" strong color={ink} align="center">
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size="sm" color={ink} />}
@@ -147,6 +149,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.xs + space.xxs,
     minWidth: TARGET,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.full,

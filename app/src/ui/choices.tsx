@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoint } from './breakpoints';
 import { Icon } from './icon';
 import { Labelled, type Labels } from './labelled';
 import { type ManyOf, type OneOf, type Option, toggled } from './option';
@@ -22,6 +23,7 @@ interface ChoiceRowProps extends Wording {
 
 function ChoiceRow({ label, hint, detail, icon, checked, boxed, ...rest }: ChoiceRowProps) {
   const styles = useStyles();
+  const { cramped } = useBreakpoint();
   return (
     <Touchable
       {...rest}
@@ -46,8 +48,9 @@ function ChoiceRow({ label, hint, detail, icon, checked, boxed, ...rest }: Choic
             {hint}
           </Text>
         ) : null}
+        {detail && cramped ? <Text>{detail}</Text> : null}
       </Stack>
-      {detail ? <Text align="right">{detail}</Text> : null}
+      {detail && !cramped ? <Text align="right">{detail}</Text> : null}
       {rest.role === 'switch' && (
         <View style={[styles.track, checked && styles.trackOn]}>
           <View style={styles.thumb} />

@@ -142,7 +142,14 @@ export function SearchField(field: FieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   // A line height would push a single line off centre on iOS.
-  input: { ...typeStyles.body, lineHeight: undefined, flex: 1, minWidth: 0, minHeight: TARGET },
+  input: {
+    ...typeStyles.body,
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingVertical: space.sm,
+  },
   lines: { minHeight: TARGET * 2.5, paddingVertical: space.md, textAlignVertical: 'top' },
   trailing: { marginRight: -space.md },
 });

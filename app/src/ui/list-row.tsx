@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoint } from './breakpoints';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './stack';
 import { Text } from './text';
@@ -16,6 +17,7 @@ interface ListRowProps extends Action {
   leading?: ReactNode;
   /** Plain text at the end of the row. */
   value?: string;
+  strongValue?: boolean;
   /** A control here needs a row that cannot itself be pressed. */
   trailing?: ReactNode;
   strong?: boolean;
@@ -34,6 +36,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  strongValue,
   trailing,
   strong,
   danger,
@@ -44,6 +47,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const ink = danger ? 'danger' : 'ink';
+  const { cramped } = useBreakpoint();
   const content = (
     <>
       {icon && <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />}
@@ -57,10 +61,15 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && cramped ? (
+          <Text muted={!strongValue} strong={strongValue}>
+            {value}
+          </Text>
+        ) : null}
         {children}
       </Stack>
-      {value ? (
-        <Text muted align="right" style={styles.value}>
+      {value && !cramped ? (
+        <Text muted={!strongValue} strong={strongValue} align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}

@@ -101,6 +101,7 @@ export function MonthGrid({
             muted
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             style={styles.cell}
           >
             {formatDate(date, language, 'weekdayShort')}

@@ -6,6 +6,7 @@ import { type Glyph, Icon } from './icon';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { space } from './tokens';
 import { Touchable } from './touchable';
 
 export interface PickerLabels extends Labels {
@@ -46,7 +47,7 @@ export function PickerField({
         onPress={() => setOpen(true)}
         style={[box.box, Boolean(labels.error) && box.invalid, disabled && box.off]}
       >
-        <Text muted={text === undefined} style={{ flexGrow: 1 }}>
+        <Text muted={text === undefined} style={{ flexGrow: 1, paddingVertical: space.sm }}>
           {shown}
         </Text>
         <Icon icon={icon} color="inkMuted" />

@@ -8,7 +8,7 @@ import { AboveKeyboard, AvoidKeyboard, FormScroll } from './keyboard';
 import { usePageTitle } from './page-title';
 import { useRefresh } from './refresh';
 import { Row, Stack } from './stack';
-import { Text } from './text';
+import { InBar, Text } from './text';
 import { makeStyles } from './theme';
 import { space, TARGET, widths } from './tokens';
 
@@ -73,7 +73,7 @@ export function Screen({
     >
       <View style={padded}>
         <Stack gap="sm" style={narrowFooter && styles.atTheEnd}>
-          {footer}
+          <InBar>{footer}</InBar>
         </Stack>
       </View>
     </View>
@@ -120,29 +120,35 @@ export function Screen({
 
 function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
   const styles = useStyles();
-  const { medium } = useBreakpoint();
+  const { medium, cramped } = useBreakpoint();
   const [onPhone, onDesk] = back
     ? (['heading', 'title'] as const)
     : (['title', 'display'] as const);
   return (
-    <Row gap="sm" style={[styles.header, medium && styles.headerRoomy]}>
-      {back && (
-        <View style={styles.back}>
-          <BackButton to={back} />
-        </View>
-      )}
-      {leading}
-      <Stack grow>
-        <Text level={1} variant={medium ? onDesk : onPhone} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" muted numberOfLines={2}>
-            {subtitle}
+    <Row gap="sm" wrap={cramped} style={[styles.header, medium && styles.headerRoomy]}>
+      <Row gap="sm" style={styles.titles}>
+        {back && (
+          <View style={styles.back}>
+            <BackButton to={back} />
+          </View>
+        )}
+        {leading}
+        <Stack style={styles.titles}>
+          <Text level={1} variant={medium ? onDesk : onPhone} numberOfLines={2}>
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {actions ? <Row gap="xs">{actions}</Row> : null}
+          {subtitle ? (
+            <Text variant="small" muted numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+      {actions ? (
+        <Row gap="xs">
+          <InBar>{actions}</InBar>
+        </Row>
+      ) : null}
     </Row>
   );
 }
@@ -154,6 +160,7 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { flexGrow: 1 },
   clear: { paddingTop: space.sm },
   header: { minHeight: TARGET + space.lg, paddingVertical: space.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
   headerRoomy: { paddingTop: space.xxl, paddingBottom: space.lg },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   footer: {

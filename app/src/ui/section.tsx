@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Row, Stack } from './stack';
 import { Text } from './text';
+import { space } from './tokens';
 
 interface SectionProps {
   title: string;
@@ -15,7 +16,7 @@ export function Section({ title, hint, action, children }: SectionProps): ReactN
   return (
     <Stack gap="md">
       <Stack gap="xxs">
-        <Row gap="sm" justify="space-between">
+        <Row wrap justify="space-between" style={{ columnGap: space.sm }}>
           <Text variant="heading" level={2}>
             {title}
           </Text>

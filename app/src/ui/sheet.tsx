@@ -10,7 +10,7 @@ import { IconButton } from './icon-button';
 import { AvoidKeyboard, ShrinkingScroll } from './keyboard';
 import { Modal } from './modal';
 import { Row, Stack } from './stack';
-import { Text } from './text';
+import { InBar, Text } from './text';
 import { makeStyles } from './theme';
 import { radius, shadows, space, widths } from './tokens';
 
@@ -77,7 +77,7 @@ function Panel({
             )}
             {footer ? (
               <Stack gap="sm" style={styles.footer}>
-                {footer}
+                <InBar>{footer}</InBar>
               </Stack>
             ) : null}
           </View>

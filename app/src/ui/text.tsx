@@ -38,6 +38,13 @@ export interface TextProps extends NativeProps {
 
 const Nested = createContext(false);
 
+const OuterLimit = createContext<number | undefined>(undefined);
+
+/** Text in a bar that does not scroll grows less, or the bar would push the page off the screen. */
+export function InBar({ children }: { children: ReactNode }): ReactNode {
+  return <OuterLimit value={1.35}>{children}</OuterLimit>;
+}
+
 /** Inside another Text, it keeps whatever it does not set. */
 export function Text({
   variant,
@@ -55,7 +62,8 @@ export function Text({
   const nested = use(Nested);
   const type = variant ?? (nested ? undefined : 'body');
   const ink = color ?? (muted ? 'inkMuted' : nested ? undefined : 'ink');
-  const limit = maxFontSizeMultiplier ?? (type && GROWTH_LIMITS[type]);
+  const outerLimit = use(OuterLimit);
+  const limit = maxFontSizeMultiplier ?? outerLimit ?? (type && GROWTH_LIMITS[type]);
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}

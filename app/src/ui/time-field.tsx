@@ -6,9 +6,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { formatDuration } from '@tresse/contract/time/format';
 
+import { useBreakpoint } from './breakpoints';
 import { Chip } from './chip';
 import type { Glyph } from './icon';
 import { PickerField, type PickerLabels } from './picker-field';
+import { typeStyles } from './text';
+import { useTextScale } from './text-scale';
 import { space, TARGET } from './tokens';
 
 interface Picked<Value> extends PickerLabels {
@@ -19,6 +22,7 @@ interface Picked<Value> extends PickerLabels {
 }
 
 const MORNING = 9 * 60;
+const CHIP_EDGES = 18;
 
 /** A quarter hour on the clock, as `09:30`. Give `max="24:00"` for the end of a day. */
 export function TimeField({
@@ -70,7 +74,10 @@ function QuarterField({ value, onChange, min, max, openAt, format, ...labels }: 
   const first = min - (min % 60);
   const count = Math.max(0, (max - first) / 15 + 1);
   const quarters = Array.from({ length: count }, (_, index) => first + index * 15);
-  const linesAbove = Math.max(0, Math.floor(((value ?? openAt) - first) / 60) - 3);
+  const nearest = Math.min(max, Math.max(min, value ?? openAt));
+  const perLine = useBreakpoint().cramped ? 2 : 4;
+  const lineHeight = Math.max(TARGET, typeStyles.small.lineHeight * useTextScale() + CHIP_EDGES);
+  const linesAbove = Math.max(0, Math.floor((nearest - first) / (15 * perLine)) - 3);
   return (
     <PickerField
       {...labels}
@@ -81,15 +88,21 @@ function QuarterField({ value, onChange, min, max, openAt, format, ...labels }: 
         <ScrollView
           ref={scroller}
           style={styles.scroller}
-          onLayout={() => scroller.current?.scrollTo({ y: linesAbove * TARGET, animated: false })}
+          onLayout={() =>
+            scroller.current?.scrollTo({ y: linesAbove * lineHeight, animated: false })
+          }
         >
           <View role="radiogroup" aria-label={labels.label} style={styles.grid}>
             {quarters.map((minutes) => (
-              <View key={minutes} style={styles.cell}>
+              <View
+                key={minutes}
+                style={[styles.cell, { width: `${100 / perLine}%`, height: lineHeight }]}
+              >
                 {minutes >= min && (
                   <Chip
                     role="radio"
                     narrow
+                    tabIndex={minutes === nearest ? 0 : -1}
                     label={format(minutes)}
                     selected={minutes === value}
                     onPress={() => {
@@ -110,5 +123,5 @@ function QuarterField({ value, onChange, min, max, openAt, format, ...labels }: 
 const styles = StyleSheet.create({
   scroller: { maxHeight: TARGET * 9.5 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.lg, paddingTop: 0 },
-  cell: { width: '25%', paddingHorizontal: space.xs },
+  cell: { paddingHorizontal: space.xs },
 });

@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
 
@@ -73,15 +75,17 @@ function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {
 function Shortcuts() {
   const { t } = useLingui();
   const textScale = useTextScale();
-  const { medium } = useBreakpoint();
+  const { wide } = useBreakpoint();
   const shortcuts = [
     { icon: Inbox, label: t`Requests`, href: '/requests' },
     { icon: CalendarDays, label: t`Calendar`, href: '/calendar' },
     { icon: Scissors, label: t`Services`, href: '/studio/services' },
     { icon: Images, label: t`Portfolio`, href: '/studio/portfolio' },
+    { icon: CalendarOff, label: t`Time off`, href: '/studio/time-off' },
+    { icon: QrCode, label: t`My link`, href: '/studio/share' },
   ];
   return (
-    <Grid minWidth={SHORTCUT_WIDTH * textScale * (medium ? 1.5 : 1)}>
+    <Grid minWidth={SHORTCUT_WIDTH * textScale * (wide ? 2 : 1)}>
       {shortcuts.map(({ icon, label, href }) => (
         <Card key={href} href={href}>
           <Row gap="md">

@@ -15,6 +15,7 @@ import { RadioChips } from '@/ui/chip';
 import { useConfirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
+import { SideBySide } from '@/ui/panes';
 import { Photo } from '@/ui/photo';
 import { Select } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
@@ -62,16 +63,15 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
       footer={
         <>
           {failure && <Notice tone="danger" message={failure} />}
-          <Row gap="sm">
+          <SideBySide>
             <Button
-              grow
               variant="quietDanger"
               label={t`Delete`}
               busy={removal.isLoading}
               onPress={askAndRemove}
             />
-            <Button grow label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />
-          </Row>
+            <Button label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />
+          </SideBySide>
         </>
       }
     >

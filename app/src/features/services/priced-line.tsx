@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Form } from '@/platform/forms/use-form';
 import { PriceField } from '@/ui/field';
 import { Row } from '@/ui/stack';
+import { useTextScale } from '@/ui/text-scale';
 import { DurationField } from '@/ui/time-field';
 
 import type { ServiceValues } from './service-form';
@@ -32,11 +33,12 @@ export function PricedLine({
   optional,
 }: PricedLineProps): ReactNode {
   const { t } = useLingui();
+  const textScale = useTextScale();
   const price = form.field(`${path}.priceCents`);
   const offered = !optional || price.value.trim() !== '';
   return (
     <Row wrap gap="sm" align="flex-start">
-      <View style={styles.price}>
+      <View style={{ flexGrow: 1, flexBasis: 88 * textScale, maxWidth: '100%' }}>
         <PriceField
           hideLabel
           label={t`Price: ${name}`}
@@ -45,7 +47,7 @@ export function PricedLine({
           {...price}
         />
       </View>
-      <View style={styles.duration}>
+      <View style={{ flexGrow: 1, flexBasis: 120 * textScale, maxWidth: '100%' }}>
         <DurationField
           hideLabel
           label={t`Duration: ${name}`}
@@ -59,8 +61,3 @@ export function PricedLine({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  price: { flexGrow: 1, flexBasis: 88 },
-  duration: { flexGrow: 1, flexBasis: 120 },
-});

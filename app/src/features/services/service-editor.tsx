@@ -15,11 +15,12 @@ import { RadioChips } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Field, PriceField } from '@/ui/field';
 import { Notice } from '@/ui/notice';
+import { SideBySide } from '@/ui/panes';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
@@ -111,15 +112,15 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
           value={form.values.skill}
           onChange={(skill) => form.set('skill', skill)}
         />
-        <Field
-          label={t`Description (optional)`}
-          multiline
-          limit={500}
-          {...form.field('description')}
-        />
       </Stack>
       <Prices form={form} currency={currency} />
       <AddOns form={form} currency={currency} />
+      <Field
+        label={t`Description (optional)`}
+        multiline
+        limit={500}
+        {...form.field('description')}
+      />
       <BeforeAndAfter form={form} />
       {service && <ArchiveButton service={service} />}
     </Screen>
@@ -153,18 +154,15 @@ function Prices({ form, currency }: { form: Form<ServiceValues>; currency: strin
         onChange={(chosen) => form.set('pricing', chosen)}
       />
       {pricing === 'single' ? (
-        <Row gap="md" align="flex-start">
-          <Stack grow>
-            <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
-          </Stack>
-          <Stack grow>
-            <DurationField
-              label={t`Duration`}
-              value={durationMin}
-              onChange={(minutes) => form.set('durationMin', minutes)}
-            />
-          </Stack>
-        </Row>
+        <SideBySide>
+          <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
+
+          <DurationField
+            label={t`Duration`}
+            value={durationMin}
+            onChange={(minutes) => form.set('durationMin', minutes)}
+          />
+        </SideBySide>
       ) : (
         <VariantGrid form={form} currency={currency} />
       )}

@@ -15,12 +15,12 @@ import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { SideBySide } from '@/ui/panes';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row } from '@/ui/stack';
-import { Text } from '@/ui/text';
 
 import { type Misfit, useFit } from './fit';
 import { Reorder } from './reorder';
@@ -64,10 +64,10 @@ function Menu({ currency, ...frame }: MenuProps) {
       }
       footer={
         menu.data && (
-          <Row gap="sm">
-            <Button grow variant="secondary" label={t`Create one`} href="/studio/services/new" />
-            <Button grow icon={Plus} label={t`Templates`} href="/studio/services/templates" />
-          </Row>
+          <SideBySide>
+            <Button variant="secondary" label={t`Create one`} href="/studio/services/new" />
+            <Button icon={Plus} label={t`Templates`} href="/studio/services/templates" />
+          </SideBySide>
         )
       }
     >
@@ -144,7 +144,8 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
       strong={service.active}
       title={service.name}
       subtitle={facts.flatMap((fact) => (fact ? fact.replace(/ /g, '\u00a0') : [])).join(' · ')}
-      trailing={<Text strong={service.active}>{varies ? t`from ${price}` : price}</Text>}
+      value={varies ? t`from ${price}` : price}
+      strongValue={service.active}
       href={`/studio/services/${service.id}`}
     >
       {misfit && (

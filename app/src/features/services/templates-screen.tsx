@@ -23,9 +23,10 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { CheckRow } from '@/ui/choices';
 import { Ruled } from '@/ui/divider';
 import { PriceField } from '@/ui/field';
+import { SideBySide } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { DurationField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
@@ -146,8 +147,8 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
         onChange={toggle}
       />
       {pick && (
-        <Row gap="sm" align="flex-start" style={{ paddingBottom: space.md }}>
-          <Stack grow>
+        <Stack style={{ paddingBottom: space.md }}>
+          <SideBySide>
             <PriceField
               hideLabel
               label={t`Price: ${name}`}
@@ -158,18 +159,17 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
               currency={currency}
               {...form.field(`picks.${index}.priceCents`)}
             />
-          </Stack>
-          {!isGrid && (
-            <Stack grow>
+
+            {!isGrid && (
               <DurationField
                 hideLabel
                 label={t`Duration: ${name}`}
                 value={pick.durationMin}
                 onChange={(minutes) => form.set(`picks.${index}.durationMin`, minutes)}
               />
-            </Stack>
-          )}
-        </Row>
+            )}
+          </SideBySide>
+        </Stack>
       )}
     </Stack>
   );

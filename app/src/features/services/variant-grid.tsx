@@ -27,10 +27,11 @@ const COLUMNS_IN_A_TABLE = 4;
 /** Sizes by lengths, or a plain list of options: each with its own price and duration. */
 export function VariantGrid({ form, currency }: Props): ReactNode {
   const { t } = useLingui();
-  const { wide } = useBreakpoint();
+  const { wide, cramped } = useBreakpoint();
   const { pricing, rows, columns } = form.values;
   const isGrid = pricing === 'grid';
   const asTable = wide && isGrid && columns.length <= COLUMNS_IN_A_TABLE;
+  const isHeadedAbove = asTable || cramped;
   const edit = gridEdits(form);
   const rowLabel = (number: number) => (isGrid ? t`Size ${number}` : t`Option ${number}`);
   const columnLabel = (number: number) => t`Length ${number}`;
@@ -74,15 +75,18 @@ export function VariantGrid({ form, currency }: Props): ReactNode {
           const columnName = columns[index]?.name.trim() ?? '';
           const heading = columnName || columnLabel(index + 1);
           return (
-            <View key={cell.id} style={asTable ? styles.tableCell : styles.line}>
+            <View
+              key={cell.id}
+              style={[asTable && styles.tableCell, !isHeadedAbove && styles.line]}
+            >
               {isGrid && (
-                <View style={asTable ? styles.above : styles.beside}>
+                <View style={isHeadedAbove ? styles.above : styles.beside}>
                   <Text variant="small" muted numberOfLines={asTable ? 1 : undefined}>
                     {heading}
                   </Text>
                 </View>
               )}
-              <Stack grow={!asTable}>
+              <Stack grow={!isHeadedAbove}>
                 <PricedLine
                   {...{ form, currency }}
                   path={`rows.${rowIndex}.cells.${index}`}
