@@ -3,15 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { pino } from 'pino';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { lockFolder } from './folder-lock';
 
-// The wait for a lock to go stale passes at once.
-vi.mock('node:timers/promises', () => ({ setTimeout: () => Promise.resolve() }));
-
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'tresse-lock-'));
-const lock = () => lockFolder(path.join(dataDir, 'database'), pino({ level: 'silent' }));
+const lock = () => lockFolder(path.join(dataDir, 'database'), pino({ level: 'silent' }), 500);
 afterAll(() => fs.rmSync(dataDir, { recursive: true }));
 
 test('a folder in use is refused, with what to do, until it is unlocked', async () => {

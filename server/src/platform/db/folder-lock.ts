@@ -11,13 +11,16 @@ import { StartupError } from '../startup-error';
 /** Generous, because a long query blocks the event loop, and with it the lock's renewal. */
 const STALE_MS = 15_000;
 const RETRY_MS = 250;
-const TRIES = (STALE_MS + 3000) / RETRY_MS;
 
 /** Two processes on one embedded database would silently lose rows. Returns how to unlock. */
-export async function lockFolder(folder: string, log: Log): Promise<() => Promise<void>> {
+export async function lockFolder(
+  folder: string,
+  log: Log,
+  patienceMs = STALE_MS + 3000,
+): Promise<() => Promise<void>> {
   const ownerFile = `${folder}.owner`;
 
-  for (let tries = 0; tries < TRIES; tries++) {
+  for (let tries = 0; tries * RETRY_MS < patienceMs; tries++) {
     breakLockOfDeadOwner(ownerFile, `${folder}.lock`);
     try {
       const release = await lockfile.lock(folder, {
