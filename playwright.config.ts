@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './e2e/support/chromium';
+import { lightChromiumOptions } from './e2e/support/chromium';
 import { PHONE } from './e2e/support/screens';
 
 export default defineConfig({
@@ -19,6 +19,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    launchOptions: lightChromiumOptions(),
   },
 });

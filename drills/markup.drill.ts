@@ -6,7 +6,7 @@ import { DAY } from '@tresse/contract/durations';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
-import { chromiumOptions } from '../e2e/support/chromium';
+import { lightChromiumOptions } from '../e2e/support/chromium';
 import { watchForFaults } from '../e2e/support/faults';
 import { signIn } from '../e2e/support/session';
 import { shiftClock } from '../e2e/support/shift-clock';
@@ -131,7 +131,7 @@ function addressOf(screen: string): string {
 }
 
 test('the app shows it as text', async () => {
-  const browser = await chromium.launch(chromiumOptions());
+  const browser = await chromium.launch(lightChromiumOptions());
   onTestFinished(() => browser.close());
   const faults: string[] = [];
   let showing = 0;

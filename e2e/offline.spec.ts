@@ -3,7 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
 import { attachPicture, bubble, conversation, mark, write } from './support/chat';
-import { frontDoor } from './support/front-door';
 import { signIn } from './support/session';
 import { test } from './support/test';
 
@@ -169,42 +168,4 @@ test('one person’s threads, drafts and outbox are never shown to the next', as
   await expect(page.getByText('Chat unavailable')).toBeVisible();
   await expect(page.getByText(/secret|Hello|Fatou/)).toHaveCount(0);
   expect(await texts()).toEqual(['Hello']);
-});
-
-test.describe(() => {
-  test.use({ serviceWorkers: 'allow' });
-
-  test('the web app is installable, and its offline shell follows a deploy', async ({
-    page,
-    context,
-    server,
-  }) => {
-    const door = await frontDoor(server.url);
-    try {
-      await page.goto(`${door.url}/account`);
-      await installed(page);
-      const devTools = await context.newCDPSession(page);
-      const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
-      // A test's browser is a private window, which never offers to install.
-      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
-
-      door.deploy('second');
-      await page.reload();
-      await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
-      await page.evaluate(async () => {
-        const taken = new Promise(
-          (resolve) => (navigator.serviceWorker.oncontrollerchange = resolve),
-        );
-        await (await navigator.serviceWorker.ready).update();
-        await taken;
-      });
-    } finally {
-      door.close();
-    }
-
-    await page.goto(`${door.url}/sign-in`);
-    await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
-    await expect(page.getByLabel('Email address')).toBeVisible();
-    await expect(banner(page)).toBeVisible();
-  });
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { PushServices } from '../server/test/push-services';
+import { chromiumOptions } from './support/chromium';
 import { signIn } from './support/session';
 import { test } from './support/test';
 
@@ -11,6 +12,7 @@ test.use({
     services.stop();
   },
   serviceWorkers: 'allow',
+  launchOptions: chromiumOptions(),
 });
 
 test('a browser subscribes, shows a push, and opens its subject', async ({

@@ -6,7 +6,7 @@ import { chromium } from '@playwright/test';
 import { Role } from '@tresse/contract/accounts/schemas';
 import * as v from 'valibot';
 
-import { chromiumOptions } from '../e2e/support/chromium';
+import { lightChromiumOptions } from '../e2e/support/chromium';
 import { saveContactSheet } from '../e2e/support/contact-sheet';
 import { watchForFaults } from '../e2e/support/faults';
 import { PHONE } from '../e2e/support/screens';
@@ -42,7 +42,7 @@ if (paths.length === 0) {
 async function photograph(url: string): Promise<void> {
   const role = options.as && v.parse(Role, options.as);
   const token = role ? (await apiClient(url).signInToDemo({ role })).token : options.token;
-  const browser = await chromium.launch(chromiumOptions());
+  const browser = await chromium.launch(lightChromiumOptions());
   try {
     const context = await browser.newContext({
       ...PHONE,

@@ -8,10 +8,12 @@ const ON_MACOS = ['Chromium', 'Google Chrome'].map(
   (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
 );
 
+function onPath(name: string): string[] {
+  return process.env.PATH?.split(path.delimiter).map((folder) => path.join(folder, name)) ?? [];
+}
+
 export function findChromium(): string | undefined {
-  const folders = process.env.PATH?.split(path.delimiter) ?? [];
-  const onPath = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, ...ON_MACOS].find((file) => existsSync(file));
+  return process.env.CHROMIUM_PATH ?? [...NAMES.flatMap(onPath), ...ON_MACOS].find(existsSync);
 }
 
 /** The system's Chromium, unable to reach anything but this machine. */
@@ -24,4 +26,14 @@ export function chromiumOptions(): LaunchOptions {
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };
+}
+
+/**
+ * The same engine without the browser's own windows, where the machine has it. That takes a third
+ * less time, but shows no notification and installs no app.
+ */
+export function lightChromiumOptions(): LaunchOptions {
+  const options = chromiumOptions();
+  const shell = onPath('chromium-headless-shell').find(existsSync);
+  return { ...options, executablePath: shell ?? options.executablePath };
 }

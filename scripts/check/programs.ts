@@ -12,7 +12,11 @@ export interface Program {
   find: () => string | undefined;
 }
 
-export const CHROMIUM: Program = { apt: 'chromium', brew: 'google-chrome', find: findChromium };
+export const CHROMIUM: Program = {
+  apt: 'chromium chromium-headless-shell',
+  brew: 'google-chrome',
+  find: findChromium,
+};
 export const POSTGRESQL: Program = { apt: 'postgresql', brew: 'postgresql', find: findPostgres };
 
 const packages = (programs: Program[], manager: 'apt' | 'brew') =>
