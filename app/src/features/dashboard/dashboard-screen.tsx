@@ -24,6 +24,7 @@ import { useTextScale } from '@/ui/text-scale';
 
 import { Day, Requests } from './agenda';
 import { Revenue, Satisfaction } from './figures';
+import { NotBookable } from './not-bookable';
 
 const SHORTCUT_WIDTH = 150;
 
@@ -39,6 +40,7 @@ export function DashboardScreen(): ReactNode {
       actions={<InboxBell />}
       onRefresh={query.refetch}
     >
+      <NotBookable />
       <QueryView
         query={query}
         loading={<SkeletonRows avatar count={6} />}

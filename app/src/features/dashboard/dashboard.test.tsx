@@ -1,4 +1,5 @@
 import { aBooking } from '@test/bookings';
+import { anOwnProvider } from '@test/own-provider';
 import { aStylist } from '@test/people';
 import { pass, renderScreen } from '@test/render';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -46,6 +47,18 @@ test('it counts down a request, names who has not answered, and adds no two curr
   expect(screen.getByRole('link', { name: /Binta/ })).toHaveTextContent(/No answer to/);
   expect(screen.getByText('€125 + £40')).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
+test('an approved stylist with no hours is told that nobody can book her', async () => {
+  const { checklist } = anOwnProvider();
+  await renderScreen(<DashboardScreen />, {
+    as: aStylist(),
+    answers: {
+      getDashboard: dashboard,
+      getOwnProvider: anOwnProvider({ checklist: { ...checklist, hours: false } }),
+    },
+  });
+  expect(await screen.findByRole('link', { name: 'Set my hours' })).toBeOnTheScreen();
 });
 
 test('once the connection is lost, a request stays in view and says why it cannot be answered', async () => {

@@ -37,15 +37,17 @@ export function Revenue(dashboard: Dashboard): ReactNode {
       note={joined(
         t({ message: plural(visits, { one: '# completed visit', other: '# completed visits' }) }),
         monthExpectedCents > 0 && t`${expected} still to come`,
-        t`${previous} in ${previousMonth}`,
+        dashboard.previousMonthRevenueCents > 0 && t`${previous} in ${previousMonth}`,
       )}
     >
-      <Chart
-        label={t`Revenue over twelve weeks`}
-        points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.revenueCents }))}
-        format={price}
-        missing={price(0)}
-      />
+      {weeks.some((week) => week.revenueCents > 0) && (
+        <Chart
+          label={t`Revenue over twelve weeks`}
+          points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.revenueCents }))}
+          format={price}
+          missing={price(0)}
+        />
+      )}
     </Figure>
   );
 }
@@ -68,14 +70,16 @@ export function Satisfaction({ ratingAvg, ratingCount, weeks }: Dashboard): Reac
         }),
       })}
     >
-      <Chart
-        label={t`Rating over twelve weeks`}
-        color="star"
-        range={[1, 5]}
-        points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.ratingAvg }))}
-        format={(stars) => format.number(stars, 1)}
-        missing={t`No review`}
-      />
+      {weeks.some((week) => week.ratingAvg !== null) && (
+        <Chart
+          label={t`Rating over twelve weeks`}
+          color="star"
+          range={[1, 5]}
+          points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.ratingAvg }))}
+          format={(stars) => format.number(stars, 1)}
+          missing={t`No review`}
+        />
+      )}
     </Figure>
   );
 }
