@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Clash, TimeOff } from '@tresse/contract/availability/schemas';
+import { useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -18,6 +19,7 @@ import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
+import { space } from '@/ui/tokens';
 
 import { Clashes } from './clashes';
 import { periodInWords } from './period';
@@ -35,15 +37,20 @@ function TimeOffList(frame: { title: string; back: Back }) {
   const { t } = useLingui();
   const query = api.listTimeOff.useQuery();
   const [isAdding, setAdding] = useState(false);
+  // Only a period that she has just taken, or asks about: she may have kept the others' visits.
+  const [reviewed, setReviewed] = useState(useLocalSearchParams<{ review?: string }>().review);
   const [kept, setKept] = useState<string[]>([]);
-  const clashes = query.data?.items.flatMap((item) => item.clashes) ?? [];
-  // Two periods may overlap the same booking.
-  const undecided = [...new Map(clashes.map((clash) => [clash.id, clash])).values()].filter(
-    ({ id }) => !kept.includes(id),
-  );
+  const clashes = query.data?.items.find(({ id }) => id === reviewed)?.clashes ?? [];
+  const undecided = clashes.filter(({ id }) => !kept.includes(id));
+  function review(id: string) {
+    setReviewed(id);
+    setKept([]);
+  }
 
   return (
     <Screen
+      // Starts again from the top, where the visits are listed.
+      key={reviewed}
       {...frame}
       onRefresh={query.refetch}
       footer={<Button icon={Plus} label={t`Add time off`} onPress={() => setAdding(true)} />}
@@ -71,17 +78,28 @@ function TimeOffList(frame: { title: string; back: Back }) {
         {({ items }) => (
           <Ruled>
             {items.map((item) => (
-              <TimeOffRow key={item.id} timeOff={item} />
+              <TimeOffRow
+                key={item.id}
+                timeOff={item}
+                onReview={
+                  item.id === reviewed && undecided.length > 0 ? undefined : () => review(item.id)
+                }
+              />
             ))}
           </Ruled>
         )}
       </QueryView>
-      {isAdding && <TimeOffSheet onClose={() => setAdding(false)} />}
+      {isAdding && <TimeOffSheet onClashes={review} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }
 
-function TimeOffRow({ timeOff }: { timeOff: TimeOff & { clashes: Clash[] } }) {
+interface TimeOffRowProps {
+  timeOff: TimeOff & { clashes: Clash[] };
+  onReview: (() => void) | undefined;
+}
+
+function TimeOffRow({ timeOff, onReview }: TimeOffRowProps) {
   const { t } = useLingui();
   const remove = useRemoveTimeOff();
   const period = periodInWords(timeOff, useHerTime().format);
@@ -108,6 +126,16 @@ function TimeOffRow({ timeOff }: { timeOff: TimeOff & { clashes: Clash[] } }) {
             one: '# appointment still stands',
             other: '# appointments still stand',
           })}
+        />
+      )}
+      {count > 0 && onReview && (
+        <Button
+          compact
+          variant="quiet"
+          label={t`Move or cancel`}
+          accessibilityLabel={t`Move or cancel: ${period}`}
+          style={{ alignSelf: 'flex-start', marginLeft: -space.md }}
+          onPress={onReview}
         />
       )}
     </ListRow>

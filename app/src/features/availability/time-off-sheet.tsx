@@ -37,7 +37,7 @@ interface Props {
   /** Without one, the sheet opens on whole days. */
   time?: string;
   /** Called once it is saved, if bookings stand inside it. */
-  onClashes?: () => void;
+  onClashes: (id: string) => void;
   onClose: () => void;
 }
 
@@ -59,10 +59,10 @@ export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNo
       note: '',
     },
     async onSubmit(draft) {
-      const { clashes } = await add(draft).unwrap();
+      const { id, clashes } = await add(draft).unwrap();
       toast(t`Time off added`);
       onClose();
-      if (clashes.length > 0) onClashes?.();
+      if (clashes.length > 0) onClashes(id);
     },
   });
   const { days, wholeDays, times } = form.values;

@@ -26,7 +26,11 @@ export function AddSheets({ spot, onClose }: { spot: Spot; onClose: () => void }
   if (form === 'extraHours') return <ExtraHoursSheet {...spot} onClose={onClose} />;
   if (form === 'timeOff') {
     return (
-      <TimeOffSheet {...spot} onClose={onClose} onClashes={() => router.push('/studio/time-off')} />
+      <TimeOffSheet
+        {...spot}
+        onClose={onClose}
+        onClashes={(id) => router.push(`/studio/time-off?review=${id}`)}
+      />
     );
   }
 
