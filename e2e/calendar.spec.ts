@@ -96,6 +96,7 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   await press(page, /^Client,/);
   await press(page, 'New client');
   await field(page, 'Name').fill('Binta Ba');
+  await field(page, 'Phone (optional)').fill('+33639982004');
   await press(page, 'Add to my book');
   await choose(page, /^Service,/, /^Knotless/);
   await choose(page, /^Option,/, /^Small, Waist/);
@@ -127,7 +128,9 @@ test('she taps a free time and enters a visit for someone new, never over anothe
 
   await page.goto('/studio/new-booking?date=2035-03-07');
   await press(page, /^Client,/);
-  await press(page, /Binta Ba/);
+  await press(page, 'New client');
+  await field(page, 'Phone (optional)').fill('06 39 98 20 04');
+  await press(page, 'It’s the same person');
   await press(page, /^Same as last time/);
   const starts = page.getByRole('radiogroup', { name: /^Free for 7\sh\s30/ }).getByRole('radio');
   await expect(starts).toHaveText(['09:00']);
@@ -213,6 +216,8 @@ test('time off taken from the calendar lists the visit inside it', async ({ make
   await expect(page.getByText('Wed 7 Mar – Fri 9 Mar')).toBeVisible();
   await expect(page.getByText('1 appointment still stands')).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Keep: Thu 8 Mar at 10:00');
+  await press(page, /^Move or cancel/);
   await page.getByRole('link', { name: 'Move: Thu 8 Mar at 10:00' }).click();
   await expect(page).toHaveURL(`/bookings/${id}/move`);
 

@@ -8,6 +8,8 @@ import { useForm } from '@/platform/forms/use-form';
 import { newId } from '@/platform/ids';
 import { Field } from '@/ui/field';
 
+import { SameNumber } from './same-number';
+
 interface EntrySheetProps {
   /** Without one, the sheet adds someone. */
   entry?: BookEntry;
@@ -32,11 +34,13 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       notes: entry?.notes ?? '',
     },
     async onSubmit(draft) {
-      const saved = await (entry ? update : add)({ id, ...draft }).unwrap();
-      onClose();
-      onSaved?.(saved);
+      finish(await (entry ? update : add)({ id, ...draft }).unwrap());
     },
   });
+  function finish(saved: BookEntry) {
+    onClose();
+    onSaved?.(saved);
+  }
 
   return (
     <FormSheet
@@ -52,6 +56,9 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
         label={t`Phone (optional)`}
         {...form.field('phone')}
       />
+      {!entry && !form.isSubmitting && (
+        <SameNumber phone={form.field('phone').value} onChoose={finish} />
+      )}
       <Field
         keypad="email"
         autoComplete="off"
