@@ -38,13 +38,17 @@ export function PricedLine({
   const offered = !optional || price.value.trim() !== '';
   return (
     <Row wrap gap="sm" align="flex-start">
-      <View style={{ flexGrow: 1, flexBasis: 88 * textScale, maxWidth: '100%' }}>
+      {/* An error takes the whole line, or it would be a column of single words. */}
+      <View
+        style={{ flexGrow: 1, flexBasis: price.error ? '100%' : 88 * textScale, maxWidth: '100%' }}
+      >
         <PriceField
           hideLabel
           label={t`Price: ${name}`}
           placeholder={optional ? '–' : t`Price`}
           currency={currency}
           {...price}
+          error={price.error && !offered ? t`Give at least one price.` : price.error}
         />
       </View>
       <View style={{ flexGrow: 1, flexBasis: 120 * textScale, maxWidth: '100%' }}>

@@ -5,6 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
+import { useLeaveGuard } from '@/platform/forms/use-leave-guard';
 import { describeError } from '@/platform/i18n/describe-error';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
@@ -24,6 +25,7 @@ export function Reorder({ title, services, onDone }: ReorderProps): ReactNode {
   const { t } = useLingui();
   const [order, setOrder] = useState(services);
   const [save, { isLoading, error }] = api.orderServices.useMutation();
+  const guarded = useLeaveGuard(order.some(({ id }, index) => id !== services[index]?.id));
 
   function move(service: Service, to: number) {
     const others = order.filter((other) => other !== service);
@@ -38,7 +40,7 @@ export function Reorder({ title, services, onDone }: ReorderProps): ReactNode {
     <Screen
       title={title}
       subtitle={t`Clients see them in this order.`}
-      back={onDone}
+      back={guarded(onDone)}
       footer={
         <>
           {error ? <Notice tone="danger" message={describeError(error)} /> : null}

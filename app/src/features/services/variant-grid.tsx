@@ -40,6 +40,7 @@ export function VariantGrid({ form, currency }: Props): ReactNode {
     <View key={id} style={styles.columnName}>
       <NameLine
         label={columnLabel(index + 1)}
+        placeholder={t`Mid-back, for instance`}
         {...form.field(`columns.${index}.name`)}
         onRemove={columns.length > 1 ? () => edit.removeColumn(index) : undefined}
       />
@@ -102,6 +103,7 @@ export function VariantGrid({ form, currency }: Props): ReactNode {
           <Card key={row.id} padding="md" gap="sm">
             <NameLine
               label={rowLabel(rowIndex + 1)}
+              placeholder={isGrid ? t`Medium, for instance` : t`Under 50 locs, for instance`}
               {...form.field(`rows.${rowIndex}.name`)}
               onRemove={rows.length > 1 ? () => edit.removeRow(rowIndex) : undefined}
             />
