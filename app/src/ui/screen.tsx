@@ -63,7 +63,9 @@ export function Screen({
   const narrowFooter = medium && !wideFooter && (width === 'wide' || width === 'full');
   const top = header && (
     <View style={padded}>
-      <Header {...heading} />
+      <InBar>
+        <Header {...heading} />
+      </InBar>
     </View>
   );
   const bar = footer ? (
@@ -144,11 +146,7 @@ function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
           ) : null}
         </Stack>
       </Row>
-      {actions ? (
-        <Row gap="xs">
-          <InBar>{actions}</InBar>
-        </Row>
-      ) : null}
+      {actions ? <Row gap="xs">{actions}</Row> : null}
     </Row>
   );
 }

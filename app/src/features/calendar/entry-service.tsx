@@ -30,6 +30,7 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
   const { values } = form;
   const { currency } = provider;
   const service = services.find(({ id }) => id === values.serviceId);
+  const isUndecided = !service || (service.variants.length > 0 && !values.variantId);
   const places = placesOffered(provider.mode);
 
   function choose(change: Partial<Choices>) {
@@ -44,8 +45,12 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
 
   return (
     <Stack gap="lg">
-      {values.bookEntryId && !service ? (
-        <LastTime bookEntryId={values.bookEntryId} services={services} onChoose={choose} />
+      {values.bookEntryId && isUndecided ? (
+        <LastTime
+          bookEntryId={values.bookEntryId}
+          services={service ? [service] : services}
+          onChoose={choose}
+        />
       ) : null}
       <Select
         label={t`Service`}

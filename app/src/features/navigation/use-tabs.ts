@@ -45,7 +45,7 @@ const ACCOUNT = tab(
   '/account',
   msg`Account`,
   CircleUser,
-  /^\/(account|studio|legal|inbox|favourites|curation\/flags)/,
+  /^\/(account|studio(?!\/new-booking)|legal|inbox|favourites|curation\/flags)/,
 );
 
 const FOR_CLIENTS = [
@@ -63,7 +63,7 @@ const DASHBOARD = tab(
 );
 const APPLICATION = tab('/application', msg`Application`, ClipboardCheck);
 const FOR_STYLISTS = [
-  tab('/calendar', msg`Calendar`, CalendarDays, /^\/bookings\//),
+  tab('/calendar', msg`Calendar`, CalendarDays, /^\/(bookings\/|studio\/new-booking)/),
   MESSAGES,
   tab('/clients', msg`Clients`, BookUser, /^\/clients\//),
   ACCOUNT,
