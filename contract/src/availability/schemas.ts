@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
+import { VisitPlace } from '../providers/places-offered';
 
 /** Clients book within this many calendar days, the first being the provider's today. */
 export const HORIZON_DAYS = 60;
@@ -95,7 +96,7 @@ export const SlotSearch = v.object({
   to: v.optional(LocalDate),
   variantId: v.optional(Id),
   addOnIds: v.optional(v.pipe(v.array(Id), v.maxLength(12))),
-  place: v.optional(v.picklist(['salon', 'client'])),
+  place: v.optional(VisitPlace),
 });
 
 export const Slots = v.object({

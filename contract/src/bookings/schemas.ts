@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { Photo, photoIds } from '../photos/schemas';
 import { Id, Instant, Latitude, Longitude, minutes, paging, Skill, text } from '../primitives';
+import { VisitPlace } from '../providers/places-offered';
 import { AddOn, Hair } from '../services/schemas';
 import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 
@@ -13,7 +14,6 @@ export const MAX_AMOUNT = 2_000_000_000;
 /** A total of several prices, in the currency's minor unit. */
 export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_AMOUNT));
 export const Reason = text(1, MAX_REASON_LENGTH);
-export const VisitPlace = v.picklist(['salon', 'client']);
 
 const visit = {
   /** Made by the caller, so that a retry returns the same booking. */

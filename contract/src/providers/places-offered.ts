@@ -1,12 +1,15 @@
+import * as v from 'valibot';
+
 import type { Mode } from './schemas';
 
-type Place = 'salon' | 'client';
+export const VisitPlace = v.picklist(['salon', 'client']);
+export type VisitPlace = v.InferOutput<typeof VisitPlace>;
 
-const PLACES: Record<Mode, readonly [Place, ...Place[]]> = {
+const PLACES: Record<Mode, readonly [VisitPlace, ...VisitPlace[]]> = {
   salon: ['salon'],
   mobile: ['client'],
   both: ['salon', 'client'],
 };
 
 /** Where a provider works, her usual place first. */
-export const placesOffered = (mode: Mode): readonly [Place, ...Place[]] => PLACES[mode];
+export const placesOffered = (mode: Mode): readonly [VisitPlace, ...VisitPlace[]] => PLACES[mode];

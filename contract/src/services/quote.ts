@@ -1,9 +1,10 @@
+import type { VisitPlace } from '../providers/places-offered';
 import type { AddOn, Service, Variant } from './schemas';
 
 export interface Choice {
   variantId?: string | null;
   addOnIds?: readonly string[];
-  place?: 'salon' | 'client';
+  place?: VisitPlace;
 }
 
 export interface Quote {

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
-import { BookingRequest, VisitPlace } from '../bookings/schemas';
+import { BookingRequest } from '../bookings/schemas';
 import { Photo } from '../photos/schemas';
 import { Id, LocalDate } from '../primitives';
+import { VisitPlace } from '../providers/places-offered';
 
 export const MAX_WAITS = 20;
 

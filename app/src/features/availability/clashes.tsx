@@ -9,6 +9,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
@@ -72,7 +73,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
         strong
         href={`/bookings/${id}`}
         title={when}
-        subtitle={[clientName, serviceName].filter(Boolean).join(' · ')}
+        subtitle={joined(clientName, serviceName)}
       >
         {settled ? <Badge label={settled} /> : null}
       </ListRow>

@@ -1,4 +1,4 @@
-import { placesOffered } from '@tresse/contract/providers/places-offered';
+import { placesOffered, type VisitPlace } from '@tresse/contract/providers/places-offered';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { Instant, LocalDate } from '@tresse/contract/primitives';
 import { quote, type Quote } from '@tresse/contract/services/quote';
@@ -8,8 +8,6 @@ import * as v from 'valibot';
 
 import { bookingLink } from '@/features/profile/booking-link';
 import { useFlag } from '@/platform/flags';
-
-export type VisitPlace = 'salon' | 'client';
 
 /** `step=time` says that the options are settled, and `again` names a booking to copy. */
 export type Params = Partial<

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 import { DateTile } from './date-tile';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 interface BookingRowProps {
   booking: Booking;

@@ -15,6 +15,7 @@ import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
 import { Ruled } from '@/ui/divider';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Columns } from '@/ui/panes';
@@ -36,7 +37,7 @@ import { StatusBadge } from './status-badge';
 import { SHARING } from './step-button';
 import { useOtherParty } from './use-other-party';
 import { useRefetchAtNextChange } from './use-refetch-at-next-change';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 export function BookingScreen(): ReactNode {
   const { t } = useLingui();

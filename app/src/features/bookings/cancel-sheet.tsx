@@ -8,12 +8,13 @@ import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Field } from '@/ui/field';
+import { joined } from '@/ui/joined';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 import { useOtherParty } from './use-other-party';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 export function useCancelLabel({ status }: Booking): string {
   const { t } = useLingui();

@@ -7,13 +7,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '@/platform/i18n/use-format';
+import { joined } from '@/ui/joined';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-
-import { joined } from './use-summary';
 
 const EVENTS: Record<EventKind, MessageDescriptor> = {
   requested: msg`Request sent`,

@@ -11,6 +11,7 @@ import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Divider } from '@/ui/divider';
 import { Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
@@ -21,7 +22,7 @@ import { ComingButton, DirectionsButton, MessageButton } from './shortcuts';
 import { StandingBadge } from './status-badge';
 import { SHARING } from './step-button';
 import { useOtherParty } from './use-other-party';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();

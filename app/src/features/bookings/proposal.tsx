@@ -3,11 +3,12 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
+import { joined } from '@/ui/joined';
 
 import { Prompt } from './prompt';
 import { SHARING, StepButton, Steps } from './step-button';
 import { useOtherParty } from './use-other-party';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 export function Proposal({
   booking,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -10,7 +11,7 @@ import { Text } from '@/ui/text';
 import { RequestAnswer } from './request-answer';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
-import { joined, useSummary } from './use-summary';
+import { useSummary } from './use-summary';
 
 /** Enough to answer a request without opening it. */
 export function RequestCard({ booking }: { booking: Booking }): ReactNode {

@@ -4,6 +4,7 @@ import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
+import { joined } from '@/ui/joined';
 
 import { useOtherParty } from './use-other-party';
 
@@ -22,9 +23,6 @@ interface Summary {
   address: string;
   price: string;
 }
-
-export const joined = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** A booking's facts, worded the same in every row, card and screen. */
 export function useSummary(booking: Booking): Summary {

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { api, itemsOf } from '@/platform/api/api';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
@@ -44,7 +45,7 @@ export function LastTime({ bookEntryId, services, onChoose }: LastTimeProps): Re
         <Icon icon={History} color="accent" />
         <Stack grow>
           <Text strong color="accent">{t`Same as last time`}</Text>
-          <Text variant="small">{words.filter(Boolean).join(' · ')}</Text>
+          <Text variant="small">{joined(...words)}</Text>
         </Stack>
       </Row>
     </Card>

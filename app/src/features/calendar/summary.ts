@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
 import type { Format } from '@/platform/i18n/use-format';
+import { joined } from '@/ui/joined';
 
 import type { DayPlan } from './day-plan';
 
@@ -23,6 +24,6 @@ export function summaryOf(days: DayPlan[], format: Format): string {
     count > 0 && format.duration(booked.reduce((sum, { durationMin }) => sum + durationMin, 0)),
     ...[...takings].map(([currency, cents]) => format.price(cents, currency)),
     waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
-  ].filter(Boolean);
-  return parts.join(' · ') || t`Nothing booked`;
+  ];
+  return joined(...parts) || t`Nothing booked`;
 }

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 
 import type { Format } from '@/platform/i18n/use-format';
 import { type Glyph, Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { Row } from '@/ui/stack';
 import { Text, typeStyles } from '@/ui/text';
 import { useTextScale } from '@/ui/text-scale';
@@ -59,7 +60,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
   const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
   const atHome = booking.place === 'client';
-  const home = atHome ? [t`Home visit`, booking.town].filter(Boolean).join(' · ') : '';
+  const home = atHome ? joined(t`Home visit`, booking.town) : '';
   const flag = booking.proposal ? t`New time proposed` : look === 'confirmed' ? '' : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StatusBadge } from '@/features/bookings/status-badge';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
+import { joined } from '@/ui/joined';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
@@ -55,14 +56,12 @@ function VisitRow({ booking }: { booking: Booking }) {
   return (
     <ListRow
       href={`/bookings/${booking.id}`}
-      title={[booking.serviceName, booking.variantName].filter(Boolean).join(' · ')}
-      subtitle={[
+      title={joined(booking.serviceName, booking.variantName)}
+      subtitle={joined(
         format.day(booking.startAt, 'dayMonthYear'),
         format.time(booking.startAt),
         booking.forName,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
       value={counts ? format.price(paidCents ?? priceCents, currency) : undefined}
     >
       {status !== 'completed' && <StatusBadge booking={booking} />}

@@ -10,6 +10,7 @@ import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
+import { joined } from '@/ui/joined';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -79,9 +80,7 @@ function EntryRow({ entry, ...action }: { entry: BookEntry } & RowAction) {
       strong
       chevron={false}
       title={entry.name}
-      subtitle={
-        facts.filter(Boolean).join(' · ') || (entry.userId ? t`Books on Tresse` : undefined)
-      }
+      subtitle={joined(...facts) || (entry.userId ? t`Books on Tresse` : undefined)}
       leading={<Avatar name={entry.name} photo={entry.photo} />}
       {...action}
     >

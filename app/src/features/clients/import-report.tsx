@@ -12,6 +12,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Ruled } from '@/ui/divider';
 import { type Glyph, Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
@@ -115,7 +116,7 @@ function Group({ reason, count, rows }: ImportReport['added'] & { reason: Kind }
           {rows.map(({ row, name, value }, index) => (
             <Row key={index} gap="md" align="flex-start">
               <Stack grow>
-                <Text variant="small">{[name, value].filter(Boolean).join(' · ') || '—'}</Text>
+                <Text variant="small">{joined(name, value) || '—'}</Text>
               </Stack>
               <Text variant="small" muted>{t`Row ${row}`}</Text>
             </Row>

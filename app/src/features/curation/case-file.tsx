@@ -8,6 +8,7 @@ import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
 import { Ruled } from '@/ui/divider';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -44,9 +45,7 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
                 <PersonRow
                   key={id}
                   person={reporter}
-                  subtitle={[reason && t(REASON_NAMES[reason]), format.dateTime(createdAt)]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  subtitle={joined(reason && t(REASON_NAMES[reason]), format.dateTime(createdAt))}
                 >
                   {text ? <Text>{text}</Text> : null}
                 </PersonRow>

@@ -5,11 +5,11 @@ import { firstOfMonth } from '@tresse/contract/time/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
-import { joined } from '@/features/bookings/use-summary';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Card } from '@/ui/card';
 import { Chart } from '@/ui/chart';
 import { Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';

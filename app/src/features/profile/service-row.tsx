@@ -3,6 +3,7 @@ import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -25,9 +26,7 @@ export function ServiceRow({ service, currency, leading, ...action }: ServiceRow
       strong
       leading={leading}
       title={service.name}
-      subtitle={[varies ? t`${duration} or more` : duration, hair[service.hair]]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joined(varies ? t`${duration} or more` : duration, hair[service.hair])}
       {...action}
       chevron={Boolean(action.href ?? action.onPress)}
       trailing={
