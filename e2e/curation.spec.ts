@@ -93,6 +93,7 @@ test('a reported photo is hidden, and a disputed no-show becomes a visit', async
   await press(page, 'Report this photo');
   await page.getByRole('radio', { name: 'Shows someone without their consent' }).click();
   await page.getByRole('textbox', { name: 'Details (optional)' }).fill('That is me.');
+  await expectAccessible(page);
   await press(page, 'Send the report');
   await expect(page.getByRole('dialog').getByText('A curator will look at it.')).toBeVisible();
 

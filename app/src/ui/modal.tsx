@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal as NativeModal } from 'react-native';
 
+import { useCoverDialog } from './cover-dialog';
 import { WindowInsets } from './insets';
 import { ToastLayer } from './toast';
 
@@ -16,6 +17,7 @@ interface ModalProps {
  * be closed before it: closing both at once leaves the first on screen, dead.
  */
 export function Modal({ label, onClose, children }: ModalProps): ReactNode {
+  useCoverDialog();
   return (
     <NativeModal
       transparent

@@ -29,7 +29,7 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
         body{background:${colors.canvas}}
         *{scrollbar-width:thin;scrollbar-color:${colors.line} transparent;-webkit-tap-highlight-color:transparent}
         :focus-visible{outline:2px solid ${colors.accent};outline-offset:2px}
-        input:focus-visible,textarea:focus-visible,[tabindex="-1"]:focus-visible{outline:none}
+        input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
         ::selection{background:${colors.accent};color:${colors.onAccent}}
       `}</style>
       {children}

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -134,6 +134,8 @@ function DayTile({ day, width, chosen, onPress }: DayTileProps) {
       role="radio"
       aria-label={full ? t`${name}, full` : name}
       aria-checked={chosen}
+      // At a keyboard the arrows reach the other days, so that Tab goes on to the times.
+      tabIndex={chosen || Platform.OS !== 'web' ? 0 : -1}
       disabled={!isOpen(day)}
       feedback="fade"
       onPress={onPress}

@@ -146,6 +146,8 @@ export function DiscoverScreen(): ReactNode {
         </Row>
         {mapped && !wide && chips}
       </Stack>
+      {/* Before the endless list, or Tab would never get to it. */}
+      {!mapped && canMap && toggle}
       <Row grow align="stretch">
         {(!mapped || wide) && list}
         {mapped && (
@@ -155,7 +157,6 @@ export function DiscoverScreen(): ReactNode {
           </Stack>
         )}
       </Row>
-      {!mapped && canMap && toggle}
       {choosingPlace && (
         <PlaceSheet
           origin={origin}
@@ -177,5 +178,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     overflow: 'hidden',
   },
-  toggle: { position: 'absolute', bottom: space.xl, alignSelf: 'center' },
+  toggle: { position: 'absolute', bottom: space.xl, zIndex: 1, alignSelf: 'center' },
 });
