@@ -1,4 +1,1 @@
-import { gated } from '@/features/navigation/role-gate';
-import { DeleteAccountScreen } from '@/features/privacy/delete-account-screen';
-
-export default gated('signedIn', DeleteAccountScreen);
+export { DeleteAccountScreen as default } from '@/features/privacy/delete-account-screen';

@@ -7,10 +7,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Archive from 'lucide-react-native/icons/archive';
 import { type ReactNode, useState } from 'react';
 
+import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
-import { forgetSession, useMe } from '@/platform/session/session';
+import { forgetSession, useMe, useUserId } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
@@ -20,7 +21,23 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 
+/** The stores link here, so it explains itself to someone who is signed out. */
 export function DeleteAccountScreen(): ReactNode {
+  const { t } = useLingui();
+  const userId = useUserId();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <Screen title={t`Delete my account`} back="/account" width="form">
+      <Consequences />
+      {userId && <Confirmation key={userId} />}
+      {userId === null && (
+        <Button label={t`Sign in to delete my account`} onPress={() => requireSignIn()} />
+      )}
+    </Screen>
+  );
+}
+
+function Confirmation() {
   const { t } = useLingui();
   const toast = useToast();
   const online = useOnline();
@@ -37,8 +54,7 @@ export function DeleteAccountScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t`Delete my account`} back="/account" width="form">
-      <Consequences />
+    <>
       <Field
         label={t`Type DELETE to confirm`}
         hint={t`This cannot be undone. You can start afresh later with the same email address.`}
@@ -56,7 +72,7 @@ export function DeleteAccountScreen(): ReactNode {
         disabled={online ? !isConfirmationWord(confirm) : t`You’re offline.`}
         onPress={() => void leave()}
       />
-    </Screen>
+    </>
   );
 }
 

@@ -3,14 +3,12 @@ import { aStylist } from '@test/people';
 import { renderRoutes } from '@test/render';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { gated } from '@/features/navigation/role-gate';
-
 import { DeleteAccountScreen } from './delete-account-screen';
 import { LegalScreen } from './legal-screen';
 
 const routes = {
   index: () => null,
-  'account/delete': gated('signedIn', DeleteAccountScreen),
+  'account/delete': DeleteAccountScreen,
   'legal/[page]': LegalScreen,
 };
 
@@ -28,6 +26,13 @@ test('deleting waits for the word, and a failure leaves the account as it was', 
   fireEvent.press(button());
   expect(await screen.findByText(/went wrong/)).toBeVisible();
   expect(url()).toBe('/account/delete');
+});
+
+test('a visitor is told what deleting does, and signs in to do it', async () => {
+  const { url } = await renderRoutes(routes, { url: '/account/delete' });
+  expect(await screen.findByText('Your details are erased')).toBeVisible();
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in to delete my account' }));
+  expect(decodeURIComponent(url())).toContain('next=/account/delete');
 });
 
 test('a visitor reads how stylists are ranked', async () => {
