@@ -11,11 +11,15 @@ test('a client writes with a photo, and the stylist sees it come and answers', a
   open,
 }) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
-  await make.booking(client, stylist);
+  const booking = await make.request(client, stylist);
   const desk = await open(stylist, '/messages', WIDE);
   await expect(desk.getByText('No conversations yet')).toBeVisible();
 
-  const phone = await open(client, `/messages/new?userId=${stylist.id}`);
+  const phone = await open(client, `/bookings/${booking.id}`);
+  await expect(phone.getByText('The address is shown once the request is accepted.')).toBeVisible();
+  await stylist.acceptBooking(booking);
+  await expect(phone.getByText('12 rue des Rosiers')).toBeVisible();
+  await phone.getByRole('link', { name: 'Message', exact: true }).click();
   await expect(phone.getByRole('link', { name: /Next appointment.*Box braids/ })).toBeVisible();
   await attachPicture(phone, await jpeg());
   // The picture is part of the draft.

@@ -35,6 +35,10 @@ test.describe('on an empty marketplace', () => {
     await page.getByRole('button', { name: 'Distance' }).click();
     await page.getByRole('radio', { name: 'Within 10 km' }).click();
     await expect(cards).toHaveCount(2);
+    await page.getByRole('searchbox').fill('tresses');
+    await expect(cards).toHaveText([/Fatou Sow/]);
+    await press(page, 'Clear the search');
+    await expect(cards).toHaveCount(2);
     await page.getByRole('radio', { name: 'Locs' }).click();
     await expect(page).toHaveURL(/skill=locs/);
     await page.reload();
@@ -45,6 +49,15 @@ test.describe('on an empty marketplace', () => {
     await page.getByRole('button', { name: 'Stylist, from €50' }).click();
     await expect(cards).toHaveText([/Inès Ba/]);
     await expectAccessible(page);
+    await page.getByRole('radio', { name: 'All styles' }).click();
+    await press(page, '2 stylists');
+    await expect(page.getByText('1 of 2 here')).toBeVisible();
+
+    await page.context().grantPermissions(['geolocation']);
+    await page.context().setGeolocation({ latitude: 45.76, longitude: 4.84 });
+    await page.goto('/?km=10');
+    await expect(page.getByRole('button', { name: 'Place: Near me' })).toBeVisible();
+    await expect(cards).toHaveText([/Maya Roux/]);
   });
 
   test('she finds who is free on a date and who comes to her, and scrolls to the last', async ({
