@@ -91,6 +91,7 @@ test.describe('weeks later', () => {
       place: 'client',
       addressText: '3 rue des Lilas, Paris',
       forName: 'Maya',
+      note: '4C hair',
     } as const;
     const addOnIds = stylist.service.addOns.map(({ id }) => id);
     const visit = await make.booking(client, stylist, { ...same, addOnIds });

@@ -91,6 +91,8 @@ test('an earlier address and first name are one press away', async () => {
   });
   await press('3 rue des Lilas, Paris');
   await press(/It is for someone else/, 'switch');
+  await press('Send the request');
+  expect(await screen.findByText('Fill this in.')).toBeVisible();
   await press('Maya');
   await press('Send the request');
   expect(server.received('requestBooking')).toMatchObject([

@@ -61,7 +61,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
       {visit.place === 'client' && <HomeAddress choices={choices} request={request} />}
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
       <ServiceNotes service={service} />
-      <ForSomeoneElse form={form} />
+      <ForSomeoneElse request={request} />
       <Field
         label={t`Note for the stylist (optional)`}
         placeholder={t`Your hair type, a colour, a tender scalp…`}

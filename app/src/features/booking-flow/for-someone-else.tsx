@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Chip, ChipWrap } from '@/ui/chip';
 import { SwitchRow } from '@/ui/choices';
@@ -9,9 +9,9 @@ import { Stack } from '@/ui/stack';
 import { useEarlier } from './use-earlier';
 import type { Request } from './use-request';
 
-export function ForSomeoneElse({ form }: Pick<Request, 'form'>): ReactNode {
+export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
   const { t } = useLingui();
-  const [on, setOn] = useState(form.values.forName !== '');
+  const { form, forSomeoneElse: on, setForSomeoneElse } = request;
   return (
     <Stack gap="xs">
       <SwitchRow
@@ -19,7 +19,7 @@ export function ForSomeoneElse({ form }: Pick<Request, 'form'>): ReactNode {
         hint={t`Your child, for example`}
         value={on}
         onChange={(next) => {
-          setOn(next);
+          setForSomeoneElse(next);
           if (!next) form.set('forName', '');
         }}
       />

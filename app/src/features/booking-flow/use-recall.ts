@@ -25,7 +25,8 @@ function goToTimes({ serviceId, variantId, addOnIds, place }: Earlier) {
 }
 
 /** The street is erased a month after a visit, and is then asked for again. */
-const detailsOf = ({ forName, place, addressText, lat, lng }: Booking) => ({
+const detailsOf = ({ note, forName, place, addressText, lat, lng }: Booking) => ({
+  note,
   forName: forName ?? '',
   ...(place === 'client' && {
     addressText: addressText ?? '',

@@ -20,15 +20,15 @@ import { type Draft, draftSent, editDraft, selectDraft } from './draft';
 import type { Chosen } from './use-choices';
 
 const { entries } = BookingRequest;
-const AtTheStylists = v.object({
-  note: v.unwrap(entries.note),
-  forName: v.unwrap(entries.forName),
-  addressText: v.string(),
-});
-const AtHome = v.object({
-  ...AtTheStylists.entries,
-  addressText: v.pipe(v.unwrap(entries.addressText), v.minLength(1)),
-});
+const requiredIf = (isAsked: boolean, entry: v.GenericSchema<string>) =>
+  isAsked ? v.pipe(entry, v.minLength(1)) : v.string();
+
+const detailsSchema = (atHome: boolean, forSomeoneElse: boolean) =>
+  v.object({
+    note: v.unwrap(entries.note),
+    forName: requiredIf(forSomeoneElse, v.unwrap(entries.forName)),
+    addressText: requiredIf(atHome, v.unwrap(entries.addressText)),
+  });
 
 const MENU_HAS_CHANGED = ['price_changed', 'service_unavailable', 'place_not_offered'];
 
@@ -40,7 +40,9 @@ export interface RequestProps {
 }
 
 export interface Request {
-  form: Form<v.InferInput<typeof AtTheStylists>>;
+  form: Form<Pick<Draft, 'note' | 'forName' | 'addressText'>>;
+  forSomeoneElse: boolean;
+  setForSomeoneElse: (on: boolean) => void;
   uploads: Uploads;
   home: {
     /** Undefined until the address names one. */
@@ -63,9 +65,10 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const uploads = useDraftPhotos(stylist.id, draft);
   const [requestBooking] = api.requestBooking.useMutation();
   const atHome = chosen.visit.place === 'client';
+  const [forSomeoneElse, setForSomeoneElse] = useState(draft.forName !== '');
 
   const form = useForm({
-    schema: atHome ? AtHome : AtTheStylists,
+    schema: detailsSchema(atHome, forSomeoneElse),
     defaultValues: {
       note: draft.note,
       forName: draft.forName,
@@ -107,7 +110,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const likeliest = useTownOf(atHome ? addressText : '');
   const town = atHome && likeliest && namesTown(addressText, likeliest) ? likeliest : undefined;
   const overKm = town ? kmBeyondReach(stylist, draft.pin ?? town, town) : 0;
-  return { form, uploads, home: { town, overKm, pin: draft.pin, movePin: (pin) => edit({ pin }) } };
+  return {
+    form,
+    uploads,
+    forSomeoneElse,
+    setForSomeoneElse,
+    home: { town, overKm, pin: draft.pin, movePin: (pin) => edit({ pin }) },
+  };
 }
 
 /** Each photo joins the draft once it is sent, and is shown from there. */

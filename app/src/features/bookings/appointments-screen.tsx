@@ -80,7 +80,7 @@ export function AppointmentsScreen(): ReactNode {
             ) : (
               <>
                 <BookingRow booking={booking} />
-                {booking.status === 'completed' && <AfterVisit booking={booking} />}
+                {booking.deadlineAt === null && <AfterVisit booking={booking} />}
                 <Divider />
               </>
             )

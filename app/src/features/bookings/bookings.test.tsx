@@ -116,6 +116,12 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await waitFor(() => expect(server.received('markNoShow')).toEqual([{ id }]));
 });
 
+test('after a visit that is not closed yet, the client is told when she can review it', async () => {
+  await show(aClient(), aVisit({ endAt: '2027-03-08T07:00:00.000Z', actions: [] }));
+  await screen.findByText(/You can leave a review once .* Saturday 13 March/);
+  expect(screen.queryByText('Directions')).toBeNull();
+});
+
 test('a proposed time that was taken meanwhile is reported', async () => {
   const startAt = '2027-03-12T09:00:00.000Z';
   const { server } = await show(

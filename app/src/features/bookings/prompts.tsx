@@ -14,6 +14,7 @@ import { Proposal } from './proposal';
 import { RequestAnswer } from './request-answer';
 import { ComingButton } from './shortcuts';
 import { SHARING, StepButton, Steps } from './step-button';
+import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 
 export type SheetName = 'cancel' | 'amount' | 'dispute';
@@ -27,11 +28,12 @@ interface PromptProps {
 export function Prompts(props: PromptProps): ReactNode {
   const { booking } = props;
   const { actions, proposal, status } = booking;
+  const isOver = useIsOver(booking) || actions.includes('complete');
   return (
     <>
       {status === 'requested' && <Request booking={booking} />}
       {proposal && <Proposal booking={booking} proposal={proposal} />}
-      {actions.includes('complete') ? <Closing {...props} /> : <Attendance {...props} />}
+      {status === 'confirmed' && (isOver ? <Closing {...props} /> : <Attendance {...props} />)}
       {actions.includes('review') && <ReviewInvitation booking={booking} />}
       {status === 'no_show' && <NoShow {...props} />}
       <Ending booking={booking} />
@@ -70,8 +72,8 @@ function Request({ booking }: { booking: Booking }) {
 function Attendance({ booking, onOpen }: PromptProps) {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
-  const { id, actions, attendance, status } = booking;
-  if (status !== 'confirmed' || attendance === null) return null;
+  const { id, actions, attendance } = booking;
+  if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
     const message =
@@ -104,9 +106,13 @@ function Attendance({ booking, onOpen }: PromptProps) {
 
 function Closing({ booking, onOpen }: PromptProps) {
   const { t } = useLingui();
-  const { id: readerId, name } = useOtherParty(booking);
+  const { id: readerId, name, side } = useOtherParty(booking);
   const deadline = useDeadline(booking);
   const [markNoShow] = api.markNoShow.useMutation();
+  if (!booking.actions.includes('complete')) {
+    const message = t`You can leave a review once ${name} has marked this visit as done, and by ${deadline} at the latest.`;
+    return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
+  }
   return (
     <Prompt
       title={t`How did it go?`}

@@ -12,6 +12,7 @@ import { Button, type ButtonProps } from '@/ui/button';
 import { useToast } from '@/ui/toast';
 
 import { StepButton } from './step-button';
+import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 
 // Each of these draws nothing for a booking that it does not apply to.
@@ -54,8 +55,9 @@ export function DirectionsButton({ booking, ...look }: Props): ReactNode {
   const toast = useToast();
   const { side } = useOtherParty(booking);
   const { addressText, place, status } = booking;
+  const isOver = useIsOver(booking);
   const travels = side === (place === 'salon' ? 'provider' : 'client');
-  if (!addressText || !travels || status !== 'confirmed') return null;
+  if (!addressText || !travels || status !== 'confirmed' || isOver) return null;
 
   const open = async () => {
     if (!(await openDirections(addressText))) toast(t`No map app could be opened.`, 'danger');
@@ -76,7 +78,9 @@ export function DirectionsButton({ booking, ...look }: Props): ReactNode {
 export function AddToCalendarButton({ booking, ...look }: Props): ReactNode {
   const { t } = useLingui();
   const [download] = api.downloadBookingEvent.useMutation();
-  if (useOtherParty(booking).side === 'client' || booking.status !== 'confirmed') return null;
+  const isStylist = useOtherParty(booking).side === 'client';
+  const isOver = useIsOver(booking);
+  if (isStylist || isOver || booking.status !== 'confirmed') return null;
   return (
     <StepButton
       compact

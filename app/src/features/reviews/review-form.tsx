@@ -52,6 +52,8 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
   useLeaveGuard(form.isDirty || uploads.items.length > 0);
 
   const { stars } = form.values;
+  // The stars may be out of sight, and the summary of a form's faults would not name them.
+  const fault = form.errorOf('stars') ? t`Give a rating first.` : form.error;
   const verdicts = [t`Very poor`, t`Disappointing`, t`Fair`, t`Very good`, t`Excellent`];
   return (
     <Screen
@@ -60,7 +62,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
       back={`/bookings/${booking.id}`}
       footer={
         <>
-          {form.error && <Notice tone="danger" message={form.error} />}
+          {fault && <Notice tone="danger" message={fault} />}
           <Button
             label={t`Publish review`}
             busy={form.isSubmitting}
