@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ServiceRow } from '@/features/profile/service-row';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
@@ -25,9 +26,10 @@ const AFRESH = {
 export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
   const { t } = useLingui();
   const { stylist, places, lapsed, advance } = choices;
+  const { cramped } = useBreakpoint();
   const services = places.length > 0 ? stylist.services : [];
   const looks = services.map(({ id }) => stylist.portfolio.find((look) => look.serviceId === id));
-  const pictured = looks.some(Boolean);
+  const pictured = !cramped && looks.some(Boolean);
   return (
     <StepScreen choices={choices} step={1} title={t`Choose a service`}>
       {lapsed && <Notice tone="caution" message={describeError({ code: 'service_unavailable' })} />}

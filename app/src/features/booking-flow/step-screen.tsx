@@ -36,10 +36,11 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactNode {
   const { t } = useLingui();
-  const { wide, gutter } = useBreakpoint();
+  const { wide, cramped, gutter } = useBreakpoint();
   const { chosen } = choices;
   const name = choices.stylist.displayName;
-  const heading = { title, back, subtitle: t`Step ${step} of 3, with ${name}` };
+  const subtitle = cramped ? t`Step ${step} of 3` : t`Step ${step} of 3, with ${name}`;
+  const heading = { title, back, subtitle };
 
   if (!wide) {
     const bar = chosen && (

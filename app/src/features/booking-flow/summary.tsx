@@ -49,16 +49,14 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
   return (
     <Row gap="md" aria-live="polite">
       <Stack grow>
-        <Text strong numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <Text strong numberOfLines={1}>
           {chosen.service.name}
         </Text>
-        <Text variant="small" muted maxFontSizeMultiplier={1.5}>
+        <Text variant="small" muted>
           {startAt ? `${format.day(startAt)} · ${hours}` : duration}
         </Text>
       </Stack>
-      <Text variant={chosen.quoted.needsVariant ? 'body' : 'figure'} maxFontSizeMultiplier={1.5}>
-        {total}
-      </Text>
+      <Text variant={chosen.quoted.needsVariant ? 'body' : 'figure'}>{total}</Text>
     </Row>
   );
 }

@@ -2,14 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useFormat } from '@/platform/i18n/use-format';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 
-/** A leaf of a tear-off calendar. Screen readers skip it, since the date is written beside it. */
+/**
+ * A leaf of a tear-off calendar. The date is also written beside it, so screen readers skip it and
+ * large text takes its room.
+ */
 export function DateTile({ at, large }: { at: string; large?: boolean }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
+  if (useBreakpoint().cramped) return null;
   return (
     <View aria-hidden style={[styles.tile, large && styles.large]}>
       <Text strong variant={large ? 'figure' : 'body'} color={large ? 'onAccent' : 'ink'}>

@@ -19,6 +19,7 @@ import { Notice } from '@/ui/notice';
 import { Waiting } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
+import { InBar } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { Composer } from './composer';
@@ -47,7 +48,9 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
   const sides = { paddingHorizontal: gutter };
   return (
     <Stack grow>
-      <NextAppointment userId={thread.other.id} />
+      <InBar>
+        <NextAppointment userId={thread.other.id} />
+      </InBar>
       <Divider />
       {loaded.history?.messages.length || outgoing.length > 0 ? (
         <MessageList

@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
+import { InBar } from '@/ui/text';
 import { radius, space, TARGET } from '@/ui/tokens';
 
 import { FilterChips, SkillChips } from './filter-chips';
@@ -31,7 +32,7 @@ import { wishesOf } from './wishes';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
-  const { wide, gutter } = useBreakpoint();
+  const { wide, cramped, gutter } = useBreakpoint();
   const me = useMe();
   const userId = useUserId();
   const [filters, change] = useFilters();
@@ -120,7 +121,7 @@ export function DiscoverScreen(): ReactNode {
   return (
     <Screen
       title={t`Discover`}
-      subtitle={userId ? undefined : t`Afro and natural hair, by selected stylists.`}
+      subtitle={userId || cramped ? undefined : t`Afro and natural hair, by selected stylists.`}
       width={mapped && wide ? 'full' : 'wide'}
       scroll={false}
       actions={
@@ -135,12 +136,14 @@ export function DiscoverScreen(): ReactNode {
       <Stack gap="xs" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
         <Row gap="lg">
           <Stack grow>
-            <SearchBar
-              q={filters.q}
-              onSearch={(q) => change({ q })}
-              place={place}
-              onChoosePlace={choosePlace}
-            />
+            <InBar>
+              <SearchBar
+                q={filters.q}
+                onSearch={(q) => change({ q })}
+                place={place}
+                onChoosePlace={choosePlace}
+              />
+            </InBar>
           </Stack>
           {wide && filterChips}
         </Row>

@@ -4,9 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { useSettled } from '@/platform/use-settled';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { SearchField } from '@/ui/field';
 import { Icon } from '@/ui/icon';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
@@ -23,10 +24,11 @@ export function SearchBar({ q, onSearch, place, onChoosePlace }: SearchBarProps)
   const { t } = useLingui();
   const styles = useStyles();
   const [typed, setTyped] = useTypedSearch(q, onSearch);
+  const { cramped } = useBreakpoint();
   const where = place ?? t`Anywhere`;
   return (
-    <Row gap="sm" align="stretch">
-      <Stack grow>
+    <Stack gap="sm" style={!cramped && styles.line}>
+      <Stack grow={!cramped}>
         <SearchField
           label={t`Search for a style or a stylist`}
           placeholder={t`Style or name`}
@@ -39,14 +41,14 @@ export function SearchBar({ q, onSearch, place, onChoosePlace }: SearchBarProps)
         aria-label={t`Place: ${where}`}
         feedback="fade"
         onPress={onChoosePlace}
-        style={styles.place}
+        style={[styles.place, !cramped && styles.beside]}
       >
         <Icon icon={MapPin} color="accent" />
         <Text strong color="accent" numberOfLines={1}>
           {where}
         </Text>
       </Touchable>
-    </Row>
+    </Stack>
   );
 }
 
@@ -67,11 +69,12 @@ function useTypedSearch(q: string | undefined, onSearch: SearchBarProps['onSearc
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  line: { flexDirection: 'row' },
+  beside: { maxWidth: '45%' },
   place: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    maxWidth: '45%',
     minHeight: TARGET,
     paddingLeft: space.md,
     paddingRight: space.lg,

@@ -13,7 +13,7 @@ import { MapView } from '@/platform/map/map-view';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { InBar, Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, shadows, space, TARGET, widths } from '@/ui/tokens';
 
@@ -114,21 +114,23 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
       />
       <Stack align="center" style={styles.over}>
         <View style={styles.panel}>
-          {shown.length > 0 ? (
-            <PinCard key={shown[0]} ids={shown} search={search} onClose={() => setChosen([])} />
-          ) : found.items.length === 0 ? (
-            <Notice
-              tone="accent"
-              message={t`No stylist matches; widen the distance or clear filters.`}
-            />
-          ) : (
-            !found.complete && (
+          <InBar>
+            {shown.length > 0 ? (
+              <PinCard key={shown[0]} ids={shown} search={search} onClose={() => setChosen([])} />
+            ) : found.items.length === 0 ? (
               <Notice
                 tone="accent"
-                message={t`Only the first stylists are shown. Add a filter to see the others.`}
+                message={t`No stylist matches; widen the distance or clear filters.`}
               />
-            )
-          )}
+            ) : (
+              !found.complete && (
+                <Notice
+                  tone="accent"
+                  message={t`Only the first stylists are shown. Add a filter to see the others.`}
+                />
+              )
+            )}
+          </InBar>
         </View>
       </Stack>
     </>

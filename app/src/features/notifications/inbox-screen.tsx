@@ -18,13 +18,14 @@ import { View } from 'react-native';
 import { api } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { EmptyState } from '@/ui/empty-state';
 import { type Glyph, Icon } from '@/ui/icon';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Stack } from '@/ui/stack';
+import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { radius, space, type Tone, tones } from '@/ui/tokens';
@@ -109,6 +110,15 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
   const recency = useRecency();
   const { kind, title, body, path, createdAt } = notification;
   const [icon, tone] = LOOKS[kind];
+  const { cramped } = useBreakpoint();
+  const when = (
+    <>
+      <Text variant="caption" muted>
+        {recency(createdAt)}
+      </Text>
+      {isNew && <View accessible role="img" aria-label={t`Unread`} style={styles.dot} />}
+    </>
+  );
   return (
     <ListRow
       href={path as Href}
@@ -117,19 +127,22 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
       subtitle={body}
       strong={isNew}
       leading={
-        <View style={[styles.disc, { backgroundColor: colors[tones[tone].ground] }]}>
-          <Icon icon={icon} color={tones[tone].text} />
-        </View>
+        !cramped && (
+          <View style={[styles.disc, { backgroundColor: colors[tones[tone].ground] }]}>
+            <Icon icon={icon} color={tones[tone].text} />
+          </View>
+        )
       }
       trailing={
-        <Stack gap="sm" align="flex-end" style={styles.when}>
-          <Text variant="caption" muted>
-            {recency(createdAt)}
-          </Text>
-          {isNew && <View accessible role="img" aria-label={t`Unread`} style={styles.dot} />}
-        </Stack>
+        !cramped && (
+          <Stack gap="sm" align="flex-end" style={styles.when}>
+            {when}
+          </Stack>
+        )
       }
-    />
+    >
+      {cramped && <Row gap="sm">{when}</Row>}
+    </ListRow>
   );
 }
 

@@ -16,7 +16,7 @@ import { useBookingLink } from './booking-link';
 
 export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
-  const { medium } = useBreakpoint();
+  const { medium, cramped } = useBreakpoint();
   const format = useFormat();
   const requireSignIn = useRequireSignIn();
   const linkTo = useBookingLink(stylist.id);
@@ -39,7 +39,13 @@ export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode
         </Stack>
       )}
       <Row grow gap="md" style={medium && { maxWidth: widths.form * 0.75 }}>
-        <Button grow variant="secondary" icon={MessageCircle} label={t`Message`} onPress={write} />
+        <Button
+          grow
+          variant="secondary"
+          icon={cramped ? undefined : MessageCircle}
+          label={t`Message`}
+          onPress={write}
+        />
         <Button grow label={t`Book`} href={linkTo()} disabled={prices.length === 0} />
       </Row>
     </Row>
