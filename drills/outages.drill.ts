@@ -187,31 +187,34 @@ test('one process saw it all through', () => {
   expect(site.output).not.toMatch(/unhandled rejection|"status":500/);
 });
 
-test.runIf(isFull)('processes share photos through SeaweedFS, which goes away too', async () => {
-  const bucket = await startSeaweed();
-  onTestFinished(bucket.remove);
-  const cable = await Cable.to(bucket.env.S3_URL);
-  onTestFinished(() => cable.remove());
-  const shared = await Deployment.start({ env: { ...bucket.env, S3_URL: cable.url } });
-  onTestFinished(() => shared.discard());
-  // The store refuses a signature from another day.
-  await shared.setTime(Date.now());
-  shared.env.DATA_DIR += '-of-another-machine';
-  await shared.launch(1);
+// Only the full run asks the machine for SeaweedFS.
+if (isFull) {
+  test('processes share photos through SeaweedFS, which goes away too', async () => {
+    const bucket = await startSeaweed();
+    onTestFinished(bucket.remove);
+    const cable = await Cable.to(bucket.env.S3_URL);
+    onTestFinished(() => cable.remove());
+    const shared = await Deployment.start({ env: { ...bucket.env, S3_URL: cable.url } });
+    onTestFinished(() => shared.discard());
+    // The store refuses a signature from another day.
+    await shared.setTime(Date.now());
+    shared.env.DATA_DIR += '-of-another-machine';
+    await shared.launch(1);
 
-  const awa = await shared.client();
-  const picture = await jpeg(1600, 1200);
-  const { id } = await awa.uploadPhoto(picture);
-  const bytesFrom = async (index: number) =>
-    (await shared.as(awa, index).getPhoto({ id, size: 'medium' })).arrayBuffer();
-  expect(await bytesFrom(1)).toEqual(await bytesFrom(0));
-  expect(await shared.as(awa, 1).getWebPushKey()).toEqual(await awa.getWebPushKey());
+    const awa = await shared.client();
+    const picture = await jpeg(1600, 1200);
+    const { id } = await awa.uploadPhoto(picture);
+    const bytesFrom = async (index: number) =>
+      (await shared.as(awa, index).getPhoto({ id, size: 'medium' })).arrayBuffer();
+    expect(await bytesFrom(1)).toEqual(await bytesFrom(0));
+    expect(await shared.as(awa, 1).getWebPushKey()).toEqual(await awa.getWebPushKey());
 
-  for (const fault of FAULTS) {
-    cable[fault]();
-    await refusedWith('storage_unavailable', `S3 ${fault}`, awa.uploadPhoto(picture));
-    await awa.getHealth();
-    cable.mend();
-    await awa.uploadPhoto(picture);
-  }
-});
+    for (const fault of FAULTS) {
+      cable[fault]();
+      await refusedWith('storage_unavailable', `S3 ${fault}`, awa.uploadPhoto(picture));
+      await awa.getHealth();
+      cable.mend();
+      await awa.uploadPhoto(picture);
+    }
+  });
+}

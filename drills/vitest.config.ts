@@ -8,6 +8,7 @@ export default defineConfig(({ mode }) => ({
     root: path.dirname(import.meta.dirname),
     include: ['drills/*.drill.ts'],
     globalSetup: 'server/test/global-setup.ts',
+    isolate: false,
     provide: { isFull: mode === 'full', seed: Number(process.env.DRILL_SEED ?? 1) },
     testTimeout: mode === 'full' ? 1_800_000 : 300_000,
     hookTimeout: 300_000,
