@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { PixelRatio, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Photo as StoredPhoto } from '@tresse/contract/photos/schemas';
 import { sizeToFill } from '@tresse/contract/photos/sizes';
 
 import { useHost } from './host';
+import { Image } from './image';
 import { useTheme } from './theme';
 import { PHOTO_RATIO, radius } from './tokens';
 
@@ -28,8 +28,6 @@ interface PhotoProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const TOWARD_THE_TOP = { top: '20%', left: '50%' };
-
 export function Photo({
   photo,
   alt,
@@ -38,13 +36,12 @@ export function Photo({
   ratio = PHOTO_RATIO,
   whole,
   shape = 'photo',
-  priority,
+  priority = false,
   style,
 }: PhotoProps): ReactNode {
   const { colors } = useTheme();
   const { photoSource } = useHost();
   const stored = photo && 'id' in photo ? photo : undefined;
-  const fit = whole ? 'contain' : 'cover';
   return (
     <View
       style={[
@@ -56,18 +53,11 @@ export function Photo({
     >
       {photo && (
         <Image
-          source={stored ? photoSource(stored.id, sizeToFill(width * PixelRatio.get())) : photo}
-          placeholder={stored && { thumbhash: stored.thumbhash }}
-          placeholderContentFit={fit}
-          contentFit={fit}
-          contentPosition={whole ? 'center' : TOWARD_THE_TOP}
-          recyclingKey={stored?.id}
-          priority={priority ? 'high' : 'normal'}
-          loading={priority ? 'eager' : 'lazy'}
-          transition={150}
-          accessible={alt !== ''}
-          accessibilityLabel={alt}
-          style={StyleSheet.absoluteFill}
+          source={
+            'id' in photo ? photoSource(photo.id, sizeToFill(width * PixelRatio.get())) : photo
+          }
+          fit={whole ? 'contain' : 'cover'}
+          {...{ stored, priority, alt }}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ProviderCard } from '@tresse/contract/discovery/schemas';
 import { addDays } from '@tresse/contract/time/dates';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Heart } from '@/features/favourites/heart';
@@ -28,13 +28,14 @@ interface StylistCardProps {
   wishes?: string;
 }
 
-export function StylistCard({
+/** Memoised, or each page that arrives would draw every card on screen again. */
+export const StylistCard = memo(function StylistCard({
   stylist,
   photoWidth,
   beside,
   priority,
   wishes = '',
-}: StylistCardProps): ReactNode {
+}: StylistCardProps) {
   const photo = stylist.cover ?? stylist.photo;
   return (
     <View>
@@ -60,7 +61,7 @@ export function StylistCard({
       </View>
     </View>
   );
-}
+});
 
 function Facts({ stylist }: { stylist: ProviderCard }) {
   const { t } = useLingui();

@@ -10,8 +10,9 @@ import {
 } from '@reduxjs/toolkit';
 import { Me } from '@tresse/contract/accounts/schemas';
 import { TOPICS } from '@tresse/contract/topics';
-import { Image } from 'expo-image';
 import * as v from 'valibot';
+
+import { clearImageCache } from '@/ui/image';
 
 import { api, apiSlice, topicsChanged } from '../api/api';
 import { handOverAnswers, loadAnswers } from '../api/last-answers';
@@ -66,8 +67,7 @@ function sessionEffects() {
         writeOwner(next),
         next === null && keepToken(null),
         previous && forgetAllPictures(),
-        previous && Image.clearDiskCache(),
-        previous && Image.clearMemoryCache(),
+        previous && clearImageCache(),
       ]);
     },
   });
