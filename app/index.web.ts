@@ -1,3 +1,4 @@
+import '@/platform/preloads.web';
 import 'expo-router/entry';
 // Where visitors arrive. Imported here, these routes need no further request.
 import '@/app/_layout';

@@ -16,6 +16,7 @@ async function expectWithinBudget(page: Page, path: string, sign: string) {
       .filter(({ name }) => name.endsWith('.js'))
       .map(({ name, encodedBodySize }) => ({ name, kB: encodedBodySize / 1000 })),
   );
+  expect(sizes.filter(({ name }) => /english|french/.test(name))).toHaveLength(1);
   const total = sizes.reduce((sum, { kB }) => sum + kB, 0);
   console.log(`${sign}: ${total.toFixed(1)} kB of JavaScript`);
   expect(total).toBeGreaterThan(0);

@@ -30,9 +30,13 @@ test('her link shows her name and photo before the app, and gives way to her pro
   const image = await fetch(String(await property('image').getAttribute('content')));
   expect(image.headers.get('content-type')).toBe('image/jpeg');
 
+  const reads: string[] = [];
+  page.on('request', (request) => reads.push(new URL(request.url()).pathname));
   release();
   await expect(preview).toHaveCount(0);
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+  // The app takes the answer that the shell asked for.
+  expect(reads.filter((path) => path.endsWith(`/providers/${handle}`))).toHaveLength(1);
 });
 
 test('an applicant’s link previews nothing', async ({ make, request }) => {

@@ -9,37 +9,54 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FAF9F7" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#161419" media="(prefers-color-scheme: dark)" />
-    <!-- The server fills the two marked parts for a stylist's link. -->
+    <!-- The server fills the marked parts, for the screen that the address opens. -->
     <!-- head -->
     <title>Tresse</title>
     <meta
       name="description"
       content="Tresses, locks, vanilles et soins : réservez votre styliste pour cheveux afro et naturels."
     />
-    <link
-      rel="preload"
-      href="/fonts/young-serif-400.woff2"
-      as="font"
-      type="font/woff2"
-      crossorigin
-    />
-    <link
-      rel="preload"
-      href="/fonts/source-sans-400.woff2"
-      as="font"
-      type="font/woff2"
-      crossorigin
-    />
-    <link
-      rel="preload"
-      href="/fonts/source-sans-600.woff2"
-      as="font"
-      type="font/woff2"
-      crossorigin
-    />
     <!-- /head -->
-    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
+    <style>
+      @font-face {
+        font-family: 'Tresse Serif';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/young-serif-400-a94526f6.woff2);
+      }
+      @font-face {
+        font-family: 'Tresse Sans';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/source-sans-400-2401e633.woff2);
+      }
+      @font-face {
+        font-family: 'Tresse Sans';
+        font-weight: 600;
+        font-display: swap;
+        src: url(/fonts/source-sans-600-cdba81b1.woff2);
+      }
+      /* Scaled to the width of the real face, so that lines break alike before and after it arrives. */
+      @font-face {
+        font-family: 'Tresse Serif Fallback';
+        font-weight: 400;
+        size-adjust: 113%;
+        src: local('Georgia');
+      }
+      @font-face {
+        font-family: 'Tresse Sans Fallback';
+        font-weight: 400;
+        size-adjust: 94%;
+        src: local('Arial'), local('Liberation Sans'), local('Roboto');
+      }
+      @font-face {
+        font-family: 'Tresse Sans Fallback';
+        font-weight: 600;
+        size-adjust: 91%;
+        src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Medium');
+      }
+    </style>
     <style id="expo-reset">
       html,
       body,
@@ -106,6 +123,31 @@
     <div id="splash" aria-hidden="true">Tresse</div>
     <!-- /body -->
     <div id="root"></div>
+    <template id="preloads">
+      <link
+        rel="preload"
+        href="/fonts/young-serif-400-a94526f6.woff2"
+        as="font"
+        type="font/woff2"
+        crossorigin
+      />
+      <link
+        rel="preload"
+        href="/fonts/source-sans-400-2401e633.woff2"
+        as="font"
+        type="font/woff2"
+        crossorigin
+      />
+      <link
+        rel="preload"
+        href="/fonts/source-sans-600-cdba81b1.woff2"
+        as="font"
+        type="font/woff2"
+        crossorigin
+      />
+      <link rel="manifest" href="/manifest.webmanifest" />
+      <!-- preloads --><!-- /preloads -->
+    </template>
     <script>
       addEventListener('DOMContentLoaded', async () => {
         // On a slow network the app would hold up the stylist's photo, so the photo goes first.
@@ -119,14 +161,28 @@
           });
           await Promise.race([painted, new Promise((resolve) => setTimeout(resolve, 2000))]);
         }
-        for (const { href } of document.querySelectorAll('link[data-chunk=first]')) {
+        const chunks = `link[data-chunk=first], link[data-chunk=${likelyCatalogue()}]`;
+        for (const { href } of document.querySelectorAll(chunks)) {
           const script = Object.assign(document.createElement('script'), {
             src: href,
             async: false,
           });
           document.body.append(script);
         }
+        // The first use of Intl loads its tables, which is slow. Until the app arrives there is time.
+        new Intl.DateTimeFormat().format();
       });
+
+      // Only a guess: the app chooses the language, and fetches the other catalogue if it must.
+      function likelyCatalogue() {
+        let language = navigator.language;
+        try {
+          language = localStorage.getItem('tresse.language') ?? language;
+        } catch {
+          // The browser keeps nothing for this site.
+        }
+        return language.startsWith('fr') ? 'french' : 'english';
+      }
     </script>
   </body>
 </html>

@@ -30,6 +30,6 @@ buildSync({
   minify: true,
   define: {
     VERSION: JSON.stringify(version.digest('hex').slice(0, 16)),
-    FILES: JSON.stringify(['/', ...files]),
+    FILES: JSON.stringify(['/index.html', ...files]),
   },
 });

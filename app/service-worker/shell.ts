@@ -14,14 +14,16 @@ async function dropOldVersions() {
 }
 
 /** The network comes first, so that a deploy shows at the next visit. */
-async function page(request: Request): Promise<Response> {
-  const fresh = fetch(request);
+async function page({ request, preloadResponse }: FetchEvent): Promise<Response> {
+  const fresh = Promise.resolve(preloadResponse as Promise<Response | undefined>).then(
+    (preloaded) => preloaded ?? fetch(request),
+  );
   const answer = await Promise.race([
     fresh.catch(() => undefined),
     new Promise<undefined>((resolve) => setTimeout(resolve, PATIENCE)),
   ]);
   if (answer && answer.status < 500) return answer;
-  return (await caches.match('/', { cacheName: CACHE, ignoreVary: true })) ?? fresh;
+  return (await caches.match('/index.html', { cacheName: CACHE, ignoreVary: true })) ?? fresh;
 }
 
 async function file(request: Request): Promise<Response> {
@@ -38,6 +40,10 @@ self.addEventListener('install', (event) => {
 
 self.addEventListener('activate', (event) => {
   event.waitUntil(dropOldVersions().then(() => self.clients.claim()));
+  // The browser then asks for a page while it wakes this worker, instead of afterwards.
+  if ('navigationPreload' in self.registration) {
+    event.waitUntil(self.registration.navigationPreload.enable());
+  }
 });
 
 self.addEventListener('fetch', (event) => {
@@ -46,7 +52,7 @@ self.addEventListener('fetch', (event) => {
   // Nothing personal passes through here: the app keeps the API's answers itself, by person.
   if (request.method !== 'GET' || origin !== location.origin || pathname.startsWith('/api/'))
     return;
-  event.respondWith(request.mode === 'navigate' ? page(request) : file(request));
+  event.respondWith(request.mode === 'navigate' ? page(event) : file(request));
 });
 
 export {};

@@ -1,6 +1,7 @@
 import { EXPO_OFFLINE, runQuietly } from '../run.js';
 import { bundleServer } from './bundle-server.js';
 import { compressFolder } from './compress.js';
+import { compileEarly } from './compile-early.js';
 import { holdScripts } from './hold-scripts.js';
 
 /**
@@ -33,7 +34,7 @@ export const STEPS = [
   {
     name: 'web',
     title: 'Exporting the web app (a minute or two the first time)',
-    inputs: ['app', 'contract/src', 'scripts/build/hold-scripts.js', 'package-lock.json'],
+    inputs: ['app', 'contract/src', 'scripts/build', 'package-lock.json'],
     settings: Object.entries(process.env)
       .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
       .sort(),
@@ -41,7 +42,8 @@ export const STEPS = [
     async run(output) {
       const options = { cwd: 'app', env: EXPO_OFFLINE };
       await runQuietly(`expo export --platform web --output-dir ../${output}`, options);
-      await holdScripts(`${output}/index.html`);
+      await holdScripts(output);
+      await compileEarly(output);
       await runQuietly(`tsx service-worker/build.ts ../${output}`, options);
     },
   },

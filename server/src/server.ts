@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { identify, liveSessions } from './features/auth/sessions';
 import { loadGazetteer } from './features/places/load-gazetteer';
-import { previewOfLink } from './features/providers/link-preview';
+import { firstScreenOf } from './features/discovery/first-screen';
 import { jobs } from './jobs';
 import type { Settings } from './platform/config';
 import { openDatabase, type Database } from './platform/db/database';
@@ -79,7 +79,9 @@ export async function startServer(
     serveAppLinks(app, settings);
     await app.register(async (pages) => {
       await protectPages(pages, config);
-      await pages.register(webApp, { previewOf: (path) => previewOfLink(services, path) });
+      await pages.register(webApp, {
+        firstScreenOf: (visit) => firstScreenOf(scopeNow(services), visit),
+      });
     });
     await app.ready();
 

@@ -9,10 +9,12 @@ export const LONGEST_EDGE = 2048;
 /** The smaller sizes go by their short edge, since they are shown cropped to fill a frame. */
 export const SHORT_EDGES = { small: 320, card: 440, medium: 800 } as const;
 
+/** A size may be drawn a quarter wider: that is not visible at arm's length, and often saves a size. */
+export const STRETCH = 1.25;
+
 /** The smallest size that fills a frame this many device pixels wide. */
 export function sizeToFill(pixels: number): PhotoSize {
-  // A quarter more is not visible at arm's length, and saves a whole size on most phones.
-  const needed = pixels / 1.25;
+  const needed = pixels / STRETCH;
   if (needed <= SHORT_EDGES.small) return 'small';
   if (needed <= SHORT_EDGES.card) return 'card';
   return needed <= SHORT_EDGES.medium ? 'medium' : 'large';

@@ -4,15 +4,8 @@ import type { Services } from '../../platform/scope';
 import type { LinkPreview } from '../../platform/web/link-preview';
 import { readProfile } from './public-profile';
 
-const PROFILE_PATH = /^\/stylists\/([\w.-]+)\/?(?:\?|$)/;
-
 /** Read as a stranger, whoever asks: messaging apps keep what they are shown. */
-export async function previewOfLink(
-  { db, config }: Services,
-  path: string,
-): Promise<LinkPreview | null> {
-  const id = PROFILE_PATH.exec(path)?.[1];
-  if (!id) return null;
+export async function previewOfLink({ db, config }: Services, id: string): Promise<LinkPreview> {
   const { handle, displayName, town, bio, services, portfolio } = await readProfile(
     { db, caller: null },
     { id: id.toLowerCase() },

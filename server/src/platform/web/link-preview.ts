@@ -1,5 +1,7 @@
 import escape from 'escape-html';
 
+import { fillSlot } from './slots';
+
 /** What a page says of itself before the app has loaded, to people and to messaging apps. */
 export interface LinkPreview {
   url: string;
@@ -32,8 +34,5 @@ export function withPreview(shell: string, preview: LinkPreview): string {
   const picture = photo ? `<img src="${escape(photo.shown)}" alt="" fetchpriority="high" />` : '';
   const body = `<div id="preview">${picture}<h1>${escape(heading)}</h1></div>`;
 
-  // Functions, because a replacement string would read `$&` in someone's name as a pattern.
-  return shell.replace(slot('head'), () => head).replace(slot('body'), () => body);
+  return fillSlot(fillSlot(shell, 'head', head), 'body', body);
 }
-
-const slot = (name: string): RegExp => new RegExp(`<!-- ${name} -->[^]*<!-- /${name} -->`);

@@ -16,7 +16,7 @@ await writeFile(path.join(root, 'robots.txt'), 'Allow: /');
 await writeFile(path.join(root, '.web-inputs'), 'stamp');
 await writeFile(path.join(root, SCRIPT), 'start()');
 await writeFile(path.join(root, `${SCRIPT}.br`), brotliCompressSync('start()'));
-const app = fastify().register(webApp, { root, previewOf: () => Promise.resolve(null) });
+const app = fastify().register(webApp, { root, firstScreenOf: () => Promise.resolve(null) });
 
 afterAll(() => rm(root, { recursive: true }));
 

@@ -4,26 +4,27 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+import { hasSessionCookie } from '../http/credentials';
 import { shipped } from '../shipped';
-import { withPreview, type LinkPreview } from './link-preview';
+import { withFirstScreen, type FirstScreen, type Visit } from './first-screen';
 
 const SHELL = 'index.html';
 
-/** Expo names the files in these folders after their content. */
-const FINGERPRINTED = /^\/(_expo\/static|assets)\//;
+/** The files in these folders are named after their content. */
+const FINGERPRINTED = /^\/(_expo\/static|assets|fonts)\//;
 
 /** A miss here must not get the shell: a browser would take it for data, or run it as a script. */
-const NOT_A_SCREEN = /^\/(api|_expo|assets)([/?]|$)/;
+const NOT_A_SCREEN = /^\/(api|_expo|assets|fonts)([/?]|$)/;
 
 interface Options {
   root?: string;
-  previewOf: (path: string) => Promise<LinkPreview | null>;
+  firstScreenOf: (visit: Visit) => Promise<FirstScreen | null>;
 }
 
 /** Serves the exported web app: each file under its own name, and the shell for every screen. */
 export async function webApp(
   app: FastifyInstance,
-  { root = shipped.web, previewOf }: Options,
+  { root = shipped.web, firstScreenOf }: Options,
 ): Promise<void> {
   await app.register(fastifyStatic, {
     root,
@@ -41,11 +42,12 @@ export async function webApp(
   app.get('/*', async (request, reply) => {
     if (NOT_A_SCREEN.test(request.url)) return reply.callNotFound();
     const shell = await readFile(path.join(root, SHELL), 'utf8');
+    const visit = { path: request.url, signedIn: hasSessionCookie(request) };
     // The app itself says that a profile is gone, or shows its saved copy during an outage.
-    const preview = await previewOf(request.url).catch(() => null);
+    const screen = await firstScreenOf(visit).catch(() => null);
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')
-      .send(preview ? withPreview(shell, preview) : shell);
+      .send(screen ? withFirstScreen(shell, screen) : shell);
   });
 }
