@@ -17,3 +17,5 @@ export interface Entry {
   /** The names and codes of what it lies in, besides its country. */
   areas: string[];
 }
+
+export type Point = Pick<Entry, 'lat' | 'lng' | 'timezone'>;

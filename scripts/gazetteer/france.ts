@@ -1,20 +1,18 @@
 import { FRENCH_OVERSEAS, isInFrance } from '../../server/src/features/places/countries';
 import { keyOf } from '../../server/src/features/places/keys';
-import type { Entry } from './entry';
+import { lenderOf } from './borrowed-points';
+import type { Entry, Point } from './entry';
 import {
   communes,
   departments,
   frenchRegions,
   groupBy,
-  intercommunalities,
   landmarks,
   readableNames,
   towns,
   type Commune,
   type Town,
 } from './sources';
-
-type Point = Pick<Entry, 'lat' | 'lng' | 'timezone'>;
 
 const ROMAN_NUMERALS =
   'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI XVII XVIII XIX XX'.split(' ');
@@ -58,36 +56,6 @@ export function frenchEntries(): Entry[] {
       .filter((town) => !town.admin4Code && !listed.has(`${town.countryCode}/${keyOf(town.name)}`))
       .map((town) => ({ ...bareEntry(town), countryCode: town.countryCode, areas: ['France'] })),
   ];
-}
-
-/** A village takes the point of its postcode's main town, else the middle of its smallest area. */
-function lenderOf(ownPoints: Map<Commune, Point | undefined>) {
-  const placed = [...ownPoints].flatMap(([commune, point]) => (point ? { commune, point } : []));
-  const byPostcode = groupBy(placed, ({ commune }) => commune.codesPostaux ?? []);
-  const byArea = groupBy(placed, ({ commune }) => areasOf(commune));
-
-  return (village: Commune): Point | undefined => {
-    const [mainTown] = (village.codesPostaux ?? []).flatMap((code) => byPostcode.get(code) ?? []);
-    if (mainTown) return mainTown.point;
-    const neighbours =
-      areasOf(village)
-        .map((area) => byArea.get(area))
-        .find(Boolean) ?? [];
-    return middleOf(neighbours.map(({ point }) => point));
-  };
-}
-
-/** The smallest first. Polynesia has no arrondissements, and its islands lie too far apart to lend. */
-function areasOf({ code, arrondissement }: Commune): string[] {
-  if (!arrondissement) return [];
-  const group = intercommunalities.get(code);
-  return group ? [`${group} in ${arrondissement}`, group, arrondissement] : [arrondissement];
-}
-
-function middleOf(points: Point[]): Point | undefined {
-  const mean = (axis: 'lat' | 'lng') =>
-    Number((points.reduce((sum, point) => sum + point[axis], 0) / points.length).toFixed(5));
-  return points[0] && { lat: mean('lat'), lng: mean('lng'), timezone: points[0].timezone };
 }
 
 const townsOf = ({ code, anciensCodes = [] }: Commune): Town[] =>
