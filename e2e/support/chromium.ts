@@ -22,6 +22,8 @@ export function chromiumOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       '--disable-quic',
+      // Hinting spaces letters unevenly, which phones do not.
+      '--font-render-hinting=none',
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
