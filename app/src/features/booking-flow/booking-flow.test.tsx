@@ -7,6 +7,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Slots } from '@tresse/contract/availability/schemas';
 import { router } from 'expo-router';
 
+import { writePersonal } from '@/platform/store/personal-storage';
+
 import { BookingFlowScreen } from './booking-flow';
 import { keptBookingDraft } from './draft';
 
@@ -97,6 +99,25 @@ test('an earlier address and first name are one press away', async () => {
   await press('Send the request');
   expect(server.received('requestBooking')).toMatchObject([
     { addressText: earlier.addressText, forName: 'Maya' },
+  ]);
+});
+
+test('photos that were swept from a draft do not keep it from being sent', async () => {
+  const { server, restart } = await open(LAST_STEP, { requestBooking: refusal('not_found') });
+  const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
+  const draft = { note: '4C hair', forName: '', addressText: '', pin: null, photos: [photo] };
+  await writePersonal(keptBookingDraft.name, aClient().id, {
+    providerId: profile.id,
+    savedAt: Date.now(),
+    draft,
+  });
+  await restart();
+  await press('Send the request');
+  expect(await screen.findByText(/Your photos have expired/)).toBeVisible();
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([
+    { photoIds: [photo.id] },
+    { photoIds: [], note: '4C hair' },
   ]);
 });
 

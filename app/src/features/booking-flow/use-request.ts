@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { BookingRequest, MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
 import { kmBeyondReach } from '@tresse/contract/places/reach';
 import type { Place } from '@tresse/contract/places/schemas';
@@ -15,6 +16,7 @@ import { type Form, useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
 import { newId } from '@/platform/ids';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
+import { useToast } from '@/ui/toast';
 
 import { type Draft, draftSent, editDraft, selectDraft } from './draft';
 import type { Chosen } from './use-choices';
@@ -57,6 +59,8 @@ export interface Request {
 /** The last step's form. All of it is saved as it is typed, so no way out of the step loses any. */
 export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: RequestProps): Request {
   const { stylist, chosen } = choices;
+  const { t } = useLingui();
+  const toast = useToast();
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const leaveFlow = useLeaveFlow();
@@ -93,6 +97,14 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
       } catch (error) {
         const code = errorCodeOf(error) ?? '';
         if (code.startsWith('slot_')) return onTimeLost(describeError(error));
+        // The server sweeps an upload that waited a day, which a draft can outlast.
+        if (code === 'not_found' && draft.photos.length > 0) {
+          edit({ photos: [] });
+          return toast(
+            t`Your photos have expired. Add them again, then send the request.`,
+            'danger',
+          );
+        }
         // The new total must be on screen before she is asked again.
         if (MENU_HAS_CHANGED.includes(code)) await reloadMenu();
         throw error;
