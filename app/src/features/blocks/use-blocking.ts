@@ -17,6 +17,8 @@ export function useBlocking(id: string, name: string): Blocking {
   const toast = useToast();
   const [blockUser] = api.blockUser.useMutation();
   const [unblockUser] = api.unblockUser.useMutation();
+  const tell = (error: unknown, done: string) =>
+    error ? toast(describeError(error), 'danger') : toast(done);
   return {
     async block() {
       const agreed = await confirm({
@@ -28,11 +30,11 @@ export function useBlocking(id: string, name: string): Blocking {
       });
       if (!agreed) return;
       const { error } = await blockUser({ id });
-      toast(error ? describeError(error) : t`You have blocked ${name}.`);
+      tell(error, t`You have blocked ${name}.`);
     },
     async unblock() {
       const { error } = await unblockUser({ id });
-      toast(error ? describeError(error) : t`You have unblocked ${name}.`);
+      tell(error, t`You have unblocked ${name}.`);
     },
   };
 }

@@ -82,8 +82,9 @@ export function DayStrip({ days, value, onChange }: DayStripProps): ReactNode {
           offset.current = nativeEvent.contentOffset.x;
         }}
         onLayout={onLayout}
-        style={{ flexGrow: 0, marginHorizontal: -bleed }}
-        contentContainerStyle={{ paddingHorizontal: bleed }}
+        // The focus ring is drawn outside a tile, and the strip would clip it.
+        style={{ flexGrow: 0, marginHorizontal: -bleed, marginVertical: -space.xs }}
+        contentContainerStyle={{ paddingHorizontal: bleed, paddingVertical: space.xs }}
       >
         <Row role="radiogroup" aria-label={t`Day`} gap="sm" align="stretch">
           {days.map((day) => (

@@ -34,10 +34,15 @@ export function AppointmentsScreen(): ReactNode {
   const query = api.listBookings.useInfiniteQuery({ view });
   const isPast = view === 'past';
   const isEmpty = query.currentData?.pages[0]?.items.length === 0;
-  const { wide } = useBreakpoint();
+  const { wide, cramped } = useBreakpoint();
   const waits = !isPast && !wide && <Waits />;
   return (
-    <Screen title={t`My appointments`} actions={<InboxBell />} width="wide" scroll={false}>
+    <Screen
+      title={cramped ? t`Appointments` : t`My appointments`}
+      actions={<InboxBell />}
+      width="wide"
+      scroll={false}
+    >
       <Row grow align="stretch">
         <List
           // One view's rows must not stand in for the other's while it loads.

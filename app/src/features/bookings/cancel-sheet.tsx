@@ -39,7 +39,7 @@ export function CancelSheet({
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await cancel({ id: booking.id, reason: reason || undefined }).unwrap();
-      if (readerId) toast(t`${name} has been told.`);
+      if (readerId) toast(t`Cancelled. ${name} has been told.`);
       onClose();
     },
   });

@@ -66,13 +66,15 @@ export function DiscoverScreen(): ReactNode {
   const empty = <NoStylists onClear={filtered ? () => change(NO_FILTERS) : undefined} />;
 
   const toggle = (
-    <Button
-      variant="floating"
-      icon={mapped ? LayoutGrid : MapIcon}
-      label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
-      onPress={() => change({ view: mapped ? undefined : 'map' })}
-      style={styles.toggle}
-    />
+    <InBar>
+      <Button
+        variant="floating"
+        icon={mapped ? LayoutGrid : MapIcon}
+        label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
+        onPress={() => change({ view: mapped ? undefined : 'map' })}
+        style={styles.toggle}
+      />
+    </InBar>
   );
   const filterChips = (
     <FilterChips
