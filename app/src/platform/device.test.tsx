@@ -11,6 +11,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import NativeMap from 'react-native-maps';
 
+import { keepServerAddress, loadServerAddress } from './api/server-address';
 import { linkToOpen } from './incoming-links';
 import { askForPosition, positionIfAllowed } from './location';
 import { MapView } from './map/map-view';
@@ -98,14 +99,24 @@ test('a socket stopped while it connects is closed when it opens', () => {
   expect(state).toBe('closed');
 });
 
-test('the link that launched Android is opened though the router gave up on it, and only once', () => {
+test('the link that launched Android is opened though the router gave up on it, and only once', async () => {
   const link = 'https://tresse.example/stylists/fatou';
   const linking = jest.requireMock<typeof ExpoLinking>('expo-linking');
   const held = jest.spyOn(linking, 'getLinkingURL').mockReturnValue(link);
   jest.spyOn(linking, 'clearInitialURL').mockImplementation(() => held.mockReturnValue(null));
   const launch = () => linkToOpen({ path: 'tresse:///', initial: true });
-  expect(launch()).toBe(Platform.OS === 'android' ? link : 'tresse:///');
-  expect(launch()).toBe('tresse:///');
+  expect(await launch()).toBe(Platform.OS === 'android' ? link : 'tresse:///');
+  expect(await launch()).toBe('tresse:///');
+});
+
+test('a sign-in link keeps its token only while the app uses the server that mailed it', async () => {
+  const open = () => linkToOpen({ path: 'https://tresse.example/in#token=1', initial: false });
+  await keepServerAddress('https://tresse.example');
+  expect(await open()).toBe('https://tresse.example/in#token=1');
+  await keepServerAddress('https://tresse.exam');
+  expect(await open()).toBe('https://tresse.example/in');
+  await AsyncStorage.clear();
+  await loadServerAddress();
 });
 
 test('the map tells its zoom before it is touched, and moves to its frame once it can', async () => {
