@@ -32,6 +32,9 @@ test('a stylist applies, fills her menu from templates, is turned down and appli
   await page.getByRole('checkbox', { name: /^Knotless braids/ }).click();
   await page.getByRole('checkbox', { name: /^Cornrows/ }).click();
   await field(page, 'Price: Cornrows').fill('37,50');
+  await page.evaluate(() => history.back());
+  await press(page, 'Keep editing');
+  await expect(page).toHaveURL('/studio/services/templates');
   await expectAccessible(page);
   await press(page, 'Add 2 services');
   await expect(page.getByRole('link', { name: /Knotless braids.*14\soptions.*€40/ })).toBeVisible();

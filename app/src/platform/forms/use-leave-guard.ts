@@ -4,6 +4,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { useConfirm } from '@/ui/confirm';
 
+import { useHistoryGuard } from './use-history-guard';
 import { useUnloadWarning } from './use-unload-warning';
 
 /** Makes another way out, such as closing a Sheet, ask the same question first. */
@@ -27,6 +28,7 @@ export function useLeaveGuard(unsaved: boolean): Guarded {
   }
 
   useUnloadWarning(unsaved);
+  useHistoryGuard(unsaved, (leave) => void ask(leave));
   usePreventRemove(unsaved, ({ data }) => void ask(() => navigation.dispatch(data.action)));
   return (leave) => (unsaved ? () => void ask(leave) : leave);
 }
