@@ -103,7 +103,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
   const place = zoneName(saved.timezone);
   return (
     <Screen {...frame} footer={<SaveBar form={form} label={t`Save`} />}>
-      <Stack gap="sm">
+      <Stack gap="md">
         <Text muted>
           {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to keep a break.`}
         </Text>

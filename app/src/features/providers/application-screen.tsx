@@ -51,7 +51,8 @@ export function ApplicationScreen(): ReactNode {
   );
 }
 
-function Status({ provider: { status, curatorNote, appliedAt } }: { provider: OwnProvider }) {
+function Status({ provider }: { provider: OwnProvider }) {
+  const { status, curatorNote, appliedAt, checklist } = provider;
   const { t } = useLingui();
   const day = useFormat().day(appliedAt);
   const [applyAgain, { isLoading, error }] = api.applyAgain.useMutation();
@@ -73,7 +74,10 @@ function Status({ provider: { status, curatorNote, appliedAt } }: { provider: Ow
         tone: 'positive',
         badge: t`Approved`,
         heading: t`Welcome to Tresse`,
-        message: t`Clients can now find you and book.`,
+        message:
+          checklist.services && checklist.hours
+            ? t`Clients can now find you and book.`
+            : t`Add your services and hours, and clients can book you.`,
       },
     } as const
   )[status];
