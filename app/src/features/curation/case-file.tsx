@@ -7,6 +7,7 @@ import { History } from '@/features/bookings/history';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
 import { Ruled } from '@/ui/divider';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
@@ -27,12 +28,13 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
   const query = api.getCase.useQuery({ id: opened.id });
   return (
     <Dossier query={query} decision={(found) => <Verdict found={found} opened={opened} />}>
-      {({ subject, reported, evidence, statements }) => (
+      {({ subject, reason: firstReason, reported, evidence, statements }) => (
         <>
           <Stack gap="sm">
             <Text variant="title" level={2}>
               {t(SUBJECT_NAMES[subject])}
             </Text>
+            {firstReason && <Badge tone="caution" label={t(REASON_NAMES[firstReason])} />}
             <PersonRow
               person={reported}
               subtitle={subject === 'no_show' ? t`Marked the no-show` : t`The reported account`}

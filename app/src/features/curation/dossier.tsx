@@ -25,7 +25,12 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
   const bar = query.currentData && decision(query.currentData);
   return (
     <Stack grow>
-      <ScrollView ref={focusOnOpen} tabIndex={0} contentContainerStyle={[styles.content, sides]}>
+      <ScrollView
+        ref={focusOnOpen}
+        tabIndex={0}
+        style={styles.pane}
+        contentContainerStyle={[styles.content, sides]}
+      >
         <QueryView
           query={query}
           loading={<SkeletonRows />}
@@ -42,6 +47,7 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  pane: { outlineOffset: -2 },
   content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
   bar: {
     paddingVertical: space.md,

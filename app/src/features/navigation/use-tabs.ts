@@ -12,7 +12,6 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 
 import { useMe } from '@/platform/session/session';
@@ -75,7 +74,7 @@ const FOR_CURATORS = [
   tab('/curation/accounts', msg`Accounts`, Users),
   tab('/curation/log', msg`Log`, ScrollText),
   // Beside “Accounts”, its usual name would be mistaken for it.
-  { ...ACCOUNT, name: msg`Settings`, icon: Settings },
+  { ...ACCOUNT, name: msg`My account` },
 ];
 
 function tabsOf(me: Me | undefined) {
