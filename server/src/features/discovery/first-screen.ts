@@ -7,8 +7,8 @@ import { searchProviders } from './search';
 
 const PROFILE_PATH = /^\/stylists\/([\w.-]+)\/?(?:\?|$)/;
 
-/** The first line of cards on a phone. */
-const FIRST_CARDS = 2;
+/** What shows without scrolling: two lines of cards on a phone, and one on a desk. */
+const FIRST_CARDS = 4;
 const CARD_WIDTH = '(min-width: 720px) 260px, calc(50vw - 16px)';
 
 /** For the two addresses at which people arrive: a stylist's link, and Discover. */
