@@ -72,7 +72,7 @@ function Bill({ booking }: { booking: Booking }) {
   const price = (cents: number) => format.price(cents, booking.currency);
   const extras = [
     ...addOns,
-    ...(homeVisitFeeCents > 0 ? [{ name: t`Home visit fee`, priceCents: homeVisitFeeCents }] : []),
+    ...(homeVisitFeeCents > 0 ? [{ name: t`Travel fee`, priceCents: homeVisitFeeCents }] : []),
   ];
   const baseCents = extras.reduce((rest, extra) => rest - extra.priceCents, priceCents);
   // A stylist who enters a visit may set any total, which its parts then do not add up to.
