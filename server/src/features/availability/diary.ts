@@ -14,7 +14,6 @@ interface WallRange {
 
 /** The span that a booking holds, and when the visit itself starts. */
 export interface HeldSpan extends Span {
-  id: string;
   start: number;
 }
 
@@ -57,8 +56,8 @@ export function heldSpan(
   };
 }
 
-/** For moving a booking, which must not stand in its own way. */
-export const withoutBooking = (diary: Diary, bookingId: string): Diary => ({
+/** For moving a booking, which must not stand in its own way. No other has the same start. */
+export const withoutBooking = (diary: Diary, { startAt }: { startAt: Date }): Diary => ({
   ...diary,
-  bookings: diary.bookings.filter(({ id }) => id !== bookingId),
+  bookings: diary.bookings.filter(({ start }) => start !== +startAt),
 });

@@ -60,7 +60,7 @@ describe('on a Monday from 09:00 to 17:00', () => {
     ...emptyDiary,
     ...rules,
     hours: [{ weekday: 1, startMin: 540, endMin: 1020 }],
-    bookings: [{ id: 'noon', start: +at('12:00'), from: +blockedFrom, until: +blockedUntil }],
+    bookings: [{ start: +at('12:00'), from: +blockedFrom, until: +blockedUntil }],
   };
 
   test('a home visit holds its journeys and the pause', () => {
@@ -84,7 +84,9 @@ describe('on a Monday from 09:00 to 17:00', () => {
     const capped = { ...diary, dailyCap: 1 };
 
     expect(judgeStart(capped, atHome, at('15:00'), now)).toBe('taken');
-    expect(judgeStart(withoutBooking(capped, 'noon'), atHome, at('12:30'), now)).toBe('free');
+    expect(
+      judgeStart(withoutBooking(capped, { startAt: at('12:00') }), atHome, at('12:30'), now),
+    ).toBe('free');
   });
 });
 
@@ -207,7 +209,6 @@ describe('beside a reference that tries every quarter hour', () => {
       ),
       bookings: fc.array(
         fc.tuple(onGrid, quarters(0, 4), quarters(1, 24)).map(([start, before, after]) => ({
-          id: String(start),
           start,
           from: start - before * MINUTE,
           until: start + after * MINUTE,

@@ -49,7 +49,7 @@ type PackedDiary = [
   ],
   extraHours: [day: number, startMin: number, endMin: number][],
   timeOff: [from: number, until: number][],
-  bookings: [id: string, start: string, from: string, until: string][],
+  bookings: [start: number, from: number, until: number][],
 ];
 
 /** Selects a provider's diary, as text for `parseDiary`. `routine` is for a copy that is at hand. */
@@ -61,7 +61,9 @@ export function diaryColumn(
   const from = unseen(param('from'), 'timestamptz');
   const until = unseen(param('until'), 'timestamptz');
 
-  return sql`'[' || ${routine} || ',' || substr(json_build_array(
+  // An array's own text is JSON but for its brackets, and far quicker to write than `to_json`.
+  return sql`replace(replace(concat_ws(',',
+    '[' || ${routine},
     array(
       select array[date - date '1970-01-01', start_minute, end_minute]
       from extra_hours
@@ -71,12 +73,12 @@ export function diaryColumn(
       from unavailability
       where provider_id = ${providerId} and end_at > ${from} and start_at < ${until}),
     array(
-      select array[id, ${ms('start_at')}, ${ms('blocked_from')}, ${ms('blocked_until')}]::text[]
+      select array[${ms('start_at')}, ${ms('blocked_from')}, ${ms('blocked_until')}]
       from bookings
       where provider_id = ${providerId} and start_at between ${from} and ${until}
         and (status in ('confirmed', 'completed', 'no_show')
           or status = 'requested' and deadline_at > ${param('now')}))
-  )::text, 2)`;
+  ), '{', '['), '}', ']') || ']'`;
 }
 
 export function parseDiary(json: string): Diary {
@@ -92,12 +94,7 @@ export function parseDiary(json: string): Diary {
     hours: hours.map(([weekday, startMin, endMin]) => ({ weekday, startMin, endMin })),
     extraHours: extraHours.map(([day, startMin, endMin]) => ({ day, startMin, endMin })),
     timeOff: timeOff.map(([from, until]) => ({ from, until })),
-    bookings: bookings.map(([id, start, from, until]) => ({
-      id,
-      start: +start,
-      from: +from,
-      until: +until,
-    })),
+    bookings: bookings.map(([start, from, until]) => ({ start, from, until })),
   };
 }
 

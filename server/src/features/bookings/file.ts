@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { prepared, type Param } from '../../platform/db/prepared';
-import type { Scope } from '../../platform/scope';
+import type { Db, Scope } from '../../platform/scope';
 import { named, namesAgree } from '../accounts/names';
 
 interface Pair {
@@ -20,14 +20,19 @@ export async function fileBookings({ db }: Scope, which: Which, entryId: string)
     .execute();
 }
 
-const selectUnlinked = prepared((db, param: Param<{ providerId: string; email: string }>) =>
+export interface UnlinkedEntry {
+  id: string;
+  name: string;
+}
+
+/** The entries that a provider has typed or imported with this address. */
+export const unlinkedEntries = (db: Db, param: Param<{ providerId: string; email: string }>) =>
   db
     .selectFrom('bookEntries')
     .select(['id', 'name'])
     .where('providerId', '=', param('providerId'))
     .where('email', '=', param('email'))
-    .where('userId', 'is', null),
-);
+    .where('userId', 'is', null);
 
 const insertEntry = prepared(
   (db, param: Param<Pair & ReturnType<typeof named> & { id: string; now: Date }>) =>
@@ -49,10 +54,9 @@ const insertEntry = prepared(
 export async function fileClient(
   { db, now }: Scope,
   pair: Pair,
-  { name, email }: { name: string; email: string },
+  { name, unlinked }: { name: string; unlinked: UnlinkedEntry[] },
 ): Promise<string> {
   // A family can share an address, so the name must agree too.
-  const unlinked = await selectUnlinked(db, { ...pair, email });
   const hers = unlinked.find((entry) => namesAgree(entry.name, name));
   if (hers) {
     await db

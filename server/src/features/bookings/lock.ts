@@ -2,7 +2,7 @@ import { lapseOf } from '@tresse/contract/bookings/lifecycle';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
-import type { Call, Scope } from '../../platform/scope';
+import type { Call, Db, Scope } from '../../platform/scope';
 import { lockProvider, type ProviderRow } from '../providers/lock';
 import { applyStep } from './step';
 import { belongsTo, storedBookings, type StoredBooking } from './stored';
@@ -13,12 +13,23 @@ const selectOverdue = prepared((db, param: Param<{ providerId: string; now: Date
     .where('deadlineAt', '<=', param('now')),
 );
 
-const selectLockedAccount = prepared((db, param: Param<{ userId: string }>) =>
+const lockedAccount = (db: Db, param: Param<{ userId: string }>) =>
   db
     .selectFrom('users')
     .select(['displayName', 'suspendedAt', 'deletedAt'])
     .where('id', '=', param('userId'))
-    .forNoKeyUpdate(),
+    .forNoKeyUpdate();
+
+const selectLockedAccount = prepared(lockedAccount);
+
+/** The provider's row is locked as it leaves the join, and so after the account. */
+const selectLockedParties = prepared((db, param: Param<{ userId: string; serviceId: string }>) =>
+  db
+    .selectFrom([lockedAccount(db, param).as('account'), 'providers'])
+    .innerJoin('services', 'services.providerId', 'providers.userId')
+    .selectAll(['account', 'providers'])
+    .where('services.id', '=', param('serviceId'))
+    .forNoKeyUpdate('providers'),
 );
 
 /**
@@ -27,12 +38,28 @@ const selectLockedAccount = prepared((db, param: Param<{ userId: string }>) =>
  */
 export async function lockDiary(scope: Scope, providerId: string): Promise<ProviderRow> {
   const provider = await lockProvider(scope, providerId);
+  await applyOverdue(scope, providerId);
+  return provider;
+}
+
+/** Takes the steps that passed deadlines call for. The provider's row must be locked. */
+export async function applyOverdue(scope: Scope, providerId: string): Promise<void> {
   const overdue = await selectOverdue(scope.db, { providerId, now: scope.now });
   for (const booking of overdue) {
     const lapse = lapseOf(booking, scope.now);
     if (lapse) await applyStep(scope, booking, 'system', lapse.step, { at: lapse.at });
   }
-  return provider;
+}
+
+/**
+ * The caller's account, then the provider of a service, in one round trip. Unlike `lockDiary`, it
+ * leaves `applyOverdue` to the caller.
+ */
+export async function lockParties({ caller, db }: Call, serviceId: string) {
+  const [parties] = await selectLockedParties(db, { userId: caller.id, serviceId });
+  if (!parties) throw notFound();
+  const { displayName, suspendedAt, deletedAt } = parties;
+  return { account: { displayName, suspendedAt, deletedAt }, provider: parties as ProviderRow };
 }
 
 /** One of the caller's own bookings, as it stands once its diary is locked. */

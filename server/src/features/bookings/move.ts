@@ -52,7 +52,7 @@ export function acceptMove(call: Call, move: Move): Promise<ShownBooking> {
 export async function listMoveSlots(call: Call, { id }: { id: string }): Promise<Slots> {
   const booking = await findBooking(call, id);
   if (!booking.actions.includes('move')) throw new Refusal('not_possible');
-  const diary = withoutBooking(await loadDiary(call, booking.providerId), id);
+  const diary = withoutBooking(await loadDiary(call, booking.providerId), booking);
   return slotsOf(diary, booking, { now: call.now });
 }
 
@@ -62,7 +62,7 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
   const visit: Visit = { durationMin: length / MINUTE, place: booking.place };
   if (chosenBy === 'client') {
     const diary = await loadDiary(call, booking.providerId, { from: startAt, until: startAt });
-    requireFreeStart(withoutBooking(diary, booking.id), visit, startAt, call.now);
+    requireFreeStart(withoutBooking(diary, booking), visit, startAt, call.now);
   }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= call.now) throw new Refusal('slot_unavailable');

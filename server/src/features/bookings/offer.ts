@@ -6,7 +6,8 @@ import type { DB } from '../../platform/db/schema.generated';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 
-export type ServiceRow = Selectable<DB['services']>;
+/** Without its one date, so that it can also travel as JSON. */
+export type ServiceRow = Omit<Selectable<DB['services']>, 'createdAt'>;
 
 const selectService = prepared((db, param: Param<{ id: string }>) =>
   db.selectFrom('services').selectAll().where('id', '=', param('id')),

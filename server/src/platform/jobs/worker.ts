@@ -79,7 +79,11 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
       preset: {
         worker: {
           concurrentJobs: CONCURRENCY,
-          localQueue: { size: CONCURRENCY },
+          localQueue: {
+            size: CONCURRENCY,
+            // Each booking adds a job for much later, which would otherwise set off a fetch.
+            refetchDelay: { durationMs: 50, maxAbortThreshold: Infinity },
+          },
           pollInterval: TICK_MS,
           useNodeTime: true,
           events,
