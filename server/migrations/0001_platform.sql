@@ -20,3 +20,7 @@ create table rate_limits (
   points integer not null default 0,
   expire bigint
 );
+
+-- The job queue's own indexes begin with a priority, so finding that nothing is due would read every
+-- job: 100,000 stylists keep a million deadlines and reminders waiting.
+create index jobs_by_time on graphile_worker._private_jobs (run_at);

@@ -7,13 +7,11 @@ import type { Caller, Db } from '../../platform/scope';
 /** A row of `bookings`, with the one other fact that the lifecycle asks about. */
 export type StoredBooking = Selectable<DB['bookings']> & { reviewed: boolean };
 
+/** Without `offset 0`, a long history may have the planner read every review into a hash. */
+const IS_REVIEWED = sql<boolean>`exists (select from reviews where booking_id = bookings.id offset 0)`;
+
 export function storedBookings(db: Db) {
-  return db
-    .selectFrom('bookings')
-    .selectAll('bookings')
-    .select(
-      sql<boolean>`exists (select from reviews where booking_id = bookings.id)`.as('reviewed'),
-    );
+  return db.selectFrom('bookings').selectAll('bookings').select(IS_REVIEWED.as('reviewed'));
 }
 
 export const sideOf = (caller: Caller): Side =>

@@ -30,8 +30,8 @@ export async function openDatabase(settings: DatabaseSettings, log: Log): Promis
     : {
         connection: {
           connectionString: settings.databaseUrl,
-          // Compiling a plan to machine code takes longer than any query here.
-          options: '-c jit=off -c timezone=UTC',
+          // Compiling a plan to machine code, or starting workers for it, takes longer than any query here.
+          options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
           // A process that is cut off would keep a stylist's diary locked until TCP gave up.
           idle_in_transaction_session_timeout: 60_000,
         },

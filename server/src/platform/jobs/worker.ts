@@ -87,7 +87,8 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
           pollInterval: TICK_MS,
           useNodeTime: true,
           events,
-          preparedStatements: !database.embedded,
+          // A plan made without knowing the time would pass over the index `jobs_by_time`.
+          preparedStatements: false,
           // Batched, a job's end that cannot be recorded stops the crew, which frees the job.
           completeJobBatchDelay: 0,
           failJobBatchDelay: 0,
@@ -130,13 +131,14 @@ function startCrew(database: Database, tasks: TaskList, log: Log): Crew {
  * machine is gone without hanging up, or the answer to its fetch was lost on the way.
  */
 async function rescueJobs(db: Db, ownCrewId: string): Promise<void> {
+  const now = currentTime();
   await sql`
     select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
     from graphile_worker.jobs
-    where locked_at < ${new Date(+currentTime() - LONGEST_LOCK)}
-      or (
-        locked_by <> ${ownCrewId}
+    where run_at <= ${now} and (
+      locked_at < ${new Date(+now - LONGEST_LOCK)}
+      or locked_by <> ${ownCrewId}
         and not exists (select from pg_stat_activity where application_name = locked_by)
-      )
+    )
     having count(*) > 0`.execute(db);
 }
