@@ -18,45 +18,6 @@
     />
     <!-- /head -->
     <link rel="apple-touch-icon" href="/icons/192.png" />
-    <style>
-      @font-face {
-        font-family: 'Tresse Serif';
-        font-weight: 400;
-        font-display: swap;
-        src: url(/fonts/young-serif-400-a94526f6.woff2);
-      }
-      @font-face {
-        font-family: 'Tresse Sans';
-        font-weight: 400;
-        font-display: swap;
-        src: url(/fonts/source-sans-400-2401e633.woff2);
-      }
-      @font-face {
-        font-family: 'Tresse Sans';
-        font-weight: 600;
-        font-display: swap;
-        src: url(/fonts/source-sans-600-cdba81b1.woff2);
-      }
-      /* Scaled to the width of the real face, so that lines break alike before and after it arrives. */
-      @font-face {
-        font-family: 'Tresse Serif Fallback';
-        font-weight: 400;
-        size-adjust: 113%;
-        src: local('Georgia');
-      }
-      @font-face {
-        font-family: 'Tresse Sans Fallback';
-        font-weight: 400;
-        size-adjust: 94%;
-        src: local('Arial'), local('Liberation Sans'), local('Roboto');
-      }
-      @font-face {
-        font-family: 'Tresse Sans Fallback';
-        font-weight: 600;
-        size-adjust: 91%;
-        src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Medium');
-      }
-    </style>
     <style id="expo-reset">
       html,
       body,
@@ -124,27 +85,6 @@
     <!-- /body -->
     <div id="root"></div>
     <template id="preloads">
-      <link
-        rel="preload"
-        href="/fonts/young-serif-400-a94526f6.woff2"
-        as="font"
-        type="font/woff2"
-        crossorigin
-      />
-      <link
-        rel="preload"
-        href="/fonts/source-sans-400-2401e633.woff2"
-        as="font"
-        type="font/woff2"
-        crossorigin
-      />
-      <link
-        rel="preload"
-        href="/fonts/source-sans-600-cdba81b1.woff2"
-        as="font"
-        type="font/woff2"
-        crossorigin
-      />
       <link rel="manifest" href="/manifest.webmanifest" />
       <!-- preloads --><!-- /preloads -->
     </template>
