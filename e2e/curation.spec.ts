@@ -74,7 +74,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await expectAccessible(desk);
 });
 
-test('a reported photo is hidden, and a disputed no-show becomes a visit', async ({
+test('a reported photo and review are hidden, and a disputed no-show becomes a visit', async ({
   make,
   open,
   clock,
@@ -115,4 +115,13 @@ test('a reported photo is hidden, and a disputed no-show becomes a visit', async
   await expect(desk.getByText('I was there.')).toBeVisible();
   await press(desk, 'Count as attended');
   await expect(page.getByRole('link', { name: 'Leave a review' })).toBeVisible();
+
+  const review = await client.reviewBooking({ id: booking.id, stars: 1, text: 'A thief.' });
+  await stylist.fileReport({ subject: 'review', subjectId: review.id, reason: 'abusive' });
+  await press(desk, /Reported review/);
+  await expect(desk.getByText('A thief.')).toBeVisible();
+  await press(desk, 'Hide');
+  await press(question(desk, 'Hide it from everyone?'), 'Hide');
+  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  expect((await stylist.getDashboard()).ratingCount).toBe(0);
 });
