@@ -108,7 +108,11 @@ test('she prices a service by size and length, is warned that it is too long, an
   expect((await fatou.getProvider({ id: fatou.id })).services).toEqual([]);
 });
 
-test('she chooses her link, and saves its QR code', async ({ make, open, server }) => {
+test('she chooses her link, saves its QR code, and reads it with text at 200%', async ({
+  make,
+  open,
+  server,
+}) => {
   const fatou = await make.stylist();
   const handle = `tresses-${fatou.id.slice(0, 8)}`;
   const page = await open(fatou, '/studio/share');
@@ -122,4 +126,11 @@ test('she chooses her link, and saves its QR code', async ({ make, open, server 
   const download = page.waitForEvent('download');
   await press(page, 'Save the QR code to print');
   expect((await download).suggestedFilename()).toBe(`${handle}.svg`);
+
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  const link = page.getByText(`${server.url}/stylists/${handle}`);
+  await expect(link).toHaveCSS('font-size', '30px');
+  await expect(link).toBeInViewport({ ratio: 1 });
 });

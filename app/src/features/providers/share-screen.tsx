@@ -74,7 +74,7 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
     <Stack gap="md">
       <Card padding="xl" style={{ alignItems: 'center' }}>
         <QrCode text={lastingLink} label={t`QR code of your profile`} />
-        <Stack gap="xxs">
+        <Stack gap="xxs" style={{ alignSelf: 'stretch' }}>
           <Text variant="heading" align="center">
             {name}
           </Text>
