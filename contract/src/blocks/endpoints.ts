@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { Person } from '../accounts/schemas';
 import type { EndpointTable } from '../endpoint';
-import { ById, pageOf, paging } from '../primitives';
+import { ById, Id, pageOf, paging } from '../primitives';
 
 const change = {
   path: '/me/blocks/:id',
@@ -17,7 +17,11 @@ export const blocksEndpoints = {
     path: '/me/blocks',
     summary: 'The people whom the caller has blocked',
     access: 'member',
-    input: v.object(paging),
+    input: v.object({
+      ...paging,
+      /** Only this person, if she is blocked. */
+      userId: v.optional(Id),
+    }),
     output: pageOf(Person),
     reads: ['blocks'],
   },

@@ -3,6 +3,7 @@ import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useHasBlocked } from '@/features/blocks/use-has-blocked';
 import { RoleGate } from '@/features/navigation/role-gate';
 import { StylistGone } from '@/features/profile/stylist-gone';
 import { api } from '@/platform/api/api';
@@ -12,6 +13,7 @@ import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Loading, SkeletonRows } from '@/ui/skeleton';
 
+import { BlockedStylist } from './blocked-stylist';
 import { ConfirmStep } from './confirm-step';
 import { OptionsStep } from './options-step';
 import { ServiceStep } from './service-step';
@@ -44,9 +46,11 @@ function Flow({ stylist, reloadMenu }: { stylist: ProviderProfile; reloadMenu: (
   const format = useFormat();
   const choices = useChoices(stylist);
   const recalling = useRecall(choices);
+  const hasBlocked = useHasBlocked(stylist.id);
   const [lost, setLost] = useState<string>();
   const { chosen, lapsed, params, startAt } = choices;
 
+  if (hasBlocked) return <BlockedStylist stylist={stylist} />;
   if (recalling) {
     return (
       <Screen title={t`Book`} back={`/stylists/${stylist.id}`}>

@@ -20,6 +20,8 @@ test('a block ends the pair’s future bookings only, and stops new ones until i
   expect((await client.getBooking(request)).status).toBe('declined');
   expect((await other.getBooking(kept)).status).toBe('requested');
   expect(await newsOf(client, visit)).toContain('booking_cancelled');
+  expect((await provider.listBlocks({ userId: client.id })).items).toHaveLength(1);
+  expect((await provider.listBlocks({ userId: provider.id })).items).toEqual([]);
   expect((await provider.listBlocks()).items).toMatchObject([
     { id: client.id, displayName: 'Awa Diallo' },
   ]);
