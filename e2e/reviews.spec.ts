@@ -1,13 +1,14 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
 import { choosePictures } from './support/pictures';
+import { press } from './support/press';
 import { test } from './support/test';
 
 test.use({ ownServer: true });
 
-test('a completed visit is reviewed once, answered, and read by anyone', async ({
+test('a completed visit is reviewed once, answered, read by anyone, and reported', async ({
   make,
   open,
   clock,
@@ -48,4 +49,21 @@ test('a completed visit is reviewed once, answered, and read by anyone', async (
   await review.getByRole('button', { name: 'Enlarge photo 1' }).click();
   const enlarged = visitor.getByRole('dialog').locator('img[src*="/photos/"]');
   await expect(enlarged).toHaveJSProperty('naturalWidth', 80);
+
+  const report = async (from: Page, what: string, reason: string) => {
+    await press(from, what);
+    await from.getByRole('radio', { name: reason }).click();
+    await press(from, 'Send the report');
+    await expect(from.getByText('A curator will look at it.')).toBeVisible();
+  };
+  await report(studio, 'Report this review', 'Abusive or offensive');
+  // Opened cold, so that the report's sheet has to be fetched.
+  await page.goto(`/stylists/${stylist.id}`);
+  await report(page, 'Report this profile', 'Spam or a scam');
+
+  const desk = await open(await make.curator(), '/curation/reports');
+  await expect(desk.getByRole('button', { name: /Reported profile.*Fatou Sow/ })).toBeVisible();
+  await press(desk, /Reported review/);
+  await expect(desk.getByText('Neat partings, and <b>no</b> pulling.')).toBeVisible();
+  await expect(desk.getByText(/Abusive or offensive/)).toBeVisible();
 });
