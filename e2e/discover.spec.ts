@@ -134,5 +134,7 @@ test('a client keeps a stylist, and books a look from her portfolio', async ({ m
   await viewer.getByRole('button', { name: 'Next photo' }).click();
   await expectAccessible(page);
   await book.click();
-  await expect(page).toHaveURL(`/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await expect(page).toHaveURL(
+    new RegExp(`/book/${stylist.id}\\?serviceId=${stylist.service.id}&lookId=[\\w-]{36}$`),
+  );
 });

@@ -41,6 +41,7 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   lat: null,
   lng: null,
   note: '',
+  look: null,
   attendance: null,
   reviewed: false,
   disputed: false,

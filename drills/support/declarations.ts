@@ -38,6 +38,7 @@ export const IDS: Record<string, Things[]> = {
 
   addOnIds: ['addOns'],
   bookEntryId: ['entries'],
+  lookId: ['looks'],
   photoId: ['photos'],
   photoIds: ['photos'],
   serviceId: ['services'],

@@ -48,6 +48,8 @@ create table bookings (
   note text not null default '',
   for_name text,
   photo_ids uuid[] not null default '{}',
+  -- The portfolio item that the client booked from. It may since have been removed.
+  look_id uuid,
   attendance text check (attendance in ('asked', 'confirmed')),
   disputed_at timestamptz,
   -- Rises with every change that a calendar should show.

@@ -35,6 +35,8 @@ export const BookingRequest = v.object({
   lat: v.nullish(Latitude),
   lng: v.nullish(Longitude),
   photoIds: photoIds(MAX_INSPIRATION_PHOTOS),
+  /** The item of the provider's portfolio that the client chose. Any other id shows nothing. */
+  lookId: v.nullish(Id),
   /** The total that the client saw. If it has changed, she is asked again. */
   expectedPriceCents: v.optional(Amount),
 });
@@ -111,6 +113,8 @@ export const Booking = v.object({
   lng: v.nullable(v.number()),
 
   note: v.string(),
+  /** The portfolio photo that the client booked from, until it is removed or hidden. */
+  look: v.nullable(Photo),
   /** Whether the client has answered "Still coming?". Null until she is asked. */
   attendance: v.nullable(v.picklist(['asked', 'confirmed'])),
   reviewed: v.boolean(),

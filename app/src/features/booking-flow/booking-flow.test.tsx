@@ -27,6 +27,8 @@ const profile = aProfile({ mode: 'salon', services: [service] });
 const TIMES = `/book/${profile.id}?serviceId=${service.id}`;
 const LAST_STEP = `${TIMES}&startAt=${TEN}`;
 
+const NOBODY = { items: [], nextCursor: null };
+
 type Options = NonNullable<Parameters<typeof renderRoutes>[1]>;
 const open = (url: string, answers?: Options['answers']) =>
   renderRoutes(
@@ -35,7 +37,13 @@ const open = (url: string, answers?: Options['answers']) =>
       url,
       as: aClient(),
       keptSlices: [keptBookingDraft],
-      answers: { getProvider: profile, getSlots: slots, listWaits: { items: [] }, ...answers },
+      answers: {
+        getProvider: profile,
+        getSlots: slots,
+        listWaits: { items: [] },
+        listBlocks: NOBODY,
+        ...answers,
+      },
     },
   );
 
@@ -119,6 +127,29 @@ test('photos that were swept from a draft do not keep it from being sent', async
     { photoIds: [photo.id] },
     { photoIds: [], note: '4C hair' },
   ]);
+});
+
+test('the look that she came from is shown, and sent with the request', async () => {
+  const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
+  const look = { id: idOf(4), photo, caption: '', skill: 'braids', serviceId: service.id } as const;
+  const { server } = await open(`${LAST_STEP}&lookId=${look.id}`, {
+    getProvider: { ...profile, portfolio: [look] },
+  });
+  expect(await screen.findByText('The chosen look')).toBeVisible();
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([{ lookId: look.id }]);
+});
+
+test('someone who has blocked the stylist is told at once, and goes on by unblocking her', async () => {
+  const { server } = await open(TIMES, {
+    listBlocks: { ...NOBODY, items: [profile] },
+    unblockUser: undefined,
+  });
+  expect(await screen.findByText(`You have blocked ${profile.displayName}`)).toBeVisible();
+  server.answer({ listBlocks: NOBODY });
+  await press('Unblock');
+  expect(await screen.findByRole('button', { name: /^10:00/ })).toBeVisible();
+  expect(server.received('unblockUser')).toEqual([{ id: profile.id }]);
 });
 
 test('offline, sending is disabled with a reason', async () => {

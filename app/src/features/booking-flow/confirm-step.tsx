@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
+import { ChosenLook } from '@/features/bookings/chosen-look';
 import { PhotosField } from '@/features/photos/photos-field';
 import { useCanBook } from '@/features/profile/booking-link';
 import { useOnline } from '@/platform/connection/use-online';
@@ -69,6 +70,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
         limit={300}
         {...form.field('note')}
       />
+      {choices.look && <ChosenLook photo={choices.look.photo} />}
       {signedIn ? (
         <PhotosField
           label={photosLabel}

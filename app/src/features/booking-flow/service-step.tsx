@@ -16,6 +16,7 @@ import type { Choices } from './use-choices';
 const LOOK_WIDTH = 56;
 
 const AFRESH = {
+  lookId: undefined,
   variantId: undefined,
   addOnIds: undefined,
   startAt: undefined,

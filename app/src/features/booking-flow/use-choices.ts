@@ -1,3 +1,4 @@
+import type { PortfolioItem } from '@tresse/contract/portfolio/schemas';
 import { placesOffered, type VisitPlace } from '@tresse/contract/providers/places-offered';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { Instant, LocalDate } from '@tresse/contract/primitives';
@@ -12,7 +13,15 @@ import { useFlag } from '@/platform/flags';
 /** `step=time` says that the options are settled, and `again` names a booking to copy. */
 export type Params = Partial<
   Record<
-    'serviceId' | 'variantId' | 'addOnIds' | 'place' | 'date' | 'startAt' | 'step' | 'again',
+    | 'serviceId'
+    | 'lookId'
+    | 'variantId'
+    | 'addOnIds'
+    | 'place'
+    | 'date'
+    | 'startAt'
+    | 'step'
+    | 'again',
     string
   >
 >;
@@ -31,6 +40,8 @@ export interface Choices {
   places: VisitPlace[];
   /** Undefined until a service is chosen. */
   chosen: { service: Service; visit: Visit; quoted: Quote } | undefined;
+  /** The photo that she is booking from, as long as it is of the chosen service. */
+  look: PortfolioItem | undefined;
   /** The address names a service or an option that has left the menu. */
   lapsed: boolean;
   date: string | undefined;
@@ -74,6 +85,9 @@ export function useChoices(stylist: ProviderProfile): Choices {
       quoted && place
         ? { service, quoted, visit: { serviceId: service.id, ...options, place } }
         : undefined,
+    look: stylist.portfolio.find(
+      ({ id, serviceId }) => id === params.lookId && serviceId === service?.id,
+    ),
     lapsed:
       Boolean(params.serviceId && !service) ||
       Boolean(params.variantId && !options.variantId) ||

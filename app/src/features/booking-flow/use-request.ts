@@ -91,6 +91,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
           startAt,
           ...details,
           ...(atHome && { addressText, ...draft.pin }),
+          lookId: choices.look?.id,
           photoIds: uploads.photoIds,
           expectedPriceCents: chosen.quoted.priceCents,
         }).unwrap();

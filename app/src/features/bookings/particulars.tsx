@@ -14,6 +14,7 @@ import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { ChosenLook } from './chosen-look';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
@@ -28,6 +29,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
         <Place booking={booking} />
       </Ruled>
       <Bill booking={booking} />
+      {booking.look && <ChosenLook photo={booking.look} />}
       {(note !== '' || photos.length > 0) && (
         <Section title={note ? t`Note for the stylist` : t`Inspiration photos`}>
           {note ? <Text selectable>{note}</Text> : null}

@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { ChosenLook } from './chosen-look';
 import { RequestAnswer } from './request-answer';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
@@ -47,6 +48,7 @@ export function RequestCard({ booking }: { booking: Booking }): ReactNode {
           ) : null}
         </Stack>
       </Stack>
+      {booking.look && <ChosenLook photo={booking.look} />}
       <RequestAnswer booking={booking} />
     </Card>
   );

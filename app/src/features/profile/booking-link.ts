@@ -9,9 +9,9 @@ export function useCanBook(): boolean {
 }
 
 /** Gives the address that starts a booking, with the day and place searched for in Discover. */
-export function useBookingLink(providerId: string): (serviceId?: string) => Href {
+export function useBookingLink(providerId: string): (serviceId?: string, lookId?: string) => Href {
   const { date, place } = useLocalSearchParams<{ date?: string; place?: string }>();
-  return (serviceId) => bookingLink(providerId, { serviceId, date, place });
+  return (serviceId, lookId) => bookingLink(providerId, { serviceId, lookId, date, place });
 }
 
 /** Leaves out what is not chosen yet. */

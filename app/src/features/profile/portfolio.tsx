@@ -144,7 +144,7 @@ function BookLook({ stylist, look, ...button }: BookLookProps) {
   const linkTo = useBookingLink(stylist.id);
   const service = stylist.services.find(({ id }) => id === look.serviceId);
   if (!canBook || !service) return null;
-  return <Button {...button} label={t`Book this look`} href={linkTo(service.id)} />;
+  return <Button {...button} label={t`Book this look`} href={linkTo(service.id, look.id)} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,10 +18,13 @@ const open = (options?: Parameters<typeof renderRoutes>[1]) =>
     { url: '/stylists/fatou', answers: { getProvider: profile }, ...options },
   );
 
-test.each([/Knotless/, 'Book this look'])('a visitor starts a booking from %s', async (name) => {
+test.each([
+  [/Knotless/, ''],
+  ['Book this look', `&lookId=${idOf(4)}`],
+])('a visitor starts a booking from %s', async (name, look) => {
   const { url } = await open();
   fireEvent.press(await screen.findByRole('link', { name }));
-  expect(url()).toBe(`/book/${profile.id}?serviceId=${service.id}`);
+  expect(url()).toBe(`/book/${profile.id}?serviceId=${service.id}${look}`);
 });
 
 test('Message sends a visitor to sign in, and then on to the conversation', async () => {

@@ -33,6 +33,7 @@ interface NewBooking {
   note?: string | null;
   forName?: string | null;
   photoIds?: string[];
+  lookId?: string | null;
 }
 
 /** Writes a booking whose rules have been checked, under the lock of its diary. */
@@ -116,6 +117,7 @@ function rowOf({ provider, service, quote, startAt, home, ...draft }: NewBooking
     note: draft.note ?? '',
     forName: draft.forName || null,
     photoIds: draft.photoIds ?? [],
+    lookId: draft.lookId ?? null,
     createdAt: now,
   };
 }

@@ -13,6 +13,7 @@ export interface JoinedBooking extends StoredBooking {
   clientName: string | null;
   clientPhoto: Photo | null;
   bookName: string | null;
+  look: Photo | null;
   salonTown: string;
   salonAddress: string;
   salonIsPublic: boolean;

@@ -2,8 +2,9 @@ import type { endpoints } from '@tresse/contract/endpoints';
 import type { Input } from '@tresse/contract/endpoint';
 import { lapseOf, type EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
+import type { Photo } from '@tresse/contract/photos/schemas';
 import type { Page } from '@tresse/contract/primitives';
-import type { ExpressionBuilder } from 'kysely';
+import { sql, type ExpressionBuilder } from 'kysely';
 
 import { keysetPage } from '../../platform/db/paging';
 import { prepared, type Param } from '../../platform/db/prepared';
@@ -14,6 +15,11 @@ import type { Call, Db } from '../../platform/scope';
 import { photoOf, photosOf } from '../photos/select';
 import { present, type ShownBooking } from './present';
 import { belongsTo, sideOf, storedBookings } from './stored';
+
+const LOOK = sql<Photo | null>`(
+  select ${photoOf('look.photoId')} from portfolio_items look
+  where look.id = bookings.look_id and look.provider_id = bookings.provider_id
+)`;
 
 /** Bookings with what `present` needs of both parties. */
 export function joinedBookings(db: Db) {
@@ -28,6 +34,7 @@ export function joinedBookings(db: Db) {
       'client.displayName as clientName',
       photoOf('client.photoId').as('clientPhoto'),
       'bookEntries.name as bookName',
+      LOOK.as('look'),
       'providers.town as salonTown',
       'providers.addressText as salonAddress',
       'providers.addressIsPublic as salonIsPublic',

@@ -19,6 +19,25 @@ async function publicCaptions({ id }: Provider): Promise<string> {
   return portfolio.map(({ caption }) => caption).join('');
 }
 
+test('a booking shows the look that it was made from, while that is on her profile', async () => {
+  const [awa, fatou, rival] = await Promise.all([
+    market.client(),
+    market.provider(),
+    market.provider(),
+  ]);
+  const [removed, hidden, foreign] = [await add(fatou), await add(fatou), await add(rival)];
+  for (const [day, { id: lookId }] of [removed, hidden, foreign].entries()) {
+    await market.booking(awa, fatou, { lookId, startAt: `2027-03-0${day + 3}T09:00:00.000Z` });
+  }
+  const looks = async () =>
+    (await fatou.listBookings({ view: 'upcoming' })).items.map(({ look }) => look?.id);
+  expect(await looks()).toEqual([removed.photoId, hidden.photoId, undefined]);
+
+  await fatou.removePortfolioItem({ id: removed.id });
+  await hidePhotos(market.scope, [hidden.photoId]);
+  expect(await looks()).toEqual([undefined, undefined, undefined]);
+});
+
 test('photos show on the profile in the order that she gives', async () => {
   const fatou = await market.provider();
   const [a, b, c] = [await add(fatou, 'a'), await add(fatou, 'b'), await add(fatou, 'c')];

@@ -34,7 +34,7 @@ export const bookings: Treatment = {
       .select(['bookings.id', 'client.displayName as client', 'provider.displayName as provider'])
       .select(['status', 'reason', 'startAt', 'endAt', 'timezone', 'proposedStartAt', 'attendance'])
       .select(['serviceName', 'variantName', 'addOns', 'priceCents', 'paidCents', 'currency'])
-      .select(['place', 'town', 'forName', 'disputedAt', 'bookings.createdAt'])
+      .select(['place', 'town', 'forName', 'lookId', 'disputedAt', 'bookings.createdAt'])
       .select(sql`case when provider_id = ${id} then book_entry_id end`.as('bookEntryId'))
       .select(
         (['addressText', 'lat', 'lng', 'note', 'photoIds'] as const).map((column) =>
@@ -46,7 +46,8 @@ export const bookings: Treatment = {
   async erase({ db }, id) {
     await db
       .updateTable('bookings')
-      .set({ town: null, addressText: null, lat: null, lng: null, forName: null, photoIds: [] })
+      .set({ town: null, addressText: null, lat: null, lng: null, forName: null })
+      .set({ photoIds: [], lookId: null })
       .where(naming(id, 'clientId', 'providerId'))
       .where((eb) => eb.or([eb('clientId', '=', id), eb('enteredByProvider', '=', true)]))
       .execute();
