@@ -65,5 +65,5 @@ test('a completed visit is reviewed once, answered, read by anyone, and reported
   await expect(desk.getByRole('button', { name: /Reported profile.*Fatou Sow/ })).toBeVisible();
   await press(desk, /Reported review/);
   await expect(desk.getByText('Neat partings, and <b>no</b> pulling.')).toBeVisible();
-  await expect(desk.getByText(/Abusive or offensive/)).toBeVisible();
+  await expect(desk.getByRole('link', { name: /^Fatou Sow Abusive or offensive/ })).toBeVisible();
 });
