@@ -4,11 +4,15 @@ import { useSyncExternalStore } from 'react';
 // mounting leaves the page half light and half dark. Here there is one value, set by the event alone.
 const query = matchMedia('(prefers-color-scheme: dark)');
 let isDark = query.matches;
-query.addEventListener('change', ({ matches }) => (isDark = matches));
+const listeners = new Set<() => void>();
+query.addEventListener('change', ({ matches }) => {
+  isDark = matches;
+  for (const listener of listeners) listener();
+});
 
 function subscribe(listener: () => void): () => void {
-  query.addEventListener('change', listener);
-  return () => query.removeEventListener('change', listener);
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export const useDeviceIsDark = (): boolean => useSyncExternalStore(subscribe, () => isDark);

@@ -33,6 +33,8 @@ interface ListProps<Item> extends WaitingProps {
   gap?: Space;
 }
 
+export const columnGap = (medium: boolean): Space => (medium ? 'xl' : 'md');
+
 /** An endless list of a paged query, for a Screen with `scroll={false}`. It pads its own sides. */
 export function List<Item extends { id: string | number }>({
   empty,
@@ -73,7 +75,7 @@ export function List<Item extends { id: string | number }>({
       renderItem={({ item: line, index: lineIndex }) => (
         <Row
           align="stretch"
-          gap={medium ? 'xl' : 'md'}
+          gap={columnGap(medium)}
           style={{ paddingBottom: space[gap ?? 'none'] }}
         >
           {Array.from({ length: columns }, (_, column) => {

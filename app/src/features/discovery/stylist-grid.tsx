@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useBreakpoint } from '@/ui/breakpoints';
-import { List } from '@/ui/list';
+import { columnGap, List } from '@/ui/list';
 import { useSize } from '@/ui/size';
 import { Skeleton } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
@@ -30,6 +30,7 @@ export function StylistGrid({ wishes, ...props }: StylistGridProps): ReactNode {
   const room = width - 2 * gutter;
   const fitting = Math.floor(room / (CARD_ROOM[medium ? 'desk' : 'phone'] * textScale));
   const columns = Math.max(1, Math.min(MOST_COLUMNS, fitting));
+  const photoWidth = (room - (columns - 1) * space[columnGap(medium)]) / columns;
   return (
     <Stack grow onLayout={onLayout}>
       <List
@@ -41,7 +42,7 @@ export function StylistGrid({ wishes, ...props }: StylistGridProps): ReactNode {
           <StylistCard
             stylist={stylist}
             wishes={wishes}
-            photoWidth={room / columns}
+            photoWidth={photoWidth}
             priority={index < columns}
           />
         )}
@@ -53,7 +54,7 @@ export function StylistGrid({ wishes, ...props }: StylistGridProps): ReactNode {
 function CardSkeletons({ columns }: { columns: number }) {
   const { medium } = useBreakpoint();
   return [0, 1].map((line) => (
-    <Row key={line} gap={medium ? 'xl' : 'md'} style={{ paddingBottom: space.xxxl }}>
+    <Row key={line} gap={columnGap(medium)} style={{ paddingBottom: space.xxxl }}>
       {Array.from({ length: columns }, (_, column) => (
         <Stack key={column} grow gap="md">
           <Skeleton ratio={PHOTO_RATIO} />

@@ -9,7 +9,8 @@ const PROFILE_PATH = /^\/stylists\/([\w.-]+)\/?(?:\?|$)/;
 
 /** What shows without scrolling: two lines of cards on a phone, and one on a desk. */
 const FIRST_CARDS = 4;
-const CARD_WIDTH = '(min-width: 720px) 260px, calc(50vw - 16px)';
+/** About as the app's grid draws them. Where the two differ, a photo is fetched in two sizes. */
+const CARD_WIDTH = '(min-width: 900px) 260px, (min-width: 720px) 300px, calc(50vw - 22px)';
 
 /** For the two addresses at which people arrive: a stylist's link, and Discover. */
 export async function firstScreenOf(scope: Scope, visit: Visit): Promise<FirstScreen | null> {
