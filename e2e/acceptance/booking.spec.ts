@@ -2,11 +2,11 @@ import { expect, type Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/accessibility';
 import { day, shown, times } from '../support/booking-flow';
+import { choose, field } from '../support/fields';
 import { press } from '../support/press';
 import { test } from '../support/test';
 
 const follow = (page: Page, name: string | RegExp) => page.getByRole('link', { name }).click();
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const MONDAYS = [{ weekday: 1, start: '09:00', end: '17:00' }];
 
 async function askForMail(page: Page, email: string) {
@@ -70,28 +70,43 @@ test.describe('on an empty marketplace', () => {
     await discover.reload();
     await expect(discover.getByRole('link', { name: /Fatou Sow/ })).toBeVisible();
   });
+});
 
-  test('Checks 3 and 4: slots follow her hours and her time off', async ({ make, open, page }) => {
-    const stylist = await make.stylist({ hours: [], service: { durationMin: 180 } });
-    const studio = await open(stylist, '/studio/hours');
-    await press(studio, 'Add hours: Monday');
-    await press(studio, 'Save');
-    await expect.poll(async () => (await stylist.getHours()).hours).toEqual(MONDAYS);
-    await expectAccessible(studio);
-    await page.goto(`/book/${stylist.id}?serviceId=${stylist.service.id}`);
-    await expect(times(page).last()).toHaveText('14:00until 17:00');
-    await expect(times(page).first()).toHaveText(/^10:/);
-    await expectAccessible(page);
+test('Check 3: with Monday from 09:00 to 17:00, a 3-hour service starts by 14:00', async ({
+  make,
+  open,
+  page,
+}) => {
+  const stylist = await make.stylist({ hours: [], service: { durationMin: 180 } });
+  const studio = await open(stylist, '/studio/hours');
+  await press(studio, 'Add hours: Monday');
+  await choose(studio, /^End: Monday,/, '17:00');
+  await press(studio, 'Save');
+  await expect.poll(async () => (await stylist.getHours()).hours).toEqual(MONDAYS);
+  await expectAccessible(studio);
+  await page.goto(`/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await expect(times(page).last()).toHaveText('14:00until 17:00');
+  await expect(times(page).first()).toHaveText(/^10:/);
+  await expectAccessible(page);
+});
 
-    await studio.goto('/studio/time-off');
-    await press(studio, 'Add time off');
-    await studio.getByRole('switch', { name: 'Whole days' }).click();
-    await press(studio, 'Save');
-    await expect(studio.getByText(/12:00 – 13:00/)).toBeVisible();
-    await expectAccessible(studio);
-    await page.reload();
-    await expect(times(page)).toHaveText([/^13:00/, /^13:15/, /^13:30/, /^13:45/, /^14:00/]);
-  });
+test('Check 4: time off from 12:00 to 13:00 removes the slots that overlap it', async ({
+  make,
+  open,
+  page,
+}) => {
+  const stylist = await make.stylist({ hours: MONDAYS, service: { durationMin: 180 } });
+  await page.goto(`/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await expect(times(page).first()).toHaveText(/^10:/);
+
+  const studio = await open(stylist, '/studio/time-off');
+  await press(studio, 'Add time off');
+  await studio.getByRole('switch', { name: 'Whole days' }).click();
+  await press(studio, 'Save');
+  await expect(studio.getByText(/12:00 – 13:00/)).toBeVisible();
+  await expectAccessible(studio);
+  await page.reload();
+  await expect(times(page)).toHaveText([/^13:00/, /^13:15/, /^13:30/, /^13:45/, /^14:00/]);
 });
 
 test('Check 5: the second client to confirm a slot is told that it was just taken', async ({
