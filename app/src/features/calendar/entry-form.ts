@@ -1,4 +1,4 @@
-import { BookingEntry } from '@tresse/contract/bookings/schemas';
+import { BookingEntry, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
 import { priceToText, typedPrice } from '@tresse/contract/money/prices';
 import { type Language, LocalDate, problem, WallTime } from '@tresse/contract/primitives';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
@@ -12,9 +12,6 @@ const { entries } = BookingEntry;
 const chosen = <Schema extends v.GenericSchema<string>>(schema: Schema) =>
   v.pipe(v.string(), v.minLength(1), schema);
 
-/** A total with its options can pass the cap on one price. */
-const MAX_TOTAL_CENTS = 100_000_000;
-
 export const entrySchema = (services: Service[], currency: string) =>
   v.pipe(
     v.object({
@@ -25,7 +22,7 @@ export const entrySchema = (services: Service[], currency: string) =>
       date: LocalDate,
       time: chosen(WallTime),
       durationMin: entries.durationMin.wrapped,
-      priceCents: typedPrice(currency, MAX_TOTAL_CENTS),
+      priceCents: typedPrice(currency, MAX_AMOUNT),
     }),
     v.forward(
       v.partialCheck(
