@@ -60,6 +60,8 @@ export const Email = v.pipe(
   v.minLength(1),
   v.maxLength(254),
   v.rfcEmail(problem('not_email')),
+  // The standard allows “awa@gmail”, which is only ever a slip.
+  v.regex(/@[^@.]+\./, problem('not_email')),
 );
 
 export const Latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));

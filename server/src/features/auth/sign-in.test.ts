@@ -82,6 +82,12 @@ describe('the link', () => {
     await expect(market.visitor.signInWithLink({ token })).rejects.toMatchObject(INVALID);
   });
 
+  test('is not sent to an address whose domain is cut short', async () => {
+    await expect(askForMail('awa@example')).rejects.toMatchObject({
+      fields: { email: { code: 'not_email' } },
+    });
+  });
+
   test.each(['//other.example', '/\\other.example', 'https://other.example', '/\t/other.example'])(
     'cannot lead to %j',
     async (next) => {
