@@ -24,6 +24,8 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   // Another length of visit needs another time.
   const change = (changes: Partial<typeof options>) =>
     choices.set({ ...options, ...changes, step: undefined, startAt: undefined });
+  const isGrid = axesOf(service.variants).columns.length > 0;
+  const question = isGrid ? t`Choose a length first.` : t`Choose an option first.`;
 
   return (
     <StepScreen
@@ -33,7 +35,7 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
       action={
         <Button
           label={t`Continue`}
-          disabled={quoted.needsVariant}
+          disabled={quoted.needsVariant && question}
           onPress={() => choices.advance({ ...options, step: 'time', startAt: undefined })}
         />
       }

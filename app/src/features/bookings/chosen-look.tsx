@@ -11,7 +11,7 @@ export function ChosenLook({ photo }: { photo: Photo }): ReactNode {
   const { t } = useLingui();
   return (
     <Row gap="md">
-      <PhotoStrip photos={[photo]} />
+      <PhotoStrip photos={[photo]} label={t`Enlarge the chosen look`} />
       <Stack grow>
         <Text strong>{t`The chosen look`}</Text>
         <Text variant="small" muted>{t`This portfolio photo goes with the booking.`}</Text>

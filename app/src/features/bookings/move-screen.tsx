@@ -72,7 +72,11 @@ function MoveForm({ booking }: { booking: Booking }) {
   async function send(startAt: string) {
     const { data } = await move({ id, startAt });
     if (!data) return;
-    toast(atOnce ? t`The appointment is moved.` : t`${name} has been told.`);
+    toast(
+      atOnce
+        ? t`The appointment is moved.`
+        : t`Proposed. The present time holds until ${name} accepts.`,
+    );
     router.dismissTo(`/bookings/${id}`);
   }
   const Picker = freely ? AnyTime : FreeTimes;

@@ -9,8 +9,14 @@ import { Touchable } from '@/ui/touchable';
 
 const THUMBNAIL_WIDTH = 88;
 
+interface PhotoStripProps {
+  photos: StoredPhoto[];
+  /** Names a lone photo's button, in place of its number. */
+  label?: string;
+}
+
 /** The few photos of a review or a booking, each opening full screen. */
-export function PhotoStrip({ photos }: { photos: StoredPhoto[] }): ReactNode {
+export function PhotoStrip({ photos, label }: PhotoStripProps): ReactNode {
   const { t } = useLingui();
   const [opened, setOpened] = useState<number | null>(null);
   if (photos.length === 0) return null;
@@ -22,7 +28,7 @@ export function PhotoStrip({ photos }: { photos: StoredPhoto[] }): ReactNode {
           <Touchable
             key={photo.id}
             feedback="fade"
-            aria-label={t`Enlarge photo ${number}`}
+            aria-label={label ?? t`Enlarge photo ${number}`}
             onPress={() => setOpened(index)}
           >
             <Photo fixed photo={photo} alt="" width={THUMBNAIL_WIDTH} />
