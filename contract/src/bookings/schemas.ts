@@ -35,7 +35,7 @@ export const BookingRequest = v.object({
   lat: v.nullish(Latitude),
   lng: v.nullish(Longitude),
   photoIds: photoIds(MAX_INSPIRATION_PHOTOS),
-  /** The item of the provider's portfolio that the client chose. Any other id shows nothing. */
+  /** The item of the provider's portfolio that the client chose. Any other id is ignored. */
   lookId: v.nullish(Id),
   /** The total that the client saw. If it has changed, she is asked again. */
   expectedPriceCents: v.optional(Amount),

@@ -17,8 +17,7 @@ import { present, type ShownBooking } from './present';
 import { belongsTo, sideOf, storedBookings } from './stored';
 
 const LOOK = sql<Photo | null>`(
-  select ${photoOf('look.photoId')} from portfolio_items look
-  where look.id = bookings.look_id and look.provider_id = bookings.provider_id
+  select ${photoOf('look.photoId')} from portfolio_items look where look.id = bookings.look_id
 )`;
 
 /** Bookings with what `present` needs of both parties. */

@@ -22,11 +22,11 @@ type Request = v.InferOutput<typeof BookingRequest>;
 
 export function requestBooking(call: Call, request: Request): Promise<ShownBooking> {
   return inTransaction(call, async (call) => {
-    const { id, serviceId, photoIds, expectedPriceCents } = request;
+    const { id, serviceId, photoIds, lookId = null, expectedPriceCents } = request;
     const { account, provider } = await lockParties(call, serviceId);
     const providerId = provider.userId;
     const startAt = new Date(request.startAt);
-    const standing = await readStanding(call, { id, serviceId, providerId, startAt });
+    const standing = await readStanding(call, { id, serviceId, providerId, startAt, lookId });
     if (standing.isRetry) return findBooking(call, id);
 
     if (account.deletedAt) throw new Refusal('signed_out');
@@ -63,6 +63,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
       bookEntryId,
       provider,
       service: standing.service,
+      lookId: standing.lookId,
       quote,
       startAt,
       home,

@@ -15,6 +15,7 @@ interface Wish {
   serviceId: string;
   providerId: string;
   startAt: Date;
+  lookId: string | null;
 }
 
 interface Standing {
@@ -29,6 +30,8 @@ interface Standing {
   /** Earlier bookings of hers, whose entry the provider has removed. */
   hasUnfiled: boolean;
   service: ServiceRow;
+  /** Null unless the look is in this provider's portfolio. */
+  lookId: string | null;
   /** Around the start. */
   diary: string;
 }
@@ -76,6 +79,7 @@ const selectStanding = prepared(
         where provider_id = ${provider} and client_id = ${client} and book_entry_id is null
       ) as has_unfiled,
       (select to_json(services) from services where id = ${param('serviceId')}) as service,
+      (select id from portfolio_items where id = ${param('lookId')} and provider_id = ${provider}) as look_id,
       ${diaryColumn(param, provider)} as diary`;
   },
 );
