@@ -124,15 +124,14 @@ test.describe('in the demo', () => {
     await times(page).first().click();
     await press(page, 'Sign in to book');
     await press(page, 'As a client');
-    // From here on the app speaks her language.
-    await press(page, 'Envoyer la demande');
+    await press(page, 'Send the request');
     await expect(page).toHaveURL(/\/bookings\//);
 
     await page.goto('/appointments');
-    await expect(page.getByRole('button', { name: /^Quitter la liste d’attente/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Leave the waitlist/ })).toBeVisible();
     await page.goto('/favourites');
-    await expect(page.getByRole('button', { name: /^Retirer .* des favoris/ })).toHaveCount(3);
+    await expect(page.getByRole('button', { name: /^Remove .* from favourites/ })).toHaveCount(3);
     await page.goto('/inbox');
-    await expect(page.getByText(/refaire votre coiffure/).first()).toBeVisible();
+    await expect(page.getByText(/redo your style/).first()).toBeVisible();
   });
 });

@@ -39,7 +39,12 @@ export const LinkSignIn = v.object({
   cookie,
 });
 
-export const DemoSignIn = v.object({ role: Role, cookie });
+export const DemoSignIn = v.object({
+  role: Role,
+  /** The fictional person takes it as hers, so that the app stays in the visitor's language. */
+  language: v.optional(Language, 'fr'),
+  cookie,
+});
 
 export const Session = v.object({ token: v.nullable(v.string()), userId: v.string() });
 export type Session = v.InferOutput<typeof Session>;

@@ -62,8 +62,10 @@ function redeem(call: Visit, linkHash: Buffer, cookie: boolean): Promise<Session
 
 export async function signInToDemo(
   call: Visit,
-  { role, cookie }: Input<Endpoints['signInToDemo']>,
+  { role, language, cookie }: Input<Endpoints['signInToDemo']>,
 ): Promise<Session> {
   if (!call.config.demo) throw notFound();
-  return openSession(call, { email: DEMO_EMAILS[role], language: 'fr' }, cookie);
+  const email = DEMO_EMAILS[role];
+  await call.db.updateTable('users').set({ language }).where('email', '=', email).execute();
+  return openSession(call, { email, language }, cookie);
 }
