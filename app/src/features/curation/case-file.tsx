@@ -39,8 +39,8 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
               person={reported}
               subtitle={subject === 'no_show' ? t`Marked the no-show` : t`The reported account`}
             />
-            <EvidenceView subject={subject} evidence={evidence} />
           </Stack>
+          {/* First, since a profile's thirty photos would push the complaint out of sight. */}
           <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
             <Ruled>
               {statements.map(({ id, reporter, reason, text, createdAt }) => (
@@ -53,6 +53,9 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
                 </PersonRow>
               ))}
             </Ruled>
+          </Section>
+          <Section title={evidence.visit ? t`The appointment` : t`What was reported`}>
+            <EvidenceView subject={subject} evidence={evidence} />
           </Section>
           {evidence.visit && (
             <History {...evidence.visit} names={{ client: t`Client`, provider: t`Stylist` }} />

@@ -32,6 +32,9 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
           <Text muted>{format.dateTime(visit.startAt, 'full')}</Text>
         </Stack>
       )}
+      {subject === 'booking' && (text !== '' || photos.length > 0) && (
+        <Text variant="small" strong>{t`Sent by the client with the request`}</Text>
+      )}
       {text ? <Text selectable>{text}</Text> : null}
       <ContactSheet items={photos.map((photo) => ({ photo }))} />
       {reply ? (
