@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
 
 import { jpeg } from '../server/test/pictures/pictures';
@@ -74,7 +76,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await expectAccessible(desk);
 });
 
-test('a reported photo and review are hidden, and a disputed no-show becomes a visit', async ({
+test('a curator decides on a photo, a disputed no-show, a review, a message and a profile', async ({
   make,
   open,
   clock,
@@ -124,4 +126,24 @@ test('a reported photo and review are hidden, and a disputed no-show becomes a v
   await press(question(desk, 'Hide it from everyone?'), 'Hide');
   await expect(desk.getByText('No report is waiting')).toBeVisible();
   expect((await stylist.getDashboard()).ratingCount).toBe(0);
+
+  const { id: threadId } = await client.openThread({ userId: stylist.id });
+  const rude = await stylist.sendMessage({ threadId, id: randomUUID(), text: 'Never come back.' });
+  await client.fileReport({ subject: 'message', subjectId: rude.id, reason: 'abusive' });
+  await client.fileReport({ subject: 'profile', subjectId: stylist.id, reason: 'misleading' });
+  await page.goto(`/messages/${threadId}`);
+  await expect(page.getByRole('log').getByText('Never come back.')).toBeVisible();
+  await press(desk, /Reported message/);
+  await expect(desk.getByText('Never come back.')).toBeVisible();
+  await press(desk, 'Hide');
+  await press(question(desk, 'Hide it from everyone?'), 'Hide');
+  await expect(page.getByText('Message removed by moderation')).toBeVisible();
+
+  await press(desk, /Reported profile/);
+  await expect(desk.getByText('Braids since 2015.')).toBeVisible();
+  await desk.getByRole('textbox', { name: 'Note' }).fill('Stolen photos.');
+  await press(desk, 'Suspend the account');
+  await press(question(desk, 'Suspend this account?'), 'Suspend the account');
+  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  expect((await stylist.getMe()).suspension).toEqual({ reason: 'Stolen photos.' });
 });
