@@ -31,7 +31,8 @@ export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps
   const [notes, setNotes] = useState<Record<string, string>>({});
   const close = () => router.setParams({ open: undefined });
   function moveOn() {
-    const next = queue[queue.findIndex((item) => item.id === id) + 1];
+    const following = queue[queue.findIndex((item) => item.id === id) + 1];
+    const next = following ?? queue.find((item) => item.id !== id);
     router.setParams({ open: wide ? next?.id : undefined });
   }
   return (
