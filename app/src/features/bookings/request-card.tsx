@@ -1,5 +1,6 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
@@ -14,8 +15,21 @@ import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
-/** Enough to answer a request without opening it. */
-export function RequestCard({ booking }: { booking: Booking }): ReactNode {
+const DOUBLE_TAP_MS = 400;
+
+/** A card takes the place of one just answered, where a double tap would answer it too. */
+function useIsAtRest(rank: number): boolean {
+  const [restingAt, setRestingAt] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(setRestingAt, DOUBLE_TAP_MS, rank);
+    return () => clearTimeout(timer);
+  }, [rank]);
+  return restingAt === rank;
+}
+
+/** Enough to answer a request without opening it. `rank` is its place in the list. */
+export function RequestCard({ booking, rank }: { booking: Booking; rank: number }): ReactNode {
+  const isAtRest = useIsAtRest(rank);
   const { name, photo } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
   const details = [
@@ -49,7 +63,9 @@ export function RequestCard({ booking }: { booking: Booking }): ReactNode {
         </Stack>
       </Stack>
       {booking.look && <ChosenLook photo={booking.look} />}
-      <RequestAnswer booking={booking} />
+      <View style={{ pointerEvents: isAtRest ? 'auto' : 'none' }}>
+        <RequestAnswer booking={booking} />
+      </View>
     </Card>
   );
 }

@@ -37,7 +37,7 @@ export function RequestsScreen(): ReactNode {
             action={{ label: t`Share my link`, href: '/studio/share' }}
           />
         }
-        renderItem={(booking) => <RequestCard booking={booking} />}
+        renderItem={(booking, rank) => <RequestCard booking={booking} rank={rank} />}
       />
     </Screen>
   );

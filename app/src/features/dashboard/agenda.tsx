@@ -28,8 +28,8 @@ export function Requests({ requests, requestCount: count }: Dashboard): ReactNod
           action={{ label: t`Share my link`, href: '/studio/share' }}
         />
       )}
-      {requests.map((booking) => (
-        <RequestCard key={booking.id} booking={booking} />
+      {requests.map((booking, rank) => (
+        <RequestCard key={booking.id} booking={booking} rank={rank} />
       ))}
       {count > requests.length && (
         <Button variant="soft" label={t`See all ${count} requests`} href="/requests" />

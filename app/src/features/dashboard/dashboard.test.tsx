@@ -4,7 +4,7 @@ import { aStylist } from '@test/people';
 import { pass, renderScreen } from '@test/render';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Dashboard } from '@tresse/contract/dashboard/schemas';
-import { MINUTE } from '@tresse/contract/durations';
+import { MINUTE, SECOND } from '@tresse/contract/durations';
 
 import { DashboardScreen } from './dashboard-screen';
 
@@ -61,10 +61,39 @@ test('an approved stylist with no hours is told that nobody can book her', async
   expect(await screen.findByRole('link', { name: 'Set my hours' })).toBeOnTheScreen();
 });
 
+test('a double tap accepts one request, and not the one that takes its place', async () => {
+  let requests = [
+    request,
+    { ...request, id: '00000000-0000-4000-8000-0000000000b2', clientName: 'Binta' },
+  ];
+  const acceptBooking = jest.fn(() => {
+    requests = requests.slice(1);
+    return aBooking();
+  });
+  await renderScreen(<DashboardScreen />, {
+    as: aStylist(),
+    answers: { getDashboard: () => ({ ...dashboard, requests }), acceptBooking },
+  });
+  async function tapFirst() {
+    fireEvent.press(screen.getAllByRole('button', { name: /^Accept/ })[0]!);
+    await pass(100);
+  }
+  await screen.findAllByRole('button', { name: /^Accept/ });
+  await pass(SECOND);
+  await tapFirst();
+  expect(screen.getAllByRole('button', { name: /^Accept/ })).toHaveLength(1);
+  await tapFirst();
+  expect(acceptBooking).toHaveBeenCalledTimes(1);
+  await pass(SECOND);
+  await tapFirst();
+  expect(acceptBooking).toHaveBeenCalledTimes(2);
+});
+
 test('once the connection is lost, a request stays in view and says why it cannot be answered', async () => {
   const { server } = await show();
   const accept = { name: 'Accept the request from Awa Diallo' };
   await screen.findByRole('button', accept);
+  await pass(SECOND);
   server.setReachable(false);
   fireEvent.press(screen.getByRole('button', accept));
   await screen.findByText('This needs a connection.');
