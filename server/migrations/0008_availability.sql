@@ -14,7 +14,7 @@ create table extra_hours (
   start_minute integer not null,
   end_minute integer not null check (end_minute > start_minute)
 );
-create index extra_hours_by_provider on extra_hours (provider_id, date);
+create index extra_hours_by_provider on extra_hours (provider_id, date) include (start_minute, end_minute);
 
 create table unavailability (
   id uuid primary key,
@@ -23,7 +23,7 @@ create table unavailability (
   end_at timestamptz not null check (end_at > start_at),
   note text not null default ''
 );
-create index unavailability_by_provider on unavailability (provider_id, end_at);
+create index unavailability_by_provider on unavailability (provider_id, end_at) include (start_at);
 
 -- The part of a diary that has no dates, packed as `load-diaries.ts` reads it.
 create view routines as

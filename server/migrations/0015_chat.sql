@@ -22,8 +22,7 @@ create table thread_members (
   last_message_at timestamptz(3),
   primary key (thread_id, user_id)
 );
-create index thread_members_by_recency on thread_members (user_id, last_message_at, thread_id)
-  where last_message_at is not null;
+create index thread_members_by_recency on thread_members (user_id, last_message_at, thread_id);
 create index thread_members_unread on thread_members (user_id) where unread_count > 0;
 
 create table messages (

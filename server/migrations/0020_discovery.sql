@@ -83,7 +83,8 @@ create table listing_points (
   point cube not null generated always as (earth_point(lat, lng)) stored,
   primary key (lat, lng, skill)
 );
-create index listing_points_nearest on listing_points using gist (skill, point);
+create index listing_points_nearest on listing_points using gist (skill, point) where skill <> 'any';
+create index listing_points_nearest_any on listing_points using gist (point) where skill = 'any';
 
 create table listing_words (
   word text collate "C" primary key,
@@ -136,7 +137,8 @@ create table listing_cards (
   shortest_min integer,
   face text not null,
   routine text not null,
-  primary key (provider_id, skill)
+  -- All that a pin needs.
+  primary key (provider_id, skill) include (currency, lowest_price_cents, shortest_min)
 );
 
 -- For after a bulk load, made with the triggers off.

@@ -48,6 +48,10 @@ export async function deleteExpiredRateLimits({ db, now }: Scope): Promise<void>
 /** The table holds no mail or network address. */
 const digest = (subject: string): string => hashOf(subject).toString('base64url');
 
+/** A count need not wait for the disk: the commit of whatever it let through flushes it too. */
+const withoutFlush = (upsert: string): string =>
+  upsert.replace(/RETURNING points, expire/, "$&, set_config('synchronous_commit', 'off', true)");
+
 function limiter(db: Db, { name, points, per }: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({
     keyPrefix: name,
@@ -59,8 +63,9 @@ function limiter(db: Db, { name, points, per }: RateLimit): RateLimiterPostgres 
     storeType: 'client',
     storeClient: {
       query({ text, values }: { text: string; values: unknown[] }) {
-        nameStatement(text);
-        return db.executeQuery(CompiledQuery.raw(text, values));
+        const statement = db.isTransaction ? text : withoutFlush(text);
+        nameStatement(statement);
+        return db.executeQuery(CompiledQuery.raw(statement, values));
       },
     },
   });

@@ -4,13 +4,14 @@ import { variantName, type Quote } from '@tresse/contract/services/quote';
 import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
+import { enqueuing, specsFor } from '../../platform/jobs/queue';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { heldSpan } from '../availability/diary';
 import type { ProviderRow } from '../providers/lock';
 import type { Home } from './home-visit';
 import type { ServiceRow } from './offer';
-import { planAhead } from './plan';
+import { jobsOf, writeReminders } from './plan';
 import { tell } from './tell';
 
 /** The three ways in which a booking begins. */
@@ -41,11 +42,12 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
   const { actor, tells } = BEGINNINGS[draft.beginning];
   const row = rowOf(draft, scope.now);
   insertRow ??= prepareInsert(row);
-  const [inserted] = await insertRow(scope.db, { ...row, actor, beginning: draft.beginning });
+  const jobs = specsFor(jobsOf(row, scope.now), scope.now);
+  const [inserted] = await insertRow(scope.db, { ...row, actor, beginning: draft.beginning, jobs });
   if (!inserted)
     throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
 
-  await planAhead(scope, row);
+  await writeReminders(scope, row);
   // A visit entered after the fact is no news to the client.
   await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
 }
@@ -56,7 +58,7 @@ let insertRow: ReturnType<typeof prepareInsert> | undefined;
 
 /** Every row has the same columns, so the first one can name them. */
 function prepareInsert(first: Row) {
-  return prepared((db, param: Param<Row & { actor: string; beginning: string }>) => {
+  return prepared((db, param: Param<Row & Record<'actor' | 'beginning' | 'jobs', string>>) => {
     const columns = Object.keys(first) as (keyof Row)[];
     const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
     return db
@@ -71,7 +73,7 @@ function prepareInsert(first: Row) {
       .insertInto('bookingEvents')
       .columns(['bookingId', 'at', 'actor', 'kind'])
       .expression(sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`)
-      .returning('bookingId');
+      .returning(enqueuing(param('jobs')).as('jobs'));
   });
 }
 

@@ -18,25 +18,32 @@ const keyOf = (id: string, kind: 'deadline' | 'h24' | 'h2'): string => `booking:
 
 /** Sets up the deadline and the reminders that the booking's status and start call for. */
 export async function planAhead(scope: Scope, booking: Planned): Promise<void> {
-  const { id, providerId, deadlineAt } = booking;
-  if (!deadlineAt) return;
+  await writeReminders(scope, booking);
+  await enqueueAll(scope, jobsOf(booking, scope.now));
+}
 
-  const reminders = remindersOf(booking).filter(({ sendAt }) => sendAt >= scope.now);
-  if (reminders.length > 0) await scope.db.insertInto('reminders').values(reminders).execute();
-  await enqueueAll(scope, [
+export async function writeReminders({ db, now }: Scope, booking: Planned): Promise<void> {
+  const reminders = comingReminders(booking, now);
+  if (reminders.length > 0) await db.insertInto('reminders').values(reminders).execute();
+}
+
+export function jobsOf(booking: Planned, now: Date): JobRequest[] {
+  const { id, providerId, deadlineAt } = booking;
+  if (!deadlineAt) return [];
+  return [
     {
       name: 'bookings.deadline',
       payload: { providerId },
       runAt: deadlineAt,
       key: keyOf(id, 'deadline'),
     },
-    ...reminders.map(({ kind, sendAt }): JobRequest => ({
+    ...comingReminders(booking, now).map(({ kind, sendAt }): JobRequest => ({
       name: 'bookings.reminder',
       payload: {},
       runAt: sendAt,
       key: keyOf(id, kind),
     })),
-  ]);
+  ];
 }
 
 export async function dropPlans(scope: Scope, booking: Planned): Promise<void> {
@@ -55,3 +62,6 @@ function remindersOf({ id, clientId, status, startAt }: Planned) {
     sendAt: new Date(+startAt - before),
   }));
 }
+
+const comingReminders = (booking: Planned, now: Date) =>
+  remindersOf(booking).filter(({ sendAt }) => sendAt >= now);

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { unseen } from '../../platform/db/prepared';
-import { finder, type Find, type Shape } from './statement';
+import { finder, skillOf, type Find, type Shape } from './statement';
 
 /**
  * The listings that suit a search, in order. With `freeOn` they only have hours on that date:
@@ -22,7 +22,7 @@ const COLUMNS = sql`provider_id, listings.lat, listings.lng, mode, rank`;
 const hereOf = ({ param }: Shape) => sql`(select earth_point(${param('lat')}, ${param('lng')}))`;
 const limitOf = ({ param }: Shape) => unseen(param('limit'), 'integer');
 
-/** Points from the nearest outward, and at each point its best listings. */
+/** Points from the nearest outward, and at each its best listings. "Any" has an index of its own. */
 const byPoint = finder((shape) => {
   const { param } = shape;
   const chord = sql`(points.point <-> ${hereOf(shape)})`;
@@ -34,7 +34,7 @@ const byPoint = finder((shape) => {
         where listings.lat = points.lat and listings.lng = points.lng and ${suits(shape, chord)}
         order by rank, provider_id limit ${limitOf(shape)}
       ) best
-      where points.skill = ${unseen(param('skill'), 'text')}
+      where points.skill = ${skillOf(shape)} ${shape.has('skill') ? sql`and points.skill <> 'any'` : sql``}
         and points.point <@ (select cube_enlarge(${hereOf(shape)}, ${param('radiusKm')}, 3))
       order by ${chord} fetch first (${limitOf(shape)}) rows with ties
     ) nearest
@@ -79,7 +79,7 @@ function suits(shape: Shape, chord: RawBuilder<unknown>): RawBuilder<unknown> {
     : [sql`(rank, provider_id) > (${cursor})`];
   const conditions = [
     ...place,
-    sql`${unseen(param('skill'), 'text')} = any(skills)`,
+    has('skill') && sql`${skillOf(shape)} = any(skills)`,
     has('comesToMe') && sql`mode <> 'salon'`,
     has('tsquery') && hasWords(shape),
     has('freeOn') && hasHoursLeft(shape),
@@ -90,14 +90,15 @@ function suits(shape: Shape, chord: RawBuilder<unknown>): RawBuilder<unknown> {
 const hasWords = ({ param }: Shape) => sql`words @@ ${unseen(param('tsquery'), 'tsquery')}`;
 
 /** Rules out, without loading her diary, whoever is closed on the date or closes too soon. */
-export function hasHoursLeft({ param }: Shape): RawBuilder<unknown> {
+export function hasHoursLeft(shape: Shape): RawBuilder<unknown> {
+  const { param } = shape;
   const date = unseen(param('freeOn'), 'date');
   return sql`(
     select end_minute = 1440 or (
       select (${date} + end_minute * interval '1 minute') at time zone timezone
         >= ${param('now')}::timestamptz + (notice_hours * 60 + shortest_min) * interval '1 minute'
       from providers join listing_cards on listing_cards.provider_id = user_id
-      where user_id = listings.provider_id and skill = ${unseen(param('skill'), 'text')}
+      where user_id = listings.provider_id and skill = ${skillOf(shape)}
     )
     from (
       select end_minute from weekly_hours

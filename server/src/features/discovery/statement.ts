@@ -50,16 +50,28 @@ export interface ListingSearch extends Omit<ProviderFilters, 'q'> {
 
 export type Find = (scope: Scope, search: ListingSearch) => Promise<Listing[]>;
 
-type Values = Omit<ListingSearch, 'text' | 'after' | 'skill'> &
+type Values = Omit<ListingSearch, 'text' | 'after'> &
   Position &
-  DiaryBounds & { skill: string; tsquery: string | undefined };
+  DiaryBounds & { tsquery: string | undefined };
 
-const OPTIONS = ['lat', 'tsquery', 'comesToMe', 'freeOn', 'withFace', 'withDiary'] as const;
+const OPTIONS = [
+  'lat',
+  'skill',
+  'tsquery',
+  'comesToMe',
+  'freeOn',
+  'withFace',
+  'withDiary',
+] as const;
 
 export interface Shape {
   param: Param<Values>;
   has: (option: (typeof OPTIONS)[number]) => boolean;
 }
+
+/** The tables file each listing under its skills, and under "any". */
+export const skillOf = ({ param, has }: Shape): RawBuilder<unknown> =>
+  has('skill') ? unseen(param('skill'), 'text') : sql.lit('any');
 
 /** Selects `provider_id, lat, lng, mode, rank, chord` of the first listings that suit a search. */
 type Path = (shape: Shape) => RawBuilder<unknown>;
@@ -77,7 +89,6 @@ export function finder(path: Path): Find {
       ...search,
       ...after,
       ...boundsOf(now, windowOfDates(now, search.freeOn, search.freeOn)),
-      skill: search.skill ?? 'any',
       tsquery: text?.tsquery,
       radiusKm: search.comesToMe ? Math.min(radiusKm, MAX_TRAVEL_KM) : radiusKm,
     };
@@ -86,7 +97,8 @@ export function finder(path: Path): Find {
   };
 }
 
-function withDetails(found: RawBuilder<unknown>, { param, has }: Shape) {
+function withDetails(found: RawBuilder<unknown>, shape: Shape) {
+  const { param, has } = shape;
   const diary = diaryColumn(param, sql`found.provider_id`, sql`routine`);
   return sql<Listing>`
     select found.provider_id as id, lat, lng, mode, rank, chord, card.*
@@ -94,7 +106,7 @@ function withDetails(found: RawBuilder<unknown>, { param, has }: Shape) {
       select currency, lowest_price_cents, shortest_min
         ${has('withFace') ? sql`, face` : sql``} ${has('withDiary') ? sql`, ${diary} as diary` : sql``}
       from listing_cards
-      where provider_id = found.provider_id and skill = ${unseen(param('skill'), 'text')} limit 1
+      where provider_id = found.provider_id and skill = ${skillOf(shape)} limit 1
     ) card
     order by chord, rank, found.provider_id`;
 }

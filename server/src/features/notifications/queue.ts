@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@tresse/contract/durations';
 import { sql } from 'kysely';
 
+import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import type { Scope } from '../../platform/scope';
 import { describedNotifications, type Described } from './queries';
 
@@ -28,10 +29,7 @@ export async function drain(
   for (let batch = 0; batch < 20; batch++) {
     const ids = await claim(scope, byMail, batchSize);
     if (ids.length === 0) return;
-    const rows = await describedNotifications(scope.db)
-      .where('notifications.id', 'in', ids)
-      .orderBy('notifications.id')
-      .execute();
+    const rows = await describe(scope.db, { ids });
     const wanted = rows.filter((row) => isWanted(row, scope.now));
     await finish(
       scope,
@@ -40,6 +38,12 @@ export async function drain(
     if (wanted.length > 0) await send(wanted);
   }
 }
+
+const describe = prepared((db, param: Param<{ ids: number[] }>) =>
+  describedNotifications(db)
+    .where('notifications.id', '=', sql<number>`any(${unseen(param('ids'), 'bigint[]')})`)
+    .orderBy('notifications.id'),
+);
 
 async function claim({ db, now }: Scope, byMail: boolean, limit: number): Promise<number[]> {
   const due = db

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, type Param } from '../db/prepared';
 import type { Scope } from '../scope';
@@ -41,11 +41,13 @@ export async function cancelJobs(
   if (keys.length > 0) await removeByKeys(db, { keys });
 }
 
-async function addJobs(
-  { db, now }: QueueScope,
-  jobs: readonly ({ name: string; payload: unknown } & JobOptions)[],
-): Promise<void> {
-  if (jobs.length === 0) return;
+type AnyRequest = { name: string; payload: unknown } & JobOptions;
+
+async function addJobs({ db, now }: QueueScope, jobs: readonly AnyRequest[]): Promise<void> {
+  if (jobs.length > 0) await addSpecs(db, { specs: specsFor(jobs, now) });
+}
+
+export function specsFor(jobs: readonly AnyRequest[], now: Date): string {
   // One statement cannot write a key twice, so the last request for a key wins here.
   const distinct = new Map(jobs.map((job, index) => [job.key ?? index, job]));
   const specs = [...distinct.values()].map((job) => ({
@@ -55,14 +57,18 @@ async function addJobs(
     job_key: job.key,
     max_attempts: job.maxAttempts,
   }));
-  await addSpecs(db, { specs: JSON.stringify(specs) });
+  return JSON.stringify(specs);
 }
 
+/** Enqueues `specsFor` within another statement, which saves a round trip. */
+export const enqueuing = (specs: RawBuilder<string>): RawBuilder<number> => sql`(
+  select count(*) from graphile_worker.add_jobs(array(
+    select spec from json_populate_recordset(null::graphile_worker.job_spec, ${specs}) spec
+  ))
+)`;
+
 const addSpecs = prepared(
-  (_db, param: Param<{ specs: string }>) => sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select spec from json_populate_recordset(null::graphile_worker.job_spec, ${param('specs')}) spec
-    ))`,
+  (_db, param: Param<{ specs: string }>) => sql`select ${enqueuing(param('specs'))}`,
 );
 
 const removeByKeys = prepared(
