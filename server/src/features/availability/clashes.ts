@@ -3,7 +3,7 @@ import type { Clash } from '@tresse/contract/availability/schemas';
 import type { Answer } from '../../platform/http/route';
 import type { Call } from '../../platform/scope';
 import type { Diary } from './diary';
-import { openSpans } from './free-starts';
+import { openSpans } from './open-spans';
 import { dayAt } from './zone';
 
 type Standing = Answer<Clash> & { startAt: Date; endAt: Date };

@@ -7,7 +7,7 @@ export interface Span {
 }
 
 /** Minutes after midnight on the provider's clock, up to 1440. */
-interface WallRange {
+export interface WallRange {
   startMin: number;
   endMin: number;
 }
