@@ -26,7 +26,7 @@ async function work(): Promise<void> {
     const start = performance.now();
     const report = (verdict: string, note = '') => {
       const seconds = ((performance.now() - start) / 1000).toFixed(0).padStart(4);
-      console.log(`${verdict} ${seconds} s  ${check.name.padEnd(14)} ${note}`.trimEnd());
+      console.log(`${verdict} ${seconds} s  ${check.name.padEnd(16)} ${note}`.trimEnd());
     };
     try {
       const output = await runQuietly(check.command, {

@@ -92,9 +92,11 @@ export class TestServer implements Site {
   }
 
   private async launch(port: string): Promise<void> {
+    const { command = 'serve' } = this.options;
     this.running = await ServerProcess.start({
-      command: this.options.command ?? 'serve',
-      execArgv: ['--import', PRELOAD],
+      command,
+      // Optimising the database's WebAssembly costs more than a test's few queries gain from it.
+      execArgv: ['--import', PRELOAD, ...(command === 'serve' ? ['--liftoff-only'] : [])],
       logFile: path.join(this.folder, 'server.log'),
       env: {
         PORT: port,

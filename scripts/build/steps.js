@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { EXPO_OFFLINE, runQuietly } from '../run.js';
 import { bundleServer } from './bundle-server.js';
 import { compressFolder } from './compress.js';
@@ -41,7 +43,9 @@ export const STEPS = [
     output: 'dist/web',
     async run(output) {
       const options = { cwd: 'app', env: EXPO_OFFLINE };
-      await runQuietly(`expo export --platform web --output-dir ../${output}`, options);
+      // Left to itself, Metro uses one core of two.
+      const workers = `--max-workers ${Math.min(availableParallelism(), 8)}`;
+      await runQuietly(`expo export --platform web ${workers} --output-dir ../${output}`, options);
       await holdScripts(output);
       await compileEarly(output);
       await runQuietly(`tsx service-worker/build.ts ../${output}`, options);

@@ -27,12 +27,13 @@ export const CHECKS: Check[] = [
     needs: [CHROMIUM],
     summary: /\d+ passed(?= \()/,
   },
-  {
-    name: 'screens',
-    command: `jest --ci --maxWorkers ${workers}`,
+  // One process for each: more would compile React Native again, and a shared one fills its heap.
+  ...['ios', 'android'].map((platform) => ({
+    name: `screens-${platform}`,
+    command: `jest --ci --runInBand --selectProjects ${platform}`,
     cwd: 'app',
     summary: /(?<=Tests: +)\d.*/,
-  },
+  })),
   {
     name: 'server',
     command: `vitest run --maxWorkers ${workers}`,
