@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{contract,server,scripts}/**/*.test.ts'],
     globalSetup: 'server/test/global-setup.ts',
+    setupFiles: 'server/test/stop-clock.ts',
     // Each file has its own database and server, so only the loading of modules is shared.
     isolate: false,
     testTimeout: 60_000,

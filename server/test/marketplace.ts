@@ -22,9 +22,6 @@ import { freePort } from './postgres';
 /** Monday 1 March, 09:00 in Paris. Clocks go forward on the 28th. */
 export const START = '2027-03-01T08:00:00.000Z';
 
-// From the import on, so that a test file's constants are instances of the same `Date`.
-vi.setSystemTime(START);
-
 type Variables = Record<string, string>;
 type Booking = Output<Endpoints['requestBooking']>;
 

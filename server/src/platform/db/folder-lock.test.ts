@@ -3,9 +3,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { pino } from 'pino';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 import { lockFolder } from './folder-lock';
+
+// A lock's age is its file's, which the system dates by the real clock.
+vi.useRealTimers();
 
 const dataDir = fs.mkdtempSync(path.join(tmpdir(), 'tresse-lock-'));
 const lock = () => lockFolder(path.join(dataDir, 'database'), pino({ level: 'silent' }), 500);
