@@ -7,10 +7,9 @@ import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { lightChromiumOptions } from '../e2e/support/chromium';
-import { PHONE } from '../e2e/support/screens';
 import { ServerProcess } from '../e2e/support/server-process';
-import { signIn } from '../e2e/support/session';
 import { apiClient } from '../server/test/api-client';
+import { openPhone } from './phone-browser';
 
 const FILE = 'docs/screens.webp';
 const SCALE = 1.5;
@@ -24,17 +23,12 @@ async function photograph(url: string): Promise<Buffer[]> {
   const shots: Buffer[] = [];
 
   async function as(role: 'client' | 'provider', colorScheme: 'light' | 'dark'): Promise<Page> {
-    const context = await browser.newContext({
-      ...PHONE,
-      baseURL: url,
+    const { token } = await apiClient(url).signInToDemo({ role });
+    const context = await openPhone(browser, url, token, {
       colorScheme,
       deviceScaleFactor: SCALE,
       locale: 'fr-FR',
-      timezoneId: 'Europe/Paris',
-      serviceWorkers: 'block',
     });
-    const { token } = await apiClient(url).signInToDemo({ role });
-    if (token) await signIn(context, url, token);
     return context.newPage();
   }
 

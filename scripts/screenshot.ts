@@ -9,10 +9,9 @@ import * as v from 'valibot';
 import { lightChromiumOptions } from '../e2e/support/chromium';
 import { saveContactSheet } from '../e2e/support/contact-sheet';
 import { watchForFaults } from '../e2e/support/faults';
-import { PHONE } from '../e2e/support/screens';
 import { ServerProcess } from '../e2e/support/server-process';
-import { signIn } from '../e2e/support/session';
 import { apiClient } from '../server/test/api-client';
+import { openPhone } from './phone-browser';
 
 const USAGE = `Usage: npm run screenshot -- [OPTIONS] PATH...
 
@@ -44,16 +43,9 @@ async function photograph(url: string): Promise<void> {
   const token = role ? (await apiClient(url).signInToDemo({ role })).token : options.token;
   const browser = await chromium.launch(lightChromiumOptions());
   try {
-    const context = await browser.newContext({
-      ...PHONE,
-      baseURL: url,
-      locale: options.locale,
-      timezoneId: 'Europe/Paris',
-      serviceWorkers: 'block',
-    });
+    const context = await openPhone(browser, url, token, { locale: options.locale });
     const faults: string[] = [];
     watchForFaults(context, faults);
-    if (token) await signIn(context, url, token);
     const page = await context.newPage();
     for (const address of paths) {
       const name = [role, ...(address.match(/\w+/g) ?? ['home'])].filter(Boolean).join('-');
