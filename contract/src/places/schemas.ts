@@ -8,6 +8,8 @@ export const Place = v.object({
   town: v.string(),
   lat: v.number(),
   lng: v.number(),
+  /** The point is borrowed from a neighbour, usually a few kilometres away. */
+  isApproximate: v.boolean(),
   timezone: v.string(),
   countryCode: v.string(),
 });

@@ -110,6 +110,26 @@ test('an earlier address and first name are one press away', async () => {
   ]);
 });
 
+test('in a village with a borrowed point, she is asked for her pin and not told it is too far', async () => {
+  const village = {
+    formattedAddress: 'Davron, Yvelines, France',
+    town: 'Davron',
+    lat: profile.lat + 0.2,
+    lng: profile.lng,
+    isApproximate: true,
+    timezone: 'Europe/Paris',
+    countryCode: 'FR',
+  };
+  await open(`${LAST_STEP}&place=client`, {
+    getProvider: { ...profile, mode: 'both' },
+    listBookings: NOBODY,
+    suggestPlaces: { items: [village], nextCursor: null },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Your address'), '2 rue Haute, Davron');
+  expect(await screen.findByText(/only know roughly where Davron is/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Go to the stylist’s instead' })).toBeNull();
+});
+
 test('photos that were swept from a draft do not keep it from being sent', async () => {
   const { server, restart } = await open(LAST_STEP, { requestBooking: refusal('not_found') });
   const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };

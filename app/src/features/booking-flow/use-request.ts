@@ -122,7 +122,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
 
   const likeliest = useTownOf(atHome ? addressText : '');
   const town = atHome && likeliest && namesTown(addressText, likeliest) ? likeliest : undefined;
-  const overKm = town ? kmBeyondReach(stylist, draft.pin ?? town, town) : 0;
+  const overKm = town ? kmBeyondReach(stylist, town, draft.pin) : 0;
   return {
     form,
     uploads,

@@ -6,6 +6,7 @@ const at = (town: string) => ({
   lat: 0,
   lng: 0,
   timezone: 'Europe/Paris',
+  isApproximate: false,
   countryCode: 'FR',
 });
 

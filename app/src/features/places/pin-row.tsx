@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { PinPicker } from '@/platform/map/pin-picker';
 import { Button } from '@/ui/button';
 import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -24,8 +25,16 @@ export function PinRow({ town, hint, value, onChange }: PinRowProps): ReactNode 
   const { t } = useLingui();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
+  const name = town.town;
+  const isMoved = !!value && (value.lat !== town.lat || value.lng !== town.lng);
   return (
     <>
+      {town.isApproximate && !isMoved && (
+        <Notice
+          tone="caution"
+          message={t`We only know roughly where ${name} is. Move the pin, or distances may be out by several kilometres.`}
+        />
+      )}
       <ListRow
         icon={MapPinned}
         title={town.formattedAddress}

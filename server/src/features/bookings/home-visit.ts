@@ -3,12 +3,13 @@ import { kmBeyondReach } from '@tresse/contract/places/reach';
 
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import { geocoder } from '../places/geocoder';
+import { requirePlace } from '../places/require-place';
 
 export interface Home extends Point {
   town: string;
   addressText: string;
-  townCentre: Point;
+  /** A village with a borrowed point and no pin, so only the provider can tell how far it is. */
+  isApproximate: boolean;
 }
 
 interface Address {
@@ -17,19 +18,20 @@ interface Address {
   lng?: number | null;
 }
 
-export async function locateHome(scope: Scope, { addressText, lat, lng }: Address): Promise<Home> {
-  if (!addressText) throw invalidField('addressText', 'required');
-  const place = await geocoder.resolve(scope, addressText);
-  if (!place)
-    throw new Refusal('place_unknown', { fields: { addressText: { code: 'unknown_place' } } });
-  const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : place;
-  return { town: place.town, addressText, lat: pin.lat, lng: pin.lng, townCentre: place };
-}
-
 /** Measured from her public point, or refusals would let someone close in on her home. */
-export function requireWithinReach(provider: Point & { travelRadiusKm: number }, home: Home): void {
-  const overKm = kmBeyondReach(provider, home, home.townCentre);
+export async function locateHome(
+  scope: Scope,
+  provider: Point & { travelRadiusKm: number },
+  { addressText, lat, lng }: Address,
+): Promise<Home> {
+  if (!addressText) throw invalidField('addressText', 'required');
+  const place = await requirePlace(scope, addressText);
+  const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined;
+
+  const overKm = kmBeyondReach(provider, place, pin);
   if (overKm > 0) {
     throw new Refusal('too_far', { figures: { overKm, radiusKm: provider.travelRadiusKm } });
   }
+  const point = pin ?? { lat: place.lat, lng: place.lng };
+  return { ...point, town: place.town, addressText, isApproximate: place.isApproximate && !pin };
 }

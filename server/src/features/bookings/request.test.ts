@@ -255,6 +255,29 @@ describe('addresses', () => {
     expect(await visit({ lat: 48.887, lng: 2.354 })).toMatchObject({ lat: 48.887, lng: 2.354 });
   });
 
+  test('a village that borrows its point is judged by its pin, or else by the provider', async () => {
+    const [client, provider] = await Promise.all([
+      market.client(),
+      market.provider({ profile: { addressText: 'Les Abymes', travelRadiusKm: 10 } }),
+    ]);
+    await provider.saveRules({ confirmsReturningClients: true });
+    await market.completedBooking(client, provider, { startAt: later(5 * HOUR) });
+    // The town is 7 km from Les Abymes, and the point that it borrows, 15 km.
+    const addressText = 'Morne-à-l’Eau';
+    const visit = (days: number, request?: object) =>
+      market.booking(client, provider, {
+        ...home,
+        addressText,
+        startAt: later(days * DAY + 5 * HOUR),
+        ...request,
+      });
+
+    expect((await visit(7)).status).toBe('requested');
+    expect((await visit(8, { lat: 16.33, lng: -61.46 })).status).toBe('confirmed');
+    expect(await outcome(visit(14, { lat: 16.4, lng: -61.47 }))).toBe('too_far');
+    expect(await outcome(visit(14, { addressText: 'Le Diamant' }))).toBe('too_far');
+  });
+
   test('home visits need her mode and the flag', async () => {
     const [[client, provider], salon] = await Promise.all([
       pair(),

@@ -10,7 +10,7 @@ import { attachPhotos } from '../photos/audience';
 import type { ProviderRow } from '../providers/lock';
 import { fileBookings, fileClient } from './file';
 import { requireFreeStart } from './free-start';
-import { locateHome, requireWithinReach, type Home } from './home-visit';
+import { locateHome, type Home } from './home-visit';
 import { insertBooking } from './insert';
 import { lockParties } from './lock';
 import { requireQuote } from './offer';
@@ -34,7 +34,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     if (!standing.isListed) throw notFound();
     if (standing.isBlocked) throw new Refusal('blocked');
 
-    const home = await requirePlace(call, provider, request);
+    const home = await checkPlace(call, provider, request);
     const quote = requireQuote(standing.service, provider, request);
     requireFreeStart(
       parseDiary(standing.diary),
@@ -46,7 +46,8 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
       throw new Refusal('price_changed', { figures: { priceCents: quote.priceCents } });
     }
 
-    const isInstant = provider.confirmsReturningClients && standing.hasVisited;
+    const isInstant =
+      provider.confirmsReturningClients && standing.hasVisited && !home?.isApproximate;
     if (!isInstant && standing.waitingRequests >= MAX_WAITING_REQUESTS) {
       throw new Refusal('too_many_requests_waiting', { figures: { limit: MAX_WAITING_REQUESTS } });
     }
@@ -73,7 +74,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
 }
 
 /** The client's home for a home visit, and null for a visit at the provider's. */
-async function requirePlace(
+async function checkPlace(
   call: Call,
   provider: ProviderRow,
   request: Request,
@@ -82,9 +83,5 @@ async function requirePlace(
     placesOffered(provider.mode).includes(request.place) &&
     (request.place === 'salon' || (await readFlags(call)).mobileMode);
   if (!isOffered) throw new Refusal('place_not_offered');
-  if (request.place === 'salon') return null;
-
-  const home = await locateHome(call, request);
-  requireWithinReach(provider, home);
-  return home;
+  return request.place === 'salon' ? null : locateHome(call, provider, request);
 }

@@ -51,5 +51,14 @@ export const geocoder: Geocoder = {
 function toPlace(row: PlaceRow, language: Language = 'fr'): Place {
   const { town, region, lat, lng, timezone, countryCode } = row;
   const parts = [town, region, countryName(countryCode, language)].filter(Boolean);
-  return { formattedAddress: parts.join(', '), town, lat, lng, timezone, countryCode };
+  const isApproximate = row.kind === 'village';
+  return {
+    formattedAddress: parts.join(', '),
+    town,
+    lat,
+    lng,
+    isApproximate,
+    timezone,
+    countryCode,
+  };
 }

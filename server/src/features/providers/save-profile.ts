@@ -12,7 +12,7 @@ import type { Answer } from '../../platform/http/route';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { refreshConsoles } from '../accounts/consoles';
-import { geocoder } from '../places/geocoder';
+import { requirePlace } from '../places/require-place';
 import { handlesFor } from './handle';
 import type { ProviderRow } from './lock';
 import { readOwnProvider } from './own-profile';
@@ -74,10 +74,7 @@ async function checkMode(call: Call, { mode }: ProfileDraft, saved?: ProviderRow
 
 async function locate(call: Call, draft: ProfileDraft, saved?: ProviderRow) {
   const { addressText, lat, lng } = draft;
-  const place = await geocoder.resolve(call, addressText);
-  if (!place) {
-    throw new Refusal('place_unknown', { fields: { addressText: { code: 'unknown_place' } } });
-  }
+  const place = await requirePlace(call, addressText);
   if ((lat == null) !== (lng == null)) throw invalidField(lat == null ? 'lat' : 'lng', 'required');
 
   const unmoved = saved?.addressText === addressText ? saved : undefined;
