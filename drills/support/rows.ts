@@ -18,4 +18,5 @@ export async function everyRow(db: Db): Promise<string[]> {
 /** So that a drill's calls reach their verbs, however many it makes. */
 export async function forgetRates(db: Db): Promise<void> {
   await db.deleteFrom('rateLimits').execute();
+  await db.deleteFrom('callCounts').execute();
 }

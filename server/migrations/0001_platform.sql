@@ -21,6 +21,11 @@ create table rate_limits (
   expire bigint
 );
 
+-- The same for the limits on calls. Unlogged, so that a count never waits for the disk; a crash of
+-- the database forgets them, which the limits on signing in could not afford.
+create unlogged table call_counts (like rate_limits including all);
+
 -- The job queue's own indexes begin with a priority, so finding that nothing is due would read every
--- job: 100,000 stylists keep a million deadlines and reminders waiting.
+-- job: 100,000 stylists keep a million deadlines and reminders waiting. graphile-worker has no
+-- setting for this, so worker.test.ts checks that its fetch still uses the index.
 create index jobs_by_time on graphile_worker._private_jobs (run_at);

@@ -12,6 +12,8 @@ export interface RateLimit {
   name: string;
   points: number;
   per: number;
+  /** Counted without waiting for the disk, and forgotten if the database crashes. */
+  isVolatile?: boolean;
 }
 
 /**
@@ -42,30 +44,27 @@ export async function refund(
 }
 
 export async function deleteExpiredRateLimits({ db, now }: Scope): Promise<void> {
-  await db.deleteFrom('rateLimits').where('expire', '<', now.getTime()).execute();
+  for (const table of ['rateLimits', 'callCounts'] as const) {
+    await db.deleteFrom(table).where('expire', '<', now.getTime()).execute();
+  }
 }
 
-/** The table holds no mail or network address. */
+/** The tables hold no mail or network address. */
 const digest = (subject: string): string => hashOf(subject).toString('base64url');
 
-/** A count need not wait for the disk: the commit of whatever it let through flushes it too. */
-const withoutFlush = (upsert: string): string =>
-  upsert.replace(/RETURNING points, expire/, "$&, set_config('synchronous_commit', 'off', true)");
-
-function limiter(db: Db, { name, points, per }: RateLimit): RateLimiterPostgres {
+function limiter(db: Db, { name, points, per, isVolatile }: RateLimit): RateLimiterPostgres {
   return new RateLimiterPostgres({
     keyPrefix: name,
     points,
     duration: per / SECOND,
-    tableName: 'rate_limits',
+    tableName: isVolatile ? 'call_counts' : 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
     storeType: 'client',
     storeClient: {
       query({ text, values }: { text: string; values: unknown[] }) {
-        const statement = db.isTransaction ? text : withoutFlush(text);
-        nameStatement(statement);
-        return db.executeQuery(CompiledQuery.raw(statement, values));
+        nameStatement(text);
+        return db.executeQuery(CompiledQuery.raw(text, values));
       },
     },
   });

@@ -8,6 +8,7 @@ import { copied, deleted, owned, type Treatment } from './treatment';
 export const OTHER_TABLES = [
   'cardSources',
   'deletionRequests',
+  'callCounts',
   'flags',
   'gazetteerVersion',
   'generatedKeys',

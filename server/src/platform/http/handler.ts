@@ -27,7 +27,8 @@ export function handlerOf(route: Route, services: Services, identify: Identify):
   const { endpoint, verb, anonymous, tooLarge } = route;
   const { config } = services;
   const { upload } = endpoint;
-  const limit = route.limit && { ...route.limit, name: `${endpoint.method} ${endpoint.path}` };
+  const name = `${endpoint.method} ${endpoint.path}`;
+  const limit = route.limit && { ...route.limit, name, isVolatile: true };
   const readInput = inputReader(endpoint);
   const writeAnswer = answerWriter(endpoint);
 

@@ -54,7 +54,7 @@ export type Verb<E extends Endpoint> = (
 
 interface RouteOptions {
   /** Counted per caller, or per network address for someone signed out. */
-  limit?: Omit<RateLimit, 'name'>;
+  limit?: Pick<RateLimit, 'points' | 'per'>;
   /** The verb never reads `caller`, so no session is looked up. For `anyone` endpoints. */
   anonymous?: true;
   /** The refusal for an upload over `maxBytes`. By default, `too_large`. */

@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@tresse/contract/durations';
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
+import pg from 'pg';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { testMarketplace } from '../../../test/marketplace';
@@ -52,6 +53,32 @@ test('a job exists only if its transaction commits, and its key replaces or canc
   await cancelJobs(market.scope, ['b', 'unknown']);
   expect(await market.waitingJobs()).toMatchObject([{ payload: { text: 'third' } }]);
   await cancelJobs(market.scope, ['a']);
+});
+
+test('looking for due jobs does not read those that wait for later', async () => {
+  const runAt = new Date(market.clock.now().getTime() + DAY);
+  const keys = Array.from({ length: 5000 }, (_, index) => `later ${index}`);
+  await enqueueAll(
+    market.scope,
+    keys.map((key) => ({ name: 'test_note', payload: { text: key }, key, runAt })),
+  );
+  await sql`analyze graphile_worker._private_jobs`.execute(market.db);
+
+  const queries = vi.spyOn(pg.Client.prototype, 'query');
+  await start();
+  const { name, text, values } = await vi.waitUntil(
+    () =>
+      queries.mock.calls
+        .map(([query]) => query as Partial<pg.QueryConfig<unknown[]>>)
+        .find((query) => query.text?.includes('skip locked')),
+    { timeout: 20_000 },
+  );
+  queries.mockRestore();
+  const plan = await market.db.executeQuery(CompiledQuery.raw(`explain ${text}`, values));
+  await cancelJobs(market.scope, keys);
+
+  expect(JSON.stringify(plan.rows)).toContain('jobs_by_time');
+  expect(name).toBeUndefined();
 });
 
 test('two workers run each job once', async () => {
