@@ -29,7 +29,8 @@ async function build(names) {
 
   if (!isInstalled()) await withProgress('Installing packages', install);
   for (const step of STEPS) {
-    if (names.length === 0 || names.includes(step.name)) await runIfStale(step);
+    const isAskedFor = names.some((name) => name === step.name || name === step.partOf);
+    if (names.length === 0 || isAskedFor) await runIfStale(step);
   }
 }
 

@@ -9,6 +9,7 @@ import { holdScripts } from './hold-scripts.js';
 /**
  * @typedef {object} Step
  * @property {string} name
+ * @property {string} [partOf] Another step, whose name asks for this one too.
  * @property {string} title
  * @property {string[]} inputs The files and folders whose change makes the step run again.
  * @property {unknown} [settings] Whatever else does.
@@ -21,10 +22,24 @@ import { holdScripts } from './hold-scripts.js';
 export const STEPS = [
   {
     name: 'gazetteer',
+    partOf: 'server',
     title: 'Building the gazetteer',
     inputs: ['scripts/gazetteer', 'server/src/features/places', 'package-lock.json'],
     output: 'dist/gazetteer',
     run: (output) => runQuietly(`tsx scripts/gazetteer/build.ts ${output}`),
+  },
+  {
+    name: 'database',
+    partOf: 'server',
+    title: 'Preparing the embedded database',
+    inputs: [
+      'scripts/prepare-database.ts',
+      'server/migrations',
+      'dist/gazetteer/version',
+      'package-lock.json',
+    ],
+    output: 'dist/database',
+    run: () => runQuietly('tsx scripts/prepare-database.ts'),
   },
   {
     name: 'server',

@@ -8,6 +8,7 @@ const root = path.dirname(createRequire(import.meta.url).resolve('tresse/package
 export const shipped = {
   migrations: path.join(root, 'server/migrations'),
   gazetteer: path.join(root, 'dist/gazetteer'),
+  database: path.join(root, 'dist/database/prepared.tar.gz'),
   web: path.join(root, 'dist/web'),
   /** The bundle of `NAME.worker.ts`, since a worker thread cannot load TypeScript. */
   worker: (name: string): string => path.join(root, `dist/server/${name}.worker.js`),
