@@ -8,7 +8,7 @@ import { guardedPool } from './guarded-pool';
 
 export interface Database {
   db: Db;
-  /** The embedded database has one session for all connections, so statements cannot have names. */
+  /** The embedded database has one session, at which all connections take turns. */
   embedded: boolean;
   /** A pool apart from `db`'s, for whatever holds connections: LISTEN, the job queue. End it. */
   createPool: (options: pg.PoolConfig) => pg.Pool;
@@ -56,7 +56,7 @@ export async function openDatabase(settings: DatabaseSettings, log: Log): Promis
 
   const pool = createPool({ max: settings.databasePoolSize, types: columnTypes() });
   const db: Db = new Kysely({
-    dialect: new PostgresDialect({ pool: guardedPool(pool, { namedStatements: !embedded }) }),
+    dialect: new PostgresDialect({ pool: guardedPool(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 

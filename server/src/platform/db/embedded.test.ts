@@ -53,6 +53,21 @@ test('a connection dropped in a transaction is rolled back, and frees the sessio
   await pool.end();
 });
 
+test('connections share a named statement, even one whose first use failed', async () => {
+  const pool = database.createPool({});
+  const [first, second, third] = [await pool.connect(), await pool.connect(), await pool.connect()];
+  const double = { name: 'double', text: 'select 2 * $1::int as twice', values: [21] };
+  await first.query('begin; select 1 / 0').catch(() => undefined);
+  await expect(first.query(double)).rejects.toThrow('aborted');
+  await first.query('rollback');
+
+  for (const client of [second, third, first]) {
+    expect((await client.query(double)).rows).toEqual([{ twice: 42 }]);
+    client.release();
+  }
+  await pool.end();
+});
+
 test('a notification reaches another connection', async () => {
   const pool = database.createPool({});
   const client = await pool.connect();

@@ -8,7 +8,7 @@ import { statementName } from './prepared';
 const QUERY_TIMEOUT_MS = 30_000;
 
 /** The pool as Kysely sees it: hot statements get their names, and a lost database is a 503. */
-export function guardedPool(pool: pg.Pool, options: { namedStatements: boolean }): PostgresPool {
+export function guardedPool(pool: pg.Pool): PostgresPool {
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect().catch((cause: unknown) => {
       throw unreachable(cause);
@@ -17,7 +17,7 @@ export function guardedPool(pool: pg.Pool, options: { namedStatements: boolean }
 
     async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
       if (lost) throw lost;
-      const name = options.namedStatements ? statementName(text) : undefined;
+      const name = statementName(text);
       const statement = { text, values, name, query_timeout: QUERY_TIMEOUT_MS };
       try {
         return await client.query(statement);
