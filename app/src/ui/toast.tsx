@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   type Dispatch,
@@ -9,11 +10,12 @@ import {
   useId,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announce';
 import { AboveKeyboard } from './keyboard';
+import { useSize } from './size';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, shadows, space, widths } from './tokens';
@@ -38,9 +40,14 @@ interface Shown {
 
 const ShownContext = createContext<Shown>({ toast: undefined, layers: [], setLayers: () => [] });
 
+type Heights = Record<string, number>;
+
+const HeightsContext = createContext<Dispatch<SetStateAction<Heights>>>(() => undefined);
+
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Shown['toast']>();
   const [layers, setLayers] = useState<string[]>([]);
+  const [heights, setHeights] = useState<Heights>({});
   const show = useCallback<ShowToast>((message, tone) => setToast({ message, tone }), []);
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -52,8 +59,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={show}>
       <ShownContext value={{ toast, layers, setLayers }}>
-        {children}
-        <Layer toast={layers.length === 0 ? toast : undefined} />
+        <HeightsContext value={setHeights}>{children}</HeightsContext>
+        <Layer
+          toast={layers.length === 0 ? toast : undefined}
+          lift={Math.max(0, ...Object.values(heights))}
+        />
       </ShownContext>
     </ToastContext>
   );
@@ -70,11 +80,25 @@ export function ToastLayer(): ReactNode {
   return <Layer toast={layers.at(-1) === id ? toast : undefined} />;
 }
 
-function Layer({ toast }: Pick<Shown, 'toast'>) {
+/** Holds controls that sit at the bottom of a tab, where toasts appear. They then appear above it. */
+export function UnderToasts(props: ViewProps): ReactNode {
+  const id = useId();
+  const setHeights = use(HeightsContext);
+  const [{ height }, onLayout] = useSize({ width: 0, height: 0 });
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    setHeights((others) => ({ ...others, [id]: height }));
+    return () => setHeights(({ [id]: _own, ...others }) => others);
+  }, [id, height, isFocused, setHeights]);
+  return <View {...props} onLayout={onLayout} />;
+}
+
+function Layer({ toast, lift = 0 }: Pick<Shown, 'toast'> & { lift?: number }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_BARS }]}>
+    <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_BARS + lift }]}>
       {toast && (
         <AboveKeyboard>
           <View style={[styles.toast, toast.tone && styles.danger]}>

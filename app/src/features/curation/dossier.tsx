@@ -8,6 +8,7 @@ import { type Query, QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
 import { makeStyles } from '@/ui/theme';
+import { UnderToasts } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 
 interface DossierProps<Data> {
@@ -41,7 +42,7 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         </QueryView>
         {cramped ? bar : null}
       </ScrollView>
-      {bar && !cramped ? <Stack style={[styles.bar, sides]}>{bar}</Stack> : null}
+      {bar && !cramped ? <UnderToasts style={[styles.bar, sides]}>{bar}</UnderToasts> : null}
     </Stack>
   );
 }
