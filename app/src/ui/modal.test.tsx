@@ -1,11 +1,13 @@
 import { renderScreen } from '@test/render';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './button';
 import { BottomInsetHandled, RememberWindowInsets } from './insets';
+import { Field } from './field';
 import { Screen } from './screen';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -31,6 +33,39 @@ test('a toast is drawn over an open sheet, and outlasts it', async () => {
   press('Close');
   expect(screen.queryByText('Share')).toBeNull();
   expect(screen.getByText('Copied')).toBeOnTheScreen();
+});
+
+test('a sheet steps aside for a screen that a push opens, and is there on the way back', async () => {
+  await renderScreen(<Sharing />);
+  act(() => router.push('/inbox'));
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  act(() => router.back());
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+});
+
+function Nested() {
+  const [depth, setDepth] = useState(1);
+  const [name, setName] = useState('');
+  return (
+    <Sheet open={depth > 0} title="First" onClose={() => setDepth(0)}>
+      <Button label="Name it" onPress={() => setDepth(2)} />
+      <Sheet open={depth > 1} title="Second" onClose={() => setDepth(1)}>
+        <Field label="Name" value={name} onChangeText={setName} />
+        <Button label={`Save ${name}`} onPress={() => setDepth(0)} />
+      </Sheet>
+    </Sheet>
+  );
+}
+
+test('on iOS two sheets share one system modal, so that both can close at once', async () => {
+  await renderScreen(<Nested />);
+  press('Name it');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  const field = screen.getByLabelText('Name');
+  fireEvent.changeText(field, 'Awa');
+  expect(screen.getByLabelText('Name')).toBe(field);
+  press('Save Awa');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });
 
 test('a sheet opened from a tab keeps clear of the home bar, since it covers the tab bar', async () => {

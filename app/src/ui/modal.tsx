@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal as NativeModal } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
+import { Keyboard, Modal as NativeModal, Platform, StyleSheet, View } from 'react-native';
 
 import { useCoverDialog } from './cover-dialog';
 import { WindowInsets } from './insets';
@@ -12,11 +13,22 @@ interface ModalProps {
   children: ReactNode;
 }
 
-/**
- * Covers the whole window while it is mounted. On iOS a second one must be inside the first, and
- * be closed before it: closing both at once leaves the first on screen, dead.
- */
-export function Modal({ label, onClose, children }: ModalProps): ReactNode {
+type Cover = (content: ReactNode) => void;
+
+/** Draws over the modal that one is in. */
+const CoverContext = createContext<Cover | null>(null);
+
+/** Covers the whole window while it is mounted, and steps aside while its screen is behind another. */
+export function Modal(props: ModalProps): ReactNode {
+  const cover = use(CoverContext);
+  if (!useIsFocused()) return null;
+  // Told to dismiss a modal that presents another, iOS dismisses only that other. Closing two at
+  // once would leave the first on screen, dead, so the second is drawn inside the first.
+  if (cover && Platform.OS === 'ios') return <InnerModal {...props} cover={cover} />;
+  return <SystemModal {...props} />;
+}
+
+function SystemModal({ label, onClose, children }: ModalProps) {
   useCoverDialog();
   return (
     <NativeModal
@@ -29,9 +41,33 @@ export function Modal({ label, onClose, children }: ModalProps): ReactNode {
       onRequestClose={onClose}
     >
       <WindowInsets>
-        {children}
-        <ToastLayer />
+        <Coverable>{children}</Coverable>
       </WindowInsets>
     </NativeModal>
+  );
+}
+
+function InnerModal({ label, children, cover }: ModalProps & { cover: Cover }) {
+  useLayoutEffect(() => {
+    cover(
+      <View aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+        <Coverable>{children}</Coverable>
+      </View>,
+    );
+    return () => cover(null);
+  }, [cover, label, children]);
+  // A system modal would have put the keyboard away.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}
+
+function Coverable({ children }: { children: ReactNode }) {
+  const [above, setAbove] = useState<ReactNode>(null);
+  return (
+    <>
+      <CoverContext value={setAbove}>{children}</CoverContext>
+      <ToastLayer />
+      {above}
+    </>
   );
 }
