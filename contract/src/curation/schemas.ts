@@ -109,6 +109,8 @@ export const CaseDetail = v.object({
       createdAt: Instant,
     }),
   ),
+  /** The reported account is suspended already. */
+  isSuspended: v.boolean(),
   /** What a curator may decide, the mildest first. */
   outcomes: v.array(Outcome),
 });

@@ -28,7 +28,7 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
   const query = api.getCase.useQuery({ id: opened.id });
   return (
     <Dossier query={query} decision={(found) => <Verdict found={found} opened={opened} />}>
-      {({ subject, reason: firstReason, reported, evidence, statements }) => (
+      {({ subject, reason: firstReason, reported, isSuspended, evidence, statements }) => (
         <>
           <Stack gap="sm">
             <Text variant="title" level={2}>
@@ -38,7 +38,9 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
             <PersonRow
               person={reported}
               subtitle={subject === 'no_show' ? t`Marked the no-show` : t`The reported account`}
-            />
+            >
+              {isSuspended && <Badge tone="danger" label={t`Suspended`} />}
+            </PersonRow>
           </Stack>
           {/* First, since a profile's thirty photos would push the complaint out of sight. */}
           <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
@@ -68,7 +70,7 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
 
 function Verdict({ found, opened }: { found: CaseDetail; opened: Opened }) {
   const { t } = useLingui();
-  const wording = useOutcomes(found.subject);
+  const wording = useOutcomes(found);
   const [decide] = api.decideCase.useMutation();
   return (
     <Decision

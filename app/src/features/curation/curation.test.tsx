@@ -77,6 +77,7 @@ test('a case shows what was reported, and offers the outcomes that the server al
     createdAt,
     evidence: { text: 'Awful.', stars: 1, photos: [], reply: 'Never come back.' },
     statements: [{ id: idOf(7), reporter: aClient(), reason: 'abusive', text: 'Rude.', createdAt }],
+    isSuspended: false,
     outcomes: ['keep', 'hide_reply', 'hide'],
   };
   const { server } = await renderScreen(<CasesScreen />, {

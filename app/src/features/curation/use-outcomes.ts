@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
+import type { CaseDetail, Outcome } from '@tresse/contract/curation/schemas';
 
 import type { Choice } from './decision';
 
@@ -20,7 +20,7 @@ export function useSuspension(): Wording {
   };
 }
 
-export function useOutcomes(subject: CaseSubject): Record<Outcome, Wording> {
+export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcome, Wording> {
   const { t } = useLingui();
   const closed = t`The report is closed.`;
   const forGood = { message: t`This can’t be undone.`, destructive: true };
@@ -29,7 +29,11 @@ export function useOutcomes(subject: CaseSubject): Record<Outcome, Wording> {
     dismiss:
       subject === 'no_show'
         ? { label: t`Keep the no-show`, variant: 'secondary', done: t`The dispute is closed.` }
-        : { label: t`Dismiss`, variant: 'secondary', done: closed },
+        : {
+            label: isSuspended ? t`Close the report` : t`Dismiss`,
+            variant: 'secondary',
+            done: closed,
+          },
     hide: {
       label: t`Hide`,
       variant: 'danger',

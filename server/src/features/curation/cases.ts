@@ -41,6 +41,10 @@ const IS_FIRST = sql<boolean>`not exists (
   select from ${OF_THE_CASE} and (other.created_at, other.id) < (reports.created_at, reports.id)
 )`;
 
+const IS_SUSPENDED = sql<boolean>`exists (
+  select from users where users.id = reports.reported_id and suspended_at is not null
+)`;
+
 const cases = (db: Db) =>
   openReports(db)
     .select(['id', 'subject', 'subjectId', 'reportedId', 'reason', 'createdAt'])
@@ -59,7 +63,10 @@ export async function getCase(
   { db }: Call,
   { id }: { id: string },
 ): Promise<Answer<CaseDetail> & { subjectId: string; reportedId: string | null }> {
-  const found = await cases(db).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const found = await cases(db)
+    .select(IS_SUSPENDED.as('isSuspended'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
   const evidence = await readEvidence(db, found);
   const statements = await openReports(db)
     .select(['id', 'reason', 'text', 'createdAt', personOf('reports.reporterId').as('reporter')])
@@ -68,11 +75,9 @@ export async function getCase(
     .limit(STATEMENTS_SHOWN)
     .execute();
   // Else a rude reply would be a way to have a bad review taken down.
-  const outcomes = OUTCOMES[found.subject].toSpliced(
-    1,
-    0,
-    ...(evidence.reply ? ['hide_reply' as const] : []),
-  );
+  const outcomes = OUTCOMES[found.subject]
+    .toSpliced(1, 0, ...(evidence.reply ? ['hide_reply' as const] : []))
+    .filter((outcome) => outcome !== 'suspend' || !found.isSuspended);
   return { ...found, evidence, statements, outcomes };
 }
 

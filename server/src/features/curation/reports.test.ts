@@ -150,6 +150,17 @@ test('a profile is dismissed or suspended with a reason, and never hidden', asyn
   expect(items).toMatchObject([{ action: 'suspend', subject: 'profile' }, { action: 'approve' }]);
 });
 
+test('a case against an already suspended account can only be closed', async () => {
+  const [awa, fatou] = await pair();
+  await report(awa, 'profile', fatou);
+  await (await market.curator()).suspendAccount({ id: fatou.id, note: 'Fraud.' });
+
+  expect(await caseAbout(fatou)).toMatchObject({ isSuspended: true, outcomes: ['dismiss'] });
+  await expect(decide(fatou, 'suspend', 'Again.')).rejects.toMatchObject({ status: 409 });
+  await decide(fatou, 'dismiss');
+  expect((await fatou.getMe()).suspension).toEqual({ reason: 'Fraud.' });
+});
+
 test('two people who report one booking make two cases, without its street', async () => {
   const [awa, fatou] = await pair();
   const booking = await market.confirmedBooking(awa, fatou, {
