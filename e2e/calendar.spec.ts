@@ -223,6 +223,7 @@ test('time off taken from the calendar lists the visit inside it', async ({ make
 
   await page.goto('/calendar?date=2035-03-07');
   await page.getByText('Wedding').click();
+  await press(page, 'Remove this time off');
   await press(page, 'Remove');
   await expect(page.getByText('Wedding')).toBeHidden();
 });

@@ -10,12 +10,14 @@ import {
   Slots,
   SlotSearch,
   TimeOff,
+  TimeOffChange,
   TimeOffDraft,
   WeeklyHours,
 } from './schemas';
 
 const write = { access: 'provider', changes: ['availability'] } as const;
 const clashes = v.array(Clash);
+const TimeOffWithClashes = v.object({ ...TimeOff.entries, clashes });
 
 export const availabilityEndpoints = {
   getSlots: {
@@ -64,7 +66,7 @@ export const availabilityEndpoints = {
     path: '/me/unavailability',
     summary: 'All time off that is not over, soonest first',
     access: 'provider',
-    output: v.object({ items: v.array(v.object({ ...TimeOff.entries, clashes })) }),
+    output: v.object({ items: v.array(TimeOffWithClashes) }),
     reads: ['availability', 'bookings'],
   },
   addTimeOff: {
@@ -73,7 +75,15 @@ export const availabilityEndpoints = {
     path: '/me/unavailability',
     summary: 'Take time off, by range or by whole days. No booking is cancelled',
     input: TimeOffDraft,
-    output: v.object({ ...TimeOff.entries, clashes }),
+    output: TimeOffWithClashes,
+  },
+  changeTimeOff: {
+    ...write,
+    method: 'PUT',
+    path: '/me/unavailability/:id',
+    summary: 'Replace the period and note of time off. No booking is cancelled',
+    input: TimeOffChange,
+    output: TimeOffWithClashes,
   },
   removeTimeOff: {
     ...write,

@@ -39,40 +39,43 @@ export const OwnHours = v.object({
 });
 export type OwnHours = v.InferOutput<typeof OwnHours>;
 
+export const MAX_TIME_OFF_NOTE_LENGTH = 200;
+
 /** Either two instants, or whole days in the provider's zone, `to` included. */
-export const TimeOffDraft = v.pipe(
-  v.object({
-    startAt: v.optional(Instant),
-    endAt: v.optional(Instant),
-    from: v.optional(LocalDate),
-    to: v.optional(LocalDate),
-    note: v.nullish(text(0, 200)),
-  }),
-  v.forward(
-    v.check(({ startAt, from }) => Boolean(startAt ?? from), problem('required')),
-    ['startAt'],
-  ),
-  v.forward(
-    v.check(({ startAt, endAt }) => !startAt || Boolean(endAt), problem('required')),
-    ['endAt'],
-  ),
-  v.forward(
-    v.check(({ startAt, endAt, from, to }) => !(startAt ?? endAt) || !(from ?? to)),
-    ['from'],
-  ),
-  v.forward(
-    v.check(
-      ({ startAt, endAt }) => !startAt || !endAt || Date.parse(startAt) < Date.parse(endAt),
-      problem('ends_before_start'),
-    ),
-    ['endAt'],
-  ),
-  v.forward(
-    v.check(({ from, to }) => !from || !to || from <= to, problem('ends_before_start')),
-    ['to'],
-  ),
-);
-export type TimeOffDraft = v.InferOutput<typeof TimeOffDraft>;
+const TimeOffFields = v.object({
+  startAt: v.optional(Instant),
+  endAt: v.optional(Instant),
+  from: v.optional(LocalDate),
+  to: v.optional(LocalDate),
+  note: v.nullish(text(0, MAX_TIME_OFF_NOTE_LENGTH)),
+});
+export type TimeOffDraft = v.InferOutput<typeof TimeOffFields>;
+
+function flawOf({ startAt, endAt, from, to }: TimeOffDraft) {
+  const flaw = (key: keyof TimeOffDraft, message?: string) => ({ key, message });
+  if (!startAt && !from) return flaw('startAt', problem('required'));
+  if (startAt && !endAt) return flaw('endAt', problem('required'));
+  if (endAt && (from ?? to)) return flaw('from');
+  if (startAt && endAt && Date.parse(startAt) >= Date.parse(endAt)) {
+    return flaw('endAt', problem('ends_before_start'));
+  }
+  return from && to && from > to ? flaw('to', problem('ends_before_start')) : undefined;
+}
+
+const isOnePeriod = <Draft extends TimeOffDraft>() =>
+  v.rawCheck<Draft>(({ dataset, addIssue }) => {
+    const flaw = dataset.typed && flawOf(dataset.value);
+    if (!flaw) return;
+    const { key, message } = flaw;
+    const input = dataset.value;
+    addIssue({
+      message,
+      path: [{ type: 'object', origin: 'value', input, key, value: input[key] }],
+    });
+  });
+
+export const TimeOffDraft = v.pipe(TimeOffFields, isOnePeriod());
+export const TimeOffChange = v.pipe(v.object({ id: Id, ...TimeOffFields.entries }), isOnePeriod());
 
 export const TimeOff = v.object({ id: Id, startAt: Instant, endAt: Instant, note: v.string() });
 export type TimeOff = v.InferOutput<typeof TimeOff>;

@@ -35,7 +35,7 @@ test('a start moved past the end takes the end along, and a failed save loses no
   ]);
 });
 
-test('time off is read and taken on her own clock, wherever the phone is', async () => {
+test('time off is read, taken and changed on her own clock, wherever the phone is', async () => {
   const off = (number: number, startAt: string, endAt: string) => ({
     id: id(number),
     startAt,
@@ -52,6 +52,7 @@ test('time off is read and taken on her own clock, wherever the phone is', async
       getOwnProvider: anOwnProvider(),
       listTimeOff: { items: [wholeDays, evening] },
       addTimeOff: evening,
+      changeTimeOff: evening,
     },
   });
   expect(await screen.findByText('Tue 9 Mar – Wed 10 Mar')).toBeVisible();
@@ -65,4 +66,13 @@ test('time off is read and taken on her own clock, wherever the phone is', async
       { startAt: '2027-03-08T16:00:00.000Z', endAt: '2027-03-08T17:00:00.000Z', note: '' },
     ]),
   );
+
+  await press('Fri 12 Mar, 18:00 – 24:00');
+  await press('Starts at, 18:00');
+  await press('19:00', 'radio');
+  await press('Save');
+  expect(await screen.findByText('Time off changed')).toBeVisible();
+  expect(server.received('changeTimeOff')).toEqual([
+    { id: evening.id, startAt: '2027-03-12T23:00:00.000Z', endAt: evening.endAt, note: '' },
+  ]);
 });

@@ -1,21 +1,39 @@
 import type { TimeOff } from '@tresse/contract/availability/schemas';
-import { instantAt } from '@tresse/contract/time/zones';
 import { addDays } from '@tresse/contract/time/dates';
+import { instantAt, localDateOf, wallTimeOf } from '@tresse/contract/time/zones';
 
 import type { Format } from '@/platform/i18n/use-format';
 
-/** `Mon 8 Mar, 12:00 – 13:00`, or only the days when it runs from midnight to midnight. */
-export function periodInWords({ startAt, endAt }: TimeOff, format: Format): string {
-  const first = format.localDate(startAt);
-  const last = format.localDate(Date.parse(endAt) - 1);
-  const opens = (date: string, instant: string) =>
-    Date.parse(instantAt(date, '00:00', format.zone)) === Date.parse(instant);
-  const endsAtMidnight = opens(addDays(last, 1), endAt);
+import type { Times } from './time-range';
 
-  if (opens(first, startAt) && endsAtMidnight) {
-    return [...new Set([first, last])].map((date) => format.date(date)).join(' – ');
-  }
-  const end = endsAtMidnight ? '24:00' : format.time(endAt);
-  const start = `${format.date(first)}, ${format.time(startAt)}`;
-  return first === last ? `${start} – ${end}` : `${start} – ${format.date(last)}, ${end}`;
+/** Time off as she picks it: its first and last days, and the times on those days. */
+export interface Period {
+  days: { from: string; to: string };
+  wholeDays: boolean;
+  times: Times;
+}
+
+export function periodOf({ startAt, endAt }: TimeOff, zone: string): Period {
+  const from = localDateOf(startAt, zone);
+  const to = localDateOf(Date.parse(endAt) - 1, zone);
+  const opens = (date: string, instant: string) =>
+    Date.parse(instantAt(date, '00:00', zone)) === Date.parse(instant);
+  const endsAtMidnight = opens(addDays(to, 1), endAt);
+  return {
+    days: { from, to },
+    wholeDays: opens(from, startAt) && endsAtMidnight,
+    times: {
+      start: wallTimeOf(startAt, zone),
+      end: endsAtMidnight ? '24:00' : wallTimeOf(endAt, zone),
+    },
+  };
+}
+
+/** `Mon 8 Mar, 12:00 – 13:00`, or only the days when it runs from midnight to midnight. */
+export function periodInWords(timeOff: TimeOff, format: Format): string {
+  const { days, wholeDays, times } = periodOf(timeOff, format.zone);
+  const [first, last] = [format.date(days.from), format.date(days.to)];
+  const isOneDay = days.from === days.to;
+  if (wholeDays) return isOneDay ? first : `${first} – ${last}`;
+  return `${first}, ${times.start} – ${isOneDay ? times.end : `${last}, ${times.end}`}`;
 }

@@ -4,7 +4,6 @@ import type { Clash, TimeOff } from '@tresse/contract/availability/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { useStudioHome, WithOwnProvider } from '@/features/providers/with-own-provider';
@@ -14,18 +13,17 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
-import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
+import { Row, Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
 import { Clashes } from './clashes';
 import { periodInWords } from './period';
 import { TimeOffSheet } from './time-off-sheet';
 import { useHerTime } from './use-her-time';
-import { useRemoveTimeOff } from './use-remove-time-off';
 
 export function TimeOffScreen(): ReactNode {
   const { t } = useLingui();
@@ -36,8 +34,8 @@ export function TimeOffScreen(): ReactNode {
 function TimeOffList(frame: { title: string; back: Back }) {
   const { t } = useLingui();
   const query = api.listTimeOff.useQuery();
-  const [isAdding, setAdding] = useState(false);
-  // Only a period that she has just taken, or asks about: she may have kept the others' visits.
+  const [sheet, setSheet] = useState<{ timeOff?: TimeOff }>();
+  // Only a period that she has just saved, or asks about: she may have kept the others' visits.
   const [reviewed, setReviewed] = useState(useLocalSearchParams<{ review?: string }>().review);
   const [kept, setKept] = useState<string[]>([]);
   const clashes = query.data?.items.find(({ id }) => id === reviewed)?.clashes ?? [];
@@ -53,7 +51,7 @@ function TimeOffList(frame: { title: string; back: Back }) {
       key={reviewed}
       {...frame}
       onRefresh={query.refetch}
-      footer={<Button icon={Plus} label={t`Add time off`} onPress={() => setAdding(true)} />}
+      footer={<Button icon={Plus} label={t`Add time off`} onPress={() => setSheet({})} />}
     >
       <Clashes
         title={t`During your time off`}
@@ -81,6 +79,7 @@ function TimeOffList(frame: { title: string; back: Back }) {
               <TimeOffRow
                 key={item.id}
                 timeOff={item}
+                onEdit={() => setSheet({ timeOff: item })}
                 onReview={
                   item.id === reviewed && undecided.length > 0 ? undefined : () => review(item.id)
                 }
@@ -89,55 +88,46 @@ function TimeOffList(frame: { title: string; back: Back }) {
           </Ruled>
         )}
       </QueryView>
-      {isAdding && <TimeOffSheet onClashes={review} onClose={() => setAdding(false)} />}
+      {sheet && <TimeOffSheet {...sheet} onClashes={review} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
 }
 
 interface TimeOffRowProps {
   timeOff: TimeOff & { clashes: Clash[] };
+  onEdit: () => void;
   onReview: (() => void) | undefined;
 }
 
-function TimeOffRow({ timeOff, onReview }: TimeOffRowProps) {
+function TimeOffRow({ timeOff, onEdit, onReview }: TimeOffRowProps) {
   const { t } = useLingui();
-  const remove = useRemoveTimeOff();
   const period = periodInWords(timeOff, useHerTime().format);
   const count = timeOff.clashes.length;
   return (
-    <ListRow
-      strong
-      icon={CalendarOff}
-      title={period}
-      subtitle={timeOff.note}
-      trailing={
-        <IconButton
-          icon={X}
-          color="inkMuted"
-          label={t`Remove time off: ${period}`}
-          onPress={() => void remove(timeOff)}
-        />
-      }
-    >
+    <Stack>
+      <ListRow strong chevron title={period} subtitle={timeOff.note} onPress={onEdit} />
       {count > 0 && (
-        <Badge
-          tone="caution"
-          label={plural(count, {
-            one: '# appointment still stands',
-            other: '# appointments still stand',
-          })}
-        />
+        <Row wrap gap="xs" style={{ paddingBottom: space.md }}>
+          <Row>
+            <Badge
+              tone="caution"
+              label={plural(count, {
+                one: '# appointment still stands',
+                other: '# appointments still stand',
+              })}
+            />
+          </Row>
+          {onReview && (
+            <Button
+              compact
+              variant="quiet"
+              label={t`Move or cancel`}
+              accessibilityLabel={t`Move or cancel: ${period}`}
+              onPress={onReview}
+            />
+          )}
+        </Row>
       )}
-      {count > 0 && onReview && (
-        <Button
-          compact
-          variant="quiet"
-          label={t`Move or cancel`}
-          accessibilityLabel={t`Move or cancel: ${period}`}
-          style={{ alignSelf: 'flex-start', marginLeft: -space.md }}
-          onPress={onReview}
-        />
-      )}
-    </ListRow>
+    </Stack>
   );
 }

@@ -1,19 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
-import { TimeOffDraft } from '@tresse/contract/availability/schemas';
+import {
+  MAX_TIME_OFF_NOTE_LENGTH,
+  type TimeOff,
+  TimeOffDraft,
+} from '@tresse/contract/availability/schemas';
 import { instantAt } from '@tresse/contract/time/zones';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
+import { Button } from '@/ui/button';
 import { SwitchRow } from '@/ui/choices';
 import { DateRangeField } from '@/ui/date-field';
 import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
+import { periodOf } from './period';
 import { TimeRange, timesFrom } from './time-range';
 import { useHerTime } from './use-her-time';
+import { useRemoveTimeOff } from './use-remove-time-off';
 
 const Picked = v.object({
   days: v.object({ from: v.string(), to: v.string() }),
@@ -32,47 +40,69 @@ function draftOf(picked: v.InferOutput<typeof Picked>, zone: string): TimeOffDra
   };
 }
 
+const openClashes = (id: string) => router.push(`/studio/time-off?review=${id}`);
+
 interface Props {
+  /** The one to change. Without it, a new one starts at `date` and `time`. */
+  timeOff?: TimeOff;
   date?: string;
   /** Without one, the sheet opens on whole days. */
   time?: string;
-  /** Called once it is saved, if bookings stand inside it. */
-  onClashes: (id: string) => void;
+  /** Called once it is saved, if bookings stand inside it. By default their list opens. */
+  onClashes?: (id: string) => void;
   onClose: () => void;
 }
 
-export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNode {
+export function TimeOffSheet({
+  timeOff,
+  date,
+  time,
+  onClashes = openClashes,
+  onClose,
+}: Props): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
   const [add] = api.addTimeOff.useMutation();
+  const [change] = api.changeTimeOff.useMutation();
+  const remove = useRemoveTimeOff(onClose);
   const form = useForm({
     schema: v.pipe(
       Picked,
       v.transform((picked) => draftOf(picked, format.zone)),
       TimeOffDraft,
     ),
-    defaultValues: {
-      days: { from: date ?? today, to: date ?? today },
-      wholeDays: time === undefined,
-      times: timesFrom(time ?? '12:00', 60),
-      note: '',
-    },
+    defaultValues: timeOff
+      ? { ...periodOf(timeOff, format.zone), note: timeOff.note }
+      : {
+          days: { from: date ?? today, to: date ?? today },
+          wholeDays: time === undefined,
+          times: timesFrom(time ?? '12:00', 60),
+          note: '',
+        },
     async onSubmit(draft) {
-      const { id, clashes } = await add(draft).unwrap();
-      toast(t`Time off added`);
+      const saving = timeOff ? change({ ...draft, id: timeOff.id }) : add(draft);
+      const { id, clashes } = await saving.unwrap();
+      toast(timeOff ? t`Time off changed` : t`Time off added`);
       onClose();
       if (clashes.length > 0) onClashes(id);
     },
   });
   const { days, wholeDays, times } = form.values;
+  const firstDay = timeOff ? format.localDate(timeOff.startAt) : today;
 
   return (
-    <FormSheet title={t`New time off`} action={t`Save`} form={form} onClose={onClose}>
+    <FormSheet
+      title={timeOff ? t`Edit time off` : t`New time off`}
+      action={t`Save`}
+      form={form}
+      onClose={onClose}
+    >
       <DateRangeField
         label={t`Days`}
         today={today}
-        min={today}
+        // Time off that has begun can be lengthened without losing its first days.
+        min={firstDay < today ? firstDay : today}
         value={days}
         onChange={(range) => {
           form.set('days', range);
@@ -96,9 +126,16 @@ export function TimeOffSheet({ date, time, onClashes, onClose }: Props): ReactNo
       <Field
         label={t`Note (optional)`}
         hint={t`Only you see it.`}
-        limit={200}
+        limit={MAX_TIME_OFF_NOTE_LENGTH}
         {...form.field('note')}
       />
+      {timeOff && (
+        <Button
+          variant="quietDanger"
+          label={t`Remove this time off`}
+          onPress={() => void remove(timeOff)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -3,17 +3,16 @@ import type { TimeOff } from '@tresse/contract/availability/schemas';
 
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
-import { useFormat } from '@/platform/i18n/use-format';
-import { useMe } from '@/platform/session/session';
 import { useConfirm } from '@/ui/confirm';
 import { useToast } from '@/ui/toast';
 
 import { periodInWords } from './period';
+import { useHerTime } from './use-her-time';
 
 /** It asks first, because the freed time can be booked, and is offered to a waitlist, at once. */
-export function useRemoveTimeOff(): (timeOff: TimeOff) => Promise<void> {
+export function useRemoveTimeOff(onRemoved: () => void): (timeOff: TimeOff) => Promise<void> {
   const { t } = useLingui();
-  const format = useFormat(useMe()?.timezone);
+  const { format } = useHerTime();
   const confirm = useConfirm();
   const toast = useToast();
   const [remove] = api.removeTimeOff.useMutation();
@@ -29,7 +28,8 @@ export function useRemoveTimeOff(): (timeOff: TimeOff) => Promise<void> {
     });
     if (!isSure) return;
     const { error } = await remove({ id: timeOff.id });
-    if (error) toast(describeError(error), 'danger');
-    else toast(t`Time off removed`);
+    if (error) return toast(describeError(error), 'danger');
+    toast(t`Time off removed`);
+    onRemoved();
   };
 }

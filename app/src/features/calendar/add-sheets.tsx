@@ -24,15 +24,7 @@ export function AddSheets({ spot, onClose }: { spot: Spot; onClose: () => void }
   const [form, setForm] = useState<'timeOff' | 'extraHours'>();
 
   if (form === 'extraHours') return <ExtraHoursSheet {...spot} onClose={onClose} />;
-  if (form === 'timeOff') {
-    return (
-      <TimeOffSheet
-        {...spot}
-        onClose={onClose}
-        onClashes={(id) => router.push(`/studio/time-off?review=${id}`)}
-      />
-    );
-  }
+  if (form === 'timeOff') return <TimeOffSheet {...spot} onClose={onClose} />;
 
   const leadsTo = (href: Href) => ({
     chevron: true,

@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
+import type { TimeOff } from '@tresse/contract/availability/schemas';
 import { addDays, datesFrom, mondayOf } from '@tresse/contract/time/dates';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { TimeOffSheet } from '@/features/availability/time-off-sheet';
 import { useHerTime } from '@/features/availability/use-her-time';
-import { useRemoveTimeOff } from '@/features/availability/use-remove-time-off';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
@@ -17,7 +18,9 @@ import { Segmented } from '@/ui/segmented';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
+import { UnderToasts } from '@/ui/toast';
 import { radius, space } from '@/ui/tokens';
 
 import { AddSheets } from './add-sheets';
@@ -29,6 +32,7 @@ import { Toolbar } from './toolbar';
 import { usePage } from './use-page';
 import { useSwipe } from './use-swipe';
 import { useWeek } from './use-week';
+import { WeekList } from './week-list';
 import { WeekStrip } from './week-strip';
 
 export function CalendarScreen(): ReactNode {
@@ -38,9 +42,12 @@ export function CalendarScreen(): ReactNode {
   const { format, now, today } = useHerTime();
   const [{ date = today, view = medium ? 'week' : 'day' }, turnTo] = usePage();
   const [spot, setSpot] = useState<Spot>();
-  const removeTimeOff = useRemoveTimeOff();
+  const [timeOff, setTimeOff] = useState<TimeOff>();
+  const hasLargeText = useTextScale() > 1.2;
 
   const isWeek = view === 'week';
+  // Seven columns cannot hold enlarged words.
+  const isList = isWeek && hasLargeText && !wide;
   const dates = datesFrom(mondayOf(date), 7);
   const { query, days } = useWeek(mondayOf(date));
   const shown = isWeek ? days : days?.filter((day) => day.date === date);
@@ -83,20 +90,24 @@ export function CalendarScreen(): ReactNode {
             summary={shown ? summaryOf(shown, format) : t`Loading`}
             onGo={(day) => turnTo({ date: day })}
           />
-          <WeekStrip
-            {...{ dates, days, today, format }}
-            chosen={isWeek ? undefined : date}
-            onChoose={(day) => turnTo({ date: day, view: 'day' })}
-          />
+          {!isList && (
+            <WeekStrip
+              {...{ dates, days, today, format }}
+              chosen={isWeek ? undefined : date}
+              onChoose={(day) => turnTo({ date: day, view: 'day' })}
+            />
+          )}
           {shown && <ClockNotes days={shown} zone={format.zone} now={now} />}
           <View {...swipe} style={styles.page}>
-            {shown ? (
+            {shown && isList ? (
+              <WeekList days={shown} format={format} onPressTimeOff={setTimeOff} />
+            ) : shown ? (
               <TimeGrid
                 days={shown}
                 format={format}
                 now={now}
                 onPressFree={setSpot}
-                onPressTimeOff={(timeOff) => void removeTimeOff(timeOff)}
+                onPressTimeOff={setTimeOff}
               />
             ) : (
               <Stack padding="lg">
@@ -120,8 +131,13 @@ export function CalendarScreen(): ReactNode {
           </View>
         )}
       </Row>
-      {!medium && <Button variant="floating" compact {...add} style={styles.add} />}
+      {!medium && (
+        <UnderToasts style={styles.add}>
+          <Button variant="floating" compact {...add} />
+        </UnderToasts>
+      )}
       {spot && <AddSheets spot={spot} onClose={() => setSpot(undefined)} />}
+      {timeOff && <TimeOffSheet timeOff={timeOff} onClose={() => setTimeOff(undefined)} />}
     </Screen>
   );
 }

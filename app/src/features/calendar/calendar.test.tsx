@@ -3,9 +3,10 @@ import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
 import { aStylist } from '@test/people';
 import { renderRoutes } from '@test/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Service } from '@tresse/contract/services/schemas';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
+import { Dimensions } from 'react-native';
 
 import { CalendarScreen } from './calendar-screen';
 import { planDay, rulerOf, startAtTap } from './day-plan';
@@ -96,6 +97,22 @@ const open = (url: string, answers = {}) =>
   );
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
+
+const setTextScale = (fontScale: number) =>
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+beforeEach(() => setTextScale(1));
+
+test('with large text the week is a list, whose time off opens to be changed', async () => {
+  setTextScale(2);
+  const off = { id: id(5), startAt: '2027-03-09T11:00:00.000Z', endAt: '2027-03-09T12:00:00.000Z' };
+  await open('/calendar?view=week', {
+    getCalendar: aCalendar({ bookings: [morning], timeOff: [{ ...off, note: 'Dentist' }] }),
+  });
+  expect(await screen.findByText('10:00 – 12:00 · Nadia Sy')).toBeVisible();
+  expect(screen.getAllByText('Nothing booked')).toHaveLength(5);
+  await press(/Dentist/);
+  expect(screen.getByRole('button', { name: 'Ends at, 13:00' })).toBeVisible();
+});
 
 test('a week that fails to load is never shown as free', async () => {
   const { server } = await open('/calendar?date=nonsense', {

@@ -38,7 +38,7 @@ export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): Reac
 
   const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN;
   const room: Room = days.length === 1 ? 'ample' : isNarrow ? 'sliver' : 'column';
-  const minuteHeight = (HOUR_HEIGHTS[room] * (room === 'sliver' ? 1 : textScale)) / 60;
+  const minuteHeight = (HOUR_HEIGHTS[room] * textScale) / 60;
   const today = format.localDate(now);
   const topMinute = Math.max(0, firstBusyMinute(days) - 30);
 

@@ -64,10 +64,8 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const flag = booking.proposal ? t`New time proposed` : look === 'confirmed' ? '' : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';
-  // A sliver holds a few letters at best. The day's own page shows them enlarged.
-  const limit = room === 'sliver' ? 1 : undefined;
-  const type = { variant, color: ink, maxFontSizeMultiplier: limit } as const;
-  const lineHeight = typeStyles[variant].lineHeight * (limit ?? textScale);
+  const type = { variant, color: ink } as const;
+  const lineHeight = typeStyles[variant].lineHeight * textScale;
   const lineCount = Math.floor((box.height - space.sm) / lineHeight);
   const addOns = booking.addOns.map((addOn) => `+ ${addOn.name}`).join(' ');
   const [headline = '', ...details] = {

@@ -202,6 +202,26 @@ describe('time off', () => {
     expect(await timesOf(fatou)).toHaveLength(21);
   });
 
+  test('can be changed by its owner, which frees the old time and lists the new clashes', async () => {
+    const [fatou, other, awa] = [await braider(), await market.provider(), await market.client()];
+    const visit = await market.confirmedBooking(awa, fatou, { startAt: onMonday('09:00') });
+    const { id } = await fatou.addTimeOff({ startAt: onMonday('13:00'), endAt: onMonday('17:00') });
+    const morning = { id, startAt: onMonday('11:00'), endAt: onMonday('13:30'), note: 'Dentist' };
+
+    await expect(other.changeTimeOff(morning)).rejects.toMatchObject({ status: 404 });
+    await expect(fatou.changeTimeOff({ ...morning, endAt: morning.startAt })).rejects.toMatchObject(
+      {
+        fields: { endAt: { code: 'ends_before_start' } },
+      },
+    );
+    expect(await timesOf(fatou)).toEqual([]);
+
+    const changed = await fatou.changeTimeOff(morning);
+    expect(changed).toMatchObject({ id, note: 'Dentist', clashes: [{ id: visit.id }] });
+    expect((await fatou.listTimeOff()).items).toEqual([changed]);
+    expect(await timesOf(fatou)).toEqual(['13:30', '13:45', '14:00']);
+  });
+
   test('for the day of the spring change lasts 23 hours and spares the next', async () => {
     const hours = [0, 1].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
     const fatou = await market.provider({ hours });

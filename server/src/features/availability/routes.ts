@@ -3,7 +3,7 @@ import { availabilityEndpoints as endpoints } from '@tresse/contract/availabilit
 import { route, type Route } from '../../platform/http/route';
 import { addExtraHours, readHours, removeExtraHours, saveHours } from './hours';
 import { listSlots } from './slots';
-import { addTimeOff, listTimeOff, removeTimeOff } from './time-off';
+import { addTimeOff, changeTimeOff, listTimeOff, removeTimeOff } from './time-off';
 
 export const availabilityRoutes: Route[] = [
   route(endpoints.getSlots, listSlots),
@@ -13,5 +13,6 @@ export const availabilityRoutes: Route[] = [
   route(endpoints.removeExtraHours, removeExtraHours),
   route(endpoints.listTimeOff, listTimeOff),
   route(endpoints.addTimeOff, addTimeOff),
+  route(endpoints.changeTimeOff, changeTimeOff),
   route(endpoints.removeTimeOff, removeTimeOff),
 ];

@@ -12,6 +12,7 @@ import { clashesWith, standingBookings } from './clashes';
 import { startOfDate } from './zone';
 
 const MAX_UPCOMING = 500;
+const COLUMNS = ['id', 'startAt', 'endAt', 'note'] as const;
 
 type WithClashes = Answer<TimeOff & { clashes: Clash[] }>;
 
@@ -31,6 +32,26 @@ export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes
       .insertInto('unavailability')
       .values({ ...timeOff, providerId })
       .execute();
+    return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
+  });
+}
+
+export function changeTimeOff(
+  call: Call,
+  { id, ...draft }: TimeOffDraft & { id: string },
+): Promise<WithClashes> {
+  return inTransaction(call, async (call) => {
+    const { userId: providerId, timezone } = await lockOwnProvider(call);
+    const timeOff = await call.db
+      .updateTable('unavailability')
+      .set({ ...spanOf(draft, timezone), note: draft.note ?? '' })
+      .where('id', '=', id)
+      .where('providerId', '=', providerId)
+      .returning(COLUMNS)
+      .executeTakeFirstOrThrow(notFound);
+    // A period that was over may have been brought back.
+    requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
+    await announceFreedTime(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
@@ -61,7 +82,7 @@ function spanOf({ startAt, endAt, from, to }: TimeOffDraft, timezone: string) {
 function upcomingTimeOff({ db, now, caller }: Call) {
   return db
     .selectFrom('unavailability')
-    .select(['id', 'startAt', 'endAt', 'note'])
+    .select(COLUMNS)
     .where('providerId', '=', caller.id)
     .where('endAt', '>', now)
     .orderBy('startAt')
