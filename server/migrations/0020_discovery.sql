@@ -71,8 +71,6 @@ create table listings (
   skills text[] not null,
   words tsvector not null
 );
-create index listings_by_point on listings (lat, lng, rank, provider_id) include (mode, reach, skills);
-create index listings_by_rank on listings (rank, provider_id) include (lat, lng, mode, skills);
 create index listings_by_word on listings using gin (words) with (fastupdate = off);
 
 -- Each point once for each skill on offer there: thousands of providers may share their town's.
@@ -103,21 +101,22 @@ create function card_photo(photo_id uuid) returns json
 
 -- All that a card shows but for what changes with the searcher and the time: a row for each skill.
 create view card_sources as
-  select listings.provider_id, chosen.skill, currency, menu.*, json_build_object(
-    'handle', handle,
-    'displayName', display_name,
-    'skills', listed.skills,
-    'town', town,
-    'timezone', timezone,
-    'reviewCount', coalesce(review_count, 0),
-    'starSum', coalesce(star_sum, 0),
-    'photo', card_photo(listed.photo_id),
-    'cover', card_photo((
-      select photo_id from portfolio_items item join photos on photos.id = photo_id
-      where item.provider_id = listings.provider_id and not hidden and audience <> 'nobody'
-      order by item.skill = chosen.skill desc, position limit 1
-    ))
-  )::text as face, routine
+  select listings.provider_id, chosen.skill, listings.lat, listings.lng, rank, listings.mode, reach, words,
+    currency, menu.*, json_build_object(
+      'handle', handle,
+      'displayName', display_name,
+      'skills', listed.skills,
+      'town', town,
+      'timezone', timezone,
+      'reviewCount', coalesce(review_count, 0),
+      'starSum', coalesce(star_sum, 0),
+      'photo', card_photo(listed.photo_id),
+      'cover', card_photo((
+        select photo_id from portfolio_items item join photos on photos.id = photo_id
+        where item.provider_id = listings.provider_id and not hidden and audience <> 'nobody'
+        order by item.skill = chosen.skill desc, position limit 1
+      ))
+    )::text as face, routine
   from listings
   join listed_providers listed on listed.user_id = listings.provider_id
   join routines on routines.provider_id = listings.provider_id
@@ -129,17 +128,28 @@ create view card_sources as
     where provider_id = listings.provider_id and active and chosen.skill in (skill, 'any')
   ) menu;
 
+-- A card repeats its listing, so that a search walks one index and joins nothing.
 create table listing_cards (
   provider_id uuid not null,
   skill text collate "C" not null,
+  lat double precision not null,
+  lng double precision not null,
+  rank double precision not null,
+  mode text not null,
+  reach double precision not null,
+  words tsvector not null,
   currency text not null,
   lowest_price_cents integer,
   shortest_min integer,
   face text not null,
   routine text not null,
-  -- All that a pin needs.
-  primary key (provider_id, skill) include (currency, lowest_price_cents, shortest_min)
+  primary key (provider_id, skill)
 );
+-- Each holds all that a pin needs.
+create index listing_cards_by_point on listing_cards (lat, lng, skill, rank, provider_id)
+  include (mode, reach, currency, lowest_price_cents);
+create index listing_cards_by_rank on listing_cards (skill, rank, provider_id)
+  include (lat, lng, mode, currency, lowest_price_cents);
 
 -- For after a bulk load, made with the triggers off.
 create function rebuild_listings() returns void language sql as $$
@@ -148,7 +158,7 @@ create function rebuild_listings() returns void language sql as $$
   delete from listing_words;
   delete from listing_cards;
   insert into listings select * from listing_sources order by lat, lng, rank, provider_id;
-  insert into listing_cards select * from card_sources;
+  insert into listing_cards select * from card_sources order by skill, lat, lng, rank, provider_id;
   insert into listing_points (skill, lat, lng)
     select distinct unnest(skills), lat, lng from listings order by 1, 2, 3;
   insert into listing_words
@@ -185,7 +195,7 @@ begin
       select unnest(fresh.skills), fresh.lat, fresh.lng on conflict do nothing;
   end if;
   delete from listing_points where (lat, lng) = (was.lat, was.lng) and not exists (
-    select from listings where (lat, lng) = (was.lat, was.lng) and skill = any(skills)
+    select from listing_cards card where (lat, lng) = (was.lat, was.lng) and card.skill = listing_points.skill
   );
 
   old_words := tsvector_to_array(coalesce(was.words, ''));

@@ -16,7 +16,8 @@ import { ProviderSummary } from '../providers/schemas';
 
 export const RADIUS_CHOICES_KM = [5, 10, 25, 50] as const;
 export const MAX_SEARCH_LENGTH = 100;
-export const MAX_PINS = 500;
+/** Ten pages of the list, and more than a phone's map has room to draw apart. */
+export const MAX_PINS = 200;
 
 const filters = {
   /** With a point, nearest first. Without, by rating, and `radiusKm` is ignored. */

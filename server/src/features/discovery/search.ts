@@ -60,7 +60,7 @@ async function findPage(
   return { listings, last: found.length > search.limit ? listings.at(-1) : undefined };
 }
 
-/** Opens diaries in growing batches, until it has found one more than the page holds. */
+/** Opens diaries in a few batches, until it has found one more than the page holds. */
 async function findFree(
   scope: Scope,
   search: ListingSearch,
@@ -73,9 +73,11 @@ async function findFree(
 
   const free: Listing[] = [];
   let { after } = search;
-  let batch = Math.ceil(search.limit * 1.25);
-  for (let opened = 0; opened < MAX_DIARIES && free.length <= search.limit; batch *= 2) {
-    const limit = Math.min(batch, MAX_DIARIES - opened);
+  for (let opened = 0; opened < MAX_DIARIES && free.length <= search.limit;) {
+    // A quarter more than should be enough, going by the share of those opened who were free.
+    const shareFree = (free.length + 1) / (opened + 1);
+    const enough = (1.25 * (search.limit + 1 - free.length)) / shareFree;
+    const limit = Math.min(Math.ceil(Math.max(enough, opened / 2)), MAX_DIARIES - opened);
     const open = await find(scope, { ...search, after, limit });
     free.push(...open.filter((listing) => nextFreeAt(listing, search, scope.now)));
     opened += limit;

@@ -1,5 +1,4 @@
 import type { ProviderFilters } from '@tresse/contract/discovery/schemas';
-import { EARTH_RADIUS_KM } from '@tresse/contract/places/distance';
 import { MAX_TRAVEL_KM, type Mode } from '@tresse/contract/providers/schemas';
 import { memoize } from '@tresse/contract/time/memoize';
 import { sql, type RawBuilder } from 'kysely';
@@ -23,20 +22,18 @@ export const Position = v.object({
 });
 export type Position = v.InferOutput<typeof Position>;
 
-const START: Position = { chord: 0, rank: -Infinity, id: '00000000-0000-0000-0000-000000000000' };
-const HALF_WAY_ROUND_KM = Math.PI * EARTH_RADIUS_KM;
-
 /** The price and the duration are those of the chosen skill. */
 export interface Listing extends Position {
   lat: number;
   lng: number;
-  mode: Mode;
   currency: string;
   lowestPriceCents: number | null;
-  shortestMin: number | null;
-  /** JSON, each only if it was asked for. */
+  mode: Mode;
+  /** Only `withFace`. JSON. */
   face?: string;
+  /** Only `withDiary`. The diary is JSON. */
   diary?: string;
+  shortestMin?: number | null;
 }
 
 export interface ListingSearch extends Omit<ProviderFilters, 'q'> {
@@ -51,11 +48,14 @@ export interface ListingSearch extends Omit<ProviderFilters, 'q'> {
 export type Find = (scope: Scope, search: ListingSearch) => Promise<Listing[]>;
 
 type Values = Omit<ListingSearch, 'text' | 'after'> &
-  Position &
+  Partial<Position> &
   DiaryBounds & { tsquery: string | undefined };
 
 const OPTIONS = [
   'lat',
+  'radiusKm',
+  // A cursor has one.
+  'rank',
   'skill',
   'tsquery',
   'comesToMe',
@@ -73,40 +73,49 @@ export interface Shape {
 export const skillOf = ({ param, has }: Shape): RawBuilder<unknown> =>
   has('skill') ? unseen(param('skill'), 'text') : sql.lit('any');
 
-/** Selects `provider_id, lat, lng, mode, rank, chord` of the first listings that suit a search. */
+/** What a search reads of a card. Without a face or a diary, the indexes hold it all. */
+export const cardColumns = ({ has }: Shape): RawBuilder<unknown> => sql`
+  provider_id, lat, lng, mode, rank, currency, lowest_price_cents
+  ${has('withFace') ? sql`, face` : sql``} ${has('withDiary') ? sql`, shortest_min, routine` : sql``}`;
+
+/** Selects the `cardColumns` and the `chord` of the first listings that suit a search. */
 type Path = (shape: Shape) => RawBuilder<unknown>;
+
+/** For a path through `listings`, which selects only `provider_id` and `chord`. */
+export const withCards = (shape: Shape, chosen: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+  select card.*, chord from (${chosen}) chosen cross join lateral (
+    select ${cardColumns(shape)} from listing_cards
+    where provider_id = chosen.provider_id and skill = ${skillOf(shape)} limit 1
+  ) card`;
 
 /** A page is one statement, prepared once for each combination of options. */
 export function finder(path: Path): Find {
   const statementFor = memoize((...options: string[]) =>
     prepared((_db, param: Param<Values>) => {
       const shape: Shape = { param, has: (option) => options.includes(option) };
-      return withDetails(path(shape), shape);
+      return inOrder(path(shape), shape);
     }),
   );
-  return ({ db, now }, { text, after = START, radiusKm = HALF_WAY_ROUND_KM, ...search }) => {
+  return ({ db, now }, { text, after, radiusKm, ...search }) => {
     const values = {
       ...search,
-      ...after,
+      chord: after?.chord,
+      rank: after?.rank,
+      id: after?.id,
       ...boundsOf(now, windowOfDates(now, search.freeOn, search.freeOn)),
       tsquery: text?.tsquery,
-      radiusKm: search.comesToMe ? Math.min(radiusKm, MAX_TRAVEL_KM) : radiusKm,
+      radiusKm: search.comesToMe ? Math.min(radiusKm ?? Infinity, MAX_TRAVEL_KM) : radiusKm,
     };
     const options = OPTIONS.filter((name) => values[name] !== undefined && values[name] !== false);
     return statementFor(...options)(db, values);
   };
 }
 
-function withDetails(found: RawBuilder<unknown>, shape: Shape) {
-  const { param, has } = shape;
+function inOrder(found: RawBuilder<unknown>, { param, has }: Shape) {
   const diary = diaryColumn(param, sql`found.provider_id`, sql`routine`);
   return sql<Listing>`
-    select found.provider_id as id, lat, lng, mode, rank, chord, card.*
-    from (${found}) found cross join lateral (
-      select currency, lowest_price_cents, shortest_min
-        ${has('withFace') ? sql`, face` : sql``} ${has('withDiary') ? sql`, ${diary} as diary` : sql``}
-      from listing_cards
-      where provider_id = found.provider_id and skill = ${skillOf(shape)} limit 1
-    ) card
-    order by chord, rank, found.provider_id`;
+    select provider_id as id, lat, lng, mode, rank, chord, currency, lowest_price_cents
+      ${has('withFace') ? sql`, face` : sql``}
+      ${has('withDiary') ? sql`, shortest_min, ${diary} as diary` : sql``}
+    from (${found}) found order by chord, rank, provider_id`;
 }
