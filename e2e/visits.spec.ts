@@ -54,7 +54,7 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   await press(page, '10:30, until 11:30');
   await expectAccessible(page);
   await press(page, 'Propose Thu 8 Mar at 10:30');
-  await expect(page.getByText('You proposed a new time')).toBeVisible();
+  await expect(page.getByText('You proposed a new time')).toBeInViewport();
   await expect(studio.getByText('Thursday 8 March · 10:30 – 11:30')).toBeVisible();
   await press(studio, 'Keep the present time');
   await expect(page.getByText('New time refused')).toBeVisible();

@@ -127,7 +127,7 @@ function AfterVisit({ booking }: { booking: Booking }) {
           href={`/bookings/${booking.id}/review`}
         />
       )}
-      <BookAgainButton booking={booking} variant="quiet" />
+      <BookAgainButton booking={booking} quiet />
     </Row>
   );
 }

@@ -1,4 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Role } from '@tresse/contract/accounts/schemas';
+import type { EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
@@ -32,12 +34,13 @@ import { DateTile } from './date-tile';
 import { History } from './history';
 import { Particulars } from './particulars';
 import { Prompts, type SheetName } from './prompts';
-import { AddToCalendarButton, BookAgainButton, DirectionsButton, MessageButton } from './shortcuts';
+import { Shortcuts } from './shortcuts';
 import { StatusBadge } from './status-badge';
-import { SHARING } from './step-button';
 import { useOtherParty } from './use-other-party';
 import { useRefetchAtNextChange } from './use-refetch-at-next-change';
 import { useSummary } from './use-summary';
+
+const CHANGES: EventKind[] = ['move_proposed', 'moved', 'withdrawn', 'cancelled'];
 
 export function BookingScreen(): ReactNode {
   const { t } = useLingui();
@@ -46,6 +49,7 @@ export function BookingScreen(): ReactNode {
   const query = api.getBooking.useQuery({ id });
   return (
     <Screen
+      key={lastChangeBy(me?.role, query.currentData)}
       title={query.currentData?.serviceName ?? t`Appointment`}
       width="wide"
       back={me?.role === 'client' ? '/appointments' : homeOf(me)}
@@ -61,6 +65,15 @@ export function BookingScreen(): ReactNode {
       </QueryView>
     </Screen>
   );
+}
+
+/**
+ * Moving and cancelling are offered at the foot of the page, and what comes of them is at its head.
+ * So the page starts afresh after the reader's own, and never under her because of someone else's.
+ */
+function lastChangeBy(reader: Role | null | undefined, booking: BookingDetail | undefined) {
+  return booking?.history.findLast(({ actor, kind }) => actor === reader && CHANGES.includes(kind))
+    ?.at;
 }
 
 function Visit({ booking }: { booking: BookingDetail }) {
@@ -90,12 +103,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
               />
             )}
             <Prompts booking={booking} onOpen={setOpened} />
-            <Row wrap gap="sm">
-              <MessageButton booking={booking} style={SHARING} />
-              <DirectionsButton booking={booking} style={SHARING} />
-              <AddToCalendarButton booking={booking} style={SHARING} />
-              <BookAgainButton booking={booking} style={SHARING} />
-            </Row>
+            <Shortcuts booking={booking} />
             <Particulars booking={booking} />
           </>
         }

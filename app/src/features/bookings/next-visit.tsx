@@ -20,7 +20,6 @@ import { Touchable } from '@/ui/touchable';
 import { DateTile } from './date-tile';
 import { ComingButton, DirectionsButton, MessageButton } from './shortcuts';
 import { StandingBadge } from './status-badge';
-import { SHARING } from './step-button';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
@@ -66,8 +65,8 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
       </Touchable>
       <Row wrap gap="sm">
         <ComingButton booking={booking} />
-        <MessageButton booking={booking} style={SHARING} />
-        <DirectionsButton booking={booking} style={SHARING} />
+        <MessageButton booking={booking} />
+        <DirectionsButton booking={booking} />
       </Row>
     </Card>
   );

@@ -8,16 +8,28 @@ import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
 import { openDirections } from '@/platform/sharing/links';
-import { Button, type ButtonProps } from '@/ui/button';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 
-import { StepButton } from './step-button';
-import { useIsOver } from './use-is-over';
-import { useOtherParty } from './use-other-party';
+import { SHARING, StepButton } from './step-button';
+import { useShortcuts } from './use-shortcuts';
 
 // Each of these draws nothing for a booking that it does not apply to.
 
-type Props = { booking: Booking } & Pick<ButtonProps, 'variant' | 'style'>;
+const SHORTCUT = { compact: true, variant: 'soft', style: SHARING } as const;
+
+export function Shortcuts({ booking }: { booking: Booking }): ReactNode {
+  if (!Object.values(useShortcuts(booking)).some(Boolean)) return null;
+  return (
+    <Row wrap gap="sm">
+      <MessageButton booking={booking} />
+      <DirectionsButton booking={booking} />
+      <AddToCalendarButton booking={booking} />
+      <BookAgainButton booking={booking} />
+    </Row>
+  );
+}
 
 export function ComingButton({ booking: { id, actions } }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
@@ -33,77 +45,52 @@ export function ComingButton({ booking: { id, actions } }: { booking: Booking })
   );
 }
 
-export function MessageButton({ booking, ...look }: Props): ReactNode {
+export function MessageButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
-  const { id } = useOtherParty(booking);
-  if (!id) return null;
-  return (
-    <Button
-      compact
-      variant="soft"
-      {...look}
-      icon={MessageCircle}
-      label={t`Message`}
-      href={`/messages/new?userId=${id}`}
-    />
-  );
+  const { threadHref } = useShortcuts(booking);
+  if (!threadHref) return null;
+  return <Button {...SHORTCUT} icon={MessageCircle} label={t`Message`} href={threadHref} />;
 }
 
-/** For whichever side travels. */
-export function DirectionsButton({ booking, ...look }: Props): ReactNode {
+export function DirectionsButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
-  const { side } = useOtherParty(booking);
-  const { addressText, place, status } = booking;
-  const isOver = useIsOver(booking);
-  const travels = side === (place === 'salon' ? 'provider' : 'client');
-  if (!addressText || !travels || status !== 'confirmed' || isOver) return null;
+  const { destination } = useShortcuts(booking);
+  if (!destination) return null;
 
   const open = async () => {
-    if (!(await openDirections(addressText))) toast(t`No map app could be opened.`, 'danger');
+    if (!(await openDirections(destination))) toast(t`No map app could be opened.`, 'danger');
   };
   return (
-    <Button
-      compact
-      variant="soft"
-      {...look}
-      icon={Navigation}
-      label={t`Directions`}
-      onPress={() => void open()}
-    />
+    <Button {...SHORTCUT} icon={Navigation} label={t`Directions`} onPress={() => void open()} />
   );
 }
 
-/** For the client. A stylist subscribes to her whole diary instead. */
-export function AddToCalendarButton({ booking, ...look }: Props): ReactNode {
+function AddToCalendarButton({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const [download] = api.downloadBookingEvent.useMutation();
-  const isStylist = useOtherParty(booking).side === 'client';
-  const isOver = useIsOver(booking);
-  if (isStylist || isOver || booking.status !== 'confirmed') return null;
+  const { calendarEventId: id } = useShortcuts(booking);
+  if (!id) return null;
   return (
     <StepButton
-      compact
-      variant="soft"
-      {...look}
+      {...SHORTCUT}
       icon={CalendarPlus}
       label={t`Add to calendar`}
-      send={() => download({ id: booking.id, filename: 'tresse.ics' })}
+      send={() => download({ id, filename: 'tresse.ics' })}
     />
   );
 }
 
-/** A client books the same options again, and a stylist enters her client's next visit. */
-export function BookAgainButton({ booking, ...look }: Props): ReactNode {
+export function BookAgainButton({
+  booking,
+  quiet,
+}: {
+  booking: Booking;
+  quiet?: boolean;
+}): ReactNode {
   const { t } = useLingui();
-  const other = useOtherParty(booking);
-  const { id, bookEntryId, serviceId, deadlineAt } = booking;
-  const href =
-    other.side === 'provider'
-      ? other.id && `/book/${other.id}?again=${id}`
-      : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&serviceId=${serviceId}`;
-  if (!href || deadlineAt !== null) return null;
-  return (
-    <Button compact variant="soft" {...look} icon={Repeat} label={t`Book again`} href={href} />
-  );
+  const { againHref } = useShortcuts(booking);
+  if (!againHref) return null;
+  const look = quiet ? ({ compact: true, variant: 'quiet' } as const) : SHORTCUT;
+  return <Button {...look} icon={Repeat} label={t`Book again`} href={againHref} />;
 }

@@ -1,0 +1,32 @@
+import type { Booking } from '@tresse/contract/bookings/schemas';
+
+import { useIsOver } from './use-is-over';
+import { useOtherParty } from './use-other-party';
+
+/** Each is null where it does not apply. */
+interface Shortcuts {
+  threadHref: string | null;
+  /** For whichever side travels. */
+  destination: string | null;
+  /** For the client. A stylist subscribes to her whole diary instead. */
+  calendarEventId: string | null;
+  /** A client books the same options again, and a stylist enters her client's next visit. */
+  againHref: string | null;
+}
+
+export function useShortcuts(booking: Booking): Shortcuts {
+  const other = useOtherParty(booking);
+  const { id, addressText, bookEntryId, deadlineAt, place, serviceId, status } = booking;
+  const isAhead = !useIsOver(booking) && status === 'confirmed';
+  const isClient = other.side === 'provider';
+  const travels = isClient === (place === 'salon');
+  const againHref = isClient
+    ? other.id && `/book/${other.id}?again=${id}`
+    : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&serviceId=${serviceId}`;
+  return {
+    threadHref: other.id && `/messages/new?userId=${other.id}`,
+    destination: isAhead && travels ? addressText : null,
+    calendarEventId: isAhead && isClient ? id : null,
+    againHref: deadlineAt === null ? againHref : null,
+  };
+}
