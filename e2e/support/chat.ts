@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Person, Provider } from '../../server/test/people';
 import type { Factory } from './factory';
@@ -30,6 +30,7 @@ export async function conversation(make: Factory): Promise<Conversation> {
 export async function write(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Your message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expect(page.getByRole('textbox', { name: 'Your message' })).toBeFocused();
 }
 
 export async function attachPicture(page: Page, buffer: Buffer): Promise<void> {

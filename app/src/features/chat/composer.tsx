@@ -4,8 +4,15 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, type TextInputProps, type TextStyle, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  type TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
 
 import { preparePicture } from '@/features/photos/upload-picture';
 import { hasCamera, pickPictures } from '@/platform/pictures/pick';
@@ -31,6 +38,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   const dispatch = useAppDispatch();
   const { medium } = useBreakpoint();
   const { text, pictureIds } = useAppSelector((state) => selectDraft(state, threadId));
+  const field = useRef<TextInput>(null);
   const [preparing, setPreparing] = useState(0);
   const [fault, setFault] = useState<string>();
 
@@ -61,6 +69,12 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
     if (!canSend) return;
     setFault(undefined);
     dispatch(queueDraft(threadId));
+  }
+
+  function sendByButton(): void {
+    send();
+    // A browser gave the focus to the button, which is about to be disabled or replaced.
+    if (length > 0) field.current?.focus();
   }
 
   return (
@@ -100,6 +114,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
         />
         <Stack grow>
           <Field
+            ref={field}
             label={t`Your message`}
             placeholder={t`Your message`}
             hideLabel
@@ -123,7 +138,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
             variant="primary"
             label={t`Send`}
             disabled={!canSend}
-            onPress={send}
+            onPress={sendByButton}
           />
         )}
       </Row>

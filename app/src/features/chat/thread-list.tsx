@@ -16,6 +16,7 @@ import { useMe } from '@/platform/session/session';
 import { useAppSelector } from '@/platform/store/hooks';
 import { Avatar } from '@/ui/avatar';
 import { CountBadge } from '@/ui/badge';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { List } from '@/ui/list';
@@ -36,10 +37,18 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
   const isClient = useMe()?.role === 'client';
   const threads = api.listThreads.useInfiniteQuery({});
   const hasThreads = Boolean(threads.currentData?.pages[0]?.items.length);
+  const howToStart = isClient
+    ? {
+        message: t`Ask a stylist anything before you book: open their profile and choose Message.`,
+        action: { label: t`Find a stylist`, href: '/' },
+      }
+    : {
+        message: t`Clients can write to you from your profile, and you to them from an appointment.`,
+      };
   return (
     <List
       query={threads}
-      loading={<SkeletonRows />}
+      loading={<SkeletonRows avatar />}
       failed={t`Chat unavailable`}
       header={
         threads.currentData &&
@@ -64,12 +73,7 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
         <EmptyState
           icon={MessageCircle}
           title={t`No conversations yet`}
-          message={
-            isClient
-              ? t`Ask a stylist anything before you book: open their profile and choose Message.`
-              : t`Clients can write to you from your profile, and you to them from an appointment.`
-          }
-          action={isClient ? { label: t`Find a stylist`, href: '/' } : undefined}
+          {...(!openId && howToStart)}
         />
       }
       renderItem={(thread) => <ThreadRow thread={thread} openId={openId} />}
@@ -80,6 +84,7 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
 function ThreadRow({ thread, openId }: { thread: Thread; openId: string | undefined }) {
   const { t } = useLingui();
   const styles = useStyles();
+  const { cramped } = useBreakpoint();
   const recency = useRecency();
   const { id, other, lastMessage, unreadCount } = thread;
   const name = useName(other);
@@ -100,7 +105,7 @@ function ThreadRow({ thread, openId }: { thread: Thread; openId: string | undefi
       feedback={isOpen ? 'fade' : 'tint'}
       style={[styles.row, isOpen && styles.open]}
     >
-      <Avatar name={name} photo={other.photo} />
+      {!cramped && <Avatar name={name} photo={other.photo} />}
       <Stack grow gap="xxs">
         <Row gap="sm" justify="space-between">
           <Text strong numberOfLines={1}>

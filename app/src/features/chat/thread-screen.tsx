@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Thread } from '@tresse/contract/chat/schemas';
 import { useLocalSearchParams } from 'expo-router';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactNode, useState } from 'react';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
@@ -8,6 +9,7 @@ import { api, itemsOf } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
+import { EmptyState } from '@/ui/empty-state';
 import { TwoPane } from '@/ui/panes';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -34,11 +36,15 @@ export function ThreadScreen(): ReactNode {
     : (query.currentData ?? itemsOf(listed).find((thread) => thread.id === id));
   const waiting = (
     <Stack grow justify="center" style={{ paddingHorizontal: gutter }}>
-      <Waiting
-        query={query}
-        loading={<SkeletonRows />}
-        failed={isMissing ? t`Conversation not found` : t`Chat unavailable`}
-      />
+      {isMissing ? (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t`Conversation not found`}
+          action={{ label: t`See my conversations`, href: '/messages', replace: true }}
+        />
+      ) : (
+        <Waiting query={query} loading={<SkeletonRows />} failed={t`Chat unavailable`} />
+      )}
     </Stack>
   );
 
