@@ -42,7 +42,14 @@ export function HomeAddress({ choices, request: { form, home } }: HomeAddressPro
       />
       {address.value === '' &&
         earlier.map((text) => (
-          <ListRow key={text} icon={RotateCcwClock} title={text} onPress={() => type(text)} />
+          <ListRow
+            key={text}
+            icon={RotateCcwClock}
+            title={text}
+            subtitle={t`Use this address again`}
+            chevron
+            onPress={() => type(text)}
+          />
         ))}
       {overKm > 0 && (
         <Notice

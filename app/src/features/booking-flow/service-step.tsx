@@ -1,14 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ServiceRow } from '@/features/profile/service-row';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
 import { Notice } from '@/ui/notice';
-import { Photo } from '@/ui/photo';
+import { Photo, type Picture } from '@/ui/photo';
+import { Stack } from '@/ui/stack';
 
 import { StepScreen } from './step-screen';
 import type { Choices } from './use-choices';
@@ -51,13 +55,25 @@ export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
             key={service.id}
             service={service}
             currency={stylist.currency}
-            leading={
-              pictured && <Photo fixed photo={looks[index]?.photo} alt="" width={LOOK_WIDTH} />
-            }
+            leading={pictured && <Look photo={looks[index]?.photo} />}
             onPress={() => advance({ ...AFRESH, serviceId: service.id })}
           />
         ))}
       </Ruled>
     </StepScreen>
+  );
+}
+
+/** A bare frame would pass for a photo that is still loading. */
+function Look({ photo }: { photo: Picture | undefined }) {
+  return (
+    <Stack>
+      <Photo fixed photo={photo} alt="" width={LOOK_WIDTH} />
+      {!photo && (
+        <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+          <Icon icon={Scissors} color="inkMuted" />
+        </Stack>
+      )}
+    </Stack>
   );
 }

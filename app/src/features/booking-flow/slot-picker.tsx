@@ -7,7 +7,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Grid } from '@/ui/panes';
@@ -37,6 +37,8 @@ interface SlotPickerProps extends TimeChoice {
   onDateChange?: (date: string) => void;
   /** Drawn under a day that only bookings keep from having a start. */
   renderFullDay?: (date: string) => ReactNode;
+  /** The way on when no day has a start. */
+  otherwise?: ButtonProps;
 }
 
 /** A strip of days and the chosen day's free times, on the device's clock. */
@@ -45,6 +47,7 @@ export function SlotPicker({
   firstDate,
   onDateChange,
   renderFullDay,
+  otherwise,
   ...choice
 }: SlotPickerProps): ReactNode {
   const { t } = useLingui();
@@ -64,6 +67,7 @@ export function SlotPicker({
         icon={CalendarX}
         title={t`No free time in the next 60 days`}
         message={t`This appointment does not fit in the stylist’s hours for now.`}
+        action={otherwise}
       />
     );
   }

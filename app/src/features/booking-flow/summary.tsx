@@ -8,8 +8,10 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
+import { BillLine } from '@/features/bookings/bill-line';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
 import { type Glyph, Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/stack';
@@ -21,10 +23,11 @@ import type { Choices, Chosen } from './use-choices';
 /** Who, when, where, and the price line by line. */
 export function Summary({ choices }: { choices: Choices }): ReactNode {
   const { stylist, chosen } = choices;
+  const { cramped } = useBreakpoint();
   return (
     <>
       <Row gap="md">
-        <Avatar name={stylist.displayName} photo={stylist.photo} />
+        {!cramped && <Avatar name={stylist.displayName} photo={stylist.photo} />}
         <Stack grow>
           <Text variant="name">{stylist.displayName}</Text>
           <Rating average={stylist.ratingAvg} count={stylist.ratingCount} />
@@ -131,29 +134,22 @@ function Bill({ choices }: { choices: Chosen }) {
   const { service, quoted } = choices.chosen;
   const { variant, addOns, homeVisitFeeCents } = quoted;
   const { total } = useFigures(choices);
-  const lines = [
-    variant ? { ...variant, name: `${service.name} · ${variantName(variant)}` } : service,
-    ...addOns,
-    ...(homeVisitFeeCents > 0
-      ? [{ id: 'fee', name: t`Travel fee`, priceCents: homeVisitFeeCents }]
-      : []),
-  ];
+  const price = (cents: number) => format.price(cents, choices.stylist.currency);
   return (
     <Stack gap="sm">
-      {lines.map(({ id, name, priceCents }) => (
-        <Row key={id} gap="md" align="flex-start" justify="space-between">
-          <Text variant="small">{name}</Text>
-          <Text variant="small" style={{ flexShrink: 0 }}>
-            {format.price(priceCents, choices.stylist.currency)}
-          </Text>
-        </Row>
+      <BillLine
+        small
+        label={service.name}
+        detail={variant && variantName(variant)}
+        amount={price((variant ?? service).priceCents)}
+      />
+      {addOns.map(({ id, name, priceCents }) => (
+        <BillLine key={id} small label={name} amount={price(priceCents)} />
       ))}
-      <Row gap="md" justify="space-between">
-        <Text strong>{t`Total, paid on the day`}</Text>
-        <Text strong style={{ flexShrink: 0 }}>
-          {total}
-        </Text>
-      </Row>
+      {homeVisitFeeCents > 0 && (
+        <BillLine small label={t`Travel fee`} amount={price(homeVisitFeeCents)} />
+      )}
+      <BillLine strong label={t`Total, paid on the day`} amount={total} />
     </Stack>
   );
 }

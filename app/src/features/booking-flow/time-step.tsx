@@ -8,8 +8,10 @@ import { type ReactNode, useCallback } from 'react';
 import { WaitForDay } from '@/features/waitlist/wait-for-day';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
+import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
@@ -67,6 +69,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
             onDateChange={(date) => choices.set({ date, step: 'time' })}
             durationMin={chosen.quoted.durationMin}
             onChange={(startAt) => pick({ startAt, step: 'time' })}
+            otherwise={{ label: t`Find a stylist`, href: '/' }}
             renderFullDay={(date) => (
               <WaitForDay
                 request={{ ...chosen.visit, date }}
@@ -83,19 +86,24 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
 /** "Book again" and the waitlist open this step directly, so it says what is being booked. */
 function Options({ choices }: { choices: Chosen }) {
   const { t } = useLingui();
+  const { cramped } = useBreakpoint();
   const { variant, addOns } = choices.chosen.quoted;
   const names = [...(variant ? [variantName(variant)] : []), ...addOns.map(({ name }) => name)];
   return (
-    <Row gap="sm" justify="space-between" style={{ marginTop: -space.xs, marginBottom: -space.lg }}>
+    <Row
+      wrap={cramped}
+      justify="space-between"
+      style={{ columnGap: space.lg, marginTop: -space.xs, marginBottom: -space.lg }}
+    >
       <Text variant="small" strong>
-        {names.join(' · ') || t`No add-on`}
+        {joined(...names) || t`No add-on`}
       </Text>
       <Button
         variant="quiet"
         compact
         label={t`Change`}
         accessibilityLabel={t`Change the options`}
-        style={{ marginRight: -space.md }}
+        style={{ marginHorizontal: -space.md }}
         onPress={() => choices.advance({ step: undefined })}
       />
     </Row>

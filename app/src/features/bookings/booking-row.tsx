@@ -2,12 +2,12 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 import { DateTile } from './date-tile';
+import { OtherAvatar } from './other-avatar';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
@@ -20,27 +20,30 @@ interface BookingRowProps {
 
 export function BookingRow({ booking, withinDay }: BookingRowProps): ReactNode {
   const format = useFormat();
-  const { name, photo } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom } = useSummary(booking);
-  const when = withinDay ? hours : joined(day, format.time(booking.startAt));
+  const { title, leading, lines } = withinDay
+    ? {
+        title: joined(hours, name),
+        leading: <OtherAvatar booking={booking} />,
+        lines: [joined(service, forWhom)],
+      }
+    : {
+        title: booking.serviceName,
+        leading: <DateTile booking={booking} />,
+        lines: [
+          booking.variantName,
+          joined(name, forWhom),
+          joined(day, format.time(booking.startAt)),
+        ],
+      };
   return (
-    <ListRow
-      strong
-      href={`/bookings/${booking.id}`}
-      leading={withinDay ? <Avatar name={name} photo={photo} /> : <DateTile at={booking.startAt} />}
-      title={withinDay ? joined(when, name) : service}
-      subtitle={joined(withinDay ? service : name, forWhom)}
-    >
-      {!withinDay && (
-        <Text variant="small" muted>
-          {when}
+    <ListRow strong href={`/bookings/${booking.id}`} leading={leading} title={title}>
+      {[...lines, localStart].filter(Boolean).map((line, index) => (
+        <Text key={index} variant="small" muted>
+          {line}
         </Text>
-      )}
-      {localStart && (
-        <Text variant="small" muted>
-          {localStart}
-        </Text>
-      )}
+      ))}
       <StandingBadge booking={booking} />
     </ListRow>
   );

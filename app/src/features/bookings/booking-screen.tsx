@@ -3,11 +3,7 @@ import type { Role } from '@tresse/contract/accounts/schemas';
 import type { EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Globe from 'lucide-react-native/icons/globe';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
 import { DisputeSheet } from '@/features/curation/dispute-sheet';
@@ -16,20 +12,17 @@ import { homeOf } from '@/features/navigation/home';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
-import { Ruled } from '@/ui/divider';
 import { joined } from '@/ui/joined';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Columns } from '@/ui/panes';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { AmountSheet } from './amount-sheet';
-import { CancelSheet, useCancelLabel } from './cancel-sheet';
+import { CancelSheet } from './cancel-sheet';
+import { Changes } from './changes';
 import { DateTile } from './date-tile';
 import { History } from './history';
 import { Particulars } from './particulars';
@@ -39,30 +32,25 @@ import { StatusBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
 import { useRefetchAtNextChange } from './use-refetch-at-next-change';
 import { useSummary } from './use-summary';
+import { WaitingForBooking } from './waiting-for-booking';
 
-const CHANGES: EventKind[] = ['move_proposed', 'moved', 'withdrawn', 'cancelled'];
+const STEPS_FROM_THE_FOOT: EventKind[] = ['move_proposed', 'moved', 'withdrawn', 'cancelled'];
 
 export function BookingScreen(): ReactNode {
   const { t } = useLingui();
   const me = useMe();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = api.getBooking.useQuery({ id });
+  const booking = query.currentData;
   return (
     <Screen
-      key={lastChangeBy(me?.role, query.currentData)}
-      title={query.currentData?.serviceName ?? t`Appointment`}
+      key={lastChangeBy(me?.role, booking)}
+      title={booking?.serviceName ?? t`Appointment`}
       width="wide"
       back={me?.role === 'client' ? '/appointments' : homeOf(me)}
       onRefresh={query.refetch}
     >
-      <QueryView
-        query={query}
-        loading={<SkeletonRows avatar />}
-        failed={t`Could not load this appointment`}
-        empty={null}
-      >
-        {(booking) => <Visit key={booking.id} booking={booking} />}
-      </QueryView>
+      {booking ? <Visit key={booking.id} booking={booking} /> : <WaitingForBooking query={query} />}
     </Screen>
   );
 }
@@ -72,8 +60,9 @@ export function BookingScreen(): ReactNode {
  * So the page starts afresh after the reader's own, and never under her because of someone else's.
  */
 function lastChangeBy(reader: Role | null | undefined, booking: BookingDetail | undefined) {
-  return booking?.history.findLast(({ actor, kind }) => actor === reader && CHANGES.includes(kind))
-    ?.at;
+  return booking?.history.findLast(
+    ({ actor, kind }) => actor === reader && STEPS_FROM_THE_FOOT.includes(kind),
+  )?.at;
 }
 
 function Visit({ booking }: { booking: BookingDetail }) {
@@ -134,7 +123,7 @@ function When({ booking }: { booking: BookingDetail }) {
   const { day, hours } = useSummary(booking);
   return (
     <Row gap="lg">
-      <DateTile large at={booking.startAt} />
+      <DateTile large booking={booking} />
       <Stack grow gap="xs">
         <Text variant="heading" level={2}>
           {day}
@@ -143,44 +132,5 @@ function When({ booking }: { booking: BookingDetail }) {
         <StatusBadge booking={booking} />
       </Stack>
     </Row>
-  );
-}
-
-function Changes(props: { booking: BookingDetail; onOpen: (sheet: SheetName) => void }) {
-  const { booking, onOpen } = props;
-  const { t } = useLingui();
-  const { side } = useOtherParty(booking);
-  const cancelLabel = useCancelLabel(booking);
-  const { id, actions } = booking;
-  const rows = [
-    booking.reviewed && {
-      icon: Star,
-      title: t`See the review`,
-      href: side === 'provider' ? `/bookings/${id}/review` : '/studio/reviews',
-    },
-    actions.includes('move') && {
-      icon: CalendarSync,
-      title: t`Move the appointment`,
-      href: `/bookings/${id}/move`,
-    },
-    actions.includes('correct-amount') && {
-      icon: Pencil,
-      title: t`Correct the amount`,
-      onPress: () => onOpen('amount'),
-    },
-    actions.includes('cancel') && {
-      icon: CalendarX,
-      title: cancelLabel,
-      danger: true,
-      onPress: () => onOpen('cancel'),
-    },
-  ].filter((row) => row !== false);
-  if (rows.length === 0) return null;
-  return (
-    <Ruled>
-      {rows.map((row) => (
-        <ListRow key={row.title} {...row} />
-      ))}
-    </Ruled>
   );
 }

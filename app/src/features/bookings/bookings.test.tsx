@@ -141,3 +141,12 @@ test('a visit that has started cannot be moved', async () => {
   await show(aClient(), aVisit({ actions: [] }), '/move');
   expect(await screen.findByText('This appointment can’t be moved')).toBeOnTheScreen();
 });
+
+test('someone else’s booking names the account in use, and offers no retry', async () => {
+  const me = aClient();
+  const answers = { getBooking: refusal('not_found') };
+  await renderRoutes(ROUTES, { as: me, url: `/bookings/${id}`, answers });
+  await screen.findByText('This appointment is not in your account');
+  expect(screen.getByText(me.email, { exact: false })).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});

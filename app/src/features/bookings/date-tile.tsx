@@ -1,3 +1,4 @@
+import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,19 +10,20 @@ import { radius, space, TARGET } from '@/ui/tokens';
 
 /**
  * A leaf of a tear-off calendar. The date is also written beside it, so screen readers skip it and
- * large text takes its room.
+ * large text takes its room. A large one is coloured until the booking is closed.
  */
-export function DateTile({ at, large }: { at: string; large?: boolean }): ReactNode {
+export function DateTile({ booking, large }: { booking: Booking; large?: boolean }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
+  const coloured = large && booking.deadlineAt !== null;
   if (useBreakpoint().cramped) return null;
   return (
-    <View aria-hidden style={[styles.tile, large && styles.large]}>
-      <Text strong variant={large ? 'figure' : 'body'} color={large ? 'onAccent' : 'ink'}>
-        {Number(format.localDate(at).slice(-2))}
+    <View aria-hidden style={[styles.tile, large && styles.large, coloured && styles.coloured]}>
+      <Text strong variant={large ? 'figure' : 'body'} color={coloured ? 'onAccent' : 'ink'}>
+        {Number(format.localDate(booking.startAt).slice(-2))}
       </Text>
-      <Text variant={large ? 'small' : 'caption'} strong color={large ? 'onAccent' : 'inkMuted'}>
-        {format.day(at, 'monthShort')}
+      <Text variant={large ? 'small' : 'caption'} strong color={coloured ? 'onAccent' : 'inkMuted'}>
+        {format.day(booking.startAt, 'monthShort')}
       </Text>
     </View>
   );
@@ -32,14 +34,11 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'flex-start',
     alignItems: 'center',
     minWidth: TARGET + space.xs,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     paddingVertical: space.sm,
     borderRadius: radius.control,
     backgroundColor: colors.sunken,
   },
-  large: {
-    minWidth: TARGET + space.xl,
-    paddingVertical: space.md,
-    backgroundColor: colors.accent,
-  },
+  large: { minWidth: TARGET + space.xl, paddingVertical: space.md },
+  coloured: { backgroundColor: colors.accent },
 }));

@@ -59,7 +59,7 @@ export function History({ history, currency, names, reminders = [] }: HistoryPro
         startAt && format.dateTime(startAt),
         amountCents !== null && format.price(amountCents, currency),
       ),
-      when: joined(actors[actor], format.dateTime(at)),
+      when: joined(format.dateTime(at), actors[actor]),
       planned: false,
     })),
     ...reminders.map(({ sendAt }) => ({

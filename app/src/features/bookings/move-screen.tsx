@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
-import { QueryView, Waiting } from '@/ui/query-view';
+import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -24,6 +24,7 @@ import { TimeField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
 import { useOtherParty } from './use-other-party';
+import { WaitingForBooking } from './waiting-for-booking';
 
 export function MoveScreen(): ReactNode {
   const { t } = useLingui();
@@ -41,11 +42,7 @@ export function MoveScreen(): ReactNode {
           action={{ label: t`See the appointment`, href: `/bookings/${id}`, replace: true }}
         />
       ) : (
-        <Waiting
-          query={query}
-          loading={<SkeletonRows />}
-          failed={t`Could not load this appointment`}
-        />
+        <WaitingForBooking query={query} />
       )}
     </Screen>
   );

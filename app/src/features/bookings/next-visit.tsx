@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { Divider } from '@/ui/divider';
 import { Icon } from '@/ui/icon';
@@ -18,6 +17,7 @@ import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { DateTile } from './date-tile';
+import { OtherAvatar } from './other-avatar';
 import { ComingButton, DirectionsButton, MessageButton } from './shortcuts';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
@@ -26,7 +26,7 @@ import { useSummary } from './use-summary';
 export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { name, photo } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom, place, address, price } = useSummary(booking);
   const days = daysBetween(format.localDate(useNow()), format.localDate(booking.startAt));
   const inDays = t({ message: plural(days, { one: 'Tomorrow', other: 'In # days' }) });
@@ -35,11 +35,14 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
     <Card gap="lg">
       <Touchable href={`/bookings/${booking.id}`} feedback="fade" style={{ gap: space.lg }}>
         <Row gap="lg">
-          <DateTile large at={booking.startAt} />
+          <DateTile large booking={booking} />
           <Stack grow gap="xxs">
-            <Text variant="small" strong color="accent">
-              {days > 0 ? inDays : t`Today`}
-            </Text>
+            <Row justify="space-between">
+              <Text variant="small" strong color="accent">
+                {days > 0 ? inDays : t`Today`}
+              </Text>
+              <Icon icon={ChevronRight} color="inkMuted" />
+            </Row>
             <Text variant="heading">{day}</Text>
             <Text>{hours}</Text>
             {localStart && (
@@ -48,11 +51,10 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
               </Text>
             )}
           </Stack>
-          <Icon icon={ChevronRight} color="inkMuted" />
         </Row>
         <Divider />
         <Row gap="md" align="flex-start">
-          <Avatar name={name} photo={photo} />
+          <OtherAvatar booking={booking} />
           <Stack grow gap="xxs">
             <Text variant="name">{name}</Text>
             <Text variant="small">{joined(service, forWhom, price)}</Text>

@@ -7,14 +7,19 @@ import type { ReactNode } from 'react';
 
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider, Ruled } from '@/ui/divider';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { TARGET } from '@/ui/tokens';
 
+import { BillLine } from './bill-line';
 import { ChosenLook } from './chosen-look';
+import { OtherAvatar } from './other-avatar';
+import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
@@ -22,6 +27,7 @@ import { useSummary } from './use-summary';
 export function Particulars({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
   const { note, photos } = booking;
+  const isAhead = !useIsOver(booking) && booking.deadlineAt !== null;
   return (
     <>
       <Ruled>
@@ -36,14 +42,14 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
           <PhotoStrip photos={photos} />
         </Section>
       )}
-      {booking.deadlineAt !== null && <Preparation booking={booking} />}
+      {isAhead && <Preparation booking={booking} />}
     </>
   );
 }
 
 function Party({ booking }: { booking: Booking }) {
   const { t } = useLingui();
-  const { id, name, photo, side } = useOtherParty(booking);
+  const { id, name, side } = useOtherParty(booking);
   const link =
     side === 'provider'
       ? id && { href: `/stylists/${id}`, subtitle: t`See the profile` }
@@ -51,14 +57,26 @@ function Party({ booking }: { booking: Booking }) {
           href: `/clients/${booking.bookEntryId}`,
           subtitle: t`History and notes in your client book`,
         };
-  return <ListRow strong title={name} leading={<Avatar name={name} photo={photo} />} {...link} />;
+  return <ListRow strong title={name} leading={<OtherAvatar booking={booking} />} {...link} />;
 }
 
 function Place({ booking }: { booking: Booking }) {
   const { t } = useLingui();
+  const { cramped } = useBreakpoint();
   const { place, address } = useSummary(booking);
   return (
-    <ListRow icon={booking.place === 'salon' ? MapPin : House} title={place} subtitle={address}>
+    <ListRow
+      title={place}
+      subtitle={address}
+      leading={
+        // As wide as the avatar above, so that the two rows' words line up.
+        !cramped && (
+          <Stack align="center" style={{ width: TARGET }}>
+            <Icon icon={booking.place === 'salon' ? MapPin : House} size="lg" color="inkMuted" />
+          </Stack>
+        )
+      }
+    >
       {!booking.addressText && booking.status === 'requested' && (
         <Text variant="small" muted>{t`The address is shown once the request is accepted.`}</Text>
       )}
@@ -69,7 +87,7 @@ function Place({ booking }: { booking: Booking }) {
 function Bill({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { service, forWhom } = useSummary(booking);
+  const { forWhom } = useSummary(booking);
   const { addOns, homeVisitFeeCents, paidCents, priceCents } = booking;
   const price = (cents: number) => format.price(cents, booking.currency);
   const extras = [
@@ -78,38 +96,33 @@ function Bill({ booking }: { booking: Booking }) {
   ];
   const baseCents = extras.reduce((rest, extra) => rest - extra.priceCents, priceCents);
   // A stylist who enters a visit may set any total, which its parts then do not add up to.
-  const isItemised = extras.length > 0 && !booking.enteredByProvider;
+  const itemised = (cents: number) =>
+    extras.length > 0 && !booking.enteredByProvider ? price(cents) : undefined;
 
   return (
     <Section title={t`Service`} hint={forWhom}>
-      <Stack gap="xs">
-        {[{ name: service, priceCents: baseCents }, ...extras].map((part, index) => (
-          <Line key={index} label={part.name} value={isItemised ? price(part.priceCents) : ''} />
+      <Stack gap="sm">
+        <BillLine
+          label={booking.serviceName}
+          detail={booking.variantName}
+          amount={itemised(baseCents)}
+        />
+        {extras.map((extra, index) => (
+          <BillLine key={index} label={extra.name} amount={itemised(extra.priceCents)} />
         ))}
       </Stack>
       <Divider />
       <Stack gap="xs">
         {paidCents !== priceCents && (
-          <Line
+          <BillLine
             strong={paidCents === null}
             label={booking.deadlineAt ? t`Total, to pay in person` : t`Booked total`}
-            value={price(priceCents)}
+            amount={price(priceCents)}
           />
         )}
-        {paidCents !== null && <Line strong label={t`Amount paid`} value={price(paidCents)} />}
+        {paidCents !== null && <BillLine strong label={t`Amount paid`} amount={price(paidCents)} />}
       </Stack>
     </Section>
-  );
-}
-
-function Line({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
-  return (
-    <Row gap="lg" justify="space-between" align="flex-start">
-      <Text strong={strong}>{label}</Text>
-      <Text strong={strong} style={{ flexShrink: 0 }}>
-        {value}
-      </Text>
-    </Row>
   );
 }
 

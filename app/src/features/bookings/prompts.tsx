@@ -19,13 +19,13 @@ import { useOtherParty } from './use-other-party';
 
 export type SheetName = 'cancel' | 'amount' | 'dispute';
 
-interface PromptProps {
+export interface VisitProps {
   booking: BookingDetail;
   onOpen: (sheet: SheetName) => void;
 }
 
 /** What the booking asks of the reader now, or tells her about its state. */
-export function Prompts(props: PromptProps): ReactNode {
+export function Prompts(props: VisitProps): ReactNode {
   const { booking } = props;
   const { actions, proposal, status } = booking;
   const isOver = useIsOver(booking) || actions.includes('complete');
@@ -69,7 +69,7 @@ function Request({ booking }: { booking: Booking }) {
   );
 }
 
-function Attendance({ booking, onOpen }: PromptProps) {
+function Attendance({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
   const { id, actions, attendance } = booking;
@@ -104,7 +104,7 @@ function Attendance({ booking, onOpen }: PromptProps) {
   );
 }
 
-function Closing({ booking, onOpen }: PromptProps) {
+function Closing({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
   const { id: readerId, name, side } = useOtherParty(booking);
   const deadline = useDeadline(booking);
@@ -150,7 +150,7 @@ function ReviewInvitation({ booking }: { booking: Booking }) {
   );
 }
 
-function NoShow({ booking, onOpen }: PromptProps) {
+function NoShow({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
   const { name } = useOtherParty(booking);
   if (booking.actions.includes('dispute')) {

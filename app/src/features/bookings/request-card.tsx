@@ -2,14 +2,15 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '@/ui/avatar';
 import { Card } from '@/ui/card';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { BillLine } from './bill-line';
 import { ChosenLook } from './chosen-look';
+import { OtherAvatar } from './other-avatar';
 import { RequestAnswer } from './request-answer';
 import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
@@ -30,11 +31,11 @@ function useIsAtRest(rank: number): boolean {
 /** Enough to answer a request without opening it. `rank` is its place in the list. */
 export function RequestCard({ booking, rank }: { booking: Booking; rank: number }): ReactNode {
   const isAtRest = useIsAtRest(rank);
-  const { name, photo } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
   const details = [
     localStart,
-    joined(service, ...booking.addOns.map((addOn) => addOn.name), price),
+    joined(service, ...booking.addOns.map((addOn) => addOn.name)),
     joined(forWhom, booking.place === 'client' && joined(place, booking.town)),
   ];
   return (
@@ -43,13 +44,13 @@ export function RequestCard({ booking, rank }: { booking: Booking; rank: number 
         <ListRow
           strong
           href={`/bookings/${booking.id}`}
-          leading={<Avatar name={name} photo={photo} />}
+          leading={<OtherAvatar booking={booking} />}
           title={name}
         >
           <StandingBadge booking={booking} />
         </ListRow>
         <Stack gap="xxs">
-          <Text strong>{joined(day, hours)}</Text>
+          <BillLine strong label={joined(day, hours)} amount={price} />
           {details.filter(Boolean).map((detail) => (
             <Text key={detail} variant="small" muted>
               {detail}

@@ -7,6 +7,7 @@ import { Icon } from '@/ui/icon';
 import { Labelled, type Labels } from '@/ui/labelled';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { PHOTO_RATIO, radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -25,6 +26,7 @@ export function PhotosField({
 }: Labels & { uploads: Uploads }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const textScale = Math.max(1, useTextScale());
   return (
     <Labelled {...labels} error={uploads.failure ?? error}>
       <Row wrap gap="sm" align="flex-start" style={styles.tiles}>
@@ -36,7 +38,7 @@ export function PhotosField({
         <PicturePicker max={uploads.room} onPicked={uploads.add}>
           {(open) =>
             uploads.room > 0 && (
-              <Touchable style={styles.add} onPress={open}>
+              <Touchable style={[styles.add, { width: TILE_WIDTH * textScale }]} onPress={open}>
                 <Icon icon={ImagePlus} size="lg" color="accent" />
                 <Text variant="small" strong color="accent" align="center">
                   {t`Add a photo`}
@@ -53,7 +55,7 @@ export function PhotosField({
 const useStyles = makeStyles(({ colors }) => ({
   tiles: { paddingVertical: space.xs },
   add: {
-    width: TILE_WIDTH,
+    maxWidth: '100%',
     minHeight: TILE_WIDTH / PHOTO_RATIO,
     alignItems: 'center',
     justifyContent: 'center',

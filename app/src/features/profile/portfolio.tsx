@@ -151,6 +151,6 @@ const styles = StyleSheet.create({
   caption: { marginTop: space.sm },
   under: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm },
   all: { position: 'absolute', top: space.xs, right: space.sm },
-  strip: { minHeight: TARGET, marginBottom: -space.sm },
+  strip: { minHeight: TARGET, paddingTop: space.xs, marginBottom: -space.sm },
   beside: { marginRight: -space.md, maxWidth: '60%' },
 });

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
-import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/touchable';
 
@@ -20,6 +19,7 @@ export function ServiceRow({ service, currency, leading, ...action }: ServiceRow
   const format = useFormat();
   const varies = service.variants.length > 1;
   const duration = format.duration(service.durationMin);
+  const price = format.price(service.priceCents, currency);
   const hair = { none: undefined, included: t`Hair included`, brought: t`Bring your own hair` };
   return (
     <ListRow
@@ -29,12 +29,8 @@ export function ServiceRow({ service, currency, leading, ...action }: ServiceRow
       subtitle={joined(varies ? t`${duration} or more` : duration, hair[service.hair])}
       {...action}
       chevron={Boolean(action.href ?? action.onPress)}
-      trailing={
-        <Stack align="flex-end">
-          {varies && <Text variant="caption" muted>{t`from`}</Text>}
-          <Text strong>{format.price(service.priceCents, currency)}</Text>
-        </Stack>
-      }
+      strongValue
+      value={varies ? t`From ${price}` : price}
     >
       {service.description ? (
         <Text variant="small" muted numberOfLines={2}>

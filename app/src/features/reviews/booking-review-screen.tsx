@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
+import { WaitingForBooking } from '@/features/bookings/waiting-for-booking';
 import { api } from '@/platform/api/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -20,34 +21,29 @@ export function BookingReviewScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useLingui();
   const query = api.getBooking.useQuery({ id });
+  const booking = query.currentData;
   const [justPublished, setJustPublished] = useState(false);
 
-  if (query.data?.actions.includes('review') && !justPublished) {
-    return <ReviewForm booking={query.data} onPublished={() => setJustPublished(true)} />;
+  if (booking?.actions.includes('review') && !justPublished) {
+    return <ReviewForm booking={booking} onPublished={() => setJustPublished(true)} />;
   }
   return (
     <Screen width="form" title={t`Your review`} back={`/bookings/${id}`}>
       {justPublished && (
         <Notice tone="positive" message={t`Thank you. Your review is published.`} />
       )}
-      <QueryView
-        query={query}
-        loading={<SkeletonRows avatar count={2} />}
-        failed={t`Could not load your review`}
-        empty={{
-          when: ({ reviewed }) => !reviewed && !justPublished,
-          view: (
-            <EmptyState
-              icon={Star}
-              title={t`This appointment can’t be reviewed`}
-              message={t`You can review a visit that you booked here for 30 days after it is completed.`}
-              action={{ label: t`See the appointment`, href: `/bookings/${id}`, replace: true }}
-            />
-          ),
-        }}
-      >
-        {(booking) => <PublishedReview booking={booking} />}
-      </QueryView>
+      {!booking ? (
+        <WaitingForBooking query={query} />
+      ) : booking.reviewed || justPublished ? (
+        <PublishedReview booking={booking} />
+      ) : (
+        <EmptyState
+          icon={Star}
+          title={t`This appointment can’t be reviewed`}
+          message={t`You can review a visit that you booked here for 30 days after it is completed.`}
+          action={{ label: t`See the appointment`, href: `/bookings/${id}`, replace: true }}
+        />
+      )}
     </Screen>
   );
 }

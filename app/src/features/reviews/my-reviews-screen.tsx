@@ -33,7 +33,7 @@ export function MyReviewsScreen(): ReactNode {
             icon={Star}
             title={t`No reviews yet`}
             message={t`Clients can review a visit once it is marked as completed.`}
-            action={{ label: t`Open the calendar`, variant: 'secondary', href: '/calendar' }}
+            action={{ label: t`See my calendar`, variant: 'secondary', href: '/calendar' }}
           />
         }
         renderItem={(review) => {

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
+import { OtherAvatar } from '@/features/bookings/other-avatar';
 import { PhotosField } from '@/features/photos/photos-field';
 import { useUploads } from '@/features/photos/use-uploads';
 import { api } from '@/platform/api/api';
@@ -15,7 +16,6 @@ import { useOnline } from '@/platform/connection/use-online';
 import { useForm } from '@/platform/forms/use-form';
 import { useLeaveGuard } from '@/platform/forms/use-leave-guard';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
@@ -73,9 +73,9 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
       }
     >
       <Row gap="md">
-        <Avatar size="lg" name={booking.providerName ?? ''} photo={booking.providerPhoto} />
+        <OtherAvatar booking={booking} />
         <Stack grow>
-          <Text variant="heading">{booking.providerName}</Text>
+          <Text variant="name">{booking.providerName}</Text>
           <Text variant="small" muted>
             {booking.serviceName} · {format.day(booking.startAt)}
           </Text>
@@ -97,7 +97,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
       />
       <PhotosField
         label={t`Photos of the result (optional)`}
-        hint={t`Up to 3. Ask anyone else who appears in them first.`}
+        hint={t`Up to ${MAX_REVIEW_PHOTOS}. Ask anyone else who appears in them first.`}
         uploads={uploads}
       />
       <Text variant="small" muted>

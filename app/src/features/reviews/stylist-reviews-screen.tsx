@@ -4,7 +4,9 @@ import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
+import { StylistGone } from '@/features/profile/stylist-gone';
 import { api } from '@/platform/api/api';
+import { errorCodeOf } from '@/platform/api/call-error';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { QueryView } from '@/ui/query-view';
@@ -27,18 +29,22 @@ export function StylistReviewsScreen(): ReactNode {
       subtitle={profile.data?.displayName}
       back={`/stylists/${id}`}
     >
-      <QueryView
-        query={profile}
-        loading={
-          <Stack padding="lg">
-            <SkeletonRows avatar />
-          </Stack>
-        }
-        failed={t`Could not load the reviews`}
-        empty={null}
-      >
-        {(provider) => <AllReviews provider={provider} />}
-      </QueryView>
+      {errorCodeOf(profile.error) === 'not_found' ? (
+        <StylistGone />
+      ) : (
+        <QueryView
+          query={profile}
+          loading={
+            <Stack padding="lg">
+              <SkeletonRows avatar />
+            </Stack>
+          }
+          failed={t`Could not load the reviews`}
+          empty={null}
+        >
+          {(provider) => <AllReviews provider={provider} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

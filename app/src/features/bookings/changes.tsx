@@ -1,0 +1,52 @@
+import { useLingui } from '@lingui/react/macro';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+
+import { Ruled } from '@/ui/divider';
+import { ListRow } from '@/ui/list-row';
+
+import { useCancelLabel } from './cancel-sheet';
+import type { VisitProps } from './prompts';
+import { useOtherParty } from './use-other-party';
+
+/** What else the reader may do with a booking, as quiet rows. */
+export function Changes({ booking, onOpen }: VisitProps): ReactNode {
+  const { t } = useLingui();
+  const { side } = useOtherParty(booking);
+  const cancelLabel = useCancelLabel(booking);
+  const { id, actions } = booking;
+  const rows = [
+    booking.reviewed && {
+      icon: Star,
+      title: t`See the review`,
+      href: side === 'provider' ? `/bookings/${id}/review` : '/studio/reviews',
+    },
+    actions.includes('move') && {
+      icon: CalendarSync,
+      title: t`Move the appointment`,
+      href: `/bookings/${id}/move`,
+    },
+    actions.includes('correct-amount') && {
+      icon: Pencil,
+      title: t`Correct the amount`,
+      onPress: () => onOpen('amount'),
+    },
+    actions.includes('cancel') && {
+      icon: CalendarX,
+      title: cancelLabel,
+      danger: true,
+      onPress: () => onOpen('cancel'),
+    },
+  ].filter((row) => row !== false);
+  if (rows.length === 0) return null;
+  return (
+    <Ruled>
+      {rows.map((row) => (
+        <ListRow key={row.title} {...row} />
+      ))}
+    </Ruled>
+  );
+}
