@@ -8,6 +8,8 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { SwitchRow } from '@/ui/choices';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
 
 import { LanguageChoice } from './language-choice';
 
@@ -26,7 +28,7 @@ function NotificationSwitch({ enabled }: { enabled: boolean }) {
   const { t } = useLingui();
   const [updateMe, { error, isLoading, originalArgs }] = api.updateMe.useMutation();
   return (
-    <>
+    <Stack gap="sm" style={{ marginBottom: space.sm }}>
       <SwitchRow
         label={t`Push and email notifications`}
         hint={t`Appointments, reminders and messages. They stay in the app either way.`}
@@ -35,6 +37,6 @@ function NotificationSwitch({ enabled }: { enabled: boolean }) {
       />
       {error && <Notice tone="danger" message={describeError(error)} />}
       <PushOffer about="settings" />
-    </>
+    </Stack>
   );
 }

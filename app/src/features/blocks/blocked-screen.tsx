@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useName } from '@/features/chat/use-name';
 import { api } from '@/platform/api/api';
 import { Avatar } from '@/ui/avatar';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
@@ -22,7 +23,7 @@ export function BlockedScreen(): ReactNode {
     <Screen title={t`Blocked people`} back="/account" scroll={false}>
       <List
         query={blocks}
-        loading={<SkeletonRows />}
+        loading={<SkeletonRows avatar />}
         failed={t`Could not load this list`}
         empty={
           <EmptyState
@@ -41,19 +42,18 @@ function BlockedRow({ person }: { person: Person }) {
   const { t } = useLingui();
   const name = useName(person);
   const { unblock } = useBlocking(person.id, name);
-  return (
-    <ListRow
-      title={name}
-      leading={<Avatar name={name} photo={person.photo} />}
-      trailing={
-        <Button
-          compact
-          variant="secondary"
-          label={t`Unblock`}
-          accessibilityLabel={t`Unblock ${name}`}
-          onPress={() => void unblock()}
-        />
-      }
+  const { cramped } = useBreakpoint();
+  const button = (
+    <Button
+      compact
+      variant="secondary"
+      label={t`Unblock`}
+      accessibilityLabel={t`Unblock ${name}`}
+      onPress={() => void unblock()}
     />
+  );
+  if (cramped) return <ListRow title={name}>{button}</ListRow>;
+  return (
+    <ListRow title={name} leading={<Avatar name={name} photo={person.photo} />} trailing={button} />
   );
 }

@@ -25,7 +25,7 @@ import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Row, Stack } from '@/ui/stack';
+import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles, useTheme } from '@/ui/theme';
 import { radius, space, type Tone, tones } from '@/ui/tokens';
@@ -111,14 +111,6 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
   const { kind, title, body, path, createdAt } = notification;
   const [icon, tone] = LOOKS[kind];
   const { cramped } = useBreakpoint();
-  const when = (
-    <>
-      <Text variant="caption" muted>
-        {recency(createdAt)}
-      </Text>
-      {isNew && <View accessible role="img" aria-label={t`Unread`} style={styles.dot} />}
-    </>
-  );
   return (
     <ListRow
       href={path as Href}
@@ -133,22 +125,19 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
           </View>
         )
       }
-      trailing={
-        !cramped && (
-          <Stack gap="sm" align="flex-end" style={styles.when}>
-            {when}
-          </Stack>
-        )
-      }
     >
-      {cramped && <Row gap="sm">{when}</Row>}
+      <Row gap="sm">
+        {isNew && <View accessible role="img" aria-label={t`Unread`} style={styles.dot} />}
+        <Text variant="caption" color={isNew ? 'accent' : 'inkMuted'}>
+          {recency(createdAt)}
+        </Text>
+      </Row>
     </ListRow>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   disc: { alignSelf: 'flex-start', padding: space.md, borderRadius: radius.full },
-  when: { alignSelf: 'flex-start', maxWidth: '25%', paddingTop: space.xs },
   dot: {
     width: space.sm,
     height: space.sm,

@@ -34,7 +34,13 @@ export function TownNames({ map, viewport }: { map: Libre; viewport: Viewport })
   return named.map(({ town, lat, lng }) => (
     <LibreMarker key={`${lat},${lng}`} map={map} lat={lat} lng={lng} layer={0}>
       {/* Beneath the point, where a pin on the town does not cover it. */}
-      <Text aria-hidden variant="caption" muted style={{ position: 'relative', top: space.xl }}>
+      <Text
+        aria-hidden
+        variant="caption"
+        muted
+        maxFontSizeMultiplier={1}
+        style={{ position: 'relative', top: space.xl }}
+      >
         {town}
       </Text>
     </LibreMarker>
