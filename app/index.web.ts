@@ -1,6 +1,5 @@
-// First, so that their downloads run while the rest starts.
+// First, so that its downloads run while the rest starts.
 import '@/platform/preloads.web';
-import '@/ui/fonts';
 import 'expo-router/entry';
 // Where visitors arrive. Imported here, these routes need no further request.
 import '@/app/_layout';

@@ -18,6 +18,46 @@
     />
     <!-- /head -->
     <link rel="apple-touch-icon" href="/icons/192.png" />
+    <style>
+      /* Each file is named after its content, since browsers keep it for good. */
+      @font-face {
+        font-family: 'Tresse Serif';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/young-serif-400-a94526f6.woff2);
+      }
+      @font-face {
+        font-family: 'Tresse Sans';
+        font-weight: 400;
+        font-display: swap;
+        src: url(/fonts/source-sans-400-2401e633.woff2);
+      }
+      @font-face {
+        font-family: 'Tresse Sans';
+        font-weight: 600;
+        font-display: swap;
+        src: url(/fonts/source-sans-600-cdba81b1.woff2);
+      }
+      /* Scaled to the width of the real face, so that lines break alike before and after it. */
+      @font-face {
+        font-family: 'Tresse Serif Fallback';
+        font-weight: 400;
+        size-adjust: 113%;
+        src: local('Georgia');
+      }
+      @font-face {
+        font-family: 'Tresse Sans Fallback';
+        font-weight: 400;
+        size-adjust: 94%;
+        src: local('Arial'), local('Liberation Sans'), local('Roboto');
+      }
+      @font-face {
+        font-family: 'Tresse Sans Fallback';
+        font-weight: 600;
+        size-adjust: 91%;
+        src: local('Arial Bold'), local('Liberation Sans Bold'), local('Roboto Medium');
+      }
+    </style>
     <style id="expo-reset">
       html,
       body,
@@ -25,6 +65,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         background: #faf9f7;
         color: #332c85;
@@ -47,7 +88,9 @@
         inset: 0;
         z-index: 1;
         background: inherit;
-        text-align: center;
+      }
+      #preview.of-discover {
+        display: flex;
       }
       #preview img {
         display: block;
@@ -58,6 +101,7 @@
       }
       #preview h1 {
         margin: 32px 16px;
+        text-align: center;
         font:
           28px Georgia,
           serif;
@@ -84,44 +128,147 @@
     <div id="splash" aria-hidden="true">Tresse</div>
     <!-- /body -->
     <div id="root"></div>
+    <!-- Discover's first line of cards, where the app draws it on a phone. -->
+    <template id="first-cards">
+      <style>
+        section {
+          flex: 1;
+          display: grid;
+          grid: 246px auto / 1fr 1fr;
+          align-content: start;
+          gap: 0 12px;
+          padding: 0 16px;
+        }
+        p {
+          grid-column: 1 / -1;
+          margin: auto;
+          font:
+            44px Georgia,
+            serif;
+        }
+        a {
+          min-width: 0;
+          overflow-wrap: break-word;
+          font:
+            17px/24px 'Tresse Serif Fallback',
+            serif;
+          color: CanvasText;
+          text-decoration: none;
+        }
+        div {
+          aspect-ratio: 4 / 5;
+          margin-bottom: 8px;
+          border-radius: 4px;
+          overflow: hidden;
+          background: #8882;
+        }
+        img {
+          display: block;
+          width: 100%;
+          height: 100%;
+          object-fit: cover;
+          object-position: 50% 20%;
+        }
+      </style>
+      <section>
+        <p>Tresse</p>
+        <!-- cards --><!-- /cards -->
+      </section>
+    </template>
     <template id="preloads">
+      <link rel="preload" as="font" href="/fonts/young-serif-400-a94526f6.woff2" crossorigin />
+      <link rel="preload" as="font" href="/fonts/source-sans-400-2401e633.woff2" crossorigin />
+      <link rel="preload" as="font" href="/fonts/source-sans-600-cdba81b1.woff2" crossorigin />
       <link rel="manifest" href="/manifest.webmanifest" />
       <!-- preloads --><!-- /preloads -->
     </template>
     <script>
       addEventListener('DOMContentLoaded', async () => {
-        // On a slow network the app would hold up the stylist's photo, so the photo goes first.
-        const photo = document.querySelector('#preview img');
-        if (photo) {
-          const painted = new Promise((resolve) => {
-            photo
-              .decode()
-              .finally(() => requestAnimationFrame(() => setTimeout(resolve, 50)))
-              .catch(() => {});
-          });
-          await Promise.race([painted, new Promise((resolve) => setTimeout(resolve, 2000))]);
+        const catalogue = likelyLanguage() === 'fr' ? 'french' : 'english';
+        const chunks = `link[data-chunk=first], link[data-chunk=${catalogue}]`;
+        const scripts = Array.from(document.querySelectorAll(chunks), ({ href }) => href);
+
+        let preview = document.querySelector('#preview');
+        if (location.pathname + location.search === '/') {
+          // Whoever opens Discover has come to search, so the app's download does not wait.
+          for (const href of scripts) add('link', { rel: 'preload', as: 'script', href });
+          preview = previewDiscover();
         }
-        const chunks = `link[data-chunk=first], link[data-chunk=${likelyCatalogue()}]`;
-        for (const { href } of document.querySelectorAll(chunks)) {
-          const script = Object.assign(document.createElement('script'), {
-            src: href,
-            async: false,
-          });
-          document.body.append(script);
-        }
+        await Promise.race([
+          photoPainted(preview),
+          new Promise((resolve) => setTimeout(resolve, 2000)),
+        ]);
+
+        for (const src of scripts) add('script', { src, async: false });
         // The first use of Intl loads its tables, which is slow. Until the app arrives there is time.
         new Intl.DateTimeFormat().format();
       });
 
-      // Only a guess: the app chooses the language, and fetches the other catalogue if it must.
-      function likelyCatalogue() {
-        let language = navigator.language;
+      // The app's download and its start would hold up the first photo, so the photo goes first.
+      async function photoPainted(preview) {
+        const photo = (await preview)?.querySelector('img');
+        if (!photo) return;
+        await photo.decode().catch(() => {});
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 50)));
+      }
+
+      async function previewDiscover() {
+        const owner = stored('tresse.owner');
+        const saved = stored('tresse.personal.screen');
+        if (owner) {
+          // Her search starts from her own address, or she opens on another screen.
+          const { content } = document.querySelector('#preloads');
+          for (const link of content.querySelectorAll('[as=fetch], [as=image]')) link.remove();
+        }
+        const html = saved || owner ? lastScreen(saved, owner) : firstCards();
+        if (!html) return null;
+
+        const host = add('div', { id: 'preview', className: 'of-discover' });
+        if (saved) {
+          // The browser has them, but would otherwise lay the page out in their fallbacks first.
+          const faces = [...document.fonts].filter(({ family }) => !family.includes('Fallback'));
+          await Promise.allSettled(faces.map((face) => face.load()));
+        }
+        // Its styles may be those of an older version, and must not reach the app.
+        return Object.assign(host.attachShadow({ mode: 'closed' }), { innerHTML: html });
+      }
+
+      // As src/platform/preview/saved-screen.web.ts left it, if the app would draw it alike today.
+      function lastScreen(saved, owner) {
         try {
-          language = localStorage.getItem('tresse.language') ?? language;
+          const { owner: savedBy, value } = JSON.parse(saved);
+          const { html, media, language, until } = value;
+          const isAlike = matchMedia(media).matches && language === likelyLanguage();
+          return savedBy === owner && isAlike && Date.now() < until ? html : null;
+        } catch {
+          return null;
+        }
+      }
+
+      function firstCards() {
+        const template = document.querySelector('#first-cards');
+        const hasTwoColumns =
+          matchMedia('(min-width: 352px) and (max-width: 511px)').matches &&
+          getComputedStyle(document.documentElement).fontSize === '16px';
+        return hasTwoColumns && template.content.querySelector('a') ? template.innerHTML : null;
+      }
+
+      // Only a guess: the app chooses the language, and fetches the other catalogue if it must.
+      function likelyLanguage() {
+        return (stored('tresse.language') ?? navigator.language).startsWith('fr') ? 'fr' : 'en';
+      }
+
+      function add(tag, properties) {
+        return document.body.appendChild(Object.assign(document.createElement(tag), properties));
+      }
+
+      function stored(key) {
+        try {
+          return localStorage.getItem(key);
         } catch {
           // The browser keeps nothing for this site.
+          return null;
         }
-        return language.startsWith('fr') ? 'french' : 'english';
       }
     </script>
   </body>

@@ -80,7 +80,7 @@ export async function startServer(
     await app.register(async (pages) => {
       await protectPages(pages, config);
       await pages.register(webApp, {
-        firstScreenOf: (visit) => firstScreenOf(scopeNow(services), visit),
+        firstScreenOf: (path) => firstScreenOf(scopeNow(services), path),
       });
     });
     await app.ready();

@@ -13,6 +13,7 @@ import { useCrashReports } from './crashes/crash-reports';
 import { describeError } from './i18n/describe-error';
 import { chooseLanguage, restoreLanguage } from './i18n/language';
 import { installShell } from './install-shell';
+import { letThroughPreview } from './preview/dismiss';
 import { useMe } from './session/session';
 import { useSessionSync } from './session/use-session-sync';
 import type { KeptSlice } from './store/kept-slices';
@@ -61,6 +62,7 @@ function Upkeep() {
   useSessionSync();
   useCrashReports();
   useEffect(installShell, []);
+  useEffect(letThroughPreview, []);
 
   const language = useMe()?.language;
   useEffect(() => {

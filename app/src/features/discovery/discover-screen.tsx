@@ -28,6 +28,7 @@ import { SearchBar } from './search-bar';
 import { StylistGrid } from './stylist-grid';
 import { StylistMap } from './stylist-map';
 import { useOrigin } from './use-origin';
+import { usePreview } from './use-preview';
 import { wishesOf } from './wishes';
 
 export function DiscoverScreen(): ReactNode {
@@ -51,6 +52,7 @@ export function DiscoverScreen(): ReactNode {
   };
   const search: ProviderFilters = { ...point, ...narrowing };
   const stylists = api.searchProviders.useInfiniteQuery(search);
+  usePreview(stylists, origin.locating);
   const { hasNextPage, isFetching, error, fetchNextPage } = stylists;
   // With a date chosen, a page can be empty and still not be the last.
   const keepLooking =

@@ -114,7 +114,8 @@ function NextFree({ at, zone }: { at: string; zone: string }) {
   };
   const city = zoneName(format.zone);
   return (
-    <Text variant="caption" strong color="positive">
+    // Marked so that the saved copy of Discover, which may be days old, does not show it.
+    <Text testID="perishable" variant="caption" strong color="positive">
       {soon[format.localDate(at)] ?? t`Free ${day}, ${time}`}
       {!clocksAgree(at, zone, format.zone) && ` ${t`(${city} time)`}`}
     </Text>

@@ -13,6 +13,8 @@ export interface Origin {
   name: string | undefined;
   /** Undefined too for a town that matches nothing. */
   point: Point | undefined;
+  /** The device has yet to say whether it knows where it is. */
+  locating: boolean;
   /** Asks for the device's position, and answers why not if it cannot be had. */
   locate: () => Promise<Refused | undefined>;
 }
@@ -21,7 +23,7 @@ export interface Origin {
 export function useOrigin(filters: Filters): Origin {
   const { t } = useLingui();
   const me = useMe();
-  const [device, setDevice] = useState<Point | null>(null);
+  const [device, setDevice] = useState<Point | null>();
   useEffect(() => {
     void positionIfAllowed().then((point) => setDevice((known) => known ?? point));
   }, []);
@@ -42,5 +44,5 @@ export function useOrigin(filters: Filters): Origin {
     setDevice(answer);
     return undefined;
   }
-  return { name, point, locate };
+  return { name, point, locating: device === undefined, locate };
 }

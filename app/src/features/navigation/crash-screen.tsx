@@ -5,7 +5,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { reportCrash } from '@/platform/crashes/crash-reports';
-import { dismissLinkPreview } from '@/platform/link-preview';
+import { dismissPreview } from '@/platform/preview/dismiss';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -15,7 +15,7 @@ import { useTheme } from '@/ui/theme';
 export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   const { colors } = useTheme();
   useEffect(() => {
-    dismissLinkPreview();
+    dismissPreview();
     reportCrash(error);
   }, [error]);
 

@@ -7,7 +7,7 @@ import { ReportButton } from '@/features/curation/report-button';
 import { ProviderReviews } from '@/features/reviews/provider-reviews';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
-import { dismissLinkPreview } from '@/platform/link-preview';
+import { dismissPreview } from '@/platform/preview/dismiss';
 import { useUserId } from '@/platform/session/session';
 import { BackButton } from '@/ui/back-button';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -34,7 +34,7 @@ export function ProfileScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = api.getProvider.useQuery({ id });
   useEffect(() => {
-    if (!query.isLoading) dismissLinkPreview();
+    if (!query.isLoading) dismissPreview();
   }, [query.isLoading]);
   // Unlike an outage, this makes the cached profile untrue.
   const gone = errorCodeOf(query.error) === 'not_found';

@@ -32,5 +32,8 @@ export async function readPersonal<Value>(
 export const writePersonal = (name: string, owner: Owner, value: unknown): Promise<void> =>
   AsyncStorage.setItem(PREFIX + name, JSON.stringify({ owner, value }));
 
+export const removePersonal = (name: string): Promise<void> =>
+  AsyncStorage.removeItem(PREFIX + name);
+
 export const onPersonalWrittenElsewhere = (name: string, listener: () => void): (() => void) =>
   onWriteElsewhere(PREFIX + name, listener);

@@ -19,6 +19,7 @@ import { handOverAnswers, loadAnswers } from '../api/last-answers';
 import { loadServerAddress } from '../api/server-address';
 import { connectionSlice } from '../connection/connection-slice';
 import { forgetAllPictures } from '../pictures/keep';
+import { forgetScreen } from '../preview/saved-screen';
 import { keepToken, loadToken } from '../session/credentials';
 import { accountLoaded, personChanged, sessionSlice } from '../session/session-slice';
 import { keepSlices, kept, type KeptSlice, readKept } from './kept-slices';
@@ -65,6 +66,7 @@ function sessionEffects() {
       dispatch(previous ? apiSlice.util.resetApiState() : topicsChanged(TOPICS));
       await Promise.all([
         writeOwner(next),
+        forgetScreen(),
         next === null && keepToken(null),
         previous && forgetAllPictures(),
         previous && clearImageCache(),

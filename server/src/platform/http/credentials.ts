@@ -27,10 +27,6 @@ export function sessionTokenOf(request: FastifyRequest, config: Config): string 
   return token;
 }
 
-/** Says nothing of whether the session is still valid. */
-export const hasSessionCookie = ({ headers }: FastifyRequest): boolean =>
-  Boolean(fastifyCookie.parse(headers.cookie ?? '')[SESSION_COOKIE]);
-
 /** The request's own host counts too: a local server is both localhost and 127.0.0.1. */
 function isOwnOrigin({ headers, protocol, host }: FastifyRequest, config: Config): boolean {
   if (headers.origin === config.publicUrl) return true;

@@ -6,6 +6,7 @@ import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
 
+import { withFirstScreen } from './first-screen';
 import { webApp } from './web-app';
 
 const SCRIPT = '/_expo/static/entry-0a1b.js';
@@ -55,3 +56,10 @@ test.each(['/api', '/api/v1/nothing', '/_expo/static/entry-old.js', '/assets/gon
     expect(response.headers['cache-control']).toBeUndefined();
   },
 );
+
+test('a name on one of the first cards stays text', () => {
+  const cards = [{ href: '/stylists/awa', name: '$& </template><b>', photoId: undefined }];
+  expect(withFirstScreen('<!-- cards --><!-- /cards -->', { read: '/providers', cards })).toBe(
+    '<a href="/stylists/awa"><div></div>$&amp; &lt;/template&gt;&lt;b&gt;</a>',
+  );
+});

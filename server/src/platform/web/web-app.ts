@@ -4,9 +4,8 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { hasSessionCookie } from '../http/credentials';
 import { shipped } from '../shipped';
-import { withFirstScreen, type FirstScreen, type Visit } from './first-screen';
+import { withFirstScreen, type FirstScreen } from './first-screen';
 
 const SHELL = 'index.html';
 
@@ -18,7 +17,8 @@ const NOT_A_SCREEN = /^\/(api|_expo|assets|fonts)([/?]|$)/;
 
 interface Options {
   root?: string;
-  firstScreenOf: (visit: Visit) => Promise<FirstScreen | null>;
+  /** The path comes with its query. Nothing says who asks, so the shell is the same for all. */
+  firstScreenOf: (path: string) => Promise<FirstScreen | null>;
 }
 
 /** Serves the exported web app: each file under its own name, and the shell for every screen. */
@@ -42,9 +42,8 @@ export async function webApp(
   app.get('/*', async (request, reply) => {
     if (NOT_A_SCREEN.test(request.url)) return reply.callNotFound();
     const shell = await readFile(path.join(root, SHELL), 'utf8');
-    const visit = { path: request.url, signedIn: hasSessionCookie(request) };
     // The app itself says that a profile is gone, or shows its saved copy during an outage.
-    const screen = await firstScreenOf(visit).catch(() => null);
+    const screen = await firstScreenOf(request.url).catch(() => null);
     return reply
       .type('text/html; charset=utf-8')
       .header('cache-control', 'no-cache')

@@ -1,2 +1,0 @@
-/** Only a web page starts with a preview. */
-export const dismissLinkPreview: () => void = () => undefined;

@@ -1,0 +1,5 @@
+// Only a web page starts with a preview.
+
+export const dismissPreview: () => void = () => undefined;
+
+export const letThroughPreview: () => void = () => undefined;
