@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from './text-scale';
-import { space } from './tokens';
+import { space, widths } from './tokens';
 
 export interface Breakpoint {
   /** From 720: a side bar instead of tabs, dialogs instead of sheets. */
@@ -19,4 +19,9 @@ export function useBreakpoint(): Breakpoint {
   const medium = width >= 720;
   const room = width / Math.max(1, useTextScale());
   return { medium, wide: room >= 1080, cramped: room < 290, gutter: medium ? space.xxl : space.lg };
+}
+
+/** A column's greatest width. It grows with the text, so that a line holds as many words. */
+export function useColumnWidth(name: keyof typeof widths): number {
+  return Math.min(widths.wide, widths[name] * Math.max(1, useTextScale()));
 }

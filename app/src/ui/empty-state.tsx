@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useColumnWidth } from './breakpoints';
 import { Button, type ButtonProps } from './button';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './stack';
 import { Text } from './text';
 import { makeStyles } from './theme';
-import { radius, space, widths } from './tokens';
+import { radius, space } from './tokens';
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -17,12 +18,13 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const maxWidth = useColumnWidth('form');
   return (
-    <Stack gap="lg" align="center" style={styles.frame}>
+    <Stack gap="lg" align="center" style={[styles.frame, { maxWidth }]}>
       <View style={styles.disc}>
         <Icon icon={icon} size="xl" color="accent" />
       </View>
-      <Stack gap="xs">
+      <Stack gap="xs" style={{ alignSelf: 'stretch' }}>
         <Text variant="heading" align="center">
           {title}
         </Text>
@@ -41,7 +43,6 @@ const useStyles = makeStyles(({ colors }) => ({
   frame: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: widths.form,
     paddingVertical: space.xxxl,
     paddingHorizontal: space.lg,
   },

@@ -12,9 +12,11 @@ import { IconButton } from './icon-button';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { useLanguage } from './language';
 import { Text, typeStyles } from './text';
-import { atTextScale } from './text-scale';
+import { atTextScale, useTextScale } from './text-scale';
 import { useTheme } from './theme';
 import { space, TARGET } from './tokens';
+
+const FOUR_LINES = 4 * typeStyles.body.lineHeight;
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -58,6 +60,7 @@ export function Field({
 }: FieldProps): ReactNode {
   const box = useBoxStyles();
   const { colors } = useTheme();
+  const textScale = useTextScale();
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const { length } = input.value;
@@ -97,7 +100,7 @@ export function Field({
           }}
           style={atTextScale([
             styles.input,
-            input.multiline && styles.lines,
+            input.multiline && [styles.lines, { minHeight: FOUR_LINES * textScale + 2 * space.md }],
             { color: colors.ink },
             style,
           ])}
@@ -150,6 +153,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingVertical: space.sm,
   },
-  lines: { minHeight: TARGET * 2.5, paddingVertical: space.md, textAlignVertical: 'top' },
+  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
   trailing: { marginRight: -space.md },
 });

@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBreakpoint } from './breakpoints';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './stack';
-import { Text } from './text';
+import { Text, typeStyles } from './text';
+import { useTextScale } from './text-scale';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
 import { type Action, Touchable } from './touchable';
@@ -48,10 +49,17 @@ export function ListRow({
   const styles = useStyles();
   const ink = danger ? 'danger' : 'ink';
   const { cramped } = useBreakpoint();
+  const textScale = useTextScale();
+  // Centred beside many lines, a picture would drift away from its title.
+  const isTall = cramped || Children.toArray(children).length > 0;
   const content = (
     <>
-      {icon && <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />}
-      {leading}
+      {icon && (
+        <View style={isTall && [styles.top, { height: typeStyles.body.lineHeight * textScale }]}>
+          <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />
+        </View>
+      )}
+      {leading && isTall ? <View style={styles.top}>{leading}</View> : leading}
       <Stack grow gap="xxs">
         <Text strong={strong} color={ink}>
           {title}
@@ -102,6 +110,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginHorizontal: -space.sm,
     borderRadius: radius.control,
   },
+  top: { alignSelf: 'flex-start', justifyContent: 'center' },
   selected: { backgroundColor: colors.accentSoft },
   value: { maxWidth: '50%' },
 }));

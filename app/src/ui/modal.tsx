@@ -4,6 +4,7 @@ import { Keyboard, Modal as NativeModal, Platform, StyleSheet, View } from 'reac
 
 import { useCoverDialog } from './cover-dialog';
 import { WindowInsets } from './insets';
+import { OutOfBar } from './text';
 import { ToastLayer } from './toast';
 
 interface ModalProps {
@@ -41,7 +42,9 @@ function SystemModal({ label, onClose, children }: ModalProps) {
       onRequestClose={onClose}
     >
       <WindowInsets>
-        <Coverable>{children}</Coverable>
+        <OutOfBar>
+          <Coverable>{children}</Coverable>
+        </OutOfBar>
       </WindowInsets>
     </NativeModal>
   );

@@ -38,7 +38,7 @@ interface TwoPaneProps {
   list: ReactNode;
   /** Null while nothing is chosen. */
   detail: ReactNode;
-  /** Stands in for the detail when wide. */
+  /** Stands in for the detail when wide. Without one, as when the list is empty, the list is alone. */
   placeholder: ReactNode;
 }
 
@@ -46,11 +46,14 @@ interface TwoPaneProps {
 export function TwoPane({ list, detail, placeholder }: TwoPaneProps): ReactNode {
   const { wide } = useBreakpoint();
   const { colors } = useTheme();
+  const second = detail ?? (wide && placeholder);
   const beside = { width: SIDE_WIDTH + space.xxl, borderRightWidth: 1, borderColor: colors.line };
   return (
     <Row grow align="stretch">
-      <View style={wide ? beside : { flex: 1, display: detail ? 'none' : 'flex' }}>{list}</View>
-      {wide || detail ? <Stack grow>{detail ?? placeholder}</Stack> : null}
+      <View style={wide && second ? beside : { flex: 1, display: detail ? 'none' : 'flex' }}>
+        {list}
+      </View>
+      {second ? <Stack grow>{second}</Stack> : null}
     </Row>
   );
 }

@@ -11,7 +11,8 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
         html{color-scheme:${scheme};-webkit-font-smoothing:antialiased}
         body{background:${colors.canvas}}
         *{scrollbar-width:thin;scrollbar-color:${colors.line} transparent;-webkit-tap-highlight-color:transparent}
-        :focus-visible{outline:2px solid ${colors.accent};outline-offset:2px}
+        :focus-visible{outline:2px solid ${colors.accent}}
+        :where(:focus-visible){outline-offset:2px}
         input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
         ::selection{background:${colors.accent};color:${colors.onAccent}}
       `}</style>

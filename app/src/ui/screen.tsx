@@ -3,7 +3,7 @@ import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Back, BackButton } from './back-button';
-import { useBreakpoint } from './breakpoints';
+import { useBreakpoint, useColumnWidth } from './breakpoints';
 import { AboveKeyboard, AvoidKeyboard, FormScroll } from './keyboard';
 import { usePageTitle } from './page-title';
 import { useRefresh } from './refresh';
@@ -57,7 +57,8 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   usePageTitle(heading.title);
 
-  const column = [styles.column, width !== 'full' && { maxWidth: widths[width] }];
+  const maxWidth = useColumnWidth(width === 'full' ? 'wide' : width);
+  const column = [styles.column, width !== 'full' && { maxWidth }];
   const padded = [column, { paddingHorizontal: gutter }];
   const bottom = footer ? 0 : insets.bottom;
   const narrowFooter = medium && !wideFooter && (width === 'wide' || width === 'full');
@@ -127,7 +128,7 @@ function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
     ? (['heading', 'title'] as const)
     : (['title', 'display'] as const);
   return (
-    <Row gap="sm" wrap={cramped} style={[styles.header, medium && styles.headerRoomy]}>
+    <Row gap="sm" wrap={cramped && !leading} style={[styles.header, medium && styles.headerRoomy]}>
       <Row gap="sm" style={styles.titles}>
         {back && (
           <View style={styles.back}>

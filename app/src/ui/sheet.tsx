@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './backdrop';
-import { useBreakpoint } from './breakpoints';
+import { useBreakpoint, useColumnWidth } from './breakpoints';
 import { IconButton } from './icon-button';
 import { AvoidKeyboard, ShrinkingScroll } from './keyboard';
 import { Modal } from './modal';
@@ -49,6 +49,7 @@ function Panel({
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { medium } = useBreakpoint();
+  const maxWidth = useColumnWidth('form');
   const clearOfBars = { marginTop: top, marginRight: right, marginLeft: left };
   return (
     <>
@@ -60,14 +61,18 @@ function Panel({
             onAccessibilityEscape={onClose}
             style={[
               styles.panel,
-              medium ? [styles.dialog, { marginBottom: bottom }] : { paddingBottom: bottom },
+              medium
+                ? [styles.dialog, { maxWidth, marginBottom: bottom }]
+                : { paddingBottom: bottom },
               tall && styles.tall,
             ]}
           >
-            <Row gap="sm" style={styles.header}>
-              <Text variant="heading" level={2} style={styles.title}>
-                {title}
-              </Text>
+            <Row gap="sm" align="flex-start" style={styles.header}>
+              <InBar>
+                <Text variant="heading" level={2} style={styles.title}>
+                  {title}
+                </Text>
+              </InBar>
               <IconButton icon={X} label={t`Close`} onPress={onClose} />
             </Row>
             {scroll ? (
@@ -98,10 +103,11 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.high,
   },
-  dialog: { width: widths.form, borderRadius: radius.sheet },
+  dialog: { width: '100%', borderRadius: radius.sheet, overflow: 'hidden' },
   tall: { height: widths.reading },
   header: { paddingLeft: space.xl, paddingRight: space.md, paddingTop: space.md },
-  title: { flex: 1 },
+  // Its first line is level with the close button.
+  title: { flex: 1, minWidth: 0, paddingVertical: space.sm + space.xxs },
   body: { gap: space.lg, padding: space.xl, paddingTop: space.sm },
   footer: {
     paddingHorizontal: space.xl,

@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { Row } from './stack';
 import { Text } from './text';
+import { space } from './tokens';
 
 interface StepperProps extends Labels {
   value: number;
@@ -39,7 +40,12 @@ export function Stepper({
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text strong align="center" aria-live="polite" style={{ flexGrow: 1 }}>
+        <Text
+          strong
+          align="center"
+          aria-live="polite"
+          style={{ flexGrow: 1, paddingVertical: space.sm }}
+        >
           {format(value)}
         </Text>
         <IconButton

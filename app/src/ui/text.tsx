@@ -45,6 +45,11 @@ export function InBar({ children }: { children: ReactNode }): ReactNode {
   return <OuterLimit value={1.35}>{children}</OuterLimit>;
 }
 
+/** For what a bar opens over the page, which has room again. */
+export function OutOfBar({ children }: { children: ReactNode }): ReactNode {
+  return <OuterLimit value={undefined}>{children}</OuterLimit>;
+}
+
 /** Inside another Text, it keeps whatever it does not set. */
 export function Text({
   variant,

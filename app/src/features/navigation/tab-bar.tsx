@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge } from '@/ui/badge';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -15,6 +16,7 @@ import { useTabs } from './use-tabs';
 export function TabBar(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const { cramped } = useBreakpoint();
   const { bottom } = useSafeAreaInsets();
   return (
     <View
@@ -37,7 +39,8 @@ export function TabBar(): ReactNode {
               color={color}
               strong={tab.current}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              // Five French labels fill a small phone as they are.
+              maxFontSizeMultiplier={cramped ? 1 : 1.1}
             >
               {tab.label}
             </Text>
