@@ -4,6 +4,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 
+import { api } from '@/platform/api/api';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -11,13 +12,15 @@ import { TwoPane } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 
 import { EntryDetail } from './entry-detail';
-import { EntryList } from './entry-list';
+import { bookSearch, EntryList } from './entry-list';
 import { EntrySheet } from './entry-sheet';
 
 export function ClientsScreen(): ReactNode {
   const { t } = useLingui();
   const { wide } = useBreakpoint();
   const [openId, setOpenId] = useState<string>();
+  const book = api.listClients.useInfiniteQuery(bookSearch());
+  const isEmpty = book.data?.pages[0]?.items.length === 0;
   const [adding, setAdding] = useState<{ typed: string }>();
 
   return (
@@ -54,11 +57,13 @@ export function ClientsScreen(): ReactNode {
           ) : null
         }
         placeholder={
-          <EmptyState
-            icon={BookUser}
-            title={t`Choose someone`}
-            message={t`Their details, notes and history will appear here.`}
-          />
+          !isEmpty && (
+            <EmptyState
+              icon={BookUser}
+              title={t`Choose someone`}
+              message={t`Their details, notes and history will appear here.`}
+            />
+          )
         }
       />
       {adding && (

@@ -9,8 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 
-import { api } from '@/platform/api/api';
-import { useFormat } from '@/platform/i18n/use-format';
+import { useHerTime } from '@/features/availability/use-her-time';
 import { openLink } from '@/platform/sharing/links';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -22,6 +21,7 @@ import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
 
 import { EntryMenu } from './entry-menu';
 import { EntrySheet } from './entry-sheet';
@@ -29,34 +29,41 @@ import { EntrySheet } from './entry-sheet';
 /** Unlike `grow`, it keeps its own width, so a full row wraps. */
 const FILL = { flexGrow: 1 };
 
-export function EntryCard({
-  entry,
-  onRemoved,
-}: {
+interface EntryCardProps {
   entry: BookEntry;
+  onMerge: () => void;
   onRemoved: () => void;
-}): ReactNode {
+}
+
+export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
   const { t } = useLingui();
   const { medium, cramped } = useBreakpoint();
   const [editing, setEditing] = useState(false);
+  const contacts = [entry.phoneText, entry.email].filter(Boolean);
   const edit = () => setEditing(true);
   return (
     <Stack gap="xl">
-      <Row gap="lg">
-        {!cramped && <Avatar size="lg" name={entry.name} photo={entry.photo} />}
-        <Stack grow gap="xxs">
-          <Text variant={medium ? 'title' : 'heading'} level={2}>
-            {entry.name}
-          </Text>
-          {[entry.phoneText, entry.email].filter(Boolean).map((contact) => (
-            <Text key={contact} muted selectable>
-              {contact}
+      <Stack gap="sm">
+        <Row gap={medium ? 'lg' : 'md'}>
+          {!cramped && <Avatar size={medium ? 'lg' : 'md'} name={entry.name} photo={entry.photo} />}
+          <Stack grow gap="xxs">
+            <Text variant={medium ? 'title' : 'heading'} level={2}>
+              {entry.name}
             </Text>
-          ))}
-          {entry.userId && <Badge tone="accent" label={t`Books on Tresse`} />}
-        </Stack>
-        <EntryMenu entry={entry} onEdit={edit} onRemoved={onRemoved} />
-      </Row>
+            {entry.userId && <Badge tone="accent" label={t`Books on Tresse`} />}
+          </Stack>
+          <EntryMenu entry={entry} onEdit={edit} {...menu} />
+        </Row>
+        {contacts.length > 0 && (
+          <Row wrap style={{ columnGap: space.lg }}>
+            {contacts.map((contact) => (
+              <Text key={contact} muted selectable style={{ maxWidth: '100%' }}>
+                {contact}
+              </Text>
+            ))}
+          </Row>
+        )}
+      </Stack>
       <Actions entry={entry} />
       <Figures entry={entry} />
       <Section
@@ -85,6 +92,9 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
   const { t } = useLingui();
   const { medium } = useBreakpoint();
   const toast = useToast();
+  const ways = (userId ? 1 : 0) + (phone ? 3 : 0) + (email ? 1 : 0);
+  // Four make two even lines on a phone, rather than three and one.
+  const share = [FILL, ways === 4 && !medium && { minWidth: '40%' as const }];
   async function open(url: string) {
     if (!(await openLink(url))) toast(t`No app on this device can do that.`);
   }
@@ -92,7 +102,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
     <Button
       compact
       variant="secondary"
-      style={FILL}
+      style={share}
       icon={icon}
       label={label}
       onPress={() => void open(url)}
@@ -102,7 +112,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
     <Row wrap gap="sm">
       <Button
         compact
-        style={medium ? FILL : { width: '100%' }}
+        style={{ width: '100%' }}
         icon={CalendarPlus}
         label={t`New appointment`}
         href={`/studio/new-booking?bookEntryId=${id}`}
@@ -111,7 +121,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
         <Button
           compact
           variant="secondary"
-          style={FILL}
+          style={share}
           icon={MessageCircle}
           label={t`Message`}
           href={`/messages/new?userId=${userId}`}
@@ -128,7 +138,7 @@ function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) 
 
 function Figures({ entry }: { entry: BookEntry }) {
   const { t } = useLingui();
-  const format = useFormat(api.getOwnProvider.useQuery().data?.timezone);
+  const { format } = useHerTime();
   const { nextVisitAt, lastVisitAt, noShows } = entry;
   const figure = (label: string, value: string, color?: 'danger') => (
     <Stack accessible gap="xxs" style={FILL}>

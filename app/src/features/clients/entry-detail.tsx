@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { StatusBadge } from '@/features/bookings/status-badge';
 import { api } from '@/platform/api/api';
@@ -14,10 +14,12 @@ import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { EntryCard } from './entry-card';
+import { MergeSheet } from './merge-sheet';
 
 /** One person, then all of their appointments, latest first. It scrolls by itself. */
 export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => void }): ReactNode {
   const { t } = useLingui();
+  const [merging, setMerging] = useState(false);
   const history = api.listBookings.useInfiniteQuery({ bookEntryId: id });
   return (
     <QueryView
@@ -31,19 +33,23 @@ export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => vo
       empty={null}
     >
       {(entry) => (
-        <List
-          query={history}
-          header={
-            <Stack gap="xl">
-              <EntryCard entry={entry} onRemoved={onRemoved} />
-              <Text variant="heading" level={2}>{t`History`}</Text>
-            </Stack>
-          }
-          loading={<SkeletonRows />}
-          failed={t`Could not load the history`}
-          empty={<Text muted>{t`No appointment yet.`}</Text>}
-          renderItem={(booking) => <VisitRow booking={booking} />}
-        />
+        <>
+          <List
+            query={history}
+            header={
+              <Stack gap="xl">
+                <EntryCard entry={entry} onMerge={() => setMerging(true)} onRemoved={onRemoved} />
+                <Text variant="heading" level={2}>{t`History`}</Text>
+              </Stack>
+            }
+            loading={<SkeletonRows />}
+            failed={t`Could not load the history`}
+            empty={<Text muted>{t`No appointment yet.`}</Text>}
+            renderItem={(booking) => <VisitRow booking={booking} />}
+          />
+          {/* Inside the history's list, a browser would give the sheet's own list no scrolling. */}
+          {merging && <MergeSheet entry={entry} onClose={() => setMerging(false)} />}
+        </>
       )}
     </QueryView>
   );

@@ -10,7 +10,7 @@ import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
-import { joined } from '@/ui/joined';
+import { joined, unbroken } from '@/ui/joined';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -27,6 +27,8 @@ interface EntryListProps {
   empty?: ReactNode;
 }
 
+export const bookSearch = (q = ''): { q: string; limit: number } => ({ q, limit: 50 });
+
 /** Her book under a search field. */
 export function EntryList({ actionOf, onAdd, empty }: EntryListProps): ReactNode {
   const { t } = useLingui();
@@ -41,7 +43,7 @@ export function EntryList({ actionOf, onAdd, empty }: EntryListProps): ReactNode
   );
   return (
     <List
-      query={api.listClients.useInfiniteQuery({ q, limit: 50 })}
+      query={api.listClients.useInfiniteQuery(bookSearch(q))}
       header={
         <>
           <SearchField
@@ -73,7 +75,7 @@ function EntryRow({ entry, ...action }: { entry: BookEntry } & RowAction) {
   const { visits, noShows } = entry;
   const facts = [
     entry.phoneText ?? entry.email,
-    visits > 0 && plural(visits, { one: '# visit', other: '# visits' }),
+    visits > 0 && unbroken(plural(visits, { one: '# visit', other: '# visits' })),
   ];
   return (
     <ListRow

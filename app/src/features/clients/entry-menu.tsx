@@ -15,22 +15,25 @@ import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
 
-import { EntryList } from './entry-list';
-
 interface EntryMenuProps {
   entry: BookEntry;
   onEdit: () => void;
+  onMerge: () => void;
   onRemoved: () => void;
 }
 
-export function EntryMenu({ entry: { id, name }, onEdit, onRemoved }: EntryMenuProps): ReactNode {
+export function EntryMenu({
+  entry: { id, name },
+  onEdit,
+  onMerge,
+  onRemoved,
+}: EntryMenuProps): ReactNode {
   const { t } = useLingui();
   const confirm = useConfirm();
   const toast = useToast();
-  const [step, setStep] = useState<'menu' | 'merging'>();
+  const [open, setOpen] = useState(false);
   const [remove] = api.removeClient.useMutation();
-  const [merge] = api.mergeClients.useMutation();
-  const close = () => setStep(undefined);
+  const close = () => setOpen(false);
 
   async function askToRemove() {
     const sure = await confirm({
@@ -47,57 +50,24 @@ export function EntryMenu({ entry: { id, name }, onEdit, onRemoved }: EntryMenuP
     onRemoved();
   }
 
-  async function askToMerge({ id: otherId, name: other }: BookEntry) {
-    const sure = await confirm({
-      title: t`Are ${name} and ${other} the same person?`,
-      message: t`Their details, notes and visits will be joined. This can’t be undone.`,
-      confirmLabel: t`Merge`,
-    });
-    if (!sure) return;
+  const closing = (act: () => void) => () => {
     close();
-    const { error } = await merge({ id, otherId });
-    if (error) return toast(describeError(error), 'danger');
-    toast(t`The two entries are now one.`);
-  }
-
-  const merging = step === 'merging';
+    act();
+  };
   return (
     <>
-      <IconButton icon={Ellipsis} label={t`More actions`} onPress={() => setStep('menu')} />
-      <Sheet
-        open={step !== undefined}
-        tall={merging}
-        scroll={!merging}
-        title={merging ? t`Merge ${name} with…` : name}
-        onClose={close}
-      >
-        {merging ? (
-          <EntryList
-            actionOf={(other) => (other.id === id ? {} : { onPress: () => void askToMerge(other) })}
+      <IconButton icon={Ellipsis} label={t`More actions`} onPress={() => setOpen(true)} />
+      <Sheet open={open} title={name} onClose={close}>
+        <Ruled>
+          <ListRow icon={Pencil} title={t`Edit details`} onPress={closing(onEdit)} />
+          <ListRow icon={Merge} title={t`Merge with a duplicate`} onPress={closing(onMerge)} />
+          <ListRow
+            danger
+            icon={Trash}
+            title={t`Remove from my book`}
+            onPress={() => void askToRemove()}
           />
-        ) : (
-          <Ruled>
-            <ListRow
-              icon={Pencil}
-              title={t`Edit details`}
-              onPress={() => {
-                close();
-                onEdit();
-              }}
-            />
-            <ListRow
-              icon={Merge}
-              title={t`Merge with a duplicate`}
-              onPress={() => setStep('merging')}
-            />
-            <ListRow
-              danger
-              icon={Trash}
-              title={t`Remove from my book`}
-              onPress={() => void askToRemove()}
-            />
-          </Ruled>
-        )}
+        </Ruled>
       </Sheet>
     </>
   );

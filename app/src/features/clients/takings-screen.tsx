@@ -4,12 +4,11 @@ import { addDays, firstOfMonth } from '@tresse/contract/time/dates';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 
+import { useHerTime } from '@/features/availability/use-her-time';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
-import { useNow } from '@/platform/clock';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
-import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { RadioChips } from '@/ui/chip';
@@ -24,11 +23,7 @@ import { Text } from '@/ui/text';
 export function TakingsScreen(): ReactNode {
   const { t } = useLingui();
   const frame = { title: t`Takings`, back: '/account' } as const;
-  return (
-    <WithOwnProvider {...frame}>
-      {({ timezone }) => <Takings timezone={timezone} {...frame} />}
-    </WithOwnProvider>
-  );
+  return <WithOwnProvider {...frame}>{() => <Takings {...frame} />}</WithOwnProvider>;
 }
 
 /** Whole months, counted from today's. */
@@ -37,11 +32,10 @@ const months = (today: string, start: number, count: number) => ({
   to: addDays(firstOfMonth(today, start + count), -1),
 });
 
-function Takings({ timezone, ...frame }: { timezone: string; title: string; back: '/account' }) {
+function Takings(frame: { title: string; back: '/account' }) {
   const { t } = useLingui();
-  const format = useFormat(timezone);
+  const { format, today } = useHerTime();
   const online = useOnline();
-  const today = format.localDate(useNow());
   const month = Number(today.slice(5, 7)) - 1;
   const [period, setPeriod] = useState(months(today, 0, 1));
   const presets = [
