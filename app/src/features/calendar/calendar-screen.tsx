@@ -1,31 +1,30 @@
 import { useLingui } from '@lingui/react/macro';
 import type { TimeOff } from '@tresse/contract/availability/schemas';
 import { addDays, datesFrom, mondayOf } from '@tresse/contract/time/dates';
-import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { TimeOffSheet } from '@/features/availability/time-off-sheet';
 import { useHerTime } from '@/features/availability/use-her-time';
-import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { MonthGrid } from '@/ui/month-grid';
+import { Notice } from '@/ui/notice';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { InBar } from '@/ui/text';
 import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { UnderToasts } from '@/ui/toast';
 import { radius, space } from '@/ui/tokens';
 
 import { AddSheets } from './add-sheets';
+import { ClockNotes } from './clock-notes';
 import type { Spot } from './day-column';
-import type { DayPlan } from './day-plan';
 import { summaryOf } from './summary';
 import { TimeGrid } from './time-grid';
 import { Toolbar } from './toolbar';
@@ -98,6 +97,16 @@ export function CalendarScreen(): ReactNode {
             />
           )}
           {shown && <ClockNotes days={shown} zone={format.zone} now={now} />}
+          {query.data?.hours.length === 0 && (
+            <Stack style={styles.noHours}>
+              <InBar>
+                <Notice
+                  message={t`You have no weekly hours yet.`}
+                  action={{ label: t`Set my hours`, href: '/studio/hours' }}
+                />
+              </InBar>
+            </Stack>
+          )}
           <View {...swipe} style={styles.page}>
             {shown && isList ? (
               <WeekList days={shown} format={format} onPressTimeOff={setTimeOff} />
@@ -133,7 +142,9 @@ export function CalendarScreen(): ReactNode {
       </Row>
       {!medium && (
         <UnderToasts style={styles.add}>
-          <Button variant="floating" compact {...add} />
+          <InBar>
+            <Button variant="floating" compact {...add} />
+          </InBar>
         </UnderToasts>
       )}
       {spot && <AddSheets spot={spot} onClose={() => setSpot(undefined)} />}
@@ -142,30 +153,10 @@ export function CalendarScreen(): ReactNode {
   );
 }
 
-/** What would otherwise make the grid look wrong: another zone than the phone's, or a clock change. */
-function ClockNotes({ days, zone, now }: { days: DayPlan[]; zone: string; now: number }) {
-  const { t } = useLingui();
-  const styles = useStyles();
-  const format = useFormat();
-  const place = zoneName(zone);
-  const notes = clocksAgree(now, zone, format.zone) ? [] : [t`Shown in ${place} time.`];
-  for (const { date, shift } of days) {
-    const [day, length] = [format.date(date), format.duration(Math.abs(shift))];
-    if (shift > 0) notes.push(t`The clocks go forward ${length} on ${day}.`);
-    if (shift < 0) notes.push(t`The clocks go back ${length} on ${day}.`);
-  }
-  if (notes.length === 0) return null;
-  return (
-    <Text variant="caption" color="caution" style={styles.notes}>
-      {notes.join(' ')}
-    </Text>
-  );
-}
-
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, userSelect: 'none' },
+  noHours: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   month: { width: 336, paddingRight: space.lg },
-  notes: { flexShrink: 0, paddingHorizontal: space.lg, paddingBottom: space.xs },
   // The ring keeps the button apart from the visits, which are of its colour.
   add: {
     position: 'absolute',

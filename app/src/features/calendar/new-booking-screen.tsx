@@ -31,7 +31,8 @@ import { useToast } from '@/ui/toast';
 
 import { entrySchema, quoted } from './entry-form';
 import { EntryService } from './entry-service';
-import { EntrySpan, EntryTime } from './entry-time';
+import { EntrySpan } from './entry-span';
+import { EntryTime } from './entry-time';
 import { marginsOf } from './fit';
 
 /** What a link may fill in. */

@@ -1,7 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
+import type { HeldBooking } from '@tresse/contract/calendar/schemas';
 
 import type { Format } from '@/platform/i18n/use-format';
-import { joined } from '@/ui/joined';
+import { joined, unbroken } from '@/ui/joined';
 
 import type { DayPlan } from './day-plan';
 
@@ -25,5 +26,12 @@ export function summaryOf(days: DayPlan[], format: Format): string {
     ...[...takings].map(([currency, cents]) => format.price(cents, currency)),
     waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
   ];
-  return joined(...parts) || t`Nothing booked`;
+  return joined(...parts.map((part) => part && unbroken(part))) || t`Nothing booked`;
 }
+
+/** `10:00 – 12:00 · Nadia Sy` */
+export const visitInWords = (visit: HeldBooking, format: Format): string =>
+  joined(
+    `${format.time(visit.startAt)} – ${format.time(visit.endAt)}`,
+    visit.clientName ?? visit.serviceName,
+  );
