@@ -3,6 +3,7 @@ import { addDays } from '@tresse/contract/time/dates';
 import { instantAt, localDateOf, wallTimeOf } from '@tresse/contract/time/zones';
 
 import type { Format } from '@/platform/i18n/use-format';
+import { unbroken } from '@/ui/joined';
 
 import type { Times } from './time-range';
 
@@ -32,7 +33,7 @@ export function periodOf({ startAt, endAt }: TimeOff, zone: string): Period {
 /** `Mon 8 Mar, 12:00 – 13:00`, or only the days when it runs from midnight to midnight. */
 export function periodInWords(timeOff: TimeOff, format: Format): string {
   const { days, wholeDays, times } = periodOf(timeOff, format.zone);
-  const [first, last] = [format.date(days.from), format.date(days.to)];
+  const [first, last] = [unbroken(format.date(days.from)), unbroken(format.date(days.to))];
   const isOneDay = days.from === days.to;
   if (wholeDays) return isOneDay ? first : `${first} – ${last}`;
   return `${first}, ${times.start} – ${isOneDay ? times.end : `${last}, ${times.end}`}`;

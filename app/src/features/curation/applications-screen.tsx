@@ -6,6 +6,7 @@ import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
 import { EmptyState } from '@/ui/empty-state';
+import { joined, unbroken } from '@/ui/joined';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -40,7 +41,7 @@ export function ApplicationsScreen(): ReactNode {
               chevron
               leading={<Avatar name={displayName ?? ''} photo={photo} />}
               title={displayName ?? ''}
-              subtitle={`${town} · ${format.day(appliedAt)}`}
+              subtitle={joined(town, unbroken(format.day(appliedAt)))}
               {...rowOf(id)}
             />
           )}
@@ -54,7 +55,7 @@ export function ApplicationsScreen(): ReactNode {
         />
       )}
       placeholder={
-        queue.length > 0 && (
+        (!query.data || queue.length > 0) && (
           <EmptyState
             icon={ClipboardCheck}
             title={t`Choose an application`}

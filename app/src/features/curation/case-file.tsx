@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { Decision } from './decision';
 import type { Opened } from './desk';
@@ -46,13 +47,17 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
           <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
             <Ruled>
               {statements.map(({ id, reporter, reason, text, createdAt }) => (
-                <PersonRow
-                  key={id}
-                  person={reporter}
-                  subtitle={joined(reason && t(REASON_NAMES[reason]), format.dateTime(createdAt))}
-                >
-                  {text ? <Text>{text}</Text> : null}
-                </PersonRow>
+                <Stack key={id}>
+                  <PersonRow
+                    person={reporter}
+                    subtitle={joined(reason && t(REASON_NAMES[reason]), format.dateTime(createdAt))}
+                  />
+                  {text ? (
+                    <Text selectable style={{ paddingBottom: space.md }}>
+                      {text}
+                    </Text>
+                  ) : null}
+                </Stack>
               ))}
             </Ruled>
           </Section>

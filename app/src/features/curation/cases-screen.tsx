@@ -14,6 +14,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { Badge } from '@/ui/badge';
 import { EmptyState } from '@/ui/empty-state';
 import type { Glyph } from '@/ui/icon';
+import { joined, unbroken } from '@/ui/joined';
 import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -58,7 +59,10 @@ export function CasesScreen(): ReactNode {
               chevron
               icon={ICONS[subject]}
               title={t(SUBJECT_NAMES[subject])}
-              subtitle={`${reported?.displayName ?? t(DELETED_ACCOUNT)} · ${format.day(createdAt)}`}
+              subtitle={joined(
+                reported?.displayName ?? t(DELETED_ACCOUNT),
+                unbroken(format.day(createdAt)),
+              )}
               {...rowOf(id)}
             >
               {reportCount > 1 && <Badge tone="caution" label={t`${reportCount} reports`} />}
@@ -68,7 +72,7 @@ export function CasesScreen(): ReactNode {
       )}
       detail={(opened) => <CaseFile key={opened.id} opened={opened} />}
       placeholder={
-        queue.length > 0 && (
+        (!query.data || queue.length > 0) && (
           <EmptyState
             icon={Flag}
             title={t`Choose a report`}

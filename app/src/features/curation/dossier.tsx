@@ -7,6 +7,7 @@ import { focusOnOpen } from '@/ui/focus';
 import { type Query, QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
+import { InBar } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { UnderToasts } from '@/ui/toast';
 import { space } from '@/ui/tokens';
@@ -42,7 +43,11 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         </QueryView>
         {cramped ? bar : null}
       </ScrollView>
-      {bar && !cramped ? <UnderToasts style={[styles.bar, sides]}>{bar}</UnderToasts> : null}
+      {bar && !cramped ? (
+        <UnderToasts style={[styles.bar, sides]}>
+          <InBar>{bar}</InBar>
+        </UnderToasts>
+      ) : null}
     </Stack>
   );
 }

@@ -15,6 +15,7 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
 import type { Glyph } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
@@ -39,11 +40,11 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactNode {
   const format = useFormat();
   const { action, person, subject, flag, note, curatorEmail, at } = entry;
   const [name, icon] = ACTIONS[action];
-  const about = [
+  const about = joined(
     person && (person.displayName ?? t(DELETED_ACCOUNT)),
     subject && t(SUBJECT_NAMES[subject]),
     flag && t(FLAG_WORDS[flag].name),
-  ].filter(Boolean);
+  );
   return (
     <ListRow
       strong
@@ -51,7 +52,7 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactNode {
       title={t(name)}
       href={person?.displayName ? `/curation/accounts?open=${person.id}` : undefined}
     >
-      {about.length > 0 && <Text variant="small">{about.join(' · ')}</Text>}
+      {about ? <Text variant="small">{about}</Text> : null}
       {note ? <Text variant="small">{t`“${note}”`}</Text> : null}
       <Text variant="caption" muted>
         {format.dateTime(at, 'dayMonthYear')} · {curatorEmail ?? t(DELETED_ACCOUNT)}

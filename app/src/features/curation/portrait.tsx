@@ -13,12 +13,12 @@ interface PortraitProps {
 }
 
 export function Portrait({ name, photo, facts }: PortraitProps): ReactNode {
-  const { cramped } = useBreakpoint();
+  const { medium, cramped } = useBreakpoint();
   return (
     <Row gap="lg" wrap={cramped}>
       <Avatar name={name} photo={photo} size="lg" />
       <Stack grow={!cramped} style={{ flexShrink: 1 }}>
-        <Text variant="title" level={2}>
+        <Text variant={medium ? 'title' : 'heading'} level={2}>
           {name}
         </Text>
         <Text variant="small" muted selectable>

@@ -13,6 +13,7 @@ import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { IconButton } from '@/ui/icon-button';
+import { joined } from '@/ui/joined';
 import { Grid } from '@/ui/panes';
 import { Skeleton } from '@/ui/skeleton';
 import { Row, Stack } from '@/ui/stack';
@@ -61,11 +62,11 @@ export function PortfolioGrid({ items, uploads, onOpen }: PortfolioGridProps): R
         >
           <ItemPicture item={item} width={TYPICAL_WIDTH} isCover={item === coverOf(items)} />
           <Stack>
-            <Text variant="small" strong color={item.caption ? 'ink' : 'accent'} numberOfLines={1}>
+            <Text variant="small" strong color={item.caption ? 'ink' : 'accent'} numberOfLines={2}>
               {item.caption || t`Add a caption`}
             </Text>
             <Text variant="caption" muted>
-              {[skillNames[item.skill], ...(item.serviceId ? [t`Bookable`] : [])].join(' · ')}
+              {joined(skillNames[item.skill], item.serviceId && t`Bookable`)}
             </Text>
           </Stack>
         </Touchable>

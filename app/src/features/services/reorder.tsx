@@ -14,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 interface ReorderProps {
   title: string;
@@ -53,7 +54,9 @@ export function Reorder({ title, services, onDone }: ReorderProps): ReactNode {
           const { name } = service;
           return (
             <Row key={service.id} gap="xs" justify="space-between">
-              <Text strong>{name}</Text>
+              <Text strong style={{ paddingVertical: space.md }}>
+                {name}
+              </Text>
               <Row>
                 <IconButton
                   icon={ArrowUp}

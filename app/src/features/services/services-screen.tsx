@@ -13,6 +13,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
+import { joined, unbroken } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { SideBySide } from '@/ui/panes';
@@ -143,7 +144,7 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
     <ListRow
       strong={service.active}
       title={service.name}
-      subtitle={facts.flatMap((fact) => (fact ? fact.replace(/ /g, '\u00a0') : [])).join(' · ')}
+      subtitle={joined(...facts.map((fact) => fact && unbroken(fact)))}
       value={varies ? t`from ${price}` : price}
       strongValue={service.active}
       href={`/studio/services/${service.id}`}
