@@ -56,6 +56,7 @@ export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
             service={service}
             currency={stylist.currency}
             leading={pictured && <Look photo={looks[index]?.photo} />}
+            chevron={!pictured}
             onPress={() => advance({ ...AFRESH, serviceId: service.id })}
           />
         ))}

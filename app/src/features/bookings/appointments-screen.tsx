@@ -23,6 +23,7 @@ import { space } from '@/ui/tokens';
 import { BookingRow } from './booking-row';
 import { NextVisit } from './next-visit';
 import { BookAgainButton } from './shortcuts';
+import { useShortcuts } from './use-shortcuts';
 
 const ASIDE_WIDTH = 400;
 
@@ -85,7 +86,7 @@ export function AppointmentsScreen(): ReactNode {
             ) : (
               <>
                 <BookingRow booking={booking} />
-                {booking.deadlineAt === null && <AfterVisit booking={booking} />}
+                <AfterVisit booking={booking} />
                 <Divider />
               </>
             )
@@ -116,9 +117,12 @@ function Aside() {
 
 function AfterVisit({ booking }: { booking: Booking }) {
   const { t } = useLingui();
+  const { againHref } = useShortcuts(booking);
+  const mayReview = booking.actions.includes('review');
+  if (!againHref && !mayReview) return null;
   return (
     <Row wrap justify="flex-end" style={{ marginTop: -space.md, paddingBottom: space.xs }}>
-      {booking.actions.includes('review') && (
+      {mayReview && (
         <Button
           compact
           variant="quiet"

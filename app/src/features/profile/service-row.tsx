@@ -12,9 +12,10 @@ interface ServiceRowProps extends Action {
   service: Service;
   currency: string;
   leading?: ReactNode;
+  chevron?: boolean;
 }
 
-export function ServiceRow({ service, currency, leading, ...action }: ServiceRowProps): ReactNode {
+export function ServiceRow({ service, currency, ...row }: ServiceRowProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const varies = service.variants.length > 1;
@@ -24,11 +25,9 @@ export function ServiceRow({ service, currency, leading, ...action }: ServiceRow
   return (
     <ListRow
       strong
-      leading={leading}
       title={service.name}
       subtitle={joined(varies ? t`${duration} or more` : duration, hair[service.hair])}
-      {...action}
-      chevron={Boolean(action.href ?? action.onPress)}
+      {...row}
       strongValue
       value={varies ? t`From ${price}` : price}
     >
