@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { BookingRequest, MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
+import { BookingRequest } from '@tresse/contract/bookings/schemas';
 import { kmBeyondReach } from '@tresse/contract/places/reach';
 import type { Place } from '@tresse/contract/places/schemas';
 import { router, useNavigation, useRoute } from 'expo-router';
@@ -7,7 +7,7 @@ import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
-import { type Uploads, useUploads } from '@/features/photos/use-uploads';
+import type { Uploads } from '@/features/photos/use-uploads';
 import { namesTown } from '@/features/places/complete-address';
 import { useTownOf } from '@/features/places/use-towns';
 import { api } from '@/platform/api/api';
@@ -20,6 +20,7 @@ import { useToast } from '@/ui/toast';
 
 import { type Draft, draftSent, editDraft, selectDraft } from './draft';
 import type { Chosen } from './use-choices';
+import { useDraftPhotos } from './use-draft-photos';
 
 const { entries } = BookingRequest;
 const requiredIf = (isAsked: boolean, entry: v.GenericSchema<string>) =>
@@ -129,32 +130,6 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     forSomeoneElse,
     setForSomeoneElse,
     home: { town, overKm, pin: draft.pin, movePin: (pin) => edit({ pin }) },
-  };
-}
-
-/** Each photo joins the draft once it is sent, and is shown from there. */
-function useDraftPhotos(providerId: string, { photos }: Draft): Uploads {
-  const dispatch = useAppDispatch();
-  const [cancel] = useState(() => new AbortController());
-  const sending = useUploads({
-    max: MAX_INSPIRATION_PHOTOS - photos.length,
-    onUploaded(photo) {
-      dispatch(editDraft(providerId, (draft) => ({ photos: [...draft.photos, photo] })));
-    },
-  });
-  return {
-    ...sending,
-    items: [
-      ...photos.map((photo) => ({ key: photo.id, photo, progress: 1, cancel })),
-      ...sending.items,
-    ],
-    photoIds: photos.map(({ id }) => id),
-    remove(upload) {
-      if (sending.items.includes(upload)) return sending.remove(upload);
-      dispatch(
-        editDraft(providerId, () => ({ photos: photos.filter(({ id }) => id !== upload.key) })),
-      );
-    },
   };
 }
 

@@ -1,28 +1,22 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 
-import { SlotPicker } from '@/features/booking-flow/slot-picker';
 import { api } from '@/platform/api/api';
-import { useNow } from '@/platform/clock';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
-import { DateField } from '@/ui/date-field';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
-import { SkeletonRows } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { TimeField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
+import { AnyTime, FreeTimes } from './move-pickers';
 import { useOtherParty } from './use-other-party';
 import { WaitingForBooking } from './waiting-for-booking';
 
@@ -114,65 +108,5 @@ function MoveForm({ booking }: { booking: Booking }) {
       )}
       <Picker booking={booking} value={startAt} onChange={choose} />
     </Screen>
-  );
-}
-
-interface PickerProps {
-  booking: Booking;
-  value: string | undefined;
-  onChange: (startAt: string) => void;
-}
-
-function FreeTimes({ booking, ...choice }: PickerProps) {
-  const { t } = useLingui();
-  const format = useFormat();
-  const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
-  return (
-    <QueryView
-      query={query}
-      loading={<SkeletonRows />}
-      failed={t`Could not load the free times`}
-      empty={null}
-    >
-      {(slots) => (
-        <SlotPicker
-          {...choice}
-          slots={{
-            ...slots,
-            days: slots.days.map((day) => ({
-              ...day,
-              starts: day.starts.filter((start) => start !== booking.startAt),
-            })),
-          }}
-          durationMin={booking.durationMin}
-          firstDate={format.localDate(choice.value ?? booking.startAt)}
-        />
-      )}
-    </QueryView>
-  );
-}
-
-/** A stylist may go outside her hours. */
-function AnyTime({ booking, value = booking.startAt, onChange }: PickerProps) {
-  const { t } = useLingui();
-  const format = useFormat();
-  const today = format.localDate(useNow());
-  const [date, time] = [format.localDate(value), format.time(value)];
-  return (
-    <>
-      <DateField
-        label={t`Day`}
-        today={today}
-        min={booking.clientId ? today : undefined}
-        value={date}
-        onChange={(day) => onChange(instantAt(day, time, format.zone))}
-      />
-      <TimeField
-        label={t`Start`}
-        hint={t`It may be outside your hours, but not over another visit.`}
-        value={time}
-        onChange={(start) => onChange(instantAt(date, start, format.zone))}
-      />
-    </>
   );
 }

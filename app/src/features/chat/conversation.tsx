@@ -3,7 +3,7 @@ import type { Thread } from '@tresse/contract/chat/schemas';
 import { useIsFocused } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useBlocking } from '@/features/blocks/use-blocking';
 import { LazyReportSheet } from '@/features/curation/lazy-report-sheet';
@@ -11,7 +11,6 @@ import { api } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
 import { useMe } from '@/platform/session/session';
-import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
@@ -25,10 +24,9 @@ import { space } from '@/ui/tokens';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { NextAppointment } from './next-appointment';
-import { dropMessage } from './outbox';
-import { type Outgoing, selectOutbox } from './outbox-slice';
 import { type LoadedHistory, useHistory } from './use-history';
 import { useName } from './use-name';
+import { useOutgoing } from './use-outgoing';
 
 interface ConversationProps {
   thread: Thread;
@@ -93,27 +91,6 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
       )}
     </Stack>
   );
-}
-
-/** This thread's part of the outbox, which lets go of each message once the history has it. */
-function useOutgoing(threadId: string, history: LoadedHistory['history']): Outgoing[] {
-  const dispatch = useAppDispatch();
-  const outbox = useAppSelector(selectOutbox);
-  const { arrived, outgoing } = useMemo(() => {
-    const messages = history?.messages ?? [];
-    const lastSeq = messages.at(-1)?.seq ?? 0;
-    const own = outbox.filter((message) => message.threadId === threadId);
-    // By id too: a message can have arrived although its answer was lost.
-    const arrived = own.filter(
-      ({ id, seq = Infinity }) => seq <= lastSeq || messages.some((message) => message.id === id),
-    );
-    return { arrived, outgoing: own.filter((message) => !arrived.includes(message)) };
-  }, [outbox, threadId, history]);
-
-  useEffect(() => {
-    for (const message of arrived) dispatch(dropMessage(message));
-  }, [dispatch, arrived]);
-  return outgoing;
 }
 
 /** A message is read once it is on a screen that someone can see. */

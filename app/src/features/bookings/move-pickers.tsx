@@ -1,0 +1,73 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { instantAt } from '@tresse/contract/time/zones';
+import type { ReactNode } from 'react';
+
+import { SlotPicker } from '@/features/booking-flow/slot-picker';
+import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
+import { useFormat } from '@/platform/i18n/use-format';
+import { DateField } from '@/ui/date-field';
+import { QueryView } from '@/ui/query-view';
+import { SkeletonRows } from '@/ui/skeleton';
+import { TimeField } from '@/ui/time-field';
+
+interface PickerProps {
+  booking: Booking;
+  value: string | undefined;
+  onChange: (startAt: string) => void;
+}
+
+export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
+  return (
+    <QueryView
+      query={query}
+      loading={<SkeletonRows />}
+      failed={t`Could not load the free times`}
+      empty={null}
+    >
+      {(slots) => (
+        <SlotPicker
+          {...choice}
+          slots={{
+            ...slots,
+            days: slots.days.map((day) => ({
+              ...day,
+              starts: day.starts.filter((start) => start !== booking.startAt),
+            })),
+          }}
+          durationMin={booking.durationMin}
+          firstDate={format.localDate(choice.value ?? booking.startAt)}
+        />
+      )}
+    </QueryView>
+  );
+}
+
+/** A stylist may go outside her hours. */
+export function AnyTime({ booking, value = booking.startAt, onChange }: PickerProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const today = format.localDate(useNow());
+  const [date, time] = [format.localDate(value), format.time(value)];
+  return (
+    <>
+      <DateField
+        label={t`Day`}
+        today={today}
+        min={booking.clientId ? today : undefined}
+        value={date}
+        onChange={(day) => onChange(instantAt(day, time, format.zone))}
+      />
+      <TimeField
+        label={t`Start`}
+        hint={t`It may be outside your hours, but not over another visit.`}
+        value={time}
+        onChange={(start) => onChange(instantAt(date, start, format.zone))}
+      />
+    </>
+  );
+}
