@@ -124,7 +124,7 @@ function NextFree({ at, zone }: { at: string; zone: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, borderRadius: radius.photo },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   initial: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   heart: { position: 'absolute', top: 0 },
 });
