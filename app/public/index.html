@@ -183,21 +183,19 @@
       <!-- preloads --><!-- /preloads -->
     </template>
     <script>
+      const isDiscover = location.pathname + location.search === '/';
+      const preview = isDiscover ? previewDiscover() : document.querySelector('#preview');
+
       addEventListener('DOMContentLoaded', async () => {
         const catalogue = likelyLanguage() === 'fr' ? 'french' : 'english';
         const chunks = `link[data-chunk=first], link[data-chunk=${catalogue}]`;
         const scripts = Array.from(document.querySelectorAll(chunks), ({ href }) => href);
 
-        let preview = document.querySelector('#preview');
-        if (location.pathname + location.search === '/') {
+        if (isDiscover) {
           // Whoever opens Discover has come to search, so the app's download does not wait.
           for (const href of scripts) add('link', { rel: 'preload', as: 'script', href });
-          preview = previewDiscover();
         }
-        await Promise.race([
-          photoPainted(preview),
-          new Promise((resolve) => setTimeout(resolve, 2000)),
-        ]);
+        await Promise.race([photoPainted(), new Promise((resolve) => setTimeout(resolve, 2000))]);
 
         for (const src of scripts) add('script', { src, async: false });
         // The first use of Intl loads its tables, which is slow. Until the app arrives there is time.
@@ -205,7 +203,7 @@
       });
 
       // The app's download and its start would hold up the first photo, so the photo goes first.
-      async function photoPainted(preview) {
+      async function photoPainted() {
         const photo = (await preview)?.querySelector('img');
         if (!photo) return;
         await photo.decode().catch(() => {});

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 
 import { dismissPreview } from '@/platform/preview/dismiss';
 import { saveScreen } from '@/platform/preview/saved-screen';
-import { useUserId } from '@/platform/session/session';
+import { useMe, useUserId } from '@/platform/session/session';
 
 /** Long enough for the list to have drawn the rows in view. */
 const DRAWING_TIME = SECOND / 2;
@@ -17,14 +17,17 @@ interface Search {
 /** Takes over from the shell's preview once the cards are known, and saves the next visit's. */
 export function usePreview({ isFetching, isSuccess }: Search, locating: boolean): void {
   const userId = useUserId();
+  const role = useMe()?.role;
+  // Someone with no role yet may become a stylist, and open on another screen.
+  const opensHere = userId === null || role === 'client';
   const settled = !isFetching && !locating;
   useFocusEffect(
     useCallback(() => {
       if (!settled) return;
       dismissPreview();
-      if (!isSuccess || userId === undefined) return;
-      const timer = setTimeout(() => saveScreen(userId), DRAWING_TIME);
+      if (!isSuccess || !opensHere) return;
+      const timer = setTimeout(() => saveScreen(userId ?? null), DRAWING_TIME);
       return () => clearTimeout(timer);
-    }, [settled, isSuccess, userId]),
+    }, [settled, isSuccess, opensHere, userId]),
   );
 }
