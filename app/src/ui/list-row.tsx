@@ -52,15 +52,16 @@ export function ListRow({
   const textScale = useTextScale();
   // Centred beside many lines, a picture would drift away from its title.
   const isTall = cramped || Children.toArray(children).length > 0;
+  const row = [styles.row, isTall && styles.tall];
   const content = (
     <>
       {icon && (
-        <View style={isTall && [styles.top, { height: typeStyles.body.lineHeight * textScale }]}>
+        <View style={isTall && [styles.icon, { height: typeStyles.body.lineHeight * textScale }]}>
           <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />
         </View>
       )}
-      {leading && isTall ? <View style={styles.top}>{leading}</View> : leading}
-      <Stack grow gap="xxs">
+      {leading}
+      <Stack grow gap="xxs" style={styles.middle}>
         <Text strong={strong} color={ink}>
           {title}
         </Text>
@@ -81,17 +82,21 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {trailing}
-      {(chevron ?? action.href !== undefined) && <Icon icon={ChevronRight} color="inkMuted" />}
+      {trailing ? <View style={styles.middle}>{trailing}</View> : null}
+      {(chevron ?? action.href !== undefined) && (
+        <View style={styles.middle}>
+          <Icon icon={ChevronRight} color="inkMuted" />
+        </View>
+      )}
     </>
   );
-  if (!action.href && !action.onPress) return <View style={styles.row}>{content}</View>;
+  if (!action.href && !action.onPress) return <View style={row}>{content}</View>;
   return (
     <Touchable
       {...action}
       {...(selected && { 'aria-current': true })}
       feedback={selected ? 'fade' : 'tint'}
-      style={[styles.row, selected && styles.selected]}
+      style={[row, selected && styles.selected]}
     >
       {content}
     </Touchable>
@@ -110,7 +115,9 @@ const useStyles = makeStyles(({ colors }) => ({
     marginHorizontal: -space.sm,
     borderRadius: radius.control,
   },
-  top: { alignSelf: 'flex-start', justifyContent: 'center' },
+  tall: { alignItems: 'flex-start' },
+  icon: { justifyContent: 'center' },
+  middle: { alignSelf: 'center' },
   selected: { backgroundColor: colors.accentSoft },
-  value: { maxWidth: '50%' },
+  value: { alignSelf: 'center', maxWidth: '50%' },
 }));
