@@ -20,7 +20,7 @@ test('a stylist imports her Excel list twice, finds someone and keeps a note', a
   const page = await open(await make.stylist(), '/clients');
   await page.getByRole('link', { name: 'Import my contacts' }).click();
   const saving = page.waitForEvent('download');
-  await press(page, 'Download a sample');
+  await press(page, 'Download a sample spreadsheet');
   const sample = await readFile(await (await saving).path());
   await chooseFile(page, 'Choose a file', Buffer.from('Date;Montant\n01/03;45'));
   await expect(page.getByRole('alert')).toContainText('No column of names was found');
@@ -71,7 +71,9 @@ test('someone who books appears in the open book, and is merged with her duplica
   await expect(page.getByRole('link', { name: 'Box braids' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Message', exact: true })).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'More actions');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'More actions' })).toBeFocused();
+  await page.keyboard.press('Enter');
   await press(page, 'Merge with a duplicate');
   await page.getByRole('dialog').getByRole('button', { name: 'Tata Awa' }).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();

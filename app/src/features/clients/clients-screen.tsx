@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { api } from '@/platform/api/api';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { focusOnOpen } from '@/ui/focus';
 import { TwoPane } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 
@@ -53,7 +55,10 @@ export function ClientsScreen(): ReactNode {
         }
         detail={
           wide && openId ? (
-            <EntryDetail key={openId} id={openId} onRemoved={() => setOpenId(undefined)} />
+            // By Tab alone, the person would come after every row of the book.
+            <View key={openId} ref={focusOnOpen} tabIndex={-1} style={{ flex: 1 }}>
+              <EntryDetail id={openId} onRemoved={() => setOpenId(undefined)} />
+            </View>
           ) : null
         }
         placeholder={

@@ -97,15 +97,14 @@ function Guide() {
             icon={FileSpreadsheet}
             title={t`A spreadsheet`}
             subtitle={t`Save it as CSV, with headings such as Name, Phone, Email and Notes.`}
-          >
-            <SampleButton />
-          </ListRow>
+          />
           <ListRow
             icon={CalendarDays}
             title={t`Another booking tool`}
             subtitle={t`Export your client list as CSV, or ask their support for it.`}
           />
         </Ruled>
+        <SampleButton />
       </Section>
     </>
   );

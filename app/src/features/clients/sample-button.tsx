@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { saveFile } from '@/platform/sharing/save-file';
 import { Button } from '@/ui/button';
 import { useToast } from '@/ui/toast';
-import { space } from '@/ui/tokens';
 
 /** Without it, Excel misreads the accents. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -33,10 +32,10 @@ export function SampleButton(): ReactNode {
   return (
     <Button
       compact
-      variant="quiet"
+      variant="soft"
       icon={Download}
-      label={t`Download a sample`}
-      style={{ alignSelf: 'flex-start', marginLeft: -space.md }}
+      label={t`Download a sample spreadsheet`}
+      style={{ alignSelf: 'flex-start' }}
       onPress={() => void save()}
     />
   );
