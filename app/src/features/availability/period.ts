@@ -36,5 +36,6 @@ export function periodInWords(timeOff: TimeOff, format: Format): string {
   const [first, last] = [unbroken(format.date(days.from)), unbroken(format.date(days.to))];
   const isOneDay = days.from === days.to;
   if (wholeDays) return isOneDay ? first : `${first} – ${last}`;
-  return `${first}, ${times.start} – ${isOneDay ? times.end : `${last}, ${times.end}`}`;
+  if (isOneDay) return `${first}, ${unbroken(`${times.start} – ${times.end}`)}`;
+  return `${first}, ${times.start} – ${last}, ${times.end}`;
 }

@@ -82,6 +82,7 @@ export function CalendarScreen(): ReactNode {
         style={medium && { paddingHorizontal: gutter - space.lg }}
       >
         <Stack grow>
+          {query.data?.hours.length === 0 && <NoHours />}
           <Toolbar
             date={date}
             today={today}
@@ -97,16 +98,6 @@ export function CalendarScreen(): ReactNode {
             />
           )}
           {shown && <ClockNotes days={shown} zone={format.zone} now={now} />}
-          {query.data?.hours.length === 0 && (
-            <Stack style={styles.noHours}>
-              <InBar>
-                <Notice
-                  message={t`You have no weekly hours yet.`}
-                  action={{ label: t`Set my hours`, href: '/studio/hours' }}
-                />
-              </InBar>
-            </Stack>
-          )}
           <View {...swipe} style={styles.page}>
             {shown && isList ? (
               <WeekList days={shown} format={format} onPressTimeOff={setTimeOff} />
@@ -150,6 +141,20 @@ export function CalendarScreen(): ReactNode {
       {spot && <AddSheets spot={spot} onClose={() => setSpot(undefined)} />}
       {timeOff && <TimeOffSheet timeOff={timeOff} onClose={() => setTimeOff(undefined)} />}
     </Screen>
+  );
+}
+
+function NoHours() {
+  const { t } = useLingui();
+  return (
+    <Stack style={useStyles().noHours}>
+      <InBar>
+        <Notice
+          message={t`You have no weekly hours yet.`}
+          action={{ label: t`Set my hours`, href: '/studio/hours' }}
+        />
+      </InBar>
+    </Stack>
   );
 }
 

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
@@ -57,7 +58,10 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
         options={services.map((it) => ({
           value: it.id,
           label: it.name,
-          hint: it.variants.length > 0 ? undefined : terms(it),
+          hint:
+            it.variants.length > 0
+              ? plural(it.variants.length, { one: '# option', other: '# options' })
+              : terms(it),
         }))}
         value={values.serviceId}
         error={form.errorOf('serviceId')}
