@@ -47,13 +47,16 @@ export const IDS: Record<string, Things[]> = {
   variantId: ['variants'],
 };
 
+const anHourOff = ({ site }: World) => ({
+  startAt: quarterAt(site.now() + 200 * HOUR),
+  endAt: quarterAt(site.now() + 201 * HOUR),
+});
+
 /** Fields for which a value made from the schema alone would be refused. */
 export const EXAMPLES: { [N in Name]?: (world: World) => Partial<Sent<Endpoints[N]>> } = {
   addExtraHours: () => ({ start: '05:00', end: '06:00' }),
-  addTimeOff: ({ site }) => ({
-    startAt: quarterAt(site.now() + 200 * HOUR),
-    endAt: quarterAt(site.now() + 201 * HOUR),
-  }),
+  addTimeOff: anHourOff,
+  changeTimeOff: anHourOff,
   addClient: () => ({ phone: '06 12 34 56 78', email: 'awa@example.com' }),
   updateClient: () => ({ phone: '06 12 34 56 79', email: 'awa@example.org' }),
   deleteMe: () => ({ confirm: 'DELETE' }),
