@@ -116,7 +116,7 @@ function Closing({ booking, onOpen }: VisitProps) {
   return (
     <Prompt
       title={t`How did it go?`}
-      message={t`Otherwise it completes by itself on ${deadline}, at the booked price.`}
+      message={t`Without an answer, it completes by itself on ${deadline}, at the booked price.`}
     >
       <Steps>
         <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
