@@ -16,7 +16,7 @@ import { shipped } from '../server/src/platform/shipped';
 const dataDir = await mkdtemp(path.join(tmpdir(), 'tresse-prepared-'));
 try {
   const settings = readSettings({ DATA_DIR: dataDir });
-  const database = await openDatabase(settings, createLog(settings));
+  const database = await openDatabase(settings, createLog(settings), { blank: true });
   try {
     // With the switch below, this leaves the log of these writes out of the archive.
     await sql`set wal_recycle = off`.execute(database.db);

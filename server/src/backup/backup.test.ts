@@ -16,7 +16,7 @@ import { createLog } from '../platform/log';
 import { openArchive } from './archive-reader';
 import { writeArchive } from './archive-writer';
 import { backUp } from './back-up';
-import { JOBS_ENTRY, MANIFEST_ENTRY } from './manifest';
+import { JOBS_ENTRY, MANIFEST_ENTRY, type Manifest } from './manifest';
 import { restore } from './restore';
 
 const market = testMarketplace();
@@ -42,6 +42,18 @@ async function countIn(settings: Settings, rows: string): Promise<number | undef
   const { db, close } = await openDatabase(settings, createLog(settings));
   const counting = sql<{ count: number }>`select count(*) from ${sql.raw(rows)}`.execute(db);
   return (await counting.finally(close)).rows[0]?.count;
+}
+
+/** The backup without its rows and photos, under a changed manifest. */
+async function emptied(changes: Partial<Manifest>): Promise<string> {
+  const { manifest, close } = await openArchive(file);
+  close();
+  const edited = { ...manifest, tables: {}, photoFiles: [], ...changes };
+  await writeArchive(`${file}.edited`, async (add) => {
+    await add(JOBS_ENTRY, Buffer.alloc(0));
+    await add(MANIFEST_ENTRY, Buffer.from(JSON.stringify(edited)));
+  });
+  return `${file}.edited`;
 }
 
 test('a restore fills an empty database, and never one that has accounts', async () => {
@@ -94,14 +106,13 @@ test.each([
   [{ migrations: ['0001_platform'] }, 'newer tables than the backup'],
   [{ photoFiles: ['../outside.jpeg'] }, 'is damaged or is no backup'],
 ])('a manifest with %j is refused', async (changes, message) => {
-  const { manifest, close } = await openArchive(file);
-  close();
-  const edited = { ...manifest, tables: {}, photoFiles: [], ...changes };
-  await writeArchive(`${file}.edited`, async (add) => {
-    await add(JOBS_ENTRY, Buffer.alloc(0));
-    await add(MANIFEST_ENTRY, Buffer.from(JSON.stringify(edited)));
-  });
-  await expect(restore(await emptyTarget(), `${file}.edited`)).rejects.toThrow(message);
+  await expect(restore(await emptyTarget(), await emptied(changes))).rejects.toThrow(message);
+});
+
+test('a backup from an older Tresse fills a new embedded database', async () => {
+  const target = readSettings({ DATA_DIR: path.join(folder, 'embedded') });
+  await restore(target, await emptied({ migrations: ['0001_platform'], sequences: {} }));
+  expect(await countIn(target, 'kysely_migration')).toBe(1);
 });
 
 test('a restore that cannot store a photo leaves no row', async () => {

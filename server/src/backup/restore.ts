@@ -31,7 +31,8 @@ export async function restore(settings: Settings, file: string): Promise<Summary
     if (archive.manifest.migrations.some((name) => !known.includes(name))) {
       throw refused(`${file} was made by a newer Tresse. Upgrade first.`);
     }
-    const database = await openDatabase(settings, createLog(settings));
+    // An older backup needs the tables of its own time, which the next start brings up to date.
+    const database = await openDatabase(settings, createLog(settings), { blank: true });
     await load(archive, database, openStorage(settings)).finally(database.close);
     return summaryOf(archive.manifest);
   } finally {

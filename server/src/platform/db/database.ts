@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Settings } from '../config';
 import type { Log } from '../log';
 import type { Db } from '../scope';
+import type { EmbeddedOptions } from './embedded';
 import { guardedPool } from './guarded-pool';
 
 export interface Database {
@@ -23,10 +24,14 @@ interface Backend {
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databasePoolSize' | 'dataDir'>;
 
 /** PostgreSQL at `databaseUrl`, else the embedded one in `dataDir`, behind the same driver. */
-export async function openDatabase(settings: DatabaseSettings, log: Log): Promise<Database> {
+export async function openDatabase(
+  settings: DatabaseSettings,
+  log: Log,
+  options: EmbeddedOptions = {},
+): Promise<Database> {
   const embedded = settings.databaseUrl === undefined;
   const backend: Backend = embedded
-    ? await (await import('./embedded')).openEmbedded(settings.dataDir, log)
+    ? await (await import('./embedded')).openEmbedded(settings.dataDir, log, options)
     : {
         connection: {
           connectionString: settings.databaseUrl,
@@ -37,14 +42,14 @@ export async function openDatabase(settings: DatabaseSettings, log: Log): Promis
         },
       };
 
-  function createPool(options: pg.PoolConfig): pg.Pool {
+  function createPool(config: pg.PoolConfig): pg.Pool {
     const pool = new pg.Pool({
       ...backend.connection,
       connectionTimeoutMillis: 10_000,
       idleTimeoutMillis: 60_000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
-      ...options,
+      ...config,
     });
     // A lost connection is an `error` event, which would end the process if nobody listened.
     pool.on('error', (err) => {
