@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { identify, liveSessions } from './features/auth/sessions';
-import { loadGazetteer } from './features/places/load-gazetteer';
 import { firstScreenOf } from './features/discovery/first-screen';
+import { loadGazetteer } from './features/places/load-gazetteer';
 import { jobs } from './jobs';
 import type { Settings } from './platform/config';
 import { openDatabase, type Database } from './platform/db/database';

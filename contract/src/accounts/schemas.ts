@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { Photo } from '../photos/schemas';
+import { MAX_ADDRESS_LENGTH } from '../places/schemas';
 import { Id, Language, text } from '../primitives';
 
 export const DisplayName = text(2, 40);
@@ -42,5 +43,5 @@ export const AccountChanges = v.object({
   language: v.optional(Language),
   notificationsEnabled: v.optional(v.boolean()),
   photoId: v.nullish(Id),
-  addressText: v.nullish(text(0, 200)),
+  addressText: v.nullish(text(0, MAX_ADDRESS_LENGTH)),
 });

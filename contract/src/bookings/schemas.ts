@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { Photo, photoIds } from '../photos/schemas';
+import { MAX_ADDRESS_LENGTH } from '../places/schemas';
 import { Id, Instant, Latitude, Longitude, minutes, paging, Skill, text } from '../primitives';
 import { VisitPlace } from '../providers/places-offered';
 import { AddOn, Hair } from '../services/schemas';
@@ -23,7 +24,7 @@ const visit = {
   addOnIds: v.optional(v.pipe(v.array(Id), v.maxLength(12)), []),
   startAt: Instant,
   place: VisitPlace,
-  addressText: v.nullish(text(0, 200)),
+  addressText: v.nullish(text(0, MAX_ADDRESS_LENGTH)),
   note: v.nullish(text(0, 300)),
   /** The first name of whoever sits in the chair, if it is not the client. */
   forName: v.nullish(text(0, 40)),

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { WeeklyRange } from '../availability/schemas';
 import { Currency } from '../money/currencies';
 import { Photo } from '../photos/schemas';
+import { MAX_ADDRESS_LENGTH } from '../places/schemas';
 import { PortfolioItem } from '../portfolio/schemas';
 import {
   Id,
@@ -74,7 +75,7 @@ export const ProfileDraft = v.object({
   bio: text(0, 800),
   skills: v.pipe(v.array(Skill), v.minLength(1), v.maxLength(SKILLS.length)),
   mode: Mode,
-  addressText: text(1, 200),
+  addressText: text(1, MAX_ADDRESS_LENGTH),
   travelRadiusKm: integer(1, MAX_TRAVEL_KM),
   lat: v.nullish(Latitude),
   lng: v.nullish(Longitude),

@@ -14,8 +14,8 @@ import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates'
 import type { Answer } from '../../platform/http/route';
 import { invalidField, notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { findOwnProvider, lockOwnProvider } from '../providers/lock';
 import { announceFreedTime } from '../providers/freed-time';
+import { findOwnProvider, lockOwnProvider } from '../providers/lock';
 import { onTheClock } from '../providers/on-the-clock';
 import { leftOutside, standingBookings } from './clashes';
 import type { Diary, Visit } from './diary';

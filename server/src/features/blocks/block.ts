@@ -1,8 +1,8 @@
 import { notFound } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
+import { findKnownPerson } from '../accounts/known-person';
 import { endOpenBookings } from '../bookings/end-open';
-import { findKnownPerson } from '../providers/listing';
 
 export function blockUser(call: Call, { id }: { id: string }): Promise<void> {
   return inTransaction(call, async (call) => {

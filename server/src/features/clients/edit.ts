@@ -7,8 +7,8 @@ import type { endpoints } from '@tresse/contract/endpoints';
 import { invalidField, notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
-import { lockOwnProvider, type ProviderRow } from '../providers/lock';
 import { named } from '../accounts/names';
+import { lockOwnProvider, type ProviderRow } from '../providers/lock';
 import { readPhone } from './phones';
 import { getClient, type ShownEntry } from './queries';
 

@@ -7,12 +7,12 @@ import type { Reports } from '../../platform/db/schema.generated';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { refreshConsoles } from '../accounts/consoles';
+import { findKnownPerson } from '../accounts/known-person';
 import { lockOwnBooking } from '../bookings/lock';
 import { takeStep } from '../bookings/step';
 import { belongsTo } from '../bookings/stored';
 import { showPhotosToCurators } from '../photos/audience';
 import { findVisiblePhoto } from '../photos/serve';
-import { findKnownPerson } from '../providers/listing';
 
 interface Found {
   reportedId: string | null;

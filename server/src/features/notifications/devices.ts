@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Device } from '@tresse/contract/notifications/devices';
-import { generateVAPIDKeys, type VapidKeys } from 'web-push';
 
-import { sharedKey } from '../../platform/keys';
 import type { PushAddress } from '../../platform/notifier/push';
-import type { VapidDetails } from '../../platform/notifier/web-push';
 import { inTransaction, type Call, type Scope } from '../../platform/scope';
 
 export interface PushDevice {
@@ -69,19 +66,4 @@ export async function devicesOf({ db, now }: Scope, userIds: string[]): Promise<
 
 export async function forgetDevices({ db }: Scope, ids: string[]): Promise<void> {
   if (ids.length > 0) await db.deleteFrom('devices').where('id', 'in', ids).execute();
-}
-
-export async function vapidDetails(scope: Scope): Promise<VapidDetails> {
-  const keys = await sharedKey(scope, 'web-push', () => JSON.stringify(generateVAPIDKeys()));
-  const { publicUrl, operator } = scope.config;
-  return {
-    // Whom a push service would contact. It must be an https or a mailto address.
-    subject: operator.email ? `mailto:${operator.email}` : publicUrl.replace(/^http:/, 'https:'),
-    ...(JSON.parse(keys) as VapidKeys),
-  };
-}
-
-export async function getWebPushKey(scope: Scope): Promise<{ publicKey: string }> {
-  const { publicKey } = await vapidDetails(scope);
-  return { publicKey };
 }

@@ -2,8 +2,9 @@ import { HOUR } from '@tresse/contract/durations';
 import { notificationsEndpoints as endpoints } from '@tresse/contract/notifications/endpoints';
 
 import { route, type Route } from '../../platform/http/route';
-import { getWebPushKey, registerDevice, unregisterDevice } from './devices';
+import { registerDevice, unregisterDevice } from './devices';
 import { countUnreadNotifications, listNotifications, readNotifications } from './inbox';
+import { getWebPushKey } from './web-push-key';
 
 export const notificationsRoutes: Route[] = [
   route(endpoints.listNotifications, listNotifications),

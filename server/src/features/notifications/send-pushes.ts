@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 
 import type { Push, PushOutcome } from '../../platform/notifier/push';
 import { inTransaction, type Scope } from '../../platform/scope';
-import { devicesOf, forgetDevices, vapidDetails, type PushDevice } from './devices';
+import { devicesOf, forgetDevices, type PushDevice } from './devices';
 import type { Described } from './queries';
 import { drain, expiryOf, finish, passToMail, retry } from './queue';
 import { keepTickets } from './receipts';
+import { vapidDetails } from './web-push-key';
 import { wordingOf } from './wording';
 
 /** A push has 4,096 bytes in all, and a lock screen shows far less. */

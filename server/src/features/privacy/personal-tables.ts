@@ -6,9 +6,9 @@ import { copied, deleted, owned, type Treatment } from './treatment';
 
 /** Tables that say nothing of a person, or only follow another table by trigger or cascade. */
 export const OTHER_TABLES = [
+  'callCounts',
   'cardSources',
   'deletionRequests',
-  'callCounts',
   'flags',
   'gazetteerVersion',
   'generatedKeys',

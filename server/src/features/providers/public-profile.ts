@@ -8,9 +8,9 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Caller, Db, Scope } from '../../platform/scope';
 import { photoOf } from '../photos/select';
+import { isListed, mayPreview } from './listing';
 import { onTheClock } from './on-the-clock';
 import { SERVICE_COLUMNS } from './service-columns';
-import { isListed, mayPreview } from './listing';
 
 const profiles = (db: Db) =>
   db

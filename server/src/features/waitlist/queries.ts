@@ -38,7 +38,6 @@ export async function listWaits(call: Call): Promise<{ items: Wait[] }> {
     .where('waits.clientId', '=', call.caller.id)
     .orderBy('waits.date')
     .orderBy('waits.id')
-    .$narrowType<{ providerName: string }>()
     .execute();
   return { items };
 }

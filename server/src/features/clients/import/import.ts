@@ -8,11 +8,11 @@ import { Piscina } from 'piscina';
 import { Refusal, requireRoom } from '../../../platform/refusal';
 import type { Call } from '../../../platform/scope';
 import { shipped } from '../../../platform/shipped';
+import { named } from '../../accounts/names';
 import { findOwnProvider } from '../../providers/lock';
 import { changeBook } from '../edit';
-import { named } from '../../accounts/names';
-import type { Entry } from './matcher';
 import type { Outcome, Task } from './contacts.worker';
+import type { Entry } from './matcher';
 import { Plan } from './plan';
 
 const GIVE_UP_AFTER = 60 * SECOND;
