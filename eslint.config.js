@@ -34,6 +34,16 @@ const CLOCK_AND_ENVIRONMENT = [
   },
 ];
 
+const BARE_STRING = {
+  selector: [
+    'JSXText[value=/\\S/]',
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=type(string)]',
+  ]
+    .map((words) => `${words}:not(JSXElement[openingElement.name.name=/Text|Trans/] *)`)
+    .join(','),
+  message: 'A string outside a Text is an error on phones, though browsers forgive it.',
+};
+
 // These parse every imported module, to report what the compiler reports too.
 const importRulesOff = Object.fromEntries(
   expo
@@ -102,7 +112,7 @@ export default defineConfig(
   {
     files: ['{app,contract,server}/src/**'],
     ignores: ['*/src/platform/**', 'server/src/cli.ts', ...TESTS],
-    rules: { 'no-restricted-syntax': ['error', ...CLOCK_AND_ENVIRONMENT] },
+    rules: { 'no-restricted-syntax': ['error', ...CLOCK_AND_ENVIRONMENT, BARE_STRING] },
   },
   {
     files: ['{app,contract}/src/**'],

@@ -10,6 +10,7 @@ import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 export const MAX_WAITING_REQUESTS = 5;
 export const MAX_INSPIRATION_PHOTOS = 3;
 export const MAX_REASON_LENGTH = 300;
+export const MAX_VISIT_NOTE_LENGTH = 300;
 export const MAX_AMOUNT = 2_000_000_000;
 
 /** A total of several prices, in the currency's minor unit. */
@@ -25,7 +26,7 @@ const visit = {
   startAt: Instant,
   place: VisitPlace,
   addressText: v.nullish(text(0, MAX_ADDRESS_LENGTH)),
-  note: v.nullish(text(0, 300)),
+  note: v.nullish(text(0, MAX_VISIT_NOTE_LENGTH)),
   /** The first name of whoever sits in the chair, if it is not the client. */
   forName: v.nullish(text(0, 40)),
 };

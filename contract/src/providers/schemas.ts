@@ -20,6 +20,7 @@ import {
 } from '../primitives';
 import { Price, Service } from '../services/schemas';
 
+export const MAX_BIO_LENGTH = 800;
 export const Mode = v.picklist(['salon', 'mobile', 'both']);
 export type Mode = v.InferOutput<typeof Mode>;
 
@@ -72,7 +73,7 @@ export const MAX_TRAVEL_KM = 50;
 
 /** An optional field left out keeps its value, except that a new address resets the pin. */
 export const ProfileDraft = v.object({
-  bio: text(0, 800),
+  bio: text(0, MAX_BIO_LENGTH),
   skills: v.pipe(v.array(Skill), v.minLength(1), v.maxLength(SKILLS.length)),
   mode: Mode,
   addressText: text(1, MAX_ADDRESS_LENGTH),

@@ -8,6 +8,9 @@ export const MAX_SERVICES = 200;
 export const MAX_GRID_ROWS = 8;
 export const MAX_GRID_COLUMNS = 6;
 export const MAX_ADD_ONS = 12;
+export const MAX_SERVICE_TEXT_LENGTH = 500;
+export const MAX_HAIR_PACKS = 20;
+export const MAX_REDO_WEEKS = 52;
 export const ADD_ON_MINUTES = { min: 0, max: 240 };
 
 /** In the currency's minor unit. The server applies the lower cap of the provider's currency. */
@@ -76,11 +79,11 @@ export const ServiceDraft = v.object({
     ),
     [],
   ),
-  description: v.optional(text(0, 500), ''),
+  description: v.optional(text(0, MAX_SERVICE_TEXT_LENGTH), ''),
   hair: v.optional(Hair, 'none'),
-  hairPacks: v.nullish(integer(1, 20), null),
-  preparation: v.optional(text(0, 500), ''),
-  redoAfterWeeks: v.nullish(integer(1, 52), null),
+  hairPacks: v.nullish(integer(1, MAX_HAIR_PACKS), null),
+  preparation: v.optional(text(0, MAX_SERVICE_TEXT_LENGTH), ''),
+  redoAfterWeeks: v.nullish(integer(1, MAX_REDO_WEEKS), null),
 });
 export type ServiceDraft = v.InferOutput<typeof ServiceDraft>;
 

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { MAX_INSPIRATION_PHOTOS } from '@tresse/contract/bookings/schemas';
+import { MAX_INSPIRATION_PHOTOS, MAX_VISIT_NOTE_LENGTH } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { ChosenLook } from '@/features/bookings/chosen-look';
@@ -67,7 +67,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
         label={t`Note for the stylist (optional)`}
         placeholder={t`Your hair type, a colour, a tender scalp…`}
         multiline
-        limit={300}
+        limit={MAX_VISIT_NOTE_LENGTH}
         {...form.field('note')}
       />
       {choices.look && <ChosenLook photo={choices.look.photo} />}

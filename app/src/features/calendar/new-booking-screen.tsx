@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { MAX_VISIT_NOTE_LENGTH } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
 import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
@@ -179,7 +180,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
           multiline
           label={t`Note (optional)`}
           hint={t`A client who has an account sees the appointment, and this note.`}
-          limit={300}
+          limit={MAX_VISIT_NOTE_LENGTH}
           {...form.field('note')}
         />
       </Stack>

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Me } from '@tresse/contract/accounts/schemas';
-import type { OwnProvider } from '@tresse/contract/providers/schemas';
+import { MAX_BIO_LENGTH, type OwnProvider } from '@tresse/contract/providers/schemas';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -60,7 +60,6 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
         {/* A newcomer gave these on the screen before. */}
         {saved && (
           <>
-            {' '}
             <AvatarField
               name={form.values.displayName}
               photo={form.values.photo}
@@ -86,7 +85,7 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
           label={t`About you`}
           hint={t`Your experience, the hair you know best, what a visit is like.`}
           multiline
-          limit={800}
+          limit={MAX_BIO_LENGTH}
           {...form.field('bio')}
         />
       </Stack>

@@ -39,7 +39,7 @@ export function WithOwnProvider({ children, ...frame }: Props): ReactNode {
           action={{ label: t`Create my profile`, href: '/studio/profile' }}
         />
       ) : (
-        <Waiting query={query} loading={<SkeletonRows />} failed={t`Could not load your profile`} />
+        <Waiting query={query} loading={<SkeletonRows />} failed={t`Could not open this page`} />
       )}
     </Screen>
   );

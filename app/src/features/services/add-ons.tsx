@@ -2,21 +2,15 @@ import { useLingui } from '@lingui/react/macro';
 import { ADD_ON_MINUTES, MAX_ADD_ONS } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
-import type { Form } from '@/platform/forms/use-form';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/section';
 
 import { AddButton } from './add-button';
 import { NameLine } from './name-line';
 import { PricedLine } from './priced-line';
-import { blankCell, type ServiceValues } from './service-form';
+import { blankCell, type PricedPartProps } from './service-form';
 
-interface Props {
-  form: Form<ServiceValues>;
-  currency: string;
-}
-
-export function AddOns({ form, currency }: Props): ReactNode {
+export function AddOns({ form, currency }: PricedPartProps): ReactNode {
   const { t } = useLingui();
   const { addOns } = form.values;
   const labelOf = (number: number) => t`Add-on ${number}`;

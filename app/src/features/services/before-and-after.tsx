@@ -1,6 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Hair } from '@tresse/contract/services/schemas';
+import {
+  type Hair,
+  MAX_HAIR_PACKS,
+  MAX_REDO_WEEKS,
+  MAX_SERVICE_TEXT_LENGTH,
+} from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import type { Form } from '@/platform/forms/use-form';
@@ -33,7 +38,7 @@ export function BeforeAndAfter({ form }: { form: Form<ServiceValues> }): ReactNo
           <Stepper
             label={t`Number of packs`}
             min={0}
-            max={20}
+            max={MAX_HAIR_PACKS}
             value={hairPacks ?? 0}
             format={(packs) =>
               packs ? plural(packs, { one: '# pack', other: '# packs' }) : t`Not specified`
@@ -45,14 +50,14 @@ export function BeforeAndAfter({ form }: { form: Form<ServiceValues> }): ReactNo
           label={t`How to prepare (optional)`}
           hint={t`Shown when booking, and again in the reminder the day before.`}
           multiline
-          limit={500}
+          limit={MAX_SERVICE_TEXT_LENGTH}
           {...form.field('preparation')}
         />
         <Stepper
           label={t`Suggest redoing it after`}
           hint={t`The client gets one nudge to book again.`}
           min={0}
-          max={52}
+          max={MAX_REDO_WEEKS}
           value={redoAfterWeeks ?? 0}
           format={(weeks) =>
             weeks ? plural(weeks, { one: '# week', other: '# weeks' }) : t`No suggestion`

@@ -2,17 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Form } from '@/platform/forms/use-form';
 import { PriceField } from '@/ui/field';
 import { Row } from '@/ui/stack';
 import { useTextScale } from '@/ui/text-scale';
 import { DurationField } from '@/ui/time-field';
 
-import type { ServiceValues } from './service-form';
+import type { PricedPartProps } from './service-form';
 
-interface PricedLineProps {
-  form: Form<ServiceValues>;
-  currency: string;
+interface PricedLineProps extends PricedPartProps {
   path: `rows.${number}.cells.${number}` | `addOns.${number}`;
   /** Tells these two fields from their neighbours, for screen readers. */
   name: string;

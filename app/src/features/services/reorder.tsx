@@ -5,12 +5,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
+import { SaveBar } from '@/platform/forms/save-bar';
 import { useLeaveGuard } from '@/platform/forms/use-leave-guard';
 import { describeError } from '@/platform/i18n/describe-error';
-import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
-import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -36,18 +35,18 @@ export function Reorder({ title, services, onDone }: ReorderProps): ReactNode {
     const { data } = await save({ ids: order.map(({ id }) => id) });
     if (data) onDone();
   }
+  const form = {
+    submit: () => void finish(),
+    isSubmitting: isLoading,
+    error: error ? describeError(error) : undefined,
+  };
 
   return (
     <Screen
       title={title}
       subtitle={t`Clients see them in this order.`}
       back={guarded(onDone)}
-      footer={
-        <>
-          {error ? <Notice tone="danger" message={describeError(error)} /> : null}
-          <Button label={t`Save the order`} busy={isLoading} onPress={() => void finish()} />
-        </>
-      }
+      footer={<SaveBar form={form} label={t`Save the order`} />}
     >
       <Ruled>
         {order.map((service, index) => {

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
-import type { Service } from '@tresse/contract/services/schemas';
+import { MAX_SERVICE_TEXT_LENGTH, type Service } from '@tresse/contract/services/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { type ReactNode, useState } from 'react';
@@ -9,33 +9,22 @@ import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { useSkillOptions } from '@/features/providers/skills';
 import { api } from '@/platform/api/api';
 import { SaveBar } from '@/platform/forms/save-bar';
-import { type Form, useForm } from '@/platform/forms/use-form';
+import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
 import { RadioChips } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { Field, PriceField } from '@/ui/field';
-import { Notice } from '@/ui/notice';
-import { SideBySide } from '@/ui/panes';
+import { Field } from '@/ui/field';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
-import { DurationField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
 import { AddOns } from './add-ons';
-import { ArchiveButton } from './archive-button';
+import { ArchiveCard } from './archive-card';
 import { BeforeAndAfter } from './before-and-after';
-import { useFit } from './fit';
-import {
-  blankService,
-  type Pricing,
-  serviceSchema,
-  type ServiceValues,
-  valuesOf,
-} from './service-form';
-import { VariantGrid } from './variant-grid';
+import { Prices } from './prices';
+import { blankService, serviceSchema, valuesOf } from './service-form';
 
 const MENU = '/studio/services';
 
@@ -91,6 +80,8 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
   const [defaultValues] = useState(() =>
     service ? valuesOf(service, currency, language) : blankService(skills[0] ?? 'braids'),
   );
+  // Fixed on opening, so that the button stays where it was pressed.
+  const [wasArchived] = useState(service?.active === false);
   const form = useForm({
     schema: serviceSchema(currency),
     defaultValues,
@@ -104,6 +95,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
 
   return (
     <Screen title={title} back={MENU} footer={<SaveBar form={form} label={t`Save`} />}>
+      {service && wasArchived && <ArchiveCard service={service} />}
       <Stack gap="lg">
         <Field label={t`Name of the service`} {...form.field('name')} />
         <RadioChips
@@ -118,62 +110,11 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
       <Field
         label={t`Description (optional)`}
         multiline
-        limit={500}
+        limit={MAX_SERVICE_TEXT_LENGTH}
         {...form.field('description')}
       />
       <BeforeAndAfter form={form} />
-      {service && <ArchiveButton service={service} />}
+      {service && !wasArchived && <ArchiveCard service={service} />}
     </Screen>
-  );
-}
-
-function Prices({ form, currency }: { form: Form<ServiceValues>; currency: string }) {
-  const { t } = useLingui();
-  const format = useFormat();
-  const { longestVisitMin = 0, misfitOf } = useFit();
-  const { pricing, rows, durationMin } = form.values;
-  const offered = rows
-    .flatMap(({ cells }) => (pricing === 'grid' ? cells : cells.slice(0, 1)))
-    .filter(({ priceCents }) => priceCents.trim() !== '');
-  const misfit = misfitOf(
-    pricing === 'single' ? [durationMin] : offered.map((cell) => cell.durationMin),
-  );
-  const longest = format.duration(longestVisitMin);
-
-  return (
-    <Section title={t`Price and duration`}>
-      <RadioChips<Pricing>
-        hideLabel
-        label={t`How it is priced`}
-        options={[
-          { value: 'single', label: t`One price` },
-          { value: 'list', label: t`By option` },
-          { value: 'grid', label: t`By size and length` },
-        ]}
-        value={pricing}
-        onChange={(chosen) => form.set('pricing', chosen)}
-      />
-      {pricing === 'single' ? (
-        <SideBySide>
-          <PriceField label={t`Price`} currency={currency} {...form.field('priceCents')} />
-
-          <DurationField
-            label={t`Duration`}
-            value={durationMin}
-            onChange={(minutes) => form.set('durationMin', minutes)}
-          />
-        </SideBySide>
-      ) : (
-        <VariantGrid form={form} currency={currency} />
-      )}
-      {misfit && (
-        <Notice
-          tone="caution"
-          title={misfit === 'all' ? t`Too long for your hours` : t`Some options are too long`}
-          message={t`Your hours leave room for ${longest} at most, so nobody can book a longer visit.`}
-          action={{ label: t`Change my hours`, href: '/studio/hours' }}
-        />
-      )}
-    </Section>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '@tresse/contract/services/schemas';
 import * as v from 'valibot';
 
+import type { Form } from '@/platform/forms/use-form';
 import { newId } from '@/platform/ids';
 
 export type Pricing = 'single' | 'list' | 'grid';
@@ -43,6 +44,13 @@ export interface ServiceValues {
   preparation: string;
   redoAfterWeeks: number | null;
 }
+
+export interface PricedPartProps {
+  form: Form<ServiceValues>;
+  currency: string;
+}
+
+export const isBlank = ({ priceCents }: Priced): boolean => priceCents.trim() === '';
 
 export const blankCell = (durationMin: number): Priced => ({
   id: newId(),
@@ -111,7 +119,6 @@ export function serviceSchema(currency: string): v.GenericSchema<ServiceValues, 
   const price = typedPrice(currency);
   const cell = { id: v.string(), priceCents: price, durationMin: Variant.entries.durationMin };
   const notOffered = v.object({ ...cell, priceCents: v.string() });
-  const isBlank = ({ priceCents }: Priced) => priceCents.trim() === '';
 
   const schemaFor = (values: ServiceValues) => {
     const columnCount = { single: 0, list: 1, grid: values.columns.length }[values.pricing];

@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { useStudioHome, WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
+import type { Back } from '@/ui/back-button';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
@@ -21,10 +22,9 @@ import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Row } from '@/ui/stack';
 
-import { type Misfit, useFit } from './fit';
 import { Reorder } from './reorder';
+import { useFit } from './use-fit';
 
 export function ServicesScreen(): ReactNode {
   const { t } = useLingui();
@@ -38,7 +38,7 @@ export function ServicesScreen(): ReactNode {
 
 interface MenuProps {
   title: string;
-  back: ReturnType<typeof useStudioHome>;
+  back: Back;
   currency: string;
 }
 
@@ -101,7 +101,7 @@ function Menu({ currency, ...frame }: MenuProps) {
                 <ServiceRow
                   key={service.id}
                   {...{ service, currency }}
-                  misfit={misfitOf([service, ...service.variants].map((it) => it.durationMin))}
+                  misfit={misfitOf([service, ...service.variants])}
                 />
               ))}
             </Ruled>
@@ -109,7 +109,7 @@ function Menu({ currency, ...frame }: MenuProps) {
               <Section title={t`Archived`} hint={t`Hidden from clients. Open one to put it back.`}>
                 <Ruled>
                   {archived.map((service) => (
-                    <ServiceRow key={service.id} {...{ service, currency }} misfit={null} />
+                    <ServiceRow key={service.id} {...{ service, currency }} />
                   ))}
                 </Ruled>
               </Section>
@@ -124,7 +124,7 @@ function Menu({ currency, ...frame }: MenuProps) {
 interface ServiceRowProps {
   service: Service;
   currency: string;
-  misfit: Misfit;
+  misfit?: string;
 }
 
 function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
@@ -149,15 +149,7 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
       strongValue={service.active}
       href={`/studio/services/${service.id}`}
     >
-      {misfit && (
-        <Row>
-          <Badge
-            tone="caution"
-            icon={CircleAlert}
-            label={misfit === 'all' ? t`Too long for your hours` : t`Some options are too long`}
-          />
-        </Row>
-      )}
+      {misfit && <Badge tone="caution" icon={CircleAlert} label={misfit} />}
     </ListRow>
   );
 }

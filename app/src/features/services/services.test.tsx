@@ -123,3 +123,9 @@ test('in another currency a template asks for her price', async () => {
     ]),
   );
 });
+
+test('an archived service opens on the way to put it back', async () => {
+  await open(`/${knotless.id}`, { listServices: { items: [{ ...knotless, active: false }] } });
+  const [first] = await screen.findAllByText(/Put it back on my menu|Name of the service/);
+  expect(first).toHaveTextContent('Put it back on my menu');
+});

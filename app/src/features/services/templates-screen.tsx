@@ -129,7 +129,9 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
   const suggests = currency === 'EUR';
   const price = format.price(priceCents, currency);
   const isGrid = variants.length > 0;
-  const options = plural(variants.length, { one: '# option', other: '# options' });
+  const summary = isGrid
+    ? plural(variants.length, { one: '# option', other: '# options' })
+    : format.duration(pick?.durationMin ?? durationMin);
 
   function toggle(ticked: boolean) {
     const typed = suggests ? priceToText(priceCents, currency, format.language) : '';
@@ -141,7 +143,7 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
     <Stack>
       <CheckRow
         label={name}
-        hint={isOnMenu ? t`Already on your menu` : isGrid ? options : format.duration(durationMin)}
+        hint={isOnMenu ? t`Already on your menu` : summary}
         detail={suggests && !pick && !isOnMenu ? (isGrid ? t`from ${price}` : price) : undefined}
         value={Boolean(pick)}
         onChange={toggle}
@@ -159,7 +161,6 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
               currency={currency}
               {...form.field(`picks.${index}.priceCents`)}
             />
-
             {!isGrid && (
               <DurationField
                 hideLabel

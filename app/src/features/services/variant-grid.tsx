@@ -14,18 +14,13 @@ import { space, TARGET } from '@/ui/tokens';
 import { AddButton } from './add-button';
 import { NameLine } from './name-line';
 import { PricedLine } from './priced-line';
-import { blankCell, named, type ServiceValues } from './service-form';
-
-interface Props {
-  form: Form<ServiceValues>;
-  currency: string;
-}
+import { blankCell, named, type PricedPartProps, type ServiceValues } from './service-form';
 
 /** A screen of reading width holds this many columns side by side, and a phone none. */
 const COLUMNS_IN_A_TABLE = 4;
 
 /** Sizes by lengths, or a plain list of options: each with its own price and duration. */
-export function VariantGrid({ form, currency }: Props): ReactNode {
+export function VariantGrid({ form, currency }: PricedPartProps): ReactNode {
   const { t } = useLingui();
   const { wide, cramped } = useBreakpoint();
   const { pricing, rows, columns } = form.values;

@@ -2,7 +2,6 @@ import { toNestErrors } from '@hookform/resolvers';
 import { fieldProblems, type FieldProblems } from '@tresse/contract/field-problems';
 import { useRef } from 'react';
 import {
-  type Control,
   type DefaultValues,
   type FieldErrors,
   type FieldPath,
@@ -55,8 +54,6 @@ export interface Form<Values extends FieldValues> {
   isDirty: boolean;
   /** For a form in a Sheet: `onClose={form.guarded(onClose)}`. */
   guarded: Guarded;
-  /** For react-hook-form's own hooks, such as `useFieldArray`. */
-  control: Control<Values>;
 }
 
 export function useForm<Values extends FieldValues, Valid>({
@@ -151,6 +148,5 @@ export function useForm<Values extends FieldValues, Valid>({
     isSubmitting,
     isDirty,
     guarded,
-    control,
   };
 }

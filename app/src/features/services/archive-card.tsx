@@ -7,14 +7,13 @@ import type { ReactNode } from 'react';
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { Button } from '@/ui/button';
-import { Divider } from '@/ui/divider';
+import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
-import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 /** Either way it can be undone with the same button, so it asks no question. */
-export function ArchiveButton({ service: { id, active } }: { service: Service }): ReactNode {
+export function ArchiveCard({ service: { id, active } }: { service: Service }): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const archiving = api.archiveService.useMutation();
@@ -27,8 +26,7 @@ export function ArchiveButton({ service: { id, active } }: { service: Service })
   }
 
   return (
-    <Stack gap="md">
-      <Divider />
+    <Card gap="md">
       <Text variant="small" muted>
         {active
           ? t`An archived service can no longer be booked. Appointments already made are kept.`
@@ -42,6 +40,6 @@ export function ArchiveButton({ service: { id, active } }: { service: Service })
         busy={isLoading}
         onPress={() => void toggle()}
       />
-    </Stack>
+    </Card>
   );
 }
