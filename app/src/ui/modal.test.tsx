@@ -35,6 +35,25 @@ test('a toast is drawn over an open sheet, and outlasts it', async () => {
   expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
 
+test('a toast gives way to a sheet opened after it', async () => {
+  function Page() {
+    const toast = useToast();
+    const [isSharing, setSharing] = useState(false);
+    return (
+      <>
+        <Button label="Save" onPress={() => toast('Saved')} />
+        <Button label="Open" onPress={() => setSharing(true)} />
+        {isSharing && <Sharing />}
+      </>
+    );
+  }
+  await renderScreen(<Page />);
+  press('Save');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  press('Open');
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
 test('a sheet steps aside for a screen that a push opens, and is there on the way back', async () => {
   await renderScreen(<Sharing />);
   act(() => router.push('/inbox'));

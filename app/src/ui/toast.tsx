@@ -35,10 +35,15 @@ interface Shown {
   toast: { message: string; tone?: 'danger' } | undefined;
   /** The open modals, from the lowest to the one on top. */
   layers: string[];
-  setLayers: Dispatch<SetStateAction<string[]>>;
+  /** Returns the way to remove it. */
+  addLayer: (id: string) => () => void;
 }
 
-const ShownContext = createContext<Shown>({ toast: undefined, layers: [], setLayers: () => [] });
+const ShownContext = createContext<Shown>({
+  toast: undefined,
+  layers: [],
+  addLayer: () => () => undefined,
+});
 
 type Heights = Record<string, number>;
 
@@ -49,6 +54,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [layers, setLayers] = useState<string[]>([]);
   const [heights, setHeights] = useState<Heights>({});
   const show = useCallback<ShowToast>((message, tone) => setToast({ message, tone }), []);
+  const addLayer = useCallback((id: string) => {
+    setLayers((others) => [...others, id]);
+    // News of the last action would cover the buttons of the next. A failure still has to be read.
+    setToast((last) => (last?.tone ? last : undefined));
+    return () => setLayers((all) => all.filter((other) => other !== id));
+  }, []);
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -58,7 +69,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={show}>
-      <ShownContext value={{ toast, layers, setLayers }}>
+      <ShownContext value={{ toast, layers, addLayer }}>
         <HeightsContext value={setHeights}>{children}</HeightsContext>
         <Layer
           toast={layers.length === 0 ? toast : undefined}
@@ -72,11 +83,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 /** Nothing outside a modal can be drawn over it, so the topmost one shows the toasts itself. */
 export function ToastLayer(): ReactNode {
   const id = useId();
-  const { toast, layers, setLayers } = use(ShownContext);
-  useEffect(() => {
-    setLayers((others) => [...others, id]);
-    return () => setLayers((all) => all.filter((other) => other !== id));
-  }, [id, setLayers]);
+  const { toast, layers, addLayer } = use(ShownContext);
+  useEffect(() => addLayer(id), [id, addLayer]);
   return <Layer toast={layers.at(-1) === id ? toast : undefined} />;
 }
 
