@@ -1,6 +1,8 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from './icon';
 import { Photo, type Picture } from './photo';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -8,7 +10,7 @@ import { radius } from './tokens';
 
 const SIZES = { sm: 32, md: 48, lg: 64, xl: 96 };
 
-interface AvatarProps {
+export interface AvatarProps {
   name: string;
   photo?: Picture | null;
   size?: keyof typeof SIZES;
@@ -18,19 +20,22 @@ interface AvatarProps {
 export function Avatar({ name, photo, size = 'md' }: AvatarProps): ReactNode {
   const styles = useStyles();
   const side = SIZES[size];
+  const initial = Array.from(name.trim())[0]?.toUpperCase();
   return (
     <View aria-hidden style={[styles.disc, { width: side, height: side }]}>
       {photo ? (
         <Photo photo={photo} alt="" width={side} ratio={1} shape="full" />
-      ) : (
+      ) : initial ? (
         <Text
           variant="heading"
           color="accent"
           maxFontSizeMultiplier={1}
           style={{ fontSize: side * 0.44, lineHeight: side * 0.6 }}
         >
-          {Array.from(name.trim())[0]?.toUpperCase()}
+          {initial}
         </Text>
+      ) : (
+        <Icon icon={UserRound} color="accent" size={side > SIZES.md ? 'xl' : 'md'} />
       )}
     </View>
   );

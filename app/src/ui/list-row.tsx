@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Avatar, type AvatarProps } from './avatar';
 import { useBreakpoint } from './breakpoints';
 import { type Glyph, Icon } from './icon';
 import { Stack } from './stack';
@@ -15,6 +16,8 @@ interface ListRowProps extends Action {
   title: string;
   subtitle?: string;
   icon?: Glyph;
+  /** It gives its room to enlarged text, or a name would break beside it. */
+  avatar?: AvatarProps;
   leading?: ReactNode;
   /** Plain text at the end of the row. */
   value?: string;
@@ -35,6 +38,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  avatar,
   leading,
   value,
   strongValue,
@@ -60,6 +64,7 @@ export function ListRow({
           <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />
         </View>
       )}
+      {avatar && !cramped && <Avatar {...avatar} />}
       {leading}
       <Stack grow gap="xxs" style={styles.middle}>
         <Text strong={strong} color={ink}>

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 
 import { useName } from '@/features/chat/use-name';
 import { api } from '@/platform/api/api';
-import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -53,7 +52,5 @@ function BlockedRow({ person }: { person: Person }) {
     />
   );
   if (cramped) return <ListRow title={name}>{button}</ListRow>;
-  return (
-    <ListRow title={name} leading={<Avatar name={name} photo={person.photo} />} trailing={button} />
-  );
+  return <ListRow title={name} avatar={{ name, photo: person.photo }} trailing={button} />;
 }

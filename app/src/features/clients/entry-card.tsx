@@ -11,12 +11,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useHerTime } from '@/features/availability/use-her-time';
 import { openLink } from '@/platform/sharing/links';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import type { Glyph } from '@/ui/icon';
+import { Portrait } from '@/ui/portrait';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -37,23 +37,19 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
   const { t } = useLingui();
-  const { medium, cramped } = useBreakpoint();
   const [editing, setEditing] = useState(false);
   const contacts = [entry.phoneText, entry.email].filter(Boolean);
   const edit = () => setEditing(true);
   return (
     <Stack gap="xl">
       <Stack gap="sm">
-        <Row gap={medium ? 'lg' : 'md'}>
-          {!cramped && <Avatar size={medium ? 'lg' : 'md'} name={entry.name} photo={entry.photo} />}
-          <Stack grow gap="xxs">
-            <Text variant={medium ? 'title' : 'heading'} level={2}>
-              {entry.name}
-            </Text>
-            {entry.userId && <Badge tone="accent" label={t`Books on Tresse`} />}
-          </Stack>
-          <EntryMenu entry={entry} onEdit={edit} {...menu} />
-        </Row>
+        <Portrait
+          name={entry.name}
+          photo={entry.photo}
+          action={<EntryMenu entry={entry} onEdit={edit} {...menu} />}
+        >
+          {entry.userId && <Badge tone="accent" label={t`Books on Tresse`} />}
+        </Portrait>
         {contacts.length > 0 && (
           <Row wrap style={{ columnGap: space.lg }}>
             {contacts.map((contact) => (
@@ -90,11 +86,11 @@ export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
 
 function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) {
   const { t } = useLingui();
-  const { medium } = useBreakpoint();
+  const { medium, cramped } = useBreakpoint();
   const toast = useToast();
   const ways = (userId ? 1 : 0) + (phone ? 3 : 0) + (email ? 1 : 0);
   // Four make two even lines on a phone, rather than three and one.
-  const share = [FILL, ways === 4 && !medium && { minWidth: '40%' as const }];
+  const share = [FILL, ways === 4 && !medium && !cramped && { flexBasis: '40%' as const }];
   async function open(url: string) {
     if (!(await openLink(url))) toast(t`No app on this device can do that.`);
   }

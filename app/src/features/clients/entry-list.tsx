@@ -6,7 +6,6 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
 import { useSettled } from '@/platform/use-settled';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
@@ -83,7 +82,7 @@ function EntryRow({ entry, ...action }: { entry: BookEntry } & RowAction) {
       chevron={false}
       title={entry.name}
       subtitle={joined(...facts) || (entry.userId ? t`Books on Tresse` : undefined)}
-      leading={<Avatar name={entry.name} photo={entry.photo} />}
+      avatar={{ name: entry.name, photo: entry.photo }}
       {...action}
     >
       {noShows > 0 && (

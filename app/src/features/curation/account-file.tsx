@@ -10,14 +10,15 @@ import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { Portrait } from '@/ui/portrait';
 import { Section } from '@/ui/section';
 import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 
 import { type Choice, Decision } from './decision';
 import type { Opened } from './desk';
 import { Dossier } from './dossier';
 import { LogRow } from './log-row';
-import { Portrait } from './portrait';
 import { useSuspension } from './use-outcomes';
 
 export function AccountFile({ opened }: { opened: Opened }): ReactNode {
@@ -53,11 +54,11 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
     >
       {(account) => (
         <>
-          <Portrait
-            name={account.displayName ?? account.email}
-            photo={account.photo}
-            facts={account.email}
-          />
+          <Portrait name={account.displayName ?? account.email} photo={account.photo}>
+            <Text variant="small" muted selectable>
+              {account.email}
+            </Text>
+          </Portrait>
           <Standing account={account} />
           {account.suspension && (
             <Notice

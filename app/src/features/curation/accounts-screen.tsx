@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
 import { useSettled } from '@/platform/use-settled';
-import { Avatar } from '@/ui/avatar';
 import { EmptyState } from '@/ui/empty-state';
 import { SearchField } from '@/ui/field';
 import { List } from '@/ui/list';
@@ -27,7 +26,7 @@ export function AccountsScreen(): ReactNode {
           header={
             <SearchField label={t`Name or email address`} value={typed} onChangeText={setTyped} />
           }
-          loading={<SkeletonRows />}
+          loading={<SkeletonRows avatar />}
           failed={t`Could not load the accounts`}
           empty={
             <EmptyState
@@ -40,7 +39,7 @@ export function AccountsScreen(): ReactNode {
             <ListRow
               strong
               chevron
-              leading={<Avatar name={account.displayName ?? account.email} photo={account.photo} />}
+              avatar={{ name: account.displayName ?? account.email, photo: account.photo }}
               title={account.displayName ?? account.email}
               subtitle={account.displayName ? account.email : undefined}
               {...rowOf(account.id)}

@@ -10,13 +10,14 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { Portrait } from '@/ui/portrait';
 import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
 
 import { ContactSheet } from './contact-sheet';
 import { Decision } from './decision';
 import type { Opened } from './desk';
 import { Dossier } from './dossier';
-import { Portrait } from './portrait';
 
 interface ApplicantProps {
   opened: Opened;
@@ -59,7 +60,11 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
     >
       {(stylist) => (
         <>
-          <Portrait name={stylist.displayName} photo={stylist.photo} facts={stylist.town} />
+          <Portrait name={stylist.displayName} photo={stylist.photo}>
+            <Text variant="small" muted>
+              {stylist.town}
+            </Text>
+          </Portrait>
           {earlierNote ? (
             <Notice
               tone="caution"

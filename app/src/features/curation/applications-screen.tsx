@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { EmptyState } from '@/ui/empty-state';
 import { joined, unbroken } from '@/ui/joined';
 import { List } from '@/ui/list';
@@ -26,7 +25,7 @@ export function ApplicationsScreen(): ReactNode {
       list={(rowOf) => (
         <List
           query={query}
-          loading={<SkeletonRows />}
+          loading={<SkeletonRows avatar />}
           failed={t`Could not load the applications`}
           empty={
             <EmptyState
@@ -39,7 +38,7 @@ export function ApplicationsScreen(): ReactNode {
             <ListRow
               strong
               chevron
-              leading={<Avatar name={displayName ?? ''} photo={photo} />}
+              avatar={{ name: displayName ?? '', photo }}
               title={displayName ?? ''}
               subtitle={joined(town, unbroken(format.day(appliedAt)))}
               {...rowOf(id)}

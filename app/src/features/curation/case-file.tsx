@@ -6,10 +6,9 @@ import type { ReactNode } from 'react';
 import { History } from '@/features/bookings/history';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Ruled } from '@/ui/divider';
-import { joined } from '@/ui/joined';
+import { joined, unbroken } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -50,7 +49,10 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
                 <Stack key={id}>
                   <PersonRow
                     person={reporter}
-                    subtitle={joined(reason && t(REASON_NAMES[reason]), format.dateTime(createdAt))}
+                    subtitle={joined(
+                      reason && t(REASON_NAMES[reason]),
+                      unbroken(format.dateTime(createdAt)),
+                    )}
                   />
                   {text ? (
                     <Text selectable style={{ paddingBottom: space.md }}>
@@ -107,7 +109,7 @@ function PersonRow({ person, ...rest }: PersonRowProps) {
   return (
     <ListRow
       strong
-      leading={<Avatar name={name} photo={person?.photo} />}
+      avatar={{ name, photo: person?.photo }}
       title={name}
       href={person?.displayName ? `/curation/accounts?open=${person.id}` : undefined}
       {...rest}

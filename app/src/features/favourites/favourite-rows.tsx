@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
 import { api, itemsOf } from '@/platform/api/api';
-import { Avatar } from '@/ui/avatar';
 import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
@@ -29,7 +28,7 @@ export function FavouriteRows(): ReactNode {
             strong
             title={displayName}
             subtitle={town}
-            leading={<Avatar name={displayName} photo={photo ?? cover} />}
+            avatar={{ name: displayName, photo: photo ?? cover }}
             href={`/stylists/${handle}`}
           />
         ))}

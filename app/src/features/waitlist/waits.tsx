@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Ruled } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
@@ -44,7 +43,7 @@ function WaitRow({ wait }: { wait: Wait }) {
       <Stack grow>
         <ListRow
           strong
-          leading={<Avatar name={providerName} photo={wait.providerPhoto} />}
+          avatar={{ name: providerName, photo: wait.providerPhoto }}
           title={serviceName}
           subtitle={`${day} · ${providerName}`}
           href={`/book/${providerId}?serviceId=${serviceId}&date=${date}`}
