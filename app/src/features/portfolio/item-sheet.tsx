@@ -14,6 +14,7 @@ import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
 import { useConfirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
+import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { SideBySide } from '@/ui/panes';
 import { Photo } from '@/ui/photo';
@@ -106,7 +107,10 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
           { value: null, label: t`No service` },
           ...services
             .filter((service) => service.active || service.id === item.serviceId)
-            .map((service) => ({ value: service.id, label: service.name })),
+            .map((service) => ({
+              value: service.id,
+              label: joined(service.name, !service.active && t`Archived`),
+            })),
         ]}
         value={form.values.serviceId}
         onChange={(serviceId) => form.set('serviceId', serviceId)}

@@ -51,6 +51,9 @@ interface PortfolioGridProps {
 export function PortfolioGrid({ items, uploads, onOpen }: PortfolioGridProps): ReactNode {
   const { t } = useLingui();
   const skillNames = useSkillNames();
+  const services = api.listServices.useQuery().data?.items;
+  const isBookable = ({ serviceId }: OwnPortfolioItem) =>
+    services?.some(({ id, active }) => active && id === serviceId);
   return (
     <Tiles>
       {items.map((item) => (
@@ -66,7 +69,7 @@ export function PortfolioGrid({ items, uploads, onOpen }: PortfolioGridProps): R
               {item.caption || t`Add a caption`}
             </Text>
             <Text variant="caption" muted>
-              {joined(skillNames[item.skill], item.serviceId && t`Bookable`)}
+              {joined(skillNames[item.skill], isBookable(item) && t`Bookable`)}
             </Text>
           </Stack>
         </Touchable>

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { aStylist } from '@test/people';
 import { aPhoto } from '@test/photos';
 import { pass, renderScreen } from '@test/render';
+import { aService, idOf } from '@test/stylists';
 import { refusal } from '@test/fake-server';
 import type { OwnPortfolioItem } from '@tresse/contract/portfolio/schemas';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
@@ -127,4 +128,17 @@ test('a hidden photo is marked, and a move that fails is undone', async () => {
   await pass(100);
   expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Photo 2: Look 2')).toBeOnTheScreen();
+});
+
+test('a photo is bookable only while its service is on the menu', async () => {
+  const services = [aService({ id: idOf(1) }), aService({ id: idOf(2), active: false })];
+  const items = services.map(({ id }, index) => anItem(index + 1, { serviceId: id }));
+  await renderScreen(<PortfolioScreen />, {
+    as: aStylist(),
+    answers: {
+      listPortfolio: () => ({ items, nextCursor: null }),
+      listServices: { items: services },
+    },
+  });
+  expect(await screen.findByRole('button', { name: /Bookable/ })).toHaveTextContent(/Look 1/);
 });
