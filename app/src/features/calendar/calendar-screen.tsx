@@ -3,7 +3,7 @@ import type { TimeOff } from '@tresse/contract/availability/schemas';
 import { addDays, datesFrom, mondayOf } from '@tresse/contract/time/dates';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { TimeOffSheet } from '@/features/availability/time-off-sheet';
 import { useHerTime } from '@/features/availability/use-her-time';
@@ -87,7 +87,7 @@ export function CalendarScreen(): ReactNode {
             date={date}
             today={today}
             isToday={isWeek ? dates.includes(today) : date === today}
-            summary={shown ? summaryOf(shown, format) : t`Loading`}
+            summary={shown ? summaryOf(shown, format) : query.error ? t`Not loaded` : t`Loading`}
             onGo={(day) => turnTo({ date: day })}
           />
           {!isList && (
@@ -110,13 +110,13 @@ export function CalendarScreen(): ReactNode {
                 onPressTimeOff={setTimeOff}
               />
             ) : (
-              <Stack padding="lg">
+              <ScrollView contentContainerStyle={styles.waiting}>
                 <Waiting
                   query={query}
                   loading={<SkeletonRows />}
                   failed={t`Could not load your calendar`}
                 />
-              </Stack>
+              </ScrollView>
             )}
           </View>
         </Stack>
@@ -160,6 +160,7 @@ function NoHours() {
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, userSelect: 'none' },
+  waiting: { paddingHorizontal: space.lg, paddingBottom: space.xxl },
   noHours: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   month: { width: 336, paddingRight: space.lg },
   // The ring keeps the button apart from the visits, which are of its colour.

@@ -123,7 +123,7 @@ test('a week that fails to load is never shown as free', async () => {
 
   await press('Next week');
   expect(await screen.findByText('Could not load your calendar')).toBeVisible();
-  expect(screen.queryByText('Nothing booked')).toBeNull();
+  expect(screen.queryByText(/Nothing booked|Loading/)).toBeNull();
 
   server.answer({ getCalendar: aCalendar() });
   await press('Try again');
