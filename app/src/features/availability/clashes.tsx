@@ -56,7 +56,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
   const { t } = useLingui();
   const { format } = useHerTime();
   const booking = api.getBooking.useQuery({ id: clash.id }).data;
-  const { id, startAt, status, serviceName, clientName } = booking ?? clash;
+  const { id, startAt, endAt, status, serviceName, clientName } = booking ?? clash;
   const when = format.dateTime(startAt);
 
   function outcome() {
@@ -72,7 +72,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
       <ListRow
         strong
         href={`/bookings/${id}`}
-        title={when}
+        title={joined(format.day(startAt), `${format.time(startAt)} – ${format.time(endAt)}`)}
         subtitle={joined(clientName, serviceName)}
       >
         {settled ? <Badge label={settled} /> : null}
