@@ -75,7 +75,7 @@ export function Field({
       <View
         style={[
           box.box,
-          focused && box.focused,
+          focused && (error ? box.focusedInvalid : box.focused),
           Boolean(error) && box.invalid,
           input.editable === false && box.off,
         ]}

@@ -76,5 +76,6 @@ export const useBoxStyles = makeStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   off: { backgroundColor: colors.sunken, borderColor: colors.line },
 }));
