@@ -23,9 +23,7 @@ export function AccountsScreen(): ReactNode {
       list={(rowOf) => (
         <List
           query={query}
-          header={
-            <SearchField label={t`Name or email address`} value={typed} onChangeText={setTyped} />
-          }
+          header={<SearchField label={t`Name or email`} value={typed} onChangeText={setTyped} />}
           loading={<SkeletonRows avatar />}
           failed={t`Could not load the accounts`}
           empty={

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Person } from '@tresse/contract/accounts/schemas';
-import type { CaseDetail } from '@tresse/contract/curation/schemas';
+import type { CaseDetail, CaseSubject } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
 import { History } from '@/features/bookings/history';
@@ -22,9 +22,11 @@ import { EvidenceView } from './evidence-view';
 import { useOutcomes } from './use-outcomes';
 import { DELETED_ACCOUNT, REASON_NAMES, SUBJECT_NAMES } from './words';
 
+/** These come before the complaint, which a profile's thirty photos would push out of sight. */
+const SEEN_AT_A_GLANCE: CaseSubject[] = ['photo', 'review', 'message'];
+
 export function CaseFile({ opened }: { opened: Opened }): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
   const query = api.getCase.useQuery({ id: opened.id });
   return (
     <Dossier query={query} decision={(found) => <Verdict found={found} opened={opened} />}>
@@ -42,36 +44,44 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
               {isSuspended && <Badge tone="danger" label={t`Suspended`} />}
             </PersonRow>
           </Stack>
-          {/* First, since a profile's thirty photos would push the complaint out of sight. */}
-          <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
-            <Ruled>
-              {statements.map(({ id, reporter, reason, text, createdAt }) => (
-                <Stack key={id}>
-                  <PersonRow
-                    person={reporter}
-                    subtitle={joined(
-                      reason && t(REASON_NAMES[reason]),
-                      unbroken(format.dateTime(createdAt)),
-                    )}
-                  />
-                  {text ? (
-                    <Text selectable style={{ paddingBottom: space.md }}>
-                      {text}
-                    </Text>
-                  ) : null}
-                </Stack>
-              ))}
-            </Ruled>
-          </Section>
+          {!SEEN_AT_A_GLANCE.includes(subject) && <Statements {...{ subject, statements }} />}
           <Section title={evidence.visit ? t`The appointment` : t`What was reported`}>
             <EvidenceView subject={subject} evidence={evidence} />
           </Section>
+          {SEEN_AT_A_GLANCE.includes(subject) && <Statements {...{ subject, statements }} />}
           {evidence.visit && (
             <History {...evidence.visit} names={{ client: t`Client`, provider: t`Stylist` }} />
           )}
         </>
       )}
     </Dossier>
+  );
+}
+
+function Statements({ subject, statements }: Pick<CaseDetail, 'subject' | 'statements'>) {
+  const { t } = useLingui();
+  const format = useFormat();
+  return (
+    <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
+      <Ruled>
+        {statements.map(({ id, reporter, reason, text, createdAt }) => (
+          <Stack key={id}>
+            <PersonRow
+              person={reporter}
+              subtitle={joined(
+                reason && t(REASON_NAMES[reason]),
+                unbroken(format.dateTime(createdAt)),
+              )}
+            />
+            {text ? (
+              <Text selectable style={{ paddingBottom: space.md }}>
+                {text}
+              </Text>
+            ) : null}
+          </Stack>
+        ))}
+      </Ruled>
+    </Section>
   );
 }
 
