@@ -75,6 +75,7 @@ test('someone who books appears in the open book, and is merged with her duplica
   await expect(page.getByRole('button', { name: 'More actions' })).toBeFocused();
   await page.keyboard.press('Enter');
   await press(page, 'Merge with a duplicate');
+  await expect(page.getByRole('dialog').getByText(/Awa/)).toHaveText(['Tata Awa']);
   await page.getByRole('dialog').getByRole('button', { name: 'Tata Awa' }).click();
   await page.getByRole('button', { name: 'Merge', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Call' })).toBeVisible();

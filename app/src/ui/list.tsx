@@ -28,6 +28,8 @@ interface ListProps<Item> extends WaitingProps {
   header?: ReactNode;
   /** After the last row of the last page. */
   footer?: ReactNode;
+  /** The id of an item to leave out. */
+  except?: string;
   columns?: number;
   /** Between rows. Without one they are ruled. */
   gap?: Space;
@@ -41,6 +43,7 @@ export function List<Item extends { id: string | number }>({
   renderItem,
   header,
   footer,
+  except,
   columns = 1,
   gap,
   ...waiting
@@ -50,7 +53,10 @@ export function List<Item extends { id: string | number }>({
   const { query } = waiting;
   const refresh = useRefresh(query.refetch);
   const pages = shownData(query)?.pages;
-  const items = useMemo(() => itemsOf(pages ?? []), [pages]);
+  const items = useMemo(
+    () => itemsOf(pages ?? []).filter(({ id }) => id !== except),
+    [pages, except],
+  );
   const lines = useMemo(() => inLinesOf(columns, items), [columns, items]);
 
   function renderEnd() {

@@ -24,25 +24,28 @@ interface EntryListProps {
   onAdd?: (typed: string) => void;
   /** For a book with nobody in it. */
   empty?: ReactNode;
+  /** The id of someone to leave out. */
+  except?: string;
 }
 
 export const bookSearch = (q = ''): { q: string; limit: number } => ({ q, limit: 50 });
 
 /** Her book under a search field. */
-export function EntryList({ actionOf, onAdd, empty }: EntryListProps): ReactNode {
+export function EntryList({ actionOf, onAdd, empty, except }: EntryListProps): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim());
   const nobody = (
     <Stack padding="xl">
       <Text muted align="center">
-        {q ? t`Nobody matches “${q}”` : t`Your book is empty`}
+        {except ? t`Nobody else` : q ? t`Nobody matches “${q}”` : t`Your book is empty`}
       </Text>
     </Stack>
   );
   return (
     <List
       query={api.listClients.useInfiniteQuery(bookSearch(q))}
+      except={except}
       header={
         <>
           <SearchField

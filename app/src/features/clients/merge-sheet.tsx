@@ -36,9 +36,7 @@ export function MergeSheet({ entry: { id, name }, onClose }: MergeSheetProps): R
 
   return (
     <Sheet open tall scroll={false} title={t`Merge with a duplicate`} onClose={onClose}>
-      <EntryList
-        actionOf={(other) => (other.id === id ? {} : { onPress: () => void askToMerge(other) })}
-      />
+      <EntryList except={id} actionOf={(other) => ({ onPress: () => void askToMerge(other) })} />
     </Sheet>
   );
 }
