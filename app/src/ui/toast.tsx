@@ -14,6 +14,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announce';
+import { useBreakpoint } from './breakpoints';
 import { AboveKeyboard } from './keyboard';
 import { useSize } from './size';
 import { Text } from './text';
@@ -105,8 +106,10 @@ export function UnderToasts(props: ViewProps): ReactNode {
 function Layer({ toast, lift = 0 }: Pick<Shown, 'toast'> & { lift?: number }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // Beside a side bar, there is no tab bar under those controls.
+  const clearance = useBreakpoint().medium && lift > 0 ? space.md : CLEAR_OF_BARS;
   return (
-    <View role="status" style={[styles.layer, { bottom: bottom + CLEAR_OF_BARS + lift }]}>
+    <View role="status" style={[styles.layer, { bottom: bottom + clearance + lift }]}>
       {toast && (
         <AboveKeyboard>
           <View style={[styles.toast, toast.tone && styles.danger]}>
