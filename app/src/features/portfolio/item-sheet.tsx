@@ -109,7 +109,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
             .filter((service) => service.active || service.id === item.serviceId)
             .map((service) => ({
               value: service.id,
-              label: joined(service.name, !service.active && t`Archived`),
+              label: joined(service.name, !service.active && t`Service archived`),
             })),
         ]}
         value={form.values.serviceId}
