@@ -12,6 +12,7 @@ import type { MapMarker } from '@/platform/map/map-props';
 import { MapView } from '@/platform/map/map-view';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
+import { useSize } from '@/ui/size';
 import { Stack } from '@/ui/stack';
 import { InBar, Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -46,6 +47,8 @@ export function StylistMap({ search, empty }: StylistMapProps): ReactNode {
 
 const NEAREST_IN_VIEW = 8;
 const SMALLEST_VIEW_KM = 0.5;
+/** Above the button that switches back to the list. */
+const PANEL_BOTTOM = TARGET + space.xxl + space.xs;
 
 /** The ring; else the place and its nearest stylists; else everyone. */
 function frameOf({ items }: ProviderPins, { lat, lng, radiusKm }: ProviderFilters) {
@@ -60,7 +63,7 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
   const format = useFormat();
   const [zoom, setZoom] = useState(0);
   const [opened, setOpened] = useState<{ from: Bounds; frame: Bounds }>();
-  const [chosen, setChosen] = useState<string[]>([]);
+  const [chosen, setChosen] = useState<Cluster>();
 
   const { lat, lng, radiusKm } = search;
   const whole = useMemo(() => frameOf(found, { lat, lng, radiusKm }), [found, lat, lng, radiusKm]);
@@ -69,9 +72,18 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
     [lat, lng, radiusKm],
   );
   const clustersAt = useMemo(() => clustersOf(found.items), [found]);
-  const shown = chosen.filter((id) => found.items.some((pin) => pin.id === id));
+  const shown = (chosen?.pins ?? [])
+    .map(({ id }) => id)
+    .filter((id) => found.items.some((pin) => pin.id === id));
+  const [{ height: cardHeight }, onPanelLayout] = useSize();
+  const carded = shown.length > 0 ? chosen : undefined;
+  const uncover = useMemo(
+    () => carded && { lat: carded.lat, lng: carded.lng, panelHeight: PANEL_BOTTOM + cardHeight },
+    [carded, cardHeight],
+  );
 
-  function markerOf({ pins, together, ...point }: Cluster): MapMarker {
+  function markerOf(cluster: Cluster): MapMarker {
+    const { pins, together, ...point } = cluster;
     const [{ id, lowestPriceCents, currency }] = pins;
     const count = pins.length;
     const price = lowestPriceCents === null ? undefined : format.price(lowestPriceCents, currency);
@@ -91,7 +103,7 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
         />
       ),
       onPress() {
-        setChosen(together ? pins.map((pin) => pin.id) : []);
+        setChosen(together ? cluster : undefined);
         if (!together) setOpened({ from: whole, frame: boundsAround(pins, SMALLEST_VIEW_KM) });
       },
     };
@@ -103,20 +115,26 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
         label={t`Map of stylists`}
         frame={opened?.from === whole ? opened.frame : whole}
         ring={radiusKm ? here : undefined}
+        uncover={uncover}
         markers={[
           ...(here
             ? [{ ...here, key: 'here', label: t`Where you are searching`, view: <Dot /> }]
             : []),
           ...clustersAt(zoom).map(markerOf),
         ]}
-        onPress={() => setChosen([])}
+        onPress={() => setChosen(undefined)}
         onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom))}
       />
       <Stack align="center" style={styles.over}>
-        <View style={styles.panel}>
+        <View style={styles.panel} onLayout={onPanelLayout}>
           <InBar>
-            {shown.length > 0 ? (
-              <PinCard key={shown[0]} ids={shown} search={search} onClose={() => setChosen([])} />
+            {carded ? (
+              <PinCard
+                key={shown[0]}
+                ids={shown}
+                search={search}
+                onClose={() => setChosen(undefined)}
+              />
             ) : found.items.length === 0 ? (
               <Notice
                 tone="accent"
@@ -153,12 +171,11 @@ function Pin({ text, kind }: { text: string; kind: 'price' | 'count' | 'chosen' 
 
 const useStyles = makeStyles(({ colors }) => ({
   ground: { flex: 1, backgroundColor: colors.sunken },
-  // Above the button that switches back to the list.
   over: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: TARGET + space.xxl + space.xs,
+    bottom: PANEL_BOTTOM,
     pointerEvents: 'box-none',
   },
   panel: { width: '100%', maxWidth: widths.form },

@@ -26,3 +26,9 @@ export function boundsAround(points: Point[], km: number): Bounds {
   const lats = edges.map(({ lat }) => lat);
   return [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
 }
+
+const PIN_CLEARANCE = 32;
+
+/** How far to lift a pin, `y` down the map, so that it shows in the `room` above a panel. */
+export const liftFor = (y: number, room: number): number =>
+  Math.max(0, y - Math.max(room - PIN_CLEARANCE, room / 2));

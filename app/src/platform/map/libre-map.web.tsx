@@ -6,30 +6,38 @@ import { Map as Libre, type StyleSpecification } from 'maplibre-gl';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoint } from '@/ui/breakpoints';
 import { IconButton } from '@/ui/icon-button';
 import { useTheme } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { useConfig } from '../flags';
+import { hideCoveredPins, showAllPins } from './covered-pins.web';
+import { liftFor } from './geometry';
 import { LibreMarker } from './libre-marker.web';
 import { mapCss, mapStyle, RING } from './libre-style.web';
 import type { MapProps, Viewport } from './map-props';
 import { MapUnavailable } from './map-unavailable';
 import { TownNames } from './town-names.web';
 
-const FIT = { padding: space.xxxl };
+/** Leaves room for the buttons along the map's edges, as far as a small map can. */
+const fitIn = ({ clientWidth, clientHeight }: HTMLElement) => ({
+  padding: Math.min(space.huge + space.xl, clientWidth / 4, clientHeight / 4),
+});
 
 export function LibreMap({
   label,
   frame,
   markers,
   ring,
+  uncover,
   onPress,
   onViewportChange,
 }: MapProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { medium } = useBreakpoint();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Libre | 'failed'>();
   const [viewport, setViewport] = useState<Viewport>();
@@ -48,7 +56,7 @@ export function LibreMap({
       opened = new Libre({
         container: element,
         bounds: frame,
-        fitBoundsOptions: FIT,
+        fitBoundsOptions: fitIn(element),
         maxZoom: 17,
         maxPitch: 0,
         dragRotate: false,
@@ -62,6 +70,7 @@ export function LibreMap({
     }
     opened.touchZoomRotate.disableRotation();
     opened.keyboard.disableRotation();
+    opened.on('movestart', () => showAllPins(element));
     opened.on('moveend', () => report(opened));
     opened.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === opened.getCanvas()) press(lngLat.wrap());
@@ -80,12 +89,23 @@ export function LibreMap({
   }, []);
 
   useEffect(() => {
-    if (map instanceof Libre) map.fitBounds(frame, { ...FIT, duration: 400 });
+    if (map instanceof Libre) map.fitBounds(frame, { ...fitIn(map.getContainer()), duration: 400 });
   }, [map, frame]);
 
   useEffect(() => {
     if (map instanceof Libre) map.setStyle(mapStyle(tiles, ring, colors));
   }, [map, tiles, ring, colors]);
+
+  useEffect(() => {
+    if (!(map instanceof Libre) || !uncover) return;
+    const room = map.getContainer().clientHeight - uncover.panelHeight;
+    map.panBy([0, liftFor(map.project(uncover).y, room)], { duration: 200 });
+  }, [map, uncover]);
+
+  // After every drawing, since a move ends in one, as does any change of the pins or the controls.
+  useEffect(() => {
+    if (map instanceof Libre && !map.isMoving()) hideCoveredPins(map.getContainer());
+  });
 
   if (map === 'failed') return <MapUnavailable />;
   return (
@@ -107,15 +127,23 @@ export function LibreMap({
             )}
           </LibreMarker>
         ))}
-      <View style={styles.zoom}>
-        <IconButton variant="raised" icon={Plus} label={t`Zoom in`} onPress={() => map?.zoomIn()} />
-        <IconButton
-          variant="raised"
-          icon={Minus}
-          label={t`Zoom out`}
-          onPress={() => map?.zoomOut()}
-        />
-      </View>
+      {/* On a phone, the room left above a panel is the pin's. */}
+      {(medium || !uncover) && (
+        <View style={styles.zoom}>
+          <IconButton
+            variant="raised"
+            icon={Plus}
+            label={t`Zoom in`}
+            onPress={() => map?.zoomIn()}
+          />
+          <IconButton
+            variant="raised"
+            icon={Minus}
+            label={t`Zoom out`}
+            onPress={() => map?.zoomOut()}
+          />
+        </View>
+      )}
     </>
   );
 }

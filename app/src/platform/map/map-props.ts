@@ -24,6 +24,8 @@ export interface MapProps {
   frame: Bounds;
   markers: MapMarker[];
   ring?: Point & { km: number };
+  /** While a panel this high lies over its bottom edge, the map moves the point out from under it. */
+  uncover?: Point & { panelHeight: number };
   onPress?: (point: Point) => void;
   onViewportChange?: (viewport: Viewport) => void;
 }

@@ -8,7 +8,7 @@ import NativeMap, { Circle, Marker, type Region } from 'react-native-maps';
 import { useSize } from '@/ui/size';
 import { useTheme } from '@/ui/theme';
 
-import type { Bounds } from './geometry';
+import { type Bounds, liftFor } from './geometry';
 import type { MapProps, Viewport } from './map-props';
 import { MapUnavailable } from './map-unavailable';
 
@@ -40,12 +40,13 @@ export function MapView({
   frame,
   markers,
   ring,
+  uncover,
   onPress,
   onViewportChange,
 }: MapProps): ReactNode {
   const { colors, scheme } = useTheme();
   const map = useRef<NativeMap>(null);
-  const [{ width }, onLayout] = useSize();
+  const [{ width, height }, onLayout] = useSize();
   const [isReady, setReady] = useState(false);
   // A map that is not ready drops the order to move.
   useEffect(() => {
@@ -58,6 +59,17 @@ export function MapView({
   useEffect(() => {
     if (width > 0) report(viewportOf(region, width));
   }, [region, width]);
+
+  const lift = useEffectEvent(({ lat, panelHeight }: NonNullable<MapProps['uncover']>) => {
+    const degreesPerPoint = region.latitudeDelta / height;
+    const y = height / 2 + (region.latitude - lat) / degreesPerPoint;
+    const degrees = liftFor(y, height - panelHeight) * degreesPerPoint;
+    if (degrees > 0)
+      map.current?.animateToRegion({ ...region, latitude: region.latitude - degrees });
+  });
+  useEffect(() => {
+    if (uncover) lift(uncover);
+  }, [uncover]);
 
   if (!canDraw()) return <MapUnavailable />;
   return (
