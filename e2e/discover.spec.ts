@@ -4,6 +4,7 @@ import type { ProviderOptions } from '../server/test/people';
 import { jpeg } from '../server/test/pictures/pictures';
 import { expectAccessible } from './support/accessibility';
 import { press } from './support/press';
+import { PHONE, WIDE } from './support/screens';
 import { test } from './support/test';
 
 test.describe('on an empty marketplace', () => {
@@ -53,6 +54,31 @@ test.describe('on an empty marketplace', () => {
     await press(page, '2 stylists');
     await expect(page.getByText('1 of 2 here')).toBeVisible();
 
+    await test.step('on a small phone, nothing half covers a pin', async () => {
+      await press(page, 'Close');
+      await page.setViewportSize({ width: 360, height: 700 });
+      const pin = page.getByRole('button', { name: '2 stylists' });
+      await pin.click();
+      await expect(async () => {
+        const [above, below] = await Promise.all([pin.boundingBox(), cards.boundingBox()]);
+        expect(above && above.y + above.height).toBeLessThan(below?.y ?? 0);
+      }).toPass();
+
+      await press(page, 'Close');
+      const zoom = await page.getByRole('button', { name: 'Zoom out' }).boundingBox();
+      await pin.hover();
+      const from = await pin.boundingBox();
+      if (!from || !zoom) throw new Error('The map is not drawn.');
+      await page.mouse.move(from.x - 60, from.y);
+      await page.mouse.down();
+      await page.mouse.move(zoom.x - 70, zoom.y, { steps: 4 });
+      // A map that is let go while moving glides on.
+      await page.waitForTimeout(300);
+      await page.mouse.up();
+      await expect(pin).toBeHidden();
+      await expectAccessible(page);
+    });
+
     await page.context().grantPermissions(['geolocation']);
     await page.context().setGeolocation({ latitude: 45.76, longitude: 4.84 });
     await page.goto('/?km=10');
@@ -90,6 +116,10 @@ test.describe('on an empty marketplace', () => {
     await page.mouse.move(200, 500);
     await page.mouse.wheel(0, -10_000);
     await press(page, 'Date');
+    // The sheet outlasts a tablet being turned, and turned back.
+    await page.setViewportSize(WIDE.viewport);
+    await expect(page.getByText('Sign in', { exact: true })).toBeVisible();
+    await page.setViewportSize(PHONE.viewport);
     await page
       .getByRole('dialog')
       .getByLabel(/Friday,? 9 March/)

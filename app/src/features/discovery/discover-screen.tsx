@@ -21,6 +21,7 @@ import { InBar } from '@/ui/text';
 import { radius, space, TARGET } from '@/ui/tokens';
 
 import { FilterChips, SkillChips } from './filter-chips';
+import { FilterSheets, type SheetName } from './filter-sheets';
 import { NO_FILTERS, useFilters } from './filters';
 import { NoStylists } from './no-stylists';
 import { PlaceSheet } from './place-sheet';
@@ -39,8 +40,9 @@ export function DiscoverScreen(): ReactNode {
   const [filters, change] = useFilters();
   const origin = useOrigin(filters);
   const homeVisits = useFlag('mobileMode');
-  const [choosingPlace, setChoosingPlace] = useState(false);
-  const choosePlace = () => setChoosingPlace(true);
+  const [sheet, setSheet] = useState<SheetName>();
+  const choosePlace = () => setSheet('place');
+  const closeSheet = () => setSheet(undefined);
 
   const { point, name: place } = origin;
   const narrowing = {
@@ -79,12 +81,7 @@ export function DiscoverScreen(): ReactNode {
     </InBar>
   );
   const filterChips = (
-    <FilterChips
-      filters={filters}
-      onChange={change}
-      placed={Boolean(point)}
-      onChoosePlace={choosePlace}
-    />
+    <FilterChips filters={filters} onChange={change} placed={Boolean(point)} onOpen={setSheet} />
   );
   const chips = (
     <Stack>
@@ -164,12 +161,13 @@ export function DiscoverScreen(): ReactNode {
           </Stack>
         )}
       </Row>
-      {choosingPlace && (
+      <FilterSheets sheet={sheet} filters={filters} onChange={change} onClose={closeSheet} />
+      {sheet === 'place' && (
         <PlaceSheet
           origin={origin}
           typedPlace={filters.place}
           onChange={change}
-          onClose={() => setChoosingPlace(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

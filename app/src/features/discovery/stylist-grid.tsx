@@ -51,10 +51,11 @@ export function StylistGrid({ wishes, ...props }: StylistGridProps): ReactNode {
   );
 }
 
+/** One line: more would scroll, with nothing in it for a keyboard to reach. */
 function CardSkeletons({ columns }: { columns: number }) {
   const { medium } = useBreakpoint();
-  return [0, 1].map((line) => (
-    <Row key={line} gap={columnGap(medium)} style={{ paddingBottom: space.xxxl }}>
+  return (
+    <Row gap={columnGap(medium)}>
       {Array.from({ length: columns }, (_, column) => (
         <Stack key={column} grow gap="md">
           <Skeleton ratio={PHOTO_RATIO} />
@@ -64,5 +65,5 @@ function CardSkeletons({ columns }: { columns: number }) {
         </Stack>
       ))}
     </Row>
-  ));
+  );
 }
