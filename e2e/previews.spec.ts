@@ -4,6 +4,8 @@ import { jpeg } from '../server/test/pictures/pictures';
 import { signIn } from './support/session';
 import { test } from './support/test';
 
+const SEARCH = /\/providers(\?|$)/;
+
 /** Opens `path` as on a slow network: the app arrives when the returned function is called. */
 async function openBeforeApp(page: Page, path: string): Promise<() => void> {
   let release = () => {};
@@ -99,6 +101,18 @@ test('Discover shows its first cards before the app, and hers when she returns',
     expect(await firstLine(page, '#root')).toEqual(previewed);
   });
 
+  await test.step('a card takes a tap while the running app still waits for its own', async () => {
+    await page.evaluate(() => localStorage.clear());
+    await page.route(SEARCH, () => {});
+    await page.unroute('**/*.js');
+    await page.goto('/', { waitUntil: 'domcontentloaded' });
+    const [card] = await firstLine(page, '#preview');
+    await page.locator('#root').getByRole('searchbox').waitFor();
+    if (card) await page.touchscreen.tap(card.x + 40, card.y + 100);
+    await expect(page).toHaveURL(String(card?.href));
+    await page.unroute(SEARCH);
+  });
+
   await test.step('a client’s screen is saved without those behind it', async () => {
     await signIn(page.context(), server.url, client.token);
     await page.goto('/account');
@@ -111,7 +125,7 @@ test('Discover shows its first cards before the app, and hers when she returns',
 
   await test.step('it comes back, and lets her through once the app runs', async () => {
     const drawn = await firstLine(page, '#root');
-    await page.route('**/providers?*', () => {});
+    await page.route(SEARCH, () => {});
     const release = await openBeforeApp(page, '/');
     expect(await firstLine(page, '#preview')).toEqual(drawn);
     await expect(preview.getByRole('link').filter({ hasText: name })).toBeVisible();

@@ -227,8 +227,13 @@
           const faces = [...document.fonts].filter(({ family }) => !family.includes('Fallback'));
           await Promise.allSettled(faces.map((face) => face.load()));
         }
+        // The app sets `aria-hidden` once it runs.
+        const touches = `<style>
+          :host([aria-hidden]), :host([aria-hidden]) * { pointer-events: none !important }
+          :host([aria-hidden]) a[href^='/stylists/'] { pointer-events: auto !important }
+        </style>`;
         // Its styles may be those of an older version, and must not reach the app.
-        return Object.assign(host.attachShadow({ mode: 'closed' }), { innerHTML: html });
+        return Object.assign(host.attachShadow({ mode: 'closed' }), { innerHTML: html + touches });
       }
 
       // As src/platform/preview/saved-screen.web.ts left it, if the app would draw it alike today.
