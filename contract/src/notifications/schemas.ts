@@ -13,6 +13,8 @@ export const Notification = v.object({
   /** In the reader's language. */
   title: v.string(),
   body: v.string(),
+  /** The zone of the times in the body, which is that of the visit. */
+  timezone: v.nullable(v.string()),
   /** The screen that shows its subject. */
   path: v.string(),
   read: v.boolean(),

@@ -8,6 +8,7 @@ import { useOtherParty } from './use-other-party';
 
 /** Whom the reader meets. Large text takes its room, or a long name would break beside it. */
 export function OtherAvatar({ booking }: { booking: Booking }): ReactNode {
-  const { name, photo } = useOtherParty(booking);
-  return useBreakpoint().cramped ? null : <Avatar name={name} photo={photo} />;
+  const { side, photo } = useOtherParty(booking);
+  const name = side === 'client' ? booking.clientName : booking.providerName;
+  return useBreakpoint().cramped ? null : <Avatar name={name ?? ''} photo={photo} />;
 }

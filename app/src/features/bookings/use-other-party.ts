@@ -21,7 +21,7 @@ export function useOtherParty(booking: Booking): OtherParty {
     ? {
         side: 'client',
         id: clientName === null ? null : clientId,
-        name: clientName ?? t`Former client`,
+        name: clientName ?? t`Deleted account`,
         photo: booking.clientPhoto,
       }
     : {

@@ -3,5 +3,5 @@ import type { Person } from '@tresse/contract/accounts/schemas';
 
 export function useName({ displayName }: Person): string {
   const { t } = useLingui();
-  return displayName ?? t`Former member`;
+  return displayName ?? t`Deleted account`;
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 import type { Notification } from '@tresse/contract/notifications/schemas';
+import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import { type Href, useIsFocused } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -18,6 +19,7 @@ import { View } from 'react-native';
 import { api } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
+import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { EmptyState } from '@/ui/empty-state';
 import { type Glyph, Icon } from '@/ui/icon';
@@ -69,7 +71,7 @@ export function InboxScreen(): ReactNode {
     <Screen title={t`Notifications`} back="/" scroll={false}>
       <List
         query={inbox}
-        loading={<SkeletonRows />}
+        loading={<SkeletonRows avatar />}
         failed={t`Could not load your notifications`}
         header={<PushOffer about="inbox" />}
         empty={
@@ -108,7 +110,9 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
   const styles = useStyles();
   const { colors } = useTheme();
   const recency = useRecency();
-  const { kind, title, body, path, createdAt } = notification;
+  const { kind, title, body, timezone, path, createdAt } = notification;
+  const format = useFormat();
+  const zone = timezone && !clocksAgree(createdAt, format.zone, timezone) && zoneName(timezone);
   const [icon, tone] = LOOKS[kind];
   const { cramped } = useBreakpoint();
   return (
@@ -126,6 +130,7 @@ function InboxRow({ notification, isNew }: { notification: Notification; isNew: 
         )
       }
     >
+      {zone ? <Text variant="small" muted>{t`In ${zone} time`}</Text> : null}
       <Row gap="sm">
         {isNew && <View accessible role="img" aria-label={t`Unread`} style={styles.dot} />}
         <Text variant="caption" color={isNew ? 'accent' : 'inkMuted'}>

@@ -129,6 +129,7 @@ test('opening the inbox reads it, and what was new stays marked', async () => {
     bookingId: null,
     title: 'Fatou confirmed your appointment',
     body: 'Knotless',
+    timezone: 'America/Martinique',
     path: '/bookings/1',
     createdAt: NOW,
   };
@@ -146,6 +147,7 @@ test('opening the inbox reads it, and what was new stays marked', async () => {
   await waitFor(() => expect(server.received('listNotifications')).toHaveLength(2));
   expect(server.received('readNotifications')).toEqual([{ to: 7 }]);
   expect(screen.getByLabelText('Unread')).toBeOnTheScreen();
+  expect(screen.getByText('In Martinique time')).toBeOnTheScreen();
   fireEvent.press(screen.getByText(news.title));
   expect(url()).toBe('/bookings/1');
 });

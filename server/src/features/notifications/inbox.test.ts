@@ -26,6 +26,17 @@ test('every kind is worded, in whichever language its reader has now', async () 
   }
 });
 
+test('news from a stylist who has since left still reads as a sentence', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  await market.booking(client, provider);
+  await provider.deleteMe({ confirm: 'DELETE' });
+  await client.updateMe({ language: 'fr' });
+  expect((await client.listNotifications()).items.map(({ title }) => title)).toEqual([
+    expect.stringMatching(/^Un rendez-vous est annulé/),
+    'Un compte supprimé a confirmé votre rendez-vous',
+  ]);
+});
+
 test('reading marks only one’s own, and only what was seen', async () => {
   const [client, other] = await Promise.all([market.client(), market.client()]);
   const tell = ({ id }: { id: string }) =>

@@ -23,7 +23,19 @@ function notificationOf(row: Described): Answer<Notification> {
   const { title, body, quote, path } = wordingOf(row);
   const i18n = inLanguage(language);
   const whole = quote ? `${body}\n${i18n._('“{quote}”', { quote })}` : body;
-  return { id, kind, bookingId, title, body: whole, path, read: readAt !== null, createdAt };
+  // A nudge is about a past visit, and names no time.
+  const timezone = kind === 'style_due' ? null : row.timezone;
+  return {
+    id,
+    kind,
+    bookingId,
+    title,
+    body: whole,
+    timezone,
+    path,
+    read: readAt !== null,
+    createdAt,
+  };
 }
 
 export function countUnreadNotifications({ db, caller }: Call): Promise<{ count: number }> {

@@ -152,18 +152,21 @@ export function wordingOf(row: Described): Wording {
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
   const service = row.serviceName ?? '';
   const visit = dotted(service, at(row.startAt));
-  const name = row.otherName ?? i18n._('Former member');
+  const name = row.otherName ?? i18n._('a deleted account');
+  const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
   return {
     body: visit,
     path: `/bookings/${row.bookingId}`,
     channel: 'bookings',
     mailed: true,
-    ...KINDS[row.kind]({ i18n, row, name, service, visit, at }),
+    ...words,
+    title: row.otherName ? words.title : capitalised(words.title),
   };
 }
 
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
 
 function withQuery(path: string, values: Record<string, string | null>): string {
