@@ -9,7 +9,6 @@ import { PlaceField } from '@/features/places/place-field';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { type Form, useForm } from '@/platform/forms/use-form';
-import { useMe } from '@/platform/session/session';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
@@ -65,12 +64,11 @@ interface FieldsProps {
 
 export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode {
   const { t } = useLingui();
-  const email = useMe()?.email ?? '';
   return (
     <>
       {!nameOnly && (
         <AvatarField
-          name={form.values.displayName || email}
+          name={form.values.displayName}
           photo={form.values.photo}
           onChange={(photo) => form.set('photo', photo)}
           onBusyChange={form.setUploading}

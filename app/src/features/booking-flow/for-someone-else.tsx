@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Chip, ChipWrap } from '@/ui/chip';
 import { SwitchRow } from '@/ui/choices';
@@ -12,6 +12,8 @@ import type { Request } from './use-request';
 export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
   const { t } = useLingui();
   const { form, forSomeoneElse: on, setForSomeoneElse } = request;
+  // A draft that comes back with a name must not open the keyboard.
+  const [justAsked, setJustAsked] = useState(false);
   return (
     <Stack gap="xs">
       <SwitchRow
@@ -20,10 +22,18 @@ export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
         value={on}
         onChange={(next) => {
           setForSomeoneElse(next);
+          setJustAsked(next);
           if (!next) form.set('forName', '');
         }}
       />
-      {on && <Field label={t`Their first name`} keypad="name" {...form.field('forName')} />}
+      {on && (
+        <Field
+          label={t`Their first name`}
+          keypad="name"
+          autoFocus={justAsked}
+          {...form.field('forName')}
+        />
+      )}
       {on && form.values.forName === '' && (
         <EarlierNames onChoose={(name) => form.set('forName', name)} />
       )}

@@ -28,12 +28,16 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
   const { t } = useLingui();
   const { note, photos } = booking;
   const isAhead = !useIsOver(booking) && booking.deadlineAt !== null;
+  // Each side reads first what the other asks of her.
+  const isClient = useOtherParty(booking).side === 'provider';
+  const preparation = isAhead && <Preparation booking={booking} />;
   return (
     <>
       <Ruled>
         <Party booking={booking} />
         <Place booking={booking} />
       </Ruled>
+      {isClient && preparation}
       <Bill booking={booking} />
       {booking.look && <ChosenLook photo={booking.look} />}
       {(note !== '' || photos.length > 0) && (
@@ -42,7 +46,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
           <PhotoStrip photos={photos} />
         </Section>
       )}
-      {isAhead && <Preparation booking={booking} />}
+      {!isClient && preparation}
     </>
   );
 }

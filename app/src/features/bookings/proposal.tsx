@@ -24,7 +24,7 @@ export function Proposal({
   const [withdraw] = api.withdrawMove.useMutation();
   const { id } = booking;
   const { day, hours, localStart } = useSummary({ ...booking, ...proposal });
-  const time = joined(day, hours, localStart);
+  const time = joined(day, hours) + (localStart ? `\n${localStart}` : '');
 
   if (booking.actions.includes('withdraw-move')) {
     return (

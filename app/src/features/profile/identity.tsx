@@ -18,13 +18,16 @@ const LONG_BIO = 320;
 const BIO_LINES = 5;
 
 export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
-  const { medium } = useBreakpoint();
-  const onPhone = stylist.displayName.length > LONG_NAME ? 'heading' : 'title';
+  const { medium, cramped } = useBreakpoint();
+  const [onPhone, onDesk] =
+    stylist.displayName.length > LONG_NAME
+      ? (['heading', 'title'] as const)
+      : (['title', 'display'] as const);
   return (
     <Row gap="lg">
-      <Avatar name={stylist.displayName} photo={stylist.photo} size="lg" />
+      {!cramped && <Avatar name={stylist.displayName} photo={stylist.photo} size="lg" />}
       <Stack grow>
-        <Text level={1} variant={medium ? 'display' : onPhone}>
+        <Text level={1} variant={medium ? onDesk : onPhone}>
           {stylist.displayName}
         </Text>
         <Row wrap style={{ columnGap: space.md }}>
