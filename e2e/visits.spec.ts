@@ -56,7 +56,7 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   await press(page, 'Propose Thu 8 Mar at 10:30');
   await expect(page.getByText('You proposed a new time')).toBeInViewport();
   await expect(studio.getByText('Thursday 8 March · 10:30 – 11:30')).toBeVisible();
-  await press(studio, 'Keep the present time');
+  await press(studio, 'Keep the original time');
   await expect(page.getByText('New time refused')).toBeVisible();
 
   await studio.getByRole('link', { name: 'Move the appointment' }).click();

@@ -123,7 +123,7 @@ export const bookingsEndpoints = {
   declineMove: {
     ...write,
     path: '/bookings/:id/decline-move',
-    summary: 'Keep the present time',
+    summary: 'Keep the original time',
     access: 'member',
     input: ById,
   },

@@ -120,7 +120,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
 
 function When({ booking }: { booking: BookingDetail }) {
   const format = useFormat();
-  const { day, hours } = useSummary(booking);
+  const { day, hours, forWhom } = useSummary(booking);
   return (
     <Row gap="lg">
       <DateTile large booking={booking} />
@@ -129,6 +129,7 @@ function When({ booking }: { booking: BookingDetail }) {
           {day}
         </Text>
         <Text>{joined(hours, format.duration(booking.durationMin))}</Text>
+        {forWhom && <Text strong>{forWhom}</Text>}
         <StatusBadge booking={booking} />
       </Stack>
     </Row>

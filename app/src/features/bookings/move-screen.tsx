@@ -66,7 +66,7 @@ function MoveForm({ booking }: { booking: Booking }) {
     toast(
       atOnce
         ? t`The appointment is moved.`
-        : t`Proposed. The present time holds until ${name} accepts.`,
+        : t`Proposed. The original time holds until ${name} accepts.`,
     );
     router.dismissTo(`/bookings/${id}`);
   }
@@ -93,7 +93,7 @@ function MoveForm({ booking }: { booking: Booking }) {
       <Text muted>
         {atOnce
           ? t`${name} has no account, so will not be told.`
-          : t`The present time holds until ${name} accepts.`}
+          : t`The original time holds until ${name} accepts.`}
       </Text>
       {side === 'client' && (
         <Segmented

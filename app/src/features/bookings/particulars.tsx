@@ -91,7 +91,6 @@ function Place({ booking }: { booking: Booking }) {
 function Bill({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { forWhom } = useSummary(booking);
   const { addOns, homeVisitFeeCents, paidCents, priceCents } = booking;
   const price = (cents: number) => format.price(cents, booking.currency);
   const extras = [
@@ -104,7 +103,7 @@ function Bill({ booking }: { booking: Booking }) {
     extras.length > 0 && !booking.enteredByProvider ? price(cents) : undefined;
 
   return (
-    <Section title={t`Service`} hint={forWhom}>
+    <Section title={t`Service`}>
       <Stack gap="sm">
         <BillLine
           label={booking.serviceName}

@@ -31,7 +31,7 @@ export function Proposal({
       <Prompt
         title={t`You proposed a new time`}
         subject={time}
-        message={t`The present time holds until ${name} accepts.`}
+        message={t`The original time holds until ${name} accepts.`}
       >
         <Steps>
           <StepButton
@@ -48,7 +48,7 @@ export function Proposal({
     <Prompt
       title={t`${name} proposes a new time`}
       subject={time}
-      message={t`The present time holds until you accept.`}
+      message={t`The original time holds until you accept.`}
     >
       <Steps>
         <StepButton
@@ -60,7 +60,7 @@ export function Proposal({
         <StepButton
           variant="secondary"
           style={SHARING}
-          label={t`Keep the present time`}
+          label={t`Keep the original time`}
           send={() => decline({ id })}
           done={t`${name} has been told.`}
         />

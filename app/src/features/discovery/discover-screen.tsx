@@ -134,7 +134,7 @@ export function DiscoverScreen(): ReactNode {
         )
       }
     >
-      <Stack gap="xs" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
+      <Stack gap="md" style={{ paddingHorizontal: gutter, paddingBottom: space.sm }}>
         <Row gap="lg">
           <Stack grow>
             <InBar>

@@ -19,13 +19,15 @@ const BIO_LINES = 5;
 
 export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { medium, cramped } = useBreakpoint();
-  const [onPhone, onDesk] =
-    stylist.displayName.length > LONG_NAME
-      ? (['heading', 'title'] as const)
-      : (['title', 'display'] as const);
+  const isLong = stylist.displayName.length > LONG_NAME;
+  const [onPhone, onDesk] = isLong
+    ? (['heading', 'title'] as const)
+    : (['title', 'display'] as const);
   return (
-    <Row gap="lg">
-      {!cramped && <Avatar name={stylist.displayName} photo={stylist.photo} size="lg" />}
+    <Row gap={isLong ? 'md' : 'lg'}>
+      {!cramped && (
+        <Avatar name={stylist.displayName} photo={stylist.photo} size={isLong ? 'md' : 'lg'} />
+      )}
       <Stack grow>
         <Text level={1} variant={medium ? onDesk : onPhone}>
           {stylist.displayName}
