@@ -28,7 +28,7 @@ test('every kind is worded, in whichever language its reader has now', async () 
 
 test('news from a stylist who has since left still reads as a sentence', async () => {
   const [client, provider] = await Promise.all([market.client(), market.provider()]);
-  await market.booking(client, provider);
+  await provider.acceptBooking(await market.booking(client, provider));
   await provider.deleteMe({ confirm: 'DELETE' });
   await client.updateMe({ language: 'fr' });
   expect((await client.listNotifications()).items.map(({ title }) => title)).toEqual([
