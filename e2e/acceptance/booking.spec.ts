@@ -103,7 +103,7 @@ test('Check 4: time off from 12:00 to 13:00 removes the slots that overlap it', 
   await press(studio, 'Add time off');
   await studio.getByRole('switch', { name: 'Whole days' }).click();
   await press(studio, 'Save');
-  await expect(studio.getByText(/12:00 – 13:00/)).toBeVisible();
+  await expect(studio.getByRole('button', { name: '12:00 – 13:00' })).toBeVisible();
   await expectAccessible(studio);
   await page.reload();
   await expect(times(page)).toHaveText([/^13:00/, /^13:15/, /^13:30/, /^13:45/, /^14:00/]);
