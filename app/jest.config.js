@@ -22,7 +22,7 @@ process.env.TZ = 'Europe/Paris';
 const babelFor = (platform) => [
   'babel-jest',
   {
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
     // Jest runs CommonJS, where `import()` has to become `require`.
     plugins: ['@babel/plugin-transform-dynamic-import'],
   },
@@ -42,7 +42,7 @@ module.exports = {
     transform: { '\\.mjs$': babelFor(platform), '\\.[jt]sx?$': babelFor(platform) },
     transformIgnorePatterns: [
       `/node_modules/(?!(${COMPILED.join('|')}))`,
-      '/node_modules/react-native-reanimated/plugin/',
+      '/lib/commonjs/.*\\.js$',
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/native-modules.ts'],

@@ -38,6 +38,15 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: NativeMap, Marker: View, Circle: View };
 });
 
+// The router's test kit loads Reanimated for each file, which is slow. Only the
+// pager uses it, and its own test has the real one.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
+jest.mock('react-native-reanimated-carousel', () => ({ Carousel: () => null }));
+
+// React records a stack for each element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 // It draws rows only once it has been measured, which never happens here.
