@@ -95,23 +95,17 @@ create index listing_words_by_slip on listing_words using gin (less_one_letter(w
 create function card_photo(photo_id uuid) returns json
   stable parallel safe
   return (
-    select json_build_object('id', id, 'width', width, 'height', height, 'thumbhash', thumbhash)
+    select json_build_array(id, width, height, thumbhash)
     from photos where id = photo_id and not hidden and audience <> 'nobody'
   );
 
 -- All that a card shows but for what changes with the searcher and the time: a row for each skill.
 create view card_sources as
   select listings.provider_id, chosen.skill, listings.lat, listings.lng, rank, listings.mode, reach, words,
-    currency, menu.*, json_build_object(
-      'handle', handle,
-      'displayName', display_name,
-      'skills', listed.skills,
-      'town', town,
-      'timezone', timezone,
-      'reviewCount', coalesce(review_count, 0),
-      'starSum', coalesce(star_sum, 0),
-      'photo', card_photo(listed.photo_id),
-      'cover', card_photo((
+    currency, menu.*, json_build_array(
+      handle, display_name, listed.skills, town, timezone, coalesce(review_count, 0), coalesce(star_sum, 0),
+      card_photo(listed.photo_id),
+      card_photo((
         select photo_id from portfolio_items item join photos on photos.id = photo_id
         where item.provider_id = listings.provider_id and not hidden and audience <> 'nobody'
         order by item.skill = chosen.skill desc, position limit 1

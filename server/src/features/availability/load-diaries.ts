@@ -1,5 +1,5 @@
 import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
-import { DAY } from '@tresse/contract/durations';
+import { DAY, MINUTE } from '@tresse/contract/durations';
 import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, unseen, type Param } from '../../platform/db/prepared';
@@ -34,9 +34,11 @@ export const boundsOf = (now: Date, { from = now, until }: Window): DiaryBounds 
   until: new Date((until ? +until : +now + (HORIZON_DAYS + 1) * DAY) + REACH),
 });
 
-const ms = (column: string) => sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::int8`;
+/** Since 1970. Visits begin and end on whole minutes, so a span rounded outward rules out no more. */
+const minutes = (round: 'floor' | 'ceil', column: string) =>
+  sql`${sql.raw(round)}(date_part('epoch', ${sql.ref(column)}) / 60)::int8`;
 
-/** Lists of numbers are quicker to write and read than JSON objects, and a page loads twenty diaries. */
+/** Lists of small numbers are quicker to write and read than JSON objects, and a page loads twenty diaries. */
 type PackedDiary = [
   routine: [
     timezone: string,
@@ -69,11 +71,11 @@ export function diaryColumn(
       from extra_hours
       where provider_id = ${providerId} and date between ${from}::date and ${until}::date),
     array(
-      select array[${ms('start_at')}, ${ms('end_at')}]
+      select array[${minutes('floor', 'start_at')}, ${minutes('ceil', 'end_at')}]
       from unavailability
       where provider_id = ${providerId} and end_at > ${from} and start_at < ${until}),
     array(
-      select array[${ms('start_at')}, ${ms('blocked_from')}, ${ms('blocked_until')}]
+      select array[${minutes('floor', 'start_at')}, ${minutes('floor', 'blocked_from')}, ${minutes('ceil', 'blocked_until')}]
       from bookings
       where provider_id = ${providerId} and start_at between ${from} and ${until}
         and (status in ('confirmed', 'completed', 'no_show')
@@ -93,8 +95,12 @@ export function parseDiary(json: string): Diary {
     fixedStarts,
     hours: hours.map(([weekday, startMin, endMin]) => ({ weekday, startMin, endMin })),
     extraHours: extraHours.map(([day, startMin, endMin]) => ({ day, startMin, endMin })),
-    timeOff: timeOff.map(([from, until]) => ({ from, until })),
-    bookings: bookings.map(([start, from, until]) => ({ start, from, until })),
+    timeOff: timeOff.map(([from, until]) => ({ from: from * MINUTE, until: until * MINUTE })),
+    bookings: bookings.map(([start, from, until]) => ({
+      start: start * MINUTE,
+      from: from * MINUTE,
+      until: until * MINUTE,
+    })),
   };
 }
 

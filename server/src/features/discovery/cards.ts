@@ -6,7 +6,6 @@ import type { Page, Paging } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 
 import { keysetPage } from '../../platform/db/paging';
-import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
 import { firstFreeStart } from '../availability/free-starts';
@@ -16,12 +15,21 @@ import { averageOf } from '../reviews/ratings';
 import { findByIds } from './listings';
 import type { Listing } from './statement';
 
-export type Card = Answer<ProviderCard>;
+export type Card = Omit<ProviderCard, 'nextFreeAt'> & { nextFreeAt: Date | null };
 
-/** As the view `card_sources` writes it. */
-type Face = Pick<ProviderCard, 'handle' | 'displayName' | 'skills' | 'town' | 'timezone'> &
-  Record<'reviewCount' | 'starSum', number> &
-  Record<'photo' | 'cover', Omit<Photo, 'url'> | null>;
+/** As the view `card_sources` packs it. */
+type Face = [
+  handle: ProviderCard['handle'],
+  displayName: string,
+  skills: ProviderCard['skills'],
+  town: ProviderCard['town'],
+  timezone: string,
+  reviewCount: number,
+  starSum: number,
+  photo: PackedPhoto | null,
+  cover: PackedPhoto | null,
+];
+type PackedPhoto = [id: string, width: number, height: number, thumbhash: string];
 
 export const FOR_CARDS = { withFace: true, withDiary: true };
 
@@ -41,37 +49,60 @@ export function nextFreeAt(
 }
 
 export function cardOf(listing: Listing, filters: ProviderFilters, now: Date): Card {
-  const face = JSON.parse(String(listing.face)) as Face;
+  const [handle, displayName, skills, town, timezone, reviewCount, starSum, photo, cover] =
+    JSON.parse(String(listing.face)) as Face;
   const { lat, lng } = filters;
   const km = lat === undefined || lng === undefined ? null : distanceKm(listing, { lat, lng });
   return {
     id: listing.id,
-    handle: face.handle,
-    displayName: face.displayName,
-    photo: withUrl(face.photo),
-    skills: face.skills,
+    handle,
+    displayName,
+    photo: photo && unpackPhoto(photo),
+    skills,
     mode: listing.mode,
-    town: face.town,
+    town,
     lat: listing.lat,
     lng: listing.lng,
-    timezone: face.timezone,
+    timezone,
     currency: listing.currency,
-    ratingAvg: averageOf(face),
-    ratingCount: face.reviewCount,
-    cover: withUrl(face.cover),
+    ratingAvg: averageOf({ reviewCount, starSum }),
+    ratingCount: reviewCount,
+    cover: cover && unpackPhoto(cover),
     lowestPriceCents: listing.lowestPriceCents,
     distanceKm: km && Math.round(km * 10) / 10,
     nextFreeAt: nextFreeAt(listing, filters, now),
   };
 }
 
-const withUrl = (photo: Face['photo']): Photo | null =>
-  photo && Object.assign(photo, { url: photoPath(photo.id, 'large') });
+const unpackPhoto = ([id, width, height, thumbhash]: PackedPhoto): Photo => ({
+  id,
+  width,
+  height,
+  thumbhash,
+  url: photoPath(id, 'large'),
+});
 
 async function cardsOf(scope: Scope, ids: string[], filters: ProviderFilters): Promise<Card[]> {
   const { skill, freeOn } = filters;
   const found = await findByIds(scope, { ids, skill, freeOn, limit: ids.length, ...FOR_CARDS });
   return found.map((listing) => cardOf(listing, filters, scope.now));
+}
+
+/** Makes again, from whole diaries, the cards that show no free start by `until`. */
+export async function lookBeyond(
+  scope: Scope,
+  until: Date,
+  cards: Card[],
+  filters: ProviderFilters,
+): Promise<Card[]> {
+  const ids = cards
+    .filter(({ nextFreeAt }) => !nextFreeAt || nextFreeAt > until)
+    .map(({ id }) => id);
+  if (ids.length === 0) return cards;
+  const remade = await cardsOf(scope, ids, filters);
+  return cards.flatMap((card) =>
+    ids.includes(card.id) ? remade.filter(({ id }) => id === card.id) : card,
+  );
 }
 
 export async function getProviderCard(

@@ -21,7 +21,10 @@ const SORT_COST = 2;
 const hereOf = ({ param }: Shape) => sql`(select earth_point(${param('lat')}, ${param('lng')}))`;
 const limitOf = ({ param }: Shape) => unseen(param('limit'), 'integer');
 
-/** Points from the nearest outward, and at each its best cards. "Any" has an index of its own. */
+/**
+ * Points from the nearest outward, and at each its best cards. "Any" has an index of its own. The
+ * order is asked for after the join: before it, the planner may think it cheaper to sort every point.
+ */
 const byPoint = finder((shape) => {
   const { param, has } = shape;
   const nearby = allOf(
@@ -34,7 +37,7 @@ const byPoint = finder((shape) => {
     select * from (
       select best.*, chord from (
         select lat, lng, point <-> ${hereOf(shape)} as chord from listing_points
-        where ${nearby} order by chord
+        where ${nearby}
       ) points cross join lateral (${bestCards(shape, sql`(lat, lng) = (points.lat, points.lng)`)}) best
       order by chord fetch first (${limitOf(shape)}) rows with ties
     ) nearest
@@ -45,7 +48,8 @@ const byRank = finder((shape) => sql`select *, 0 as chord from (${bestCards(shap
 
 const bestCards = (shape: Shape, where = sql`true`) => sql`
   select ${cardColumns(shape)} from listing_cards listings
-  where ${where} and skill = ${skillOf(shape)} and ${suits(shape)}
+  where ${where} and skill = ${skillOf(shape)}
+    and ${allOf(shape.has('tsquery') && hasWords(shape), suits(shape))}
   order by rank, provider_id limit ${limitOf(shape)}`;
 
 /** `offset 0` keeps the planner from walking another index in order instead. */
@@ -55,9 +59,10 @@ const byWord = finder((shape) => {
     shape,
     sql`
       select provider_id, chord from (
-        select *, ${chord} as chord from listings where ${hasWords(shape)} offset 0
+        select provider_id, rank, mode, reach, ${chord} as chord from listings
+        where ${hasWords(shape)} and ${skillOf(shape)} = any(skills) offset 0
       ) listings
-      where ${skillOf(shape)} = any(skills) and ${suits(shape)}
+      where ${suits(shape)}
       order by chord, rank, provider_id limit ${limitOf(shape)}`,
   );
 });
@@ -71,7 +76,7 @@ export const findByIds = finder((shape) =>
   ),
 );
 
-/** Whether the row named `listings`, which is `chord` away, suits and lies after the cursor. */
+/** Whether the row named `listings`, which is `chord` away, suits, words aside, and lies after the cursor. */
 function suits(shape: Shape): RawBuilder<unknown> {
   const { param, has } = shape;
   const cursor = sql`${unseen(param('rank'), 'float8')}, ${unseen(param('id'), 'uuid')}`;
@@ -86,7 +91,6 @@ function suits(shape: Shape): RawBuilder<unknown> {
   return allOf(
     ...place,
     has('comesToMe') && sql`mode <> 'salon'`,
-    has('tsquery') && hasWords(shape),
     has('freeOn') && hasHoursLeft(shape),
   );
 }

@@ -6,6 +6,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { testMarketplace, type Marketplace } from '../../../test/marketplace';
 import type { Provider } from '../../../test/people';
 import { jpeg } from '../../../test/pictures/pictures';
+import { inTransaction } from '../../platform/scope';
 import { liftSuspension, setSuspension } from '../accounts/suspension';
 import { hidePhotos } from '../photos/audience';
 import { countReview } from '../reviews/ratings';
@@ -187,6 +188,26 @@ describe('among neighbours', () => {
     }
   });
 
+  test('the next free time is right when it lies weeks away', async () => {
+    const profile = { addressText: 'Dijon' };
+    const [away, byRequest, open] = [
+      await market.provider({ profile, hours: [{ weekday: 2, start: '09:00', end: '18:00' }] }),
+      await market.provider({ profile, hours: [] }),
+      await market.provider({ profile, hours: [{ weekday: 2, start: '09:00', end: '18:00' }] }),
+    ];
+    await away.addTimeOff({ from: '2027-03-01', to: '2027-03-15' });
+    await away.addTimeOff({ startAt: '2027-03-16T08:00:00Z', endAt: '2027-03-16T10:00:20Z' });
+    await byRequest.addExtraHours({ date: '2027-03-25', start: '10:00', end: '18:00' });
+
+    const cards = await everyCard(market, { lat: 47.32, lng: 5.04, radiusKm: 20 });
+    expect(Object.fromEntries(cards.map(({ id, nextFreeAt }) => [id, nextFreeAt]))).toEqual({
+      [away.id]: '2027-03-16T10:15:00.000Z',
+      [byRequest.id]: '2027-03-25T09:00:00.000Z',
+      [open.id]: '2027-03-02T08:00:00.000Z',
+    });
+    expect(cards.map(({ id }) => id)).toEqual([away.id, byRequest.id, open.id].sort());
+  });
+
   test('a change shows at once, and leaves no word or point behind', async () => {
     const provider = await market.provider({
       displayName: 'Oumou',
@@ -256,6 +277,33 @@ describe('among neighbours', () => {
     const cursor = Buffer.from('{"chord":0,"rank":0,"id":"x"}').toString('base64url');
     await expect(market.visitor.searchProviders({ cursor })).rejects.toMatchObject({
       code: 'invalid',
+    });
+  });
+});
+
+describe('among thousands', () => {
+  const market = testMarketplace();
+
+  test('a page reads only the nearest points, even if the planner takes the disk for slow', async () => {
+    await sql`
+      insert into listing_points (skill, lat, lng)
+        select 'any', 43 + n / 60 / 10.0, n % 60 / 10.0 from generate_series(1, 3600) n;
+      insert into listing_cards (provider_id, skill, lat, lng, rank, mode, reach, words, currency, face, routine)
+        select gen_random_uuid(), skill, lat, lng, -4, 'salon', 0, '', 'EUR', '', '' from listing_points;
+      analyze listing_points, listing_cards`.execute(market.db);
+
+    await inTransaction(market.scope, async (scope) => {
+      const scanned = async () =>
+        (
+          await sql`select seq_tup_read from pg_stat_xact_user_tables where relname = 'listing_points'`.execute(
+            scope.db,
+          )
+        ).rows;
+      await sql`set local random_page_cost = 4`.execute(scope.db);
+      const before = await scanned();
+      const search = { ...PARIS, limit: 20, withFace: false, withDiary: false };
+      expect(await findListings(scope, search)).toHaveLength(20);
+      expect(await scanned()).toEqual(before);
     });
   });
 });

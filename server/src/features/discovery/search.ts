@@ -10,13 +10,16 @@ import type { Page } from '@tresse/contract/primitives';
 
 import { decodeCursor, encodeCursor } from '../../platform/db/paging';
 import type { Scope } from '../../platform/scope';
-import { cardOf, FOR_CARDS, nextFreeAt, type Card } from './cards';
+import { cardOf, FOR_CARDS, lookBeyond, nextFreeAt, type Card } from './cards';
 import { findListings } from './listings';
 import { readText } from './read-text';
 import { Position, type Find, type Listing, type ListingSearch } from './statement';
 
 /** How many diaries one request may open in search of someone free on a date. */
 const MAX_DIARIES = 2000;
+
+/** Most stylists have room this soon, so a page loads no more of their diaries. */
+const FIRST_LOOK = 7 * DAY;
 
 interface Found {
   listings: Listing[];
@@ -29,9 +32,15 @@ export const searchWith =
   (find: Find) =>
   async (scope: Scope, search: ProviderSearch): Promise<Page<Card>> => {
     const after = search.cursor === undefined ? undefined : decodeCursor(Position, search.cursor);
-    const { listings, last } = await findPage(scope, { ...search, ...FOR_CARDS, after }, find);
+    const until = search.freeOn ? undefined : new Date(+scope.now + FIRST_LOOK);
+    const { listings, last } = await findPage(
+      scope,
+      { ...search, ...FOR_CARDS, after, until },
+      find,
+    );
+    const cards = listings.map((listing) => cardOf(listing, search, scope.now));
     return {
-      items: listings.map((listing) => cardOf(listing, search, scope.now)),
+      items: until ? await lookBeyond(scope, until, cards, search) : cards,
       nextCursor: last ? encodeCursor({ chord: last.chord, rank: last.rank, id: last.id }) : null,
     };
   };

@@ -43,6 +43,8 @@ export interface ListingSearch extends Omit<ProviderFilters, 'q'> {
   limit: number;
   withFace: boolean;
   withDiary: boolean;
+  /** Diaries are then right only for the starts up to this. */
+  until?: Date | undefined;
 }
 
 export type Find = (scope: Scope, search: ListingSearch) => Promise<Listing[]>;
@@ -96,13 +98,13 @@ export function finder(path: Path): Find {
       return inOrder(path(shape), shape);
     }),
   );
-  return ({ db, now }, { text, after, radiusKm, ...search }) => {
+  return ({ db, now }, { text, after, radiusKm, until, ...search }) => {
     const values = {
       ...search,
       chord: after?.chord,
       rank: after?.rank,
       id: after?.id,
-      ...boundsOf(now, windowOfDates(now, search.freeOn, search.freeOn)),
+      ...boundsOf(now, until ? { until } : windowOfDates(now, search.freeOn, search.freeOn)),
       tsquery: text?.tsquery,
       radiusKm: search.comesToMe ? Math.min(radiusKm ?? Infinity, MAX_TRAVEL_KM) : radiusKm,
     };
