@@ -21,6 +21,14 @@ interface Backend {
   close?: () => Promise<void>;
 }
 
+export const SESSION_OPTIONS = [
+  '-c timezone=UTC',
+  // Compiling a plan to machine code, or starting workers for it, takes longer than any query here.
+  '-c jit=off -c max_parallel_workers_per_gather=0',
+  // The default is for spinning disks, and has the planner scan where an index is quicker.
+  '-c random_page_cost=1.1',
+].join(' ');
+
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databasePoolSize' | 'dataDir'>;
 
 /** PostgreSQL at `databaseUrl`, else the embedded one in `dataDir`, behind the same driver. */
@@ -35,8 +43,7 @@ export async function openDatabase(
     : {
         connection: {
           connectionString: settings.databaseUrl,
-          // Compiling a plan to machine code, or starting workers for it, takes longer than any query here.
-          options: '-c jit=off -c max_parallel_workers_per_gather=0 -c timezone=UTC',
+          options: SESSION_OPTIONS,
           // A process that is cut off would keep a stylist's diary locked until TCP gave up.
           idle_in_transaction_session_timeout: 60_000,
         },
