@@ -35,6 +35,12 @@ create index curator_actions_by_user on curator_actions (user_id, id) where user
 create function plain_text(text) returns text language sql immutable parallel safe
   return lower(regexp_replace(normalize($1, nfd), '[\u0300-\u036f]', '', 'g'));
 
-create index users_by_words on users
-  using gin (plain_text(coalesce(display_name, '') || ' ' || email) gin_trgm_ops);
+-- A hash of every five characters in a row. Thousands of accounts share any three, and few share five.
+create function fives(words text) returns integer[] language sql immutable parallel safe
+  return array(select hashtext(substr(words, at, 5)) from generate_series(1, length(words) - 4) at);
+
+create index users_by_threes on users
+  using gin (plain_text(coalesce(display_name, '') || ' ' || email) gin_trgm_ops) with (fastupdate = off);
+create index users_by_fives on users
+  using gin (fives(plain_text(coalesce(display_name, '') || ' ' || email))) with (fastupdate = off);
 create index users_by_arrival on users (created_at, id);

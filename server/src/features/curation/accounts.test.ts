@@ -111,10 +111,10 @@ test('an account is found by any words of its name or address, without case or a
   const names = async (q: string) =>
     (await curator.searchAccounts({ q })).items.map(({ displayName }) => displayName);
 
-  for (const q of ['eloise', 'guessan ÉLO', ' Elo_NG@example.org ', '_']) {
+  for (const q of ['eloise', 'guessan ÉLO', 'uessa loÏ', ' Elo_NG@example.org ', '_']) {
     expect(await names(q)).toEqual(['Éloïse N’Guessan']);
   }
-  expect(await names('%')).toEqual([]);
+  for (const q of ['%', 'guessan zoe', 'guessan elo%']) expect(await names(q)).toEqual([]);
   expect((await curator.searchAccounts({ q: CURATOR_EMAIL })).items).toMatchObject([
     { role: 'curator' },
   ]);

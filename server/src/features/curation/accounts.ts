@@ -8,7 +8,7 @@ import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { photoOf } from '../photos/select';
 
-/** Written as in the index `users_by_words`, so that it answers. */
+/** Written as in the indexes `users_by_threes` and `users_by_fives`, so that they answer. */
 const WORDS = sql`plain_text(coalesce(display_name, '') || ' ' || email)`;
 
 /** Every word typed must be part of the name or the address. */
@@ -16,13 +16,20 @@ export function searchAccounts(
   call: Call,
   { q, ...paging }: Paging & { q: string },
 ): Promise<Page<Answer<Account>>> {
-  let found = accounts(call);
-  for (const word of q.split(/\s+/).filter(Boolean)) {
-    const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-    found = found.where(WORDS, 'like', sql`plain_text(${pattern})`);
-  }
+  const words = q.split(/\s+/).filter(Boolean);
+  const contains = isPrecise(q) ? byFives : byThrees;
+  const found = accounts(call).where((eb) => eb.and(words.map(contains)));
   return keysetPage(found, paging, { by: ['users.createdAt', 'users.id'], direction: 'desc' });
 }
+
+/** As a full name or address is. Of a lone word, the planner can tell how common it is only by threes. */
+const isPrecise = (q: string): boolean => /\S[\s@]/.test(q) && /\S{5}/.test(q);
+
+const byThrees = (word: string) =>
+  sql<boolean>`${WORDS} like plain_text(${`%${word.replace(/[\\%_]/g, '\\$&')}%`})`;
+
+const byFives = (word: string) =>
+  sql<boolean>`strpos(${WORDS}, plain_text(${word})) <> 0 and fives(${WORDS}) @> fives(plain_text(${word}))`;
 
 export function getAccount(call: Call, { id }: { id: string }): Promise<Answer<AccountDetail>> {
   return accounts(call)
