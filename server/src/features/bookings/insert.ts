@@ -7,12 +7,14 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { enqueuing, specsFor } from '../../platform/jobs/queue';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
+import { sending } from '../../platform/sockets/announce';
 import { heldSpan } from '../availability/diary';
-import type { ProviderRow } from '../providers/lock';
+import { savingNotices, type News } from '../notifications/notify';
 import type { Home } from './home-visit';
+import type { Terms } from './lock';
 import type { ServiceRow } from './offer';
 import { jobsOf, writeReminders } from './plan';
-import { tell } from './tell';
+import { newsOfBooking } from './tell';
 
 /** The three ways in which a booking begins. */
 const BEGINNINGS = {
@@ -24,7 +26,7 @@ const BEGINNINGS = {
 interface NewBooking {
   id: string;
   beginning: keyof typeof BEGINNINGS;
-  provider: ProviderRow;
+  provider: Terms;
   clientId: string | null;
   bookEntryId: string | null;
   service: ServiceRow;
@@ -43,13 +45,19 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
   const row = rowOf(draft, scope.now);
   insertRow ??= prepareInsert(row);
   const jobs = specsFor(jobsOf(row, scope.now), scope.now);
-  const [inserted] = await insertRow(scope.db, { ...row, actor, beginning: draft.beginning, jobs });
+  // A visit entered after the fact is no news to the client.
+  const news = newsOfBooking(row, actor, row.startAt > scope.now ? tells : undefined, scope.now);
+  const [inserted] = await insertRow(scope.db, {
+    ...row,
+    ...news,
+    actor,
+    beginning: draft.beginning,
+    jobs,
+  });
   if (!inserted)
     throw (await bookingExists(scope, row.id)) ? notFound() : new Refusal('slot_taken');
 
   await writeReminders(scope, row);
-  // A visit entered after the fact is no news to the client.
-  await tell(scope, row, actor, row.startAt > scope.now ? tells : undefined);
 }
 
 type Row = ReturnType<typeof rowOf>;
@@ -58,23 +66,28 @@ let insertRow: ReturnType<typeof prepareInsert> | undefined;
 
 /** Every row has the same columns, so the first one can name them. */
 function prepareInsert(first: Row) {
-  return prepared((db, param: Param<Row & Record<'actor' | 'beginning' | 'jobs', string>>) => {
-    const columns = Object.keys(first) as (keyof Row)[];
-    const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
-    return db
-      .with('booked', (db) =>
-        db
-          .insertInto('bookings')
-          .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
-          // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
-          .onConflict((conflict) => conflict.doNothing())
-          .returning(['id', 'createdAt']),
-      )
-      .insertInto('bookingEvents')
-      .columns(['bookingId', 'at', 'actor', 'kind'])
-      .expression(sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`)
-      .returning(enqueuing(param('jobs')).as('jobs'));
-  });
+  return prepared(
+    (db, param: Param<Row & News & Record<'actor' | 'beginning' | 'jobs', string>>) => {
+      const columns = Object.keys(first) as (keyof Row)[];
+      const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
+      return db
+        .with('booked', (db) =>
+          db
+            .insertInto('bookings')
+            .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
+            // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
+            .onConflict((conflict) => conflict.doNothing())
+            .returning(['id', 'createdAt']),
+        )
+        .with('saved', () => savingNotices(param('notices')))
+        .insertInto('bookingEvents')
+        .columns(['bookingId', 'at', 'actor', 'kind'])
+        .expression(
+          sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`,
+        )
+        .returning([enqueuing(param('jobs')).as('jobs'), sending(param('payloads')).as('sent')]);
+    },
+  );
 }
 
 export async function bookingExists({ db }: Scope, id: string): Promise<boolean> {

@@ -22,12 +22,29 @@ const lockedAccount = (db: Db, param: Param<{ userId: string }>) =>
 
 const selectLockedAccount = prepared(lockedAccount);
 
+/** What a new booking needs of its provider. */
+const TERMS = [
+  'userId',
+  'mode',
+  'lat',
+  'lng',
+  'travelRadiusKm',
+  'travelMin',
+  'pauseMin',
+  'timezone',
+  'currency',
+  'homeVisitFeeCents',
+  'confirmsReturningClients',
+] as const;
+export type Terms = Pick<ProviderRow, (typeof TERMS)[number]>;
+
 /** The provider's row is locked as it leaves the join, and so after the account. */
 const selectLockedParties = prepared((db, param: Param<{ userId: string; serviceId: string }>) =>
   db
     .selectFrom([lockedAccount(db, param).as('account'), 'providers'])
     .innerJoin('services', 'services.providerId', 'providers.userId')
-    .selectAll(['account', 'providers'])
+    .selectAll('account')
+    .select(TERMS)
     .where('services.id', '=', param('serviceId'))
     .forNoKeyUpdate('providers'),
 );
@@ -58,8 +75,8 @@ export async function applyOverdue(scope: Scope, providerId: string): Promise<vo
 export async function lockParties({ caller, db }: Call, serviceId: string) {
   const [parties] = await selectLockedParties(db, { userId: caller.id, serviceId });
   if (!parties) throw notFound();
-  const { displayName, suspendedAt, deletedAt } = parties;
-  return { account: { displayName, suspendedAt, deletedAt }, provider: parties as ProviderRow };
+  const { displayName, suspendedAt, deletedAt, ...provider } = parties;
+  return { account: { displayName, suspendedAt, deletedAt }, provider };
 }
 
 /** One of the caller's own bookings, as it stands once its diary is locked. */

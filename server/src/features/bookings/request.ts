@@ -7,12 +7,11 @@ import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { parseDiary } from '../availability/load-diaries';
 import { attachPhotos } from '../photos/audience';
-import type { ProviderRow } from '../providers/lock';
 import { fileBookings, fileClient } from './file';
 import { requireFreeStart } from './free-start';
 import { locateHome, type Home } from './home-visit';
 import { insertBooking } from './insert';
-import { lockParties } from './lock';
+import { lockParties, type Terms } from './lock';
 import { requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
@@ -74,11 +73,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
 }
 
 /** The client's home for a home visit, and null for a visit at the provider's. */
-async function checkPlace(
-  call: Call,
-  provider: ProviderRow,
-  request: Request,
-): Promise<Home | null> {
+async function checkPlace(call: Call, provider: Terms, request: Request): Promise<Home | null> {
   const isOffered =
     placesOffered(provider.mode).includes(request.place) &&
     (request.place === 'salon' || (await readFlags(call)).mobileMode);

@@ -1,7 +1,7 @@
 import { SECOND } from '@tresse/contract/durations';
 import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 import type { Topic } from '@tresse/contract/topics';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { Scope } from '../../platform/scope';
@@ -36,40 +36,55 @@ const OTHER_TOPICS: Partial<Record<NotificationKind, Topic[]>> = {
 
 /**
  * Writes to people's inboxes, queues the push or mail, and makes their open screens refetch. It is
- * one statement, and all of it stands or falls with the caller's transaction. The booking screens
- * of `alsoRefresh` refetch too, though she is not notified.
+ * one statement, and all of it stands or falls with the caller's transaction.
  */
 export async function notify(
   { db, now }: Scope,
   notices: Notice | readonly Notice[],
-  alsoRefresh: string | null = null,
 ): Promise<void> {
-  const rows = [notices].flat().map((notice) => ({
+  const all = [notices].flat();
+  if (all.length > 0) await publish({ db }, newsOf(all, [], now));
+}
+
+/** What `publish` takes, or another statement through `savingNotices` and `sending`. */
+export interface News {
+  notices: string;
+  payloads: string[];
+}
+
+/** The booking screens of `alsoRefresh` refetch too, though they are not notified. */
+export function newsOf(notices: Notice[], alsoRefresh: (string | null)[], now: Date): News {
+  const rows = notices.map((notice) => ({
     ...notice,
+    createdAt: now,
     deliverAt: notice.kind === 'message_received' ? new Date(+now + TIME_TO_READ) : now,
   }));
-  if (rows.length === 0) return;
   const topics = new Set<Topic>(['notifications', ...rows.flatMap(topicsOf)]);
   const userIds = rows.map(({ userId }) => userId);
   const payloads = [
     ...payloadsFor(userIds, [...topics]),
-    ...payloadsFor([alsoRefresh], BOOKING_TOPICS),
+    ...payloadsFor(alsoRefresh, BOOKING_TOPICS),
   ];
-  await write(db, { rows: JSON.stringify(rows), now, payloads });
+  return { notices: JSON.stringify(rows), payloads };
 }
 
+export async function publish({ db }: Pick<Scope, 'db'>, news: News): Promise<void> {
+  await write(db, news);
+}
+
+export const savingNotices = (notices: RawBuilder<string>) => sql<Record<string, never>>`(
+  insert into notifications (
+    user_id, kind, booking_id, thread_id, provider_id, service_id, date, deliver_at, created_at
+  )
+  select * from json_to_recordset(${notices}) as notice (
+    "userId" uuid, kind text, "bookingId" uuid, "threadId" uuid, "providerId" uuid,
+    "serviceId" uuid, date date, "deliverAt" timestamptz, "createdAt" timestamptz
+  )
+)`;
+
 const write = prepared(
-  (_db, param: Param<{ rows: string; now: Date; payloads: string[] }>) => sql`
-    with written as (
-      insert into notifications (
-        user_id, kind, booking_id, thread_id, provider_id, service_id, date, deliver_at, created_at
-      )
-      select *, ${param('now')} from json_to_recordset(${param('rows')}) as notice (
-        "userId" uuid, kind text, "bookingId" uuid, "threadId" uuid, "providerId" uuid,
-        "serviceId" uuid, date date, "deliverAt" timestamptz
-      )
-    )
-    select ${sending(param('payloads'))}`,
+  (_db, param: Param<News>) =>
+    sql`with saved as ${savingNotices(param('notices'))} select ${sending(param('payloads'))}`,
 );
 
 function topicsOf({ kind, bookingId }: Notice): Topic[] {
