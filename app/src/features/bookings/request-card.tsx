@@ -1,8 +1,8 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/ui/card';
+import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
@@ -16,21 +16,8 @@ import { StandingBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
-const DOUBLE_TAP_MS = 400;
-
-/** A card takes the place of one just answered, where a double tap would answer it too. */
-function useIsAtRest(rank: number): boolean {
-  const [restingAt, setRestingAt] = useState<number>();
-  useEffect(() => {
-    const timer = setTimeout(setRestingAt, DOUBLE_TAP_MS, rank);
-    return () => clearTimeout(timer);
-  }, [rank]);
-  return restingAt === rank;
-}
-
 /** Enough to answer a request without opening it. `rank` is its place in the list. */
 export function RequestCard({ booking, rank }: { booking: Booking; rank: number }): ReactNode {
-  const isAtRest = useIsAtRest(rank);
   const { name } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
   const details = [
@@ -64,9 +51,9 @@ export function RequestCard({ booking, rank }: { booking: Booking; rank: number 
         </Stack>
       </Stack>
       {booking.look && <ChosenLook photo={booking.look} />}
-      <View style={{ pointerEvents: isAtRest ? 'auto' : 'none' }}>
+      <DoubleTapGuard rank={rank}>
         <RequestAnswer booking={booking} />
-      </View>
+      </DoubleTapGuard>
     </Card>
   );
 }

@@ -15,7 +15,9 @@ import { ReportButton } from './report-button';
 const pageOf = <Item,>(...items: Item[]) => ({ items, nextCursor: null });
 const press = async (name: string | RegExp, role: 'button' | 'radio' | 'switch' = 'button') => {
   fireEvent.press(await screen.findByRole(role, { name }));
+  // Once for what the press opens to load, and once for its buttons to come to rest.
   await pass(100);
+  await pass(400);
 };
 const createdAt = '2027-03-07T10:00:00.000Z';
 
@@ -65,6 +67,19 @@ test('a rejection needs a note, which outlasts a look at the queue and a failure
   expect(await screen.findByText(describeError({ code: 'not_possible' }))).toBeVisible();
   expect(screen.getByLabelText('Note to the applicant')).toHaveDisplayValue('Add photos.');
   expect(server.received('rejectProvider')).toEqual([{ id: stylist.id, note: 'Add photos.' }]);
+});
+
+test('the second half of a double click does not approve whoever has just been opened', async () => {
+  const stylist = aProfile();
+  const { server } = await renderScreen(<ApplicationsScreen />, {
+    as: aCurator(),
+    url: `/?open=${stylist.id}`,
+    answers: { listApplications: pageOf(), getProvider: stylist, approveProvider: null },
+  });
+  await press('Approve');
+  expect(server.received('approveProvider')).toHaveLength(0);
+  await press('Approve');
+  expect(server.received('approveProvider')).toHaveLength(1);
 });
 
 test('a case shows what was reported, and offers the outcomes that the server allows', async () => {

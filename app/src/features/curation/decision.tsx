@@ -9,6 +9,7 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { describeProblem } from '@/platform/i18n/describe-problem';
 import { Button, type ButtonProps } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
+import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
 import type { Question } from '@/ui/question';
@@ -80,19 +81,21 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
         }}
       />
       {failure && <Notice tone="danger" message={failure} />}
-      <Row wrap gap="sm">
-        {choices.map((choice) => (
-          <Button
-            key={choice.label}
-            label={choice.label}
-            variant={choice.variant}
-            busy={sending === choice.label}
-            disabled={!online || (sending !== undefined && sending !== choice.label)}
-            style={{ flexGrow: 1 }}
-            onPress={() => void decide(choice)}
-          />
-        ))}
-      </Row>
+      <DoubleTapGuard>
+        <Row wrap gap="sm">
+          {choices.map((choice) => (
+            <Button
+              key={choice.label}
+              label={choice.label}
+              variant={choice.variant}
+              busy={sending === choice.label}
+              disabled={!online || (sending !== undefined && sending !== choice.label)}
+              style={{ flexGrow: 1 }}
+              onPress={() => void decide(choice)}
+            />
+          ))}
+        </Row>
+      </DoubleTapGuard>
     </Stack>
   );
 }
