@@ -45,7 +45,7 @@ jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 jest.mock('react-native-reanimated-carousel', () => ({ Carousel: () => null }));
 
 // React records a stack for each element that it makes, and Jest asks for a hundred frames.
-Error.stackTraceLimit = 10;
+Object.assign(Error, { stackTraceLimit: 10 });
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
