@@ -1,2 +1,8 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
 /** A ref that moves the keyboard's focus to a pane as it opens. Only browsers need it. */
 export const focusOnOpen: ((pane: unknown) => void) | undefined = undefined;
+
+/** A ref for a screen, which takes the focus when it comes into view. Phones do so by themselves. */
+export const useScreenFocus: (title: string) => Ref<View> = () => null;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Back, BackButton } from './back-button';
 import { useBreakpoint, useColumnWidth } from './breakpoints';
+import { useScreenFocus } from './focus';
 import { AboveKeyboard, AvoidKeyboard, FormScroll } from './keyboard';
 import { usePageTitle } from './page-title';
 import { useRefresh } from './refresh';
@@ -56,6 +57,7 @@ export function Screen({
   const refresh = useRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   usePageTitle(heading.title);
+  const main = useScreenFocus(heading.title);
 
   const maxWidth = useColumnWidth(width === 'full' ? 'wide' : width);
   const column = [styles.column, width !== 'full' && { maxWidth }];
@@ -84,6 +86,7 @@ export function Screen({
 
   return (
     <View
+      ref={main}
       role="main"
       style={[
         styles.screen,
