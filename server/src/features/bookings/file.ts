@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { prepared, type Param } from '../../platform/db/prepared';
+import { sql } from 'kysely';
+
+import { unseen, type Param } from '../../platform/db/prepared';
 import type { Db, Scope } from '../../platform/scope';
 import { named, namesAgree } from '../accounts/names';
 
@@ -34,28 +36,34 @@ export const unlinkedEntries = (db: Db, param: Param<{ providerId: string; email
     .where('email', '=', param('email'))
     .where('userId', 'is', null);
 
-const insertEntry = prepared(
-  (db, param: Param<Pair & ReturnType<typeof named> & { id: string; now: Date }>) =>
-    db.insertInto('bookEntries').values({
-      id: param('id'),
-      providerId: param('providerId'),
-      userId: param('clientId'),
-      origin: 'booking',
-      name: param('name'),
-      nameKey: param('nameKey'),
-      createdAt: param('now'),
-    }),
-);
+export interface Filing {
+  bookEntryId: string;
+  /** Of an entry that is still to be written, with the booking. */
+  newEntry?: ReturnType<typeof named>;
+}
+
+/** Within another statement, which saves a round trip. Without a name it writes nothing. */
+export const savingEntry = (
+  db: Db,
+  param: Param<Record<keyof Pair | 'bookEntryId' | 'name' | 'nameKey' | 'createdAt', unknown>>,
+) =>
+  db
+    .insertInto('bookEntries')
+    .columns(['id', 'providerId', 'userId', 'origin', 'name', 'nameKey', 'createdAt'])
+    .expression(sql`
+      select ${param('bookEntryId')}, ${param('providerId')}, ${param('clientId')}, 'booking',
+        ${param('name')}, ${param('nameKey')}, ${param('createdAt')}
+      where ${unseen(param('name'), 'text')} is not null`);
 
 /**
- * Gives someone who books through the marketplace an entry in that provider's book, and returns its
- * id. Her account and the diary must be locked, so that a deletion leaves no name behind.
+ * Gives someone who books through the marketplace an entry in that provider's book. Her account and
+ * the diary must be locked, so that a deletion leaves no name behind.
  */
 export async function fileClient(
-  { db, now }: Scope,
+  { db }: Scope,
   pair: Pair,
   { name, unlinked }: { name: string; unlinked: UnlinkedEntry[] },
-): Promise<string> {
+): Promise<Filing> {
   // A family can share an address, so the name must agree too.
   const hers = unlinked.find((entry) => namesAgree(entry.name, name));
   if (hers) {
@@ -64,9 +72,7 @@ export async function fileClient(
       .set({ userId: pair.clientId })
       .where('id', '=', hers.id)
       .execute();
-    return hers.id;
+    return { bookEntryId: hers.id };
   }
-  const id = randomUUID();
-  await insertEntry(db, { ...pair, ...named(name), id, now });
-  return id;
+  return { bookEntryId: randomUUID(), newEntry: named(name) };
 }

@@ -10,6 +10,7 @@ import type { Scope } from '../../platform/scope';
 import { sending } from '../../platform/sockets/announce';
 import { heldSpan } from '../availability/diary';
 import { savingNotices, type News } from '../notifications/notify';
+import { savingEntry, type Filing } from './file';
 import type { Home } from './home-visit';
 import type { Terms } from './lock';
 import type { ServiceRow } from './offer';
@@ -29,6 +30,7 @@ interface NewBooking {
   provider: Terms;
   clientId: string | null;
   bookEntryId: string | null;
+  newEntry?: Filing['newEntry'];
   service: ServiceRow;
   quote: Quote;
   startAt: Date;
@@ -50,6 +52,8 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
   const [inserted] = await insertRow(scope.db, {
     ...row,
     ...news,
+    name: draft.newEntry?.name ?? null,
+    nameKey: draft.newEntry?.nameKey ?? null,
     actor,
     beginning: draft.beginning,
     jobs,
@@ -61,33 +65,34 @@ export async function insertBooking(scope: Scope, draft: NewBooking): Promise<vo
 }
 
 type Row = ReturnType<typeof rowOf>;
+type Values = Row &
+  News &
+  Record<'actor' | 'beginning' | 'jobs', string> &
+  Record<'name' | 'nameKey', string | null>;
 
 let insertRow: ReturnType<typeof prepareInsert> | undefined;
 
 /** Every row has the same columns, so the first one can name them. */
 function prepareInsert(first: Row) {
-  return prepared(
-    (db, param: Param<Row & News & Record<'actor' | 'beginning' | 'jobs', string>>) => {
-      const columns = Object.keys(first) as (keyof Row)[];
-      const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
-      return db
-        .with('booked', (db) =>
-          db
-            .insertInto('bookings')
-            .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
-            // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
-            .onConflict((conflict) => conflict.doNothing())
-            .returning(['id', 'createdAt']),
-        )
-        .with('saved', () => savingNotices(param('notices')))
-        .insertInto('bookingEvents')
-        .columns(['bookingId', 'at', 'actor', 'kind'])
-        .expression(
-          sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`,
-        )
-        .returning([enqueuing(param('jobs')).as('jobs'), sending(param('payloads')).as('sent')]);
-    },
-  );
+  return prepared((db, param: Param<Values>) => {
+    const columns = Object.keys(first) as (keyof Row)[];
+    const values = Object.fromEntries(columns.map((column) => [column, param(column)]));
+    return db
+      .with('booked', (db) =>
+        db
+          .insertInto('bookings')
+          .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
+          // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
+          .onConflict((conflict) => conflict.doNothing())
+          .returning(['id', 'createdAt']),
+      )
+      .with('filed', () => savingEntry(db, param))
+      .with('saved', () => savingNotices(param('notices')))
+      .insertInto('bookingEvents')
+      .columns(['bookingId', 'at', 'actor', 'kind'])
+      .expression(sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`)
+      .returning([enqueuing(param('jobs')).as('jobs'), sending(param('payloads')).as('sent')]);
+  });
 }
 
 export async function bookingExists({ db }: Scope, id: string): Promise<boolean> {

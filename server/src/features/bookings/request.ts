@@ -54,13 +54,13 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     await attachPhotos(call, photoIds, { sharedWith: providerId });
     const pair = { providerId, clientId: call.caller.id };
     const person = { name: account.displayName ?? '', unlinked: standing.unlinked };
-    const bookEntryId = standing.bookEntryId ?? (await fileClient(call, pair, person));
-    if (standing.hasUnfiled) await fileBookings(call, pair, bookEntryId);
+    const { bookEntryId } = standing;
+    const filing = bookEntryId ? { bookEntryId } : await fileClient(call, pair, person);
     await insertBooking(call, {
       ...request,
       beginning: isInstant ? 'instant' : 'requested',
       clientId: call.caller.id,
-      bookEntryId,
+      ...filing,
       provider,
       service: standing.service,
       lookId: standing.lookId,
@@ -68,6 +68,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
       startAt,
       home,
     });
+    if (standing.hasUnfiled) await fileBookings(call, pair, filing.bookEntryId);
     return findBooking(call, id);
   });
 }
