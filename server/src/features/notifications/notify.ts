@@ -21,7 +21,7 @@ export interface Notice {
 /** Someone who is looking at the thread reads a message within this, and then gets no push. */
 const TIME_TO_READ = 3 * SECOND;
 
-export const BOOKING_TOPICS: Topic[] = ['bookings', 'availability', 'clients'];
+const BOOKING_TOPICS: Topic[] = ['bookings', 'availability', 'clients'];
 const ACCOUNT_TOPICS: Topic[] = ['me', 'provider'];
 const OTHER_TOPICS: Partial<Record<NotificationKind, Topic[]>> = {
   review_received: ['reviews', 'provider'],
