@@ -11,18 +11,21 @@ import { readOwnProvider } from './own-profile';
 
 /** Her name, then her name and town, then her name and ever longer numbers. */
 export function* handlesFor(displayName: string, town: string): Generator<string> {
-  const name = slug(displayName, 20) || 'styliste';
+  const name = slug(displayName, 30) || 'styliste';
   if (name.length >= 3) yield name;
-  if (slug(town, 30)) yield slug(`${name}-${town}`, 30);
-  for (let digits = 2; digits <= 9; digits++) yield `${name}-${randomInt(10 ** digits)}`;
+  const stem = slug(name, 20);
+  if (slug(town, 30)) yield slug(`${stem}-${town}`, 30);
+  for (let digits = 2; digits <= 9; digits++) yield `${stem}-${randomInt(10 ** digits)}`;
 }
 
+/** Cut between two words where it can be: half a surname reads as a misspelling. */
 function slug(words: string, maxLength: number): string {
-  return foldText(words)
+  const whole = foldText(words)
     .replace(/['’]/g, '')
     .replace(/[^a-z0-9]+/g, '-')
-    .slice(0, maxLength)
     .replace(/^-|-$/g, '');
+  const lastBreak = `${whole}-`.lastIndexOf('-', maxLength);
+  return whole.slice(0, lastBreak >= 3 ? lastBreak : maxLength);
 }
 
 export async function saveHandle(

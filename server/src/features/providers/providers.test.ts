@@ -227,6 +227,8 @@ describe('her link', () => {
 
   test.each([
     ['Sœur Lætitia', 'soeur-laetitia'],
+    ['Aïssatou N’Diaye-Bamba', 'aissatou-ndiaye-bamba'],
+    ['Les belles tresses de Marie-Joséphine', 'les-belles-tresses-de-marie'],
     ['ሰላም ✨', 'styliste'],
   ])('for %s is %s', async (name, handle) => {
     expect(await (await newcomer(name)).saveProvider(profile)).toMatchObject({ handle });
