@@ -75,6 +75,7 @@ function AddToCalendarButton({ booking }: { booking: Booking }) {
     <StepButton
       {...SHORTCUT}
       icon={CalendarPlus}
+      repeatable
       label={t`Add to calendar`}
       send={() => download({ id, filename: 'tresse.ics' })}
     />

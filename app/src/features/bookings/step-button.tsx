@@ -17,10 +17,18 @@ interface StepButtonProps extends Omit<ButtonProps, 'onPress' | 'busy' | 'disabl
   done?: string;
   /** Asked first, for a step that cannot be undone. */
   question?: Question;
+  /** For a step that leaves its button in place. */
+  repeatable?: boolean;
 }
 
 /** Takes a step that needs no form. A refusal is a toast, since it often takes the button away. */
-export function StepButton({ send, done, question, ...button }: StepButtonProps): ReactNode {
+export function StepButton({
+  send,
+  done,
+  question,
+  repeatable,
+  ...button
+}: StepButtonProps): ReactNode {
   const online = useOnline();
   const confirm = useConfirm();
   const toast = useToast();
@@ -30,7 +38,8 @@ export function StepButton({ send, done, question, ...button }: StepButtonProps)
     if (question && !(await confirm(question))) return;
     setBusy(true);
     const { error } = await send();
-    setBusy(false);
+    // The button outlives its step until the booking has been read again, and would be refused.
+    if (error || repeatable) setBusy(false);
     if (error) toast(describeError(error), 'danger');
     else if (done) toast(done);
   }
