@@ -40,7 +40,7 @@ export function PickerField({
   return (
     <Labelled {...labels}>
       <Touchable
-        aria-label={`${labels.label}, ${shown}`}
+        aria-label={shown === labels.label ? shown : `${labels.label}, ${shown}`}
         aria-haspopup="dialog"
         disabled={disabled}
         feedback="fade"

@@ -87,6 +87,7 @@ export function CalendarScreen(): ReactNode {
             date={date}
             today={today}
             isToday={isWeek ? dates.includes(today) : date === today}
+            isWeek={isWeek}
             summary={shown ? summaryOf(shown, format) : query.error ? t`Not loaded` : t`Loading`}
             onGo={(day) => turnTo({ date: day })}
           />

@@ -123,11 +123,11 @@ test('a week that fails to load is never shown as free', async () => {
 
   await press('Next week');
   expect(await screen.findByText('Could not load your calendar')).toBeVisible();
-  expect(screen.queryByText(/Nothing booked|Loading/)).toBeNull();
+  expect(screen.queryByText(/Nothing|Loading/)).toBeNull();
 
   server.answer({ getCalendar: aCalendar() });
   await press('Try again');
-  expect(await screen.findByText('Nothing booked')).toBeVisible();
+  expect(await screen.findByText('Nothing that day')).toBeVisible();
 });
 
 test('a tap on a free time opens a new appointment at that time', async () => {

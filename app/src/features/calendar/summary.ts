@@ -26,7 +26,8 @@ export function summaryOf(days: DayPlan[], format: Format): string {
     ...[...takings].map(([currency, cents]) => format.price(cents, currency)),
     waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
   ];
-  return joined(...parts.map((part) => part && unbroken(part))) || t`Nothing booked`;
+  const nothing = days.length === 1 ? t`Nothing that day` : t`Nothing that week`;
+  return joined(...parts.map((part) => part && unbroken(part))) || nothing;
 }
 
 /** `10:00 – 12:00 · Nadia Sy` */

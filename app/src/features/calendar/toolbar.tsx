@@ -24,12 +24,13 @@ interface ToolbarProps {
   today: string;
   /** Whether the screen already shows today. */
   isToday: boolean;
+  isWeek: boolean;
   /** What the days on screen hold. */
   summary: string;
   onGo: (date: string) => void;
 }
 
-export function Toolbar({ date, today, isToday, summary, onGo }: ToolbarProps): ReactNode {
+export function Toolbar({ date, today, isToday, isWeek, summary, onGo }: ToolbarProps): ReactNode {
   const { t } = useLingui();
   const { medium } = useBreakpoint();
   const format = useFormat();
@@ -37,12 +38,13 @@ export function Toolbar({ date, today, isToday, summary, onGo }: ToolbarProps): 
   const month = format.date(date, date.startsWith(today.slice(0, 4)) ? 'month' : 'monthYear');
   const backToToday = { label: t`Today`, onPress: () => onGo(today) };
   const monday = format.date(mondayOf(date), 'dayMonthYear');
+  const period = isWeek ? t`${month}, week of ${monday}` : format.date(date, 'dayMonthYear');
 
   return (
     <Row style={styles.bar}>
       <Row grow>
         <Touchable
-          aria-label={t`${month}, week of ${monday}: ${summary}. Go to a date`}
+          aria-label={t`${period}: ${summary}. Go to a date`}
           aria-haspopup="dialog"
           onPress={() => setPicking(true)}
           style={styles.month}
