@@ -1,17 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTheme } from './theme';
 
 /** What the kit needs around it in a browser. */
 export function Root({ children }: { children: ReactNode }): ReactNode {
   const { colors, scheme } = useTheme();
+  const ring = useIsTouching() ? 'none' : `2px solid ${colors.accent}`;
   return (
     <>
       <style>{`
         html{color-scheme:${scheme};-webkit-font-smoothing:antialiased}
         body{background:${colors.canvas}}
         *{scrollbar-width:thin;scrollbar-color:${colors.line} transparent;-webkit-tap-highlight-color:transparent}
-        :focus-visible{outline:2px solid ${colors.accent}}
+        :focus-visible{outline:${ring}}
         :where(:focus-visible){outline-offset:2px}
         input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
         ::selection{background:${colors.accent};color:${colors.onAccent}}
@@ -19,4 +20,22 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
       {children}
     </>
   );
+}
+
+/** Browsers take anyone who has typed for a keyboard's user, and frame what is focused next. */
+function useIsTouching(): boolean {
+  const [isTouching, setTouching] = useState(false);
+  useEffect(() => {
+    const onPointer = ({ pointerType }: PointerEvent) => setTouching(pointerType === 'touch');
+    const onKey = ({ key }: KeyboardEvent) => {
+      if (key === 'Tab' || !document.activeElement?.matches('input, textarea')) setTouching(false);
+    };
+    addEventListener('pointerdown', onPointer, true);
+    addEventListener('keydown', onKey, true);
+    return () => {
+      removeEventListener('pointerdown', onPointer, true);
+      removeEventListener('keydown', onKey, true);
+    };
+  }, []);
+  return isTouching;
 }
