@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from './double-tap';
 
 interface DoubleTapGuardProps {
   /** Its place in a list. It waits again whenever that changes. */
@@ -9,7 +9,7 @@ interface DoubleTapGuardProps {
   children: ReactNode;
 }
 
-/** For buttons that take the place of those just pressed, where a double tap would press them too. */
+/** For decisions that slide into the place of others: no finger or mouse presses them until they rest. */
 export function DoubleTapGuard({ rank = 0, children }: DoubleTapGuardProps): ReactNode {
   const [restingAt, setRestingAt] = useState<number>();
   useEffect(() => {

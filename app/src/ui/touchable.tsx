@@ -1,6 +1,7 @@
 import { type Href, Link } from 'expo-router';
 import { type ReactNode, type Ref, useState } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useMeantPress } from './double-tap';
 import { keyHandlers } from './keys';
 import { useTheme } from './theme';
 
@@ -44,6 +46,7 @@ function Surface({
 }: Omit<TouchableProps, 'style'> & { look: StyleProp<ViewStyle> }) {
   const { colors } = useTheme();
   const [hovered, setHovered] = useState(false);
+  const meantPress = useMeantPress<GestureResponderEvent>(rest.onPress, rest['aria-label']);
   const [hover, press] =
     feedback === 'tint'
       ? [{ backgroundColor: colors.hover }, { backgroundColor: colors.hover, opacity: 0.7 }]
@@ -52,6 +55,7 @@ function Surface({
     <Pressable
       {...keyHandlers(rest.role)}
       {...rest}
+      {...meantPress}
       onHoverIn={(event) => {
         setHovered(true);
         rest.onHoverIn?.(event);
