@@ -127,7 +127,7 @@ test('a week that fails to load is never shown as free', async () => {
 
   server.answer({ getCalendar: aCalendar() });
   await press('Try again');
-  expect(await screen.findByText('Nothing that day')).toBeVisible();
+  expect(await screen.findByText('Nothing that week')).toBeVisible();
 });
 
 test('a tap on a free time opens a new appointment at that time', async () => {
