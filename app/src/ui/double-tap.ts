@@ -34,15 +34,17 @@ const isDouble = (first: Tap, second: Tap) =>
 export function useMeantPress<Press extends { preventDefault: () => void }>(
   onPress: ((event: Press) => void) | undefined,
   label = '',
-): { onTouchStart: typeof onTouchStart; onPress: (event: Press) => void } {
+): { onTouchStart: typeof onTouchStart; onPress: typeof onPress } {
   const control = useId() + label;
   return {
     onTouchStart,
-    onPress: (event) => {
-      if (isMeant(control)) onPress?.(event);
-      // A browser would otherwise follow the link by itself.
-      else event.preventDefault();
-    },
+    onPress:
+      onPress &&
+      ((event) => {
+        if (isMeant(control)) onPress?.(event);
+        // A browser would otherwise follow the link by itself.
+        else event.preventDefault();
+      }),
   };
 }
 
