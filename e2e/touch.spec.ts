@@ -1,5 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { times } from './support/booking-flow';
 import { field } from './support/fields';
 import { test } from './support/test';
 
@@ -71,4 +72,24 @@ test('typing on a touch screen frames nothing, until Tab is pressed', async ({ p
 
   await page.keyboard.press('Tab');
   await expect(page.locator(':focus')).toHaveCSS('outline-style', 'solid');
+});
+
+test('a field left empty comes back into view with its label', async ({ make, open }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await page.setViewportSize({ width: 360, height: 560 });
+  await page.getByRole('radio', { name: 'At my home' }).tap();
+  await times(page, '14:00').tap();
+  await field(page, 'Your address').evaluate((input) => {
+    let list = input.parentElement;
+    while (list && getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    const { top, height } = input.getBoundingClientRect();
+    if (list) list.scrollTop += top + height / 2 - list.getBoundingClientRect().top;
+  });
+  const label = page.getByText('Your address', { exact: true });
+  await expect(label).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /^Send/ }).tap();
+  await expect(field(page, 'Your address')).toBeFocused();
+  await expect(label).toBeInViewport({ ratio: 1 });
 });

@@ -2,6 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTheme } from './theme';
 
+/** A field scrolled into view brings its label above and its error below. */
+const LABEL_ROOM = '2.5rem';
+
 /** What the kit needs around it in a browser. */
 export function Root({ children }: { children: ReactNode }): ReactNode {
   const { colors, scheme } = useTheme();
@@ -15,6 +18,7 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
         :focus-visible{outline:${ring}}
         :where(:focus-visible){outline-offset:2px}
         input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
+        input,textarea{scroll-margin-block:${LABEL_ROOM}}
         ::selection{background:${colors.accent};color:${colors.onAccent}}
       `}</style>
       {children}

@@ -32,7 +32,7 @@ export function HomeAddress({ choices, request: { form, home } }: HomeAddressPro
     if (pin) movePin(null);
   }
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <PlaceField
         withStreet
         label={t`Your address`}
