@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
-import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { Bio } from '@/features/profile/identity';
 import { Hours, Whereabouts } from '@/features/profile/practical';
+import { rangeOf } from '@/features/services/range-of';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Ruled } from '@/ui/divider';
@@ -87,12 +87,6 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
 function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile }) {
   const { t } = useLingui();
   const format = useFormat();
-  function priceRangeOf({ priceCents, variants }: Service) {
-    const highest = Math.max(priceCents, ...variants.map((variant) => variant.priceCents));
-    return [...new Set([priceCents, highest])]
-      .map((cents) => format.price(cents, currency))
-      .join(' – ');
-  }
   return (
     <Section title={t`Services`} hint={services.length === 0 ? t`No service yet.` : undefined}>
       <Ruled>
@@ -100,8 +94,8 @@ function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile })
           <ListRow
             key={service.id}
             title={service.name}
-            subtitle={format.duration(service.durationMin)}
-            value={priceRangeOf(service)}
+            subtitle={rangeOf(service, 'durationMin', format.duration)}
+            value={rangeOf(service, 'priceCents', (cents) => format.price(cents, currency))}
           />
         ))}
       </Ruled>

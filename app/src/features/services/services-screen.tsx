@@ -23,6 +23,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
 
+import { rangeOf } from './range-of';
 import { Reorder } from './reorder';
 import { useFit } from './use-fit';
 
@@ -132,9 +133,8 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
   const format = useFormat();
   const { variants, addOns } = service;
   const price = format.price(service.priceCents, currency);
-  const longest = Math.max(...[service, ...variants].map(({ durationMin }) => durationMin));
   const facts = [
-    [...new Set([service.durationMin, longest])].map(format.duration).join(' – '),
+    rangeOf(service, 'durationMin', format.duration),
     variants.length > 0 && plural(variants.length, { one: '# option', other: '# options' }),
     addOns.length > 0 && plural(addOns.length, { one: '# add-on', other: '# add-ons' }),
   ];
