@@ -90,7 +90,7 @@ test('the reminder’s link survives signing in', async ({ make, page, server })
 test.describe('as time passes', () => {
   test.use({ ownServer: true });
 
-  test('“Still coming?” is answered from the mail’s links, then the amount is settled', async ({
+  test('“Still on?” is answered from the mail’s links, then the amount is settled', async ({
     make,
     open,
     clock,
@@ -100,19 +100,19 @@ test.describe('as time passes', () => {
     const studio = await open(stylist, '/dashboard');
     await expect(studio.getByText('No appointment today')).toBeVisible();
     await clock.set('2035-03-07T10:00:00+01:00');
-    await studio.getByRole('link', { name: /No answer to “Still coming\?”/ }).click();
+    await studio.getByRole('link', { name: /No answer to “Still on\?”/ }).click();
 
     const page = await open(client, `/bookings/${id}?do=cancel`);
     await press(page.getByRole('dialog', { name: 'Cancel the appointment' }), 'Close');
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.goto(`/bookings/${id}?do=confirm`);
-    await expect(page.getByRole('heading', { name: 'Still coming?' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Still on?' })).toBeVisible();
     expect(await client.getBooking({ id })).toMatchObject({
       status: 'confirmed',
       attendance: 'asked',
     });
-    await press(page, 'Yes, I’m coming');
-    await expect(studio.getByText('Awa Diallo is still coming.')).toBeVisible();
+    await press(page, 'Yes, I’ll be there');
+    await expect(studio.getByText('Awa Diallo will be there.')).toBeVisible();
 
     await clock.set(endAt);
     await studio.reload();
@@ -134,7 +134,7 @@ test.describe('as time passes', () => {
     await clock.set(endAt);
     const path = `/bookings/${id}`;
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
-    await press(studio, 'The client did not come');
+    await press(studio, 'The client was not there');
     await press(studio, 'Mark as a no-show');
     await press(page, 'Dispute the no-show');
     await page.getByLabel('What happened?').fill('I was there at ten.');

@@ -79,7 +79,7 @@ export const bookingsEndpoints = {
   markNoShow: {
     ...write,
     path: '/bookings/:id/no-show',
-    summary: 'Say that the client did not come',
+    summary: 'Say that the client was not there',
     access: 'provider',
     input: ById,
   },
@@ -93,7 +93,7 @@ export const bookingsEndpoints = {
   confirmAttendance: {
     ...write,
     path: '/bookings/:id/confirm-attendance',
-    summary: 'Answer yes to “Still coming?”',
+    summary: 'Answer yes to “Still on?”',
     access: 'client',
     input: ById,
   },

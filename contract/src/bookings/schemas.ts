@@ -117,7 +117,7 @@ export const Booking = v.object({
   note: v.string(),
   /** The portfolio photo that the client booked from, until it is removed or hidden. */
   look: v.nullable(Photo),
-  /** Whether the client has answered "Still coming?". Null until she is asked. */
+  /** Whether the client has answered "Still on?". Null until she is asked. */
   attendance: v.nullable(v.picklist(['asked', 'confirmed'])),
   reviewed: v.boolean(),
   disputed: v.boolean(),

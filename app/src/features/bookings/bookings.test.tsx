@@ -107,7 +107,7 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await pass(MINUTE);
 
   const alert = jest.spyOn(Alert, 'alert');
-  await press('The client did not come');
+  await press('The client was not there');
   await waitFor(() => expect(alert).toHaveBeenCalled());
   expect(server.received('markNoShow')).toEqual([]);
   act(() =>

@@ -77,14 +77,14 @@ function Attendance({ booking, onOpen }: VisitProps) {
 
   if (attendance === 'confirmed') {
     const message =
-      side === 'client' ? t`${name} is still coming.` : t`${name} knows that you are coming.`;
+      side === 'client' ? t`${name} will be there.` : t`${name} knows that you will be there.`;
     return <Notice tone="positive" message={message} />;
   }
   if (side === 'client')
-    return <Notice tone="caution" message={t`${name} has not answered “Still coming?” yet.`} />;
+    return <Notice tone="caution" message={t`${name} has not answered “Still on?” yet.`} />;
   if (!actions.includes('confirm-attendance')) return null;
   return (
-    <Prompt title={t`Still coming?`} message={t`${name} is keeping this time for you.`}>
+    <Prompt title={t`Still on?`} message={t`${name} is keeping this time for you.`}>
       <Steps>
         <ComingButton booking={booking} />
         <Button
@@ -123,10 +123,10 @@ function Closing({ booking, onOpen }: VisitProps) {
         <StepButton
           variant="secondary"
           style={SHARING}
-          label={t`The client did not come`}
+          label={t`The client was not there`}
           send={() => markNoShow({ id: booking.id })}
           question={{
-            title: t`${name} did not come?`,
+            title: t`${name} was not there?`,
             message: readerId
               ? t`The visit will not count in your revenue. ${name} will be told, and can dispute it for 30 days.`
               : t`The visit will not count in your revenue.`,
@@ -157,7 +157,7 @@ function NoShow({ booking, onOpen }: VisitProps) {
     return (
       <Notice
         tone="caution"
-        message={t`${name} says that you did not come. If you did, a curator can put it right.`}
+        message={t`${name} says that you were not there. If you were, a curator can put it right.`}
         action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
       />
     );

@@ -38,7 +38,7 @@ export function ComingButton({ booking: { id, actions } }: { booking: Booking })
   return (
     <StepButton
       style={{ width: '100%' }}
-      label={t`Yes, I’m coming`}
+      label={t`Yes, I’ll be there`}
       send={() => confirm({ id })}
       done={t`Thank you. See you soon!`}
     />

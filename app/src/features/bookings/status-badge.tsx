@@ -41,10 +41,9 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   if (actions.includes('complete')) return <Badge tone="caution" label={t`To close`} />;
   if (booking.proposal)
     return <Badge tone="accent" icon={CalendarSync} label={t`New time proposed`} />;
-  if (actions.includes('confirm-attendance'))
-    return <Badge tone="caution" label={t`Still coming?`} />;
+  if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;
   if (isStylist && status === 'confirmed' && attendance === 'asked')
-    return <Badge tone="caution" label={t`No answer to “Still coming?”`} />;
+    return <Badge tone="caution" label={t`No answer to “Still on?”`} />;
   if (isStylist && status === 'confirmed' && attendance === 'confirmed')
     return <Badge tone="positive" icon={Check} label={t`Attendance confirmed`} />;
   return <StatusBadge booking={booking} />;

@@ -68,7 +68,7 @@ test('the reminder leaves 24 hours before, and repeats how to prepare', async ()
       .selectFrom('devOutbox')
       .select(['text', 'html'])
       .where('recipient', '=', client.email)
-      .where('subject', 'like', 'Still coming%')
+      .where('subject', 'like', 'Still on%')
       .execute();
   };
 

@@ -21,7 +21,7 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
     actions:
       row.kind === 'reminder_h24'
         ? [
-            { label: i18n._('Yes, I’m coming'), url: `${url}?do=confirm` },
+            { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
             { label: i18n._('Suggest another time'), url: `${url}/move` },
             { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
           ]

@@ -80,11 +80,11 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   move_declined: ({ i18n, name }) => ({ title: i18n._('{name} keeps the agreed time', { name }) }),
   attendance_confirmed: ({ i18n, name }) => ({
-    title: i18n._('{name} is coming', { name }),
+    title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
   reminder_h24: ({ i18n, name, row, visit }) => ({
-    title: i18n._('Still coming to your appointment with {name}?', { name }),
+    title: i18n._('Still on for your appointment with {name}?', { name }),
     body: [visit, hairToBring(i18n, row), row.preparation].filter(Boolean).join('\n'),
     channel: 'reminders',
   }),
