@@ -76,7 +76,9 @@ const inTheEnd = <Seen>(look: () => Seen) =>
 async function refusedWith(code: string, what: string, call: Promise<unknown>): Promise<void> {
   const start = performance.now();
   await expect(call).rejects.toMatchObject({ status: 503, code });
-  report(what, { refusedAfterMs: Math.round(performance.now() - start) });
+  const refusedAfterMs = Math.round(performance.now() - start);
+  report(what, { refusedAfterMs });
+  expect(refusedAfterMs).toBeLessThan(45 * SECOND);
 }
 
 test('jobs run after the database dropped the queue’s first query', async () => {

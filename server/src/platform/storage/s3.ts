@@ -1,5 +1,6 @@
 import { SECOND } from '@tresse/contract/durations';
-import { AwsClient } from 'aws4fetch';
+import { AwsV4Signer } from 'aws4fetch';
+import { Agent, request, RetryAgent } from 'undici';
 
 import type { Storage } from './storage';
 
@@ -12,23 +13,27 @@ export interface S3Settings {
 }
 
 const TIMEOUT = 15 * SECOND;
+const RETRIES = { maxRetries: 4, minTimeout: 25, maxTimeout: SECOND };
 
 /** Objects in one bucket of an S3-compatible store. */
 export function s3Storage({ url, ...credentials }: S3Settings): Storage {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 4 });
+  const signing = { ...credentials, service: 's3', cache: new Map<string, ArrayBuffer>() };
+  const dispatcher = new RetryAgent(new Agent(), RETRIES);
   const bucket = url.replace(/\/+$/, '');
 
   /** The answer's body, or null if the store has no such key. */
   async function send(method: string, path: string, body?: Uint8Array): Promise<Buffer | null> {
     const signal = AbortSignal.timeout(TIMEOUT);
-    const request = { method, signal, body: body && new Uint8Array(body) };
-    const response = await client.fetch(`${bucket}/${path}`, request);
-    const answer = Buffer.from(await response.arrayBuffer());
-    if (response.ok) return answer;
+    const signer = new AwsV4Signer({ ...signing, method, url: `${bucket}/${path}` });
+    const { url, headers } = await signer.sign();
+    // Not aws4fetch's own fetch: Node collects the Request that it makes, and the timeout with it.
+    const response = await request(url, { method, headers, body, signal, dispatcher });
+    const answer = Buffer.from(await response.body.arrayBuffer());
+    if (response.statusCode < 300) return answer;
 
     const [code] = elements(answer, 'Code');
     if (code === 'NoSuchKey') return null;
-    throw new Error(`The store answered ${method} with ${response.status} ${code ?? ''}`);
+    throw new Error(`The store answered ${method} with ${response.statusCode} ${code ?? ''}`);
   }
 
   return {

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { diskStorage } from './disk';
 import { s3Storage } from './s3';
@@ -19,9 +21,9 @@ async function temporaryFolder(): Promise<string> {
 }
 
 /** A stand-in for one bucket, named `photos`, that lists two keys a page and checks no signature. */
-async function bucketStandIn(name = 'photos'): Promise<Storage> {
+function bucketStandIn(name = 'photos'): Promise<Storage> {
   const objects = new Map<string, Buffer>();
-  const server = createServer(async (request, response) => {
+  return storeThat(async (request, response) => {
     const { pathname, searchParams } = new URL(request.url ?? '', 'http://store');
     const missing = (code: string) =>
       response.writeHead(404).end(`<Error><Code>${code}</Code></Error>`);
@@ -37,7 +39,11 @@ async function bucketStandIn(name = 'photos'): Promise<Storage> {
     const rest = [...objects.keys()].sort().filter((other) => other > after);
     const contents = rest.slice(0, 2).map((other) => `<Contents><Key>${other}</Key></Contents>`);
     return response.end(`<IsTruncated>${rest.length > 2}</IsTruncated>${contents.join('')}`);
-  }).listen(0, '127.0.0.1');
+  }, name);
+}
+
+async function storeThat(answers: RequestListener, name = 'photos'): Promise<Storage> {
+  const server = createServer(answers).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
 
@@ -91,4 +97,26 @@ test('a write cut short is neither read nor listed, and goes when its key is rem
 test('a missing bucket is a failure, not a missing file', async () => {
   const storage = await bucketStandIn('mistyped');
   await expect(storage.read('aa/1')).rejects.toThrow('NoSuchBucket');
+});
+
+test('a write is sent again, whole, while the store is busy', async () => {
+  const bodies: string[] = [];
+  const storage = await storeThat(async (request, response) => {
+    bodies.push(String(await buffer(request)));
+    response.writeHead(bodies.length < 3 ? 503 : 200).end();
+  });
+  await storage.write('aa/1', Buffer.from('photo'));
+  expect(bodies).toEqual(['photo', 'photo', 'photo']);
+});
+
+test('a store that hangs is given up on, even after a garbage collection', async () => {
+  const timeout = new AbortController();
+  const timing = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(timeout.signal);
+  onTestFinished(() => timing.mockRestore());
+  const storage = await storeThat(() => {
+    setFlagsFromString('--expose-gc');
+    runInNewContext('gc()');
+    timeout.abort(new Error('Too late'));
+  });
+  await expect(storage.read('aa/1')).rejects.toThrow('Too late');
 });
