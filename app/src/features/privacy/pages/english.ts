@@ -51,7 +51,7 @@ export const english: Pages = {
       Appointments: [
         'A request holds its time for 24 hours, or until it starts if that is sooner. It becomes an appointment when the stylist accepts it.',
         'Either of you can cancel or propose another time until it starts. Tresse charges nothing for that. Please do it as early as you can.',
-        'If a stylist says that you did not come, you have 30 days to dispute it.',
+        'If a stylist says that you were not there, you have 30 days to dispute it.',
       ],
       'What you post': [
         'Your photos and texts stay yours. You let Tresse store them and show them in the service and in previews of its links. Post only your own work, with the consent of anyone pictured.',
