@@ -84,6 +84,15 @@ test('a visit abroad is on the device’s clock, with its own noted and its pric
     expect(screen.queryByText(absent)).toBeNull();
 });
 
+test.each([
+  ['12 rue de Lyon, St-Denis 93200', 'Saint-Denis', ''],
+  ['4 rue Myrha, 75018 paris', 'Paris 18e', ''],
+  ['8 rue Hoche, 93100', 'Montreuil', ' · Montreuil'],
+])('the address “%s” shows its town once', async (addressText, town, added) => {
+  await show(aClient(), aVisit({ addressText, town }));
+  expect(await screen.findByText(addressText + added)).toBeOnTheScreen();
+});
+
 test('the mail’s link only asks, and a failed cancellation keeps its reason', async () => {
   const { server } = await show(aClient(), aVisit(), '?do=cancel');
   fireEvent.changeText(await screen.findByLabelText('Reason (optional)'), 'I am ill');

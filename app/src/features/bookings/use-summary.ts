@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 
+import { spellsTown } from '@/features/places/complete-address';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
@@ -48,7 +49,7 @@ export function useSummary(booking: Booking): Summary {
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forName ? t`For ${forName}` : undefined,
     place: places[booking.place],
-    address: joined(addressText, !(town && addressText?.includes(town)) && town),
+    address: joined(addressText, !(town && addressText && spellsTown(addressText, town)) && town),
     price: format.price(booking.paidCents ?? booking.priceCents, booking.currency),
   };
 }
