@@ -49,6 +49,7 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
   const format = useFormat();
   const { hours, duration, total } = useFigures(choices);
   const { startAt, chosen } = choices;
+  const separator = useBreakpoint().cramped ? '\n' : ' · ';
   return (
     <Row gap="md" aria-live="polite">
       <Stack grow>
@@ -56,7 +57,7 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
           {chosen.service.name}
         </Text>
         <Text variant="small" muted>
-          {startAt ? `${format.day(startAt)} · ${hours}` : duration}
+          {startAt ? `${format.day(startAt)}${separator}${hours}` : duration}
         </Text>
       </Stack>
       <Text variant={chosen.quoted.needsVariant ? 'body' : 'figure'}>{total}</Text>
@@ -149,7 +150,7 @@ function Bill({ choices }: { choices: Chosen }) {
       {homeVisitFeeCents > 0 && (
         <BillLine small label={t`Travel fee`} amount={price(homeVisitFeeCents)} />
       )}
-      <BillLine strong label={t`Total, paid on the day`} amount={total} />
+      <BillLine strong label={t`Total, to pay in person`} amount={total} />
     </Stack>
   );
 }

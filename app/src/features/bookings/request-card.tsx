@@ -1,6 +1,7 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
+import { useFormat } from '@/platform/i18n/use-format';
 import { Card } from '@/ui/card';
 import { DoubleTapGuard } from '@/ui/double-tap-guard';
 import { joined } from '@/ui/joined';
@@ -19,7 +20,8 @@ import { useSummary } from './use-summary';
 /** Enough to answer a request without opening it. `rank` is its place in the list. */
 export function RequestCard({ booking, rank }: { booking: Booking; rank: number }): ReactNode {
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, service, forWhom, place, price } = useSummary(booking);
+  const day = useFormat().day(booking.startAt);
+  const { hours, localStart, service, forWhom, place, price } = useSummary(booking);
   const details = [
     localStart,
     joined(service, ...booking.addOns.map((addOn) => addOn.name)),

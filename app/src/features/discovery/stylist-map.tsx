@@ -15,6 +15,7 @@ import { QueryView } from '@/ui/query-view';
 import { useSize } from '@/ui/size';
 import { Stack } from '@/ui/stack';
 import { InBar, Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, shadows, space, TARGET, widths } from '@/ui/tokens';
 
@@ -155,13 +156,23 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
   );
 }
 
+/** Larger pins would hide each other. */
+const PIN_GROWTH = 1.3;
+
 function Pin({ text, kind }: { text: string; kind: 'price' | 'count' | 'chosen' }) {
   const styles = useStyles();
+  const minWidth = (space.xxl + space.xxs) * Math.min(useTextScale(), PIN_GROWTH);
   const ink = { price: 'ink', count: 'onAccent', chosen: 'canvas' } as const;
   return (
     <View style={styles.target}>
-      <View style={[styles.pin, styles[kind]]}>
-        <Text variant="small" strong color={ink[kind]} align="center" maxFontSizeMultiplier={1.3}>
+      <View style={[styles.pin, styles[kind], { minWidth }]}>
+        <Text
+          variant="small"
+          strong
+          color={ink[kind]}
+          align="center"
+          maxFontSizeMultiplier={PIN_GROWTH}
+        >
           {text}
         </Text>
       </View>
@@ -181,7 +192,6 @@ const useStyles = makeStyles(({ colors }) => ({
   panel: { width: '100%', maxWidth: widths.form },
   target: { padding: space.sm },
   pin: {
-    minWidth: space.xxl + space.xxs,
     paddingHorizontal: space.sm + space.xxs,
     paddingVertical: space.xs + space.xxs,
     borderWidth: 1,
