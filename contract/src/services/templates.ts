@@ -56,8 +56,8 @@ const ADD_ONS = {
 } as const;
 
 const PREPARATION: Words = [
-  'Démêlez vos cheveux, sans produit. Lavez-les et séchez-les, sauf si un shampoing est prévu.',
-  'Detangle your hair and use no product. Wash and blow-dry it, unless you have booked a wash.',
+  'Démêlez les cheveux, sans produit. Lavez-les et séchez-les, sauf si un shampoing est prévu.',
+  'Detangle the hair and use no product. Wash and blow-dry it, unless you have booked a wash.',
 ];
 
 /** Starting values for a menu in France. Prices are for labour alone, and most times are estimates. */

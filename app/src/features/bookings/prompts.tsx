@@ -110,7 +110,7 @@ function Closing({ booking, onOpen }: VisitProps) {
   const deadline = useDeadline(booking);
   const [markNoShow] = api.markNoShow.useMutation();
   if (!booking.actions.includes('complete')) {
-    const message = t`You can leave a review once ${name} has marked this visit as done, and by ${deadline} at the latest.`;
+    const message = t`You can leave a review once ${name} has marked this visit as done. Failing that, it is marked automatically on ${deadline}.`;
     return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
   }
   return (

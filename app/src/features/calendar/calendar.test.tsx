@@ -149,7 +149,7 @@ test('an entered visit takes its quote, and a second try keeps its id', async ()
 
   await press(/^Option,/);
   await press(/Small, Waist/, 'radio');
-  await press('Home visit', 'radio');
+  await press('At the client’s', 'radio');
   expect(screen.getByText('Sun 28 Mar, 10:00 – 15:00')).toBeVisible();
   await press('Add to my calendar');
   expect(await screen.findByText(/Something went wrong/)).toBeVisible();

@@ -96,7 +96,7 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
           label={t`Where`}
           options={[
             { value: 'salon' as const, label: t`At my place` },
-            { value: 'client' as const, label: t`Home visit` },
+            { value: 'client' as const, label: t`At the client’s` },
           ]}
           value={values.place}
           onChange={(place) => choose({ place })}

@@ -67,7 +67,12 @@ export function DiscoverScreen(): ReactNode {
   const mapped = filters.view === 'map' && !unknownPlace;
   const canMap = !unknownPlace && itemsOf(stylists.data).length > 0;
   const filtered = Object.values(narrowing).some(Boolean);
-  const empty = <NoStylists onClear={filtered ? () => change(NO_FILTERS) : undefined} />;
+  const empty = (
+    <NoStylists
+      hasText={Boolean(filters.q)}
+      onClear={filtered ? () => change(NO_FILTERS) : undefined}
+    />
+  );
 
   const toggle = (
     <InBar>

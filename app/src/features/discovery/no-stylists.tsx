@@ -4,13 +4,21 @@ import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/ui/empty-state';
 
-/** `onClear` is given when a filter is on. */
-export function NoStylists({ onClear }: { onClear: (() => void) | undefined }): ReactNode {
+interface Props {
+  hasText: boolean;
+  /** Given when a filter is on. */
+  onClear: (() => void) | undefined;
+}
+
+export function NoStylists({ hasText, onClear }: Props): ReactNode {
   const { t } = useLingui();
   return (
     <EmptyState
       icon={SearchX}
       title={t`No stylist matches; widen the distance or clear filters.`}
+      message={
+        hasText ? t`Search by a style, such as “knotless”, or by a stylist’s name.` : undefined
+      }
       action={onClear && { label: t`Clear filters`, variant: 'secondary', onPress: onClear }}
     />
   );

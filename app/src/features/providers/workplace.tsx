@@ -85,6 +85,7 @@ export function Workplace({ form, saved }: Props): ReactNode {
         {mode !== 'salon' && (
           <Select
             label={t`How far you travel`}
+            hint={t`You set your travel time and fee under Booking rules.`}
             options={radii.map((km) => ({ value: km, label: t`Up to ${km} km` }))}
             value={travelRadiusKm}
             onChange={(km) => form.set('travelRadiusKm', km)}
