@@ -13,6 +13,7 @@ test.describe('on an empty marketplace', () => {
   test('a visitor narrows the search, and the address keeps it', async ({ make, page }) => {
     await page.goto('/');
     await expect(page.getByText('No stylist matches')).toBeVisible();
+    await expect(page.getByText('Stylists appear here once')).toBeVisible();
     await Promise.all([
       make.stylist({ displayName: 'Fatou Sow' }),
       make.stylist({

@@ -12,13 +12,14 @@ interface Props {
 
 export function NoStylists({ hasText, onClear }: Props): ReactNode {
   const { t } = useLingui();
+  const hint = hasText
+    ? t`Search by a style, such as “knotless”, or by a stylist’s name.`
+    : undefined;
   return (
     <EmptyState
       icon={SearchX}
       title={t`No stylist matches; widen the distance or clear filters.`}
-      message={
-        hasText ? t`Search by a style, such as “knotless”, or by a stylist’s name.` : undefined
-      }
+      message={onClear ? hint : t`Stylists appear here once our team has approved their work.`}
       action={onClear && { label: t`Clear filters`, variant: 'secondary', onPress: onClear }}
     />
   );
