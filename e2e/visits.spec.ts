@@ -98,7 +98,7 @@ test.describe('as time passes', () => {
     const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
     const { id, endAt } = await make.booking(client, stylist, { startAt: THURSDAY_AT_TEN });
     const studio = await open(stylist, '/dashboard');
-    await expect(studio.getByText('No appointment today')).toBeVisible();
+    await expect(studio.getByText('No appointments today')).toBeVisible();
     await clock.set('2035-03-07T10:00:00+01:00');
     await studio.getByRole('link', { name: /No answer to “Still on\?”/ }).click();
 

@@ -78,7 +78,7 @@ export function ProfileFields({ form, role, nameOnly }: FieldsProps): ReactNode 
         label={t`Your name`}
         hint={
           role === 'client'
-            ? t`Stylists see it, and it signs your reviews. A first name is enough.`
+            ? t`Stylists see it, and it appears on your reviews. A first name is enough.`
             : t`Your own name or your salon’s, as clients will see it.`
         }
         keypad="name"

@@ -60,7 +60,7 @@ function Setup({ me, hurried }: { me: Me; hurried: boolean }) {
       ) : (
         <RadioGroup<MemberRole>
           label={t`What brings you here?`}
-          hint={t`An account is one or the other, for good.`}
+          hint={t`You can’t change this later.`}
           value={role}
           onChange={setRole}
           options={[

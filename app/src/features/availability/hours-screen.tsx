@@ -105,7 +105,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
     <Screen {...frame} footer={<SaveBar form={form} label={t`Save`} />}>
       <Stack gap="md">
         <Text muted>
-          {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to keep a break.`}
+          {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to leave a break.`}
         </Text>
         {hours.length === 0 && <UsualWeeks onChoose={(weekdays) => setDays(weekdays, usual)} />}
         <Ruled>

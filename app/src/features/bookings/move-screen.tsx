@@ -76,7 +76,7 @@ function MoveForm({ booking }: { booking: Booking }) {
   return (
     <Screen
       title={t`Move the appointment`}
-      subtitle={t`Now: ${present}`}
+      subtitle={t`Currently: ${present}`}
       back={`/bookings/${id}`}
       footer={
         <>

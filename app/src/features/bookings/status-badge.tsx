@@ -38,7 +38,7 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   const { actions, attendance, deadlineAt, status } = booking;
 
   if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;
-  if (actions.includes('complete')) return <Badge tone="caution" label={t`To close`} />;
+  if (actions.includes('complete')) return <Badge tone="caution" label={t`To complete`} />;
   if (booking.proposal)
     return <Badge tone="accent" icon={CalendarSync} label={t`New time proposed`} />;
   if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;

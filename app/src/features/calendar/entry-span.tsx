@@ -29,7 +29,7 @@ export function EntrySpan({ start, end, margins, calendar }: EntrySpanProps): Re
         return t`This leaves no time for your pause or journey, next to ${other}.`;
       }
       const free = format.time(fit.booking.blockedUntil);
-      return t`This overlaps ${other}, which holds you until ${free}.`;
+      return t`This overlaps ${other}, which keeps you busy until ${free}.`;
     }
     if (end <= now) return t`This time is past. The visit will count in your revenue.`;
     if (fit?.kind === 'time_off')

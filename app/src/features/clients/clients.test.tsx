@@ -66,7 +66,7 @@ test('someone without an account is called, and cannot be messaged in the app', 
     answers: { getClient: awa, listBookings: nothing, getOwnProvider: anOwnProvider() },
   });
   await press('Call');
-  await screen.findByText('No appointment yet.');
+  await screen.findByText('No appointments yet.');
   expect(opened).toHaveBeenCalledWith('tel:+33612345678');
   expect(screen.queryByText('Message')).toBeNull();
 });

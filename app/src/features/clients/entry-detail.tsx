@@ -44,7 +44,7 @@ export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => vo
             }
             loading={<SkeletonRows />}
             failed={t`Could not load the history`}
-            empty={<Text muted>{t`No appointment yet.`}</Text>}
+            empty={<Text muted>{t`No appointments yet.`}</Text>}
             renderItem={(booking) => <VisitRow booking={booking} />}
           />
           {/* Inside the history's list, a browser would give the sheet's own list no scrolling. */}

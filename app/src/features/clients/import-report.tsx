@@ -32,7 +32,7 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
   no_name: [Minus, msg`Skipped: no name`],
   phone_unreadable: [
     TriangleAlert,
-    msg`Phone not understood`,
+    msg`Phone number not recognised`,
     msg`It is kept in the person’s notes. A foreign number needs its + and country code.`,
   ],
   phone_rounded: [
@@ -42,7 +42,7 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
   ],
   email_unreadable: [
     TriangleAlert,
-    msg`Email not understood`,
+    msg`Email address not recognised`,
     msg`It is kept in the person’s notes.`,
   ],
   notes_cut: [TriangleAlert, msg`Notes shortened`, msg`Only the first 2,000 characters are kept.`],

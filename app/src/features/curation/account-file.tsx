@@ -46,7 +46,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
           <Decision
             opened={opened}
             label={t`Reason`}
-            hint={suspension ? t`Only curators read it, in the log.` : t`The person reads it.`}
+            hint={suspension ? t`Only curators read it, in the log.` : t`The person will see this.`}
             choices={[suspension ? reinstating : suspending]}
           />
         )

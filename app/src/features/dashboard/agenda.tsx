@@ -48,7 +48,7 @@ export function Day({ today, followUps, date }: Dashboard): ReactNode {
         title={t`Today`}
         hint={t({
           message: plural(count, {
-            0: 'No appointment today',
+            0: 'No appointments today',
             one: '# appointment',
             other: '# appointments',
           }),

@@ -97,7 +97,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
       />
       <PhotosField
         label={t`Photos of the result (optional)`}
-        hint={t`Up to ${MAX_REVIEW_PHOTOS}. Ask anyone else who appears in them first.`}
+        hint={t`Up to ${MAX_REVIEW_PHOTOS}. If someone else is in them, get their consent.`}
         uploads={uploads}
       />
       <Text variant="small" muted>

@@ -83,7 +83,7 @@ function Menu({ currency, ...frame }: MenuProps) {
             <EmptyState
               icon={Scissors}
               title={t`Your menu is empty`}
-              message={t`Tick the styles you do among our templates and set your prices. It takes two minutes.`}
+              message={t`Pick your styles from our templates and set your prices. It takes two minutes.`}
             />
           ),
         }}
