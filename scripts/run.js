@@ -7,6 +7,11 @@ const TOOLS = path.join(path.dirname(import.meta.dirname), 'node_modules/.bin');
 /** Keeps Expo's command line off the network. */
 export const EXPO_OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+/** Babel and ESLint make many short-lived objects, and take a tenth less time with room for them. */
+export const ROOMY_HEAP = {
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=128`,
+};
+
 /**
  * Runs a command line with the project's tools on its path. Resolves to what it printed, or
  * rejects with that.

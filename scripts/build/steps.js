@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-import { EXPO_OFFLINE, runQuietly } from '../run.js';
+import { EXPO_OFFLINE, ROOMY_HEAP, runQuietly } from '../run.js';
 import { bundleServer } from './bundle-server.js';
 import { compressFolder } from './compress.js';
 import { compileEarly } from './compile-early.js';
@@ -57,7 +57,7 @@ export const STEPS = [
       .sort(),
     output: 'dist/web',
     async run(output) {
-      const options = { cwd: 'app', env: EXPO_OFFLINE };
+      const options = { cwd: 'app', env: { ...EXPO_OFFLINE, ...ROOMY_HEAP } };
       // Left to itself, Metro uses one core of two.
       const workers = `--max-workers ${Math.min(availableParallelism(), 8)}`;
       await runQuietly(`expo export --platform web ${workers} --output-dir ../${output}`, options);

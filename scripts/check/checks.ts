@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 
-import { EXPO_OFFLINE } from '../run';
+import { EXPO_OFFLINE, ROOMY_HEAP } from '../run';
 import { CHROMIUM, POSTGRESQL, type Program } from './programs';
 
 export interface Check {
@@ -27,11 +27,18 @@ export const CHECKS: Check[] = [
     needs: [CHROMIUM],
     summary: /\d+ passed(?= \()/,
   },
+  {
+    name: 'phone-bundles',
+    command: `expo export -p ios -p android ${bytecode} --max-workers ${workers} --output-dir dist`,
+    cwd: 'app',
+    env: { ...EXPO_OFFLINE, ...ROOMY_HEAP },
+  },
   // One process for each: more would compile React Native again, and a shared one fills its heap.
   ...['ios', 'android'].map((platform) => ({
     name: `screens-${platform}`,
     command: `jest --ci --runInBand --selectProjects ${platform}`,
     cwd: 'app',
+    env: ROOMY_HEAP,
     summary: /(?<=Tests: +)\d.*/,
   })),
   {
@@ -46,14 +53,8 @@ export const CHECKS: Check[] = [
     needs: [CHROMIUM, POSTGRESQL],
     summary: /(?<=Tests +)\d.*/,
   },
-  {
-    name: 'phone-bundles',
-    command: `expo export -p ios -p android ${bytecode} --max-workers ${workers} --output-dir dist`,
-    cwd: 'app',
-    env: EXPO_OFFLINE,
-  },
   // ESLint's cache misses a fault that a change of types elsewhere brings about.
-  { name: 'lint', command: 'eslint --max-warnings 0' },
+  { name: 'lint', command: 'eslint --max-warnings 0', env: ROOMY_HEAP },
   { name: 'types', command: 'npm run types' },
   { name: 'package', command: 'tsx scripts/check/package.ts' },
   { name: 'format', command: 'prettier --check .' },
