@@ -23,7 +23,7 @@ test('her pause, travel time and fee reach the client', async ({ make, open }) =
     make.stylist({ hours: MORNINGS, profile: { mode: 'both' } }),
   ]);
   const studio = await open(fatou, '/studio/rules');
-  await press(studio, 'Increase: Pause after each visit');
+  await press(studio, 'Increase: Break after each visit');
   await press(studio, 'Increase: Travel time, each way');
   await field(studio, 'Travel fee').fill('12');
   await expectAccessible(studio);

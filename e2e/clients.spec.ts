@@ -103,6 +103,6 @@ test.describe(() => {
     expect(await readFile(await download.path(), 'utf8')).toContain(';50,00;45,50;');
 
     await page.getByRole('radio', { name: 'Last quarter' }).click();
-    await expect(page.getByText('No visit was completed in this period.')).toBeVisible();
+    await expect(page.getByText('No completed visits in this period.')).toBeVisible();
   });
 });

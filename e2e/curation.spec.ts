@@ -37,7 +37,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await press(desk, 'Reject');
   await expect(desk.getByRole('heading', { name: 'Léa Ondo' })).toBeVisible();
   await press(desk, 'Approve');
-  await expect(desk.getByText('No application is waiting')).toBeVisible();
+  await expect(desk.getByText('No applications to review')).toBeVisible();
   expect((await applicant.getMe()).providerStatus).toBe('rejected');
 
   await desk.getByRole('link', { name: 'Accounts' }).click();
@@ -47,7 +47,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await desk.getByRole('textbox', { name: 'Reason' }).fill('Stolen photos.');
   await press(desk, 'Suspend the account');
   await press(question(desk, 'Suspend this account?'), 'Suspend the account');
-  await expect(desk.getByText('Why it is suspended')).toBeVisible();
+  await expect(desk.getByText('Reason for suspension')).toBeVisible();
   await expectAccessible(desk);
   expect((await client.getBooking(booking)).status).toBe('cancelled_provider');
 
@@ -88,7 +88,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await clock.set(booking.endAt);
   await stylist.markNoShow(booking);
   const desk = await open(await make.curator(), '/curation/reports');
-  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  await expect(desk.getByText('No reports to review')).toBeVisible();
 
   const page = await open(client, `/stylists/${stylist.id}`);
   await press(page, /^Enlarge/);
@@ -104,7 +104,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await expectAccessible(desk);
   await press(desk, 'Hide');
   await press(question(desk, 'Hide it from everyone?'), 'Hide');
-  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  await expect(desk.getByText('No reports to review')).toBeVisible();
   await expect(desk).toHaveURL('/curation/reports');
   expect((await page.request.get(photo.url)).status()).toBe(404);
 
@@ -124,7 +124,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await expect(desk.getByText('A thief.')).toBeVisible();
   await press(desk, 'Hide');
   await press(question(desk, 'Hide it from everyone?'), 'Hide');
-  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  await expect(desk.getByText('No reports to review')).toBeVisible();
   expect((await stylist.getDashboard()).ratingCount).toBe(0);
 
   const { id: threadId } = await client.openThread({ userId: stylist.id });
@@ -137,13 +137,13 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await expect(desk.getByText('Never come back.')).toBeVisible();
   await press(desk, 'Hide');
   await press(question(desk, 'Hide it from everyone?'), 'Hide');
-  await expect(page.getByText('Message removed by moderation')).toBeVisible();
+  await expect(page.getByText('Message removed by a curator')).toBeVisible();
 
   await press(desk, /Reported profile/);
   await expect(desk.getByText('Braids since 2015.')).toBeVisible();
   await desk.getByRole('textbox', { name: 'Note' }).fill('Stolen photos.');
   await press(desk, 'Suspend the account');
   await press(question(desk, 'Suspend this account?'), 'Suspend the account');
-  await expect(desk.getByText('No report is waiting')).toBeVisible();
+  await expect(desk.getByText('No reports to review')).toBeVisible();
   expect((await stylist.getMe()).suspension).toEqual({ reason: 'Stolen photos.' });
 });

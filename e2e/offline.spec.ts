@@ -157,7 +157,7 @@ test('one person’s threads, drafts and outbox are never shown to the next', as
 
   await page.goto('/account');
   await page.getByRole('button', { name: 'Sign out' }).click();
-  const question = page.getByRole('dialog', { name: 'Some messages are not sent' });
+  const question = page.getByRole('dialog', { name: 'Some messages haven’t been sent' });
   await question.getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => onDevice(page)).not.toMatch(/secret|Hello|Awa|Fatou/);
 

@@ -70,7 +70,7 @@ test('a client waits for a full day, is told of a cancellation and books it', as
 
   await other.cancelBooking({ id: held.id });
   await page.goto('/inbox');
-  await page.getByText('A slot has opened with Fatou Sow').click();
+  await page.getByText('A slot has opened up with Fatou Sow').click();
   await expect(day(page, 'Saturday 10 March')).toBeChecked();
   await times(page, '10:00').click();
   await press(page, 'Send the request');

@@ -77,7 +77,7 @@ test('she prices a service by size and length, is warned that it is too long, an
   await press(page, /^Duration: Small, Waist/);
   await page.getByRole('radio', { name: /^7\sh$/ }).click();
   await expect(page.getByText(/leave room for 4\sh at most/)).toBeVisible();
-  await press(page, 'Add an add-on');
+  await press(page, 'New add-on');
   await field(page, 'Add-on 1').fill('Wash');
   await field(page, 'Price: Wash').fill('20');
   await field(page, 'Description (optional)').fill('Square partings.');

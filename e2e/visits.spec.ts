@@ -14,7 +14,7 @@ test('a request arrives on an open screen, and is declined with a reason or with
 }) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
   const studio = await open(stylist, '/requests');
-  await expect(studio.getByText('No request is waiting')).toBeVisible();
+  await expect(studio.getByText('No pending requests')).toBeVisible();
   const { id } = await make.request(client, stylist, { forName: 'Inaya', note: 'Tender scalp' });
   await expect(studio.getByText('For Inaya')).toBeVisible();
   await expectAccessible(studio);
@@ -25,7 +25,7 @@ test('a request arrives on an open screen, and is declined with a reason or with
   await expect(reason).toHaveAttribute('aria-invalid', 'true');
   await reason.fill('Away that day');
   await press(studio, 'Decline the request');
-  await expect(studio.getByText('No request is waiting')).toBeVisible();
+  await expect(studio.getByText('No pending requests')).toBeVisible();
 
   const page = await open(client, `/bookings/${id}`);
   await expect(page.getByText('Away that day')).toBeVisible();
@@ -53,17 +53,17 @@ test('a move is refused, proposed again and accepted, then saved to a calendar',
   await page.getByRole('link', { name: 'Move the appointment' }).click();
   await press(page, '10:30, until 11:30');
   await expectAccessible(page);
-  await press(page, 'Propose Thu 8 Mar at 10:30');
-  await expect(page.getByText('You proposed a new time')).toBeInViewport();
+  await press(page, 'Suggest Thu 8 Mar at 10:30');
+  await expect(page.getByText('You suggested a new time')).toBeInViewport();
   await expect(studio.getByText('Thursday 8 March · 10:30 – 11:30')).toBeVisible();
   await press(studio, 'Keep the original time');
-  await expect(page.getByText('New time refused')).toBeVisible();
+  await expect(page.getByText('New time declined')).toBeVisible();
 
   await studio.getByRole('link', { name: 'Move the appointment' }).click();
   await studio.getByRole('tab', { name: 'Any other time' }).click();
   await studio.getByRole('button', { name: /^Start/ }).click();
   await studio.getByRole('dialog').getByText('19:00').click();
-  await press(studio, 'Propose Thu 8 Mar at 19:00');
+  await press(studio, 'Suggest Thu 8 Mar at 19:00');
   await expect(page.getByText('Thursday 8 March · 19:00 – 20:00')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Accept the new time');
@@ -134,11 +134,11 @@ test.describe('as time passes', () => {
     await clock.set(endAt);
     const path = `/bookings/${id}`;
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
-    await press(studio, 'The client was not there');
+    await press(studio, 'The client didn’t come');
     await press(studio, 'Mark as a no-show');
     await press(page, 'Dispute the no-show');
     await page.getByLabel('What happened?').fill('I was there at ten.');
     await press(page, 'Send the dispute');
-    await expect(studio.getByText('This no-show is disputed.')).toBeVisible();
+    await expect(studio.getByText('This no-show has been disputed.')).toBeVisible();
   });
 });

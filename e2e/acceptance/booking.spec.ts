@@ -66,7 +66,7 @@ test.describe('on an empty marketplace', () => {
     await expect(desk.getByText('Box braids')).toBeVisible();
     await expectAccessible(desk);
     await press(desk, 'Approve');
-    await expect(desk.getByText('No application is waiting')).toBeVisible();
+    await expect(desk.getByText('No applications to review')).toBeVisible();
     await discover.reload();
     await expect(discover.getByRole('link', { name: /Fatou Sow/ })).toBeVisible();
   });

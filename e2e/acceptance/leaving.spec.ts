@@ -21,7 +21,7 @@ test('Check 12: deleting an account cancels its future booking and tells the sty
   await expectAccessible(page);
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await press(page, 'Delete my account for good');
-  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect(page).toHaveURL('/');
   await expect(secondDevice.getByText('Sign in to see this')).toBeVisible();
 

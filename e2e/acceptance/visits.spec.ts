@@ -66,7 +66,7 @@ test('Check 7: a request untouched for 24 h is declined, and the client is told'
 
   await clock.advance(DAY);
   await expect(page.getByRole('link', { name: 'Notifications, 1 unread' }).first()).toBeVisible();
-  await expect(page.getByText('No appointment coming up')).toBeVisible();
+  await expect(page.getByText('No upcoming appointments')).toBeVisible();
   await page.getByRole('tab', { name: 'Past' }).click();
   await page.getByRole('link', { name: /Box braids.*Expired/ }).click();
   await expect(page.getByText('This request was not answered in time.')).toBeVisible();

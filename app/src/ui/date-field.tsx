@@ -86,7 +86,7 @@ function RangePicker({
   return (
     <>
       <Text variant="small" muted aria-live="polite">
-        {first ? t`Now choose the last day, or keep this one alone.` : t`Choose the first day.`}
+        {first ? t`Now choose the last day, or keep just this one.` : t`Choose the first day.`}
       </Text>
       <MonthGrid {...limits} value={value?.from} until={value?.to} onChange={choose} />
       <Button label={t`Done`} onPress={onDone} />

@@ -59,7 +59,7 @@ function Welcome() {
     <Card tone="accent" padding="xl" gap="lg">
       <Stack gap="xs">
         <Text variant="heading" level={2}>{t`Welcome to Tresse`}</Text>
-        <Text>{t`Sign in to book, write to stylists and keep your favourites, or to offer your own services.`}</Text>
+        <Text>{t`Sign in to book, message stylists and save your favourites, or to offer your own services.`}</Text>
       </Stack>
       <Button label={t`Sign in`} href="/sign-in" />
     </Card>

@@ -129,6 +129,6 @@ test('signing out asks first while a message is waiting to be sent', async () =>
   await writePersonal(keptOutbox.name, awa.id, [waiting]);
   await restart();
   fireEvent.press(await screen.findByText('Sign out'));
-  await waitFor(() => expect(asked.mock.lastCall?.[0]).toBe('Some messages are not sent'));
+  await waitFor(() => expect(asked.mock.lastCall?.[0]).toBe('Some messages haven’t been sent'));
   expect(server.received('signOut')).toEqual([]);
 });

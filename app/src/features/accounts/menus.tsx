@@ -53,7 +53,7 @@ function StudioMenus({ me }: { me: Me }) {
   const approved = me.providerStatus === 'approved';
   return (
     <>
-      <Section title={t`Your showcase`}>
+      <Section title={t`Your page`}>
         <Ruled>
           <ListRow icon={Store} title={t`Bio, skills and address`} href="/studio/profile" />
           <ListRow icon={Scissors} title={t`Services and prices`} href="/studio/services" />

@@ -107,7 +107,7 @@ export function SaveProfile({ form, label }: { form: ProfileForm; label: string 
       <Button
         label={label}
         busy={form.isSubmitting}
-        disabled={offline || (form.uploading && t`Your photo is on its way.`)}
+        disabled={offline || (form.uploading && t`Your photo is still uploading.`)}
         onPress={form.submit}
       />
     </>

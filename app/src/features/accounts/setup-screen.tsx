@@ -68,7 +68,7 @@ function Setup({ me, hurried }: { me: Me; hurried: boolean }) {
               value: 'client',
               icon: Search,
               label: t`I’m looking for a stylist`,
-              hint: t`Browse their work and book at any hour.`,
+              hint: t`Browse their work and book any time.`,
             },
             {
               value: 'provider',

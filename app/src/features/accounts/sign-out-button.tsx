@@ -20,7 +20,7 @@ export function SignOutButton(): ReactNode {
 
   async function leave() {
     const question = {
-      title: t`Some messages are not sent`,
+      title: t`Some messages haven’t been sent`,
       message: t`Signing out erases them from this device.`,
       confirmLabel: t`Sign out`,
       destructive: true,

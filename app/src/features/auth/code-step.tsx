@@ -75,11 +75,7 @@ export function CodeStep({ email, next, onChangeAddress }: Props): ReactNode {
         <Button label={t`Continue`} busy={form.isSubmitting} onPress={form.submit} />
       </Stack>
       <Stack gap="xs">
-        <Text
-          variant="small"
-          muted
-          align="center"
-        >{t`Nothing yet? Look in your spam folder.`}</Text>
+        <Text variant="small" muted align="center">{t`Nothing yet? Check your spam folder.`}</Text>
         <Resend email={email} next={next} onSent={() => form.reset({ code: '' })} />
         <Button label={t`Use another address`} variant="quiet" onPress={onChangeAddress} />
       </Stack>

@@ -60,9 +60,7 @@ export function LinkScreen(): ReactNode {
         <>
           <Stack gap="sm">
             <Text variant="display" level={2}>{t`Welcome to Tresse`}</Text>
-            <Text
-              muted
-            >{t`If you asked for this link, one press signs you in on this device.`}</Text>
+            <Text muted>{t`If you asked for this link, one tap signs you in on this device.`}</Text>
           </Stack>
           {error !== undefined && <Notice tone="danger" message={describeError(error)} />}
           <Button label={t`Sign me in`} busy={isLoading} onPress={() => void spend(token)} />

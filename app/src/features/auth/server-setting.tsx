@@ -46,7 +46,7 @@ export function ServerSetting(): ReactNode {
       >
         <Field
           label={t`Server address`}
-          hint={t`Only if you use a Tresse run by someone else, or your own.`}
+          hint={t`Only if you use another Tresse server, or run your own.`}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

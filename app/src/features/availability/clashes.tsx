@@ -63,7 +63,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
     if (status === 'declined') return t`Declined`;
     if (status.startsWith('cancelled')) return t`Cancelled`;
     if (startAt !== clash.startAt) return t`Moved`;
-    return booking?.proposal ? t`New time proposed` : undefined;
+    return booking?.proposal ? t`New time suggested` : undefined;
   }
   const settled = outcome();
 
@@ -103,8 +103,8 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
     const isSure = await confirm({
       title: t`Cancel this appointment?`,
       message: clientId
-        ? t`Your client will be told.`
-        : t`This person has no account, so tell them yourself.`,
+        ? t`We’ll let your client know.`
+        : t`This person has no account, so let them know yourself.`,
       confirmLabel: t`Cancel the appointment`,
       cancelLabel: t`Keep`,
       destructive: true,

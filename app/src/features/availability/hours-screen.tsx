@@ -105,7 +105,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
     <Screen {...frame} footer={<SaveBar form={form} label={t`Save`} />}>
       <Stack gap="md">
         <Text muted>
-          {t`Clients can book any visit that fits in these hours (${place} time). Add a second range to leave a break.`}
+          {t`Clients can book any visit that fits in these hours (${place} time). Add a second set of hours to leave a break.`}
         </Text>
         {hours.length === 0 && <UsualWeeks onChoose={(weekdays) => setDays(weekdays, usual)} />}
         <Ruled>
@@ -121,7 +121,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
           ))}
         </Ruled>
         {joinRanges(hours).length < hours.length && (
-          <Text variant="small" muted>{t`Ranges that touch or overlap count as one.`}</Text>
+          <Text variant="small" muted>{t`Hours that touch or overlap are joined together.`}</Text>
         )}
       </Stack>
       <ExtraHoursList items={saved.extraHours} onClashes={setClashes} />

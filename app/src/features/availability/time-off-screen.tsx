@@ -67,7 +67,7 @@ function TimeOffList(frame: { title: string; back: Back }) {
           view: (
             <EmptyState
               icon={CalendarOff}
-              title={t`No time off is planned`}
+              title={t`No time off planned`}
               message={t`Block an hour, a day or a holiday, and nobody can book it.`}
             />
           ),

@@ -125,7 +125,7 @@ export function TimeOffSheet({
       )}
       <Field
         label={t`Note (optional)`}
-        hint={t`Only you see it.`}
+        hint={t`Only you can see it.`}
         limit={MAX_TIME_OFF_NOTE_LENGTH}
         {...form.field('note')}
       />

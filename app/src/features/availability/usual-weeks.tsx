@@ -13,7 +13,7 @@ export function UsualWeeks({ onChoose }: { onChoose: (weekdays: number[]) => voi
     { label: t`Weekends`, weekdays: [6, 0] },
   ];
   return (
-    <Labelled label={t`Start from a usual week`}>
+    <Labelled label={t`Start from a typical week`}>
       <ChipWrap>
         {weeks.map(({ label, weekdays }) => (
           <Chip key={label} label={label} onPress={() => onChoose(weekdays)} />

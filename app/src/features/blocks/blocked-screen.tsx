@@ -27,7 +27,7 @@ export function BlockedScreen(): ReactNode {
         empty={
           <EmptyState
             icon={ShieldCheck}
-            title={t`You have blocked no one`}
+            title={t`You haven’t blocked anyone`}
             message={t`You can block someone from your conversation with them.`}
           />
         }

@@ -23,7 +23,7 @@ export function useBlocking(id: string, name: string): Blocking {
     async block() {
       const agreed = await confirm({
         title: t`Block ${name}?`,
-        message: t`Neither of you will be able to write to or book with the other. Your upcoming appointments and requests together will be cancelled.`,
+        message: t`You won’t be able to message or book with each other. Your upcoming appointments and requests together will be cancelled.`,
         confirmLabel: t`Block and cancel appointments`,
         cancelLabel: t`Don’t block`,
         destructive: true,

@@ -17,7 +17,7 @@ export function BlockedStylist({ stylist }: { stylist: ProviderProfile }): React
       <EmptyState
         icon={Ban}
         title={t`You have blocked ${name}`}
-        message={t`Unblock this stylist to book. You will then be able to write to each other again.`}
+        message={t`Unblock this stylist to book. You’ll be able to message each other again too.`}
         action={{ label: t`Unblock`, onPress: () => void unblock() }}
       />
     </Screen>

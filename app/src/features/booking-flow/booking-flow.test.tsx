@@ -100,7 +100,7 @@ test('an earlier address and first name are one press away', async () => {
     listBookings: { items: [earlier], nextCursor: null },
   });
   await press('3 rue des Lilas, Paris');
-  await press(/It is for someone else/, 'switch');
+  await press(/It’s for someone else/, 'switch');
   await press('Send the request');
   expect(await screen.findByText('Fill this in.')).toBeVisible();
   await press('Maya');
@@ -177,7 +177,7 @@ test('offline, sending is disabled with a reason', async () => {
   await screen.findByText('Confirm your request');
   server.setReachable(false);
   await press('Send the request');
-  expect(await screen.findByText('Booking needs a connection.')).toBeVisible();
+  expect(await screen.findByText('You need to be online to book.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Send the request' })).toBeDisabled();
 });
 
@@ -194,6 +194,6 @@ test('a full day offers its waitlist, and the next free day', async () => {
   expect(server.received('joinWaitlist')).toMatchObject([
     { serviceId: service.id, date: '2027-03-09' },
   ]);
-  await press('See the free times on Wed 10 Mar');
+  await press('See the times on Wed 10 Mar');
   expect(screen.getByRole('button', { name: /^10:00/ })).toBeVisible();
 });

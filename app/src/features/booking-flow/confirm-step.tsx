@@ -31,9 +31,9 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const request = useRequest(props);
   const { form, uploads } = request;
   const signedIn = Boolean(useMe()?.role);
-  const offline = !useOnline() && t`Booking needs a connection.`;
-  const notAClient = !useCanBook() && t`Booking needs a client account.`;
-  const tooFar = request.home.overKm > 0 && t`Your address is too far for a home visit.`;
+  const offline = !useOnline() && t`You need to be online to book.`;
+  const notAClient = !useCanBook() && t`You need a client account to book.`;
+  const tooFar = request.home.overKm > 0 && t`Your address is too far away for a home visit.`;
   const photosLabel = t`Inspiration photos (optional)`;
 
   return (

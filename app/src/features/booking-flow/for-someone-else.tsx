@@ -17,7 +17,7 @@ export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
   return (
     <Stack gap="xs">
       <SwitchRow
-        label={t`It is for someone else`}
+        label={t`It’s for someone else`}
         hint={t`Your child, for example`}
         value={on}
         onChange={(next) => {

@@ -43,8 +43,8 @@ export function ServiceStep({ choices }: { choices: Choices }): ReactNode {
           icon={CalendarX}
           title={
             places.length > 0
-              ? t`No service can be booked yet.`
-              : t`Home visits cannot be booked at the moment.`
+              ? t`No services to book yet.`
+              : t`Home visits can’t be booked at the moment.`
           }
           action={{ label: t`Find a stylist`, href: '/' }}
         />

@@ -65,8 +65,8 @@ export function SlotPicker({
     return (
       <EmptyState
         icon={CalendarX}
-        title={t`No free time in the next 60 days`}
-        message={t`This appointment does not fit in the stylist’s hours for now.`}
+        title={t`Nothing available in the next 60 days`}
+        message={t`The stylist has no room for this appointment at the moment.`}
         action={otherwise}
       />
     );
@@ -100,7 +100,7 @@ export function SlotPicker({
       {!start && other && (
         <Button
           variant="quiet"
-          label={t`See the free times on ${otherName}`}
+          label={t`See the times on ${otherName}`}
           onPress={() => pickDay(other.date)}
         />
       )}

@@ -104,7 +104,7 @@ function WhenAndWhere({ choices }: { choices: Chosen }) {
           text={salonAddress ?? t`At the stylist’s, ${town}`}
           aside={
             startAt && !salonAddress
-              ? t`You get the address once your appointment is confirmed.`
+              ? t`The address is shared once the appointment is confirmed.`
               : undefined
           }
         />

@@ -53,7 +53,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
       <Where choices={choices} />
       <QueryView
         query={query}
-        failed={t`Could not load the free times`}
+        failed={t`Could not load the available times`}
         empty={null}
         loading={
           <>
@@ -96,7 +96,7 @@ function Options({ choices }: { choices: Chosen }) {
       style={{ columnGap: space.lg, marginTop: -space.xs, marginBottom: -space.lg }}
     >
       <Text variant="small" strong>
-        {joined(...names) || t`No add-on`}
+        {joined(...names) || t`No add-ons`}
       </Text>
       <Button
         variant="quiet"

@@ -69,7 +69,7 @@ export function AppointmentsScreen(): ReactNode {
           empty={
             <EmptyState
               icon={CalendarDays}
-              title={isPast ? t`No past appointments` : t`No appointment coming up`}
+              title={isPast ? t`No past appointments` : t`No upcoming appointments`}
               message={
                 isPast
                   ? t`After a visit, come here to review it or book it again.`

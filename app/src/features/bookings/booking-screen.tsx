@@ -88,7 +88,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
             {localStart && (
               <Notice
                 icon={Globe}
-                message={t`Times are in your time zone. On the spot it starts at: ${localStart}.`}
+                message={t`Times are in your time zone. Local start time: ${localStart}.`}
               />
             )}
             <Prompts booking={booking} onOpen={setOpened} />

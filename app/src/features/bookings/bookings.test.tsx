@@ -116,7 +116,7 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await pass(MINUTE);
 
   const alert = jest.spyOn(Alert, 'alert');
-  await press('The client was not there');
+  await press('The client didn’t come');
   await waitFor(() => expect(alert).toHaveBeenCalled());
   expect(server.received('markNoShow')).toEqual([]);
   act(() =>

@@ -39,7 +39,7 @@ export function CancelSheet({
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await cancel({ id: booking.id, reason: reason || undefined }).unwrap();
-      if (readerId) toast(t`Cancelled. ${name} has been told.`);
+      if (readerId) toast(t`Cancelled. ${name} has been notified.`);
       onClose();
     },
   });
@@ -49,13 +49,17 @@ export function CancelSheet({
         <Text strong>{joined(day, hours)}</Text>
         <Text>{joined(service, name)}</Text>
         <Text variant="small" muted>
-          {t`The time becomes free for someone else. This cannot be undone.`}
+          {t`This frees the time for someone else, and can’t be undone.`}
         </Text>
       </Stack>
       <Field
         multiline
         label={t`Reason (optional)`}
-        hint={readerId ? t`${name} will read it.` : t`${name} has no account, so will not be told.`}
+        hint={
+          readerId
+            ? t`${name} will see this.`
+            : t`${name} has no account, so let them know yourself.`
+        }
         limit={MAX_REASON_LENGTH}
         {...form.field('reason')}
       />

@@ -26,7 +26,7 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
     <QueryView
       query={query}
       loading={<SkeletonRows />}
-      failed={t`Could not load the free times`}
+      failed={t`Could not load the available times`}
       empty={null}
     >
       {(slots) => (
@@ -64,7 +64,7 @@ export function AnyTime({ booking, value = booking.startAt, onChange }: PickerPr
       />
       <TimeField
         label={t`Start`}
-        hint={t`It may be outside your hours, but not over another visit.`}
+        hint={t`It can be outside your hours, but can’t overlap another visit.`}
         value={time}
         onChange={(start) => onChange(instantAt(date, start, format.zone))}
       />

@@ -65,13 +65,13 @@ function MoveForm({ booking }: { booking: Booking }) {
     if (!data) return;
     toast(
       atOnce
-        ? t`The appointment is moved.`
-        : t`Proposed. The original time holds until ${name} accepts.`,
+        ? t`Appointment moved.`
+        : t`Suggestion sent. The original time stands until ${name} accepts.`,
     );
     router.dismissTo(`/bookings/${id}`);
   }
   const Picker = freely ? AnyTime : FreeTimes;
-  const label = atOnce ? t`Move to ${time}` : t`Propose ${time}`;
+  const label = atOnce ? t`Move to ${time}` : t`Suggest ${time}`;
 
   return (
     <Screen
@@ -84,7 +84,7 @@ function MoveForm({ booking }: { booking: Booking }) {
           <Button
             label={time ? label : t`Choose a new time`}
             busy={isLoading}
-            disabled={online ? !time : t`This needs a connection.`}
+            disabled={online ? !time : t`You need to be online for this.`}
             onPress={() => startAt && void send(startAt)}
           />
         </>
@@ -92,8 +92,8 @@ function MoveForm({ booking }: { booking: Booking }) {
     >
       <Text muted>
         {atOnce
-          ? t`${name} has no account, so will not be told.`
-          : t`The original time holds until ${name} accepts.`}
+          ? t`${name} has no account, so let them know yourself.`
+          : t`The original time stands until ${name} accepts.`}
       </Text>
       {side === 'client' && (
         <Segmented

@@ -52,7 +52,7 @@ function Request({ booking }: { booking: Booking }) {
   const deadline = useDeadline(booking);
   if (booking.actions.includes('accept')) {
     return (
-      <Prompt title={t`New request`} message={t`Without an answer, it expires on ${deadline}.`}>
+      <Prompt title={t`New request`} message={t`Unless you answer, it expires on ${deadline}.`}>
         <RequestAnswer booking={booking} />
       </Prompt>
     );
@@ -61,7 +61,7 @@ function Request({ booking }: { booking: Booking }) {
     <>
       <Notice
         tone="positive"
-        title={t`Your request is sent`}
+        title={t`Your request has been sent`}
         message={t`This time is held for you. ${name} has until ${deadline} to answer.`}
       />
       <PushOffer about="answer" />
@@ -76,15 +76,14 @@ function Attendance({ booking, onOpen }: VisitProps) {
   if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
-    const message =
-      side === 'client' ? t`${name} will be there.` : t`${name} knows that you will be there.`;
+    const message = side === 'client' ? t`${name} will be there.` : t`${name} knows you’re coming.`;
     return <Notice tone="positive" message={message} />;
   }
   if (side === 'client')
     return <Notice tone="caution" message={t`${name} has not answered “Still on?” yet.`} />;
   if (!actions.includes('confirm-attendance')) return null;
   return (
-    <Prompt title={t`Still on?`} message={t`${name} is keeping this time for you.`}>
+    <Prompt title={t`Still on?`} message={t`${name} is holding this time for you.`}>
       <Steps>
         <ComingButton booking={booking} />
         <Button
@@ -110,26 +109,26 @@ function Closing({ booking, onOpen }: VisitProps) {
   const deadline = useDeadline(booking);
   const [markNoShow] = api.markNoShow.useMutation();
   if (!booking.actions.includes('complete')) {
-    const message = t`You can leave a review once ${name} has marked this visit as done. Failing that, it is marked automatically on ${deadline}.`;
+    const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
     return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
   }
   return (
     <Prompt
       title={t`How did it go?`}
-      message={t`Without an answer, it completes by itself on ${deadline}, at the booked price.`}
+      message={t`Otherwise, it will be marked as done on ${deadline}, at the booked price.`}
     >
       <Steps>
         <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
         <StepButton
           variant="secondary"
           style={SHARING}
-          label={t`The client was not there`}
+          label={t`The client didn’t come`}
           send={() => markNoShow({ id: booking.id })}
           question={{
-            title: t`${name} was not there?`,
+            title: t`${name} didn’t come?`,
             message: readerId
-              ? t`The visit will not count in your revenue. ${name} will be told, and can dispute it for 30 days.`
-              : t`The visit will not count in your revenue.`,
+              ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
+              : t`The visit won’t count towards your revenue.`,
             confirmLabel: t`Mark as a no-show`,
             cancelLabel: t`Back`,
             destructive: true,
@@ -157,7 +156,7 @@ function NoShow({ booking, onOpen }: VisitProps) {
     return (
       <Notice
         tone="caution"
-        message={t`${name} says that you were not there. If you were, a curator can put it right.`}
+        message={t`${name} says you didn’t come. If you did, a curator can put it right.`}
         action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
       />
     );
@@ -166,7 +165,7 @@ function NoShow({ booking, onOpen }: VisitProps) {
   return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
     <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
   ) : (
-    <Notice message={t`This no-show is disputed. A curator will decide.`} />
+    <Notice message={t`This no-show has been disputed. A curator will decide.`} />
   );
 }
 

@@ -29,15 +29,15 @@ export function Proposal({
   if (booking.actions.includes('withdraw-move')) {
     return (
       <Prompt
-        title={t`You proposed a new time`}
+        title={t`You suggested a new time`}
         subject={time}
-        message={t`The original time holds until ${name} accepts.`}
+        message={t`The original time stands until ${name} accepts.`}
       >
         <Steps>
           <StepButton
             variant="secondary"
             style={SHARING}
-            label={t`Withdraw my proposal`}
+            label={t`Withdraw my suggestion`}
             send={() => withdraw({ id })}
           />
         </Steps>
@@ -46,23 +46,23 @@ export function Proposal({
   }
   return (
     <Prompt
-      title={t`${name} proposes a new time`}
+      title={t`${name} suggests a new time`}
       subject={time}
-      message={t`The original time holds until you accept.`}
+      message={t`The original time stands until you accept.`}
     >
       <Steps>
         <StepButton
           style={SHARING}
           label={t`Accept the new time`}
           send={() => accept({ id, startAt: proposal.startAt })}
-          done={t`The appointment is moved.`}
+          done={t`Appointment moved.`}
         />
         <StepButton
           variant="secondary"
           style={SHARING}
           label={t`Keep the original time`}
           send={() => decline({ id })}
-          done={t`${name} has been told.`}
+          done={t`${name} has been notified.`}
         />
       </Steps>
     </Prompt>

@@ -37,7 +37,7 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
           label={t`Accept`}
           accessibilityLabel={t`Accept the request from ${name}`}
           send={() => accept({ id: booking.id })}
-          done={t`Accepted. ${name} has been told.`}
+          done={t`Accepted. ${name} has been notified.`}
         />
       </Steps>
       {declining && (
@@ -56,7 +56,7 @@ function DeclineSheet({ id, name, onClose }: { id: string; name: string; onClose
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await decline({ id, reason }).unwrap();
-      toast(t`Declined. ${name} has been told.`);
+      toast(t`Declined. ${name} has been notified.`);
       onClose();
     },
   });
@@ -76,7 +76,7 @@ function DeclineSheet({ id, name, onClose }: { id: string; name: string; onClose
       <Field
         multiline
         label={t`Reason`}
-        hint={t`${name} will read it.`}
+        hint={t`${name} will see this.`}
         limit={MAX_REASON_LENGTH}
         {...form.field('reason')}
       />

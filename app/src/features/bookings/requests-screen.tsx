@@ -18,7 +18,7 @@ export function RequestsScreen(): ReactNode {
   return (
     <Screen
       title={t`Requests`}
-      subtitle={t`The most urgent first`}
+      subtitle={t`Most urgent first`}
       back="/dashboard"
       width="wide"
       scroll={false}
@@ -32,7 +32,7 @@ export function RequestsScreen(): ReactNode {
         empty={
           <EmptyState
             icon={Inbox}
-            title={t`No request is waiting`}
+            title={t`No pending requests`}
             message={t`Put your link in your bio, and new requests will arrive here.`}
             action={{ label: t`Share my link`, href: '/studio/share' }}
           />

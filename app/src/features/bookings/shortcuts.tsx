@@ -59,7 +59,7 @@ export function DirectionsButton({ booking }: { booking: Booking }): ReactNode {
   if (!destination) return null;
 
   const open = async () => {
-    if (!(await openDirections(destination))) toast(t`No map app could be opened.`, 'danger');
+    if (!(await openDirections(destination))) toast(t`Could not open a map app.`, 'danger');
   };
   return (
     <Button {...SHORTCUT} icon={Navigation} label={t`Directions`} onPress={() => void open()} />

@@ -40,7 +40,7 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;
   if (actions.includes('complete')) return <Badge tone="caution" label={t`To complete`} />;
   if (booking.proposal)
-    return <Badge tone="accent" icon={CalendarSync} label={t`New time proposed`} />;
+    return <Badge tone="accent" icon={CalendarSync} label={t`New time suggested`} />;
   if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;
   if (isStylist && status === 'confirmed' && attendance === 'asked')
     return <Badge tone="caution" label={t`No answer to “Still on?”`} />;

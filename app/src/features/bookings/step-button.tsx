@@ -55,7 +55,7 @@ export function Steps({ children }: { children: ReactNode }): ReactNode {
       <Row wrap gap="sm" align="stretch">
         {children}
       </Row>
-      {!online && <Text variant="caption" muted>{t`This needs a connection.`}</Text>}
+      {!online && <Text variant="caption" muted>{t`You need to be online for this.`}</Text>}
     </Stack>
   );
 }

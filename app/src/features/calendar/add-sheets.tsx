@@ -59,7 +59,7 @@ export function AddSheets({ spot, onClose }: { spot: Spot; onClose: () => void }
               chevron
               icon={ClockPlus}
               title={t`Add extra hours`}
-              subtitle={t`Open to bookings, on this date only.`}
+              subtitle={t`Open for bookings on this date only.`}
               onPress={() => setForm('extraHours')}
             />
           </>

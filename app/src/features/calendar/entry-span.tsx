@@ -26,16 +26,14 @@ export function EntrySpan({ start, end, margins, calendar }: EntrySpanProps): Re
     if (fit?.kind === 'overlap') {
       const other = visitInWords(fit.booking, format);
       if (end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.blockedUntil)) {
-        return t`This leaves no time for your pause or journey, next to ${other}.`;
+        return t`This leaves no time for your break or travel next to ${other}.`;
       }
       const free = format.time(fit.booking.blockedUntil);
       return t`This overlaps ${other}, which keeps you busy until ${free}.`;
     }
-    if (end <= now) return t`This time is past. The visit will count in your revenue.`;
-    if (fit?.kind === 'time_off')
-      return t`This is during your time off. You can add it all the same.`;
-    if (fit?.kind === 'outside_hours')
-      return t`This is outside your hours. You can add it all the same.`;
+    if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
+    if (fit?.kind === 'time_off') return t`This is during your time off. You can still add it.`;
+    if (fit?.kind === 'outside_hours') return t`This is outside your hours. You can still add it.`;
     return undefined;
   }
   const words = advice();

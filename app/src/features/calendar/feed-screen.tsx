@@ -78,7 +78,7 @@ function Subscribe({ url }: { url: string }) {
   }
   async function subscribe() {
     const opened = await openLink(url.replace(/^https?:/, 'webcal:'));
-    if (!opened) toast(t`No app on this device takes it. Copy the link instead.`);
+    if (!opened) toast(t`No app on this device can open it. Copy the link instead.`);
   }
 
   return (
@@ -99,7 +99,7 @@ function Subscribe({ url }: { url: string }) {
       </Stack>
       <Notice
         icon={Lock}
-        message={t`Anyone with this link sees your appointments and your clients’ names, so keep it to yourself. It never holds a home address.`}
+        message={t`Anyone with this link sees your appointments and your clients’ names, so keep it to yourself. It never includes a home address.`}
       />
       <Section title={t`With Google Calendar`}>
         <Text muted>
@@ -120,7 +120,7 @@ function Revoke() {
   async function end(label: string, change: () => Promise<{ error?: unknown }>, done: string) {
     const isSure = await confirm({
       title: label,
-      message: t`The present link will stop working, in every calendar that uses it.`,
+      message: t`The current link will stop working in every calendar that uses it.`,
       confirmLabel: label,
       destructive: true,
     });

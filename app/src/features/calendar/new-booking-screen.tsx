@@ -132,7 +132,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const margins = marginsOf(provider.rules, values.place);
   const wasTaken = errorCodeOf(entering.error) === 'slot_taken';
   const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
-  const overlap = t`Two appointments can’t overlap, pauses and journeys included. Choose another time.`;
+  const overlap = t`Two appointments can’t overlap, including breaks and travel. Choose another time.`;
   // That refusal no longer holds once she has chosen another time.
   const error = form.error && wasTaken ? (isSameTime ? overlap : undefined) : form.error;
 

@@ -59,7 +59,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
     // One at a time, since each is decoded whole in memory.
     for (const picture of added) {
       await dispatch(attachPicture(threadId, await preparePicture(picture))).catch(() =>
-        setFault(t`This device has no room to save the photo. Free some space and try again.`),
+        setFault(t`This device has no room to save the photo. Free up some space and try again.`),
       );
       setPreparing((count) => count - 1);
     }
@@ -101,7 +101,7 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
       )}
       {(excess > 0 || fault) && (
         <Text role="alert" variant="caption" color="danger">
-          {fault ?? t`Too long by ${excess}: a message can have 2,000 characters.`}
+          {fault ?? t`Too long by ${excess}: the limit is 2,000 characters.`}
         </Text>
       )}
       <Row gap="xs" align="flex-end" style={styles.bar}>

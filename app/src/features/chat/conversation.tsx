@@ -71,7 +71,7 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
         {isReporting && (
           <Notice
             icon={Flag}
-            message={t`Choose the message to report. Moderation will see only that one.`}
+            message={t`Choose the message to report. Curators will see only that one.`}
             action={{ label: t`Cancel`, onPress: onReported }}
           />
         )}

@@ -46,7 +46,7 @@ export const MessageBubble = memo(function MessageBubble({
   const day = format.localDate(createdAt);
   const startsDay = !previous || format.localDate(previous.createdAt) !== day;
   const isGone = text === '' && !photo;
-  const remark = hidden ? t`Message removed by moderation` : t`Photo no longer available`;
+  const remark = hidden ? t`Message removed by a curator` : t`Photo no longer available`;
   return (
     <View role="group" aria-label={from ?? t`You`}>
       {startsDay && <DayHeading day={day} />}

@@ -34,7 +34,7 @@ export function NewThreadScreen(): ReactNode {
       ) : isRefused ? (
         <EmptyState
           icon={MessageCircleOff}
-          title={t`You can’t write to this person`}
+          title={t`You can’t message this person`}
           action={{ label: t`See my conversations`, href: '/messages', replace: true }}
         />
       ) : (

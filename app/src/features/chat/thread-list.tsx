@@ -43,7 +43,7 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
         action: { label: t`Find a stylist`, href: '/' },
       }
     : {
-        message: t`Clients can write to you from your profile, and you to them from an appointment.`,
+        message: t`Clients can message you from your profile, and you can message them from an appointment.`,
       };
   return (
     <List
@@ -56,7 +56,7 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
           <Notice
             tone="caution"
             title={t`Chat unavailable`}
-            message={t`You can read your saved conversations. What you write is sent when the connection is back.`}
+            message={t`You can read your saved conversations. Anything you write will be sent once you’re back online.`}
           />
         )
       }

@@ -47,7 +47,7 @@ export function ClientsScreen(): ReactNode {
               <EmptyState
                 icon={BookUser}
                 title={t`Your book is empty`}
-                message={t`Bring in the clients you already have. Those who book you on Tresse will appear by themselves.`}
+                message={t`Bring in the clients you already have. Anyone who books you on Tresse is added automatically.`}
                 action={{ label: t`Import my contacts`, href: '/clients/import' }}
               />
             }

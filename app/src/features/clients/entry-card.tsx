@@ -76,7 +76,7 @@ export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
         }
       >
         <Text selectable muted={!entry.notes}>
-          {entry.notes || t`Hair type, colours, sensitivities. Only you see them.`}
+          {entry.notes || t`Hair type, colours, sensitivities. Only you can see them.`}
         </Text>
       </Section>
       {editing && <EntrySheet entry={entry} onClose={() => setEditing(false)} />}

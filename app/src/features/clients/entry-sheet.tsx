@@ -68,7 +68,7 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       <Field
         multiline
         label={t`Private notes`}
-        hint={t`Hair type, colours, sensitivities. Only you see them.`}
+        hint={t`Hair type, colours, sensitivities. Only you can see them.`}
         limit={MAX_NOTES_LENGTH}
         {...form.field('notes')}
       />

@@ -24,7 +24,7 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
   added: [Check, msg`People added`],
   completed: [
     Check,
-    msg`Entries completed`,
+    msg`Entries updated`,
     msg`Already in your book, where a phone, email or note was missing.`,
   ],
   already_in_book: [Minus, msg`Skipped: already in your book`],

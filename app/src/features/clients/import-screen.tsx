@@ -79,7 +79,7 @@ function Guide() {
         message={t`Nobody is contacted or invited. Importing the same people again adds no duplicates.`}
       />
       <Section
-        title={t`Where are your clients today?`}
+        title={t`Where do you keep your contacts?`}
         hint={t`A CSV or vCard file, up to 25 MB and 10,000 people.`}
       >
         <Ruled>

@@ -24,7 +24,7 @@ export function MergeSheet({ entry: { id, name }, onClose }: MergeSheetProps): R
   async function askToMerge({ id: otherId, name: other }: BookEntry) {
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
-      message: t`Their details, notes and visits will be joined. This can’t be undone.`,
+      message: t`Their details, notes and visits will be combined. This can’t be undone.`,
       confirmLabel: t`Merge`,
     });
     if (!sure) return;

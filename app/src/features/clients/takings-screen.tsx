@@ -85,7 +85,7 @@ function Takings(frame: { title: string; back: '/account' }) {
         failed={t`Could not load your takings`}
         empty={{
           when: ({ totals }) => totals.length === 0,
-          view: <Notice message={t`No visit was completed in this period.`} />,
+          view: <Notice message={t`No completed visits in this period.`} />,
         }}
       >
         {({ totals }) => (
@@ -102,7 +102,7 @@ function Takings(frame: { title: string; back: '/account' }) {
         )}
       </QueryView>
       <Text variant="small" muted>
-        {t`One row for each completed visit, with what was really paid. It opens in Excel, Numbers or Google Sheets.`}
+        {t`One row for each completed visit, with what was actually paid. It opens in Excel, Numbers or Google Sheets.`}
       </Text>
     </Screen>
   );

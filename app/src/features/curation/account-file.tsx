@@ -34,7 +34,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
     label: t`Reinstate the account`,
     variant: 'primary',
     needsNote: true,
-    done: t`The account is reinstated.`,
+    done: t`Account reinstated.`,
     send: (note) => reinstate({ id, note }).unwrap(),
   };
 
@@ -63,7 +63,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
           {account.suspension && (
             <Notice
               tone="caution"
-              title={t`Why it is suspended`}
+              title={t`Reason for suspension`}
               message={account.suspension.reason}
             />
           )}

@@ -30,7 +30,7 @@ export function AccountsScreen(): ReactNode {
             <EmptyState
               icon={UserSearch}
               title={t`No account matches`}
-              message={t`Try a part of the name or address.`}
+              message={t`Try part of the name or email.`}
             />
           }
           renderItem={(account) => (

@@ -38,7 +38,7 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
         <Decision
           opened={opened}
           label={t`Note to the applicant`}
-          hint={t`Needed to reject: say what to change.`}
+          hint={t`Required to reject: say what to change.`}
           onDecided={opened.moveOn}
           choices={[
             {
@@ -68,7 +68,7 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
           {earlierNote ? (
             <Notice
               tone="caution"
-              title={t`Rejected before, with this note`}
+              title={t`Previously rejected, with this note`}
               message={earlierNote}
             />
           ) : null}
@@ -88,7 +88,7 @@ function Menu({ stylist: { services, currency } }: { stylist: ProviderProfile })
   const { t } = useLingui();
   const format = useFormat();
   return (
-    <Section title={t`Services`} hint={services.length === 0 ? t`No service yet.` : undefined}>
+    <Section title={t`Services`} hint={services.length === 0 ? t`No services yet.` : undefined}>
       <Ruled>
         {services.map((service) => (
           <ListRow

@@ -30,7 +30,7 @@ export function ApplicationsScreen(): ReactNode {
           empty={
             <EmptyState
               icon={ClipboardCheck}
-              title={t`No application is waiting`}
+              title={t`No applications to review`}
               message={t`A stylist appears here once their profile is saved.`}
             />
           }

@@ -95,7 +95,7 @@ function Verdict({ found, opened }: { found: CaseDetail; opened: Opened }) {
       label={t`Note`}
       hint={
         found.outcomes.includes('suspend')
-          ? t`Needed to suspend. The person then reads it.`
+          ? t`Required to suspend. The person will see it.`
           : t`Optional. Only curators read it, in the log.`
       }
       onDecided={opened.moveOn}

@@ -49,8 +49,8 @@ export function CasesScreen(): ReactNode {
           empty={
             <EmptyState
               icon={Flag}
-              title={t`No report is waiting`}
-              message={t`Reports and disputed no-shows appear here as they come.`}
+              title={t`No reports to review`}
+              message={t`Reports and disputed no-shows appear here as they come in.`}
             />
           }
           renderItem={({ id, subject, reported, reportCount, createdAt }) => (

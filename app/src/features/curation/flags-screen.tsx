@@ -22,7 +22,7 @@ export function FlagsScreen(): ReactNode {
   const [switchFlag, { error }] = api.switchFlag.useMutation();
   return (
     <Screen title={t`Features`} back="/account">
-      <Text muted>{t`A switch applies to everyone at once, and is kept in the log.`}</Text>
+      <Text muted>{t`A change applies to everyone straight away, and is logged.`}</Text>
       {error && <Notice tone="danger" message={describeError(error)} />}
       <QueryView
         query={query}

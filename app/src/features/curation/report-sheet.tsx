@@ -44,7 +44,7 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
     <FormSheet title={title} action={t`Send the report`} form={form} onClose={onClose}>
       <RadioGroup
         plain
-        label={t`What is wrong?`}
+        label={t`What’s wrong?`}
         options={REPORT_REASONS.map((value) => ({ value, label: i18n._(REASON_NAMES[value]) }))}
         value={form.values.reason}
         error={form.errorOf('reason') && t`Choose a reason.`}
@@ -55,7 +55,7 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
         label={t`Details (optional)`}
         hint={
           subject === 'message'
-            ? t`Curators will see this message, and none of the others. Its author isn’t told.`
+            ? t`Curators will see this message, and none of the others. The sender isn’t notified.`
             : t`Only curators read this. The person isn’t told who reported it.`
         }
         limit={MAX_STATEMENT_LENGTH}

@@ -11,7 +11,7 @@ export function useSuspension(): Wording {
     label: t`Suspend the account`,
     variant: 'danger',
     needsNote: true,
-    done: t`The account is suspended.`,
+    done: t`Account suspended.`,
     question: {
       title: t`Suspend this account?`,
       message: t`Its profile is hidden and its chat stops. Its requests and upcoming appointments are cancelled for good, and the other people are told.`,

@@ -24,7 +24,7 @@ export function Requests({ requests, requestCount: count }: Dashboard): ReactNod
     <Section title={t`Requests`} hint={count > 0 ? waiting : undefined}>
       {count === 0 && (
         <Notice
-          message={t`No request is waiting`}
+          message={t`No pending requests`}
           action={{ label: t`Share my link`, href: '/studio/share' }}
         />
       )}

@@ -96,7 +96,7 @@ test('once the connection is lost, a request stays in view and says why it canno
   await pass(SECOND);
   server.setReachable(false);
   fireEvent.press(screen.getByRole('button', accept));
-  await screen.findByText('This needs a connection.');
+  await screen.findByText('You need to be online for this.');
   expect(screen.getByRole('button', accept)).toBeDisabled();
   expect(screen.getByRole('button', { name: /^Decline/ })).toBeDisabled();
 });

@@ -77,7 +77,7 @@ export function Satisfaction({ ratingAvg, ratingCount, weeks }: Dashboard): Reac
           range={[1, 5]}
           points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.ratingAvg }))}
           format={(stars) => format.number(stars, 1)}
-          missing={t`No review`}
+          missing={t`No reviews`}
         />
       )}
     </Figure>

@@ -15,7 +15,7 @@ export function NotBookable(): ReactNode {
       title={t`Nobody can book you yet`}
       {...(checklist.services
         ? {
-            message: t`You have no hours.`,
+            message: t`You haven’t set your hours.`,
             action: { label: t`Set my hours`, href: '/studio/hours' },
           }
         : {

@@ -106,7 +106,7 @@ export function DiscoverScreen(): ReactNode {
           {unknownPlace && (
             <Notice
               icon={MapPinOff}
-              message={t`We could not place “${place}”, so here are the best rated stylists everywhere.`}
+              message={t`We couldn’t find “${place}”, so here are the top-rated stylists from all over.`}
               action={{ label: t`Change the place`, onPress: choosePlace }}
             />
           )}

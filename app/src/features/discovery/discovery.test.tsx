@@ -61,7 +61,7 @@ test('with location denied, a town that matches nothing is kept, without a map',
 
   fireEvent.changeText(screen.getByLabelText('Town or postcode'), 'Wakanda');
   await press(/Keep “Wakanda”/);
-  expect(await screen.findByText(/We could not place “Wakanda”/)).toBeVisible();
+  expect(await screen.findByText(/We couldn’t find “Wakanda”/)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Map' })).toBeNull();
 });
 

@@ -58,8 +58,8 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
   }
 
   const refusals = {
-    denied: t`Tresse is not allowed to use your location. Type your town instead.`,
-    unavailable: t`Your device could not find where you are. Type your town instead.`,
+    denied: t`Tresse doesn’t have access to your location. Type your town instead.`,
+    unavailable: t`Your device couldn’t find your location. Type your town instead.`,
   };
   return (
     <Sheet open tall title={t`Where?`} onClose={onClose}>
@@ -96,14 +96,14 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
         <QueryView
           query={towns}
           loading={<SkeletonRows count={3} />}
-          failed={t`Could not look for towns`}
+          failed={t`Could not search for towns`}
           empty={{
             when: ({ items }) => items.length === 0,
             view: (
               <ListRow
                 icon={MapPinOff}
                 title={t`Keep “${q}”`}
-                subtitle={t`We do not know this place. Try its postcode, or search without distances.`}
+                subtitle={t`We don’t know this place. Try its postcode, or search without distances.`}
                 onPress={() => choose({ town: q })}
               />
             ),

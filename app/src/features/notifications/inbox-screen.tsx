@@ -78,7 +78,7 @@ export function InboxScreen(): ReactNode {
           <EmptyState
             icon={Bell}
             title={t`Nothing new yet`}
-            message={t`News of your appointments, reminders and reviews will appear here.`}
+            message={t`Appointment updates, reminders and reviews will appear here.`}
           />
         }
         renderItem={(item) => <InboxRow notification={item} isNew={wasUnread.includes(item.id)} />}

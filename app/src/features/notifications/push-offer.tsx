@@ -23,9 +23,9 @@ export function PushOffer({ about }: PushOfferProps): ReactNode {
   if (permission === 'askable') {
     const everything = t`Get your appointments, reminders and messages on this device.`;
     const reasons = {
-      answer: t`Hear as soon as your stylist answers, and get a reminder before your appointment.`,
-      requests: t`Hear of each new request at once: you have 24 hours to answer.`,
-      messages: t`Hear of new messages, even when Tresse is closed.`,
+      answer: t`Know as soon as your stylist answers, and get a reminder before your appointment.`,
+      requests: t`See each new request straight away: you have 24 hours to answer.`,
+      messages: t`Never miss a message, even when Tresse is closed.`,
       inbox: everything,
       settings: everything,
     };
@@ -46,7 +46,7 @@ export function PushOffer({ about }: PushOfferProps): ReactNode {
   return (
     <Notice
       icon={BellOff}
-      message={t`Notifications are blocked in this device’s settings. If no other device gets them, news of your appointments comes by email.`}
+      message={t`Notifications are blocked in this device’s settings. If no other device gets them, appointment updates come by email.`}
       action={open ? { label: t`Open settings`, onPress: () => void open() } : undefined}
     />
   );

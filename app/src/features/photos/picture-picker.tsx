@@ -56,7 +56,7 @@ export function PicturePicker({ max, onPicked, children }: PicturePickerProps): 
         {step === 'denied' && (
           <Notice
             tone="danger"
-            message={t`Tresse isn’t allowed to use the camera. Allow it in your settings, or choose from your library.`}
+            message={t`Tresse doesn’t have access to the camera. Allow it in your settings, or choose from your library.`}
             action={{ label: t`Open settings`, onPress: () => void Linking.openSettings() }}
           />
         )}

@@ -48,7 +48,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
   async function askAndRemove() {
     const sure = await confirm({
       title: t`Delete this photo?`,
-      message: t`It will leave your profile for good.`,
+      message: t`It will be removed from your profile for good.`,
       confirmLabel: t`Delete`,
       destructive: true,
     });
@@ -79,7 +79,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
       {!photo && (
         <Notice
           tone="caution"
-          message={t`Our curators have hidden this photo, so no one sees it. Delete it to free its place.`}
+          message={t`Our curators have hidden this photo, so no one sees it. Delete it to make room for another.`}
         />
       )}
       <Row gap="lg" align="flex-start">

@@ -101,7 +101,7 @@ export function PortfolioScreen(): ReactNode {
       )}
       {!reordering && skills && skills.length > 1 && (
         <RadioChips
-          label={t`The next photos show`}
+          label={t`Speciality of the photos you add`}
           options={skills.map((value) => ({ value, label: skillNames[value] }))}
           value={skill}
           onChange={setChosenSkill}

@@ -50,14 +50,14 @@ function Confirmation() {
     if (outcome.error) return;
     dispatch(forgetSession());
     router.dismissTo('/');
-    toast(t`Your account is deleted.`);
+    toast(t`Your account has been deleted.`);
   }
 
   return (
     <>
       <Field
         label={t`Type DELETE to confirm`}
-        hint={t`This cannot be undone. You can start afresh later with the same email address.`}
+        hint={t`This can’t be undone. You can start afresh later with the same email address.`}
         value={confirm}
         onChangeText={setConfirm}
         autoCapitalize="characters"
@@ -86,8 +86,8 @@ function Consequences() {
         title={t`Your upcoming appointments are cancelled`}
         subtitle={
           stylist
-            ? t`Clients with an account are told. Tell those whose appointments you entered yourself.`
-            : t`The stylists are told.`
+            ? t`We’ll notify clients who have an account. Let the others know yourself.`
+            : t`We’ll let your stylists know.`
         }
       />
       <ListRow

@@ -39,16 +39,16 @@ export function Whereabouts({ stylist }: { stylist: ProviderProfile }): ReactNod
             <ListRow
               icon={Store}
               title={t`At the stylist’s, ${town}`}
-              subtitle={t`You get the address once your appointment is confirmed.`}
+              subtitle={t`The address is shared once the appointment is confirmed.`}
             />
           ))}
         {places.includes('client') && (
           <ListRow
             icon={House}
-            title={t`At your home, up to ${km} km from ${town}`}
+            title={t`Home visits up to ${km} km from ${town}`}
             subtitle={
               !homeVisits
-                ? t`Home visits cannot be booked at the moment.`
+                ? t`Home visits can’t be booked at the moment.`
                 : homeVisitFeeCents > 0
                   ? t`Travel fee: ${fee}`
                   : t`No travel fee`

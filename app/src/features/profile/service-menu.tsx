@@ -21,7 +21,7 @@ export function ServiceMenu({ stylist }: { stylist: ProviderProfile }): ReactNod
   return (
     <Section
       title={t`Services`}
-      hint={count > 0 ? t`You pay your stylist on the day.` : t`No service can be booked yet.`}
+      hint={count > 0 ? t`You pay your stylist on the day.` : t`No services to book yet.`}
     >
       <Ruled>
         {shown.map((service) => (

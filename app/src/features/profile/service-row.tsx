@@ -21,7 +21,11 @@ export function ServiceRow({ service, currency, ...row }: ServiceRowProps): Reac
   const varies = service.variants.length > 1;
   const duration = format.duration(service.durationMin);
   const price = format.price(service.priceCents, currency);
-  const hair = { none: undefined, included: t`Hair included`, brought: t`Bring your own hair` };
+  const hair = {
+    none: undefined,
+    included: t`Hair included`,
+    brought: t`Bring your own extensions`,
+  };
   return (
     <ListRow
       strong

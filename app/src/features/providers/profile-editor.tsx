@@ -52,7 +52,7 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
         <SaveBar
           form={form}
           label={saved ? t`Save` : t`Save and apply`}
-          disabled={isUploading && t`Your photo is still on its way.`}
+          disabled={isUploading && t`Your photo is still uploading.`}
         />
       }
     >

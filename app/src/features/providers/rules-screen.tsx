@@ -78,10 +78,10 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
         <Stack gap="lg">
           <Stepper
             {...GAP}
-            label={t`Pause after each visit`}
+            label={t`Break after each visit`}
             hint={t`Time to tidy up and rest your hands.`}
             value={values.pauseMin}
-            format={(minutes) => (minutes ? format.duration(minutes) : t`No pause`)}
+            format={(minutes) => (minutes ? format.duration(minutes) : t`No break`)}
             onChange={(minutes) => form.set('pauseMin', minutes)}
           />
           <Stepper
@@ -103,14 +103,14 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
       <Section title={t`Requests`}>
         <Select
           label={t`Notice you need`}
-          hint={t`Nobody can book a time closer than this.`}
+          hint={t`Nobody can book at shorter notice.`}
           options={noticeChoices.map((hours) => ({ value: hours, label: noticeInWords(hours) }))}
           value={values.noticeHours}
           onChange={(hours) => form.set('noticeHours', hours)}
         />
         <SwitchRow
-          label={t`Confirm returning clients at once`}
-          hint={t`Someone who has already been to you doesn’t wait for your answer.`}
+          label={t`Auto-confirm returning clients`}
+          hint={t`Clients you’ve seen before don’t have to wait for your answer.`}
           value={values.confirmsReturningClients}
           onChange={(on) => form.set('confirmsReturningClients', on)}
         />

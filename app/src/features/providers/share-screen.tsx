@@ -37,7 +37,7 @@ export function ShareScreen(): ReactNode {
       {(provider) => (
         <Screen {...frame} width="form">
           {provider.status !== 'approved' && (
-            <Notice message={t`Your link will open for clients once your profile is approved.`} />
+            <Notice message={t`Your link will work for clients once your profile is approved.`} />
           )}
           <LinkCard provider={provider} />
           <HandleForm handle={provider.handle} />

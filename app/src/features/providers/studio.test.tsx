@@ -96,7 +96,7 @@ test('the travel fee is read as it is typed', async () => {
   const { server } = await renderScreen(<RulesScreen />, asFatou({ saveRules: anOwnProvider() }));
 
   fireEvent.changeText(await screen.findByLabelText('Travel fee'), '7,50 €');
-  press('Increase: Pause after each visit');
+  press('Increase: Break after each visit');
   press('Save');
 
   await waitFor(() =>

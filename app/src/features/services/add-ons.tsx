@@ -43,7 +43,7 @@ export function AddOns({ form, currency }: PricedPartProps): ReactNode {
       ))}
       {addOns.length < MAX_ADD_ONS && (
         <AddButton
-          label={t`Add an add-on`}
+          label={t`New add-on`}
           onPress={() => form.set('addOns', [...addOns, { ...blankCell(30), name: '' }])}
         />
       )}

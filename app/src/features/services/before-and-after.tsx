@@ -54,7 +54,7 @@ export function BeforeAndAfter({ form }: { form: Form<ServiceValues> }): ReactNo
           {...form.field('preparation')}
         />
         <Stepper
-          label={t`Suggest redoing it after`}
+          label={t`Suggest rebooking after`}
           hint={t`The client gets one nudge to book again.`}
           min={0}
           max={MAX_REDO_WEEKS}

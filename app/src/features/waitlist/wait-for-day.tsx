@@ -29,7 +29,7 @@ const termsOf = ({ serviceId, date, variantId, addOnIds, place }: Wait | WaitReq
 export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
-  const disabled = !useOnline() && t`The waitlist needs a connection.`;
+  const disabled = !useOnline() && t`You need to be online to use the waitlist.`;
   const waits = api.listWaits.useQuery(undefined, { skip: useMe()?.role !== 'client' });
   const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
   const leave = useLeaveWaitlist();
@@ -46,7 +46,7 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
         {wait ? t`You are on the waitlist` : t`A time may free up`}
       </Text>
       <Text variant="small">
-        {t`We tell you as soon as your appointment fits that day. The first to book gets the time.`}
+        {t`We’ll let you know as soon as there’s room that day. The first to book gets it.`}
       </Text>
       <Button
         variant={wait ? 'secondary' : 'primary'}

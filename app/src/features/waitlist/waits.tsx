@@ -21,7 +21,7 @@ export function Waits(): ReactNode {
   const waits = api.listWaits.useQuery().data?.items ?? [];
   if (waits.length === 0) return null;
   return (
-    <Section title={t`Waitlist`} hint={t`We tell you when a time frees up.`}>
+    <Section title={t`Waitlist`} hint={t`We’ll let you know if a time frees up.`}>
       <Ruled>
         {waits.map((wait) => (
           <WaitRow key={wait.id} wait={wait} />

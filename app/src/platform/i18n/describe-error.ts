@@ -27,7 +27,7 @@ const WORDING: Record<
   suspended: msg`Your account is suspended. The Account tab says why.`,
   not_found: msg`We couldn’t find this. It may have been removed.`,
   not_possible: msg`That’s no longer possible: something changed in the meantime.`,
-  role_fixed: msg`This account is already set up, and its kind can’t be changed.`,
+  role_fixed: msg`This account is already set up, and its type can’t be changed.`,
   profile_needed: msg`Save your profile first.`,
   limit_reached: ({ limit }) =>
     limit === undefined
@@ -36,7 +36,7 @@ const WORDING: Record<
   slot_taken: msg`This time was just taken. Choose another.`,
   slot_unavailable: msg`This time is no longer offered. Choose another.`,
   service_unavailable: msg`This service or option is no longer offered.`,
-  place_not_offered: msg`This stylist doesn’t offer appointments at this kind of place.`,
+  place_not_offered: msg`This stylist doesn’t offer appointments there.`,
   price_changed: msg`The price has just changed. Check the new total before you confirm.`,
   too_far: ({ overKm }) =>
     overKm === undefined
@@ -46,7 +46,7 @@ const WORDING: Record<
   blocked: msg`This isn’t possible, because one of you has blocked the other.`,
   chat_closed: msg`This conversation can’t receive messages any more.`,
   already_reviewed: msg`You’ve already reviewed this appointment.`,
-  client_has_visit: msg`This person has an appointment to come. Cancel it first.`,
+  client_has_visit: msg`This person has an upcoming appointment. Cancel it first.`,
   two_accounts: msg`These two people each have their own Tresse account, so they can’t be merged.`,
   notes_too_long: msg`Together, their notes are too long. Shorten one first.`,
   photo_quota_reached: msg`You have no room for more photos. Delete a few first.`,

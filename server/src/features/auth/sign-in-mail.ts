@@ -31,7 +31,9 @@ export function signInMail({ email, language, code, link }: SignIn): Mail {
     ],
     code,
     actions: [{ label: i18n._('Sign in'), url: link }],
-    footnote: i18n._('Never share this code. If you did not ask for it, you can ignore this mail.'),
+    footnote: i18n._(
+      'Never share this code. If you did not ask for it, you can ignore this email.',
+    ),
     printed: [`sign-in code for ${email}: ${code}`, link],
   };
 }

@@ -26,7 +26,7 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
             { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
           ]
         : [{ label: row.bookingId ? i18n._('See the appointment') : i18n._('Open Tresse'), url }],
-    footnote: i18n._('To stop these mails, turn notifications off in your account: {url}', {
+    footnote: i18n._('To stop these emails, turn notifications off in your account: {url}', {
       url: `${publicUrl}/account`,
     }),
   };

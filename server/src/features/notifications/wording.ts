@@ -78,7 +78,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       }),
     }),
   }),
-  move_declined: ({ i18n, name }) => ({ title: i18n._('{name} keeps the agreed time', { name }) }),
+  move_declined: ({ i18n, name }) => ({
+    title: i18n._('{name} is keeping the original time', { name }),
+  }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),
     mailed: false,
@@ -122,10 +124,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   account_reinstated: ({ i18n }) => ({
     ...decision('/account'),
     title: i18n._('Your account is active again'),
-    body: i18n._('Appointments and conversations are open to you again.'),
+    body: i18n._('You can use appointments and messages again.'),
   }),
   slot_freed: ({ i18n, name, row, service }) => ({
-    title: i18n._('A slot has opened with {name}', { name }),
+    title: i18n._('A slot has opened up with {name}', { name }),
     body: dotted(service, row.date && formatDate(row.date, i18n.language, 'long')),
     path: withQuery(`/book/${row.otherId}`, { serviceId: row.serviceId, date: row.date }),
   }),

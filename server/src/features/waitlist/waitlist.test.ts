@@ -47,7 +47,7 @@ describe('the waitlist', () => {
     await holder.cancelBooking({ id: first.id });
     expect(await news(waiter, 'slot_freed')).toMatchObject([
       {
-        title: 'A slot has opened with Fatou Sow',
+        title: 'A slot has opened up with Fatou Sow',
         path: `/book/${stylist.id}?serviceId=${stylist.service.id}&date=${THURSDAY}`,
       },
     ]);
