@@ -52,8 +52,16 @@ create view listing_sources as
     select array(select distinct unnest(listed.skills || menu.skills) order by 1) as skills
   ) offered
   cross join lateral (
+    -- The rest of a bio would mislead: "no locs" is not an offer of locs.
+    select string_agg(found[1], ' ') as types
+    from regexp_matches(
+      fold_text(listed.bio), '\m([34][abc]|crepus?|frises?|boucles|coily|kinky|curly)\M', 'g'
+    ) found
+  ) hair
+  cross join lateral (
     select fold_text(concat_ws(
-      ' ', listed.display_name, menu.names, array_to_string(array_remove(offered.skills, 'other'), ' ')
+      ' ', listed.display_name, menu.names, hair.types,
+      array_to_string(array_remove(offered.skills, 'other'), ' ')
     )) as text
     offset 0
   ) written;

@@ -57,7 +57,7 @@ test('with location denied, a town that matches nothing is kept, without a map',
   await renderScreen(<DiscoverScreen />, { answers: { ...answers, suggestPlaces: pageOf() } });
   await press('Place: Anywhere');
   await press('Use my location');
-  expect(await screen.findByText(/not allowed to use your location/)).toBeVisible();
+  expect(await screen.findByText(/have access to your location/)).toBeVisible();
 
   fireEvent.changeText(screen.getByLabelText('Town or postcode'), 'Wakanda');
   await press(/Keep “Wakanda”/);

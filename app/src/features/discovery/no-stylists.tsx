@@ -13,7 +13,7 @@ interface Props {
 export function NoStylists({ hasText, onClear }: Props): ReactNode {
   const { t } = useLingui();
   const hint = hasText
-    ? t`Search by a style, such as “knotless”, or by a stylist’s name.`
+    ? t`Search for a style (“knotless”), a hair type (“4C”) or a stylist’s name.`
     : undefined;
   return (
     <EmptyState

@@ -48,7 +48,7 @@ export const StylistCard = memo(function StylistCard({
           <Photo photo={photo} alt="" width={photoWidth} fixed={beside} priority={priority} />
           {!photo && (
             <View style={styles.initial}>
-              <Avatar name={stylist.displayName} size="lg" />
+              <Avatar always name={stylist.displayName} size="lg" />
             </View>
           )}
         </View>

@@ -83,7 +83,7 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
         />
         <Field
           label={t`About you`}
-          hint={t`Your experience, the hair you know best, what a visit is like.`}
+          hint={t`Your experience, and what a visit is like. Name the hair types you know best (4C, curly…): clients search for them.`}
           multiline
           limit={MAX_BIO_LENGTH}
           {...form.field('bio')}

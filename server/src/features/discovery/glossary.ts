@@ -20,13 +20,18 @@ const SYNONYMS = [
   'sew weave tissage',
   'curl curls boucles',
   'consultation diagnostic',
+  '4a 4b 4c coily kinky crepus crepu',
+  '3a 3b 3c curly frises frise boucles',
 ].map((line) => line.split(' '));
 
 const KNOWN = SYNONYMS.flat();
 
 /** Words that say nothing about whom to find. */
 export const FILLERS = new Set(
-  'a au avec de des du en et la le les pour and for in of the with'.split(' '),
+  [
+    'a au avec de des du en et la le les pour and for in of the with',
+    'afro cheveu cheveux coiffeur coiffeuse coiffure styliste type hair hairdresser stylist',
+  ].flatMap((line) => line.split(' ')),
 );
 
 /** Shorter beginnings and misspellings could be too many different words. */

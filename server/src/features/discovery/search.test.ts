@@ -44,14 +44,14 @@ describe.each([
   beforeAll(async () => {
     const fatou = await market.provider({
       displayName: 'Fatou N’Diaye',
-      profile: { mode: 'salon' },
+      profile: { mode: 'salon', bio: 'Cheveux CRÉPUS. Pas de tissage.' },
     });
     await fatou.addService({ name: 'Nattes collées', skill: 'braids', ...offer(45, 3500) });
     await fatou.addService({ name: 'Nœuds bantous', skill: 'twists', ...offer(120, 6000) });
     await fatou.addTimeOff({ from: '2027-03-09' });
     const ines = await market.provider({
       displayName: 'Inès',
-      profile: { addressText: 'Versailles', skills: ['locs'], travelRadiusKm: 25 },
+      profile: { addressText: 'Versailles', skills: ['locs'], travelRadiusKm: 25, bio: '3B/4A' },
       service: { name: 'Retwist', skill: 'locs' },
       hours: [{ weekday: 2, start: '09:00', end: '18:00' }],
     });
@@ -107,6 +107,10 @@ describe.each([
     ['locks', [INES]],
     ['reprise des racines', [INES]],
     ['fatou locks', []],
+    ['cheveux 4C', [INES, FATOU]],
+    ['curly hair', [INES]],
+    ['tresses afro crépus', [FATOU]],
+    ['tissage', []],
     ['pending', []],
     ['zzzzz', []],
     ["locs:* & ' \\ !(", [INES]],
