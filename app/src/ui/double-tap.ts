@@ -1,6 +1,6 @@
 import { useId } from 'react';
 
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 const THUMB_DRIFT = 24;
 
 interface Tap {

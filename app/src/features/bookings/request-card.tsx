@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
 import { Card } from '@/ui/card';
-import { DoubleTapGuard } from '@/ui/double-tap-guard';
+import { AtRest } from '@/ui/at-rest';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';
@@ -53,9 +53,9 @@ export function RequestCard({ booking, rank }: { booking: Booking; rank: number 
         </Stack>
       </Stack>
       {booking.look && <ChosenLook photo={booking.look} />}
-      <DoubleTapGuard rank={rank}>
+      <AtRest rank={rank}>
         <RequestAnswer booking={booking} />
-      </DoubleTapGuard>
+      </AtRest>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { describeProblem } from '@/platform/i18n/describe-problem';
 import { Button, type ButtonProps } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { DoubleTapGuard } from '@/ui/double-tap-guard';
+import { AtRest } from '@/ui/at-rest';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
 import type { Question } from '@/ui/question';
@@ -81,7 +81,7 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
         }}
       />
       {failure && <Notice tone="danger" message={failure} />}
-      <DoubleTapGuard>
+      <AtRest>
         <Row wrap gap="sm">
           {choices.map((choice) => (
             <Button
@@ -95,7 +95,7 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
             />
           ))}
         </Row>
-      </DoubleTapGuard>
+      </AtRest>
     </Stack>
   );
 }

@@ -1,19 +1,23 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { DOUBLE_TAP_MS } from './double-tap';
+/** About the time that it takes to notice a change, and hold back a press. */
+const REACTION_MS = 400;
 
-interface DoubleTapGuardProps {
+interface AtRestProps {
   /** Its place in a list. It waits again whenever that changes. */
   rank?: number;
   children: ReactNode;
 }
 
-/** For decisions that slide into the place of others: no finger or mouse presses them until they rest. */
-export function DoubleTapGuard({ rank = 0, children }: DoubleTapGuardProps): ReactNode {
+/**
+ * For decisions that slide into the place of others, as when a new request arrives. A press aimed
+ * at what was there a moment ago must not take them.
+ */
+export function AtRest({ rank = 0, children }: AtRestProps): ReactNode {
   const [restingAt, setRestingAt] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(setRestingAt, DOUBLE_TAP_MS, rank);
+    const timer = setTimeout(setRestingAt, REACTION_MS, rank);
     return () => clearTimeout(timer);
   }, [rank]);
   return <View style={{ pointerEvents: restingAt === rank ? 'auto' : 'none' }}>{children}</View>;
