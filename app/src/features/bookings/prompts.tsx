@@ -32,7 +32,7 @@ export function Prompts(props: VisitProps): ReactNode {
   return (
     <>
       {status === 'requested' && <Request booking={booking} />}
-      {proposal && <Proposal key={proposal.startAt} booking={booking} proposal={proposal} />}
+      {proposal && <Proposal booking={booking} proposal={proposal} />}
       {status === 'confirmed' && (isOver ? <Closing {...props} /> : <Attendance {...props} />)}
       {actions.includes('review') && <ReviewInvitation booking={booking} />}
       {status === 'no_show' && <NoShow {...props} />}

@@ -75,7 +75,6 @@ function AddToCalendarButton({ booking }: { booking: Booking }) {
     <StepButton
       {...SHORTCUT}
       icon={CalendarPlus}
-      repeatable
       label={t`Add to calendar`}
       send={() => download({ id, filename: 'tresse.ics' })}
     />

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
+import { hasPendingCall } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useAppSelector } from '@/platform/store/hooks';
 import { Button, type ButtonProps } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import type { Question } from '@/ui/question';
@@ -17,33 +19,29 @@ interface StepButtonProps extends Omit<ButtonProps, 'onPress' | 'busy' | 'disabl
   done?: string;
   /** Asked first, for a step that cannot be undone. */
   question?: Question;
-  /** For a step that leaves its button in place. */
-  repeatable?: boolean;
 }
 
 /** Takes a step that needs no form. A refusal is a toast, since it often takes the button away. */
-export function StepButton({
-  send,
-  done,
-  question,
-  repeatable,
-  ...button
-}: StepButtonProps): ReactNode {
+export function StepButton({ send, done, question, ...button }: StepButtonProps): ReactNode {
   const online = useOnline();
   const confirm = useConfirm();
   const toast = useToast();
-  const [busy, setBusy] = useState(false);
+  const [phase, setPhase] = useState<'ready' | 'sending' | 'sent'>('ready');
+  // The button outlives its step until the booking has been read again, and would be refused.
+  const isReadBack = useAppSelector((state) => phase === 'sent' && !hasPendingCall(state.api));
+  if (isReadBack) setPhase('ready');
 
   async function take() {
     if (question && !(await confirm(question))) return;
-    setBusy(true);
+    setPhase('sending');
     const { error } = await send();
-    // The button outlives its step until the booking has been read again, and would be refused.
-    if (error || repeatable) setBusy(false);
+    setPhase(error ? 'ready' : 'sent');
     if (error) toast(describeError(error), 'danger');
     else if (done) toast(done);
   }
-  return <Button {...button} busy={busy} disabled={!online} onPress={() => void take()} />;
+  return (
+    <Button {...button} busy={phase !== 'ready'} disabled={!online} onPress={() => void take()} />
+  );
 }
 
 /** Holds buttons that need the server, and says once why they are disabled offline. */

@@ -6,6 +6,7 @@ import {
   type InfiniteQueryDefinition,
   type MutationDefinition,
   type QueryDefinition,
+  QueryStatus,
 } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Output, Sent } from '@tresse/contract/endpoint';
 import { endpoints, type Endpoints } from '@tresse/contract/endpoints';
@@ -73,6 +74,12 @@ export const api = apiSlice.endpoints;
 /** Dispatch it to refetch whatever reads these topics. */
 export const topicsChanged = (topics: readonly Topic[]): UnknownAction =>
   apiSlice.util.invalidateTags([...topics]);
+
+export const hasPendingCall = ({
+  queries,
+  mutations,
+}: ReturnType<typeof apiSlice.reducer>): boolean =>
+  Object.values({ ...queries, ...mutations }).some((sent) => sent?.status === QueryStatus.pending);
 
 export const itemsOf = <Item>(data: InfiniteData<Page<Item>, unknown> | undefined): Item[] =>
   data?.pages.flatMap((page) => page.items) ?? [];
