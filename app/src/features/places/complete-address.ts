@@ -11,13 +11,13 @@ const plain = (text: string) =>
     .replace(/[^\p{L}\d]/gu, '')
     .toLowerCase();
 
-/** False while the town is half typed, when the best suggestion is only a guess. */
-export const namesTown = (typed: string, { town }: Place): boolean =>
-  typed.search(POSTCODE) >= 0 || plain(typed).includes(plain(town));
-
 /** Whether an address already says its town, as people write it: `st-denis`, `75018 Paris`. */
 export const spellsTown = (address: string, town: string): boolean =>
   plain(address.replace(/\bst(e?)\b/gi, 'saint$1')).includes(plain(town.replace(/\s\d.*/, '')));
+
+/** False while the town is half typed, when the best suggestion is only a guess. */
+export const namesTown = (typed: string, { town }: Place): boolean =>
+  typed.search(POSTCODE) >= 0 || spellsTown(typed, town);
 
 /** Writes the chosen town in place of its half-typed name, and keeps the street and postcode. */
 export function completeAddress(typed: string, { town, formattedAddress }: Place): string {
