@@ -2,6 +2,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoint } from './breakpoints';
 import { Icon } from './icon';
 import { Photo, type Picture } from './photo';
 import { Text } from './text';
@@ -14,11 +15,15 @@ export interface AvatarProps {
   name: string;
   photo?: Picture | null;
   size?: keyof typeof SIZES;
+  /** Otherwise it gives its room to enlarged text, or a long name would break beside it. */
+  always?: boolean;
 }
 
 /** Screen readers skip it, since the name is always written beside it. */
-export function Avatar({ name, photo, size = 'md' }: AvatarProps): ReactNode {
+export function Avatar({ name, photo, size = 'md', always }: AvatarProps): ReactNode {
   const styles = useStyles();
+  if (useBreakpoint().cramped && !always) return null;
+
   const side = SIZES[size];
   const initial = Array.from(name.trim())[0]?.toUpperCase();
   return (

@@ -64,7 +64,7 @@ export function ListRow({
           <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />
         </View>
       )}
-      {avatar && !cramped && <Avatar {...avatar} />}
+      {avatar && <Avatar {...avatar} />}
       {leading}
       <Stack grow gap="xxs" style={styles.middle}>
         <Text strong={strong} color={ink}>

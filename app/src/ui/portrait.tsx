@@ -6,26 +6,32 @@ import type { Picture } from './photo';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
-/** More letters than a heading holds between an avatar and a button on a small phone. */
-const LONG_WORD = /[^\s-]{15}/;
+/** More than a small phone holds beside an avatar: in one word, or on two lines. */
+const LONG_NAME = /[^\s-]{15}|.{25}/;
+
+/** A name goes one size down under a screen's title, one on a phone, and one if it is long. */
+const SIZES = ['display', 'title', 'heading', 'name'] as const;
 
 interface PortraitProps {
   name: string;
   photo: Picture | null;
+  /** 1 where the name is the screen's title. */
+  level?: 1 | 2;
   action?: ReactNode;
   /** Under the name. */
   children: ReactNode;
 }
 
 /** Heads a page about one person. */
-export function Portrait({ name, photo, action, children }: PortraitProps): ReactNode {
-  const { medium, cramped } = useBreakpoint();
-  const onPhone = LONG_WORD.test(name) ? 'name' : 'heading';
+export function Portrait({ name, photo, level = 2, action, children }: PortraitProps): ReactNode {
+  const { medium } = useBreakpoint();
+  const stepsDown = [level === 2, !medium, LONG_NAME.test(name)].filter(Boolean).length;
+  const scale = stepsDown < 2 ? 'lg' : 'md';
   return (
-    <Row gap={medium ? 'lg' : 'md'}>
-      {!cramped && <Avatar size={medium ? 'lg' : 'md'} name={name} photo={photo} />}
+    <Row gap={scale}>
+      <Avatar size={scale} name={name} photo={photo} />
       <Stack grow gap="xxs">
-        <Text variant={medium ? 'title' : onPhone} level={2} maxFontSizeMultiplier={1.5}>
+        <Text variant={SIZES[stepsDown]} level={level} maxFontSizeMultiplier={1.4}>
           {name}
         </Text>
         {children}

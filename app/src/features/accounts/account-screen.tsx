@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { useMe, useUserId } from '@/platform/session/session';
 import { Avatar } from '@/ui/avatar';
-import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
@@ -68,12 +67,11 @@ function Welcome() {
 
 function Identity({ me }: { me: Me }) {
   const { t } = useLingui();
-  const { cramped } = useBreakpoint();
   const name = me.displayName ?? (me.role === 'curator' ? t`Curation` : t`Welcome to Tresse`);
   return (
     <>
       <Row gap="lg">
-        {!cramped && <Avatar name={me.displayName ?? me.email} photo={me.photo} size="lg" />}
+        <Avatar name={me.displayName ?? me.email} photo={me.photo} size="lg" />
         <Stack grow>
           <Text variant="heading" level={2}>
             {name}

@@ -23,11 +23,10 @@ import type { Choices, Chosen } from './use-choices';
 /** Who, when, where, and the price line by line. */
 export function Summary({ choices }: { choices: Choices }): ReactNode {
   const { stylist, chosen } = choices;
-  const { cramped } = useBreakpoint();
   return (
     <>
       <Row gap="md">
-        {!cramped && <Avatar name={stylist.displayName} photo={stylist.photo} />}
+        <Avatar name={stylist.displayName} photo={stylist.photo} />
         <Stack grow>
           <Text variant="name">{stylist.displayName}</Text>
           <Rating average={stylist.ratingAvg} count={stylist.ratingCount} />

@@ -16,7 +16,6 @@ import { useMe } from '@/platform/session/session';
 import { useAppSelector } from '@/platform/store/hooks';
 import { Avatar } from '@/ui/avatar';
 import { CountBadge } from '@/ui/badge';
-import { useBreakpoint } from '@/ui/breakpoints';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { List } from '@/ui/list';
@@ -84,7 +83,6 @@ export function ThreadList({ openId }: { openId?: string }): ReactNode {
 function ThreadRow({ thread, openId }: { thread: Thread; openId: string | undefined }) {
   const { t } = useLingui();
   const styles = useStyles();
-  const { cramped } = useBreakpoint();
   const recency = useRecency();
   const { id, other, lastMessage, unreadCount } = thread;
   const name = useName(other);
@@ -105,7 +103,7 @@ function ThreadRow({ thread, openId }: { thread: Thread; openId: string | undefi
       feedback={isOpen ? 'fade' : 'tint'}
       style={[styles.row, isOpen && styles.open]}
     >
-      {!cramped && <Avatar name={name} photo={other.photo} />}
+      <Avatar name={name} photo={other.photo} />
       <Stack grow gap="xxs">
         <Row gap="sm" justify="space-between">
           <Text strong numberOfLines={1}>

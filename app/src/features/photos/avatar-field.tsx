@@ -34,7 +34,7 @@ export function AvatarField({ name, photo, onChange, onBusyChange }: AvatarField
   return (
     <Labelled hideLabel label={t`Profile photo`} error={uploads.failure}>
       <Row gap="lg">
-        <Avatar size="xl" name={name} photo={busy ? upload.picture : photo} />
+        <Avatar always size="xl" name={name} photo={busy ? upload.picture : photo} />
         <Stack grow gap="xs">
           {busy && <ProgressBar label={t`Sending your photo`} value={upload.progress} />}
           <Row wrap gap="xs">

@@ -3,43 +3,29 @@ import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { type ReactNode, useState } from 'react';
 
 import { useSkillNames } from '@/features/providers/skills';
-import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
+import { Portrait } from '@/ui/portrait';
 import { Row, Stack } from '@/ui/stack';
 import { Rating } from '@/ui/stars';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 /** In characters. */
-const LONG_NAME = 24;
 const LONG_BIO = 320;
 const BIO_LINES = 5;
 
 export function Identity({ stylist }: { stylist: ProviderProfile }): ReactNode {
-  const { medium, cramped } = useBreakpoint();
-  const isLong = stylist.displayName.length > LONG_NAME;
-  const [onPhone, onDesk] = isLong
-    ? (['heading', 'title'] as const)
-    : (['title', 'display'] as const);
   return (
-    <Row gap={isLong ? 'md' : 'lg'}>
-      {!cramped && (
-        <Avatar name={stylist.displayName} photo={stylist.photo} size={isLong ? 'md' : 'lg'} />
-      )}
-      <Stack grow>
-        <Text level={1} variant={medium ? onDesk : onPhone}>
-          {stylist.displayName}
+    <Portrait level={1} name={stylist.displayName} photo={stylist.photo}>
+      <Row wrap style={{ columnGap: space.md }}>
+        <Rating average={stylist.ratingAvg} count={stylist.ratingCount} />
+        <Text variant="small" muted>
+          {stylist.town}
         </Text>
-        <Row wrap style={{ columnGap: space.md }}>
-          <Rating average={stylist.ratingAvg} count={stylist.ratingCount} />
-          <Text variant="small" muted>
-            {stylist.town}
-          </Text>
-        </Row>
-      </Stack>
-    </Row>
+      </Row>
+    </Portrait>
   );
 }
 

@@ -7,7 +7,6 @@ import { ReportButton } from '@/features/curation/report-button';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
-import { useBreakpoint } from '@/ui/breakpoints';
 import { Icon } from '@/ui/icon';
 import { Row, Stack } from '@/ui/stack';
 import { Stars } from '@/ui/stars';
@@ -34,14 +33,13 @@ export function ReviewItem({
   const { t } = useLingui();
   const styles = useStyles();
   const format = useFormat();
-  const { cramped } = useBreakpoint();
   const author = review.authorName ?? t`Former client`;
   const service = review.serviceName;
   const month = format.date(`${review.visitMonth}-01`, 'monthYear');
   return (
     <Stack role="article" gap="md" style={styles.review}>
       <Row gap="md">
-        {!cramped && <Avatar name={review.authorName ?? ''} />}
+        <Avatar name={review.authorName ?? ''} />
         <Stack grow>
           <Text strong>{author}</Text>
           <Row wrap gap="sm">
