@@ -28,10 +28,14 @@ const KNOWN = SYNONYMS.flat();
 
 /** Words that say nothing about whom to find. */
 export const FILLERS = new Set(
-  [
-    'a au avec de des du en et la le les pour and for in of the with',
-    'afro cheveu cheveux coiffeur coiffeuse coiffure styliste type hair hairdresser stylist',
-  ].flatMap((line) => line.split(' ')),
+  'a au avec de des du en et la le les pour and for in of the with'.split(' '),
+);
+
+/** Words that are true of every stylist here. */
+export const TRADE_WORDS = new Set(
+  'afro cheveu cheveux coiffeur coiffeuse coiffure styliste type hair hairdresser stylist'.split(
+    ' ',
+  ),
 );
 
 /** Shorter beginnings and misspellings could be too many different words. */

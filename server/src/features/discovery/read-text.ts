@@ -4,7 +4,7 @@ import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import type { Scope } from '../../platform/scope';
 import { foldText } from '../places/keys';
 import { closestSpellings } from '../places/typos';
-import { FILLERS, synonymsOf } from './glossary';
+import { FILLERS, synonymsOf, TRADE_WORDS } from './glossary';
 
 export interface TextSearch {
   /** What a listing's words must satisfy, as a `tsquery`. */
@@ -92,7 +92,7 @@ export async function readText({ db }: Scope, text: string): Promise<TextSearch 
 /** A filler counts when it is all there is, since it may be the beginning of a name. */
 function wordsIn(text: string): string[] {
   const plain = foldText(text).replace(/['’‘ʼ]/g, '');
-  const words = [...new Set(plain.match(/[\p{L}\d]+/gu))];
+  const words = [...new Set(plain.match(/[\p{L}\d]+/gu))].filter((word) => !TRADE_WORDS.has(word));
   const telling = words.filter((word) => !FILLERS.has(word));
   return telling.length > 0 ? telling : words;
 }

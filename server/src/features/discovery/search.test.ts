@@ -111,6 +111,7 @@ describe.each([
     ['curly hair', [INES]],
     ['tresses afro crépus', [FATOU]],
     ['tissage', []],
+    ['coiffeuse afro', [INES, MAYA, FATOU]],
     ['pending', []],
     ['zzzzz', []],
     ["locs:* & ' \\ !(", [INES]],
