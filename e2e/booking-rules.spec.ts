@@ -73,7 +73,7 @@ test('a returning client is confirmed at once, and a new one still waits', async
   await fatou.completeBooking({ id: lastMonth.id });
 
   const studio = await open(fatou, '/studio/rules');
-  await studio.getByRole('switch', { name: /^Confirm returning clients/ }).click();
+  await studio.getByRole('switch', { name: /^Auto-confirm returning clients/ }).click();
   await saveRules(studio);
 
   const page = await open(awa, `/book/${fatou.id}?serviceId=${fatou.service.id}`);

@@ -81,7 +81,7 @@ test('while the API answers 503, a request shows but cannot be accepted', async 
   await expect(page.getByText('Awa Diallo').first()).toBeVisible();
   const accept = page.getByRole('button', { name: 'Accept' });
   await expect(accept).toBeDisabled();
-  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await expect(page.getByText(/need to be online/)).toBeVisible();
 
   await page.unrouteAll();
   await expect(accept).toBeEnabled();
@@ -97,7 +97,7 @@ test('booking is disabled with a reason until the network is back', async ({ mak
 
   await page.context().setOffline(true);
   await expect(send).toBeDisabled();
-  await expect(page.getByText(/needs a connection/)).toBeVisible();
+  await expect(page.getByText(/need to be online/)).toBeVisible();
   await page.context().setOffline(false);
   await expect(send).toBeEnabled();
 });
