@@ -25,6 +25,8 @@ export interface ButtonProps extends Action {
   variant?: keyof typeof INKS;
   icon?: Glyph;
   compact?: boolean;
+  /** Of a label that takes several lines. */
+  align?: 'left' | 'center';
   /** Shares a Row's width equally with the other growing buttons. */
   grow?: boolean;
   busy?: boolean;
@@ -39,6 +41,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact,
+  align = 'center',
   grow,
   busy = false,
   disabled = false,
@@ -70,7 +73,7 @@ export function Button({
       >
         <View style={[styles.content, busy && styles.hidden]}>
           {icon && <Icon icon={icon} color={ink} />}
-          <Text strong variant={compact ? 'small' : 'body'} color={ink} align="center">
+          <Text strong variant={compact ? 'small' : 'body'} color={ink} align={align}>
             {label}
           </Text>
         </View>

@@ -70,6 +70,9 @@ export function ChipWrap(props: Parameters<typeof Row>[0]): ReactNode {
   return <Row wrap {...props} style={useStyles().wrap} />;
 }
 
+/** Room for a focus ring, which a scroller would clip. */
+const RING = 2;
+
 /** On a phone, one line that scrolls out past the gutters. Wider, it wraps: a mouse cannot swipe. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
   const { gutter, medium } = useBreakpoint();
@@ -79,8 +82,13 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap: space.sm, paddingHorizontal: gutter, alignItems: 'center' }}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter, marginVertical: -RING }}
+      contentContainerStyle={{
+        gap: space.sm,
+        paddingHorizontal: gutter,
+        paddingVertical: RING,
+        alignItems: 'center',
+      }}
     >
       {children}
     </ScrollView>
@@ -139,6 +147,7 @@ const useStyles = makeStyles(({ colors }) => ({
     maxWidth: '100%',
     paddingVertical: space.xs,
     borderRadius: radius.full,
+    outlineOffset: 0,
   },
   off: { opacity: 0.4 },
   chip: {

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useId, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { minorDigits } from '@tresse/contract/money/currencies';
 import { formatPrice } from '@tresse/contract/money/prices';
@@ -17,6 +17,9 @@ import { useTheme } from './theme';
 import { space, TARGET } from './tokens';
 
 const FOUR_LINES = 4 * typeStyles.body.lineHeight;
+
+/** There, a text area grows with its text only when told to. */
+const inBrowser = Platform.OS === 'web';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -37,6 +40,8 @@ export interface FieldProps extends Labels, TextInputProps {
   keypad?: keyof typeof KEYPADS;
   /** Shows a counter. Unlike `maxLength` it cuts nothing, so a long paste can be trimmed by hand. */
   limit?: number;
+  /** With `multiline`, for a bar: it starts as one line, and grows only to a few. */
+  slim?: boolean;
   icon?: Glyph;
   /** A unit. */
   suffix?: string;
@@ -52,6 +57,7 @@ export function Field({
   error,
   keypad = 'text',
   limit,
+  slim,
   icon,
   suffix,
   trailing,
@@ -70,6 +76,9 @@ export function Field({
     </Text>
   );
   const note = error ?? hint;
+  const height = slim
+    ? { maxHeight: 3 * TARGET * textScale }
+    : { minHeight: FOUR_LINES * textScale + 2 * space.md };
   return (
     <Labelled {...{ label, hideLabel, hint, error, noteId }} aside={counter}>
       <View
@@ -88,6 +97,7 @@ export function Field({
           accessibilityHint={note}
           placeholderTextColor={colors.inkMuted}
           cursorColor={colors.accent}
+          numberOfLines={inBrowser ? 1 : undefined}
           {...KEYPADS[keypad]}
           {...input}
           onFocus={(event) => {
@@ -100,7 +110,7 @@ export function Field({
           }}
           style={atTextScale([
             styles.input,
-            input.multiline && [styles.lines, { minHeight: FOUR_LINES * textScale + 2 * space.md }],
+            input.multiline && [styles.lines, height],
             { color: colors.ink },
             style,
           ])}
@@ -153,6 +163,10 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingVertical: space.sm,
   },
-  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
+  lines: {
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    ...(inBrowser && { fieldSizing: 'content' }),
+  },
   trailing: { marginRight: -space.md },
 });

@@ -6,3 +6,6 @@ export const focusOnOpen: ((pane: unknown) => void) | undefined = undefined;
 
 /** A ref for a screen, which takes the focus when it comes into view. Phones do so by themselves. */
 export const useScreenFocus: (title: string) => Ref<View> = () => null;
+
+/** For what takes the focus as it opens: gives it back on closing. Only browsers need it. */
+export const useReturnFocus = (): void => undefined;

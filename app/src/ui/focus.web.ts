@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type Ref, useCallback, useRef } from 'react';
+import { type Ref, useCallback, useEffect, useRef, useState } from 'react';
 
 export function focusOnOpen(pane: HTMLElement | null): void {
   // On a page that has only just loaded, it would be framed for someone who has touched nothing.
@@ -30,4 +30,15 @@ export function useScreenFocus(title: string): Ref<HTMLElement> {
     }, [title]),
   );
   return screen;
+}
+
+export function useReturnFocus(): void {
+  // Read while rendering, since a field with `autoFocus` has taken it before any effect runs.
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    },
+    [opener],
+  );
 }

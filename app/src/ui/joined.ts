@@ -4,3 +4,6 @@ export const joined = (...parts: (string | null | undefined | false)[]): string 
 
 /** Keeps a short fact, such as `3 visits` or a date, from being cut at the end of a line. */
 export const unbroken = (fact: string): string => fact.replace(/ /g, '\u00a0');
+
+/** `10:00 – 13:30`, kept whole. A line may break after a dash, even before a no-break space. */
+export const timeSpan = (start: string, end: string): string => unbroken(`${start} –\ufeff ${end}`);

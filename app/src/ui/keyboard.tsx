@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefAttributes, useRef } from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
@@ -31,7 +31,10 @@ export function FormScroll({
 }
 
 /** For use inside `AvoidKeyboard`. As it shrinks it keeps the focused field in view, which iOS does not. */
-export function ShrinkingScroll({ contentContainerStyle, children }: ScrollViewProps): ReactNode {
+export function ShrinkingScroll({
+  contentContainerStyle,
+  children,
+}: ScrollViewProps & RefAttributes<ScrollView>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const scrolled = useRef(0);

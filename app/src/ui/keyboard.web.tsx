@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
@@ -7,8 +8,14 @@ export function FormScroll({
   children,
   contentContainerStyle,
 }: ScrollViewProps & { footerHeight: number }): ReactNode {
+  const { t } = useLingui();
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={contentContainerStyle}>
+    <ScrollView
+      role="group"
+      aria-label={t`Page content`}
+      tabIndex={0}
+      contentContainerStyle={contentContainerStyle}
+    >
       {children}
     </ScrollView>
   );

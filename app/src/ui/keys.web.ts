@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from 'react';
+import type { FocusEvent, KeyboardEvent } from 'react';
 import type { Role } from 'react-native';
 
 const CHOICES: (Role | undefined)[] = ['radio', 'checkbox', 'switch', 'tab'];
@@ -20,6 +20,11 @@ function onKeyDown(event: KeyboardEvent<HTMLElement>) {
   members.at((members.indexOf(control) + step) % members.length)?.focus();
 }
 
+/** In a row that scrolls sideways, a browser leaves a half-hidden choice where it is. */
+function onFocus({ currentTarget: control }: FocusEvent<HTMLElement>) {
+  if (control.matches(':focus-visible')) control.scrollIntoView({ block: 'nearest' });
+}
+
 /** react-native-web gives the space bar to buttons only, and the arrows to nothing. */
 export const keyHandlers = (role: Role | undefined): object =>
-  CHOICES.includes(role) ? { onKeyDown } : {};
+  CHOICES.includes(role) ? { onKeyDown, onFocus } : {};

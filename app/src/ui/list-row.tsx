@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { Avatar, type AvatarProps } from './avatar';
 import { useBreakpoint } from './breakpoints';
-import { type Glyph, Icon } from './icon';
+import { type Glyph, Icon, type IconProps } from './icon';
 import { Stack } from './stack';
-import { Text, typeStyles } from './text';
-import { useTextScale } from './text-scale';
+import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
 import { type Action, Touchable } from './touchable';
@@ -16,7 +15,7 @@ interface ListRowProps extends Action {
   title: string;
   subtitle?: string;
   icon?: Glyph;
-  /** It gives its room to enlarged text, or a name would break beside it. */
+  iconProps?: Omit<IconProps, 'icon'>;
   avatar?: AvatarProps;
   leading?: ReactNode;
   /** Plain text at the end of the row. */
@@ -38,6 +37,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  iconProps,
   avatar,
   leading,
   value,
@@ -53,16 +53,13 @@ export function ListRow({
   const styles = useStyles();
   const ink = danger ? 'danger' : 'ink';
   const { cramped } = useBreakpoint();
-  const textScale = useTextScale();
   // Centred beside many lines, a picture would drift away from its title.
   const isTall = cramped || Children.toArray(children).length > 0;
   const row = [styles.row, isTall && styles.tall];
   const content = (
     <>
       {icon && (
-        <View style={isTall && [styles.icon, { height: typeStyles.body.lineHeight * textScale }]}>
-          <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} />
-        </View>
+        <Icon icon={icon} color={danger ? 'danger' : 'inkMuted'} beside="body" {...iconProps} />
       )}
       {avatar && <Avatar {...avatar} />}
       {leading}
@@ -121,7 +118,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
   },
   tall: { alignItems: 'flex-start' },
-  icon: { justifyContent: 'center' },
   middle: { alignSelf: 'center' },
   selected: { backgroundColor: colors.accentSoft },
   value: { alignSelf: 'center', maxWidth: '50%' },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from './announce';
+import { useBreakpoint } from './breakpoints';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { type Glyph, Icon } from './icon';
@@ -30,12 +31,13 @@ interface NoticeProps {
 
 /** A message in place. A `danger` one is read out as it appears. */
 export function Notice({ tone = 'neutral', icon, title, message, action }: NoticeProps): ReactNode {
+  const { cramped } = useBreakpoint();
   const urgent = tone === 'danger';
   useAnnouncement(urgent ? message : undefined);
   return (
     <Card tone={tone} padding="md">
       <Row gap="md" align="flex-start">
-        <Icon icon={icon ?? ICONS[tone]} color={tones[tone].text} />
+        {!cramped && <Icon icon={icon ?? ICONS[tone]} color={tones[tone].text} beside="small" />}
         <Stack grow gap="xxs">
           <View role={urgent ? 'alert' : undefined}>
             {title ? (
@@ -49,6 +51,7 @@ export function Notice({ tone = 'neutral', icon, title, message, action }: Notic
             <Button
               variant="quiet"
               compact
+              align="left"
               style={{ alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm }}
               {...action}
             />

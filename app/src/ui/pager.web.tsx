@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef } from 'react';
 
 import type { PagerProps } from './pager-props';
@@ -12,6 +13,8 @@ export function Pager<Item>({
   index,
   onIndexChange,
 }: PagerProps<Item>): ReactNode {
+  const { t } = useLingui();
+  const [position, count] = [index + 1, items.length];
   const track = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
     // When a finger brought the page into view, the browser finishes the move by itself.
@@ -31,6 +34,8 @@ export function Pager<Item>({
   return (
     <div
       ref={track}
+      role="group"
+      aria-label={t`${position} of ${count}`}
       tabIndex={0}
       onKeyDown={onKeyDown}
       onScroll={({ currentTarget }) => {
@@ -46,6 +51,7 @@ export function Pager<Item>({
         scrollSnapType: 'x mandatory',
         scrollbarWidth: 'none',
         outlineOffset: -2,
+        isolation: 'isolate',
       }}
     >
       {items.map((item, page) => (
@@ -58,6 +64,8 @@ export function Pager<Item>({
             flex: '0 0 100%',
             scrollSnapAlign: 'start',
             scrollSnapStop: 'always',
+            // Under the focus ring.
+            zIndex: -1,
           }}
         >
           {Math.abs(page - index) <= 1 && renderItem(item, page)}

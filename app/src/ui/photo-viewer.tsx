@@ -11,7 +11,7 @@ import { Modal } from './modal';
 import { Photo, type Picture } from './photo';
 import { useSize } from './size';
 import { Row, Stack } from './stack';
-import { Text } from './text';
+import { InBar, Text } from './text';
 import { FixedScheme, makeStyles } from './theme';
 import { space, TARGET, widths } from './tokens';
 
@@ -86,8 +86,10 @@ function Viewer<Item extends Shown>({
         />
       </View>
       <Stack gap="md" padding="lg" style={styles.below}>
-        {current?.caption ? <Text align="center">{current.caption}</Text> : null}
-        {current && renderActions?.(current)}
+        <InBar>
+          {current?.caption ? <Text align="center">{current.caption}</Text> : null}
+          {current && renderActions?.(current)}
+        </InBar>
       </Stack>
     </View>
   );

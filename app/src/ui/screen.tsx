@@ -150,7 +150,11 @@ function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
           ) : null}
         </Stack>
       </Row>
-      {actions ? <Row gap="xs">{actions}</Row> : null}
+      {actions ? (
+        <Row gap="xs" style={styles.actions}>
+          {actions}
+        </Row>
+      ) : null}
     </Row>
   );
 }
@@ -163,6 +167,7 @@ const useStyles = makeStyles(({ colors }) => ({
   clear: { paddingTop: space.sm },
   header: { minHeight: TARGET + space.lg, paddingVertical: space.sm },
   titles: { flexGrow: 1, flexShrink: 1 },
+  actions: { marginLeft: 'auto' },
   headerRoomy: { paddingTop: space.xxl, paddingBottom: space.lg },
   back: { marginLeft: -space.md, marginRight: -space.xs },
   footer: {

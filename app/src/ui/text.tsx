@@ -76,7 +76,8 @@ export function Text({
       maxFontSizeMultiplier={limit}
       style={atTextScale(
         [
-          { flexShrink: 1 },
+          // Without `minWidth`, a browser lets a long word push its neighbours out of a row.
+          { flexShrink: 1, minWidth: 0 },
           type && typeStyles[type],
           strong && fonts.strong,
           ink && { color: colors[ink] },

@@ -102,7 +102,7 @@ test('an earlier address and first name are one press away', async () => {
   await press('3 rue des Lilas, Paris');
   await press(/It’s for someone else/, 'switch');
   await press('Send the request');
-  expect(await screen.findByText('Fill this in.')).toBeVisible();
+  expect(await screen.findByText('This is required.')).toBeVisible();
   await press('Maya');
   await press('Send the request');
   expect(server.received('requestBooking')).toMatchObject([

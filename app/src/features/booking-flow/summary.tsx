@@ -8,6 +8,7 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
+import { timeSpan } from '@/ui/joined';
 import { BillLine } from '@/features/bookings/bill-line';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
@@ -28,7 +29,9 @@ export function Summary({ choices }: { choices: Choices }): ReactNode {
       <Row gap="md">
         <Avatar name={stylist.displayName} photo={stylist.photo} />
         <Stack grow>
-          <Text variant="name">{stylist.displayName}</Text>
+          <Text variant="name" maxFontSizeMultiplier={1.4}>
+            {stylist.displayName}
+          </Text>
           <Rating average={stylist.ratingAvg} count={stylist.ratingCount} />
         </Stack>
       </Row>
@@ -71,7 +74,7 @@ function useFigures({ stylist, chosen: { quoted }, startAt }: Chosen) {
   const duration = format.duration(quoted.durationMin);
   const end = startAt && Date.parse(startAt) + quoted.durationMin * MINUTE;
   return {
-    hours: startAt && end ? `${format.time(startAt)} – ${format.time(end)}` : undefined,
+    hours: startAt && end ? timeSpan(format.time(startAt), format.time(end)) : undefined,
     duration: quoted.needsVariant ? t`${duration} or more` : duration,
     total: quoted.needsVariant ? t`From ${price}` : price,
   };
@@ -115,7 +118,7 @@ function WhenAndWhere({ choices }: { choices: Chosen }) {
 function Fact({ icon, text, aside }: { icon: Glyph; text: string; aside?: string }) {
   return (
     <Row gap="md" align="flex-start">
-      <Icon icon={icon} color="inkMuted" />
+      <Icon icon={icon} color="inkMuted" beside="small" />
       <Stack grow>
         <Text variant="small">{text}</Text>
         {aside ? (

@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
 import { LinkedText } from './linked-text';
 
-export const PICTURE_WIDTH = 280;
+const PICTURE_WIDTH = 280;
+
+/** It is also the width of the words beneath, so it grows with them where there is room. */
+export function usePictureWidth(): number {
+  const growth = Math.max(1, useTextScale());
+  return PICTURE_WIDTH * (useBreakpoint().medium ? Math.min(growth, 1.5) : 1);
+}
 
 interface BubbleProps {
   isMine: boolean;
@@ -34,17 +42,14 @@ export function Bubble({
   action,
 }: BubbleProps): ReactNode {
   const styles = useStyles();
+  const width = usePictureWidth();
   return (
     <Row
       justify={isMine ? 'flex-end' : 'flex-start'}
       style={startsRun ? styles.apart : styles.close}
     >
       <View
-        style={[
-          styles.bubble,
-          isMine ? styles.mine : styles.theirs,
-          Boolean(picture) && styles.framed,
-        ]}
+        style={[styles.bubble, isMine ? styles.mine : styles.theirs, Boolean(picture) && { width }]}
       >
         {picture}
         <Row wrap align="flex-end" style={styles.words}>
@@ -75,7 +80,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  framed: { width: PICTURE_WIDTH },
   close: { marginTop: space.xs },
   apart: { marginTop: space.md },
   words: { columnGap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },

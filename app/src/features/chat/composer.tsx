@@ -5,14 +5,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useRef, useState } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  type TextInput,
-  type TextInputProps,
-  type TextStyle,
-  View,
-} from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputProps, View } from 'react-native';
 
 import { preparePicture } from '@/features/photos/upload-picture';
 import { hasCamera, pickPictures } from '@/platform/pictures/pick';
@@ -24,7 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Photo } from '@/ui/photo';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { space, TARGET } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 
 import { attachPicture, detachPicture, queueDraft } from './draft';
 import { drafted, selectDraft } from './drafts-slice';
@@ -119,10 +112,10 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
             placeholder={t`Your message`}
             hideLabel
             multiline
+            slim
             value={text}
             onChangeText={(typed) => dispatch(drafted({ threadId, text: typed }))}
-            style={styles.input}
-            {...(Platform.OS === 'web' && inBrowser(medium ? send : undefined))}
+            onKeyPress={Platform.OS === 'web' && medium ? onEnter(send) : undefined}
           />
         </Stack>
         {hasCamera() && text === '' && !hasPictures ? (
@@ -146,22 +139,17 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
   );
 }
 
-/** A text area grows only when told to. At a desk, Enter sends and Shift+Enter breaks the line. */
-function inBrowser(onEnter: (() => void) | undefined): TextInputProps {
-  return {
-    numberOfLines: 1,
-    style: [styles.input, { fieldSizing: 'content' } as TextStyle],
-    onKeyPress(event) {
-      const key = event.nativeEvent as { key: string; shiftKey?: boolean; isComposing?: boolean };
-      if (!onEnter || key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
-      event.preventDefault();
-      onEnter();
-    },
+/** At a desk, Enter sends and Shift+Enter breaks the line. */
+function onEnter(send: () => void): TextInputProps['onKeyPress'] {
+  return (event) => {
+    const key = event.nativeEvent as { key: string; shiftKey?: boolean; isComposing?: boolean };
+    if (key.key !== 'Enter' || key.shiftKey || key.isComposing) return;
+    event.preventDefault();
+    send();
   };
 }
 
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -space.sm },
-  input: { minHeight: TARGET, maxHeight: TARGET * 3 },
   remove: { position: 'absolute', top: -space.sm, right: -space.sm },
 });

@@ -17,7 +17,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { Bubble, PICTURE_WIDTH } from './bubble';
+import { Bubble, usePictureWidth } from './bubble';
 
 interface MessageBubbleProps {
   message: Message;
@@ -42,6 +42,7 @@ export const MessageBubble = memo(function MessageBubble({
   onReport,
 }: MessageBubbleProps) {
   const { t } = useLingui();
+  const pictureWidth = usePictureWidth();
   const format = useFormat();
   const day = format.localDate(createdAt);
   const startsDay = !previous || format.localDate(previous.createdAt) !== day;
@@ -76,7 +77,7 @@ export const MessageBubble = memo(function MessageBubble({
               <Photo
                 photo={photo}
                 alt=""
-                width={PICTURE_WIDTH}
+                width={pictureWidth}
                 ratio={shownRatio(photo)}
                 shape="square"
               />

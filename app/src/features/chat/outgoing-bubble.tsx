@@ -13,13 +13,14 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { Bubble, PICTURE_WIDTH } from './bubble';
+import { Bubble, usePictureWidth } from './bubble';
 import { KeptPhoto } from './kept-photo';
 import { dropMessage, retryMessage } from './outbox';
 import type { Outgoing } from './outbox-slice';
 
 export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
   const { t } = useLingui();
+  const pictureWidth = usePictureWidth();
   const dispatch = useAppDispatch();
   const { id, text, hasPicture, refusal, seq } = message;
 
@@ -34,7 +35,7 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
       <Bubble
         isMine
         text={text}
-        picture={hasPicture && <KeptPhoto id={id} width={PICTURE_WIDTH} shape="square" />}
+        picture={hasPicture && <KeptPhoto id={id} width={pictureWidth} shape="square" />}
         status={status()}
       />
       {refusal && (

@@ -72,7 +72,7 @@ function OpenThread({ thread }: { thread: Thread }) {
   const { wide, gutter } = useBreakpoint();
   const name = useName(thread.other);
   const [isReporting, setReporting] = useState(false);
-  const avatar = <Avatar always name={name} photo={thread.other.photo} size={wide ? 'md' : 'sm'} />;
+  const avatar = <Avatar name={name} photo={thread.other.photo} size={wide ? 'md' : 'sm'} />;
   const menu = <ThreadMenu thread={thread} onReport={() => setReporting(true)} />;
   const conversation = (
     <Conversation

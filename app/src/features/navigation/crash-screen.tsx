@@ -19,8 +19,12 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
     reportCrash(error);
   }, [error]);
 
+  const lacksCode = error.name === 'AsyncRequireError';
   const [title, action] = i18n.locale
-    ? [t`Something went wrong`, t`Restart Tresse`]
+    ? [
+        lacksCode ? t`Could not load this page. Check your connection.` : t`Something went wrong`,
+        t`Restart Tresse`,
+      ]
     : ['Tresse n’a pas pu démarrer\nTresse could not start', 'Réessayer · Try again'];
   return (
     <Stack

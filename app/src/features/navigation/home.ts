@@ -7,6 +7,5 @@ export function homeOf(me: Me | undefined): string {
   return isApplying(me) ? '/application' : '/dashboard';
 }
 
-/** A suspended stylist is not: the application's page would tell her that clients can book. */
 export const isApplying = ({ providerStatus }: Me): boolean =>
   providerStatus !== 'approved' && providerStatus !== 'suspended';

@@ -11,6 +11,7 @@ import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 
@@ -19,6 +20,7 @@ import { useTabs } from './use-tabs';
 
 const RAIL_WIDTH = 112;
 const FULL_WIDTH = 232;
+const MAX_GROWTH = 1.2;
 
 /** A rail of stacked icons and labels, which opens into full rows on a wide screen. */
 export function SideBar(): ReactNode {
@@ -29,7 +31,8 @@ export function SideBar(): ReactNode {
   const visitor = useUserId() === null;
   const signingIn = usePathname().startsWith('/sign-in');
   const requireSignIn = useRequireSignIn();
-  const width = left + (wide ? FULL_WIDTH : RAIL_WIDTH);
+  const growth = Math.min(Math.max(1, useTextScale()), MAX_GROWTH);
+  const width = left + (wide ? FULL_WIDTH : RAIL_WIDTH) * growth;
 
   return (
     <View
@@ -60,7 +63,7 @@ export function SideBar(): ReactNode {
                 variant={wide ? 'body' : 'caption'}
                 color={color}
                 strong={tab.current}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_GROWTH}
               >
                 {tab.label}
               </Text>

@@ -14,6 +14,10 @@ export function AddOns({ form, currency }: PricedPartProps): ReactNode {
   const { t } = useLingui();
   const { addOns } = form.values;
   const labelOf = (number: number) => t`Add-on ${number}`;
+  const add = () => {
+    form.focusWhenShown(`addOns.${addOns.length}.name`);
+    form.set('addOns', [...addOns, { ...blankCell(30), name: '' }]);
+  };
   const remove = (removed: string) => {
     form.set(
       'addOns',
@@ -41,12 +45,7 @@ export function AddOns({ form, currency }: PricedPartProps): ReactNode {
           />
         </Card>
       ))}
-      {addOns.length < MAX_ADD_ONS && (
-        <AddButton
-          label={t`New add-on`}
-          onPress={() => form.set('addOns', [...addOns, { ...blankCell(30), name: '' }])}
-        />
-      )}
+      {addOns.length < MAX_ADD_ONS && <AddButton label={t`New add-on`} onPress={add} />}
     </Section>
   );
 }

@@ -67,8 +67,8 @@ function Menu({ currency, ...frame }: MenuProps) {
       footer={
         menu.data && (
           <SideBySide>
-            <Button variant="secondary" label={t`Create one`} href="/studio/services/new" />
-            <Button icon={Plus} label={t`Templates`} href="/studio/services/templates" />
+            <Button variant="secondary" icon={Plus} label={t`Create`} href="/studio/services/new" />
+            <Button label={t`Templates`} href="/studio/services/templates" />
           </SideBySide>
         )
       }

@@ -112,7 +112,7 @@ test('in another currency a template asks for her price', async () => {
   });
   fireEvent.press(await screen.findByRole('checkbox', { name: /^Cornrows/ }));
   press('Add 1 service');
-  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 
   await type('Price: Cornrows', '5 000');
   press('Add 1 service');

@@ -130,6 +130,7 @@ function gridEdits(form: Form<ServiceValues>) {
       const cells = columns.map((_, index) =>
         blankCell(above?.[index]?.durationMin ?? durationMin),
       );
+      form.focusWhenShown(`rows.${rows.length}.name`);
       form.set('rows', [...rows, { ...named(), cells }]);
     },
     removeRow: (index: number) => {
@@ -140,6 +141,7 @@ function gridEdits(form: Form<ServiceValues>) {
         ...row,
         cells: [...row.cells, blankCell(row.cells.at(-1)?.durationMin ?? durationMin)],
       }));
+      form.focusWhenShown(`columns.${columns.length}.name`);
       form.set('rows', lengthened);
       form.set('columns', [...columns, named()]);
     },

@@ -46,6 +46,8 @@ export interface Form<Values extends FieldValues> {
   };
   set: <Name extends FieldPath<Values>>(name: Name, value: FieldPathValue<Values, Name>) => void;
   errorOf: (name: FieldPath<Values>) => string | undefined;
+  /** For a text field that a change is about to add. */
+  focusWhenShown: (name: FieldPath<Values>) => void;
   /** Why the last submission failed, when no text field says so. Show it by the button. */
   error: string | undefined;
   submit: () => void;
@@ -66,6 +68,7 @@ export function useForm<Values extends FieldValues, Valid>({
   const format = useFormat();
   const inputs = useRef(new Map<string, Focusable | null>());
   const sending = useRef(false);
+  const toFocus = useRef<string>(null);
 
   const worded = (problems: FieldProblems) =>
     Object.entries(problems).map(([path, problem]) => {
@@ -138,10 +141,14 @@ export function useForm<Values extends FieldValues, Valid>({
       error: errorOf(name),
       ref: (input) => {
         inputs.current.set(name, input);
+        if (!input || toFocus.current !== name) return;
+        toFocus.current = null;
+        input.focus();
       },
     }),
     set,
     errorOf,
+    focusWhenShown: (name) => (toFocus.current = name),
     error: errorOf('root.submission'),
     submit,
     reset,

@@ -10,11 +10,11 @@ export function describeProblem(
   const bound = formatLimit(limit);
   switch (code) {
     case 'required':
-      return t`Fill this in.`;
+      return t`This is required.`;
     case 'invalid':
       return t`This doesn’t look right.`;
     case 'too_short':
-      return plural(limit, { one: 'Fill this in.', other: 'Use at least # characters.' });
+      return plural(limit, { one: 'This is required.', other: 'Use at least # characters.' });
     case 'too_long':
       return t`Use ${bound} characters at most.`;
     case 'too_few':

@@ -17,9 +17,10 @@ export function LibreMarker({ map, lat, lng, layer, children }: LibreMarkerProps
     // MapLibre calls every marker a button. Ours bring their own roles.
     element.removeAttribute('role');
     element.removeAttribute('aria-label');
-    element.style.setProperty('z-index', String(layer));
     element.style.setProperty('pointer-events', 'none');
     return () => void marker.remove();
-  }, [map, element, lat, lng, layer]);
+  }, [map, element, lat, lng]);
+  // Apart, since a marker that is added again loses the keyboard's focus.
+  useEffect(() => element.style.setProperty('z-index', String(layer)), [element, layer]);
   return createPortal(children, element);
 }
