@@ -50,13 +50,13 @@ test('a completed visit is reviewed once, answered, read by anyone, and reported
   const enlarged = visitor.getByRole('dialog').locator('img[src*="/photos/"]');
   await expect(enlarged).toHaveJSProperty('naturalWidth', 80);
 
-  const report = async (from: Page, what: string, reason: string) => {
+  const report = async (from: Page, what: string | RegExp, reason: string) => {
     await press(from, what);
     await from.getByRole('radio', { name: reason }).click();
     await press(from, 'Send the report');
     await expect(from.getByText('A curator will look at it.')).toBeVisible();
   };
-  await report(studio, 'Report this review', 'Abusive or offensive');
+  await report(studio, /^Report this review.*Awa/, 'Abusive or offensive');
   // Opened cold, so that the report's sheet has to be fetched.
   await page.goto(`/stylists/${stylist.id}`);
   await report(page, 'Report this profile', 'Spam or a scam');

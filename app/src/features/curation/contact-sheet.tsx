@@ -7,6 +7,7 @@ import { Photo } from '@/ui/photo';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { Touchable } from '@/ui/touchable';
 
 const FRAME_WIDTH = 140;
@@ -17,11 +18,13 @@ export function ContactSheet({
   items: { photo: StoredPhoto; caption?: string }[];
 }): ReactNode {
   const { t } = useLingui();
+  const textScale = useTextScale();
   const [opened, setOpened] = useState<number | null>(null);
+  const width = FRAME_WIDTH * (items.length === 1 ? 1.5 : textScale);
   if (items.length === 0) return null;
   return (
     <Stack>
-      <Grid minWidth={FRAME_WIDTH}>
+      <Grid minWidth={width}>
         {items.map(({ photo, caption }, index) => {
           const number = index + 1;
           return (
@@ -31,7 +34,7 @@ export function ContactSheet({
                 aria-label={t`Enlarge photo ${number}`}
                 onPress={() => setOpened(index)}
               >
-                <Photo photo={photo} alt="" width={FRAME_WIDTH * 1.5} />
+                <Photo photo={photo} alt="" width={width * 1.5} />
               </Touchable>
               {caption ? (
                 <Text variant="caption" muted>

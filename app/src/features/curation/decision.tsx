@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { Explanation, MAX_NOTE_LENGTH, Note } from '@tresse/contract/curation/schemas';
 import { fieldProblems } from '@tresse/contract/field-problems';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 
 import { useOnline } from '@/platform/connection/use-online';
@@ -45,13 +46,14 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
   const [sending, setSending] = useState<string>();
   const [problem, setProblem] = useState<string>();
   const [failure, setFailure] = useState<string>();
+  const field = useRef<TextInput>(null);
   const { note, setNote } = opened;
 
   async function decide({ label, done, needsNote, question, send }: Choice) {
     const { issues } = v.safeParse(needsNote ? Explanation : v.object({ note: Note }), { note });
     const found = issues && fieldProblems(issues).note;
     setProblem(found && describeProblem(found));
-    if (found) return;
+    if (found) return field.current?.focus();
     if (question && !(await confirm({ ...question, confirmLabel: label }))) return;
 
     setSending(label);
@@ -70,6 +72,9 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
   return (
     <Stack gap="sm">
       <Field
+        ref={field}
+        multiline
+        slim
         label={label}
         hint={online ? hint : t`You’re offline.`}
         limit={MAX_NOTE_LENGTH}

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useBreakpoint } from '@/ui/breakpoints';
 import { focusOnOpen } from '@/ui/focus';
+import { ShrinkingScroll } from '@/ui/keyboard';
 import { type Query, QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
@@ -14,7 +14,7 @@ import { space } from '@/ui/tokens';
 
 interface DossierProps<Data> {
   query: Query<Data>;
-  /** Only once there is something to judge. Fixed below, unless it would fill the screen. */
+  /** Only once there is something to judge. Fixed below, but on a phone it would hide the case. */
   decision: (data: Data) => ReactNode;
   children: (data: Data) => ReactNode;
 }
@@ -22,12 +22,12 @@ interface DossierProps<Data> {
 export function Dossier<Data>({ query, decision, children }: DossierProps<Data>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { gutter, cramped } = useBreakpoint();
+  const { gutter, medium } = useBreakpoint();
   const sides = { paddingHorizontal: gutter };
   const bar = query.currentData && decision(query.currentData);
   return (
     <Stack grow>
-      <ScrollView
+      <ShrinkingScroll
         ref={focusOnOpen}
         tabIndex={0}
         style={styles.pane}
@@ -41,9 +41,9 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         >
           {children}
         </QueryView>
-        {cramped ? bar : null}
-      </ScrollView>
-      {bar && !cramped ? (
+        {medium ? null : bar}
+      </ShrinkingScroll>
+      {bar && medium ? (
         <UnderToasts style={[styles.bar, sides]}>
           <InBar>{bar}</InBar>
         </UnderToasts>

@@ -1,26 +1,33 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReportSubject } from '@tresse/contract/curation/schemas';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useState } from 'react';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { joined } from '@/ui/joined';
 
 import { LazyReportSheet } from './lazy-report-sheet';
-import { useReportTitle } from './report-title';
+import { type Reportable, useReportTitle } from './report-title';
 
 interface ReportButtonProps {
-  subject: ReportSubject;
+  subject: Reportable;
   id: string;
+  /** Tells it from its neighbours, for screen readers. */
+  author?: string;
   /** `icon` is a small flag, and `raised` one that stays legible over a photo. */
   variant?: 'text' | 'icon' | 'raised';
 }
 
 /** A visitor is sent to sign in first. */
-export function ReportButton({ subject, id, variant = 'text' }: ReportButtonProps): ReactNode {
+export function ReportButton({
+  subject,
+  id,
+  author,
+  variant = 'text',
+}: ReportButtonProps): ReactNode {
   const { t } = useLingui();
-  const title = useReportTitle(subject);
+  const title = joined(useReportTitle(subject), author);
   const signedIn = useRequireSignIn();
   const [open, setOpen] = useState(false);
   const onPress = () => setOpen(signedIn());

@@ -4,7 +4,6 @@ import {
   REPORT_REASONS,
   ReportDraft,
   type ReportReason,
-  type ReportSubject,
 } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
@@ -15,11 +14,11 @@ import { RadioGroup } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
-import { useReportTitle } from './report-title';
+import { type Reportable, useReportTitle } from './report-title';
 import { REASON_NAMES } from './words';
 
 interface ReportSheetProps {
-  subject: ReportSubject;
+  subject: Reportable;
   id: string;
   onClose: () => void;
 }
@@ -34,7 +33,11 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
     // No reason is chosen for her, and the schema refuses a form without one.
     defaultValues: { reason: undefined as unknown as ReportReason, text: '' },
     async onSubmit(draft) {
-      await fileReport({ subject, subjectId: id, ...draft }).unwrap();
+      await fileReport({
+        subject: subject === 'reply' ? 'review' : subject,
+        subjectId: id,
+        ...draft,
+      }).unwrap();
       toast(t`Thank you. A curator will look at it.`);
       onClose();
     },

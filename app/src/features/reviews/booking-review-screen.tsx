@@ -67,7 +67,7 @@ function PublishedReview({ booking }: { booking: Booking }) {
           )}
           <ReviewItem
             review={review}
-            reportable={Boolean(review.reply) && !review.hidden}
+            reportable={review.hidden ? 'nothing' : 'reply'}
             stylistName={booking.providerName ?? t`The stylist`}
           />
           {booking.providerName !== null && (

@@ -18,8 +18,8 @@ interface ReviewItemProps {
   review: Review;
   /** Who replied. Left out when that is the reader. */
   stylistName?: string;
-  /** False for the reader’s own review, while it holds only her own words. */
-  reportable?: boolean;
+  /** Of her own review, the reader can report only the reply. */
+  reportable?: 'review' | 'reply' | 'nothing';
   /** Buttons, beneath it. */
   children?: ReactNode;
 }
@@ -27,7 +27,7 @@ interface ReviewItemProps {
 export function ReviewItem({
   review,
   stylistName: name,
-  reportable = true,
+  reportable = 'review',
   children,
 }: ReviewItemProps): ReactNode {
   const { t } = useLingui();
@@ -49,7 +49,9 @@ export function ReviewItem({
             </Text>
           </Row>
         </Stack>
-        {reportable && <ReportButton variant="icon" subject="review" id={review.id} />}
+        {reportable === 'review' && (
+          <ReportButton variant="icon" subject="review" id={review.id} author={author} />
+        )}
       </Row>
       {review.text ? <Text>{review.text}</Text> : null}
       <PhotoStrip photos={review.photos} />
@@ -60,12 +62,15 @@ export function ReviewItem({
         </Text>
       </Row>
       {review.reply ? (
-        <Stack gap="xxs" style={styles.reply}>
-          <Text variant="small" strong>
-            {name === undefined ? t`Your reply` : t`${name} replied`}
-          </Text>
-          <Text variant="small">{review.reply}</Text>
-        </Stack>
+        <Row align="flex-start" style={styles.reply}>
+          <Stack grow gap="xxs">
+            <Text variant="small" strong>
+              {name === undefined ? t`Your reply` : t`${name} replied`}
+            </Text>
+            <Text variant="small">{review.reply}</Text>
+          </Stack>
+          {reportable === 'reply' && <ReportButton variant="icon" subject="reply" id={review.id} />}
+        </Row>
       ) : null}
       {children}
     </Stack>
