@@ -31,9 +31,10 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await press(desk, /Inès Ba/);
   await expect(desk.getByText('Fulani')).toBeVisible();
   await press(desk, 'Reject');
-  await expect(desk.getByText('Fill this in.')).toBeVisible();
+  await expect(desk.getByText('This is required.')).toBeVisible();
   await expectAccessible(desk);
-  await desk.getByRole('textbox', { name: 'Note to the applicant' }).fill('Add more photos.');
+  await expect(desk.getByRole('textbox', { name: 'Note to the applicant' })).toBeFocused();
+  await desk.keyboard.type('Add more photos.');
   await press(desk, 'Reject');
   await expect(desk.getByRole('heading', { name: 'Léa Ondo' })).toBeVisible();
   await press(desk, 'Approve');
@@ -56,6 +57,10 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await banner.click();
   await expect(hers.getByText('Stolen photos.')).toBeVisible();
   await expectAccessible(hers);
+  await hers.goto('/application');
+  await expect(hers).toHaveURL('/account');
+  await hers.getByRole('link', { name: 'Your link and QR code' }).click();
+  await expect(hers.getByText(/Your link doesn’t work/)).toBeVisible();
   await desk.getByRole('textbox', { name: 'Reason' }).fill('They were hers.');
   await press(desk, 'Reinstate the account');
   await expect(banner).toBeHidden();

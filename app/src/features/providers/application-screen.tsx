@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CHECKLIST_PHOTOS, type OwnProvider } from '@tresse/contract/providers/schemas';
+import { Redirect } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,12 +12,12 @@ import type { ReactNode } from 'react';
 import { api, topicsChanged } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
+import { useMe } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Ruled } from '@/ui/divider';
-import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -31,6 +32,8 @@ export function ApplicationScreen(): ReactNode {
   const { t } = useLingui();
   const dispatch = useAppDispatch();
   const title = t`My application`;
+  // Her application is then neither waiting nor in force.
+  if (useMe()?.suspension) return <Redirect href="/account" />;
   return (
     <WithOwnProvider title={title}>
       {(provider) => (
@@ -131,12 +134,11 @@ function Checklist({ checklist }: Pick<OwnProvider, 'checklist'>) {
             key={step}
             {...{ href, title, subtitle }}
             strong={!checklist[step]}
-            leading={
-              checklist[step] ? (
-                <Icon icon={CircleCheck} size="lg" color="positive" label={t`Step done`} />
-              ) : (
-                <Icon icon={Circle} size="lg" color="lineStrong" label={t`Step to do`} />
-              )
+            icon={checklist[step] ? CircleCheck : Circle}
+            iconProps={
+              checklist[step]
+                ? { size: 'lg', color: 'positive', label: t`Step done` }
+                : { size: 'lg', color: 'lineStrong', label: t`Step to do` }
             }
           />
         ))}

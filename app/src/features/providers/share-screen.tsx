@@ -32,13 +32,16 @@ import { useStudioHome, WithOwnProvider } from './with-own-provider';
 export function ShareScreen(): ReactNode {
   const { t } = useLingui();
   const frame = { title: t`My link`, back: useStudioHome() };
+  const status = useMe()?.providerStatus;
+  const notYet =
+    status === 'suspended'
+      ? t`Your link doesn’t work while your account is suspended.`
+      : t`Your link will work for clients once your profile is approved.`;
   return (
     <WithOwnProvider {...frame}>
       {(provider) => (
         <Screen {...frame} width="form">
-          {provider.status !== 'approved' && (
-            <Notice message={t`Your link will work for clients once your profile is approved.`} />
-          )}
+          {status !== 'approved' && <Notice message={notYet} />}
           <LinkCard provider={provider} />
           <HandleForm handle={provider.handle} />
         </Screen>

@@ -3,6 +3,7 @@ import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
+import { isApplying } from '@/features/navigation/home';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { useMe } from '@/platform/session/session';
@@ -13,8 +14,10 @@ import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 
 /** Where an editor's back button leads when it was opened by its address. */
-export const useStudioHome = (): '/account' | '/application' =>
-  useMe()?.providerStatus === 'approved' ? '/account' : '/application';
+export function useStudioHome(): '/account' | '/application' {
+  const me = useMe();
+  return me && isApplying(me) ? '/application' : '/account';
+}
 
 interface Props {
   title: string;
@@ -35,7 +38,7 @@ export function WithOwnProvider({ children, ...frame }: Props): ReactNode {
         <EmptyState
           icon={UserRound}
           title={t`Start with your profile`}
-          message={t`Tell us what you do and where. Saving it sends your application.`}
+          message={t`Tell us what you do and where. Saving your profile sends your application.`}
           action={{ label: t`Create my profile`, href: '/studio/profile' }}
         />
       ) : (
