@@ -102,7 +102,7 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   await choose(page, /^Option,/, /^Small, Waist/);
   await page.getByRole('checkbox', { name: /^Wash/ }).click();
   await expect(field(page, 'Price')).toHaveValue('120');
-  await expect(page.getByText(/This overlaps 13:00 – 14:00 · Awa Diallo/)).toBeInViewport();
+  await expect(page.getByText('This overlaps 13:00 – 14:00 · Awa Diallo')).toBeInViewport();
   await press(page, 'Add to my calendar');
   await expect(page.getByText(/Two appointments can’t overlap/)).toBeVisible();
   await expectAccessible(page);
@@ -255,4 +255,27 @@ test('her feed follows her diary until she replaces or revokes its link', async 
   await confirm('Turn the feed off');
   await expect(link).toBeHidden();
   expect((await request.get(second)).status()).toBe(404);
+});
+
+test('booking a client again keeps the option and add-ons of her visit', async ({ make, open }) => {
+  const small = { row: 'Small', column: 'Waist', priceCents: 9000, durationMin: 120 };
+  const wash = { name: 'Wash', priceCents: 2000, durationMin: 30 };
+  const stylist = await make.stylist({ service: { variants: [small], addOns: [wash] } });
+  const { id: bookEntryId } = await stylist.addClient({ id: randomUUID(), name: 'Nadia Sy' });
+  const visit = await stylist.enterBooking({
+    id: randomUUID(),
+    bookEntryId,
+    serviceId: stylist.service.id,
+    variantId: stylist.service.variants[0]?.id,
+    addOnIds: stylist.service.addOns.map(({ id }) => id),
+    place: 'salon',
+    startAt: '2035-02-05T09:00:00Z',
+  });
+  await stylist.completeBooking({ id: visit.id });
+
+  const page = await open(stylist, `/bookings/${visit.id}`);
+  await page.getByRole('link', { name: 'Book again' }).click();
+  await expect(page.getByRole('button', { name: 'Option, Small, Waist' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /Wash/ })).toBeChecked();
+  await expect(page.getByRole('textbox', { name: 'Price' })).toHaveValue('110');
 });

@@ -41,7 +41,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
       <Bill booking={booking} />
       {booking.look && <ChosenLook photo={booking.look} />}
       {(note !== '' || photos.length > 0) && (
-        <Section title={note ? t`Note for the stylist` : t`Inspiration photos`}>
+        <Section title={note ? t`Booking note` : t`Inspiration photos`}>
           {note ? <Text selectable>{note}</Text> : null}
           <PhotoStrip photos={photos} />
         </Section>

@@ -115,7 +115,7 @@ function Closing({ booking, onOpen }: VisitProps) {
   return (
     <Prompt
       title={t`How did it go?`}
-      message={t`Otherwise, it will be marked as done on ${deadline}, at the booked price.`}
+      message={t`Unless you answer, it will be marked as done on ${deadline}, at the booked price.`}
     >
       <Steps>
         <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />

@@ -20,9 +20,11 @@ export function useShortcuts(booking: Booking): Shortcuts {
   const isAhead = !useIsOver(booking) && status === 'confirmed';
   const isClient = other.side === 'provider';
   const travels = isClient === (place === 'salon');
+  const addOnIds = booking.addOns.map((addOn) => addOn.id).join();
+  const choices = `serviceId=${serviceId}&variantId=${booking.variantId ?? ''}&addOnIds=${addOnIds}&place=${place}`;
   const againHref = isClient
     ? other.id && `/book/${other.id}?again=${id}`
-    : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&serviceId=${serviceId}`;
+    : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&${choices}`;
   return {
     threadHref: other.id && `/messages/new?userId=${other.id}`,
     destination: isAhead && travels ? addressText : null,

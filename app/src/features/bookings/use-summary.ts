@@ -5,7 +5,7 @@ import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 import { spellsTown } from '@/features/places/complete-address';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
-import { joined } from '@/ui/joined';
+import { joined, timeSpan } from '@/ui/joined';
 
 import { useOtherParty } from './use-other-party';
 
@@ -44,7 +44,7 @@ export function useSummary(booking: Booking): Summary {
       : { salon: t`At your place of work`, client: t`At the client’s home` };
   return {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
-    hours: `${format.time(startAt)} – ${format.time(endAt)}`,
+    hours: timeSpan(format.time(startAt), format.time(endAt)),
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forName ? t`For ${forName}` : undefined,

@@ -101,7 +101,7 @@ export function CalendarScreen(): ReactNode {
           {shown && <ClockNotes days={shown} zone={format.zone} now={now} />}
           <View {...swipe} style={styles.page}>
             {shown && isList ? (
-              <WeekList days={shown} format={format} onPressTimeOff={setTimeOff} />
+              <WeekList days={shown} today={today} format={format} onPressTimeOff={setTimeOff} />
             ) : shown ? (
               <TimeGrid
                 days={shown}

@@ -144,7 +144,7 @@ test('an entered visit takes its quote, and a second try keeps its id', async ()
     { enterBooking: refusal('internal') },
   );
   await press('Add to my calendar');
-  expect(await screen.findByText(/Some details aren’t valid/)).toBeVisible();
+  expect(await screen.findByText('Choose the service’s option.')).toBeVisible();
   expect(server.received('enterBooking')).toEqual([]);
 
   await press(/^Option,/);

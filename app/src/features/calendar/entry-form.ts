@@ -38,6 +38,16 @@ export type EntryValues = v.InferInput<ReturnType<typeof entrySchema>>;
 
 export type Choices = Pick<EntryValues, 'serviceId' | 'variantId' | 'addOnIds' | 'place'>;
 
+/** Those of an earlier visit's options that are still on the menu. */
+export const stillOffered = (
+  service: Service | undefined,
+  earlier: Pick<Choices, 'variantId' | 'addOnIds'>,
+): Omit<Choices, 'place'> => ({
+  serviceId: service?.id ?? '',
+  variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
+  addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
+});
+
 /** The price and duration that her menu gives for these choices, for her to keep or change. */
 export function quoted(
   choices: Choices,

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Calendar } from '@tresse/contract/calendar/schemas';
 import type { ReactNode } from 'react';
 
+import { timeSpan } from '@/ui/joined';
 import { useHerTime } from '@/features/availability/use-her-time';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -41,7 +42,7 @@ export function EntrySpan({ start, end, margins, calendar }: EntrySpanProps): Re
   return (
     <Stack aria-live="polite">
       <Text variant="small" strong align="center">
-        {`${format.day(start)}, ${format.time(start)} – ${format.time(end)}`}
+        {`${format.day(start)}, ${timeSpan(format.time(start), format.time(end))}`}
       </Text>
       {words ? (
         <Text variant="small" align="center" color={fit?.kind === 'overlap' ? 'danger' : 'caution'}>

@@ -119,7 +119,7 @@ function Revoke() {
 
   async function end(label: string, change: () => Promise<{ error?: unknown }>, done: string) {
     const isSure = await confirm({
-      title: label,
+      title: t`${label}?`,
       message: t`The current link will stop working in every calendar that uses it.`,
       confirmLabel: label,
       destructive: true,

@@ -10,7 +10,7 @@ import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import type { Choices } from './entry-form';
+import { type Choices, stillOffered } from './entry-form';
 
 interface LastTimeProps {
   bookEntryId: string;
@@ -18,29 +18,25 @@ interface LastTimeProps {
   onChoose: (choices: Omit<Choices, 'place'>) => void;
 }
 
-/** A regular's last style in one tap, with those of its options that are still on the menu. */
+/** A regular's last style in one tap. */
 export function LastTime({ bookEntryId, services, onChoose }: LastTimeProps): ReactNode {
   const { t } = useLingui();
   const history = itemsOf(api.listBookings.useInfiniteQuery({ bookEntryId }).currentData);
-  const last = history.find(({ status }) => status === 'completed' || status === 'confirmed');
+  const last = history
+    .filter(({ status }) => status === 'completed' || status === 'confirmed')
+    .find(({ serviceId }) => services.some(({ id }) => id === serviceId));
   const service = services.find(({ id }) => id === last?.serviceId);
   if (!last || !service) return null;
 
-  const variant = service.variants.find(({ id }) => id === last.variantId);
-  const addOns = service.addOns.filter(({ id }) => last.addOns.some((it) => it.id === id));
-  const words = [service.name, variant && last.variantName, ...addOns.map(({ name }) => name)];
+  const same = stillOffered(service, { ...last, addOnIds: last.addOns.map(({ id }) => id) });
+  const addOns = service.addOns.filter(({ id }) => same.addOnIds.includes(id));
+  const words = [
+    service.name,
+    same.variantId && last.variantName,
+    ...addOns.map(({ name }) => name),
+  ];
   return (
-    <Card
-      tone="accent"
-      padding="md"
-      onPress={() =>
-        onChoose({
-          serviceId: service.id,
-          variantId: variant?.id ?? null,
-          addOnIds: addOns.map(({ id }) => id),
-        })
-      }
-    >
+    <Card tone="accent" padding="md" onPress={() => onChoose(same)}>
       <Row gap="md">
         <Icon icon={History} color="accent" />
         <Stack grow>

@@ -30,7 +30,7 @@ import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 
-import { entrySchema, quoted } from './entry-form';
+import { entrySchema, quoted, stillOffered } from './entry-form';
 import { EntryService } from './entry-service';
 import { EntrySpan } from './entry-span';
 import { EntryTime } from './entry-time';
@@ -42,6 +42,9 @@ const Suggested = v.object({
   time: v.fallback(WallTime, ''),
   bookEntryId: v.fallback(Id, ''),
   serviceId: v.fallback(Id, ''),
+  variantId: v.fallback(Id, ''),
+  addOnIds: v.fallback(v.string(), ''),
+  place: v.fallback(v.string(), ''),
 });
 
 interface Frame {
@@ -89,25 +92,31 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
-  const { date = today, serviceId, ...suggested } = v.parse(Suggested, useLocalSearchParams());
+  const {
+    date = today,
+    time,
+    bookEntryId,
+    ...suggested
+  } = v.parse(Suggested, useLocalSearchParams());
   // Kept across tries, so that one whose answer was lost is not entered twice.
   const [id] = useState(newId);
   const [enter, entering] = api.enterBooking.useMutation();
 
-  const first = services.length === 1 ? services[0] : services.find((it) => it.id === serviceId);
+  const first =
+    services.length === 1 ? services[0] : services.find((it) => it.id === suggested.serviceId);
+  const places = placesOffered(provider.mode);
   const choices = {
-    serviceId: first?.id ?? '',
-    variantId: null,
-    addOnIds: [],
-    place: placesOffered(provider.mode)[0],
+    ...stillOffered(first, { ...suggested, addOnIds: suggested.addOnIds.split(',') }),
+    place: places.find((place) => place === suggested.place) ?? places[0],
   };
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
-      ...suggested,
       ...choices,
       ...quoted(choices, services, provider, format.language),
+      bookEntryId,
       date,
+      time,
       addressText: '',
       forName: '',
       note: '',
@@ -134,7 +143,15 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
   const overlap = t`Two appointments can’t overlap, including breaks and travel. Choose another time.`;
   // That refusal no longer holds once she has chosen another time.
-  const error = form.error && wasTaken ? (isSameTime ? overlap : undefined) : form.error;
+  const refusal = form.error && wasTaken ? (isSameTime ? overlap : undefined) : form.error;
+  // A picker cannot take the focus as a text field does, so it may be out of sight.
+  const pickers = [
+    ['bookEntryId', t`Choose the client.`],
+    ['serviceId', t`Choose the service.`],
+    ['variantId', t`Choose the service’s option.`],
+    ['time', t`Choose the start time.`],
+  ] as const;
+  const error = pickers.find(([name]) => !values[name] && form.errorOf(name))?.[1] ?? refusal;
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { HeldBooking } from '@tresse/contract/calendar/schemas';
 
 import type { Format } from '@/platform/i18n/use-format';
-import { joined, unbroken } from '@/ui/joined';
+import { joined, timeSpan, unbroken } from '@/ui/joined';
 
 import type { DayPlan } from './day-plan';
 
@@ -33,6 +33,6 @@ export function summaryOf(days: DayPlan[], format: Format): string {
 /** `10:00 – 12:00 · Nadia Sy` */
 export const visitInWords = (visit: HeldBooking, format: Format): string =>
   joined(
-    `${format.time(visit.startAt)} – ${format.time(visit.endAt)}`,
+    timeSpan(format.time(visit.startAt), format.time(visit.endAt)),
     visit.clientName ?? visit.serviceName,
   );

@@ -50,7 +50,7 @@ export function Toolbar({ date, today, isToday, isWeek, summary, onGo }: Toolbar
           style={styles.month}
         >
           <Row gap="xs">
-            <Text strong numberOfLines={1} style={styles.name}>
+            <Text strong numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.name}>
               {month}
             </Text>
             <Icon icon={ChevronDown} size="sm" color="inkMuted" />

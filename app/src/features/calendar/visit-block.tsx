@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
@@ -8,7 +9,7 @@ import type { ReactNode } from 'react';
 
 import type { Format } from '@/platform/i18n/use-format';
 import { type Glyph, Icon } from '@/ui/icon';
-import { joined } from '@/ui/joined';
+import { joined, timeSpan } from '@/ui/joined';
 import { Row } from '@/ui/stack';
 import { Text, typeStyles } from '@/ui/text';
 import { useTextScale } from '@/ui/text-scale';
@@ -20,6 +21,8 @@ import type { Visit } from './day-plan';
 
 /** How much a column can hold: a day alone, one of seven on a desk, or one of seven on a phone. */
 export type Room = 'ample' | 'column' | 'sliver';
+
+const BORDER = 1.5;
 
 type Look = 'requested' | 'confirmed' | 'completed' | 'no_show';
 
@@ -56,7 +59,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const name = booking.clientName ?? t`Deleted account`;
   const who = booking.forName ? `${name} (${booking.forName})` : name;
   const start = format.time(booking.startAt);
-  const times = `${start} – ${format.time(booking.endAt)}`;
+  const times = timeSpan(start, format.time(booking.endAt));
   const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
   const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
   const atHome = booking.place === 'client';
@@ -67,6 +70,8 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const type = { variant, color: ink } as const;
   const lineHeight = typeStyles[variant].lineHeight * textScale;
   const lineCount = Math.floor((box.height - space.sm) / lineHeight);
+  const inside = (box.height - 2 * BORDER) / textScale;
+  const squeezed = box.height < lineHeight && { fontSize: inside, lineHeight: inside + space.xs };
   const addOns = booking.addOns.map((addOn) => `+ ${addOn.name}`).join(' ');
   const [headline = '', ...details] = {
     ample:
@@ -87,6 +92,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const marks = (
     <>
       {icon && <Icon icon={icon} size="xs" color={ink} />}
+      {booking.proposal && <Icon icon={CalendarSync} size="xs" color={ink} />}
       {atHome && <Icon icon={House} size="xs" color={ink} />}
     </>
   );
@@ -106,13 +112,13 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
           {...type}
           numberOfLines={1}
           ellipsizeMode={room === 'sliver' ? 'clip' : 'tail'}
-          style={[styles.headline, box.height < lineHeight && { lineHeight: box.height }]}
+          style={[styles.headline, squeezed]}
         >
           {headline}
         </Text>
         {room !== 'sliver' && marks}
         {room === 'ample' && (
-          <Text strong {...type} style={styles.price}>
+          <Text strong {...type} style={[styles.price, squeezed]}>
             {price}
           </Text>
         )}
@@ -128,7 +134,12 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  block: { position: 'absolute', overflow: 'hidden', paddingVertical: space.xxs, borderWidth: 1.5 },
+  block: {
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingVertical: space.xxs,
+    borderWidth: BORDER,
+  },
   ample: {
     left: space.xs,
     right: space.sm,
