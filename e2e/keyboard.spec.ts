@@ -34,3 +34,24 @@ test('a client books by keyboard alone, and the focus follows her', async ({ mak
   await expect(page).toHaveURL(/\/bookings\//);
   await expect(heading).toBeFocused();
 });
+
+test('the focus comes back from the place sheet, and goes on into the map', async ({
+  make,
+  open,
+}) => {
+  await make.stylist({ displayName: 'Zoé Mapangou' });
+  const page = await open(await make.client(), '/?q=Mapangou', WIDE);
+  const place = page.getByRole('button', { name: /^Place:/ });
+  await tabToAndPress(place);
+  await expect(page.getByRole('dialog').getByRole('searchbox')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(place).toBeFocused();
+
+  await tabToAndPress(page.getByRole('button', { name: 'Map', exact: true }));
+  await expect(page.getByRole('button', { name: 'Hide the map' })).toBeFocused();
+  const pin = page.getByRole('button', { name: /^Stylist, from/ });
+  await tabToAndPress(pin);
+  await expect(page.locator(':focus')).toContainText('Zoé Mapangou');
+  await tabToAndPress(page.getByRole('button', { name: 'Close' }));
+  await expect(pin).toBeFocused();
+});

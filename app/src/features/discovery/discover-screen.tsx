@@ -81,7 +81,7 @@ export function DiscoverScreen(): ReactNode {
         icon={mapped ? LayoutGrid : MapIcon}
         label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
         onPress={() => change({ view: mapped ? undefined : 'map' })}
-        style={styles.toggle}
+        style={[styles.toggle, mapped && wide && styles.onMap]}
       />
     </InBar>
   );
@@ -155,16 +155,15 @@ export function DiscoverScreen(): ReactNode {
         </Row>
         {mapped && !wide && chips}
       </Stack>
-      {/* Before the endless list, or Tab would never get to it. */}
-      {!mapped && canMap && toggle}
-      <Row grow align="stretch">
-        {(!mapped || wide) && list}
+      {/* The endless list comes last, or Tab would never get past it. */}
+      {(mapped || canMap) && toggle}
+      <Row grow align="stretch" style={styles.panes}>
         {mapped && (
           <Stack grow style={wide && styles.mapBeside}>
             <StylistMap search={search} empty={empty} />
-            {toggle}
           </Stack>
         )}
+        {(!mapped || wide) && list}
       </Row>
       <FilterSheets sheet={sheet} filters={filters} onChange={change} onClose={closeSheet} />
       {sheet === 'place' && (
@@ -181,6 +180,7 @@ export function DiscoverScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   last: { alignSelf: 'center', marginBottom: TARGET },
+  panes: { flexDirection: 'row-reverse' },
   mapBeside: {
     marginTop: space.sm,
     marginRight: space.xxl,
@@ -189,4 +189,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   toggle: { position: 'absolute', bottom: space.xl, zIndex: 1, alignSelf: 'center' },
+  onMap: { left: '50%', right: space.xxl, alignItems: 'center', pointerEvents: 'box-none' },
 });

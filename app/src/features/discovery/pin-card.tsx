@@ -4,9 +4,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { api } from '@/platform/api/api';
 import { Card } from '@/ui/card';
+import { focusOnOpen, useReturnFocus } from '@/ui/focus';
 import { IconButton } from '@/ui/icon-button';
 import { QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
@@ -33,10 +35,11 @@ export function PinCard({ ids, search, onClose }: PinCardProps): ReactNode {
   const index = turns % count;
   const position = index + 1;
   const card = api.getProviderCard.useQuery({ ...search, id: ids[index] ?? '' });
+  useReturnFocus();
   return (
     <Card padding="sm" gap="none" style={{ boxShadow: shadows.high }}>
       <Row align="flex-start">
-        <Stack grow>
+        <View ref={focusOnOpen} tabIndex={-1} style={{ flex: 1 }}>
           <QueryView
             query={card}
             loading={<SkeletonRows count={2} avatar />}
@@ -52,7 +55,7 @@ export function PinCard({ ids, search, onClose }: PinCardProps): ReactNode {
               />
             )}
           </QueryView>
-        </Stack>
+        </View>
         <Stack style={{ margin: -space.sm }}>
           <IconButton icon={X} label={t`Close`} color="inkMuted" onPress={onClose} />
         </Stack>

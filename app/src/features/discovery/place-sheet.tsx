@@ -5,6 +5,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 
+import { InBar } from '@/ui/text';
+import { useReturnFocus } from '@/ui/focus';
 import { TownRows } from '@/features/places/town-rows';
 import { api } from '@/platform/api/api';
 import type { Refused } from '@/platform/location';
@@ -57,21 +59,25 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
     else choose();
   }
 
+  useReturnFocus();
+
   const refusals = {
     denied: t`Tresse doesn’t have access to your location. Type your town instead.`,
     unavailable: t`Your device couldn’t find your location. Type your town instead.`,
   };
   return (
     <Sheet open tall title={t`Where?`} onClose={onClose}>
-      <SearchField
-        label={t`Town or postcode`}
-        icon={MapPin}
-        autoFocus
-        maxLength={MAX_ADDRESS_LENGTH}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={() => void chooseTyped()}
-      />
+      <InBar>
+        <SearchField
+          label={t`Town or postcode`}
+          icon={MapPin}
+          autoFocus
+          maxLength={MAX_ADDRESS_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={() => void chooseTyped()}
+        />
+      </InBar>
       {q === '' ? (
         <>
           <Button
