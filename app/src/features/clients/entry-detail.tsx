@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
-import { StatusBadge } from '@/features/bookings/status-badge';
+import { StandingBadge } from '@/features/bookings/status-badge';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
@@ -70,7 +70,7 @@ function VisitRow({ booking }: { booking: Booking }) {
       )}
       value={counts ? format.price(paidCents ?? priceCents, currency) : undefined}
     >
-      {status !== 'completed' && <StatusBadge booking={booking} />}
+      {status !== 'completed' && <StandingBadge booking={booking} />}
     </ListRow>
   );
 }

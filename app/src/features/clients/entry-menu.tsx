@@ -23,7 +23,7 @@ interface EntryMenuProps {
 }
 
 export function EntryMenu({
-  entry: { id, name },
+  entry: { id, name, nextVisitAt },
   onEdit,
   onMerge,
   onRemoved,
@@ -62,10 +62,11 @@ export function EntryMenu({
           <ListRow icon={Pencil} title={t`Edit details`} onPress={closing(onEdit)} />
           <ListRow icon={Merge} title={t`Merge with a duplicate`} onPress={closing(onMerge)} />
           <ListRow
-            danger
             icon={Trash}
             title={t`Remove from my book`}
-            onPress={() => void askToRemove()}
+            {...(nextVisitAt
+              ? { subtitle: describeError({ code: 'client_has_visit' }) }
+              : { danger: true, onPress: () => void askToRemove() })}
           />
         </Ruled>
       </Sheet>

@@ -17,6 +17,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 type Kind = 'added' | 'completed' | RowRemark;
 
@@ -99,25 +100,18 @@ function Group({ reason, count, rows }: ImportReport['added'] & { reason: Kind }
       <ListRow
         strong
         aria-expanded={open}
-        leading={
-          <Icon
-            icon={icon}
-            color={icon === Check ? 'positive' : needsHer ? 'caution' : 'inkMuted'}
-          />
-        }
-        title={t(title)}
+        icon={icon}
+        iconProps={{ color: icon === Check ? 'positive' : needsHer ? 'caution' : 'inkMuted' }}
+        title={`${t(title)} (${format.number(count)})`}
         subtitle={detail && t(detail)}
-        value={format.number(count)}
         trailing={<Icon icon={open ? ChevronUp : ChevronDown} color="inkMuted" />}
         onPress={() => setOpen(!open)}
       />
       {open && (
         <Stack gap="sm" padding="md">
           {rows.map(({ row, name, value }, index) => (
-            <Row key={index} gap="md" align="flex-start">
-              <Stack grow>
-                <Text variant="small">{joined(name, value) || '—'}</Text>
-              </Stack>
+            <Row key={index} wrap justify="space-between" style={{ columnGap: space.md }}>
+              <Text variant="small">{joined(name, value) || '—'}</Text>
               <Text variant="small" muted>{t`Row ${row}`}</Text>
             </Row>
           ))}

@@ -27,7 +27,7 @@ export function ImportScreen(): ReactNode {
   const { t } = useLingui();
   const online = useOnline();
   const [send, { isLoading }] = api.importClients.useMutation();
-  const [done, setDone] = useState<{ filename: string; report: ImportReport }>();
+  const [done, setDone] = useState<{ key: string; filename: string; report: ImportReport }>();
   const [failure, setFailure] = useState<unknown>();
 
   async function chooseAndImport() {
@@ -35,11 +35,14 @@ export function ImportScreen(): ReactNode {
     if (!picked) return;
     setFailure(undefined);
     if (picked.file.size > MAX_IMPORT_BYTES) return setFailure({ code: 'import_too_large' });
-    setDone({ filename: picked.name, report: await send({ file: picked.file }).unwrap() });
+    const sent = send({ file: picked.file });
+    setDone({ key: sent.requestId, filename: picked.name, report: await sent.unwrap() });
   }
 
   return (
     <Screen
+      // Each report starts at its top, wherever she had scrolled to.
+      key={done?.key}
       title={t`Import contacts`}
       back="/clients"
       footer={
@@ -63,7 +66,7 @@ export function ImportScreen(): ReactNode {
         </>
       }
     >
-      {done ? <Report {...done} /> : <Guide />}
+      {done ? <Report filename={done.filename} report={done.report} /> : <Guide />}
     </Screen>
   );
 }
