@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Dashboard } from '@tresse/contract/dashboard/schemas';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Images from 'lucide-react-native/icons/images';
@@ -47,30 +48,35 @@ export function DashboardScreen(): ReactNode {
         failed={t`Could not load your dashboard`}
         empty={null}
       >
-        {(dashboard) => (
-          <>
-            <Pair first={<Requests {...dashboard} />} second={<Day {...dashboard} />} />
-            <PushOffer about="requests" />
-            <Pair first={<Revenue {...dashboard} />} second={<Satisfaction {...dashboard} />} />
-          </>
-        )}
+        {(dashboard) => <Sections {...dashboard} />}
       </QueryView>
       <Shortcuts />
     </Screen>
   );
 }
 
-function Pair({ first, second }: { first: ReactNode; second: ReactNode }) {
+/** When wide, each column runs on by itself, and the figures fill the room that requests leave. */
+function Sections(dashboard: Dashboard) {
+  const day = <Day {...dashboard} />;
+  const satisfaction = <Satisfaction {...dashboard} />;
   const { wide } = useBreakpoint();
+  const isSplit = wide && dashboard.requestCount > 0;
   return (
-    <Stack gap={wide ? 'xxxl' : 'xl'} style={wide && { flexDirection: 'row' }}>
-      <Stack gap="xl" grow={wide}>
-        {first}
+    <Row gap="xxxl" align="flex-start">
+      <Stack grow gap="xl">
+        <Requests {...dashboard} />
+        {!wide && day}
+        <PushOffer about="requests" />
+        <Revenue {...dashboard} />
+        {!isSplit && satisfaction}
       </Stack>
-      <Stack gap="xl" grow={wide}>
-        {second}
-      </Stack>
-    </Stack>
+      {wide && (
+        <Stack grow gap="xl">
+          {day}
+          {isSplit && satisfaction}
+        </Stack>
+      )}
+    </Row>
   );
 }
 
