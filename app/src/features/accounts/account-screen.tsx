@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { useMe, useUserId } from '@/platform/session/session';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
 import { Columns } from '@/ui/panes';
+import { Portrait } from '@/ui/portrait';
 import { Screen } from '@/ui/screen';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { AboutMenu, PrivacyMenu, RoleMenus } from './menus';
@@ -70,17 +70,11 @@ function Identity({ me }: { me: Me }) {
   const name = me.displayName ?? (me.role === 'curator' ? t`Curation` : t`Welcome to Tresse`);
   return (
     <>
-      <Row gap="lg">
-        <Avatar name={me.displayName ?? me.email} photo={me.photo} size="lg" />
-        <Stack grow>
-          <Text variant="heading" level={2}>
-            {name}
-          </Text>
-          <Text variant="small" muted>
-            {me.email}
-          </Text>
-        </Stack>
-      </Row>
+      <Portrait name={name} photo={me.photo}>
+        <Text variant="small" muted>
+          {me.email}
+        </Text>
+      </Portrait>
       {me.role === null && <Button label={t`Finish setting up`} href="/setup" />}
     </>
   );

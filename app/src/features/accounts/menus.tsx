@@ -55,7 +55,7 @@ function StudioMenus({ me }: { me: Me }) {
     <>
       <Section title={t`Your page`}>
         <Ruled>
-          <ListRow icon={Store} title={t`Bio, skills and address`} href="/studio/profile" />
+          <ListRow icon={Store} title={t`Bio, specialities and address`} href="/studio/profile" />
           <ListRow icon={Scissors} title={t`Services and prices`} href="/studio/services" />
           <ListRow icon={Images} title={t`Portfolio`} href="/studio/portfolio" />
           <ListRow icon={Star} title={t`Your reviews`} href="/studio/reviews" />

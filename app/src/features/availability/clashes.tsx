@@ -9,7 +9,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
-import { joined } from '@/ui/joined';
+import { joined, timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
@@ -72,7 +72,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
       <ListRow
         strong
         href={`/bookings/${id}`}
-        title={joined(format.day(startAt), `${format.time(startAt)} – ${format.time(endAt)}`)}
+        title={joined(format.day(startAt), timeSpan(format.time(startAt), format.time(endAt)))}
         subtitle={joined(clientName, serviceName)}
       >
         {settled ? <Badge label={settled} /> : null}

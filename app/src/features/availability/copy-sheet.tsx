@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
+import { timeSpan } from '@/ui/joined';
 import { Button } from '@/ui/button';
 import { CheckRow } from '@/ui/choices';
 import { toggled } from '@/ui/option';
@@ -24,7 +25,7 @@ interface CopySheetProps {
 }
 
 const inWords = (ranges: Times[]) =>
-  ranges.map(({ start, end }) => `${start}\u00a0–\u00a0${end}`).join(', ');
+  ranges.map(({ start, end }) => timeSpan(start, end)).join(', ');
 
 export function CopySheet({ source, week, onCopy, onClose }: CopySheetProps): ReactNode {
   const { t } = useLingui();

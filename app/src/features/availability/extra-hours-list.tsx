@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
+import { timeSpan } from '@/ui/joined';
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -38,7 +39,7 @@ export function ExtraHoursList({ items, onClashes }: Props): ReactNode {
       {items.length > 0 && (
         <Ruled>
           {items.map(({ id, date, start, end }) => {
-            const when = `${format.date(date)}, ${start} – ${end}`;
+            const when = `${format.date(date)}, ${timeSpan(start, end)}`;
             return (
               <ListRow
                 key={id}

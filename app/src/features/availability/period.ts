@@ -3,7 +3,7 @@ import { addDays } from '@tresse/contract/time/dates';
 import { instantAt, localDateOf, wallTimeOf } from '@tresse/contract/time/zones';
 
 import type { Format } from '@/platform/i18n/use-format';
-import { unbroken } from '@/ui/joined';
+import { timeSpan, unbroken } from '@/ui/joined';
 
 import type { Times } from './time-range';
 
@@ -36,6 +36,6 @@ export function periodInWords(timeOff: TimeOff, format: Format): string {
   const [first, last] = [unbroken(format.date(days.from)), unbroken(format.date(days.to))];
   const isOneDay = days.from === days.to;
   if (wholeDays) return isOneDay ? first : `${first} – ${last}`;
-  if (isOneDay) return `${first}, ${unbroken(`${times.start} – ${times.end}`)}`;
+  if (isOneDay) return `${first}, ${timeSpan(times.start, times.end)}`;
   return `${first}, ${times.start} – ${last}, ${times.end}`;
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates';
 import type { ReactNode } from 'react';
 
+import { useBreakpoint } from '@/ui/breakpoints';
 import { SideBySide } from '@/ui/panes';
 import { TimeField } from '@/ui/time-field';
 
@@ -29,11 +30,13 @@ interface TimeRangeProps {
 export function TimeRange({ value, onChange, of, overnight }: TimeRangeProps): ReactNode {
   const { t } = useLingui();
   const { start, end } = value;
+  // One above the other, nothing else tells a start from an end.
+  const hideLabel = !useBreakpoint().cramped && Boolean(of);
   const length = Math.max(15, minuteOfWallTime(end) - minuteOfWallTime(start));
   return (
     <SideBySide>
       <TimeField
-        hideLabel={Boolean(of)}
+        hideLabel={hideLabel}
         label={of ? t`Start: ${of}` : t`Starts at`}
         value={start}
         onChange={(time) =>
@@ -42,7 +45,7 @@ export function TimeRange({ value, onChange, of, overnight }: TimeRangeProps): R
       />
 
       <TimeField
-        hideLabel={Boolean(of)}
+        hideLabel={hideLabel}
         label={of ? t`End: ${of}` : t`Ends at`}
         min={overnight ? '00:00' : timesFrom(start, 15).end}
         max="24:00"

@@ -10,6 +10,7 @@ import { useSkillOptions } from '@/features/providers/skills';
 import { api } from '@/platform/api/api';
 import { useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
 import { useConfirm } from '@/ui/confirm';
@@ -20,7 +21,7 @@ import { SideBySide } from '@/ui/panes';
 import { Photo } from '@/ui/photo';
 import { Select } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 
 interface ItemSheetProps {
   item: OwnPortfolioItem;
@@ -30,6 +31,7 @@ interface ItemSheetProps {
 export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
   const { t } = useLingui();
   const confirm = useConfirm();
+  const { cramped } = useBreakpoint();
   const skills = useSkillOptions();
   const services = api.listServices.useQuery().data?.items ?? [];
   const [describe] = api.describePortfolioItem.useMutation();
@@ -82,9 +84,9 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
           message={t`Our curators have hidden this photo, so no one sees it. Delete it to make room for another.`}
         />
       )}
-      <Row gap="lg" align="flex-start">
+      <Stack gap="lg" style={!cramped && { flexDirection: 'row', alignItems: 'flex-start' }}>
         {photo && <Photo fixed photo={photo} alt="" width={104} />}
-        <Stack grow>
+        <Stack grow={!cramped}>
           <Field
             multiline
             label={t`Caption`}
@@ -93,7 +95,7 @@ export function ItemSheet({ item, onClose }: ItemSheetProps): ReactNode {
             {...form.field('caption')}
           />
         </Stack>
-      </Row>
+      </Stack>
       <RadioChips
         label={t`What it shows`}
         options={skills}

@@ -52,8 +52,8 @@ export function PortfolioGrid({ items, uploads, onOpen }: PortfolioGridProps): R
   const { t } = useLingui();
   const skillNames = useSkillNames();
   const services = api.listServices.useQuery().data?.items;
-  const isBookable = ({ serviceId }: OwnPortfolioItem) =>
-    services?.some(({ id, active }) => active && id === serviceId);
+  const isBookable = ({ photo, serviceId }: OwnPortfolioItem) =>
+    photo && services?.some(({ id, active }) => active && id === serviceId);
   return (
     <Tiles>
       {items.map((item) => (

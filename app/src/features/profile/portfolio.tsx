@@ -16,7 +16,7 @@ import { Photo } from '@/ui/photo';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { useSize } from '@/ui/size';
 import { Row, Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { InBar, Text } from '@/ui/text';
 import { PHOTO_RATIO, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -104,16 +104,18 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
               justify="space-between"
               style={[styles.strip, { paddingHorizontal: gutter }]}
             >
-              <Text variant="small" muted numberOfLines={2}>
-                {captionOf(current)}
-              </Text>
-              <BookLook
-                stylist={stylist}
-                look={current}
-                variant="quiet"
-                compact
-                style={styles.beside}
-              />
+              <InBar>
+                <Text variant="small" muted numberOfLines={2}>
+                  {captionOf(current)}
+                </Text>
+                <BookLook
+                  stylist={stylist}
+                  look={current}
+                  variant="quiet"
+                  compact
+                  style={styles.beside}
+                />
+              </InBar>
             </Row>
           )}
         </>

@@ -7,6 +7,7 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
+import { timeSpan } from '@/ui/joined';
 import { deviceZone, useNow } from '@/platform/clock';
 import { useFlag } from '@/platform/flags';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -38,7 +39,7 @@ export function Whereabouts({ stylist }: { stylist: ProviderProfile }): ReactNod
           ) : (
             <ListRow
               icon={Store}
-              title={t`At the stylist’s, ${town}`}
+              title={t`Sees clients in ${town}`}
               subtitle={t`The address is shared once the appointment is confirmed.`}
             />
           ))}
@@ -76,12 +77,12 @@ export function Hours({ stylist: { hours, timezone } }: { stylist: ProviderProfi
           const ranges = hours.filter(({ weekday }) => weekday === weekdayOf(date));
           const look = { strong: date === today, muted: ranges.length === 0 };
           return (
-            <Row key={date} gap="md" align="flex-start" justify="space-between">
+            <Row key={date} wrap align="flex-start">
               <Text {...look} style={{ textTransform: 'capitalize' }}>
                 {format.date(date, 'weekday')}
               </Text>
-              <Text {...look} align="right">
-                {ranges.map(({ start, end }) => `${start} – ${end}`).join('\n') || t`Closed`}
+              <Text {...look} align="right" style={{ flexGrow: 1 }}>
+                {ranges.map(({ start, end }) => timeSpan(start, end)).join('\n') || t`Closed`}
               </Text>
             </Row>
           );

@@ -75,7 +75,7 @@ export const english: Pages = {
       ],
       'The order of results': [
         'With a place, the nearest stylists come first. Without one, or at the same distance, the best rated do.',
-        'For that order, a rating is averaged with five imaginary four-star reviews, so that twenty good reviews count for more than a single perfect one. Your search words and filters remove results without changing their order.',
+        'For that order, a rating that rests on few reviews is drawn toward 4 out of 5, with the weight of five reviews, so that twenty good reviews count for more than a single perfect one. Your search words and filters remove results without changing their order.',
       ],
       'Why reviews are verified': [
         'Only the client who booked a visit on Tresse can review it, once, within 30 days of its completion. Appointments that a stylist enters herself give no right to a review. We give nothing in return for one.',

@@ -75,7 +75,7 @@ export const french: Pages = {
       ],
       'L’ordre des résultats': [
         'Avec un lieu, les stylistes les plus proches viennent en premier. Sans lieu, ou à distance égale, ce sont les meilleures notes.',
-        'Pour ce classement, la moyenne intègre cinq avis fictifs de quatre étoiles : vingt bons avis pèsent ainsi plus qu’un seul avis parfait. Vos mots et vos filtres retirent des résultats sans en changer l’ordre.',
+        'Pour ce classement, une note fondée sur peu d’avis est rapprochée de 4 sur 5, avec le poids de cinq avis : vingt bons avis pèsent ainsi plus qu’un seul avis parfait. Vos mots et vos filtres retirent des résultats sans en changer l’ordre.',
       ],
       'Pourquoi les avis sont vérifiés': [
         'Seule la personne qui a réservé sur Tresse peut donner son avis, une fois, dans les 30 jours après que le rendez-vous est terminé. Les rendez-vous saisis par les stylistes n’ouvrent pas droit à un avis. Nous n’offrons aucune contrepartie.',
