@@ -7,6 +7,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { api } from '@/platform/api/api';
 import { useSettled } from '@/platform/use-settled';
 import { Badge } from '@/ui/badge';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
 import { joined, unbroken } from '@/ui/joined';
@@ -14,7 +15,8 @@ import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { InBar, Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 type RowAction = Omit<ComponentProps<typeof ListRow>, 'title'>;
 
@@ -33,6 +35,7 @@ export const bookSearch = (q = ''): { q: string; limit: number } => ({ q, limit:
 /** Her book under a search field. */
 export function EntryList({ actionOf, onAdd, empty, except }: EntryListProps): ReactNode {
   const { t } = useLingui();
+  const { gutter } = useBreakpoint();
   const [typed, setTyped] = useState('');
   const q = useSettled(typed.trim());
   const nobody = (
@@ -43,32 +46,37 @@ export function EntryList({ actionOf, onAdd, empty, except }: EntryListProps): R
     </Stack>
   );
   return (
-    <List
-      query={api.listClients.useInfiniteQuery(bookSearch(q))}
-      except={except}
-      header={
-        <>
+    <Stack grow>
+      <Stack style={{ paddingHorizontal: gutter, paddingVertical: space.sm }}>
+        <InBar>
           <SearchField
             label={t`Name or phone`}
             maxLength={100}
             value={typed}
             onChangeText={setTyped}
           />
-          {onAdd && (
+        </InBar>
+      </Stack>
+      <List
+        key={q}
+        query={api.listClients.useInfiniteQuery(bookSearch(q))}
+        except={except}
+        header={
+          onAdd && (
             <Button
               variant="soft"
               icon={UserPlus}
               label={t`New client`}
               onPress={() => onAdd(typed.trim())}
             />
-          )}
-        </>
-      }
-      loading={<SkeletonRows avatar />}
-      failed={t`Could not load your client book`}
-      empty={q ? nobody : (empty ?? nobody)}
-      renderItem={(entry) => <EntryRow entry={entry} {...actionOf(entry)} />}
-    />
+          )
+        }
+        loading={<SkeletonRows avatar />}
+        failed={t`Could not load your client book`}
+        empty={q ? nobody : (empty ?? nobody)}
+        renderItem={(entry) => <EntryRow entry={entry} {...actionOf(entry)} />}
+      />
+    </Stack>
   );
 }
 
