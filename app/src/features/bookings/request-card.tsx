@@ -2,8 +2,8 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
-import { Card } from '@/ui/card';
 import { AtRest } from '@/ui/at-rest';
+import { Card } from '@/ui/card';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Stack } from '@/ui/stack';

@@ -39,6 +39,8 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
 
   if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;
   if (actions.includes('complete')) return <Badge tone="caution" label={t`To complete`} />;
+  if (actions.includes('accept-move'))
+    return <Badge tone="caution" icon={CalendarSync} label={t`New time to confirm`} />;
   if (booking.proposal)
     return <Badge tone="accent" icon={CalendarSync} label={t`New time suggested`} />;
   if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;
