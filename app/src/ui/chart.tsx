@@ -70,7 +70,9 @@ export function Chart({
         <Text variant="small" muted>
           {points[chosen]?.label}
         </Text>
-        <Text strong>{read(points[chosen])}</Text>
+        <Text strong style={{ flexShrink: 0 }}>
+          {read(points[chosen])}
+        </Text>
       </Row>
       <Row gap="xs" align="stretch">
         <View onLayout={onLayout} style={{ flex: 1, height: HEIGHT }}>

@@ -11,7 +11,7 @@ import { type Glyph, Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { useLanguage } from './language';
-import { Text, typeStyles } from './text';
+import { Text, typeStyles, useOuterLimit } from './text';
 import { atTextScale, useTextScale } from './text-scale';
 import { useTheme } from './theme';
 import { space, TARGET } from './tokens';
@@ -66,12 +66,17 @@ export function Field({
 }: FieldProps): ReactNode {
   const box = useBoxStyles();
   const { colors } = useTheme();
-  const textScale = useTextScale();
+  const growthLimit = useOuterLimit();
+  const textScale = Math.min(useTextScale(), growthLimit ?? Infinity);
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const { length } = input.value;
   const counter = limit !== undefined && (
-    <Text variant="caption" color={length > limit ? 'danger' : 'inkMuted'}>
+    <Text
+      variant="caption"
+      color={length > limit ? 'danger' : 'inkMuted'}
+      style={{ flexShrink: 0 }}
+    >
       {length}/{limit}
     </Text>
   );
@@ -97,6 +102,7 @@ export function Field({
           accessibilityHint={note}
           placeholderTextColor={colors.inkMuted}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={growthLimit}
           numberOfLines={inBrowser ? 1 : undefined}
           {...KEYPADS[keypad]}
           {...input}
@@ -108,12 +114,10 @@ export function Field({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={atTextScale([
-            styles.input,
-            input.multiline && [styles.lines, height],
-            { color: colors.ink },
-            style,
-          ])}
+          style={atTextScale(
+            [styles.input, input.multiline && [styles.lines, height], { color: colors.ink }, style],
+            growthLimit,
+          )}
         />
         {suffix ? <Text muted>{suffix}</Text> : null}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

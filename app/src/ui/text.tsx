@@ -45,6 +45,8 @@ export function InBar({ children }: { children: ReactNode }): ReactNode {
   return <OuterLimit value={1.35}>{children}</OuterLimit>;
 }
 
+export const useOuterLimit = (): number | undefined => use(OuterLimit);
+
 /** For what a bar opens over the page, which has room again. */
 export function OutOfBar({ children }: { children: ReactNode }): ReactNode {
   return <OuterLimit value={undefined}>{children}</OuterLimit>;
@@ -67,7 +69,7 @@ export function Text({
   const nested = use(Nested);
   const type = variant ?? (nested ? undefined : 'body');
   const ink = color ?? (muted ? 'inkMuted' : nested ? undefined : 'ink');
-  const outerLimit = use(OuterLimit);
+  const outerLimit = useOuterLimit();
   const limit = maxFontSizeMultiplier ?? outerLimit ?? (type && GROWTH_LIMITS[type]);
   return (
     <NativeText

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
-import { timeSpan } from '@/ui/joined';
 import { Button } from '@/ui/button';
 import { CheckRow } from '@/ui/choices';
+import { timeSpan } from '@/ui/joined';
 import { toggled } from '@/ui/option';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';

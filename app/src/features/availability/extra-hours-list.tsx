@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
-import { timeSpan } from '@/ui/joined';
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
+import { timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';

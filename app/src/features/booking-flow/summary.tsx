@@ -8,13 +8,13 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
-import { timeSpan } from '@/ui/joined';
 import { BillLine } from '@/features/bookings/bill-line';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
 import { type Glyph, Icon } from '@/ui/icon';
+import { timeSpan } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Rating } from '@/ui/stars';
 import { Text } from '@/ui/text';

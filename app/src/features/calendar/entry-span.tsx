@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import type { Calendar } from '@tresse/contract/calendar/schemas';
 import type { ReactNode } from 'react';
 
-import { timeSpan } from '@/ui/joined';
 import { useHerTime } from '@/features/availability/use-her-time';
+import { timeSpan } from '@/ui/joined';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 

@@ -5,20 +5,20 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 
-import { InBar } from '@/ui/text';
-import { useReturnFocus } from '@/ui/focus';
 import { TownRows } from '@/features/places/town-rows';
 import { api } from '@/platform/api/api';
 import type { Refused } from '@/platform/location';
 import { useSettled } from '@/platform/use-settled';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
+import { useReturnFocus } from '@/ui/focus';
 import { useLanguage } from '@/ui/language';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Sheet } from '@/ui/sheet';
 import { SkeletonRows } from '@/ui/skeleton';
+import { InBar } from '@/ui/text';
 
 import type { ChangeFilters } from './filters';
 import type { Origin } from './use-origin';

@@ -7,11 +7,11 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
-import { timeSpan } from '@/ui/joined';
 import { deviceZone, useNow } from '@/platform/clock';
 import { useFlag } from '@/platform/flags';
 import { useFormat } from '@/platform/i18n/use-format';
 import { openDirections } from '@/platform/sharing/links';
+import { timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
