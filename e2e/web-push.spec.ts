@@ -36,6 +36,13 @@ test('a browser subscribes, shows a push, and opens its subject', async ({
 
   const booking = await make.booking(client, stylist);
   await expect.poll(() => received).toHaveLength(1);
+  // Chromium forgets a notification that is listed while on its way to the screen.
+  const [worker] = context.serviceWorkers();
+  await worker?.evaluate(`{
+    const show = registration.showNotification.bind(registration);
+    registration.showNotification = (...given) => show(...given).then(() => (self.isShown = true));
+    self.isShown = false;
+  }`);
   const devTools = await context.newCDPSession(page);
   const found = new Promise<string>((resolve) =>
     devTools.on('ServiceWorker.workerRegistrationUpdated', ({ registrations: [first] }) => {
@@ -49,10 +56,10 @@ test('a browser subscribes, shows a push, and opens its subject', async ({
     data: JSON.stringify(received[0]),
   });
 
-  const [worker] = context.serviceWorkers();
-  await expect
-    .poll(() => worker?.evaluate('registration.getNotifications().then((all) => all[0]?.title)'))
-    .toBe('Fatou Sow confirmed your appointment');
+  await expect.poll(() => worker?.evaluate('self.isShown')).toBe(true);
+  expect(
+    await worker?.evaluate('registration.getNotifications().then((all) => all[0]?.title)'),
+  ).toBe('Fatou Sow confirmed your appointment');
   await worker?.evaluate(`registration.getNotifications().then(([notification]) =>
     dispatchEvent(new NotificationEvent('notificationclick', { notification })))`);
   await expect(page).toHaveURL(`/bookings/${booking.id}`);
