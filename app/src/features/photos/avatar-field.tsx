@@ -56,7 +56,7 @@ export function AvatarField({ name, photo, onChange, onBusyChange }: AvatarField
               )}
             </PicturePicker>
             {busy && <Button {...quiet} label={t`Cancel`} onPress={giveUp} />}
-            {upload && !busy && !isHopeless(upload) && (
+            {upload && !busy && !isHopeless(upload.error) && (
               <Button {...quiet} label={t`Try again`} onPress={() => uploads.retry(upload)} />
             )}
             {photo && !upload && (

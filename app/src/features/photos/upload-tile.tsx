@@ -36,7 +36,7 @@ export function UploadTile({ upload, uploads, width }: UploadTileProps): ReactNo
       />
       {failed && (
         <View style={[StyleSheet.absoluteFill, styles.verdict]}>
-          {isHopeless(upload) ? (
+          {isHopeless(upload.error) ? (
             <Icon icon={CircleAlert} size="xl" color="danger" label={t`Refused`} />
           ) : (
             <IconButton

@@ -119,5 +119,5 @@ export function useUploads({ max, onUploaded }: Options): Uploads {
 }
 
 /** The same file would only be refused again. */
-export const isHopeless = ({ error }: Upload): boolean =>
+export const isHopeless = (error: unknown): boolean =>
   ['not_a_picture', 'picture_too_large', 'too_large'].includes(errorCodeOf(error) ?? '');

@@ -23,6 +23,7 @@ import { Stack } from '@/ui/stack';
 
 import { ItemSheet } from './item-sheet';
 import { GridSkeleton, PortfolioGrid, ReorderGrid } from './portfolio-grid';
+import { UploadStatus } from './upload-status';
 import { useAddItem } from './use-add-item';
 
 export function PortfolioScreen(): ReactNode {
@@ -79,9 +80,9 @@ export function PortfolioScreen(): ReactNode {
       footer={
         query.data && (
           <Stack gap="sm" align={medium ? 'flex-end' : 'stretch'}>
-            {uploads.failure && (
+            {uploads.items.length > 0 && (
               <Stack style={{ alignSelf: 'stretch' }}>
-                <Notice tone="danger" message={uploads.failure} />
+                <UploadStatus uploads={uploads} />
               </Stack>
             )}
             {reordering ? (
