@@ -16,12 +16,14 @@ interface BookingRowProps {
   booking: Booking;
   /** In a list of one day's visits, which then leads with the hours. */
   withinDay?: boolean;
+  /** By default, the device's. */
+  zone?: string;
 }
 
-export function BookingRow({ booking, withinDay }: BookingRowProps): ReactNode {
-  const format = useFormat();
+export function BookingRow({ booking, withinDay, zone }: BookingRowProps): ReactNode {
+  const format = useFormat(zone);
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, service, forWhom } = useSummary(booking);
+  const { day, hours, localStart, service, forWhom } = useSummary(booking, zone);
   const { title, leading, lines } = withinDay
     ? {
         title: joined(hours, name),

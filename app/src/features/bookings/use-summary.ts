@@ -12,7 +12,7 @@ import { useOtherParty } from './use-other-party';
 interface Summary {
   /** `samedi 6 mars`, with the year unless it is this one. */
   day: string;
-  /** `10:00 – 13:30`, on the device's clock. */
+  /** `10:00 – 13:30`, in the zone asked for, or else the device's. */
   hours: string;
   /** The start on the stylist's clock, when that differs. */
   localStart: string | undefined;
@@ -26,9 +26,9 @@ interface Summary {
 }
 
 /** A booking's facts, worded the same in every row, card and screen. */
-export function useSummary(booking: Booking): Summary {
+export function useSummary(booking: Booking, shownIn?: string): Summary {
   const { t } = useLingui();
-  const format = useFormat();
+  const format = useFormat(shownIn);
   const there = useFormat(booking.timezone);
   const now = useNow();
   const { startAt, endAt, timezone, forName, addressText, town } = booking;

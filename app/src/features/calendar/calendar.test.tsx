@@ -81,11 +81,11 @@ const knotless: Service = {
 };
 const provider = anOwnProvider();
 
-const open = (url: string, answers = {}) =>
+const open = (url: string, answers = {}, as = aStylist()) =>
   renderRoutes(
     { calendar: CalendarScreen, 'studio/new-booking': NewBookingScreen },
     {
-      as: aStylist(),
+      as,
       url,
       answers: {
         getOwnProvider: { ...provider, rules: { ...provider.rules, homeVisitFeeCents: 1000 } },
@@ -112,6 +112,14 @@ test('with large text the week is a list, whose time off opens to be changed', a
   expect(screen.getAllByText('Nothing booked')).toHaveLength(5);
   await press(/Dentist/);
   expect(screen.getByRole('button', { name: 'Ends at, 13:00' })).toBeVisible();
+});
+
+test('the week’s list keeps her own clock on a phone in another zone', async () => {
+  setTextScale(2);
+  const timezone = 'America/Martinique';
+  const getCalendar = aCalendar({ timezone, bookings: [{ ...morning, timezone }] });
+  await open('/calendar?view=week', { getCalendar }, aStylist({ timezone }));
+  expect(await screen.findByText('05:00 – 07:00 · Nadia Sy')).toBeVisible();
 });
 
 test('a week that fails to load is never shown as free', async () => {

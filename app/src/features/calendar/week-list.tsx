@@ -53,7 +53,12 @@ export function WeekList({ days, today, format, onPressTimeOff }: WeekListProps)
                   />
                 ))}
                 {visits.map(({ booking, continued }) => (
-                  <BookingRow key={booking.id} withinDay={!continued} booking={booking} />
+                  <BookingRow
+                    key={booking.id}
+                    withinDay={!continued}
+                    booking={booking}
+                    zone={format.zone}
+                  />
                 ))}
               </Ruled>
             </Section>
