@@ -6,6 +6,7 @@ import { ChosenLook } from '@/features/bookings/chosen-look';
 import { PhotosField } from '@/features/photos/photos-field';
 import { useCanBook } from '@/features/profile/booking-link';
 import { useOnline } from '@/platform/connection/use-online';
+import { describeError } from '@/platform/i18n/describe-error';
 import { useMe } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
@@ -30,7 +31,9 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const { service, visit } = choices.chosen;
   const request = useRequest(props);
   const { form, uploads } = request;
-  const signedIn = Boolean(useMe()?.role);
+  const me = useMe();
+  const signedIn = Boolean(me?.role);
+  const suspended = Boolean(me?.suspension) && describeError({ code: 'suspended' });
   const offline = !useOnline() && t`You need to be online to book.`;
   const notAClient = !useCanBook() && t`You need a client account to book.`;
   const tooFar = request.home.overKm > 0 && t`Your address is too far away for a home visit.`;
@@ -48,7 +51,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           <Button
             label={signedIn ? t`Send the request` : t`Sign in to book`}
             busy={form.isSubmitting}
-            disabled={offline || notAClient || tooFar || uploads.unsettled}
+            disabled={offline || suspended || notAClient || tooFar || uploads.unsettled}
             onPress={form.submit}
           />
         </>

@@ -42,7 +42,11 @@ export function NewThreadScreen(): ReactNode {
           icon={MessageCircleOff}
           title={t`Chat unavailable`}
           message={describeError(error)}
-          action={{ label: t`Try again`, onPress: () => openThread({ userId }) }}
+          action={
+            errorCodeOf(error) === 'suspended'
+              ? { label: t`See why`, href: '/account', replace: true }
+              : { label: t`Try again`, onPress: () => openThread({ userId }) }
+          }
         />
       )}
     </Screen>

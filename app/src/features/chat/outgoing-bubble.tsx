@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isHopeless } from '@/features/photos/use-uploads';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useAppDispatch } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
@@ -50,12 +51,14 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
               label={t`Remove`}
               onPress={() => dispatch(dropMessage(message))}
             />
-            <Button
-              compact
-              variant="quiet"
-              label={t`Try again`}
-              onPress={() => dispatch(retryMessage(id))}
-            />
+            {!isHopeless(refusal) && (
+              <Button
+                compact
+                variant="quiet"
+                label={t`Try again`}
+                onPress={() => dispatch(retryMessage(id))}
+              />
+            )}
           </Row>
         </Stack>
       )}
