@@ -29,6 +29,7 @@ export const Review = v.object({
   serviceName: v.string(),
   /** As `2027-03`. The day would tell strangers where the author was. */
   visitMonth: v.string(),
+  /** Empty once curators have hidden it. */
   reply: v.nullable(v.string()),
   repliedAt: v.nullable(Instant),
   /** Only its author is ever shown a hidden review. */

@@ -8,6 +8,7 @@ import { api } from '@/platform/api/api';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Row } from '@/ui/stack';
@@ -40,6 +41,9 @@ export function MyReviewsScreen(): ReactNode {
           const name = review.authorName ?? t`Former client`;
           return (
             <ReviewItem review={review}>
+              {review.reply === '' && (
+                <Notice tone="caution" message={t`Our curators have hidden your reply.`} />
+              )}
               {review.repliedAt === null && (
                 <Row>
                   <Button
