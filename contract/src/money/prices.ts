@@ -67,3 +67,10 @@ export function formatPrice(cents: number, currency: string, language: Language)
   const amount = cents / 10 ** digits;
   return priceFormat(language, currency, Number.isInteger(amount) ? 0 : digits).format(amount);
 }
+
+/** `francs CFA (BCEAO)`. Read from an amount, since Hermes has no `Intl.DisplayNames`. */
+export const currencyName = memoize((currency: string, language: Language): string =>
+  new Intl.NumberFormat(LOCALES[language], { style: 'currency', currency, currencyDisplay: 'name' })
+    .format(2)
+    .replace(/^[\d\s.,]+/, ''),
+);

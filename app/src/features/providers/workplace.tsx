@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CURRENCIES, currencyOfCountry } from '@tresse/contract/money/currencies';
+import { currencyName } from '@tresse/contract/money/prices';
 import type { Place } from '@tresse/contract/places/schemas';
 import type { Mode, OwnProvider } from '@tresse/contract/providers/schemas';
 import type { ReactNode } from 'react';
@@ -9,6 +10,7 @@ import { PlaceField } from '@/features/places/place-field';
 import { useTownOf } from '@/features/places/use-towns';
 import { useFlag } from '@/platform/flags';
 import { RadioGroup, SwitchRow } from '@/ui/choices';
+import { useLanguage } from '@/ui/language';
 import { Notice } from '@/ui/notice';
 import type { Option } from '@/ui/option';
 import { Section } from '@/ui/section';
@@ -120,18 +122,22 @@ function Pin({ form, place, isPublic }: { form: ProfileForm; place: Place; isPub
 
 function CurrencyField({ form, saved, countryCode }: Props & { countryCode: string | undefined }) {
   const { t } = useLingui();
+  const language = useLanguage();
   const isFixed = saved?.checklist.services ?? false;
   const hasMoved = countryCode !== undefined && countryCode !== saved?.countryCode;
   const usual = hasMoved && !isFixed ? currencyOfCountry(countryCode) : saved?.currency;
   if (!usual) return null;
 
-  const codes = [...new Set([usual, 'EUR', 'USD', ...[...CURRENCIES].sort()])];
+  const codes = isFixed ? [usual] : [...new Set([usual, 'EUR', 'USD', ...[...CURRENCIES].sort()])];
   return (
     <Select
       label={t`Currency`}
       hint={isFixed ? t`To change it, archive your services first.` : undefined}
       disabled={isFixed}
-      options={codes.map((code) => ({ value: code, label: code }))}
+      options={codes.map((code) => ({
+        value: code,
+        label: `${code} · ${currencyName(code, language)}`,
+      }))}
       value={form.values.currency ?? usual}
       error={form.errorOf('currency')}
       onChange={(code) => form.set('currency', code)}
