@@ -13,6 +13,7 @@ import { joined, timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
+import { useToast } from '@/ui/toast';
 
 import { useHerTime } from './use-her-time';
 
@@ -96,12 +97,13 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
 function Remedies({ booking, when }: { booking: Booking; when: string }) {
   const { t } = useLingui();
   const confirm = useConfirm();
+  const toast = useToast();
   const [cancel, cancelling] = api.cancelBooking.useMutation();
   const { id, actions, clientId } = booking;
 
   async function askAndCancel() {
     const isSure = await confirm({
-      title: t`Cancel this appointment?`,
+      title: t`Cancel the appointment on ${when}?`,
       message: clientId
         ? t`We’ll let your client know.`
         : t`This person has no account, so let them know yourself.`,
@@ -109,7 +111,7 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
       cancelLabel: t`Keep`,
       destructive: true,
     });
-    if (isSure) await cancel({ id });
+    if (isSure && !(await cancel({ id })).error) toast(t`Appointment cancelled`);
   }
 
   return (

@@ -32,7 +32,7 @@ export function AmountSheet({
     async onSubmit(paid) {
       await (isDone ? correct : complete)({ id, ...paid }).unwrap();
       const amount = format.price(paid.paidCents, currency);
-      toast(t`${amount}  counts towards your revenue.`);
+      toast(t`${amount} counts towards your revenue.`);
       onClose();
     },
   });

@@ -5,6 +5,7 @@ import { daysBetween } from '@tresse/contract/time/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { api } from '@/platform/api/api';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Card } from '@/ui/card';
@@ -28,6 +29,8 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const format = useFormat();
   const { name } = useOtherParty(booking);
   const { day, hours, localStart, service, forWhom, place, address, price } = useSummary(booking);
+  // Read now, so that it opens on the way there with no network.
+  api.getBooking.useQuery({ id: booking.id });
   const days = daysBetween(format.localDate(useNow()), format.localDate(booking.startAt));
   const inDays = t({ message: plural(days, { one: 'Tomorrow', other: 'In # days' }) });
 
