@@ -82,7 +82,7 @@ export function Field({
   );
   const note = error ?? hint;
   const height = slim
-    ? { maxHeight: 3 * TARGET * textScale }
+    ? { maxHeight: 3 * TARGET }
     : { minHeight: FOUR_LINES * textScale + 2 * space.md };
   return (
     <Labelled {...{ label, hideLabel, hint, error, noteId }} aside={counter}>

@@ -28,7 +28,7 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
 
 /** Browsers take anyone who has typed for a keyboard's user, and frame what is focused next. */
 function useIsTouching(): boolean {
-  const [isTouching, setTouching] = useState(false);
+  const [isTouching, setTouching] = useState(() => matchMedia('(pointer: coarse)').matches);
   useEffect(() => {
     const onPointer = ({ pointerType }: PointerEvent) => setTouching(pointerType === 'touch');
     const onKey = ({ key }: KeyboardEvent) => {

@@ -50,14 +50,17 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
         aria-label={t`Enlarge: ${caption}`}
         feedback="fade"
         onPress={() => setViewed(position)}
+        style={styles.ringInside}
       >
-        <Photo
-          photo={look.photo}
-          alt=""
-          width={medium ? width / abreast : width}
-          shape={medium ? 'photo' : 'square'}
-          priority={position === 0}
-        />
+        <Stack style={styles.underRing}>
+          <Photo
+            photo={look.photo}
+            alt=""
+            width={medium ? width / abreast : width}
+            shape={medium ? 'photo' : 'square'}
+            priority={position === 0}
+          />
+        </Stack>
       </Touchable>
     );
   }
@@ -150,6 +153,8 @@ function BookLook({ stylist, look, ...button }: BookLookProps) {
 }
 
 const styles = StyleSheet.create({
+  ringInside: { outlineOffset: -space.xs },
+  underRing: { zIndex: -1 },
   caption: { marginTop: space.sm },
   under: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm },
   all: { position: 'absolute', top: space.xs, right: space.sm },

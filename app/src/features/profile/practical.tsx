@@ -16,6 +16,7 @@ import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 export function Whereabouts({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
@@ -77,7 +78,7 @@ export function Hours({ stylist: { hours, timezone } }: { stylist: ProviderProfi
           const ranges = hours.filter(({ weekday }) => weekday === weekdayOf(date));
           const look = { strong: date === today, muted: ranges.length === 0 };
           return (
-            <Row key={date} wrap align="flex-start">
+            <Row key={date} wrap align="flex-start" style={{ columnGap: space.md }}>
               <Text {...look} style={{ textTransform: 'capitalize' }}>
                 {format.date(date, 'weekday')}
               </Text>
