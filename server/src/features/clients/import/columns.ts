@@ -23,8 +23,10 @@ const HEADINGS = {
     /^(?:tel|telephone|phone)?(?:mobile?|mob|portable|port|cell(?:ulaire)?|gsm|whatsapp)(?:phone)?$/,
   phone: /^(?:(?:tel|telephone|phone)s?(?:fixe)?|fixe|landline)$/,
   email: /^(?:e?mails?|courriels?|messagerie|mel|electronique|courrierelectronique)$/,
-  notes:
-    /^(?:notes?|memo|comments?|commentaires?|remarques?|remarks?|observations?|infos?|allergies)$/,
+  notes: /^(?:notes?|memo|comments?|commentaires?|remarques?|remarks?|observations?|infos?)$/,
+  // What an address book or a booking tool writes for its own use.
+  ignored:
+    /^(?:id|photo|initiale?s|fileas|labels|groupmembership|priorit[ye]|private|prive|sensitivity|criterediffusion)$|phonetic|yomi|fax|telecopie|assistant|(?:mail|phone|website)(?:label|type|displayname)$|.messagerie$|^(?:label|type)$/,
 };
 
 export type Columns = Record<keyof typeof HEADINGS, number[]>;
@@ -49,6 +51,7 @@ function kindOf(heading: string): keyof Columns | undefined {
 
   const whole = words.join('');
   if (/^(?:cliente?s?|customer|contact)$/.test(whole)) return 'name';
+  if (/^(?:n|no|nr)$/.test(whole) || heading === '#') return 'ignored';
   return /^(?:numero|(?:contact)?number)$/.test(whole) ? 'phone' : undefined;
 }
 

@@ -12,6 +12,8 @@ const HEADER_WITHIN = 30;
 const MAX_LINES = 10 * MAX_IMPORT_ROWS;
 const MAX_LINE_LENGTH = 100_000;
 const MAX_CELL_LENGTH = 2 * MAX_NOTES_LENGTH;
+const MAX_LABEL_LENGTH = 80;
+const TOTAL = /^total[\s:\d]*$/i;
 const LINE_BREAKS = ['\r\n', '\n', '\r'];
 
 interface Header {
@@ -20,6 +22,8 @@ interface Header {
   delimiter: string;
   cells: string[];
   columns: Columns;
+  /** The cells of any other column go in the notes, under their heading. */
+  used: Set<number>;
 }
 
 export function readCsv(text: string): Contact[] {
@@ -32,8 +36,9 @@ export function readCsv(text: string): Contact[] {
       on_record(cells: string[]) {
         row += 1;
         const isHeaderAgain = header.cells.every((heading, index) => heading === cells[index]);
-        if (!isHeaderAgain && cells.some((cell) => cell.trim())) {
-          contacts.push(contactOf(cells, header.columns, row));
+        const opening = cells.find((cell) => cell.trim());
+        if (!isHeaderAgain && opening && !TOTAL.test(opening)) {
+          contacts.push(contactOf(cells, header, row));
         }
         if (contacts.length > MAX_IMPORT_ROWS || row > MAX_LINES) {
           throw new Refusal('import_too_large');
@@ -73,24 +78,34 @@ function findHeader(text: string): Header {
     (a, b) => strengthOf(b.columns) - strengthOf(a.columns) || b.cells.length - a.cells.length,
   );
   if (!best || strengthOf(best.columns) === 0) throw new Refusal('columns_unknown');
-  return best;
+  const used = Object.values({ ...best.columns, nickname: [], company: [] }).flat();
+  return { ...best, used: new Set(used) };
 }
 
-function contactOf(cells: string[], columns: Columns, row: number): Contact {
-  const all = (kind: keyof Columns) =>
-    columns[kind]
-      .map((index) => plainText((cells[index] ?? '').slice(0, MAX_CELL_LENGTH)))
-      .filter(Boolean);
+function contactOf(cells: string[], header: Header, row: number): Contact {
+  const { columns } = header;
+  const texts = cells.map((cell) => plainText(cell.slice(0, MAX_CELL_LENGTH)));
+  const all = (kind: keyof Columns) => columns[kind].flatMap((index) => texts[index] || []);
   const first = (kind: keyof Columns) => all(kind)[0] ?? '';
 
   // Beside a column of surnames, "Name" is the whole name, or else the first name.
   const whole = first('fullName') || (columns.lastName.length > 0 ? first('name') : '');
   const surname = first(columns.lastName.length > 0 ? 'lastName' : 'name');
   const given = [first('firstName'), first('middleName')].filter(Boolean).join(' ');
-  const name = first('fullName') || joinNames(given || whole, surname);
+  const name =
+    first('fullName') ||
+    joinNames(given || whole, surname) ||
+    first('nickname') ||
+    first('company');
+  const notes = texts.reduce((kept, text, index) => {
+    if (!text || text === name || header.used.has(index) || kept.length > MAX_CELL_LENGTH)
+      return kept;
+    const heading = header.cells[index]?.slice(0, MAX_LABEL_LENGTH).replace(/[\s:]+$/, '');
+    return `${kept}\n${heading ? `${heading}: ` : ''}${text}`;
+  }, all('notes').join('\n'));
   return {
     row,
-    name: name || first('nickname') || first('company'),
+    name,
     // Google writes several values in one cell, as people do.
     phones: [...all('mobile'), ...all('phone')].flatMap((cell) =>
       cell.split(
@@ -100,7 +115,7 @@ function contactOf(cells: string[], columns: Columns, row: number): Contact {
     emails: all('email').flatMap((cell) =>
       cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
     ),
-    notes: all('notes').join('\n'),
+    notes,
   };
 }
 
@@ -117,5 +132,5 @@ function plainText(cell: string): string {
     .trim()
     .replace(/^="(.*)"$/s, '$1')
     .replace(/^'(?=[\d=+\-@])/, '');
-  return /^(?:-+|—|#?n\/a|null|none|\?)$/i.test(text) ? '' : text;
+  return /^(?:-+|—|#?n\/a|null|none|\?|0\/0\/00|unspecified|non spécifié)$/i.test(text) ? '' : text;
 }

@@ -13,13 +13,14 @@ test.each<[string, string | Buffer]>([
   ['French Excel in Windows-1252', Buffer.from(FRENCH.replace('’', '\x92'), 'latin1')],
   ['Excel’s Unicode text', Buffer.from(`\ufeff${FRENCH.replaceAll(';', '\t')}`, 'utf16le')],
   ['big-endian UTF-16', Buffer.from(`\ufeff${FRENCH}`, 'utf16le').swap16()],
+  ['a list that ends with its total', lines(FRENCH, ';TOTAL;1;')],
   ['old Mac line breaks', FRENCH.replace('\r\n', '\r')],
   ['a sep= line, a title and empty rows', lines('sep=;', 'Clientes;;;', '', FRENCH, ';;;', '')],
   [
     'Google Contacts',
     lines(
       'First Name,Middle Name,Last Name,Phonetic First Name,Organization Name,E-mail 1 - Label,E-mail 1 - Value,Phone 1 - Label,Phone 1 - Value',
-      'Zoé,,N’Diaye,Zo-ay,Acme,* Home,zoe@example.com,Mobile,06 12 34 56 78 ::: +33612345678',
+      'Zoé,,N’Diaye,Zo-ay,,* Home,zoe@example.com,Mobile,06 12 34 56 78 ::: +33612345678',
     ),
   ],
   [
@@ -39,8 +40,8 @@ test.each<[string, string | Buffer]>([
   [
     'a booking tool',
     lines(
-      'Client ID,first_name,lastName,Accepts Email Marketing,Mobile Number,Email Address,Last Visit',
-      "81,Zoé,N’Diaye,Yes,'+33612345678,zoe@example.com,2026-12-01",
+      'Client ID,first_name,lastName,Mobile Number,Email Address,Last Visit',
+      "81,Zoé,N’Diaye,'+33612345678,zoe@example.com,",
     ),
   ],
   [
@@ -113,6 +114,24 @@ test('the mobile is kept, and other numbers go in the notes', () => {
       'BEGIN:VCARD\nFN:Awa\nTEL;TYPE=home:0145678901\nTEL;TYPE=cell:0612345678\nNOTE:4C\\, dry\\nNo heat\nEND:VCARD',
     ),
   ).toMatchObject([person]);
+});
+
+test('what has no field of its own goes in the notes', () => {
+  const table = lines(
+    'N°;Nom;Insta :;Allergies;Accepts Email Marketing;Adresse;Surnom;Notes',
+    '1;Awa;@awa.4c;Kanekalon;Yes;;Tata;No heat;Late twice',
+  );
+  expect(read(table)[0]?.notes.split('\n')).toEqual([
+    'No heat',
+    'Insta: @awa.4c',
+    'Allergies: Kanekalon',
+    'Accepts Email Marketing: Yes',
+    'Surnom: Tata',
+    'Late twice',
+  ]);
+  const card =
+    'BEGIN:VCARD\nFN:Awa\nADR;TYPE=home:;;3 rue Myrha;Paris;;75018;\nURL:https://awa.example\nEND:VCARD';
+  expect(read(card)).toMatchObject([{ notes: '3 rue Myrha, Paris, 75018\nhttps://awa.example' }]);
 });
 
 test('the first accent may come after a large photo', () => {

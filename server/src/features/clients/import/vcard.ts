@@ -9,7 +9,7 @@ export const CARD_START = /^[ \t\uFEFF]*BEGIN:VCARD[ \t]*$/im;
 
 /** Apple puts a group, such as `item1.`, before the name. */
 const WANTED =
-  /^(?:[\w-]+\.)?(FN|N|NICKNAME|ORG|TEL|EMAIL|NOTE)(;(?:[^:"]|"[^"]*"){0,500})?:(.*)$/is;
+  /^(?:[\w-]+\.)?(FN|N|NICKNAME|ORG|TEL|EMAIL|NOTE|ADR|URL|X-SOCIALPROFILE)(;(?:[^:"]|"[^"]*"){0,500})?:(.*)$/is;
 const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
 const MAX_PROPERTY_LENGTH = 20_000;
 /** More than the largest file holds of a folded photo. */
@@ -71,7 +71,8 @@ function unquoted(value: string, parameters: string): string {
 function contactOf(properties: Property[], row: number): Contact {
   const all = (name: string) => properties.filter((property) => property.name === name);
   const texts = (name: string) => all(name).map(({ value }) => unescaped(value));
-  const parts = (name: string) => (all(name)[0]?.value ?? '').split(/(?<!\\);/).map(unescaped);
+  const parts = (name: string) => partsOf(all(name)[0]?.value ?? '');
+  const addresses = all('ADR').map(({ value }) => partsOf(value).filter(Boolean).join(', '));
   const isMobile = ({ parameters }: Property) => Number(parameters.includes('CELL'));
 
   const [family, given, middle] = parts('N');
@@ -89,9 +90,14 @@ function contactOf(properties: Property[], row: number): Contact {
       .sort((a, b) => isMobile(b) - isMobile(a))
       .map(({ value }) => unescaped(value).replace(/^tel:/i, '')),
     emails: texts('EMAIL'),
-    notes: texts('NOTE').join('\n'),
+    notes: [texts('NOTE'), addresses, texts('URL'), texts('X-SOCIALPROFILE')]
+      .flat()
+      .filter(Boolean)
+      .join('\n'),
   };
 }
+
+const partsOf = (value: string): string[] => value.split(/(?<!\\);/).map(unescaped);
 
 const unescaped = (value: string): string =>
   value.replace(/\\([n,;:\\])/gi, (_, escaped: string) => (/n/i.test(escaped) ? '\n' : escaped));
