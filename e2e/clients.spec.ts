@@ -106,3 +106,19 @@ test.describe(() => {
     await expect(page.getByText('No completed visits in this period.')).toBeVisible();
   });
 });
+
+test('a regular who books is merged from her request, which then shows her notes', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  await stylist.addClient({ name: 'DIALLO Awa', phone: '0612345678', notes: 'Allergic to gel' });
+  const { id } = await make.request(client, stylist);
+  const page = await open(stylist, `/bookings/${id}`);
+  await expect(page.getByText('Already in your book?')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, /^DIALLO Awa/);
+  await press(page, 'Merge');
+  await expect(page.getByText('Allergic to gel')).toBeVisible();
+  await expect(page.getByText('Already in your book?')).toBeHidden();
+});

@@ -31,6 +31,7 @@ export const IDS: Record<string, Things[]> = {
 
   'addClient.id': ['entries'],
   'enterBooking.id': ['bookings'],
+  'listClients.namesakesOf': ['entries'],
   'mergeClients.otherId': ['entries'],
   'orderServices.ids': ['services'],
   'requestBooking.id': ['bookings'],

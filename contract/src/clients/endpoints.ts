@@ -15,7 +15,12 @@ export const clientsEndpoints = {
     ...read,
     path: '/me/clients',
     summary: 'Her client book by name, searched by name, phone or mail',
-    input: v.object({ ...paging, q: v.optional(text(0, 100)) }),
+    input: v.object({
+      ...paging,
+      q: v.optional(text(0, 100)),
+      /** Only those with no account whose name could be this entry's. */
+      namesakesOf: v.optional(Id),
+    }),
     output: pageOf(BookEntry),
   },
   getClient: {

@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
+import { FromHerBook } from '@/features/clients/from-her-book';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -37,6 +38,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
         <Party booking={booking} />
         <Place booking={booking} />
       </Ruled>
+      {!isClient && booking.bookEntryId && <FromHerBook id={booking.bookEntryId} />}
       {isClient && preparation}
       <Bill booking={booking} />
       {booking.look && <ChosenLook photo={booking.look} />}

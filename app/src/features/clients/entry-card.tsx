@@ -1,33 +1,23 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BookEntry } from '@tresse/contract/clients/schemas';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 
 import { useHerTime } from '@/features/availability/use-her-time';
-import { openLink } from '@/platform/sharing/links';
 import { Badge } from '@/ui/badge';
-import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import type { Glyph } from '@/ui/icon';
 import { Portrait } from '@/ui/portrait';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 
+import { ContactButtons } from './contact-buttons';
 import { EntryMenu } from './entry-menu';
 import { EntrySheet } from './entry-sheet';
-
-/** Unlike `grow`, it keeps its own width, so a full row wraps. */
-const FILL = { flexGrow: 1 };
+import { Namesakes } from './namesakes';
 
 interface EntryCardProps {
   entry: BookEntry;
@@ -60,7 +50,16 @@ export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
           </Row>
         )}
       </Stack>
-      <Actions entry={entry} />
+      <Namesakes entry={entry} />
+      <Stack gap="sm">
+        <Button
+          compact
+          icon={CalendarPlus}
+          label={t`New appointment`}
+          href={`/studio/new-booking?bookEntryId=${entry.id}`}
+        />
+        <ContactButtons entry={entry} />
+      </Stack>
       <Figures entry={entry} />
       <Section
         title={t`Private notes`}
@@ -84,60 +83,12 @@ export function EntryCard({ entry, ...menu }: EntryCardProps): ReactNode {
   );
 }
 
-function Actions({ entry: { id, phone, email, userId } }: { entry: BookEntry }) {
-  const { t } = useLingui();
-  const { medium, cramped } = useBreakpoint();
-  const toast = useToast();
-  const ways = (userId ? 1 : 0) + (phone ? 3 : 0) + (email ? 1 : 0);
-  // Four make two even lines on a phone, rather than three and one.
-  const share = [FILL, ways === 4 && !medium && !cramped && { flexBasis: '40%' as const }];
-  async function open(url: string) {
-    if (!(await openLink(url))) toast(t`No app on this device can do that.`);
-  }
-  const link = (label: string, icon: Glyph, url: string) => (
-    <Button
-      compact
-      variant="secondary"
-      style={share}
-      icon={icon}
-      label={label}
-      onPress={() => void open(url)}
-    />
-  );
-  return (
-    <Row wrap gap="sm">
-      <Button
-        compact
-        style={{ width: '100%' }}
-        icon={CalendarPlus}
-        label={t`New appointment`}
-        href={`/studio/new-booking?bookEntryId=${id}`}
-      />
-      {userId && (
-        <Button
-          compact
-          variant="secondary"
-          style={share}
-          icon={MessageCircle}
-          label={t`Message`}
-          href={`/messages/new?userId=${userId}`}
-        />
-      )}
-      {phone && link(t`Call`, Phone, `tel:${phone}`)}
-      {phone && link(t`SMS`, MessageSquareText, `sms:${phone}`)}
-      {phone && link('WhatsApp', MessageCircleMore, `https://wa.me/${phone.replace('+', '')}`)}
-      {email &&
-        link(t`Email`, Mail, `mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
-    </Row>
-  );
-}
-
 function Figures({ entry }: { entry: BookEntry }) {
   const { t } = useLingui();
   const { format } = useHerTime();
   const { nextVisitAt, lastVisitAt, noShows } = entry;
   const figure = (label: string, value: string, color?: 'danger') => (
-    <Stack accessible gap="xxs" style={FILL}>
+    <Stack accessible gap="xxs" style={{ flexGrow: 1 }}>
       <Text variant="small" muted>
         {label}
       </Text>

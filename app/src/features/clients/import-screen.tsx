@@ -99,7 +99,7 @@ function Guide() {
           <ListRow
             icon={FileSpreadsheet}
             title={t`A spreadsheet`}
-            subtitle={t`Save it as CSV, with headings such as Name, Phone, Email and Notes.`}
+            subtitle={t`Save it as CSV, with headings such as Name, Phone and Email. Your other columns go in each person’s notes.`}
           />
           <ListRow
             icon={CalendarDays}

@@ -141,6 +141,23 @@ test('someone with a visit to come is not removed, and past visits keep their mo
   expect(await provider.getBooking(visit)).toMatchObject({ clientName: null, paidCents: 5000 });
 });
 
+test('someone who books is matched by name with the entries that could be hers', async () => {
+  const [awa, provider, rival] = await Promise.all([
+    market.client({ displayName: 'Awa Diallo' }),
+    market.provider(),
+    market.provider(),
+  ]);
+  for (const name of ['DIALLO Awa', 'Awa', 'Inès Diallo']) await provider.addClient({ name });
+  await rival.addClient({ name: 'Awa D.' });
+  const { id } = await market.booking(awa, provider);
+  await market.runJobs();
+  const namesakesOf = String((await provider.getBooking({ id })).bookEntryId);
+
+  const { items } = await provider.listClients({ namesakesOf });
+  expect(items.map(({ name }) => name)).toEqual(['Awa', 'DIALLO Awa']);
+  await expect(rival.listClients({ namesakesOf })).rejects.toMatchObject({ status: 404 });
+});
+
 test('merging loses nothing, and never joins two accounts', async () => {
   const [awa, binta, provider] = await Promise.all([
     market.client(),

@@ -9,7 +9,7 @@ import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { earnedCents } from '../bookings/earned';
 import { photoOf } from '../photos/select';
-import { wordsOfName } from '../accounts/names';
+import { namesAgree, wordsOfName } from '../accounts/names';
 import { showPhone } from './phones';
 
 export type ShownEntry = Omit<BookEntry, 'lastVisitAt' | 'nextVisitAt'> & {
@@ -21,7 +21,12 @@ export async function listClients(
   call: Call,
   search: Input<typeof endpoints.listClients>,
 ): Promise<Page<ShownEntry>> {
-  const entries = search.q ? ownEntries(call).where(matches(search.q)) : ownEntries(call);
+  let entries = ownEntries(call);
+  if (search.q) entries = entries.where(matches(search.q));
+  if (search.namesakesOf) {
+    const ids = await namesakesOf(call, search.namesakesOf);
+    entries = entries.where('bookEntries.id', '=', sql<string>`any(${ids}::uuid[])`);
+  }
   const page = await keysetPage(entries, search, {
     by: ['bookEntries.nameKey', 'bookEntries.id'],
     direction: 'asc',
@@ -33,6 +38,19 @@ export async function getClient(call: Call, { id }: { id: string }): Promise<Sho
   return withPhoneText(
     await ownEntries(call).where('bookEntries.id', '=', id).executeTakeFirstOrThrow(notFound),
   );
+}
+
+async function namesakesOf(call: Call, id: string): Promise<string[]> {
+  const { name } = await getClient(call, { id });
+  const sharingAWord = await call.db
+    .selectFrom('bookEntries')
+    .select(['id', 'name'])
+    .where('providerId', '=', call.caller.id)
+    .where('userId', 'is', null)
+    .where('id', '!=', id)
+    .where(sql<boolean>`string_to_array(name_key, ' ') && ${wordsOfName(name)}::text[]`)
+    .execute();
+  return sharingAWord.filter((other) => namesAgree(name, other.name)).map((other) => other.id);
 }
 
 function ownEntries({ caller, db, now }: Call) {

@@ -37,7 +37,7 @@ test('a client named =2+3 stays text, and a note with a line break stays on one 
 
   expect(await linesOf(provider)).toEqual([
     '\ufeffDate;Heure;Client·e;Prestation;Options;Lieu;Prix réservé (EUR);Encaissé (EUR);Note',
-    `2027-03-02;10:00;'=2+3;Box braids;;Au salon;50,00;45,50;"Mèches ""1B""; @pporter"`,
+    `2027-03-02;10:00;'=2+3;Box braids;;Sur place;50,00;45,50;"Mèches ""1B""; @pporter"`,
     '',
   ]);
 });

@@ -79,7 +79,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
     ]),
     i18n._('Note'),
   ];
-  const places = { salon: i18n._('At the salon'), client: i18n._('Home visit') };
+  const places = { salon: i18n._('At my place'), client: i18n._('Home visit') };
   const formerClient = i18n._('Removed from the book');
   const rows = visits.map((visit) =>
     [
