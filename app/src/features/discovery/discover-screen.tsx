@@ -22,7 +22,7 @@ import { radius, space, TARGET } from '@/ui/tokens';
 
 import { FilterChips, SkillChips } from './filter-chips';
 import { FilterSheets, type SheetName } from './filter-sheets';
-import { NO_FILTERS, useFilters } from './filters';
+import { useFilters } from './filters';
 import { NoStylists } from './no-stylists';
 import { PlaceSheet } from './place-sheet';
 import { SearchBar } from './search-bar';
@@ -67,12 +67,7 @@ export function DiscoverScreen(): ReactNode {
   const mapped = filters.view === 'map' && !unknownPlace;
   const canMap = !unknownPlace && itemsOf(stylists.data).length > 0;
   const filtered = Object.values(narrowing).some(Boolean);
-  const empty = (
-    <NoStylists
-      hasText={Boolean(filters.q)}
-      onClear={filtered ? () => change(NO_FILTERS) : undefined}
-    />
-  );
+  const empty = <NoStylists q={filters.q} isFiltered={filtered} onChange={change} />;
 
   const toggle = (
     <InBar>

@@ -52,6 +52,31 @@ test('a link keeps its good filters and drops the others', async () => {
   expect(server.received('searchProviders').at(-1)).toEqual({ skill: 'locs' });
 });
 
+test.each([
+  ['tresses à St-Denis', 'Search near Saint-Denis', { q: 'tresses', lat: '48.9' }],
+  ['93200 box braids', 'Search near Saint-Denis', { q: 'box braids', lat: '48.9' }],
+  ['locks à domicile', 'Show stylists who come to you', { q: 'locks', comesToMe: 'true' }],
+])('%s finds nobody, and offers the filter that it names', async (q, offer, search) => {
+  const { server } = await renderScreen(<DiscoverScreen />, {
+    url: `/?q=${encodeURIComponent(q)}`,
+    answers: {
+      searchProviders: pageOf(),
+      suggestPlaces: pageOf({
+        town: 'Saint-Denis',
+        formattedAddress: 'Saint-Denis, France',
+        lat: 48.9,
+        lng: 2.4,
+        isApproximate: false,
+        timezone: 'Europe/Paris',
+        countryCode: 'FR',
+      }),
+    },
+  });
+  await press(offer);
+  await pass(1000);
+  expect(server.received('searchProviders').at(-1)).toMatchObject(search);
+});
+
 test('with location denied, a town that matches nothing is kept, without a map', async () => {
   jest.mocked(askForPosition).mockResolvedValue('denied');
   await renderScreen(<DiscoverScreen />, { answers: { ...answers, suggestPlaces: pageOf() } });

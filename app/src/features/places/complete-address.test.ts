@@ -17,6 +17,9 @@ test.each([
   ['3 av. Foch 91000 evr', 'Évry', '3 av. Foch 91000 Évry, France'],
   ['12 rue du Marché 13001', 'Marseille', '12 rue du Marché 13001 Marseille, France'],
   ['2 rue Haute, aulnay sous b', 'Aulnay-sous-Bois', '2 rue Haute, Aulnay-sous-Bois, France'],
+  ['14 rue Péri, St Denis', 'Saint-Denis', '14 rue Péri, Saint-Denis, France'],
+  ['Ste-Anne', 'Sainte-Anne', 'Sainte-Anne, France'],
+  ['1 rue Haute, St', 'Strasbourg', '1 rue Haute, Strasbourg, France'],
   ['5 rue Neuve, le m', 'Le Mans', '5 rue Neuve, Le Mans, France'],
   ['5 rue Neuve, bât. B', 'Lyon', '5 rue Neuve, bât. B, Lyon, France'],
 ])('%s with %s reads %s', (typed, town, expected) => {

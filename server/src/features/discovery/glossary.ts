@@ -2,9 +2,9 @@ import { closestSpellings } from '../places/typos';
 
 /** Each line names one thing, in both languages. Its words are folded: no capitals, no accents. */
 const SYNONYMS = [
-  'braids braid tresses tresse',
+  'braids braid braider tresses tresse tresseuse',
   'twists twist vanilles vanille',
-  'locs loc locks dreadlocks dreads',
+  'locs loc locks dreadlocks dreads loctician locticienne',
   'cornrows nattes collees',
   'treatment conditioning soin soins',
   'natural naturel naturels',
