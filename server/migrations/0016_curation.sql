@@ -1,4 +1,4 @@
--- What someone reported, or a no-show that its client disputes.
+-- What someone reported, or either side's account of a disputed no-show.
 create table reports (
   id uuid primary key,
   subject text not null check (subject in ('review', 'photo', 'message', 'profile', 'booking', 'no_show')),

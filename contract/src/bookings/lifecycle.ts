@@ -93,7 +93,7 @@ const LIFECYCLE = [
   { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, recent] },
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
-  { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',                                            when: [notDisputed, recent] },
+  { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',             tells: 'no_show_disputed',     when: [notDisputed, recent] },
   { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'dispute_upheld',       when: [disputed] },
   { action: 'dismiss-dispute',    by: ['curator'],  from: 'no_show',                             event: 'dispute_dismissed',    tells: 'dispute_dismissed',    when: [disputed] },
 ] as const satisfies readonly Step[];

@@ -36,6 +36,13 @@ export const curationEndpoints = {
     input: v.object({ id: Id, ...DisputeDraft.entries }),
     changes: ['bookings'],
   },
+  answerDispute: {
+    method: 'POST',
+    path: '/bookings/:id/dispute/answer',
+    summary: 'Give curators her side of a disputed no-show, in place of any given before',
+    access: 'provider',
+    input: v.object({ id: Id, ...DisputeDraft.entries }),
+  },
   countWaiting: {
     ...look,
     path: '/curation/waiting',

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { Me, Person } from '../accounts/schemas';
-import { BookingEvent } from '../bookings/schemas';
+import { Booking, BookingEvent } from '../bookings/schemas';
 import { Photo } from '../photos/schemas';
 import { Id, Instant, text } from '../primitives';
 import { FlagName } from '../system/flags';
@@ -88,6 +88,7 @@ export const Evidence = v.object({
   visit: v.optional(
     v.object({
       serviceName: v.string(),
+      place: Booking.entries.place,
       startAt: Instant,
       timezone: v.string(),
       currency: v.string(),

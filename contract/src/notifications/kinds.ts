@@ -15,6 +15,7 @@ export const NOTIFICATION_KINDS = [
   'attendance_confirmed',
   'reminder_h24',
   'reminder_h2',
+  'no_show_disputed',
   'dispute_upheld',
   'dispute_dismissed',
   'review_received',

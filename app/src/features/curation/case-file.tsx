@@ -62,7 +62,7 @@ function Statements({ subject, statements }: Pick<CaseDetail, 'subject' | 'state
   const { t } = useLingui();
   const format = useFormat();
   return (
-    <Section title={subject === 'no_show' ? t`Disputed by` : t`Reported by`}>
+    <Section title={subject === 'no_show' ? t`What they say` : t`Reported by`}>
       <Ruled>
         {statements.map(({ id, reporter, reason, text, createdAt }) => (
           <Stack key={id}>

@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
+import { useMe } from '@/platform/session/session';
 import { Field } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
+/** Either side's account of a no-show. */
 export function DisputeSheet({
   bookingId,
   onClose,
@@ -19,26 +21,34 @@ export function DisputeSheet({
   const { t } = useLingui();
   const toast = useToast();
   const [dispute] = api.disputeNoShow.useMutation();
+  const [answer] = api.answerDispute.useMutation();
+  const { send, explanation, ...labels } =
+    useMe()?.role === 'provider'
+      ? {
+          send: answer,
+          title: t`Give your side`,
+          action: t`Send to the curators`,
+          explanation: t`Only curators read this. If you write again before they decide, it replaces what you sent.`,
+        }
+      : {
+          send: dispute,
+          title: t`Dispute the no-show`,
+          action: t`Send the dispute`,
+          explanation: t`If a curator agrees that the visit took place, it counts as attended and you can review it. You can dispute it once. If it was the stylist who didn’t come, report the appointment instead.`,
+        };
   const form = useForm({
     schema: DisputeDraft,
     defaultValues: { text: '' },
     async onSubmit(draft) {
-      await dispute({ id: bookingId, ...draft }).unwrap();
+      await send({ id: bookingId, ...draft }).unwrap();
       toast(t`Thank you. A curator will look at it.`);
       onClose();
     },
   });
 
   return (
-    <FormSheet
-      title={t`Dispute the no-show`}
-      action={t`Send the dispute`}
-      form={form}
-      onClose={onClose}
-    >
-      <Text muted>
-        {t`If a curator agrees that you came, the appointment counts as attended and you can review it. You can dispute it once.`}
-      </Text>
+    <FormSheet {...labels} form={form} onClose={onClose}>
+      <Text muted>{explanation}</Text>
       <Field
         multiline
         label={t`What happened?`}

@@ -30,6 +30,9 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
         <Stack>
           <Text strong>{visit.serviceName}</Text>
           <Text muted>{format.dateTime(visit.startAt, 'full')}</Text>
+          <Text muted>
+            {visit.place === 'client' ? t`At the client’s home` : t`At the stylist’s place of work`}
+          </Text>
         </Stack>
       )}
       {subject === 'booking' && (text !== '' || photos.length > 0) && (
@@ -43,6 +46,12 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
           <Text selectable>{reply}</Text>
         </Stack>
       ) : null}
+      {subject === 'no_show' && (
+        <Text
+          variant="caption"
+          muted
+        >{t`The stylist has been asked for their side. Count the visit as attended only if it took place: it then joins their revenue and can be reviewed.`}</Text>
+      )}
       {subject === 'message' && (
         <Text variant="caption" muted>{t`The rest of the conversation stays private.`}</Text>
       )}

@@ -50,6 +50,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   attendance_confirmed: [CalendarCheck, 'positive'],
   reminder_h24: [AlarmClock, 'accent'],
   reminder_h2: [AlarmClock, 'accent'],
+  no_show_disputed: [CircleAlert, 'caution'],
   dispute_upheld: [BadgeCheck, 'positive'],
   dispute_dismissed: [CircleAlert, 'neutral'],
   review_received: [Star, 'caution'],

@@ -39,7 +39,7 @@ export function getAccount(call: Call, { id }: { id: string }): Promise<Answer<A
         where (client_id = ${id} or provider_id = ${id})
           and deadline_at > ${call.now} and start_at > ${call.now}
       )`.as('upcomingBookings'),
-      sql<number>`(select count(*)::int from reports where reported_id = ${id})`.as(
+      sql<number>`(select count(*)::int from reports where reported_id = ${id} and reporter_id <> ${id})`.as(
         'timesReported',
       ),
     ])

@@ -45,11 +45,16 @@ const IS_SUSPENDED = sql<boolean>`exists (
   select from users where users.id = reports.reported_id and suspended_at is not null
 )`;
 
+/** A stylist's answer to a dispute is kept as a report about herself. */
+const IS_COMPLAINT = sql`other.reporter_id is distinct from other.reported_id`;
+
 const cases = (db: Db) =>
   openReports(db)
     .select(['id', 'subject', 'subjectId', 'reportedId', 'reason', 'createdAt'])
     .select(personOf('reports.reportedId').as('reported'))
-    .select(sql<number>`(select count(*)::int from ${OF_THE_CASE})`.as('reportCount'));
+    .select(
+      sql<number>`(select count(*)::int from ${OF_THE_CASE} and ${IS_COMPLAINT})`.as('reportCount'),
+    );
 
 export function listCases({ db }: Call, paging: Paging): Promise<Page<Answer<Case>>> {
   return keysetPage(cases(db).where(IS_FIRST), paging, {

@@ -29,6 +29,8 @@ export function decideCase(
     const { subject, subjectId, reportedId: userId, outcomes } = await getCase(call, { id });
     if (!outcomes.includes(outcome)) throw new Refusal('not_possible');
     if (outcome === 'suspend' && !note) throw invalidField('note', 'required');
+    // Or a stylist's answer that arrives meanwhile would stay open, with nothing to decide.
+    if (subject === 'no_show') await lockBooking(call, subjectId);
 
     // Of two curators who decide at once, the second finds nothing left to close.
     await call.db
@@ -62,6 +64,7 @@ async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promis
 async function settleDispute(call: Call, bookingId: string, upheld: boolean): Promise<void> {
   const booking = await lockBooking(call, bookingId);
   await takeStep(call, booking, 'curator', upheld ? 'uphold-dispute' : 'dismiss-dispute');
-  // The step tells the client. The provider's revenue has changed too.
-  if (upheld) await notify(call, { userId: booking.providerId, kind: 'dispute_upheld', bookingId });
+  // The step tells only the client.
+  const kind = upheld ? 'dispute_upheld' : 'dispute_dismissed';
+  await notify(call, { userId: booking.providerId, kind, bookingId });
 }

@@ -12,7 +12,7 @@ type Read = (db: Db, id: string) => Promise<Answer<Evidence> | undefined>;
 const visit: Read = async (db, id) => {
   const { note, photos, ...booking } = await db
     .selectFrom('bookings')
-    .select(['note', 'serviceName', 'startAt', 'timezone', 'currency'])
+    .select(['note', 'serviceName', 'place', 'startAt', 'timezone', 'currency'])
     .select(photosOf('bookings.photoIds').as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();

@@ -90,6 +90,24 @@ export function disputeNoShow(
   });
 }
 
+/** Her side joins the client's in the open case. */
+export function answerDispute(
+  call: Call,
+  { id, text }: { id: string; text: string },
+): Promise<void> {
+  return inTransaction(call, async (call) => {
+    const { providerId } = await lockOwnBooking(call, id);
+    const about = { subject: 'no_show', subjectId: id, reportedId: providerId } as const;
+    await call.db
+      .selectFrom('reports')
+      .select('id')
+      .where((eb) => eb.and(about))
+      .where('outcome', 'is', null)
+      .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
+    await file(call, { ...about, text });
+  });
+}
+
 /** Reporting the same thing again, while it is open, replaces what she said. */
 async function file(
   call: Call,

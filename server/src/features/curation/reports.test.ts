@@ -233,6 +233,28 @@ describe('a disputed no-show', () => {
     expect(await newsOf(fatou, { id })).toContain('dispute_upheld');
   });
 
+  test('the stylist is told, and gives her side until it is decided', async () => {
+    const { fatou, id, dispute } = await missed();
+    const answer = (text: string, by = fatou) => by.answerDispute({ id, text });
+    await expect(answer('Too early.')).rejects.toMatchObject({ status: 409 });
+    await dispute();
+    expect(await newsOf(fatou, { id })).toContain('no_show_disputed');
+
+    await expect(answer('Me.', await market.provider())).rejects.toMatchObject({ status: 404 });
+    market.clock.advance(MINUTE);
+    await answer('I waited.');
+    await answer('I waited an hour.');
+    expect(await caseAbout(fatou)).toMatchObject({
+      reportCount: 1,
+      evidence: { visit: { place: 'salon' } },
+      statements: [{ text: 'I was there.' }, { text: 'I waited an hour.' }],
+    });
+
+    await decide(fatou, 'dismiss');
+    expect(await newsOf(fatou, { id })).toContain('dispute_dismissed');
+    await expect(answer('Too late.')).rejects.toMatchObject({ status: 409 });
+  });
+
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();

@@ -8,12 +8,13 @@ import { countWaiting, getCase, listCases } from './cases';
 import { decideCase } from './decide';
 import { switchFlag } from './flags';
 import { listActions } from './log';
-import { disputeNoShow, fileReport } from './report';
+import { answerDispute, disputeNoShow, fileReport } from './report';
 import { reinstateAccount, suspendAccount } from './suspend';
 
 export const curationRoutes: Route[] = [
   route(endpoints.fileReport, fileReport, { limit: { points: 20, per: HOUR } }),
   route(endpoints.disputeNoShow, disputeNoShow),
+  route(endpoints.answerDispute, answerDispute),
   route(endpoints.countWaiting, countWaiting),
   route(endpoints.listApplications, listApplications),
   route(endpoints.approveProvider, (call, input) => decideApplication(call, 'approve', input)),

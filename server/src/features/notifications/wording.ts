@@ -94,6 +94,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('Your appointment with {name} starts soon', { name }),
     channel: 'reminders',
   }),
+  no_show_disputed: ({ i18n, name, visit }) => ({
+    title: i18n._('{name} disputes the no-show', { name }),
+    body: `${visit}\n${i18n._('Give your side before a curator decides.')}`,
+  }),
   dispute_upheld: ({ i18n }) => ({ title: i18n._('The appointment now counts as attended') }),
   dispute_dismissed: ({ i18n }) => ({ title: i18n._('The appointment stays marked as missed') }),
   review_received: ({ i18n, name }) => ({
