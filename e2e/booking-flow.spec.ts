@@ -72,6 +72,7 @@ test('a client sees the true price and end of a long style, and books it for her
 });
 
 test('a visitor books a home visit, and loses nothing by signing in from the mailed link', async ({
+  browser,
   context,
   make,
   page,
@@ -100,8 +101,16 @@ test('a visitor books a home visit, and loses nothing by signing in from the mai
   expect(link).not.toMatch(/Lilas|Door/);
   await page.close();
 
+  const warning = 'You started booking somewhere else';
+  const otherBrowser = await browser.newPage();
+  await otherBrowser.goto(link);
+  await expect(otherBrowser.getByText(warning)).toBeVisible();
+  await otherBrowser.close();
+
   const tab = await context.newPage();
   await tab.goto(link);
+  await expect(tab.getByRole('button', { name: 'Sign me in' })).toBeVisible();
+  await expect(tab.getByText(warning)).toBeHidden();
   await press(tab, 'Sign me in');
   await tab.getByLabel('Your name').fill('Awa');
   await expect(tab.getByRole('textbox')).toHaveCount(1);

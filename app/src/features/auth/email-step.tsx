@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { TextLink } from '@/ui/text-link';
 
 import { codeSent } from './awaited-code';
+import { isBooking } from './next';
 
 interface Props {
   email: string;
@@ -37,7 +38,7 @@ export function EmailStep({ email, next, onSent }: Props): ReactNode {
       onSent(valid.email);
     },
   });
-  const booking = next?.startsWith('/book/');
+  const booking = isBooking(next);
 
   return (
     <>

@@ -8,6 +8,7 @@ import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useAppSelector } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
@@ -15,7 +16,8 @@ import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { safeNext } from './next';
+import { selectAwaitedEmail } from './awaited-code';
+import { isBooking, safeNext } from './next';
 import { useMoveOnOnceSignedIn, useSignIn } from './use-sign-in';
 
 /** Reads the fragment from the route: `useLocalSearchParams` would decode the `&`s within `next`. */
@@ -34,6 +36,7 @@ export function LinkScreen(): ReactNode {
   const [outcome, setOutcome] = useState<{ token?: string; done?: boolean; error?: unknown }>({});
   const { done = false, error } = outcome.token === token ? outcome : {};
   useMoveOnOnceSignedIn(next, done);
+  const [wasAskedHere] = useState(useAppSelector(selectAwaitedEmail) !== undefined);
 
   const spend = (spent: string) =>
     signIn((options) => signInWithLink({ token: spent, ...options })).then(
@@ -62,6 +65,13 @@ export function LinkScreen(): ReactNode {
             <Text variant="display" level={2}>{t`Welcome to Tresse`}</Text>
             <Text muted>{t`If you asked for this link, one tap signs you in on this device.`}</Text>
           </Stack>
+          {isBooking(next) && !wasAskedHere && (
+            <Notice
+              tone="caution"
+              title={t`You started booking somewhere else`}
+              message={t`Your service and time will follow you here, but not a note, address or name that you typed. To keep those, go back there and enter the code from the email.`}
+            />
+          )}
           {error !== undefined && <Notice tone="danger" message={describeError(error)} />}
           <Button label={t`Sign me in`} busy={isLoading} onPress={() => void spend(token)} />
         </>

@@ -9,6 +9,8 @@ import { homeOf } from '@/features/navigation/home';
 export const safeNext = (next: unknown): string | undefined =>
   v.is(AppPath, next) && !/^\/(sign-in|setup)/.test(next) ? next : undefined;
 
+export const isBooking = (next: string | undefined): boolean => next?.startsWith('/book/') ?? false;
+
 export const useNext = (): string | undefined => safeNext(useLocalSearchParams().next);
 
 /** Leaves sign-in or set-up, for the screen that asked for it if that is still underneath. */
