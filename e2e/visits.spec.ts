@@ -142,3 +142,20 @@ test.describe('as time passes', () => {
     await expect(studio.getByText('This no-show has been disputed.')).toBeVisible();
   });
 });
+
+test('a new time waits among her requests, and a visit that she cancels stays in sight', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const { id } = await make.booking(client, stylist, { startAt: THURSDAY_AT_TEN });
+  await client.moveBooking({ id, startAt: '2035-03-08T13:00:00Z' });
+  const studio = await open(stylist, '/dashboard');
+  await expect(studio.getByText('1 awaits your answer')).toBeVisible();
+  await expect(studio.getByText('Would move to Thu 8 Mar at 14:00')).toBeVisible();
+
+  const page = await open(client, '/appointments');
+  await stylist.cancelBooking({ id });
+  await expect(page.getByRole('heading', { name: 'Not going ahead' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /Thursday 8 March.*Cancelled/ })).toBeVisible();
+});

@@ -65,7 +65,7 @@ function StudioMenus({ me }: { me: Me }) {
           )}
         </Ruled>
       </Section>
-      <Section title={t`Your diary`}>
+      <Section title={t`Your calendar`}>
         <Ruled>
           <ListRow icon={Inbox} title={t`Requests`} href="/requests" />
           <ListRow icon={Clock} title={t`Hours`} href="/studio/hours" />

@@ -21,6 +21,7 @@ import { Row, Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
 import { BookingRow } from './booking-row';
+import { CalledOff } from './called-off';
 import { NextVisit } from './next-visit';
 import { BookAgainButton } from './shortcuts';
 import { useShortcuts } from './use-shortcuts';
@@ -36,7 +37,12 @@ export function AppointmentsScreen(): ReactNode {
   const isPast = view === 'past';
   const isEmpty = query.currentData?.pages[0]?.items.length === 0;
   const { wide, cramped } = useBreakpoint();
-  const waits = !isPast && !wide && <Waits />;
+  const besides = !isPast && (
+    <>
+      <CalledOff />
+      {!wide && <Waits />}
+    </>
+  );
   return (
     <Screen
       title={cramped ? t`Appointments` : t`My appointments`}
@@ -60,10 +66,14 @@ export function AppointmentsScreen(): ReactNode {
                 value={view}
                 onChange={setView}
               />
-              {isEmpty && waits}
+              {isEmpty && besides}
             </>
           }
-          footer={<Stack style={{ paddingTop: space.xl }}>{waits}</Stack>}
+          footer={
+            <Stack gap="xl" style={{ paddingTop: space.xl }}>
+              {besides}
+            </Stack>
+          }
           loading={<SkeletonRows avatar />}
           failed={t`Could not load your appointments`}
           empty={

@@ -23,7 +23,7 @@ interface BookingRowProps {
 export function BookingRow({ booking, withinDay, zone }: BookingRowProps): ReactNode {
   const format = useFormat(zone);
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, service, forWhom } = useSummary(booking, zone);
+  const { day, hours, localStart, suggestion, service, forWhom } = useSummary(booking, zone);
   const { title, leading, lines } = withinDay
     ? {
         title: joined(hours, name),
@@ -41,7 +41,7 @@ export function BookingRow({ booking, withinDay, zone }: BookingRowProps): React
       };
   return (
     <ListRow strong href={`/bookings/${booking.id}`} leading={leading} title={title}>
-      {[...lines, localStart].filter(Boolean).map((line, index) => (
+      {[...lines, localStart, suggestion].filter(Boolean).map((line, index) => (
         <Text key={index} variant="small" muted>
           {line}
         </Text>

@@ -17,7 +17,7 @@ import { radius, space } from '@/ui/tokens';
 const EVENTS: Record<EventKind, MessageDescriptor> = {
   requested: msg`Request sent`,
   instant: msg`Booked and confirmed instantly`,
-  entered: msg`Added to the diary`,
+  entered: msg`Added to the calendar`,
   accepted: msg`Request accepted`,
   declined: msg`Request declined`,
   withdrawn: msg`Request withdrawn`,

@@ -28,7 +28,8 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, service, forWhom, place, address, price } = useSummary(booking);
+  const { day, hours, localStart, suggestion, service, forWhom, place, address, price } =
+    useSummary(booking);
   // Read now, so that it opens on the way there with no network.
   api.getBooking.useQuery({ id: booking.id });
   const days = daysBetween(format.localDate(useNow()), format.localDate(booking.startAt));
@@ -64,6 +65,7 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
             <Text variant="small" muted>
               {joined(place, address)}
             </Text>
+            {suggestion && <Text variant="small">{suggestion}</Text>}
             <StandingBadge booking={booking} />
           </Stack>
         </Row>

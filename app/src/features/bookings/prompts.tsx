@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { PushOffer } from '@/features/notifications/push-offer';
 import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -73,6 +74,15 @@ function Attendance({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
   const { id, actions, attendance } = booking;
+  const end = useFormat().time(booking.endAt);
+  const hasBegun = Date.parse(booking.startAt) <= useNow();
+  if (hasBegun && side === 'client')
+    return (
+      <Notice
+        title={t`In progress`}
+        message={t`From ${end}, you can mark this visit as done or as a no-show.`}
+      />
+    );
   if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
@@ -151,7 +161,7 @@ function ReviewInvitation({ booking }: { booking: Booking }) {
 
 function NoShow({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
-  const { name } = useOtherParty(booking);
+  const { name, side } = useOtherParty(booking);
   if (booking.actions.includes('dispute')) {
     return (
       <Notice
@@ -165,7 +175,14 @@ function NoShow({ booking, onOpen }: VisitProps) {
   return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
     <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
   ) : (
-    <Notice message={t`This no-show has been disputed. A curator will decide.`} />
+    <Notice
+      message={t`This no-show has been disputed. A curator will decide.`}
+      action={
+        side === 'client'
+          ? { label: t`Give your side`, onPress: () => onOpen('dispute') }
+          : undefined
+      }
+    />
   );
 }
 

@@ -16,6 +16,8 @@ interface Summary {
   hours: string;
   /** The start on the stylist's clock, when that differs. */
   localStart: string | undefined;
+  /** The new time that awaits an answer. */
+  suggestion: string | undefined;
   /** The service with its variant. */
   service: string;
   forWhom: string | undefined;
@@ -38,6 +40,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
     there.localDate(startAt) === format.localDate(startAt)
       ? there.time(startAt)
       : there.dateTime(startAt);
+  const suggested = booking.proposal && format.dateTime(booking.proposal.startAt);
   const places =
     useOtherParty(booking).side === 'provider'
       ? { salon: t`At the stylist’s`, client: t`At your home` }
@@ -46,6 +49,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
     hours: timeSpan(format.time(startAt), format.time(endAt)),
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
+    suggestion: suggested ? t`Would move to ${suggested}` : undefined,
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forName ? t`For ${forName}` : undefined,
     place: places[booking.place],

@@ -15,8 +15,12 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
-export function Requests({ requests, requestCount: count }: Dashboard): ReactNode {
+import { countAwaiting, movesToAnswer } from './awaiting';
+
+export function Requests(dashboard: Dashboard): ReactNode {
   const { t } = useLingui();
+  const { requests, requestCount } = dashboard;
+  const count = countAwaiting(dashboard);
   const waiting = t({
     message: plural(count, { one: '# awaits your answer', other: '# await your answer' }),
   });
@@ -31,15 +35,21 @@ export function Requests({ requests, requestCount: count }: Dashboard): ReactNod
       {requests.map((booking, rank) => (
         <RequestCard key={booking.id} booking={booking} rank={rank} />
       ))}
-      {count > requests.length && (
-        <Button variant="soft" label={t`See all ${count} requests`} href="/requests" />
+      {requestCount > requests.length && (
+        <Button variant="soft" label={t`See all ${requestCount} requests`} href="/requests" />
       )}
+      {movesToAnswer(dashboard).map((booking) => (
+        <BookingRow key={booking.id} booking={booking} />
+      ))}
     </Section>
   );
 }
 
-export function Day({ today, followUps, date }: Dashboard): ReactNode {
+export function Day(dashboard: Dashboard): ReactNode {
   const { t } = useLingui();
+  const { today, date } = dashboard;
+  const moves = movesToAnswer(dashboard);
+  const followUps = dashboard.followUps.filter((booking) => !moves.includes(booking));
   useRefetchAtNextChange(today);
   const count = today.length;
   return (

@@ -1,3 +1,4 @@
+import { countAwaiting } from '@/features/dashboard/awaiting';
 import { api } from '@/platform/api/api';
 import { useMe } from '@/platform/session/session';
 
@@ -13,7 +14,7 @@ export function useBadges(): Record<string, number | undefined> {
 
   return {
     '/messages': threads?.count,
-    '/dashboard': dashboard?.requestCount,
+    '/dashboard': dashboard && countAwaiting(dashboard),
     '/curation': queues?.applications,
     '/curation/reports': queues?.cases,
   };
