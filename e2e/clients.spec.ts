@@ -93,7 +93,7 @@ test.describe(() => {
     await stylist.completeBooking({ id, paidCents: 4550 });
 
     const page = await open(stylist, '/account');
-    await page.getByRole('link', { name: 'Takings' }).click();
+    await page.getByRole('link', { name: 'Revenue' }).click();
     await expect(page.getByText('€45.50')).toBeVisible();
     await expectAccessible(page);
     const saving = page.waitForEvent('download');

@@ -53,9 +53,9 @@ create view listing_sources as
   ) offered
   cross join lateral (
     -- The rest of a bio would mislead: "no locs" is not an offer of locs.
-    select string_agg(found[1], ' ') as types
+    select 'natural ' || string_agg(found[1], ' ') as types
     from regexp_matches(
-      fold_text(listed.bio), '\m([34][abc]|crepus?|frises?|boucles|coily|kinky|curly)\M', 'g'
+      fold_text(listed.bio), '\m([34][abc]|crepus?|frises?|boucles|coily|kinky|curly|natural|naturels)\M', 'g'
     ) found
   ) hair
   cross join lateral (

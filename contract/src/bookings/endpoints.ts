@@ -4,6 +4,7 @@ import { Slots } from '../availability/schemas';
 import type { EndpointTable } from '../endpoint';
 import { ById, Id, Instant, pageOf } from '../primitives';
 import {
+  Amendment,
   Amount,
   Booking,
   BookingDetail,
@@ -80,6 +81,27 @@ export const bookingsEndpoints = {
     ...write,
     path: '/bookings/:id/no-show',
     summary: 'Say that the client was not there',
+    access: 'provider',
+    input: ById,
+  },
+  retractNoShow: {
+    ...write,
+    path: '/bookings/:id/retract-no-show',
+    summary: 'Count a visit as attended after marking it a no-show by mistake',
+    access: 'provider',
+    input: ById,
+  },
+  amendBooking: {
+    ...write,
+    path: '/bookings/:id/amend',
+    summary: 'Change the details of a visit that she entered',
+    access: 'provider',
+    input: Amendment,
+  },
+  endBookingEarly: {
+    ...write,
+    path: '/bookings/:id/end-early',
+    summary: 'End a visit that is under way at the last quarter hour, which frees the rest',
     access: 'provider',
     input: ById,
   },

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../durations';
+import { DAY, HOUR, QUARTER_HOUR } from '../durations';
 import type { NotificationKind } from '../notifications/kinds';
 
 export const STATUSES = [
@@ -35,6 +35,8 @@ export interface Facts {
 }
 
 const ANSWER_WITHIN = 24 * HOUR;
+/** A client who is less late than this cannot yet be given up on. */
+export const MAY_END_AFTER = QUARTER_HOUR;
 const COMPLETES_AFTER = 48 * HOUR;
 const REVIEW_OR_DISPUTE_WITHIN = 30 * DAY;
 
@@ -42,6 +44,8 @@ type Condition = (booking: Facts, now: Date, actor: Actor) => boolean;
 
 const beforeStart: Condition = ({ startAt }, now) => now < startAt;
 const afterEnd: Condition = ({ endAt }, now) => now >= endAt;
+const underWay: Condition = ({ startAt, endAt }, now) =>
+  +now >= +startAt + MAY_END_AFTER && now < endAt;
 const recent: Condition = ({ statusChangedAt }, now) =>
   +now < +statusChangedAt + REVIEW_OR_DISPUTE_WITHIN;
 const hasAccount: Condition = ({ clientId }) => clientId !== null;
@@ -83,6 +87,8 @@ const LIFECYCLE = [
   { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',                                      when: [ownProposal] },
   { action: 'move',               by: SIDES,        from: 'confirmed',                           event: 'move_proposed',        tells: 'move_proposed',        when: [beforeStart, hasAccount] },
   { action: 'move',               by: ['provider'], from: 'confirmed',                           event: 'moved',                                               when: [noAccount] },
+  { action: 'amend',              by: ['provider'], from: 'confirmed',                           event: 'amended',              tells: 'booking_amended',      when: [entered] },
+  { action: 'end-early',          by: ['provider'], from: 'confirmed',                           event: 'ended_early',                                         when: [underWay] },
   { action: 'complete',           by: ['provider'], from: 'confirmed', to: 'completed',          event: 'completed',            tells: 'booking_completed',    when: [afterEnd] },
   { action: 'no-show',            by: ['provider'], from: 'confirmed', to: 'no_show',            event: 'no_show',              tells: 'booking_no_show',      when: [afterEnd] },
   { action: 'cancel',             by: ['client'],   from: 'confirmed', to: 'cancelled_client',   event: 'cancelled',            tells: 'booking_cancelled',    when: [beforeStart] },
@@ -93,6 +99,7 @@ const LIFECYCLE = [
   { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, recent] },
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
+  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, recent] },
   { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',             tells: 'no_show_disputed',     when: [notDisputed, recent] },
   { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'dispute_upheld',       when: [disputed] },
   { action: 'dismiss-dispute',    by: ['curator'],  from: 'no_show',                             event: 'dispute_dismissed',    tells: 'dispute_dismissed',    when: [disputed] },

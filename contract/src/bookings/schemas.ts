@@ -11,6 +11,7 @@ export const MAX_WAITING_REQUESTS = 5;
 export const MAX_INSPIRATION_PHOTOS = 3;
 export const MAX_REASON_LENGTH = 300;
 export const MAX_VISIT_NOTE_LENGTH = 300;
+export const MAX_ENTERED_MINUTES = 960;
 export const MAX_AMOUNT = 2_000_000_000;
 
 /** A total of several prices, in the currency's minor unit. */
@@ -48,8 +49,18 @@ export const BookingEntry = v.object({
   ...visit,
   bookEntryId: Id,
   priceCents: v.optional(Amount),
-  durationMin: v.optional(minutes(15, 960)),
+  durationMin: v.optional(minutes(15, MAX_ENTERED_MINUTES)),
 });
+
+/** What she may change in a visit that she entered. Whatever is left out stays as it is. */
+export const Amendment = v.pick(BookingEntry, [
+  'id',
+  'priceCents',
+  'durationMin',
+  'addressText',
+  'forName',
+  'note',
+]);
 
 export const BookingSearch = v.object({
   ...paging,

@@ -5,6 +5,7 @@ export const NOTIFICATION_KINDS = [
   'booking_instant',
   // To the client, when the provider enters a visit for her.
   'booking_entered',
+  'booking_amended',
   'booking_declined',
   'booking_cancelled',
   'booking_completed',

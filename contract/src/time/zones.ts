@@ -1,11 +1,9 @@
-import { DAY, MINUTE } from '../durations';
+import { DAY, MINUTE, QUARTER_HOUR } from '../durations';
 import { minuteOfWallTime } from './dates';
 import { memoize } from './memoize';
 
 /** An instant, as ISO text, epoch milliseconds or a date. */
 export type Moment = string | number | Date;
-
-const QUARTER_HOUR = 15 * MINUTE;
 
 const clockIn = memoize(
   (timeZone: string) =>

@@ -72,7 +72,7 @@ function StudioMenus({ me }: { me: Me }) {
           <ListRow icon={CalendarOff} title={t`Time off`} href="/studio/time-off" />
           <ListRow icon={SlidersHorizontal} title={t`Booking rules`} href="/studio/rules" />
           <ListRow icon={CalendarSync} title={t`Calendar feed`} href="/studio/calendar-feed" />
-          <ListRow icon={ReceiptText} title={t`Takings`} href="/studio/takings" />
+          <ListRow icon={ReceiptText} title={t`Revenue`} href="/studio/takings" />
         </Ruled>
       </Section>
     </>

@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import { FavouriteRows } from '@/features/favourites/favourite-rows';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { Waits } from '@/features/waitlist/waits';
-import { api } from '@/platform/api/api';
+import { api, itemsOf } from '@/platform/api/api';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
@@ -23,6 +23,7 @@ import { space } from '@/ui/tokens';
 import { BookingRow } from './booking-row';
 import { CalledOff } from './called-off';
 import { NextVisit } from './next-visit';
+import { ReviewInvitation } from './outcome-prompts';
 import { BookAgainButton } from './shortcuts';
 import { useShortcuts } from './use-shortcuts';
 
@@ -39,6 +40,7 @@ export function AppointmentsScreen(): ReactNode {
   const { wide, cramped } = useBreakpoint();
   const besides = !isPast && (
     <>
+      <ToReview />
       <CalledOff />
       {!wide && <Waits />}
     </>
@@ -106,6 +108,12 @@ export function AppointmentsScreen(): ReactNode {
       </Row>
     </Screen>
   );
+}
+
+function ToReview() {
+  const past = itemsOf(api.listBookings.useInfiniteQuery({ view: 'past' }).currentData);
+  const booking = past.find(({ actions }) => actions.includes('review'));
+  return booking && <ReviewInvitation booking={booking} />;
 }
 
 function Aside() {

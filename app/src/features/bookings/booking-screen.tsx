@@ -20,18 +20,20 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { AmendSheet } from './amend-sheet';
 import { AmountSheet } from './amount-sheet';
 import { CancelSheet } from './cancel-sheet';
 import { Changes } from './changes';
 import { DateTile } from './date-tile';
 import { History } from './history';
 import { Particulars } from './particulars';
-import { Prompts, type SheetName } from './prompts';
+import { Prompts } from './prompts';
 import { Shortcuts } from './shortcuts';
 import { StatusBadge } from './status-badge';
 import { useOtherParty } from './use-other-party';
 import { useRefetchAtNextChange } from './use-refetch-at-next-change';
 import { useSummary } from './use-summary';
+import type { SheetName } from './visit-props';
 import { WaitingForBooking } from './waiting-for-booking';
 
 const STEPS_FROM_THE_FOOT: EventKind[] = ['move_proposed', 'moved', 'withdrawn', 'cancelled'];
@@ -112,6 +114,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
         }
       />
       {sheet === 'cancel' && <CancelSheet booking={booking} onClose={close} />}
+      {sheet === 'amend' && <AmendSheet booking={booking} onClose={close} />}
       {sheet === 'amount' && <AmountSheet booking={booking} onClose={close} />}
       {sheet === 'dispute' && <DisputeSheet bookingId={booking.id} onClose={close} />}
     </>

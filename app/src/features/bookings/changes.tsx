@@ -9,8 +9,8 @@ import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 
 import { useCancelLabel } from './cancel-sheet';
-import type { VisitProps } from './prompts';
 import { useOtherParty } from './use-other-party';
+import type { VisitProps } from './visit-props';
 
 /** What else the reader may do with a booking, as quiet rows. */
 export function Changes({ booking, onOpen }: VisitProps): ReactNode {
@@ -28,6 +28,11 @@ export function Changes({ booking, onOpen }: VisitProps): ReactNode {
       icon: CalendarSync,
       title: t`Move the appointment`,
       href: `/bookings/${id}/move`,
+    },
+    actions.includes('amend') && {
+      icon: Pencil,
+      title: t`Edit the details`,
+      onPress: () => onOpen('amend'),
     },
     actions.includes('correct-amount') && {
       icon: Pencil,

@@ -1,50 +1,41 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
-import Star from 'lucide-react-native/icons/star';
+import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { PushOffer } from '@/features/notifications/push-offer';
-import { api } from '@/platform/api/api';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
+import { Closing, NoShow, ReviewInvitation, UnderWay } from './outcome-prompts';
 import { Prompt } from './prompt';
 import { Proposal } from './proposal';
 import { RequestAnswer } from './request-answer';
 import { ComingButton } from './shortcuts';
-import { SHARING, StepButton, Steps } from './step-button';
+import { SHARING, Steps } from './step-button';
+import { useDeadline } from './use-deadline';
 import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
-
-export type SheetName = 'cancel' | 'amount' | 'dispute';
-
-export interface VisitProps {
-  booking: BookingDetail;
-  onOpen: (sheet: SheetName) => void;
-}
+import type { VisitProps } from './visit-props';
 
 /** What the booking asks of the reader now, or tells her about its state. */
 export function Prompts(props: VisitProps): ReactNode {
   const { booking } = props;
   const { actions, proposal, status } = booking;
   const isOver = useIsOver(booking) || actions.includes('complete');
+  const isStylist = useOtherParty(booking).side === 'client';
+  const Ahead = Date.parse(booking.startAt) <= useNow() && isStylist ? UnderWay : Attendance;
   return (
     <>
       {status === 'requested' && <Request booking={booking} />}
       {proposal && <Proposal booking={booking} proposal={proposal} />}
-      {status === 'confirmed' && (isOver ? <Closing {...props} /> : <Attendance {...props} />)}
+      {status === 'confirmed' && (isOver ? <Closing {...props} /> : <Ahead {...props} />)}
       {actions.includes('review') && <ReviewInvitation booking={booking} />}
       {status === 'no_show' && <NoShow {...props} />}
       <Ending booking={booking} />
     </>
   );
-}
-
-function useDeadline({ deadlineAt }: Booking) {
-  const format = useFormat();
-  return deadlineAt ? format.dateTime(deadlineAt, 'long') : '';
 }
 
 function Request({ booking }: { booking: Booking }) {
@@ -74,15 +65,6 @@ function Attendance({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
   const { id, actions, attendance } = booking;
-  const end = useFormat().time(booking.endAt);
-  const hasBegun = Date.parse(booking.startAt) <= useNow();
-  if (hasBegun && side === 'client')
-    return (
-      <Notice
-        title={t`In progress`}
-        message={t`From ${end}, you can mark this visit as done or as a no-show.`}
-      />
-    );
   if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
@@ -110,79 +92,6 @@ function Attendance({ booking, onOpen }: VisitProps) {
         />
       </Steps>
     </Prompt>
-  );
-}
-
-function Closing({ booking, onOpen }: VisitProps) {
-  const { t } = useLingui();
-  const { id: readerId, name, side } = useOtherParty(booking);
-  const deadline = useDeadline(booking);
-  const [markNoShow] = api.markNoShow.useMutation();
-  if (!booking.actions.includes('complete')) {
-    const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
-    return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
-  }
-  return (
-    <Prompt
-      title={t`How did it go?`}
-      message={t`Unless you answer, it will be marked as done on ${deadline}, at the booked price.`}
-    >
-      <Steps>
-        <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
-        <StepButton
-          variant="secondary"
-          style={SHARING}
-          label={t`The client didn’t come`}
-          send={() => markNoShow({ id: booking.id })}
-          question={{
-            title: t`${name} didn’t come?`,
-            message: readerId
-              ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
-              : t`The visit won’t count towards your revenue.`,
-            confirmLabel: t`Mark as a no-show`,
-            cancelLabel: t`Back`,
-            destructive: true,
-          }}
-        />
-      </Steps>
-    </Prompt>
-  );
-}
-
-function ReviewInvitation({ booking }: { booking: Booking }) {
-  const { t } = useLingui();
-  const { name } = useOtherParty(booking);
-  return (
-    <Prompt title={t`How was your visit?`} message={t`Your review helps others choose ${name}.`}>
-      <Button icon={Star} label={t`Leave a review`} href={`/bookings/${booking.id}/review`} />
-    </Prompt>
-  );
-}
-
-function NoShow({ booking, onOpen }: VisitProps) {
-  const { t } = useLingui();
-  const { name, side } = useOtherParty(booking);
-  if (booking.actions.includes('dispute')) {
-    return (
-      <Notice
-        tone="caution"
-        message={t`${name} says you didn’t come. If you did, a curator can put it right.`}
-        action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
-      />
-    );
-  }
-  if (!booking.disputed) return null;
-  return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
-    <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
-  ) : (
-    <Notice
-      message={t`This no-show has been disputed. A curator will decide.`}
-      action={
-        side === 'client'
-          ? { label: t`Give your side`, onPress: () => onOpen('dispute') }
-          : undefined
-      }
-    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { MAY_END_AFTER } from '@tresse/contract/bookings/lifecycle';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { useEffect, useRef } from 'react';
 
@@ -12,7 +13,11 @@ export function useRefetchAtNextChange(bookings: Booking[]): void {
   const before = useRef(now);
   useEffect(() => {
     const hasJustPassed = bookings
-      .flatMap(({ startAt, endAt }) => [Date.parse(startAt), Date.parse(endAt)])
+      .flatMap(({ startAt, endAt }) => [
+        Date.parse(startAt),
+        Date.parse(startAt) + MAY_END_AFTER,
+        Date.parse(endAt),
+      ])
       .some((moment) => before.current < moment && moment <= now);
     before.current = now;
     if (hasJustPassed) dispatch(topicsChanged(['bookings']));

@@ -44,7 +44,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   const places =
     useOtherParty(booking).side === 'provider'
       ? { salon: t`At the stylist’s`, client: t`At your home` }
-      : { salon: t`At your place of work`, client: t`At the client’s home` };
+      : { salon: t`At your place`, client: t`At the client’s home` };
   return {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
     hours: timeSpan(format.time(startAt), format.time(endAt)),

@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { MAX_ENTERED_MINUTES } from '@tresse/contract/bookings/schemas';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import { variantName } from '@tresse/contract/services/quote';
@@ -109,7 +110,7 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
         <SideBySide>
           <DurationField
             label={t`Duration`}
-            max={960}
+            max={MAX_ENTERED_MINUTES}
             value={values.durationMin}
             error={form.errorOf('durationMin')}
             onChange={(minutes) => form.set('durationMin', minutes)}

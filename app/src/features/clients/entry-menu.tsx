@@ -38,7 +38,7 @@ export function EntryMenu({
   async function askToRemove() {
     const sure = await confirm({
       title: t`Remove ${name} from your book?`,
-      message: t`Their details and your notes will be deleted. Past visits stay in your takings.`,
+      message: t`Their details and your notes will be deleted. Past visits stay in your revenue.`,
       confirmLabel: t`Remove`,
       destructive: true,
     });

@@ -15,7 +15,8 @@ export function FromHerBook({ id }: { id: string }): ReactNode {
   if (!entry) return null;
   return (
     <>
-      {!entry.userId && <ContactButtons entry={entry} />}
+      {/* The appointment has its own Message button. */}
+      <ContactButtons entry={{ ...entry, userId: null }} />
       {entry.notes ? (
         <Card tone="neutral" padding="md" gap="none" href={`/clients/${id}`}>
           <Text variant="small" strong>{t`Private notes`}</Text>

@@ -29,7 +29,11 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
     msg`Already in your book, where a phone, email or note was missing.`,
   ],
   already_in_book: [Minus, msg`Skipped: already in your book`],
-  repeated_in_file: [Minus, msg`Skipped: repeated in the file`],
+  repeated_in_file: [
+    Minus,
+    msg`Repeated in the file`,
+    msg`Each has one entry, with the notes of all their rows.`,
+  ],
   no_name: [Minus, msg`Skipped: no name`],
   phone_unreadable: [
     TriangleAlert,

@@ -22,7 +22,7 @@ import { Text } from '@/ui/text';
 
 export function TakingsScreen(): ReactNode {
   const { t } = useLingui();
-  const frame = { title: t`Takings`, back: '/account' } as const;
+  const frame = { title: t`Revenue`, back: '/account' } as const;
   return <WithOwnProvider {...frame}>{() => <Takings {...frame} />}</WithOwnProvider>;
 }
 
@@ -82,7 +82,7 @@ function Takings(frame: { title: string; back: '/account' }) {
       <QueryView
         query={query}
         loading={<SkeletonRows />}
-        failed={t`Could not load your takings`}
+        failed={t`Could not load your revenue`}
         empty={{
           when: ({ totals }) => totals.length === 0,
           view: <Notice message={t`No completed visits in this period.`} />,

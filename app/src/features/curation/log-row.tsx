@@ -49,7 +49,7 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactNode {
     <ListRow
       strong
       icon={icon}
-      title={t(name)}
+      title={action === 'dismiss' && subject === 'no_show' ? t`No-show kept` : t(name)}
       href={person?.displayName ? `/curation/accounts?open=${person.id}` : undefined}
     >
       {about ? <Text variant="small">{about}</Text> : null}

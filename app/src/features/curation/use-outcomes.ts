@@ -48,7 +48,7 @@ export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcom
     },
     uphold: {
       label: t`Count as attended`,
-      variant: 'primary',
+      variant: 'secondary',
       done: t`The appointment now counts as attended.`,
     },
     suspend: useSuspension(),

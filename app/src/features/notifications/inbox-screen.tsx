@@ -40,6 +40,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   booking_confirmed: [CalendarCheck, 'positive'],
   booking_instant: [CalendarCheck, 'positive'],
   booking_entered: [CalendarCheck, 'positive'],
+  booking_amended: [CalendarCheck, 'neutral'],
   booking_declined: [CalendarX, 'neutral'],
   booking_cancelled: [CalendarX, 'danger'],
   booking_completed: [Star, 'caution'],

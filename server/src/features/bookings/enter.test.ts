@@ -114,3 +114,38 @@ test('another provider’s entry or service is not found', async () => {
     enter(provider, await bookEntry(provider), { serviceId: other.service.id }),
   ).rejects.toMatchObject({ status: 404 });
 });
+
+test('an overlap is refused for someone with an account too, who hears nothing of it', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  await enter(provider, await bookEntry(provider));
+  await expect(enter(provider, await bookEntry(provider, client.id))).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+  expect((await client.listNotifications()).items).toEqual([]);
+});
+
+test('she amends what she entered, short of an overlap, and not what a client booked', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const entry = await bookEntry(provider, client.id);
+  const { id } = await enter(provider, entry, { place: 'client', note: 'Beads', forName: 'Maya' });
+  const next = await market.confirmedBooking(client, provider, { startAt: '2027-03-04T11:00:00Z' });
+
+  await expect(provider.amendBooking({ id, durationMin: 135 })).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+  const changes = { durationMin: 120, priceCents: 7000, addressText: '3 rue Myrha, Paris' };
+  await provider.amendBooking({ id, ...changes, forName: '' });
+  expect(await client.getBooking({ id })).toMatchObject({
+    ...changes,
+    town: 'Paris',
+    note: 'Beads',
+    forName: null,
+  });
+  expect(await newsOf(client, { id })).toContain('booking_amended');
+  await expect(enter(provider, entry, { startAt: '2027-03-04T10:00:00Z' })).rejects.toMatchObject({
+    code: 'slot_taken',
+  });
+  await expect(provider.amendBooking({ id: next.id, priceCents: 9900 })).rejects.toMatchObject({
+    code: 'not_possible',
+  });
+});

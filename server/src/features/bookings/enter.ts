@@ -63,7 +63,10 @@ async function reachableAccount({ caller, db }: Call, bookEntryId: string): Prom
 }
 
 /** She knows the way, so the address is kept as she typed it, whether or not a town matches. */
-async function notedHome(call: Call, { addressText }: Entry): Promise<Partial<Home>> {
+export async function notedHome(
+  call: Call,
+  { addressText }: Pick<Entry, 'addressText'>,
+): Promise<Partial<Home>> {
   if (!addressText) return {};
   return { addressText, town: (await geocoder.resolve(call, addressText))?.town };
 }

@@ -82,12 +82,12 @@ function prepareInsert(first: Row) {
         db
           .insertInto('bookings')
           .values(values as { [Column in keyof Row]: RawBuilder<Row[Column]> })
-          // Behind the lock this is a safety net, but a plain insert could deadlock on the constraint.
+          // This is what refuses an entered visit that overlaps. A plain insert could deadlock.
           .onConflict((conflict) => conflict.doNothing())
           .returning(['id', 'createdAt']),
       )
       .with('filed', () => savingEntry(db, param))
-      .with('saved', () => savingNotices(param('notices')))
+      .with('saved', () => savingNotices(param('notices'), sql`exists (select from booked)`))
       .insertInto('bookingEvents')
       .columns(['bookingId', 'at', 'actor', 'kind'])
       .expression(sql`select id, created_at, ${param('actor')}, ${param('beginning')} from booked`)

@@ -73,14 +73,7 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
     .where('userId', '=', booking.providerId)
     .executeTakeFirstOrThrow();
   const held = heldSpan(rules, visit, startAt);
-  const clash = await call.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('providerId', '=', booking.providerId)
-    .where('id', '<>', booking.id)
-    .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
-    .executeTakeFirst();
-  if (clash) throw new Refusal('slot_taken');
+  await requireNoClash(call, booking, held);
 
   return {
     startAt,
@@ -89,6 +82,21 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
     timezone: rules.timezone,
     attendance: null,
   };
+}
+
+export async function requireNoClash(
+  call: Call,
+  booking: StoredBooking,
+  held: Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>,
+): Promise<void> {
+  const clash = await call.db
+    .selectFrom('bookings')
+    .select('id')
+    .where('providerId', '=', booking.providerId)
+    .where('id', '<>', booking.id)
+    .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
+    .executeTakeFirst();
+  if (clash) throw new Refusal('slot_taken');
 }
 
 const isSame = (one: Date | null, other: Date): boolean => one?.getTime() === other.getTime();

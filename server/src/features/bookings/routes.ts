@@ -2,6 +2,7 @@ import { bookingsEndpoints as endpoints } from '@tresse/contract/bookings/endpoi
 import { HOUR } from '@tresse/contract/durations';
 
 import { route, type Route } from '../../platform/http/route';
+import { amendBooking, endBookingEarly } from './amend';
 import { enterBooking } from './enter';
 import { acceptMove, listMoveSlots, moveBooking } from './move';
 import { getBooking, listBookings } from './queries';
@@ -15,6 +16,7 @@ import {
   declineBooking,
   declineMove,
   markNoShow,
+  retractNoShow,
   withdrawMove,
 } from './transition';
 
@@ -31,6 +33,9 @@ export const bookingsRoutes: Route[] = [
   route(endpoints.cancelBooking, cancelBooking),
   route(endpoints.completeBooking, completeBooking),
   route(endpoints.markNoShow, markNoShow),
+  route(endpoints.retractNoShow, retractNoShow),
+  route(endpoints.amendBooking, amendBooking, { limit }),
+  route(endpoints.endBookingEarly, endBookingEarly),
   route(endpoints.correctAmount, correctAmount),
   route(endpoints.confirmAttendance, confirmAttendance),
   route(endpoints.listMoveSlots, listMoveSlots),

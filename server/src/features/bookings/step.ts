@@ -71,11 +71,12 @@ export async function applyStep(
       })
       .execute();
   }
-  if (after.revision !== before.revision) {
+  if (step.to ?? changes.endAt) {
     await dropPlans(scope, before);
     await planAhead(scope, after);
   }
-  if (before.startAt > scope.now && (after.deadlineAt === null || changes.startAt)) {
+  const isGone = before.startAt > scope.now && (after.deadlineAt === null || changes.startAt);
+  if (isGone || after.endAt < before.endAt) {
     await announceFreedTime(scope, before.providerId);
   }
   if (step.to === 'completed' && after.clientId) {
@@ -94,6 +95,7 @@ export function consequences(
   const status = step.to ?? before.status;
   const statusChangedAt = step.to ? at : before.statusChangedAt;
   const isNews = step.to !== undefined || changes.startAt !== undefined;
+  const isEdit = step.action === 'amend' || step.action === 'end-early';
   return {
     ...changes,
     ...(isNews && { proposedStartAt: null, proposedBy: null }),
@@ -103,6 +105,6 @@ export function consequences(
     expired: before.expired || step.event === 'expired',
     paidCents:
       status === 'completed' ? (changes.paidCents ?? before.paidCents ?? before.priceCents) : null,
-    revision: before.revision + Number(isNews),
+    revision: before.revision + Number(isNews || isEdit),
   };
 }

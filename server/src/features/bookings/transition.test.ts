@@ -250,3 +250,33 @@ describe('reminders', () => {
     expect((await provider.getBooking(booking)).attendance).toBe('confirmed');
   });
 });
+
+test('ending a visit early frees its time, and a mistaken no-show can be taken back', async () => {
+  const [client, provider] = await Promise.all([
+    market.client(),
+    market.provider({ service: { durationMin: 300 } }),
+  ]);
+  const { id } = await market.confirmedBooking(client, provider, {
+    startAt: '2027-03-04T08:00:00Z',
+  });
+  market.clock.set('2027-03-04T08:14:00Z');
+  await expect(provider.endBookingEarly({ id })).rejects.toMatchObject({ code: 'not_possible' });
+
+  market.clock.set('2027-03-04T08:40:00Z');
+  expect(await provider.endBookingEarly({ id })).toMatchObject({
+    endAt: '2027-03-04T08:30:00.000Z',
+    deadlineAt: '2027-03-06T08:30:00.000Z',
+    actions: ['complete', 'no-show'],
+  });
+  await provider.markNoShow({ id });
+  const replacement = await market.booking(await market.client(), provider, {
+    startAt: '2027-03-04T11:00:00Z',
+  });
+  expect(replacement.status).toBe('requested');
+
+  await provider.retractNoShow({ id });
+  expect(await client.getBooking({ id })).toMatchObject({
+    status: 'completed',
+    actions: ['review'],
+  });
+});

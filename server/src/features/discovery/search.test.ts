@@ -108,6 +108,7 @@ describe.each([
     ['reprise des racines', [INES]],
     ['fatou locks', []],
     ['cheveux 4C', [INES, FATOU]],
+    ['cheveux naturels', [INES, FATOU]],
     ['curly hair', [INES]],
     ['tresses afro crépus', [FATOU]],
     ['tissage', []],

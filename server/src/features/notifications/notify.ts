@@ -72,7 +72,9 @@ export async function publish({ db }: Pick<Scope, 'db'>, news: News): Promise<vo
   await write(db, news);
 }
 
-export const savingNotices = (notices: RawBuilder<string>) => sql<Record<string, never>>`(
+export const savingNotices = (notices: RawBuilder<string>, onlyIf = sql`true`) => sql<
+  Record<string, never>
+>`(
   insert into notifications (
     user_id, kind, booking_id, thread_id, provider_id, service_id, date, deliver_at, created_at
   )
@@ -80,6 +82,7 @@ export const savingNotices = (notices: RawBuilder<string>) => sql<Record<string,
     "userId" uuid, kind text, "bookingId" uuid, "threadId" uuid, "providerId" uuid,
     "serviceId" uuid, date date, "deliverAt" timestamptz, "createdAt" timestamptz
   )
+  where ${onlyIf}
 )`;
 
 const write = prepared(

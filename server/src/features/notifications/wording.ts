@@ -65,6 +65,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} marked your appointment as missed', { name }),
     body: `${visit}\n${i18n._('If you did attend, you have 30 days to dispute it.')}`,
   }),
+  booking_amended: ({ i18n, name }) => ({
+    title: i18n._('{name} changed the details of your appointment', { name }),
+  }),
   booking_moved: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} has moved', { name }),
   }),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  MAX_NOTES_LENGTH,
   MAX_REPORTED_ROWS,
   ROW_REMARKS,
   type ImportReport,
@@ -35,12 +36,16 @@ export class Plan {
       return this.countKept('added', person);
     }
     const isRepeat = this.added.has(known);
-    if ((known.phone || !phone) && (known.email || !email) && (known.notes || !person.notes)) {
+    const newLines = person.notes.split('\n').filter((line) => !known.notes.includes(line));
+    const allNotes = [known.notes, ...newLines].filter(Boolean).join('\n');
+    const notes = allNotes.length > MAX_NOTES_LENGTH ? known.notes : allNotes;
+    if (notes !== allNotes) this.count('notes_cut', person, '');
+    if ((known.phone || !phone) && (known.email || !email) && notes === known.notes) {
       return this.count(isRepeat ? 'repeated_in_file' : 'already_in_book', person);
     }
     known.phone ??= phone;
     known.email ??= email;
-    known.notes ||= person.notes;
+    known.notes = notes;
     this.matcher.add(known);
     if (!isRepeat) this.completed.add(known);
     this.countKept(isRepeat ? 'repeated_in_file' : 'completed', person);

@@ -1,0 +1,137 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+
+import { api } from '@/platform/api/api';
+import { useFormat } from '@/platform/i18n/use-format';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+
+import { Prompt } from './prompt';
+import { SHARING, StepButton, Steps } from './step-button';
+import { useDeadline } from './use-deadline';
+import { useOtherParty } from './use-other-party';
+import type { VisitProps } from './visit-props';
+
+export function UnderWay({ booking: { id, actions, endAt } }: VisitProps): ReactNode {
+  const { t } = useLingui();
+  const end = useFormat().time(endAt);
+  const [endEarly] = api.endBookingEarly.useMutation();
+  const title = t`In progress until ${end}`;
+  if (!actions.includes('end-early'))
+    return <Notice title={title} message={t`After the first 15 minutes, you can end it early.`} />;
+  return (
+    <Prompt
+      title={title}
+      message={t`Finished early, or no one there? End it now to free the rest of the time.`}
+    >
+      <Steps>
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`End it now`}
+          send={() => endEarly({ id })}
+          question={{
+            title: t`End this visit now?`,
+            message: t`The time until ${end} can be booked again. Next, mark the visit as done or as a no-show.`,
+            confirmLabel: t`End the visit`,
+            cancelLabel: t`Back`,
+          }}
+        />
+      </Steps>
+    </Prompt>
+  );
+}
+
+export function Closing({ booking, onOpen }: VisitProps): ReactNode {
+  const { t } = useLingui();
+  const { id: readerId, name, side } = useOtherParty(booking);
+  const deadline = useDeadline(booking);
+  const [markNoShow] = api.markNoShow.useMutation();
+  if (!booking.actions.includes('complete')) {
+    const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
+    return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
+  }
+  return (
+    <Prompt
+      title={t`How did it go?`}
+      message={t`Unless you answer, it will be marked as done on ${deadline}, at the booked price.`}
+    >
+      <Steps>
+        <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`The client didn’t come`}
+          send={() => markNoShow({ id: booking.id })}
+          question={{
+            title: t`${name} didn’t come?`,
+            message: readerId
+              ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
+              : t`The visit won’t count towards your revenue.`,
+            confirmLabel: t`Mark as a no-show`,
+            cancelLabel: t`Back`,
+            destructive: true,
+          }}
+        />
+      </Steps>
+    </Prompt>
+  );
+}
+
+export function ReviewInvitation({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useLingui();
+  const { name } = useOtherParty(booking);
+  return (
+    <Prompt title={t`How was your visit?`} message={t`Your review helps others choose ${name}.`}>
+      <Button icon={Star} label={t`Leave a review`} href={`/bookings/${booking.id}/review`} />
+    </Prompt>
+  );
+}
+
+export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
+  const { t } = useLingui();
+  const { name, side } = useOtherParty(booking);
+  const [retract] = api.retractNoShow.useMutation();
+  if (booking.actions.includes('retract-no-show')) {
+    return (
+      <Steps>
+        <StepButton
+          variant="secondary"
+          style={SHARING}
+          label={t`The client did come`}
+          send={() => retract({ id: booking.id })}
+          question={{
+            title: t`Withdraw the no-show?`,
+            message: t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`,
+            confirmLabel: t`Mark as done`,
+            cancelLabel: t`Back`,
+          }}
+        />
+      </Steps>
+    );
+  }
+  if (booking.actions.includes('dispute')) {
+    return (
+      <Notice
+        tone="caution"
+        message={t`${name} says you didn’t come. If you did, a curator can put it right.`}
+        action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
+      />
+    );
+  }
+  if (!booking.disputed) return null;
+  return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
+    <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
+  ) : (
+    <Notice
+      message={t`This no-show has been disputed. A curator will decide.`}
+      action={
+        side === 'client'
+          ? { label: t`Give your side`, onPress: () => onOpen('dispute') }
+          : undefined
+      }
+    />
+  );
+}
