@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { PushOffer } from '@/features/notifications/push-offer';
 import { useNow } from '@/platform/clock';
-import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
