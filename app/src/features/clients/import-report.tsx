@@ -50,7 +50,11 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
     msg`Email address not recognised`,
     msg`It is kept in the person’s notes.`,
   ],
-  notes_cut: [TriangleAlert, msg`Notes shortened`, msg`Only the first 2,000 characters are kept.`],
+  notes_cut: [
+    TriangleAlert,
+    msg`Notes shortened`,
+    msg`What went past 2,000 characters was left out.`,
+  ],
 };
 
 export function Report({

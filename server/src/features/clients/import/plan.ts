@@ -14,6 +14,10 @@ import type { Person } from './person';
 
 type Result = 'added' | 'completed' | RowRemark;
 
+/** As many as an entry holds. A part of a line would come in again with the same file. */
+const wholeLinesOf = (notes: string): string =>
+  notes.slice(0, notes.lastIndexOf('\n', MAX_NOTES_LENGTH) + 1).trimEnd();
+
 /** What an import will do to a book, worked out one person at a time. It never replaces a value. */
 export class Plan {
   readonly matcher = new Matcher();
@@ -36,9 +40,10 @@ export class Plan {
       return this.countKept('added', person);
     }
     const isRepeat = this.added.has(known);
-    const newLines = person.notes.split('\n').filter((line) => !known.notes.includes(line));
+    const knownLines = new Set(known.notes.split('\n').map((line) => line.trim()));
+    const newLines = person.notes.split('\n').filter((line) => !knownLines.has(line.trim()));
     const allNotes = [known.notes, ...newLines].filter(Boolean).join('\n');
-    const notes = allNotes.length > MAX_NOTES_LENGTH ? known.notes : allNotes;
+    const notes = allNotes.length > MAX_NOTES_LENGTH ? wholeLinesOf(allNotes) : allNotes;
     if (notes !== allNotes) this.count('notes_cut', person, '');
     if ((known.phone || !phone) && (known.email || !email) && notes === known.notes) {
       return this.count(isRepeat ? 'repeated_in_file' : 'already_in_book', person);
