@@ -56,6 +56,7 @@ test.each([
   ['tresses à St-Denis', 'Search near Saint-Denis', { q: 'tresses', lat: '48.9' }],
   ['93200 box braids', 'Search near Saint-Denis', { q: 'box braids', lat: '48.9' }],
   ['locks à domicile', 'Show stylists who come to you', { q: 'locks', comesToMe: 'true' }],
+  ['homemade Saint-Denis', 'Search near Saint-Denis', { q: 'homemade', lat: '48.9' }],
 ])('%s finds nobody, and offers the filter that it names', async (q, offer, search) => {
   const { server } = await renderScreen(<DiscoverScreen />, {
     url: `/?q=${encodeURIComponent(q)}`,

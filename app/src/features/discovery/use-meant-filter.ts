@@ -7,7 +7,7 @@ import { useLanguage } from '@/ui/language';
 
 import type { Filters } from './filters';
 
-const AT_HOME = /(?:(?:^|\s)[àa] )?domicile|(?:at )?home(?: visits?)?|mobile/i;
+const AT_HOME = /(?:^|\s)(?:(?:[àa] )?domicile|(?:at )?home(?: visits?)?|mobile)(?=$|[\s,.])/i;
 const LINKING_WORDS = /(?:(?:^|\s+)(?:[àa]|de|sur|pr[èe]s|vers|in|near|around))+$/i;
 
 const tidy = (q: string) => q.trim().replace(LINKING_WORDS, '') || undefined;
