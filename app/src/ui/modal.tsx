@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'r
 import { Keyboard, Modal as NativeModal, Platform, StyleSheet, View } from 'react-native';
 
 import { useCoverDialog } from './cover-dialog';
+import { useReturnFocus } from './focus';
 import { WindowInsets } from './insets';
 import { OutOfBar } from './text';
 import { ToastLayer } from './toast';
@@ -31,6 +32,7 @@ export function Modal(props: ModalProps): ReactNode {
 
 function SystemModal({ label, onClose, children }: ModalProps) {
   useCoverDialog();
+  useReturnFocus();
   return (
     <NativeModal
       transparent

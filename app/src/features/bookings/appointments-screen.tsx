@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import { FavouriteRows } from '@/features/favourites/favourite-rows';
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { Waits } from '@/features/waitlist/waits';
-import { api, itemsOf } from '@/platform/api/api';
+import { api } from '@/platform/api/api';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { Divider } from '@/ui/divider';
@@ -21,9 +21,8 @@ import { Row, Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
 import { BookingRow } from './booking-row';
-import { CalledOff } from './called-off';
+import { LooseEnds } from './loose-ends';
 import { NextVisit } from './next-visit';
-import { ReviewInvitation } from './outcome-prompts';
 import { BookAgainButton } from './shortcuts';
 import { useShortcuts } from './use-shortcuts';
 
@@ -40,8 +39,7 @@ export function AppointmentsScreen(): ReactNode {
   const { wide, cramped } = useBreakpoint();
   const besides = !isPast && (
     <>
-      <ToReview />
-      <CalledOff />
+      <LooseEnds />
       {!wide && <Waits />}
     </>
   );
@@ -108,12 +106,6 @@ export function AppointmentsScreen(): ReactNode {
       </Row>
     </Screen>
   );
-}
-
-function ToReview() {
-  const past = itemsOf(api.listBookings.useInfiniteQuery({ view: 'past' }).currentData);
-  const booking = past.find(({ actions }) => actions.includes('review'));
-  return booking && <ReviewInvitation booking={booking} />;
 }
 
 function Aside() {

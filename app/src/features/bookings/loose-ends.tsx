@@ -7,23 +7,30 @@ import { Ruled } from '@/ui/divider';
 import { Section } from '@/ui/section';
 
 import { BookingRow } from './booking-row';
+import { ReviewInvitation } from './outcome-prompts';
 
-/** Visits that a client may still be counting on, which would otherwise just vanish from her list. */
-export function CalledOff(): ReactNode {
+/** What a client would miss under Past: a visit to review, and those she may still be counting on. */
+export function LooseEnds(): ReactNode {
   const { t } = useLingui();
   const now = useNow();
-  const bookings = itemsOf(api.listBookings.useInfiniteQuery({ view: 'past' }).currentData)
+  const past = itemsOf(api.listBookings.useInfiniteQuery({ view: 'past' }).currentData);
+  const toReview = past.find(({ actions }) => actions.includes('review'));
+  const calledOff = past
     .filter(({ status }) => status === 'cancelled_provider' || status === 'declined')
     .filter(({ startAt }) => Date.parse(startAt) > now)
     .reverse();
-  if (bookings.length === 0) return null;
   return (
-    <Section title={t`Not going ahead`}>
-      <Ruled>
-        {bookings.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
-        ))}
-      </Ruled>
-    </Section>
+    <>
+      {toReview && <ReviewInvitation booking={toReview} />}
+      {calledOff.length > 0 && (
+        <Section title={t`Not going ahead`}>
+          <Ruled>
+            {calledOff.map((booking) => (
+              <BookingRow key={booking.id} booking={booking} />
+            ))}
+          </Ruled>
+        </Section>
+      )}
+    </>
   );
 }

@@ -11,7 +11,6 @@ import type { Refused } from '@/platform/location';
 import { useSettled } from '@/platform/use-settled';
 import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/field';
-import { useReturnFocus } from '@/ui/focus';
 import { useLanguage } from '@/ui/language';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -58,8 +57,6 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
     if (refused) setPosition(refused);
     else choose();
   }
-
-  useReturnFocus();
 
   const refusals = {
     denied: t`Tresse doesn’t have access to your location. Type your town instead.`,

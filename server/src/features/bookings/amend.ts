@@ -3,8 +3,8 @@ import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 import type * as v from 'valibot';
 
 import type { Call } from '../../platform/scope';
-import { notedHome } from './enter';
-import { requireNoClash } from './move';
+import { requireNoClash } from './free-start';
+import { notedHome } from './home-visit';
 import type { ShownBooking } from './present';
 import { applyStep, requireStep, takeStep } from './step';
 import type { StoredBooking } from './stored';

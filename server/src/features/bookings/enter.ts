@@ -4,9 +4,8 @@ import type * as v from 'valibot';
 import { notFound } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
-import { geocoder } from '../places/geocoder';
 import { requireQuarterHour } from './free-start';
-import type { Home } from './home-visit';
+import { notedHome } from './home-visit';
 import { bookingExists, insertBooking } from './insert';
 import { lockDiary } from './lock';
 import { findService, requireQuote } from './offer';
@@ -60,13 +59,4 @@ async function reachableAccount({ caller, db }: Call, bookEntryId: string): Prom
     .where('bookEntries.providerId', '=', caller.id)
     .executeTakeFirstOrThrow(notFound);
   return id;
-}
-
-/** She knows the way, so the address is kept as she typed it, whether or not a town matches. */
-export async function notedHome(
-  call: Call,
-  { addressText }: Pick<Entry, 'addressText'>,
-): Promise<Partial<Home>> {
-  if (!addressText) return {};
-  return { addressText, town: (await geocoder.resolve(call, addressText))?.town };
 }

@@ -1,8 +1,10 @@
-import { MINUTE } from '@tresse/contract/durations';
+import { QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { invalidField, Refusal } from '../../platform/refusal';
+import type { Scope } from '../../platform/scope';
 import type { Diary, Visit } from '../availability/diary';
 import { judgeStart } from '../availability/free-starts';
+import { holdsTimeBetween, type StoredBooking } from './stored';
 
 /** Refuses a start that the slot list would not show. */
 export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now: Date): void {
@@ -11,7 +13,23 @@ export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now:
     throw new Refusal(verdict === 'taken' ? 'slot_taken' : 'slot_unavailable');
 }
 
+/** Refuses to let a booking hold a span that another holds. */
+export async function requireNoClash(
+  { db }: Scope,
+  booking: StoredBooking,
+  held: Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>,
+): Promise<void> {
+  const clash = await db
+    .selectFrom('bookings')
+    .select('id')
+    .where('providerId', '=', booking.providerId)
+    .where('id', '<>', booking.id)
+    .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
+    .executeTakeFirst();
+  if (clash) throw new Refusal('slot_taken');
+}
+
 /** A provider may pick any quarter hour, inside her hours or not. */
 export function requireQuarterHour(startAt: Date): void {
-  if (+startAt % (15 * MINUTE) !== 0) throw invalidField('startAt', 'not_quarter_hour');
+  if (+startAt % QUARTER_HOUR !== 0) throw invalidField('startAt', 'not_quarter_hour');
 }

@@ -3,6 +3,7 @@ import { kmBeyondReach } from '@tresse/contract/places/reach';
 
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
+import { geocoder } from '../places/geocoder';
 import { requirePlace } from '../places/require-place';
 
 export interface Home extends Point {
@@ -34,4 +35,10 @@ export async function locateHome(
   }
   const point = pin ?? { lat: place.lat, lng: place.lng };
   return { ...point, town: place.town, addressText, isApproximate: place.isApproximate && !pin };
+}
+
+/** A provider who enters a visit knows the way, so the address is kept as she typed it, whether or not a town matches. */
+export async function notedHome(scope: Scope, { addressText }: Address): Promise<Partial<Home>> {
+  if (!addressText) return {};
+  return { addressText, town: (await geocoder.resolve(scope, addressText))?.town };
 }

@@ -7,11 +7,11 @@ import type { Call } from '../../platform/scope';
 import { heldSpan, withoutBooking, type Visit } from '../availability/diary';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
-import { requireFreeStart, requireQuarterHour } from './free-start';
+import { requireFreeStart, requireNoClash, requireQuarterHour } from './free-start';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
-import { holdsTimeBetween, sideOf, type StoredBooking } from './stored';
+import { sideOf, type StoredBooking } from './stored';
 import { changeBooking } from './transition';
 
 interface Move {
@@ -82,21 +82,6 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
     timezone: rules.timezone,
     attendance: null,
   };
-}
-
-export async function requireNoClash(
-  call: Call,
-  booking: StoredBooking,
-  held: Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>,
-): Promise<void> {
-  const clash = await call.db
-    .selectFrom('bookings')
-    .select('id')
-    .where('providerId', '=', booking.providerId)
-    .where('id', '<>', booking.id)
-    .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
-    .executeTakeFirst();
-  if (clash) throw new Refusal('slot_taken');
 }
 
 const isSame = (one: Date | null, other: Date): boolean => one?.getTime() === other.getTime();

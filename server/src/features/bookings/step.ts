@@ -16,6 +16,8 @@ import { tell } from './tell';
 
 type Changes = Partial<Omit<StoredBooking, 'reviewed' | 'addOns' | 'status'>>;
 
+const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'place', 'town'];
+
 export interface Particulars {
   /** What changes besides the status and all that follows from it. */
   changes?: Changes;
@@ -95,7 +97,6 @@ export function consequences(
   const status = step.to ?? before.status;
   const statusChangedAt = step.to ? at : before.statusChangedAt;
   const isNews = step.to !== undefined || changes.startAt !== undefined;
-  const isEdit = step.action === 'amend' || step.action === 'end-early';
   return {
     ...changes,
     ...(isNews && { proposedStartAt: null, proposedBy: null }),
@@ -105,6 +106,7 @@ export function consequences(
     expired: before.expired || step.event === 'expired',
     paidCents:
       status === 'completed' ? (changes.paidCents ?? before.paidCents ?? before.priceCents) : null,
-    revision: before.revision + Number(isNews || isEdit),
+    revision:
+      before.revision + Number(isNews || SHOWN_IN_CALENDARS.some((column) => column in changes)),
   };
 }

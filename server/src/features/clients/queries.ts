@@ -41,11 +41,12 @@ export async function getClient(call: Call, { id }: { id: string }): Promise<Sho
 }
 
 async function namesakesOf(call: Call, id: string): Promise<string[]> {
-  const { name } = await getClient(call, { id });
-  const sharingAWord = await call.db
+  const names = call.db
     .selectFrom('bookEntries')
     .select(['id', 'name'])
-    .where('providerId', '=', call.caller.id)
+    .where('providerId', '=', call.caller.id);
+  const { name } = await names.where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  const sharingAWord = await names
     .where('userId', 'is', null)
     .where('id', '!=', id)
     .where(sql<boolean>`string_to_array(name_key, ' ') && ${wordsOfName(name)}::text[]`)

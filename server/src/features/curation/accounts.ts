@@ -7,6 +7,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { photoOf } from '../photos/select';
+import { IS_COMPLAINT } from './cases';
 
 /** Written as in the indexes `users_by_threes` and `users_by_fives`, so that they answer. */
 const WORDS = sql`plain_text(coalesce(display_name, '') || ' ' || email)`;
@@ -39,7 +40,7 @@ export function getAccount(call: Call, { id }: { id: string }): Promise<Answer<A
         where (client_id = ${id} or provider_id = ${id})
           and deadline_at > ${call.now} and start_at > ${call.now}
       )`.as('upcomingBookings'),
-      sql<number>`(select count(*)::int from reports where reported_id = ${id} and reporter_id <> ${id})`.as(
+      sql<number>`(select count(*)::int from reports where reported_id = ${id} and ${IS_COMPLAINT})`.as(
         'timesReported',
       ),
     ])

@@ -46,7 +46,7 @@ const IS_SUSPENDED = sql<boolean>`exists (
 )`;
 
 /** A stylist's answer to a dispute is kept as a report about herself. */
-const IS_COMPLAINT = sql`other.reporter_id is distinct from other.reported_id`;
+export const IS_COMPLAINT = sql`reporter_id is distinct from reported_id`;
 
 const cases = (db: Db) =>
   openReports(db)

@@ -5,6 +5,7 @@ import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockBooking } from '../bookings/lock';
 import { takeStep } from '../bookings/step';
+import type { StoredBooking } from '../bookings/stored';
 import { hideMessage } from '../chat/hide-message';
 import { notify } from '../notifications/notify';
 import { hidePhotos } from '../photos/audience';
@@ -30,7 +31,7 @@ export function decideCase(
     if (!outcomes.includes(outcome)) throw new Refusal('not_possible');
     if (outcome === 'suspend' && !note) throw invalidField('note', 'required');
     // Or a stylist's answer that arrives meanwhile would stay open, with nothing to decide.
-    if (subject === 'no_show') await lockBooking(call, subjectId);
+    const disputed = subject === 'no_show' && (await lockBooking(call, subjectId));
 
     // Of two curators who decide at once, the second finds nothing left to close.
     await call.db
@@ -41,15 +42,15 @@ export function decideCase(
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
 
-    await carryOut(call, { subject, subjectId, userId, outcome, note });
+    if (disputed) await settleDispute(call, disputed, outcome === 'uphold');
+    else await carryOut(call, { subject, subjectId, userId, outcome, note });
     await record(call, { action: outcome, subject, userId, note });
   });
 }
 
 async function carryOut(call: Call, verdict: Verdict): Promise<void> {
-  const { subject, subjectId, userId, outcome, note } = verdict;
-  if (subject === 'no_show') await settleDispute(call, subjectId, outcome === 'uphold');
-  else if (outcome === 'suspend' && userId) await suspend(call, userId, note);
+  const { subjectId, userId, outcome, note } = verdict;
+  if (outcome === 'suspend' && userId) await suspend(call, userId, note);
   else if (outcome === 'hide_reply') await hideReply(call, subjectId);
   else if (outcome === 'hide') await hide(call, verdict);
 }
@@ -61,10 +62,9 @@ async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promis
   await announce(call, [userId], ['me', 'provider', 'portfolio', 'reviews']);
 }
 
-async function settleDispute(call: Call, bookingId: string, upheld: boolean): Promise<void> {
-  const booking = await lockBooking(call, bookingId);
+async function settleDispute(call: Call, booking: StoredBooking, upheld: boolean): Promise<void> {
   await takeStep(call, booking, 'curator', upheld ? 'uphold-dispute' : 'dismiss-dispute');
   // The step tells only the client.
   const kind = upheld ? 'dispute_upheld' : 'dispute_dismissed';
-  await notify(call, { userId: booking.providerId, kind, bookingId });
+  await notify(call, { userId: booking.providerId, kind, bookingId: booking.id });
 }
