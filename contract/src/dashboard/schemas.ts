@@ -23,7 +23,7 @@ export const Dashboard = v.object({
   requests: v.array(Booking),
   /** The agreed visits that start today. */
   today: v.array(Booking),
-  /** On other days: visits to close, new times to answer, and "Still on?" left unanswered. */
+  /** On other days: open disputes, visits to close, new times to answer, and "Still on?" unanswered. */
   followUps: v.array(Booking),
 
   monthRevenueCents: v.number(),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CaseDetail, NewReport } from '@tresse/contract/curation/schemas';
-import { DAY, MINUTE } from '@tresse/contract/durations';
+import { DAY, HOUR, MINUTE } from '@tresse/contract/durations';
 import { describe, expect, test } from 'vitest';
 
 import { newsOf } from '../../../test/inbox';
@@ -250,7 +250,11 @@ describe('a disputed no-show', () => {
       statements: [{ text: 'I was there.' }, { text: 'I waited an hour.' }],
     });
 
+    market.clock.advance(20 * HOUR);
+    expect(await fatou.getDashboard()).toMatchObject({ followUps: [{ id, disputed: true }] });
+
     await decide(fatou, 'dismiss');
+    expect(await fatou.getDashboard()).toMatchObject({ followUps: [] });
     expect(await newsOf(fatou, { id })).toContain('dispute_dismissed');
     await expect(answer('Too late.')).rejects.toMatchObject({ status: 409 });
   });

@@ -1,5 +1,6 @@
 import type { Dashboard } from '@tresse/contract/dashboard/schemas';
 import { addDays } from '@tresse/contract/time/dates';
+import { sql } from 'kysely';
 
 import type { Answer } from '../../platform/http/route';
 import type { Call } from '../../platform/scope';
@@ -37,12 +38,20 @@ export async function dayAndFollowUps(
   const hers = joinedBookings(db)
     .where('bookings.providerId', '=', caller.id)
     .orderBy('bookings.startAt');
+  const openDisputes = sql`
+    select subject_id from reports
+    where reported_id = ${caller.id} and subject = 'no_show' and outcome is null`;
 
-  const [today, followUps] = await Promise.all([
+  const [today, disputed, followUps] = await Promise.all([
     hers
       .where('bookings.status', 'in', ['confirmed', 'completed', 'no_show'])
       .where('bookings.startAt', '>=', dawn)
       .where('bookings.startAt', '<', midnight)
+      .execute(),
+    hers
+      .where('bookings.id', '=', sql<string>`any(array(${openDisputes}))`)
+      .where('bookings.startAt', '<', dawn)
+      .limit(FOLLOW_UPS_SHOWN)
       .execute(),
     hers
       .where('bookings.status', '=', 'confirmed')
@@ -63,6 +72,8 @@ export async function dayAndFollowUps(
   ]);
   return {
     today: today.map((row) => present(row, 'provider', now)),
-    followUps: followUps.map((row) => present(row, 'provider', now)),
+    followUps: [...disputed, ...followUps]
+      .slice(0, FOLLOW_UPS_SHOWN)
+      .map((row) => present(row, 'provider', now)),
   };
 }
