@@ -1,12 +1,16 @@
 import * as v from 'valibot';
 
+import { Booking } from '../bookings/schemas';
 import type { EndpointTable } from '../endpoint';
 import { ById, Id, LocalDate, pageOf, paging, text } from '../primitives';
 import { BookEntry, EntryDraft, ImportReport, MAX_IMPORT_BYTES } from './schemas';
 
 const read = { method: 'GET', access: 'provider', reads: ['clients', 'bookings'] } as const;
-// Her bookings show the names in her book.
-const write = { access: 'provider', changes: ['clients', 'bookings'] } as const;
+// Her bookings, threads and inbox show the names in her book.
+const write = {
+  access: 'provider',
+  changes: ['clients', 'bookings', 'threads', 'notifications'],
+} as const;
 
 const Period = v.object({ from: LocalDate, to: LocalDate });
 
@@ -79,6 +83,13 @@ export const clientsEndpoints = {
         v.object({ currency: v.string(), visits: v.number(), paidCents: v.number() }),
       ),
     }),
+  },
+  listTakings: {
+    ...read,
+    path: '/me/takings/visits',
+    summary: 'Those visits, latest first',
+    input: v.object({ ...Period.entries, ...paging }),
+    output: pageOf(Booking),
   },
   downloadTakings: {
     method: 'GET',

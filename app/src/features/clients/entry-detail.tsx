@@ -1,13 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
-import { StandingBadge } from '@/features/bookings/status-badge';
 import { api } from '@/platform/api/api';
-import { useFormat } from '@/platform/i18n/use-format';
-import { joined } from '@/ui/joined';
 import { List } from '@/ui/list';
-import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
@@ -15,6 +10,7 @@ import { Text } from '@/ui/text';
 
 import { EntryCard } from './entry-card';
 import { MergeSheet } from './merge-sheet';
+import { VisitRow } from './visit-row';
 
 /** One person, then all of their appointments, latest first. It scrolls by itself. */
 export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => void }): ReactNode {
@@ -52,25 +48,5 @@ export function EntryDetail({ id, onRemoved }: { id: string; onRemoved: () => vo
         </>
       )}
     </QueryView>
-  );
-}
-
-function VisitRow({ booking }: { booking: Booking }) {
-  const format = useFormat(booking.timezone);
-  const { status, paidCents, priceCents, currency } = booking;
-  const counts = status === 'completed' || status === 'confirmed' || status === 'requested';
-  return (
-    <ListRow
-      href={`/bookings/${booking.id}`}
-      title={joined(booking.serviceName, booking.variantName)}
-      subtitle={joined(
-        format.day(booking.startAt, 'dayMonthYear'),
-        format.time(booking.startAt),
-        booking.forName,
-      )}
-      value={counts ? format.price(paidCents ?? priceCents, currency) : undefined}
-    >
-      {status !== 'completed' && <StandingBadge booking={booking} />}
-    </ListRow>
   );
 }

@@ -1,5 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import type { Output } from '@tresse/contract/endpoint';
+import type { Endpoints } from '@tresse/contract/endpoints';
 import { addDays, firstOfMonth } from '@tresse/contract/time/dates';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
@@ -9,16 +11,19 @@ import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
+import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { RadioChips } from '@/ui/chip';
 import { DateRangeField } from '@/ui/date-field';
+import { List } from '@/ui/list';
 import { Notice } from '@/ui/notice';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+
+import { VisitRow } from './visit-row';
 
 export function TakingsScreen(): ReactNode {
   const { t } = useLingui();
@@ -47,12 +52,14 @@ function Takings(frame: { title: string; back: '/account' }) {
     { label: t`Last year`, ...months(today, -month - 12, 12) },
   ];
   const { from, to } = period;
-  const query = api.getTakings.useQuery({ from, to });
+  const totals = api.getTakings.useQuery({ from, to }).currentData?.totals ?? [];
+  const visits = api.listTakings.useInfiniteQuery({ from, to });
   const [download, { isLoading, error }] = api.downloadTakings.useMutation();
 
   return (
     <Screen
       {...frame}
+      scroll={false}
       footer={
         <>
           {error && <Notice tone="danger" message={describeError(error)} />}
@@ -60,50 +67,55 @@ function Takings(frame: { title: string; back: '/account' }) {
             icon={Download}
             label={t`Download the spreadsheet`}
             busy={isLoading}
-            disabled={online ? query.currentData?.totals.length === 0 : t`You’re offline.`}
+            disabled={online ? totals.length === 0 : t`You’re offline.`}
             onPress={() => void download({ from, to, filename: t`takings-${from}-${to}.csv` })}
           />
         </>
       }
     >
-      <RadioChips
-        label={t`Period`}
-        options={presets.map(({ label }, value) => ({ label, value }))}
-        value={presets.findIndex((preset) => preset.from === from && preset.to === to)}
-        onChange={(index) => setPeriod(presets[index] ?? period)}
-      />
-      <DateRangeField
-        label={t`Dates`}
-        today={today}
-        hint={[...new Set([from, to].map((date) => format.date(date, 'monthYear')))].join(' – ')}
-        value={period}
-        onChange={setPeriod}
-      />
-      <QueryView
-        query={query}
+      <List
+        query={{ ...visits, data: visits.currentData }}
+        header={
+          <>
+            <RadioChips
+              label={t`Period`}
+              options={presets.map(({ label }, value) => ({ label, value }))}
+              value={presets.findIndex((preset) => preset.from === from && preset.to === to)}
+              onChange={(index) => setPeriod(presets[index] ?? period)}
+            />
+            <DateRangeField
+              label={t`Dates`}
+              today={today}
+              hint={[...new Set([from, to].map((date) => format.date(date, 'monthYear')))].join(
+                ' – ',
+              )}
+              value={period}
+              onChange={setPeriod}
+            />
+            {totals.length > 0 && <Totals totals={totals} />}
+          </>
+        }
         loading={<SkeletonRows />}
         failed={t`Could not load your revenue`}
-        empty={{
-          when: ({ totals }) => totals.length === 0,
-          view: <Notice message={t`No completed visits in this period.`} />,
-        }}
-      >
-        {({ totals }) => (
-          <Card padding="xl" gap="lg">
-            {totals.map(({ currency, paidCents, visits }) => (
-              <Stack key={currency} gap="xxs">
-                <Text variant="figure">{format.price(paidCents, currency)}</Text>
-                <Text muted>
-                  {plural(visits, { one: '# completed visit', other: '# completed visits' })}
-                </Text>
-              </Stack>
-            ))}
-          </Card>
-        )}
-      </QueryView>
-      <Text variant="small" muted>
-        {t`One row for each completed visit, with what was actually paid. It opens in Excel, Numbers or Google Sheets.`}
-      </Text>
+        empty={<Notice message={t`No completed visits in this period.`} />}
+        renderItem={(booking) => <VisitRow named booking={booking} />}
+      />
     </Screen>
+  );
+}
+
+function Totals({ totals }: Output<Endpoints['getTakings']>) {
+  const format = useFormat();
+  return (
+    <Card padding="xl" gap="lg">
+      {totals.map(({ currency, paidCents, visits }) => (
+        <Stack key={currency} gap="xxs">
+          <Text variant="figure">{format.price(paidCents, currency)}</Text>
+          <Text muted>
+            {plural(visits, { one: '# completed visit', other: '# completed visits' })}
+          </Text>
+        </Stack>
+      ))}
+    </Card>
   );
 }

@@ -15,7 +15,7 @@ export function standingBookings({ db, now, caller }: Call): Promise<Standing[]>
     .leftJoin('users', 'users.id', 'bookings.clientId')
     .leftJoin('bookEntries', 'bookEntries.id', 'bookings.bookEntryId')
     .select(['bookings.id', 'status', 'startAt', 'endAt', 'serviceName'])
-    .select((eb) => eb.fn.coalesce('users.displayName', 'bookEntries.name').as('clientName'))
+    .select((eb) => eb.fn.coalesce('bookEntries.name', 'users.displayName').as('clientName'))
     .where('bookings.providerId', '=', caller.id)
     .where('deadlineAt', '>', now)
     .where('endAt', '>', now)

@@ -18,6 +18,20 @@ async function conversation() {
   return { client, provider, threadId, say };
 }
 
+test('a stylist reads the name in her book, and the client never does', async () => {
+  const { client, provider, threadId, say } = await conversation();
+  const { id, clientName } = await market.booking(client, provider);
+  const { bookEntryId } = await provider.getBooking({ id });
+  await provider.updateClient({ id: String(bookEntryId), name: 'Awa next door' });
+  await say(client, 'Hello');
+
+  expect((await provider.getThread({ id: threadId })).other.displayName).toBe('Awa next door');
+  const { items } = await provider.listNotifications();
+  expect(items.map(({ title }) => title)).toContain('New request from Awa next door');
+  expect((await client.getBooking({ id })).clientName).toBe(clientName);
+  expect(JSON.stringify(await client.listThreads())).not.toContain('next door');
+});
+
 test('a message sent twice arrives once, and both sides see one order', async () => {
   const { client, provider, threadId } = await conversation();
   const hello = { threadId, id: randomUUID(), text: 'Hello' };

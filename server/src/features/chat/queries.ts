@@ -69,7 +69,7 @@ function shownThreads(call: Call) {
   return ownThreads(call).select([
     'threads.id',
     'member.unreadCount',
-    personOf('member.otherId').$notNull().as('other'),
+    personOf('member.otherId', 'member.userId').$notNull().as('other'),
     lastMessage.as('lastMessage'),
     closure.as('closed'),
   ]);

@@ -19,7 +19,7 @@ export function changeBook<Result>(
 ): Promise<Result> {
   return inTransaction(call, async (call) => {
     const result = await change(call, await lockOwnProvider(call));
-    await announce(call, [call.caller.id], ['clients', 'bookings']);
+    await announce(call, [call.caller.id], ['clients', 'bookings', 'threads', 'notifications']);
     return result;
   });
 }

@@ -6,7 +6,7 @@ import { addClient, removeClient, updateClient } from './edit';
 import { importClients } from './import/import';
 import { mergeClients } from './merge';
 import { getClient, listClients } from './queries';
-import { downloadTakings, getTakings } from './takings';
+import { downloadTakings, getTakings, listTakings } from './takings';
 
 export const clientsRoutes: Route[] = [
   route(endpoints.listClients, listClients),
@@ -20,5 +20,6 @@ export const clientsRoutes: Route[] = [
     tooLarge: 'import_too_large',
   }),
   route(endpoints.getTakings, getTakings),
+  route(endpoints.listTakings, listTakings),
   route(endpoints.downloadTakings, downloadTakings, { limit: { points: 60, per: HOUR } }),
 ];

@@ -46,7 +46,7 @@ test('only her completed visits count, on the day of their start in her zone', a
   const [provider, other] = await Promise.all([market.provider(), market.provider()]);
   await visit(other, '2027-03-02T09:00:00.000Z');
   await visit(provider, '2027-02-28T22:00:00.000Z');
-  await visit(provider, '2027-02-28T23:00:00.000Z');
+  const { id } = await visit(provider, '2027-02-28T23:00:00.000Z');
   await provider.cancelBooking(await visit(provider, '2027-03-03T09:00:00.000Z'));
   await visit(provider, '2027-03-30T09:00:00.000Z');
   market.clock.set('2027-03-20T08:00:00.000Z');
@@ -54,6 +54,7 @@ test('only her completed visits count, on the day of their start in her zone', a
   expect(await provider.getTakings(MARCH)).toEqual({
     totals: [{ currency: 'EUR', visits: 1, paidCents: 5000 }],
   });
+  expect((await provider.listTakings(MARCH)).items).toMatchObject([{ id, paidCents: 5000 }]);
   expect((await linesOf(provider))[1]).toMatch(/^2027-03-01;00:00;/);
   await expect(provider.getTakings({ from: MARCH.to, to: MARCH.from })).rejects.toMatchObject({
     fields: { to: { code: 'ends_before_start' } },

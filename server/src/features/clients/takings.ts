@@ -1,17 +1,21 @@
 import type { Output } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
 import { minorDigits } from '@tresse/contract/money/currencies';
+import type { Page, Paging } from '@tresse/contract/primitives';
 import { addDays } from '@tresse/contract/time/dates';
 import { localDateOf, wallTimeOf } from '@tresse/contract/time/zones';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 
+import { keysetPage } from '../../platform/db/paging';
 import type { Download } from '../../platform/http/route';
 import { translator } from '../../platform/i18n/translator';
 import { invalidField } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
 import { earnedCents } from '../bookings/earned';
+import { present, type ShownBooking } from '../bookings/present';
+import { joinedBookings } from '../bookings/queries';
 import { isInFrance } from '../places/countries';
 import { findOwnProvider } from '../providers/lock';
 import french from './locales/fr.json';
@@ -34,7 +38,9 @@ export async function getTakings(
   period: Period,
 ): Promise<Output<Endpoints['getTakings']>> {
   const { timezone } = await findOwnProvider(call);
-  const totals = await completedVisits(call, period, timezone)
+  const totals = await call.db
+    .selectFrom('bookings')
+    .where(isTaken(call, period, timezone))
     .select(({ fn }) => [
       'currency',
       fn.countAll<number>().as('visits'),
@@ -46,9 +52,24 @@ export async function getTakings(
   return { totals };
 }
 
+export async function listTakings(
+  call: Call,
+  search: Period & Paging,
+): Promise<Page<ShownBooking>> {
+  const { timezone } = await findOwnProvider(call);
+  const visits = joinedBookings(call.db).where(isTaken(call, search, timezone));
+  const page = await keysetPage(visits, search, {
+    by: ['bookings.startAt', 'bookings.id'],
+    direction: 'desc',
+  });
+  return { ...page, items: page.items.map((visit) => present(visit, 'provider', call.now)) };
+}
+
 export async function downloadTakings(call: Call, period: Period): Promise<Download> {
   const { timezone, countryCode } = await findOwnProvider(call);
-  const visits = await completedVisits(call, period, timezone)
+  const visits = await call.db
+    .selectFrom('bookings')
+    .where(isTaken(call, period, timezone))
     .leftJoin('bookEntries', 'bookEntries.id', 'bookings.bookEntryId')
     .leftJoin('users', 'users.id', 'bookings.clientId')
     .select(({ fn }) => fn.coalesce('bookEntries.name', 'users.displayName').as('client'))
@@ -111,12 +132,11 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
   };
 }
 
-function completedVisits({ caller, db, now }: Call, { from, to }: Period, timezone: string) {
+/** Whether a booking is one of her completed visits of the period. */
+function isTaken({ caller, now }: Call, { from, to }: Period, timezone: string) {
   if (to < from) throw invalidField('to', 'ends_before_start');
-  return db
-    .selectFrom('bookings')
-    .where('bookings.providerId', '=', caller.id)
-    .where('startAt', '>=', startOfDate(timezone, from))
-    .where('startAt', '<', startOfDate(timezone, addDays(to, 1)))
-    .where(earnedCents(now), 'is not', null);
+  return sql<boolean>`bookings.provider_id = ${caller.id}
+    and bookings.start_at >= ${startOfDate(timezone, from)}
+    and bookings.start_at < ${startOfDate(timezone, addDays(to, 1))}
+    and ${earnedCents(now)} is not null`;
 }

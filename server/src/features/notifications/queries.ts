@@ -3,6 +3,7 @@ import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 import { sql, type InferResult } from 'kysely';
 
 import type { Db } from '../../platform/scope';
+import { nameKnownTo } from '../accounts/person';
 
 /** Notifications with all that wording them takes. No street is selected, so none can leak. */
 export function describedNotifications(db: Db) {
@@ -50,7 +51,7 @@ export function describedNotifications(db: Db) {
       'reader.suspensionReason',
       'ownProfile.curatorNote',
       'other.id as otherId',
-      'other.displayName as otherName',
+      nameKnownTo('reader.id', 'other').as('otherName'),
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'services.preparation',
