@@ -71,6 +71,33 @@ test('a client sees the true price and end of a long style, and books it for her
   await expect(title(page)).toHaveText('Fatou Sow');
 });
 
+test('a mother adds her child to the visit, and the stylist sees who has what', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  await stylist.addService({ ...KNOTLESS, skill: 'braids', priceCents: 0, durationMin: 15 });
+  const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await press(page, 'Add a person or a service');
+  await page.getByRole('button', { name: /^Knotless/ }).click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /Bob/ }).click();
+  await day(page, 'Friday 9 March').click();
+  await expect(times(page).last()).toHaveText('14:30until 18:00');
+  await times(page, '10:00').click();
+
+  await expect(shown(page, 'Bring 4 packs of hair.')).toBeVisible();
+  await page.getByLabel('2. Knotless').fill('Maya');
+  await expectAccessible(page);
+  await press(page, 'Send the request');
+  await expect(title(page)).toHaveText('Box braids + Knotless');
+  await expect(page).toHaveURL(/\/bookings\//);
+
+  const hers = await open(stylist, '/dashboard');
+  await expect(hers.getByText('+ Knotless · Jumbo, Bob · For Maya')).toBeVisible();
+  await expect(hers.getByText('€90')).toBeVisible();
+});
+
 test('a visitor books a home visit, and loses nothing by signing in from the mailed link', async ({
   browser,
   context,

@@ -94,7 +94,8 @@ test.describe(() => {
 
     const page = await open(stylist, '/account');
     await page.getByRole('link', { name: 'Revenue' }).click();
-    await expect(page.getByText('€45.50')).toBeVisible();
+    await expect(page.getByRole('link', { name: /^Awa Diallo.*€45\.50/ })).toBeVisible();
+    await expect(page.getByText('€45.50')).toHaveCount(2);
     await expectAccessible(page);
     const saving = page.waitForEvent('download');
     await press(page, 'Download the spreadsheet');

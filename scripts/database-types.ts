@@ -20,6 +20,7 @@ const json = (type: string): string => `ColumnType<${type}, string | undefined, 
 /** What the database cannot say of a column. */
 const COLUMN_TYPES = {
   'bookings.add_ons': json('AddOn[]'),
+  'bookings.extras': json('Extra[]'),
   'bookings.skill': 'Skill',
   'listed_providers.display_name': 'string',
   'listed_providers.skills': 'Skill[]',
@@ -32,6 +33,7 @@ const COLUMN_TYPES = {
 
 const IMPORTS = {
   AddOn: '@tresse/contract/services/schemas',
+  Extra: '@tresse/contract/services/extras',
   Skill: '@tresse/contract/primitives',
   Variant: '@tresse/contract/services/schemas',
 };

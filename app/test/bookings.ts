@@ -31,6 +31,7 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   variantId: null,
   variantName: null,
   addOns: [],
+  extras: [],
   priceCents: 5000,
   homeVisitFeeCents: 0,
   paidCents: null,

@@ -39,6 +39,7 @@ export const IDS: Record<string, Things[]> = {
 
   addOnIds: ['addOns'],
   bookEntryId: ['entries'],
+  extraIds: ['services', 'variants'],
   lookId: ['looks'],
   photoId: ['photos'],
   photoIds: ['photos'],

@@ -32,6 +32,8 @@ create table bookings (
   variant_id uuid,
   variant_name text,
   add_ons jsonb not null default '[]',
+  -- Further services in the same visit.
+  extras jsonb not null default '[]',
   price_cents integer not null,
   home_visit_fee_cents integer not null default 0,
   currency text not null,
@@ -47,6 +49,7 @@ create table bookings (
 
   note text not null default '',
   for_name text,
+  extra_for_names text[] not null default '{}',
   photo_ids uuid[] not null default '{}',
   -- The portfolio item that the client booked from. It may since have been removed.
   look_id uuid,
@@ -70,6 +73,20 @@ create index bookings_open_by_provider on bookings (provider_id, start_at, id, d
   where deadline_at is not null;
 create index bookings_by_deadline on bookings (deadline_at) where deadline_at is not null;
 create index bookings_with_street on bookings (end_at) where address_text is not null;
+
+-- What a visit's services now ask of the client, for those that ask anything.
+create function preparations_of(first_id uuid, first_name text, extras jsonb) returns jsonb
+  language sql stable parallel safe
+  return to_jsonb(array(
+    select jsonb_build_object(
+      'serviceName', line ->> 'serviceName', 'preparation', preparation, 'hair', hair, 'hairPacks', hair_packs
+    )
+    from jsonb_array_elements(jsonb_build_object('serviceId', first_id, 'serviceName', first_name) || extras)
+      with ordinality as lines (line, rank)
+    cross join lateral (select * from services where id = (line ->> 'serviceId')::uuid offset 0) service
+    where hair <> 'none' or preparation <> ''
+    order by rank
+  ));
 
 create table booking_events (
   id bigint generated always as identity,

@@ -6,6 +6,7 @@ create table waits (
   service_id uuid not null references services,
   variant_id uuid,
   add_on_ids uuid[] not null default '{}',
+  extra_ids uuid[] not null default '{}',
   place text not null check (place in ('salon', 'client')),
   -- The provider's date, and the instants that bound it.
   date date not null,

@@ -64,6 +64,8 @@ export async function liveFullLives(market: Marketplace) {
   const home = { place: 'client', addressText: `3 rue ${c}, Paris`, forName: c, note: c } as const;
   const past = await market.completedBooking(client, provider, {
     ...home,
+    extraIds: [provider.service.id],
+    extraForNames: [c],
     photoIds: [await upload(client)],
   });
   await client.reviewBooking({

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
 import { VisitPlace } from '../providers/places-offered';
+import { ExtraIds } from '../services/extras';
 
 /** Clients book within this many calendar days, the first being the provider's today. */
 export const HORIZON_DAYS = 60;
@@ -99,6 +100,7 @@ export const SlotSearch = v.object({
   to: v.optional(LocalDate),
   variantId: v.optional(Id),
   addOnIds: v.optional(v.pipe(v.array(Id), v.maxLength(12))),
+  extraIds: v.optional(ExtraIds),
   place: v.optional(VisitPlace),
 });
 

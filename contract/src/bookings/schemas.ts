@@ -4,6 +4,7 @@ import { Photo, photoIds } from '../photos/schemas';
 import { MAX_ADDRESS_LENGTH } from '../places/schemas';
 import { Id, Instant, Latitude, Longitude, minutes, paging, Skill, text } from '../primitives';
 import { VisitPlace } from '../providers/places-offered';
+import { Extra, ExtraIds, MAX_EXTRAS } from '../services/extras';
 import { AddOn, Hair } from '../services/schemas';
 import { ACTIONS, ACTORS, EVENT_KINDS, SIDES, STATUSES } from './lifecycle';
 
@@ -18,18 +19,23 @@ export const MAX_AMOUNT = 2_000_000_000;
 export const Amount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_AMOUNT));
 export const Reason = text(1, MAX_REASON_LENGTH);
 
+const FirstName = text(0, 40);
+
 const visit = {
   /** Made by the caller, so that a retry returns the same booking. */
   id: Id,
   serviceId: Id,
   variantId: v.nullish(Id),
   addOnIds: v.optional(v.pipe(v.array(Id), v.maxLength(12)), []),
+  extraIds: v.optional(ExtraIds),
   startAt: Instant,
   place: VisitPlace,
   addressText: v.nullish(text(0, MAX_ADDRESS_LENGTH)),
   note: v.nullish(text(0, MAX_VISIT_NOTE_LENGTH)),
   /** The first name of whoever sits in the chair, if it is not the client. */
-  forName: v.nullish(text(0, 40)),
+  forName: v.nullish(FirstName),
+  /** The same for each of `extraIds`, and empty for the client herself. */
+  extraForNames: v.optional(v.pipe(v.array(FirstName), v.maxLength(MAX_EXTRAS))),
 };
 
 export const BookingRequest = v.object({
@@ -52,15 +58,14 @@ export const BookingEntry = v.object({
   durationMin: v.optional(minutes(15, MAX_ENTERED_MINUTES)),
 });
 
-/** What she may change in a visit that she entered. Whatever is left out stays as it is. */
-export const Amendment = v.pick(BookingEntry, [
-  'id',
-  'priceCents',
-  'durationMin',
-  'addressText',
-  'forName',
-  'note',
-]);
+/**
+ * What she may change in a visit that she entered. Whatever is left out stays as it is, but a
+ * `serviceId` comes with all its options and extras, and brings their price and duration.
+ */
+export const Amendment = v.object({
+  ...v.omit(BookingEntry, ['bookEntryId', 'startAt', 'place']).entries,
+  serviceId: v.optional(Id),
+});
 
 export const BookingSearch = v.object({
   ...paging,
@@ -112,7 +117,8 @@ export const Booking = v.object({
   variantId: v.nullable(Id),
   variantName: v.nullable(v.string()),
   addOns: v.array(AddOn),
-  /** The booked total, options and fee included. */
+  extras: v.array(v.object({ ...Extra.entries, forName: v.nullable(v.string()) })),
+  /** The booked total, options, extras and fee included. */
   priceCents: v.number(),
   homeVisitFeeCents: v.number(),
   paidCents: v.nullable(v.number()),
@@ -146,12 +152,20 @@ export const BookingEvent = v.object({
 });
 export type BookingEvent = v.InferOutput<typeof BookingEvent>;
 
-export const BookingDetail = v.object({
-  ...Booking.entries,
-  photos: v.array(Photo),
+/** What a service asks of the client beforehand. */
+export const Preparation = v.object({
+  serviceName: v.string(),
   preparation: v.string(),
   hair: Hair,
   hairPacks: v.nullable(v.number()),
+});
+export type Preparation = v.InferOutput<typeof Preparation>;
+
+export const BookingDetail = v.object({
+  ...Booking.entries,
+  photos: v.array(Photo),
+  /** For each of its services that has something to say. */
+  preparations: v.array(Preparation),
   /** Those still to be sent. */
   reminders: v.array(v.object({ kind: v.picklist(['h24', 'h2']), sendAt: Instant })),
   history: v.array(BookingEvent),

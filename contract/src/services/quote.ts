@@ -1,15 +1,18 @@
 import type { VisitPlace } from '../providers/places-offered';
+import type { Extra } from './extras';
 import type { AddOn, Service, Variant } from './schemas';
 
 export interface Choice {
   variantId?: string | null;
   addOnIds?: readonly string[];
+  extraIds?: readonly string[];
   place?: VisitPlace;
 }
 
 export interface Quote {
   variant: Variant | null;
   addOns: AddOn[];
+  extras: Extra[];
   homeVisitFeeCents: number;
   /** The total, options and fee included. */
   priceCents: number;
@@ -20,26 +23,54 @@ export interface Quote {
 
 type Priced = Pick<Service, 'priceCents' | 'durationMin' | 'variants' | 'addOns'>;
 
-/** What a visit costs and how long it lasts, or null if an option is not on the menu. */
+export type Offered = Pick<Service, 'id' | 'name' | 'priceCents' | 'durationMin' | 'variants'>;
+
+/** What a visit costs and how long it lasts, or null if a choice is not on the menu. */
 export function quote(
   service: Priced,
   provider: { homeVisitFeeCents: number },
-  { variantId, addOnIds = [], place }: Choice,
+  { variantId, addOnIds = [], extraIds = [], place }: Choice,
+  menu: readonly Offered[] = [],
 ): Quote | null {
   const variant = service.variants.find(({ id }) => id === variantId) ?? null;
   const addOns = service.addOns.filter(({ id }) => addOnIds.includes(id));
   if ((variantId && !variant) || addOns.length < new Set(addOnIds).size) return null;
 
-  const parts = [variant ?? service, ...addOns];
+  const extras = extrasNamed(extraIds, menu);
+  if (extras.length < extraIds.length) return null;
+
+  const parts = [variant ?? service, ...addOns, ...extras];
   const homeVisitFeeCents = place === 'client' ? provider.homeVisitFeeCents : 0;
   return {
     variant,
     addOns,
+    extras,
     homeVisitFeeCents,
     priceCents: parts.reduce((sum, part) => sum + part.priceCents, homeVisitFeeCents),
     durationMin: parts.reduce((sum, part) => sum + part.durationMin, 0),
     needsVariant: !variant && service.variants.length > 0,
   };
+}
+
+/** Leaves out those that are not on the menu. */
+export const extrasNamed = (ids: readonly string[], menu: readonly Offered[]): Extra[] =>
+  ids.flatMap((id) => menu.flatMap(asExtras).find((extra) => extra.id === id) ?? []);
+
+function asExtras(service: Offered): Extra[] {
+  const line = (
+    { id, priceCents, durationMin }: Offered | Variant,
+    variantName: string | null,
+  ) => ({
+    id,
+    serviceId: service.id,
+    serviceName: service.name,
+    variantName,
+    priceCents,
+    durationMin,
+  });
+  return service.variants.length > 0
+    ? service.variants.map((variant) => line(variant, variantName(variant)))
+    : [line(service, null)];
 }
 
 export function variantName({ row, column }: Variant): string {

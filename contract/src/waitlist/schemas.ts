@@ -9,7 +9,7 @@ export const MAX_WAITS = 20;
 
 /** The options say how long the visit lasts, and so which freed time fits it. */
 export const WaitRequest = v.object({
-  ...v.pick(BookingRequest, ['serviceId', 'variantId', 'addOnIds', 'place']).entries,
+  ...v.pick(BookingRequest, ['serviceId', 'variantId', 'addOnIds', 'extraIds', 'place']).entries,
   /** In the provider's zone. */
   date: LocalDate,
 });
@@ -25,6 +25,7 @@ export const Wait = v.object({
   serviceName: v.string(),
   variantId: v.nullable(Id),
   addOnIds: v.array(Id),
+  extraIds: v.array(Id),
   place: VisitPlace,
   /** She was told of a freed time, and nobody has booked that day since. */
   opened: v.boolean(),

@@ -64,6 +64,32 @@ test('opens on the first free day, and Back returns from the last step to the da
   expect(await screen.findByRole('radio', { name: 'Thursday 11 March' })).toBeChecked();
 });
 
+test('a second person lengthens the visit, and her name outlasts a restart', async () => {
+  const cornrows = aService({ id: idOf(77), name: 'Cornrows', priceCents: 3000, durationMin: 60 });
+  const { server, restart } = await open(TIMES, {
+    getProvider: { ...profile, services: [service, cornrows] },
+    requestBooking: refusal('internal'),
+  });
+  async function addCornrows() {
+    await press('Add a person or a service');
+    await press(/Cornrows/);
+    await press('10:00, until 14:30');
+  }
+  await addCornrows();
+  expect(server.received('getSlots').at(-1)).toMatchObject({ extraIds: cornrows.id });
+  fireEvent.changeText(await screen.findByLabelText('2. Cornrows'), 'Maya');
+  await press('Send the request');
+
+  await restart();
+  await addCornrows();
+  await press('Send the request');
+  expect(server.received('requestBooking').at(1)).toMatchObject({
+    extraIds: [cornrows.id],
+    extraForNames: ['Maya', '', ''],
+    expectedPriceCents: 11_500,
+  });
+});
+
 test('a new price is shown and asked about before it is sent', async () => {
   const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
   await screen.findAllByText('€85');
@@ -133,7 +159,14 @@ test('in a village with a borrowed point, she is asked for her pin and not told 
 test('photos that were swept from a draft do not keep it from being sent', async () => {
   const { server, restart } = await open(LAST_STEP, { requestBooking: refusal('not_found') });
   const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
-  const draft = { note: '4C hair', forName: '', addressText: '', pin: null, photos: [photo] };
+  const draft = {
+    note: '4C hair',
+    forName: '',
+    extraForNames: [],
+    addressText: '',
+    pin: null,
+    photos: [photo],
+  };
   await writePersonal(keptBookingDraft.name, aClient().id, {
     providerId: profile.id,
     savedAt: Date.now(),

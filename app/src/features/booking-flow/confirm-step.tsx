@@ -17,6 +17,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
 import { ForSomeoneElse } from './for-someone-else';
+import { ForWhom } from './for-whom';
 import { HomeAddress } from './home-address';
 import { ServiceNotes } from './service-notes';
 import { StepScreen } from './step-screen';
@@ -28,7 +29,11 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const { t } = useLingui();
   const { wide } = useBreakpoint();
   const { choices } = props;
-  const { service, visit } = choices.chosen;
+  const { service, visit, quoted } = choices.chosen;
+  const { extras } = quoted;
+  const extraServices = extras.flatMap(({ serviceId }) =>
+    choices.stylist.services.filter(({ id }) => id === serviceId),
+  );
   const request = useRequest(props);
   const { form, uploads } = request;
   const me = useMe();
@@ -64,8 +69,18 @@ export function ConfirmStep(props: RequestProps): ReactNode {
       )}
       {visit.place === 'client' && <HomeAddress choices={choices} request={request} />}
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
-      <ServiceNotes service={service} />
-      <ForSomeoneElse request={request} />
+      {extras.length > 0 && (
+        <ForWhom
+          serviceName={service.name}
+          extras={extras}
+          hint={t`A first name, or nothing if it’s for you.`}
+          field={form.field}
+        />
+      )}
+      {[service, ...extraServices].map((each, index) => (
+        <ServiceNotes key={index} service={each} named={extras.length > 0} />
+      ))}
+      {extras.length === 0 && <ForSomeoneElse request={request} />}
       <Field
         label={t`Note for the stylist (optional)`}
         placeholder={t`Your hair type, a colour, a tender scalp…`}

@@ -15,6 +15,7 @@ import type { RootState } from '@/platform/store/store';
 const Draft = v.object({
   note: v.string(),
   forName: v.string(),
+  extraForNames: v.array(v.string()),
   addressText: v.string(),
   pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
   photos: v.array(Photo),
@@ -23,7 +24,14 @@ const Draft = v.object({
 });
 export type Draft = v.InferOutput<typeof Draft>;
 
-const BLANK: Draft = { note: '', forName: '', addressText: '', pin: null, photos: [] };
+const BLANK: Draft = {
+  note: '',
+  forName: '',
+  extraForNames: [],
+  addressText: '',
+  pin: null,
+  photos: [],
+};
 
 const State = v.object({
   providerId: v.nullable(v.string()),

@@ -44,9 +44,11 @@ export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
 function EarlierNames({ onChoose }: { onChoose: (name: string) => void }) {
   return (
     <ChipWrap>
-      {useEarlier(({ forName }) => forName).map((name) => (
-        <Chip key={name} label={name} onPress={() => onChoose(name)} />
-      ))}
+      {useEarlier((booking) => [booking, ...booking.extras].map(({ forName }) => forName)).map(
+        (name) => (
+          <Chip key={name} label={name} onPress={() => onChoose(name)} />
+        ),
+      )}
     </ChipWrap>
   );
 }

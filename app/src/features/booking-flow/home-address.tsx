@@ -1,16 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
-import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 
 import { PinRow } from '@/features/places/pin-row';
 import { PlaceField } from '@/features/places/place-field';
 import { describeError } from '@/platform/i18n/describe-error';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 
+import { EarlierAddresses } from './earlier-addresses';
 import type { Choices } from './use-choices';
-import { useEarlier } from './use-earlier';
 import type { Request } from './use-request';
 
 interface HomeAddressProps {
@@ -20,7 +18,6 @@ interface HomeAddressProps {
 
 export function HomeAddress({ choices, request: { form, home } }: HomeAddressProps): ReactNode {
   const { t } = useLingui();
-  const earlier = useEarlier(({ place, addressText }) => (place === 'client' ? addressText : null));
   const address = form.field('addressText');
   const { town, pin, movePin, overKm } = home;
   const otherwise = choices.places.includes('salon')
@@ -40,17 +37,7 @@ export function HomeAddress({ choices, request: { form, home } }: HomeAddressPro
         {...address}
         onChangeText={type}
       />
-      {address.value === '' &&
-        earlier.map((text) => (
-          <ListRow
-            key={text}
-            icon={RotateCcwClock}
-            title={text}
-            subtitle={t`Use this address again`}
-            chevron
-            onPress={() => type(text)}
-          />
-        ))}
+      {address.value === '' && <EarlierAddresses onChoose={type} />}
       {overKm > 0 && (
         <Notice
           tone="danger"

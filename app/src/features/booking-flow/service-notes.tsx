@@ -7,9 +7,16 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+interface ServiceNotesProps {
+  service: Service;
+  /** In a visit of several services. */
+  named?: boolean;
+}
 
 /** What the client must know before she comes: whose hair is used, and how to prepare. */
-export function ServiceNotes({ service }: { service: Service }): ReactNode {
+export function ServiceNotes({ service, named }: ServiceNotesProps): ReactNode {
   const { t } = useLingui();
   const { hair, hairPacks: packs, preparation } = service;
   if (hair === 'none' && !preparation) return null;
@@ -20,6 +27,7 @@ export function ServiceNotes({ service }: { service: Service }): ReactNode {
     : t`Bring your own hair extensions.`;
   return (
     <Stack gap="sm">
+      {named && <Text strong>{service.name}</Text>}
       {hair !== 'none' && (
         <Notice
           icon={ShoppingBag}

@@ -23,6 +23,7 @@ const AFRESH = {
   lookId: undefined,
   variantId: undefined,
   addOnIds: undefined,
+  extraIds: undefined,
   startAt: undefined,
   step: undefined,
   again: undefined,

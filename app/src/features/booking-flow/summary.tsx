@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import { MINUTE } from '@tresse/contract/durations';
 import { variantName } from '@tresse/contract/services/quote';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
@@ -56,7 +57,7 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
     <Row gap="md" aria-live="polite">
       <Stack grow>
         <Text strong numberOfLines={1}>
-          {chosen.service.name}
+          {visitName({ serviceName: chosen.service.name, extras: chosen.quoted.extras })}
         </Text>
         <Text variant="small" muted>
           {startAt ? `${format.day(startAt)}${separator}${hours}` : duration}
@@ -135,7 +136,7 @@ function Bill({ choices }: { choices: Chosen }) {
   const { t } = useLingui();
   const format = useFormat();
   const { service, quoted } = choices.chosen;
-  const { variant, addOns, homeVisitFeeCents } = quoted;
+  const { variant, addOns, extras, homeVisitFeeCents } = quoted;
   const { total } = useFigures(choices);
   const price = (cents: number) => format.price(cents, choices.stylist.currency);
   return (
@@ -148,6 +149,15 @@ function Bill({ choices }: { choices: Chosen }) {
       />
       {addOns.map(({ id, name, priceCents }) => (
         <BillLine key={id} small label={name} amount={price(priceCents)} />
+      ))}
+      {extras.map((extra, index) => (
+        <BillLine
+          key={index}
+          small
+          label={extra.serviceName}
+          detail={extra.variantName}
+          amount={price(extra.priceCents)}
+        />
       ))}
       {homeVisitFeeCents > 0 && (
         <BillLine small label={t`Travel fee`} amount={price(homeVisitFeeCents)} />

@@ -8,6 +8,7 @@ import { type ReactNode, useCallback } from 'react';
 import { WaitForDay } from '@/features/waitlist/wait-for-day';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
+import { useAppDispatch } from '@/platform/store/hooks';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
@@ -15,10 +16,13 @@ import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
-import { Row } from '@/ui/stack';
+import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { editDraft } from './draft';
+import { ExtraServices } from './extra-services';
+import { without } from './for-whom';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
 import { type Chosen, hasOptions } from './use-choices';
@@ -32,9 +36,8 @@ interface TimeStepProps {
 export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   const { t } = useLingui();
   const { stylist, chosen, linkWith } = choices;
-  const { addOnIds, ...visit } = chosen.visit;
   const query = api.getSlots.useQuery(
-    { id: stylist.id, ...visit, ...(addOnIds.length > 0 && { addOnIds }) },
+    { id: stylist.id, ...chosen.visit },
     { refetchOnMountOrArgChange: true },
   );
   const { refetch } = query;
@@ -50,6 +53,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
     >
       {lost ? <Notice tone="danger" message={lost} /> : null}
       {hasOptions(chosen.service) && <Options choices={choices} />}
+      <Extras choices={choices} />
       <Where choices={choices} />
       <QueryView
         query={query}
@@ -107,6 +111,30 @@ function Options({ choices }: { choices: Chosen }) {
         onPress={() => choices.advance({ step: undefined })}
       />
     </Row>
+  );
+}
+
+function Extras({ choices: { stylist, chosen, set } }: { choices: Chosen }) {
+  const dispatch = useAppDispatch();
+  const { extraIds } = chosen.visit;
+  const setExtras = (ids: string[]) => set({ extraIds: ids.join() || undefined, step: 'time' });
+  return (
+    <Stack style={{ marginVertical: -space.md }}>
+      <ExtraServices
+        services={stylist.services}
+        currency={stylist.currency}
+        extras={chosen.quoted.extras}
+        onAdd={(id) => setExtras([...extraIds, id])}
+        onRemove={(index) => {
+          setExtras(without(extraIds, index));
+          dispatch(
+            editDraft(stylist.id, (draft) => ({
+              extraForNames: without(draft.extraForNames, index),
+            })),
+          );
+        }}
+      />
+    </Stack>
   );
 }
 

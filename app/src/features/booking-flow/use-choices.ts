@@ -2,7 +2,8 @@ import type { PortfolioItem } from '@tresse/contract/portfolio/schemas';
 import { placesOffered, type VisitPlace } from '@tresse/contract/providers/places-offered';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { Instant, LocalDate } from '@tresse/contract/primitives';
-import { quote, type Quote } from '@tresse/contract/services/quote';
+import { MAX_EXTRAS } from '@tresse/contract/services/extras';
+import { extrasNamed, quote, type Quote } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
@@ -17,6 +18,7 @@ export type Params = Partial<
     | 'lookId'
     | 'variantId'
     | 'addOnIds'
+    | 'extraIds'
     | 'place'
     | 'date'
     | 'startAt'
@@ -31,6 +33,7 @@ export interface Visit {
   serviceId: string;
   variantId: string | undefined;
   addOnIds: string[];
+  extraIds: string[];
   place: VisitPlace;
 }
 
@@ -59,6 +62,8 @@ export type Chosen = Choices & { chosen: NonNullable<Choices['chosen']> };
 export const hasOptions = ({ variants, addOns }: Service): boolean =>
   variants.length + addOns.length > 0;
 
+const listed = (ids = ''): string[] => String(ids).split(',').filter(Boolean);
+
 /** The choices live in the address, so that they survive a reload and signing in by a mailed link. */
 export function useChoices(stylist: ProviderProfile): Choices {
   const { providerId, ...params } = useLocalSearchParams<Params & { providerId: string }>();
@@ -67,14 +72,14 @@ export function useChoices(stylist: ProviderProfile): Choices {
   const place = places.find((offered) => offered === params.place) ?? places[0];
   const service = stylist.services.find(({ id }) => id === params.serviceId);
 
-  const askedAddOns = String(params.addOnIds ?? '')
-    .split(',')
-    .filter(Boolean);
+  const askedAddOns = listed(params.addOnIds);
+  const askedExtras = listed(params.extraIds).slice(0, MAX_EXTRAS);
   const options = {
     variantId: service?.variants.find(({ id }) => id === params.variantId)?.id,
     addOnIds: service?.addOns.map(({ id }) => id).filter((id) => askedAddOns.includes(id)) ?? [],
+    extraIds: extrasNamed(askedExtras, stylist.services).map(({ id }) => id),
   };
-  const quoted = service && quote(service, stylist, { ...options, place });
+  const quoted = service && quote(service, stylist, { ...options, place }, stylist.services);
 
   const linkWith = (changes: Params) => bookingLink(providerId, { ...params, ...changes });
   return {
@@ -91,7 +96,8 @@ export function useChoices(stylist: ProviderProfile): Choices {
     lapsed:
       Boolean(params.serviceId && !service) ||
       Boolean(params.variantId && !options.variantId) ||
-      options.addOnIds.length < new Set(askedAddOns).size,
+      options.addOnIds.length < new Set(askedAddOns).size ||
+      options.extraIds.length < askedExtras.length,
     date: v.is(LocalDate, params.date) ? params.date : undefined,
     startAt: v.is(Instant, params.startAt) ? params.startAt : undefined,
     linkWith,

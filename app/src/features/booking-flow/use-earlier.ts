@@ -6,12 +6,13 @@ import { useMe } from '@/platform/session/session';
 
 const MOST = 3;
 
-/** What the client typed in her latest bookings, so that she need not type it again. */
-export function useEarlier(typedIn: (booking: Booking) => string | null): string[] {
-  const isClient = useMe()?.role === 'client';
-  const { currentData } = api.listBookings.useInfiniteQuery(isClient ? {} : skipToken);
-  return [...new Set(itemsOf(currentData).flatMap((booking) => typedIn(booking) || []))].slice(
-    0,
-    MOST,
-  );
+/** What was typed in a client's latest bookings, so that nobody need type it again. */
+export function useEarlier(
+  typedIn: (booking: Booking) => (string | null)[],
+  bookEntryId?: string,
+): string[] {
+  const search = useMe()?.role === 'client' ? {} : bookEntryId && { bookEntryId };
+  const { currentData } = api.listBookings.useInfiniteQuery(search || skipToken);
+  const typed = itemsOf(currentData).flatMap(typedIn);
+  return [...new Set(typed.flatMap((text) => text || []))].slice(0, MOST);
 }

@@ -4,6 +4,7 @@ import type { Wait } from '@tresse/contract/waitlist/schemas';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
+import { optionsOf } from '@/features/bookings/options-of';
 import { api } from '@/platform/api/api';
 import { useMe } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
@@ -11,13 +12,14 @@ import { useAppDispatch } from '@/platform/store/hooks';
 import { editDraft } from './draft';
 import type { Choices } from './use-choices';
 
-type Earlier = Pick<Wait, 'serviceId' | 'variantId' | 'addOnIds' | 'place'>;
+type Earlier = Pick<Wait, 'serviceId' | 'variantId' | 'addOnIds' | 'extraIds' | 'place'>;
 
-function goToTimes({ serviceId, variantId, addOnIds, place }: Earlier) {
+function goToTimes({ serviceId, variantId, addOnIds, extraIds, place }: Earlier) {
   router.setParams({
     serviceId,
     variantId: variantId ?? undefined,
     addOnIds: addOnIds.join(',') || undefined,
+    extraIds: extraIds.join(',') || undefined,
     place,
     step: 'time',
     again: undefined,
@@ -25,9 +27,10 @@ function goToTimes({ serviceId, variantId, addOnIds, place }: Earlier) {
 }
 
 /** The street is erased a month after a visit, and is then asked for again. */
-const detailsOf = ({ note, forName, place, addressText, lat, lng }: Booking) => ({
+const detailsOf = ({ note, forName, extras, place, addressText, lat, lng }: Booking) => ({
   note,
   forName: forName ?? '',
+  extraForNames: extras.map((extra) => extra.forName ?? ''),
   ...(place === 'client' && {
     addressText: addressText ?? '',
     pin: lat === null || lng === null ? null : { lat, lng },
@@ -54,7 +57,7 @@ export function useRecall({ stylist, params }: Choices): boolean {
     useCallback(() => {
       if (booking) {
         dispatch(editDraft(stylist.id, () => detailsOf(booking)));
-        goToTimes({ ...booking, addOnIds: booking.addOns.map(({ id }) => id) });
+        goToTimes({ ...optionsOf(booking), place: booking.place });
       } else if (wait) goToTimes(wait);
     }, [booking, wait, dispatch, stylist.id]),
   );

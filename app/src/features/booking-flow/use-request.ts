@@ -19,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
 import { type Draft, draftSent, editDraft, selectDraft } from './draft';
+import { inEveryPlace } from './for-whom';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
 
@@ -30,6 +31,7 @@ const detailsSchema = (atHome: boolean, forSomeoneElse: boolean) =>
   v.object({
     note: v.unwrap(entries.note),
     forName: requiredIf(forSomeoneElse, v.unwrap(entries.forName)),
+    extraForNames: v.unwrap(entries.extraForNames),
     addressText: requiredIf(atHome, v.unwrap(entries.addressText)),
   });
 
@@ -43,7 +45,7 @@ export interface RequestProps {
 }
 
 export interface Request {
-  form: Form<Pick<Draft, 'note' | 'forName' | 'addressText'>>;
+  form: Form<Pick<Draft, 'note' | 'forName' | 'extraForNames' | 'addressText'>>;
   forSomeoneElse: boolean;
   setForSomeoneElse: (on: boolean) => void;
   uploads: Uploads;
@@ -73,10 +75,11 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const [forSomeoneElse, setForSomeoneElse] = useState(draft.forName !== '');
 
   const form = useForm({
-    schema: detailsSchema(atHome, forSomeoneElse),
+    schema: detailsSchema(atHome, forSomeoneElse && chosen.quoted.extras.length === 0),
     defaultValues: {
       note: draft.note,
       forName: draft.forName,
+      extraForNames: inEveryPlace(draft.extraForNames),
       addressText: draft.addressText,
     },
     guard: false,
@@ -116,10 +119,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     },
   });
 
-  const { note, forName, addressText } = form.values;
+  const { values } = form;
+  const { addressText } = values;
   useEffect(() => {
-    dispatch(editDraft(stylist.id, () => ({ note, forName, addressText })));
-  }, [dispatch, stylist.id, note, forName, addressText]);
+    dispatch(
+      editDraft(stylist.id, () => ({ ...values, extraForNames: [...values.extraForNames] })),
+    );
+  }, [dispatch, stylist.id, values]);
 
   const likeliest = useTownOf(atHome ? addressText : '');
   const town = atHome && likeliest && namesTown(addressText, likeliest) ? likeliest : undefined;

@@ -23,19 +23,23 @@ interface BookingRowProps {
 export function BookingRow({ booking, withinDay, zone }: BookingRowProps): ReactNode {
   const format = useFormat(zone);
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, suggestion, service, forWhom } = useSummary(booking, zone);
+  const { day, hours, localStart, suggestion, service, forWhom, extras } = useSummary(
+    booking,
+    zone,
+  );
   const { title, leading, lines } = withinDay
     ? {
         title: joined(hours, name),
         leading: <OtherAvatar booking={booking} />,
-        lines: [joined(service, forWhom)],
+        lines: [joined(service, forWhom), ...extras],
       }
     : {
         title: booking.serviceName,
         leading: <DateTile booking={booking} />,
         lines: [
-          booking.variantName,
-          joined(name, forWhom),
+          joined(booking.variantName, forWhom),
+          ...extras,
+          name,
           joined(day, format.time(booking.startAt)),
         ],
       };

@@ -2,10 +2,12 @@ import { useLingui } from '@lingui/react/macro';
 import type { Role } from '@tresse/contract/accounts/schemas';
 import type { EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import { router, useLocalSearchParams } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
+import { AmendSheet } from '@/features/calendar/amend-sheet';
 import { DisputeSheet } from '@/features/curation/dispute-sheet';
 import { ReportButton } from '@/features/curation/report-button';
 import { homeOf } from '@/features/navigation/home';
@@ -20,7 +22,6 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { AmendSheet } from './amend-sheet';
 import { AmountSheet } from './amount-sheet';
 import { CancelSheet } from './cancel-sheet';
 import { Changes } from './changes';
@@ -47,7 +48,7 @@ export function BookingScreen(): ReactNode {
   return (
     <Screen
       key={lastChangeBy(me?.role, booking)}
-      title={booking?.serviceName ?? t`Appointment`}
+      title={booking ? visitName(booking) : t`Appointment`}
       width="wide"
       back={me?.role === 'client' ? '/appointments' : homeOf(me)}
       onRefresh={query.refetch}
@@ -132,7 +133,7 @@ function When({ booking }: { booking: BookingDetail }) {
           {day}
         </Text>
         <Text>{joined(hours, format.duration(booking.durationMin))}</Text>
-        {forWhom && <Text strong>{forWhom}</Text>}
+        {forWhom && booking.extras.length === 0 && <Text strong>{forWhom}</Text>}
         <StatusBadge booking={booking} />
       </Stack>
     </Row>

@@ -1,7 +1,8 @@
 import { aBooking } from '@test/bookings';
-import { refusal } from '@test/fake-server';
+import { type Answers, refusal } from '@test/fake-server';
 import { aClient, aStylist } from '@test/people';
 import { pass, renderRoutes, renderScreen } from '@test/render';
+import { aService, idOf } from '@test/stylists';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Me } from '@tresse/contract/accounts/schemas';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
@@ -23,9 +24,7 @@ const aVisit = (changes?: Partial<BookingDetail>): BookingDetail => ({
     addressText: '12 rue des Rosiers, Paris',
   }),
   photos: [],
-  preparation: '',
-  hair: 'none',
-  hairPacks: null,
+  preparations: [],
   reminders: [],
   history: [],
   ...changes,
@@ -123,6 +122,56 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
     alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Mark as a no-show')?.onPress?.(),
   );
   await waitFor(() => expect(server.received('markNoShow')).toEqual([{ id }]));
+});
+
+test.each([
+  ['endBookingEarly', 'End it now', 'End the visit', { actions: ['end-early'] }],
+  [
+    'retractNoShow',
+    'The client did come',
+    'Mark as done',
+    { status: 'no_show', actions: ['retract-no-show'] },
+  ],
+] as [keyof Answers, string, string, Partial<BookingDetail>][])(
+  '%s is sent only once she has confirmed it',
+  async (call, button, answer, state) => {
+    const { server } = await show(
+      aStylist(),
+      aVisit({ startAt: '2027-03-08T07:00:00.000Z', ...state }),
+    );
+    const alert = jest.spyOn(Alert, 'alert').mockClear();
+    await press(button);
+    await waitFor(() => expect(alert).toHaveBeenCalled());
+    expect(server.received(call)).toEqual([]);
+    act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === answer)?.onPress?.());
+    await waitFor(() => expect(server.received(call)).toEqual([{ id }]));
+  },
+);
+
+test('an amendment names a service only if she changes it', async () => {
+  const twists = aService({ id: idOf(77), name: 'Twists', priceCents: 4500, durationMin: 120 });
+  const archived = aService({ id: aVisit().serviceId, name: 'Box braids', active: false });
+  const { server } = await show(
+    aStylist(),
+    aVisit({ enteredByProvider: true, actions: ['amend'] }),
+  );
+  server.answer({
+    listServices: { items: [archived, twists] },
+    amendBooking: refusal('slot_taken'),
+  });
+  await press('Edit the details');
+  fireEvent.changeText(await screen.findByLabelText(/^Price/), '90');
+  await press('Save');
+  await screen.findByText(/would run into your next appointment/);
+
+  await press(/^Service,/);
+  fireEvent.press(await screen.findByRole('radio', { name: /Twists/ }));
+  await press('Save');
+  await waitFor(() => expect(server.received('amendBooking')).toHaveLength(2));
+  const [repriced, changed] = server.received('amendBooking');
+  expect(repriced).toMatchObject({ priceCents: 9000, durationMin: 60 });
+  expect(repriced).not.toHaveProperty('serviceId');
+  expect(changed).toMatchObject({ serviceId: twists.id, priceCents: 4500, durationMin: 120 });
 });
 
 test('after a visit that is not closed yet, the client is told when she can review it', async () => {

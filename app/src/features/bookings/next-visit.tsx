@@ -28,7 +28,7 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, suggestion, service, forWhom, place, address, price } =
+  const { day, hours, localStart, suggestion, service, forWhom, extras, place, address, price } =
     useSummary(booking);
   // Read now, so that it opens on the way there with no network.
   api.getBooking.useQuery({ id: booking.id });
@@ -48,7 +48,7 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
               <Icon icon={ChevronRight} color="inkMuted" />
             </Row>
             <Text variant="heading">{day}</Text>
-            <Text>{hours}</Text>
+            <Text>{joined(hours, price)}</Text>
             {localStart && (
               <Text variant="small" muted>
                 {localStart}
@@ -61,7 +61,7 @@ export function NextVisit({ booking }: { booking: Booking }): ReactNode {
           <OtherAvatar booking={booking} />
           <Stack grow gap="xxs">
             <Text variant="name">{name}</Text>
-            <Text variant="small">{joined(service, forWhom, price)}</Text>
+            <Text variant="small">{[joined(service, forWhom), ...extras].join('\n')}</Text>
             <Text variant="small" muted>
               {joined(place, address)}
             </Text>

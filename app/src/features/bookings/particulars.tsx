@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
 import House from 'lucide-react-native/icons/house';
@@ -11,6 +10,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider, Ruled } from '@/ui/divider';
 import { Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -20,9 +20,10 @@ import { TARGET } from '@/ui/tokens';
 import { BillLine } from './bill-line';
 import { ChosenLook } from './chosen-look';
 import { OtherAvatar } from './other-avatar';
+import { Preparations } from './preparations';
 import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
-import { useSummary } from './use-summary';
+import { useForWhom, useSummary } from './use-summary';
 
 /** Who, where, what and how much. */
 export function Particulars({ booking }: { booking: BookingDetail }): ReactNode {
@@ -31,7 +32,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
   const isAhead = !useIsOver(booking) && booking.deadlineAt !== null;
   // Each side reads first what the other asks of her.
   const isClient = useOtherParty(booking).side === 'provider';
-  const preparation = isAhead && <Preparation booking={booking} />;
+  const preparation = isAhead && <Preparations booking={booking} />;
   return (
     <>
       <Ruled>
@@ -93,27 +94,38 @@ function Place({ booking }: { booking: Booking }) {
 function Bill({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { addOns, homeVisitFeeCents, paidCents, priceCents } = booking;
+  const { addOns, extras, homeVisitFeeCents, paidCents, priceCents } = booking;
   const price = (cents: number) => format.price(cents, booking.currency);
-  const extras = [
+  const forWhom = useForWhom();
+  const lines: { name: string; detail?: string; priceCents: number }[] = [
     ...addOns,
+    ...extras.map((extra) => ({
+      ...extra,
+      name: extra.serviceName,
+      detail: joined(extra.variantName, forWhom(extra)),
+    })),
     ...(homeVisitFeeCents > 0 ? [{ name: t`Travel fee`, priceCents: homeVisitFeeCents }] : []),
   ];
-  const baseCents = extras.reduce((rest, extra) => rest - extra.priceCents, priceCents);
+  const baseCents = lines.reduce((rest, line) => rest - line.priceCents, priceCents);
   // A stylist who enters a visit may set any total, which its parts then do not add up to.
   const itemised = (cents: number) =>
-    extras.length > 0 && !booking.enteredByProvider ? price(cents) : undefined;
+    lines.length > 0 && !booking.enteredByProvider ? price(cents) : undefined;
 
   return (
     <Section title={t`Service`}>
       <Stack gap="sm">
         <BillLine
           label={booking.serviceName}
-          detail={booking.variantName}
+          detail={joined(booking.variantName, extras.length > 0 && forWhom(booking))}
           amount={itemised(baseCents)}
         />
-        {extras.map((extra, index) => (
-          <BillLine key={index} label={extra.name} amount={itemised(extra.priceCents)} />
+        {lines.map((line, index) => (
+          <BillLine
+            key={index}
+            label={line.name}
+            detail={line.detail}
+            amount={itemised(line.priceCents)}
+          />
         ))}
       </Stack>
       <Divider />
@@ -127,26 +139,6 @@ function Bill({ booking }: { booking: Booking }) {
         )}
         {paidCents !== null && <BillLine strong label={t`Amount paid`} amount={price(paidCents)} />}
       </Stack>
-    </Section>
-  );
-}
-
-function Preparation({ booking }: { booking: BookingDetail }) {
-  const { t } = useLingui();
-  const { side } = useOtherParty(booking);
-  const { preparation, hairPacks: packs } = booking;
-  const hair = {
-    none: null,
-    included: t`Hair included`,
-    brought: packs
-      ? t`Hair to bring: ${plural(packs, { one: '# pack', other: '# packs' })}`
-      : t`Hair to bring`,
-  }[booking.hair];
-  if (!hair && !preparation) return null;
-  return (
-    <Section title={side === 'provider' ? t`Before the appointment` : t`Preparation you asked for`}>
-      {hair && <Text strong>{hair}</Text>}
-      {preparation ? <Text>{preparation}</Text> : null}
     </Section>
   );
 }

@@ -21,11 +21,12 @@ import { useSummary } from './use-summary';
 export function RequestCard({ booking, rank }: { booking: Booking; rank: number }): ReactNode {
   const { name } = useOtherParty(booking);
   const day = useFormat().day(booking.startAt);
-  const { hours, localStart, service, forWhom, place, price } = useSummary(booking);
+  const { hours, localStart, service, forWhom, extras, place, price } = useSummary(booking);
   const details = [
     localStart,
-    joined(service, ...booking.addOns.map((addOn) => addOn.name)),
-    joined(forWhom, booking.place === 'client' && joined(place, booking.town)),
+    joined(service, ...booking.addOns.map((addOn) => addOn.name), forWhom),
+    ...extras,
+    booking.place === 'client' && joined(place, booking.town),
   ];
   return (
     <Card gap="md" style={{ flexGrow: 1, paddingTop: 0 }}>
@@ -40,8 +41,8 @@ export function RequestCard({ booking, rank }: { booking: Booking; rank: number 
         </ListRow>
         <Stack gap="xxs">
           <BillLine strong label={joined(day, hours)} amount={price} />
-          {details.filter(Boolean).map((detail) => (
-            <Text key={detail} variant="small" muted>
+          {details.filter(Boolean).map((detail, index) => (
+            <Text key={index} variant="small" muted>
               {detail}
             </Text>
           ))}

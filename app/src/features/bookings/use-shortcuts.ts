@@ -1,5 +1,6 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
 
+import { optionsOf } from './options-of';
 import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 
@@ -16,12 +17,12 @@ interface Shortcuts {
 
 export function useShortcuts(booking: Booking): Shortcuts {
   const other = useOtherParty(booking);
-  const { id, addressText, bookEntryId, deadlineAt, place, serviceId, status } = booking;
+  const { id, addressText, bookEntryId, deadlineAt, place, status } = booking;
   const isAhead = !useIsOver(booking) && status === 'confirmed';
   const isClient = other.side === 'provider';
   const travels = isClient === (place === 'salon');
-  const addOnIds = booking.addOns.map((addOn) => addOn.id).join();
-  const choices = `serviceId=${serviceId}&variantId=${booking.variantId ?? ''}&addOnIds=${addOnIds}&place=${place}`;
+  const { serviceId, variantId, addOnIds, extraIds } = optionsOf(booking);
+  const choices = `serviceId=${serviceId}&variantId=${variantId ?? ''}&addOnIds=${addOnIds.join()}&extraIds=${extraIds.join()}&place=${place}`;
   const againHref = isClient
     ? other.id && `/book/${other.id}?again=${id}`
     : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&${choices}`;

@@ -21,10 +21,17 @@ interface Summary {
   /** The service with its variant. */
   service: string;
   forWhom: string | undefined;
+  /** A line for each further service. */
+  extras: string[];
   place: string;
   /** As much of it as the reader may see. */
   address: string;
   price: string;
+}
+
+export function useForWhom(): (line: Pick<Booking, 'forName'>) => string | undefined {
+  const { t } = useLingui();
+  return ({ forName }) => (forName ? t`For ${forName}` : undefined);
 }
 
 /** A booking's facts, worded the same in every row, card and screen. */
@@ -33,7 +40,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   const format = useFormat(shownIn);
   const there = useFormat(booking.timezone);
   const now = useNow();
-  const { startAt, endAt, timezone, forName, addressText, town } = booking;
+  const { startAt, endAt, timezone, addressText, town } = booking;
   const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
   const zone = zoneName(timezone);
   const time =
@@ -41,6 +48,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
       ? there.time(startAt)
       : there.dateTime(startAt);
   const suggested = booking.proposal && format.dateTime(booking.proposal.startAt);
+  const forWhom = useForWhom();
   const places =
     useOtherParty(booking).side === 'provider'
       ? { salon: t`At the stylist’s`, client: t`At your home` }
@@ -51,7 +59,10 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
     suggestion: suggested ? t`Would move to ${suggested}` : undefined,
     service: joined(booking.serviceName, booking.variantName),
-    forWhom: forName ? t`For ${forName}` : undefined,
+    forWhom: forWhom(booking),
+    extras: booking.extras.map((extra) =>
+      joined(`+ ${extra.serviceName}`, extra.variantName, forWhom(extra)),
+    ),
     place: places[booking.place],
     address: joined(addressText, !(town && addressText && spellsTown(addressText, town)) && town),
     price: format.price(booking.paidCents ?? booking.priceCents, booking.currency),

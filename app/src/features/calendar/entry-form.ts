@@ -1,10 +1,11 @@
-import { BookingEntry, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
+import { type Booking, BookingEntry, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
 import { priceToText, typedPrice } from '@tresse/contract/money/prices';
 import { type Language, LocalDate, problem, WallTime } from '@tresse/contract/primitives';
-import type { OwnProvider } from '@tresse/contract/providers/schemas';
-import { quote } from '@tresse/contract/services/quote';
+import { extrasNamed, quote } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import * as v from 'valibot';
+
+import type { Form } from '@/platform/forms/use-form';
 
 const { entries } = BookingEntry;
 
@@ -12,17 +13,26 @@ const { entries } = BookingEntry;
 const chosen = <Schema extends v.GenericSchema<string>>(schema: Schema) =>
   v.pipe(v.string(), v.minLength(1), schema);
 
+/** What she says of a visit, whether she is entering it or amending it. */
+export const visitEntries = (currency: string) => ({
+  ...v.omit(BookingEntry, ['id', 'startAt', 'bookEntryId']).entries,
+  serviceId: chosen(entries.serviceId),
+  addOnIds: entries.addOnIds.wrapped,
+  extraIds: entries.extraIds.wrapped,
+  extraForNames: entries.extraForNames.wrapped,
+  durationMin: entries.durationMin.wrapped,
+  priceCents: typedPrice(currency, MAX_AMOUNT),
+});
+type VisitValues = v.InferInput<v.ObjectSchema<ReturnType<typeof visitEntries>, undefined>>;
+export type VisitForm = Pick<Form<VisitValues>, 'values' | 'field' | 'set' | 'errorOf'>;
+
 export const entrySchema = (services: Service[], currency: string) =>
   v.pipe(
     v.object({
-      ...v.omit(BookingEntry, ['id', 'startAt']).entries,
+      ...visitEntries(currency),
       bookEntryId: chosen(entries.bookEntryId),
-      serviceId: chosen(entries.serviceId),
-      addOnIds: entries.addOnIds.wrapped,
       date: LocalDate,
       time: chosen(WallTime),
-      durationMin: entries.durationMin.wrapped,
-      priceCents: typedPrice(currency, MAX_AMOUNT),
     }),
     v.forward(
       v.partialCheck(
@@ -36,30 +46,34 @@ export const entrySchema = (services: Service[], currency: string) =>
   );
 export type EntryValues = v.InferInput<ReturnType<typeof entrySchema>>;
 
-export type Choices = Pick<EntryValues, 'serviceId' | 'variantId' | 'addOnIds' | 'place'>;
+export type Options = Pick<VisitValues, 'serviceId' | 'variantId' | 'addOnIds' | 'extraIds'>;
+export type Choices = Options & Pick<VisitValues, 'place'>;
 
 /** Those of an earlier visit's options that are still on the menu. */
-export const stillOffered = (
-  service: Service | undefined,
-  earlier: Pick<Choices, 'variantId' | 'addOnIds'>,
-): Omit<Choices, 'place'> => ({
-  serviceId: service?.id ?? '',
-  variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
-  addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
-});
+export function stillOffered(services: Service[], earlier: Options): Options {
+  const service = services.find(({ id }) => id === earlier.serviceId);
+  return {
+    serviceId: service?.id ?? '',
+    variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
+    addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
+    extraIds: extrasNamed(earlier.extraIds, services).map(({ id }) => id),
+  };
+}
+
+export type Terms = Pick<Booking, 'currency' | 'homeVisitFeeCents'>;
 
 /** The price and duration that her menu gives for these choices, for her to keep or change. */
 export function quoted(
   choices: Choices,
   services: Service[],
-  { rules, currency }: OwnProvider,
+  terms: Terms,
   language: Language,
-): Pick<EntryValues, 'priceCents' | 'durationMin'> {
+): Pick<VisitValues, 'priceCents' | 'durationMin'> {
   const service = services.find(({ id }) => id === choices.serviceId);
-  const total = service && quote(service, rules, choices);
+  const total = service && quote(service, terms, choices, services);
   return total
     ? {
-        priceCents: priceToText(total.priceCents, currency, language),
+        priceCents: priceToText(total.priceCents, terms.currency, language),
         durationMin: total.durationMin,
       }
     : { priceCents: '', durationMin: 60 };

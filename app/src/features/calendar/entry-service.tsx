@@ -1,13 +1,14 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { MAX_ENTERED_MINUTES } from '@tresse/contract/bookings/schemas';
-import { placesOffered } from '@tresse/contract/providers/places-offered';
-import type { OwnProvider } from '@tresse/contract/providers/schemas';
-import { variantName } from '@tresse/contract/services/quote';
+import type { VisitPlace } from '@tresse/contract/providers/places-offered';
+import { extrasNamed, variantName } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
-import type { Form } from '@/platform/forms/use-form';
+import { EarlierAddresses } from '@/features/booking-flow/earlier-addresses';
+import { ExtraServices } from '@/features/booking-flow/extra-services';
+import { inEveryPlace, without } from '@/features/booking-flow/for-whom';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
@@ -16,43 +17,47 @@ import { Select } from '@/ui/select';
 import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
-import { type Choices, type EntryValues, quoted } from './entry-form';
+import { type Choices, quoted, stillOffered, type Terms, type VisitForm } from './entry-form';
 import { LastTime } from './last-time';
 
 interface Props {
-  form: Form<EntryValues>;
+  form: VisitForm;
   services: Service[];
-  provider: OwnProvider;
+  terms: Terms;
+  places: readonly VisitPlace[];
+  /** Whose earlier visits may save her some typing. */
+  bookEntryId?: string;
 }
 
 /** What she will do, and where. Each choice fills in the price and duration from her menu. */
-export function EntryService({ form, services, provider }: Props): ReactNode {
+export function EntryService({ form, services, terms, places, bookEntryId }: Props): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { values } = form;
-  const { currency } = provider;
+  const { currency } = terms;
   const service = services.find(({ id }) => id === values.serviceId);
+  const extras = extrasNamed(values.extraIds, services);
   const isUndecided = !service || (service.variants.length > 0 && !values.variantId);
-  const places = placesOffered(provider.mode);
 
   function choose(change: Partial<Choices>) {
     const choices = { ...values, ...change };
-    const changed = { ...change, ...quoted(choices, services, provider, format.language) };
+    const offered = stillOffered(services, choices);
+    const changed = {
+      ...change,
+      ...offered,
+      ...quoted({ ...choices, ...offered }, services, terms, format.language),
+    };
     for (const name of Object.keys(changed) as (keyof typeof changed)[]) {
       form.set(name, changed[name]);
     }
   }
-  const terms = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
+  const figures = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
     `${format.price(priceCents, currency)} · ${format.duration(durationMin)}`;
 
   return (
     <Stack gap="lg">
-      {values.bookEntryId && isUndecided ? (
-        <LastTime
-          bookEntryId={values.bookEntryId}
-          services={service ? [service] : services}
-          onChoose={choose}
-        />
+      {bookEntryId && isUndecided ? (
+        <LastTime {...{ bookEntryId, services }} serviceId={values.serviceId} onChoose={choose} />
       ) : null}
       <Select
         label={t`Service`}
@@ -62,7 +67,7 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
           hint:
             it.variants.length > 0
               ? plural(it.variants.length, { one: '# option', other: '# options' })
-              : terms(it),
+              : figures(it),
         }))}
         value={values.serviceId}
         error={form.errorOf('serviceId')}
@@ -74,7 +79,7 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
           options={service.variants.map((it) => ({
             value: it.id,
             label: variantName(it),
-            hint: terms(it),
+            hint: figures(it),
           }))}
           value={values.variantId}
           error={form.errorOf('variantId')}
@@ -92,6 +97,17 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
           onChange={(addOnIds) => choose({ addOnIds })}
         />
       )}
+      {service && (
+        <ExtraServices
+          {...{ services, currency }}
+          extras={extras}
+          onAdd={(id) => choose({ extraIds: [...values.extraIds, id] })}
+          onRemove={(index) => {
+            choose({ extraIds: without(extras, index).map(({ id }) => id) });
+            form.set('extraForNames', inEveryPlace(without(values.extraForNames, index)));
+          }}
+        />
+      )}
       {places.length > 1 && (
         <RadioChips
           label={t`Where`}
@@ -105,6 +121,12 @@ export function EntryService({ form, services, provider }: Props): ReactNode {
       )}
       {values.place === 'client' && (
         <Field label={t`Address (optional)`} {...form.field('addressText')} />
+      )}
+      {values.place === 'client' && !values.addressText && (
+        <EarlierAddresses
+          bookEntryId={bookEntryId}
+          onChoose={(text) => form.set('addressText', text)}
+        />
       )}
       {service && (
         <SideBySide>

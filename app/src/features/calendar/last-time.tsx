@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { extrasNamed } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
+import { optionsOf } from '@/features/bookings/options-of';
 import { api, itemsOf } from '@/platform/api/api';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -10,30 +12,34 @@ import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { type Choices, stillOffered } from './entry-form';
+import { type Options, stillOffered } from './entry-form';
 
 interface LastTimeProps {
   bookEntryId: string;
   services: Service[];
-  onChoose: (choices: Omit<Choices, 'place'>) => void;
+  /** The one that she has chosen, if any. */
+  serviceId: string;
+  onChoose: (options: Options) => void;
 }
 
 /** A regular's last style in one tap. */
-export function LastTime({ bookEntryId, services, onChoose }: LastTimeProps): ReactNode {
+export function LastTime({ bookEntryId, services, serviceId, onChoose }: LastTimeProps): ReactNode {
   const { t } = useLingui();
   const history = itemsOf(api.listBookings.useInfiniteQuery({ bookEntryId }).currentData);
   const last = history
     .filter(({ status }) => status === 'completed' || status === 'confirmed')
-    .find(({ serviceId }) => services.some(({ id }) => id === serviceId));
+    .filter((visit) => !serviceId || visit.serviceId === serviceId)
+    .find((visit) => services.some(({ id }) => id === visit.serviceId));
   const service = services.find(({ id }) => id === last?.serviceId);
   if (!last || !service) return null;
 
-  const same = stillOffered(service, { ...last, addOnIds: last.addOns.map(({ id }) => id) });
+  const same = stillOffered(services, optionsOf(last));
   const addOns = service.addOns.filter(({ id }) => same.addOnIds.includes(id));
   const words = [
     service.name,
     same.variantId && last.variantName,
     ...addOns.map(({ name }) => name),
+    ...extrasNamed(same.extraIds, services).map(({ serviceName }) => `+ ${serviceName}`),
   ];
   return (
     <Card tone="accent" padding="md" onPress={() => onChoose(same)}>

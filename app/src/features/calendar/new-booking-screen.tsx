@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { MAX_VISIT_NOTE_LENGTH } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
 import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
@@ -13,6 +12,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
+import { inEveryPlace } from '@/features/booking-flow/for-whom';
 import { ClientPicker } from '@/features/clients/client-picker';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
@@ -23,18 +23,25 @@ import { newId } from '@/platform/ids';
 import type { Back } from '@/ui/back-button';
 import { Divider } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
-import { Field } from '@/ui/field';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
-import { Stack } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 
 import { entrySchema, quoted, stillOffered } from './entry-form';
+import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
 import { EntrySpan } from './entry-span';
 import { EntryTime } from './entry-time';
 import { marginsOf } from './fit';
+
+const Ids = v.fallback(
+  v.pipe(
+    v.string(),
+    v.transform((ids) => ids.split(',')),
+  ),
+  [],
+);
 
 /** What a link may fill in. */
 const Suggested = v.object({
@@ -43,7 +50,8 @@ const Suggested = v.object({
   bookEntryId: v.fallback(Id, ''),
   serviceId: v.fallback(Id, ''),
   variantId: v.fallback(Id, ''),
-  addOnIds: v.fallback(v.string(), ''),
+  addOnIds: Ids,
+  extraIds: Ids,
   place: v.fallback(v.string(), ''),
 });
 
@@ -102,23 +110,24 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const [id] = useState(newId);
   const [enter, entering] = api.enterBooking.useMutation();
 
-  const first =
-    services.length === 1 ? services[0] : services.find((it) => it.id === suggested.serviceId);
+  const only = services.length === 1 ? services[0] : undefined;
+  const terms = { ...provider.rules, currency: provider.currency };
   const places = placesOffered(provider.mode);
   const choices = {
-    ...stillOffered(first, { ...suggested, addOnIds: suggested.addOnIds.split(',') }),
+    ...stillOffered(services, { ...suggested, serviceId: only?.id ?? suggested.serviceId }),
     place: places.find((place) => place === suggested.place) ?? places[0],
   };
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
       ...choices,
-      ...quoted(choices, services, provider, format.language),
+      ...quoted(choices, services, terms, format.language),
       bookEntryId,
       date,
       time,
       addressText: '',
       forName: '',
+      extraForNames: inEveryPlace(),
       note: '',
     },
     currency: provider.currency,
@@ -182,25 +191,14 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
         error={form.errorOf('bookEntryId')}
         onChange={(entryId) => form.set('bookEntryId', entryId)}
       />
-      <EntryService {...{ form, services, provider }} />
+      <EntryService {...{ form, services, terms, places }} bookEntryId={values.bookEntryId} />
       <Divider />
       <EntryTime {...{ form, calendar, margins }} />
       <Divider />
-      <Stack gap="lg">
-        <Field
-          label={t`For someone else (optional)`}
-          hint={t`A child’s first name, for instance.`}
-          keypad="name"
-          {...form.field('forName')}
-        />
-        <Field
-          multiline
-          label={t`Note (optional)`}
-          hint={t`A client who has an account sees the appointment, and this note.`}
-          limit={MAX_VISIT_NOTE_LENGTH}
-          {...form.field('note')}
-        />
-      </Stack>
+      <EntryPeople
+        {...{ form, services }}
+        noteHint={t`A client who has an account sees the appointment, and this note.`}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { describeServices, visitName } from '@tresse/contract/bookings/visit-name';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Check from 'lucide-react-native/icons/check';
@@ -57,10 +58,11 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
     no_show: t`No-show`,
   }[look];
   const name = booking.clientName ?? t`Deleted account`;
-  const who = booking.forName ? `${name} (${booking.forName})` : name;
+  const others = [booking, ...booking.extras].flatMap(({ forName }) => forName ?? []);
+  const who = others.length > 0 ? `${name} (${[...new Set(others)].join(', ')})` : name;
   const start = format.time(booking.startAt);
   const times = timeSpan(start, format.time(booking.endAt));
-  const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
+  const service = describeServices(booking);
   const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
   const atHome = booking.place === 'client';
   const home = atHome ? joined(t`Home visit`, booking.town) : '';
@@ -76,7 +78,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const [headline = '', ...details] = {
     ample:
       lineCount < 2
-        ? [`${start} ${who} · ${booking.serviceName}`]
+        ? [`${start} ${who} · ${visitName(booking)}`]
         : [
             who,
             ...(lineCount > 3 ? [times, service] : [`${times} · ${service}`]),
@@ -85,7 +87,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
             addOns,
             booking.note,
           ],
-    column: lineCount < 2 ? [`${start} ${who}`] : [who, times, booking.serviceName, flag, home],
+    column: lineCount < 2 ? [`${start} ${who}`] : [who, times, visitName(booking), flag, home],
     sliver: [...name.split(' ').slice(0, lineCount > 3 ? 2 : 1), start],
   }[room].filter(Boolean);
   const shown = details.slice(0, Math.max(0, lineCount - 1));

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -34,7 +35,7 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
           {format.dateTime(booking.startAt)}
         </Text>
         <Text variant="caption" muted numberOfLines={1}>
-          {booking.serviceName} · {format.price(booking.priceCents, booking.currency)}
+          {visitName(booking)} · {format.price(booking.priceCents, booking.currency)}
         </Text>
       </Stack>
       {booking.status === 'requested' && <Badge tone="caution" label={t`Requested`} />}

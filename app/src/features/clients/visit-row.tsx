@@ -1,4 +1,5 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { describeServices } from '@tresse/contract/bookings/visit-name';
 import type { ReactNode } from 'react';
 
 import { StandingBadge } from '@/features/bookings/status-badge';
@@ -19,7 +20,8 @@ export function VisitRow({ booking, named }: VisitRowProps): ReactNode {
   const { id, status, startAt, timezone } = booking;
   const format = useFormat(timezone);
   const { name } = useOtherParty(booking);
-  const { service, forWhom, price } = useSummary(booking);
+  const { forWhom, price } = useSummary(booking);
+  const service = describeServices(booking);
   const day = format.day(startAt, 'dayMonthYear');
   const counts = status === 'completed' || status === 'confirmed' || status === 'requested';
   return (

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import {
   MAX_REVIEW_LENGTH,
   MAX_REVIEW_PHOTOS,
@@ -77,7 +78,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
         <Stack grow>
           <Text variant="name">{booking.providerName}</Text>
           <Text variant="small" muted>
-            {booking.serviceName} · {format.day(booking.startAt)}
+            {visitName(booking)} · {format.day(booking.startAt)}
           </Text>
         </Stack>
       </Row>

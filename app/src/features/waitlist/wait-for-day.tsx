@@ -22,8 +22,14 @@ interface WaitForDayProps {
   here: string;
 }
 
-const termsOf = ({ serviceId, date, variantId, addOnIds, place }: Wait | WaitRequest) =>
-  [serviceId, date, variantId, place, ...addOnIds].join();
+const termsOf = ({
+  serviceId,
+  date,
+  variantId,
+  addOnIds,
+  extraIds = [],
+  place,
+}: Wait | WaitRequest) => [serviceId, date, variantId, place, ...addOnIds, ...extraIds].join();
 
 /** Joins or leaves the waitlist of a full day. */
 export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {

@@ -1,5 +1,5 @@
 import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
-import { DAY, MINUTE } from '@tresse/contract/durations';
+import { DAY, HOUR, MINUTE } from '@tresse/contract/durations';
 import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, unseen, type Param } from '../../platform/db/prepared';
@@ -25,8 +25,8 @@ export interface DiaryBounds {
   until: Date;
 }
 
-/** Longer than any visit with all its add-ons, journeys and pause. */
-const REACH = 3 * DAY;
+/** Longer than any visit with all its add-ons, extras, journeys and pause. */
+const REACH = 100 * HOUR;
 
 export const boundsOf = (now: Date, { from = now, until }: Window): DiaryBounds => ({
   now,

@@ -9,6 +9,7 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Call, Caller } from '../../platform/scope';
 import { isListed, mayPreview } from '../providers/listing';
+import { menuForExtras } from '../services/extras-menu';
 import type { Diary, Visit } from './diary';
 import { freeStarts } from './free-starts';
 import { boundsOf, diaryColumn, parseDiary, windowOfDates, type DiaryBounds } from './load-diaries';
@@ -32,9 +33,10 @@ const selectOffer = prepared((db, param: Param<DiaryBounds & { id: string; servi
 );
 
 export async function listSlots(
-  { db, now, caller }: Call<Caller | null>,
+  call: Call<Caller | null>,
   search: Input<typeof availabilityEndpoints.getSlots>,
 ): Promise<Slots> {
+  const { db, now, caller } = call;
   const { id, serviceId, from, to } = search;
   const bounds = boundsOf(now, windowOfDates(now, from, to));
   const [offer] = await selectOffer(db, { ...bounds, id, serviceId });
@@ -43,7 +45,7 @@ export async function listSlots(
   const places = placesOffered(offer.mode);
   const place = search.place ?? places[0];
   if (!places.includes(place)) throw new Refusal('place_not_offered');
-  const quoted = offer.active && quote(offer, offer, search);
+  const quoted = offer.active && quote(offer, offer, search, await menuForExtras(call, id, search));
   if (!quoted) throw new Refusal('service_unavailable');
 
   return slotsOf(parseDiary(offer.diary), { ...quoted, place }, { now, from, to });

@@ -8,7 +8,7 @@ import { requireQuarterHour } from './free-start';
 import { notedHome } from './home-visit';
 import { bookingExists, insertBooking } from './insert';
 import { lockDiary } from './lock';
-import { findService, requireQuote } from './offer';
+import { findOwnService, requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 
@@ -17,14 +17,13 @@ type Entry = v.InferOutput<typeof BookingEntry>;
 /** A visit that the provider writes in her own diary: at any time, so long as it overlaps no other. */
 export function enterBooking(call: Call, entry: Entry): Promise<ShownBooking> {
   return inTransaction(call, async (call) => {
-    const service = await findService(call, entry.serviceId);
-    if (service.providerId !== call.caller.id) throw notFound();
+    const service = await findOwnService(call, entry.serviceId);
     const provider = await lockDiary(call, call.caller.id);
     if (await bookingExists(call, entry.id)) return findBooking(call, entry.id);
 
     const startAt = new Date(entry.startAt);
     requireQuarterHour(startAt);
-    const quote = requireQuote(service, provider, entry);
+    const quote = await requireQuote(call, service, provider, entry);
     await insertBooking(call, {
       ...entry,
       beginning: 'entered',

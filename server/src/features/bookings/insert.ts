@@ -1,6 +1,6 @@
 import { deadlineOf } from '@tresse/contract/bookings/lifecycle';
 import { MINUTE } from '@tresse/contract/durations';
-import { variantName, type Quote } from '@tresse/contract/services/quote';
+import type { Quote } from '@tresse/contract/services/quote';
 import { sql, type RawBuilder } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
@@ -13,7 +13,7 @@ import { savingNotices, type News } from '../notifications/notify';
 import { savingEntry, type Filing } from './file';
 import type { Home } from './home-visit';
 import type { Terms } from './lock';
-import type { ServiceRow } from './offer';
+import { copyOf, type ServiceRow } from './offer';
 import { jobsOf, writeReminders } from './plan';
 import { newsOfBooking } from './tell';
 
@@ -37,6 +37,7 @@ interface NewBooking {
   home: Partial<Home> | null;
   note?: string | null;
   forName?: string | null;
+  extraForNames?: string[];
   photoIds?: string[];
   lookId?: string | null;
 }
@@ -120,14 +121,7 @@ function rowOf({ provider, service, quote, startAt, home, ...draft }: NewBooking
     ...heldSpan(provider, { durationMin: quote.durationMin, place }, startAt),
     deadlineAt: deadlineOf(timing),
     timezone: provider.timezone,
-    serviceId: service.id,
-    serviceName: service.name,
-    skill: service.skill,
-    variantId: quote.variant?.id ?? null,
-    variantName: quote.variant && variantName(quote.variant),
-    addOns: JSON.stringify(quote.addOns),
-    priceCents: quote.priceCents,
-    homeVisitFeeCents: quote.homeVisitFeeCents,
+    ...copyOf(service, quote, draft.extraForNames),
     currency: provider.currency,
     place,
     town: home?.town ?? null,

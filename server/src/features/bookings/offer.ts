@@ -1,10 +1,12 @@
-import { quote, type Choice, type Quote } from '@tresse/contract/services/quote';
+import type { Extra } from '@tresse/contract/services/extras';
+import { quote, variantName, type Choice, type Quote } from '@tresse/contract/services/quote';
 import type { Selectable } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { DB } from '../../platform/db/schema.generated';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
-import type { Scope } from '../../platform/scope';
+import type { Call, Scope } from '../../platform/scope';
+import { menuForExtras } from '../services/extras-menu';
 
 /** Without its one date, so that it can also travel as JSON. */
 export type ServiceRow = Omit<Selectable<DB['services']>, 'createdAt'>;
@@ -19,14 +21,39 @@ export async function findService({ db }: Scope, id: string): Promise<ServiceRow
   return service;
 }
 
+export async function findOwnService(call: Call, id: string): Promise<ServiceRow> {
+  const service = await findService(call, id);
+  if (service.providerId !== call.caller.id) throw notFound();
+  return service;
+}
+
 /** The quote for a choice that is complete and still on the menu. */
-export function requireQuote(
+export async function requireQuote(
+  scope: Scope,
   service: ServiceRow,
   provider: { homeVisitFeeCents: number },
   choice: Choice,
-): Quote {
-  const quoted = service.active ? quote(service, provider, choice) : null;
+): Promise<Quote> {
+  const menu = await menuForExtras(scope, service.providerId, choice);
+  const quoted = service.active ? quote(service, provider, choice, menu) : null;
   if (!quoted) throw new Refusal('service_unavailable');
   if (quoted.needsVariant) throw invalidField('variantId', 'required');
   return quoted;
 }
+
+/** The columns in which a booking keeps what was chosen, since the menu may change afterwards. */
+export const copyOf = (service: ServiceRow, quote: Quote, extraForNames?: string[]) => ({
+  serviceId: service.id,
+  serviceName: service.name,
+  skill: service.skill,
+  variantId: quote.variant?.id ?? null,
+  variantName: quote.variant && variantName(quote.variant),
+  addOns: JSON.stringify(quote.addOns),
+  extras: JSON.stringify(quote.extras),
+  extraForNames: namesFor(quote.extras, extraForNames),
+  priceCents: quote.priceCents,
+  homeVisitFeeCents: quote.homeVisitFeeCents,
+});
+
+export const namesFor = (extras: Extra[], given: string[] = []): string[] =>
+  given.slice(0, extras.length);

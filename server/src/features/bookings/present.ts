@@ -35,6 +35,10 @@ export function present(stored: JoinedBooking, side: Side, now: Date) {
     ...whereabouts(booking, side),
     actions: actionsFor(booking, side, now),
     durationMin: length / MINUTE,
+    extras: booking.extras.map((extra, at) => ({
+      ...extra,
+      forName: booking.extraForNames[at] || null,
+    })),
     declineReason: status === 'declined' ? booking.reason : null,
     cancelReason: status === 'declined' ? null : booking.reason,
     proposal:

@@ -1,7 +1,7 @@
 import type { endpoints } from '@tresse/contract/endpoints';
 import type { Input } from '@tresse/contract/endpoint';
 import { lapseOf, type EventKind } from '@tresse/contract/bookings/lifecycle';
-import type { BookingDetail } from '@tresse/contract/bookings/schemas';
+import type { BookingDetail, Preparation } from '@tresse/contract/bookings/schemas';
 import type { Photo } from '@tresse/contract/photos/schemas';
 import type { Page } from '@tresse/contract/primitives';
 import { sql, type ExpressionBuilder } from 'kysely';
@@ -61,11 +61,8 @@ export async function getBooking(
   { id }: { id: string },
 ): Promise<Answer<BookingDetail>> {
   const booking = await joinedBookings(db)
-    .innerJoin('services', 'services.id', 'bookings.serviceId')
     .select([
-      'services.preparation',
-      'services.hair',
-      'services.hairPacks',
+      sql<Preparation[]>`preparations_of(service_id, service_name, extras)`.as('preparations'),
       photosOf('bookings.photoIds').as('photos'),
     ])
     .where('bookings.id', '=', id)

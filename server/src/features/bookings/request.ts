@@ -34,7 +34,7 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     if (standing.isBlocked) throw new Refusal('blocked');
 
     const home = await checkPlace(call, provider, request);
-    const quote = requireQuote(standing.service, provider, request);
+    const quote = await requireQuote(call, standing.service, provider, request);
     requireFreeStart(
       parseDiary(standing.diary),
       { ...quote, place: request.place },

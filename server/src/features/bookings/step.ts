@@ -5,7 +5,9 @@ import {
   type Actor,
   type KnownStep,
 } from '@tresse/contract/bookings/lifecycle';
+import type { Updateable } from 'kysely';
 
+import type { Bookings } from '../../platform/db/schema.generated';
 import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
@@ -14,9 +16,9 @@ import { dropPlans, planAhead } from './plan';
 import type { StoredBooking } from './stored';
 import { tell } from './tell';
 
-type Changes = Partial<Omit<StoredBooking, 'reviewed' | 'addOns' | 'status'>>;
+type Changes = Omit<Updateable<Bookings>, 'status'>;
 
-const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'place', 'town'];
+const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'town'];
 
 export interface Particulars {
   /** What changes besides the status and all that follows from it. */
@@ -56,7 +58,7 @@ export async function applyStep(
   step: KnownStep,
   { changes = {}, at = scope.now, recordedAs = actor }: Particulars = {},
 ): Promise<void> {
-  const update = consequences(before, step, at, changes);
+  const update = { ...changes, ...consequences(before, step, at, changes) };
   const after = { ...before, ...update };
   await scope.db.updateTable('bookings').set(update).where('id', '=', before.id).execute();
 
@@ -87,7 +89,7 @@ export async function applyStep(
   await tell(scope, after, actor, step.tells);
 }
 
-/** The columns that a step writes. Reads use it too, for a deadline whose job has not run yet. */
+/** The columns that follow from a step. Reads use it too, for a deadline whose job has not run yet. */
 export function consequences(
   before: StoredBooking,
   step: KnownStep,
@@ -98,7 +100,6 @@ export function consequences(
   const statusChangedAt = step.to ? at : before.statusChangedAt;
   const isNews = step.to !== undefined || changes.startAt !== undefined;
   return {
-    ...changes,
     ...(isNews && { proposedStartAt: null, proposedBy: null }),
     status,
     statusChangedAt,

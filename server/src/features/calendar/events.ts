@@ -1,4 +1,5 @@
 import type { Status } from '@tresse/contract/bookings/lifecycle';
+import { describeServices } from '@tresse/contract/bookings/visit-name';
 import ical, { ICalEventStatus, type ICalCalendar } from 'ical-generator';
 
 import type { Download } from '../../platform/http/route';
@@ -37,7 +38,7 @@ export function calendarOf(
   });
 
   for (const booking of bookings) {
-    const service = [booking.serviceName, booking.variantName].filter(Boolean).join(', ');
+    const service = describeServices(booking);
     const name =
       reader.role === 'provider'
         ? (booking.clientName ?? i18n._('Former client'))

@@ -1,3 +1,4 @@
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { Output } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
 import { minorDigits } from '@tresse/contract/money/currencies';
@@ -74,6 +75,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
     .leftJoin('users', 'users.id', 'bookings.clientId')
     .select(({ fn }) => fn.coalesce('bookEntries.name', 'users.displayName').as('client'))
     .select(['startAt', 'serviceName', 'variantName', 'place', 'priceCents', 'currency', 'note'])
+    .select('extras')
     .select(sql<string[]>`jsonb_path_query_array(add_ons, '$[*].name')`.as('addOnNames'))
     .select(earnedCents(call.now).$notNull().as('paidCents'))
     .orderBy('startAt')
@@ -107,7 +109,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
       localDateOf(visit.startAt, timezone),
       wallTimeOf(visit.startAt, timezone),
       visit.client ?? formerClient,
-      visit.serviceName,
+      visitName(visit),
       [visit.variantName, ...visit.addOnNames].filter(Boolean).join(' + '),
       places[visit.place],
       ...currencies.flatMap((currency) =>

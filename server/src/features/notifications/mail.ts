@@ -5,7 +5,7 @@ import { formatDateTime, formatDuration } from '@tresse/contract/time/format';
 import type { Translator } from '../../platform/i18n/translator';
 import type { Mail } from '../../platform/mailer/mail';
 import type { Described } from './queries';
-import { inLanguage, wordingOf } from './wording';
+import { dotted, inLanguage, wordingOf } from './wording';
 
 export function mailOf(row: Described, to: string, publicUrl: string): Mail {
   const i18n = inLanguage(row.language);
@@ -55,6 +55,10 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
     },
     { label: i18n._('Option'), value: row.variantName ?? '' },
     { label: i18n._('For'), value: row.forName ?? '' },
+    ...(row.extras ?? []).map(({ serviceName, variantName }, at) => ({
+      label: i18n._('Then'),
+      value: dotted(serviceName, variantName, row.extraForNames?.[at]),
+    })),
     { label: i18n._('Price, paid in person'), value: formatPrice(priceCents, currency, language) },
   ];
   return facts.filter(({ value }) => value !== '');

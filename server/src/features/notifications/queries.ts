@@ -1,4 +1,5 @@
 import type { Status } from '@tresse/contract/bookings/lifecycle';
+import type { Preparation } from '@tresse/contract/bookings/schemas';
 import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 import { sql, type InferResult } from 'kysely';
 
@@ -18,9 +19,7 @@ export function describedNotifications(db: Db) {
         .onRef('member.threadId', '=', 'notifications.threadId')
         .onRef('member.userId', '=', 'notifications.userId'),
     )
-    .leftJoin('services', (join) =>
-      join.on('services.id', '=', sql`coalesce(bookings.service_id, notifications.service_id)`),
-    )
+    .leftJoin('services', 'services.id', 'notifications.serviceId')
     .leftJoin('users as other', (join) =>
       join.on(
         'other.id',
@@ -54,9 +53,10 @@ export function describedNotifications(db: Db) {
       nameKnownTo('reader.id', 'other').as('otherName'),
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
-      'services.preparation',
-      'services.hair',
-      'services.hairPacks',
+      'bookings.extras',
+      sql<Preparation[] | null>`case when notifications.kind = 'reminder_h24'
+        then preparations_of(bookings.service_id, bookings.service_name, bookings.extras)
+      end`.as('preparations'),
       eb.ref('bookings.status').$castTo<Status | null>().as('status'),
       'bookings.expired',
       'bookings.reason',
@@ -66,6 +66,7 @@ export function describedNotifications(db: Db) {
       'bookings.timezone',
       'bookings.variantName',
       'bookings.forName',
+      'bookings.extraForNames',
       'bookings.priceCents',
       'bookings.currency',
       'bookings.place',

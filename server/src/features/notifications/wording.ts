@@ -1,3 +1,5 @@
+import type { Preparation } from '@tresse/contract/bookings/schemas';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { PushChannel } from '@tresse/contract/notifications/devices';
 import type { NotificationKind } from '@tresse/contract/notifications/kinds';
 import { formatDate, formatDateTime } from '@tresse/contract/time/format';
@@ -90,7 +92,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   reminder_h24: ({ i18n, name, row, visit }) => ({
     title: i18n._('Still on for your appointment with {name}?', { name }),
-    body: [visit, hairToBring(i18n, row), row.preparation].filter(Boolean).join('\n'),
+    body: [visit, ...toPrepare(i18n, row)].join('\n'),
     channel: 'reminders',
   }),
   reminder_h2: ({ i18n, name }) => ({
@@ -159,7 +161,7 @@ export function wordingOf(row: Described): Wording {
   const i18n = inLanguage(row.language);
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
-  const service = row.serviceName ?? '';
+  const service = visitName({ serviceName: row.serviceName ?? '', extras: row.extras ?? [] });
   const visit = dotted(service, at(row.startAt));
   const name = row.otherName ?? i18n._('a deleted account');
   const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
@@ -176,14 +178,23 @@ export function wordingOf(row: Described): Wording {
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-const dotted = (...parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
 
 function withQuery(path: string, values: Record<string, string | null>): string {
   const given = Object.entries(values).filter((entry): entry is [string, string] => !!entry[1]);
   return `${path}?${new URLSearchParams(given).toString()}`;
 }
 
-function hairToBring(i18n: Translator, { hair, hairPacks }: Described): string | null {
+/** In a visit of several services, each line says which one it is about. */
+const toPrepare = (i18n: Translator, { preparations, extras }: Described): string[] =>
+  (preparations ?? []).flatMap((asked) =>
+    [hairToBring(i18n, asked), asked.preparation]
+      .filter(Boolean)
+      .map((line) => dotted(extras?.length ? asked.serviceName : null, line)),
+  );
+
+function hairToBring(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
   if (hair !== 'brought') return null;
   if (!hairPacks) return i18n._('Bring your own hair extensions.');
   return i18n._('{count, plural, one {Bring # pack of hair.} other {Bring # packs of hair.}}', {

@@ -35,6 +35,7 @@ export const bookings: Treatment = {
       .select(['status', 'reason', 'startAt', 'endAt', 'timezone', 'proposedStartAt', 'attendance'])
       .select(['serviceName', 'variantName', 'addOns', 'priceCents', 'paidCents', 'currency'])
       .select(['place', 'town', 'forName', 'lookId', 'disputedAt', 'bookings.createdAt'])
+      .select(['extras', 'extraForNames'])
       .select(sql`case when provider_id = ${id} then book_entry_id end`.as('bookEntryId'))
       .select(
         (['addressText', 'lat', 'lng', 'note', 'photoIds'] as const).map((column) =>
@@ -47,7 +48,7 @@ export const bookings: Treatment = {
     await db
       .updateTable('bookings')
       .set({ town: null, addressText: null, lat: null, lng: null, forName: null })
-      .set({ photoIds: [], lookId: null })
+      .set({ extraForNames: [], photoIds: [], lookId: null })
       .where(naming(id, 'clientId', 'providerId'))
       .where((eb) => eb.or([eb('clientId', '=', id), eb('enteredByProvider', '=', true)]))
       .execute();

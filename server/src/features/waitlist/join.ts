@@ -24,7 +24,7 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
     const variantId = request.variantId ?? undefined;
     const search = { ...request, variantId, id: providerId, from: date, to: date };
     const { days } = await listSlots(call, search);
-    const { addOns } = requireQuote(service, provider, request);
+    const { addOns, extras } = await requireQuote(call, service, provider, request);
     if (!days[0]?.full) throw new Refusal('not_possible');
 
     const { items } = await listWaits(call);
@@ -34,6 +34,7 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
     const terms = {
       variantId: variantId ?? null,
       addOnIds: addOns.map(({ id }) => id),
+      extraIds: extras.map(({ id }) => id),
       place,
       dayStart: new Date(instantAt(date, '00:00', provider.timezone)),
       dayEnd: new Date(instantAt(date, '24:00', provider.timezone)),

@@ -32,7 +32,8 @@ export function openWaits({ db, now }: Scope) {
 export async function listWaits(call: Call): Promise<{ items: Wait[] }> {
   const items = await openWaits(call)
     .select(['waits.id', 'waits.date', 'waits.providerId', 'waits.serviceId'])
-    .select(['waits.variantId', 'waits.addOnIds', 'waits.place', 'services.name as serviceName'])
+    .select(['waits.variantId', 'waits.addOnIds', 'waits.extraIds', 'waits.place'])
+    .select('services.name as serviceName')
     .select(['provider.displayName as providerName', isStillTold.as('opened')])
     .select(photoOf('provider.photoId').as('providerPhoto'))
     .where('waits.clientId', '=', call.caller.id)

@@ -6,6 +6,7 @@ import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
 import { notify } from '../notifications/notify';
 import { lockProvider } from '../providers/lock';
+import { menuForExtras } from '../services/extras-menu';
 import { isStillTold, openWaits } from './queries';
 
 /** Tells everyone whose visit now fits on the day they wait for. Nothing is held for them. */
@@ -26,9 +27,11 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
     if (waits.length === 0) return;
 
     const diary = await loadDiary(scope, providerId);
+    const menu = await menuForExtras(scope, providerId, ...waits);
     const fitting = waits.filter((wait) => {
       const { date, place } = wait;
-      const quoted = placesOffered(provider.mode).includes(place) && quote(wait, provider, wait);
+      const quoted =
+        placesOffered(provider.mode).includes(place) && quote(wait, provider, wait, menu);
       if (!quoted) return false;
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
       return days.some(({ starts }) => starts.length > 0);

@@ -68,6 +68,15 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('waits for a time long enough for a second person', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    await join(waiter, stylist, { extraIds: [stylist.service.id] });
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('tells of a time that was freed while the service was archived, once it is back', async () => {
     const { stylist, holder, waiter, first } = await fullDay();
     await join(waiter, stylist);

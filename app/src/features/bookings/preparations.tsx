@@ -1,0 +1,51 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { BookingDetail, Preparation } from '@tresse/contract/bookings/schemas';
+import type { ReactNode } from 'react';
+
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { useOtherParty } from './use-other-party';
+
+export function Preparations({ booking }: { booking: BookingDetail }): ReactNode {
+  const { t } = useLingui();
+  const { side } = useOtherParty(booking);
+  if (booking.preparations.length === 0) return null;
+  return (
+    <Section title={side === 'provider' ? t`Before the appointment` : t`Preparation you asked for`}>
+      {booking.preparations.map((asked, index) => (
+        <Asked key={index} {...asked} named={booking.extras.length > 0} />
+      ))}
+    </Section>
+  );
+}
+
+function Asked({
+  serviceName,
+  preparation,
+  hair,
+  hairPacks: packs,
+  named,
+}: Preparation & { named: boolean }) {
+  const { t } = useLingui();
+  const extensions = {
+    none: null,
+    included: t`Hair included`,
+    brought: packs
+      ? t`Hair to bring: ${plural(packs, { one: '# pack', other: '# packs' })}`
+      : t`Hair to bring`,
+  }[hair];
+  return (
+    <Stack gap="xs">
+      {named && (
+        <Text variant="small" muted>
+          {serviceName}
+        </Text>
+      )}
+      {extensions && <Text strong>{extensions}</Text>}
+      {preparation ? <Text>{preparation}</Text> : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLingui } from '@lingui/react/macro';
+import { MAX_VISIT_NOTE_LENGTH } from '@tresse/contract/bookings/schemas';
+import { extrasNamed } from '@tresse/contract/services/quote';
+import type { Service } from '@tresse/contract/services/schemas';
+import type { ReactNode } from 'react';
+
+import { ForWhom } from '@/features/booking-flow/for-whom';
+import { Field } from '@/ui/field';
+import { Stack } from '@/ui/stack';
+
+import type { VisitForm } from './entry-form';
+
+interface EntryPeopleProps {
+  form: VisitForm;
+  services: Service[];
+  noteHint: string | undefined;
+}
+
+/** Who sits in the chair, and her note. */
+export function EntryPeople({ form, services, noteHint }: EntryPeopleProps): ReactNode {
+  const { t } = useLingui();
+  const service = services.find(({ id }) => id === form.values.serviceId);
+  const extras = extrasNamed(form.values.extraIds, services);
+  return (
+    <Stack gap="lg">
+      {service && extras.length > 0 ? (
+        <ForWhom
+          serviceName={service.name}
+          extras={extras}
+          hint={t`A first name, or nothing if it’s for your client.`}
+          field={form.field}
+        />
+      ) : (
+        <Field
+          label={t`For someone else (optional)`}
+          hint={t`A child’s first name, for instance.`}
+          keypad="name"
+          {...form.field('forName')}
+        />
+      )}
+      <Field
+        multiline
+        label={t`Note (optional)`}
+        hint={noteHint}
+        limit={MAX_VISIT_NOTE_LENGTH}
+        {...form.field('note')}
+      />
+    </Stack>
+  );
+}
