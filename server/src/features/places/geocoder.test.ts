@@ -16,3 +16,12 @@ test.each(cases.filter(({ noMatch }) => !noMatch))('finds $query', async (expect
 test.each(cases.filter(({ noMatch }) => noMatch))('finds no place in $query', async ({ query }) => {
   expect((await market.visitor.suggestPlaces({ q: query })).items).toEqual([]);
 });
+
+test.each([
+  '3 rue Victor Hugo, Montreuil, code 45120',
+  '14 rue de Paris, 93100 Montreuil, digicode : 75012',
+  'code postal 93100',
+])('a door code is not a postcode, in %s', async (q) => {
+  const [best] = (await market.visitor.suggestPlaces({ q })).items;
+  expect(best?.town).toBe('Montreuil');
+});

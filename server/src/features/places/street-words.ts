@@ -22,7 +22,9 @@ export const LEADS_ON = wordSet(`
 `);
 
 /** The number that follows these is not a postcode. */
-export const OPENS_POSTBOX = wordSet('bp cs tsa box cedex flat unit suite');
+export const OPENS_POSTBOX = wordSet(
+  'bp cs tsa box cedex flat unit suite code digicode interphone',
+);
 
 /** Words that say nothing about which place is meant. */
 export const FILLERS = wordSet(`
