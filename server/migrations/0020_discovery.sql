@@ -24,6 +24,28 @@ create function less_one_letter(word text) returns text[]
   immutable parallel safe
   return array(select overlay(word placing '' from at for 1) from generate_series(1, length(word) + 1) at);
 
+create function words_in(written text) returns tsvector
+  stable parallel safe
+  return (
+    select array_to_tsvector(array_remove(regexp_split_to_array(
+      -- N'Diaye is found as "ndiaye" and as "diaye".
+      folded || ' ' || translate(folded, '''', ''),
+      -- Letters are given by range, since [:alpha:] depends on the database's locale.
+      '[^a-z0-9\u00c0-\u1fff\u3040-\ud7a3]+'
+    ), ''))
+    from (select fold_text(written) offset 0) once (folded)
+  );
+
+-- The rest of a bio would mislead: "no locs" is not an offer of locs.
+create function hair_types_in(bio text) returns text
+  stable parallel safe
+  return (
+    select 'natural ' || string_agg(found[1], ' ')
+    from regexp_matches(
+      fold_text(bio), '\m([34][abc]|crepus?|frises?|boucles|coily|kinky|curly|natural|naturels)\M', 'g'
+    ) found
+  );
+
 -- What Discover filters and orders by, for each listed provider. It holds her public point only.
 create view listing_sources as
   select
@@ -36,12 +58,10 @@ create view listing_sources as
     listed.mode,
     chord_of(listed.travel_radius_km) as reach,
     offered.skills || 'any'::text as skills,
-    array_to_tsvector(array_remove(regexp_split_to_array(
-      -- N'Diaye is found as "ndiaye" and as "diaye".
-      written.text || ' ' || translate(written.text, '''', ''),
-      -- Letters are given by range, since [:alpha:] depends on the database's locale.
-      '[^a-z0-9\u00c0-\u1fff\u3040-\ud7a3]+'
-    ), '')) as words
+    words_in(concat_ws(
+      ' ', listed.display_name, menu.names, hair_types_in(listed.bio),
+      array_to_string(array_remove(offered.skills, 'other'), ' ')
+    )) as words
   from listed_providers listed
   left join ratings on ratings.provider_id = listed.user_id
   cross join lateral (
@@ -50,23 +70,9 @@ create view listing_sources as
   ) menu
   cross join lateral (
     select array(select distinct unnest(listed.skills || menu.skills) order by 1) as skills
-  ) offered
-  cross join lateral (
-    -- The rest of a bio would mislead: "no locs" is not an offer of locs.
-    select 'natural ' || string_agg(found[1], ' ') as types
-    from regexp_matches(
-      fold_text(listed.bio), '\m([34][abc]|crepus?|frises?|boucles|coily|kinky|curly|natural|naturels)\M', 'g'
-    ) found
-  ) hair
-  cross join lateral (
-    select fold_text(concat_ws(
-      ' ', listed.display_name, menu.names, hair.types,
-      array_to_string(array_remove(offered.skills, 'other'), ' ')
-    )) as text
-    offset 0
-  ) written;
+  ) offered;
 
--- The four tables of this file are derived, and kept current by the triggers at its end.
+-- The tables of this file are derived, and kept current by the triggers at its end.
 create table listings (
   provider_id uuid primary key,
   lat double precision not null,
@@ -99,6 +105,25 @@ create table listing_words (
 );
 create index listing_words_by_slip on listing_words using gin (less_one_letter(word))
   with (fastupdate = off);
+
+-- Each active service, with the words that lead to it: its own, her name and her hair types.
+create view offer_sources as
+  select provider_id, skill, price_cents, duration_min,
+    hers.words || words_in(concat_ws(' ', name, nullif(skill, 'other'))) as words
+  from (
+    select user_id, words_in(concat_ws(' ', display_name, hair_types_in(bio))) as words
+    from listed_providers
+  ) hers
+  join services on provider_id = user_id and active;
+
+create table listing_offers (
+  provider_id uuid not null,
+  skill text collate "C" not null,
+  price_cents integer not null,
+  duration_min integer not null,
+  words tsvector not null
+);
+create index listing_offers_by_provider on listing_offers (provider_id);
 
 create function card_photo(photo_id uuid) returns json
   stable parallel safe
@@ -159,8 +184,10 @@ create function rebuild_listings() returns void language sql as $$
   delete from listing_points;
   delete from listing_words;
   delete from listing_cards;
+  delete from listing_offers;
   insert into listings select * from listing_sources order by lat, lng, rank, provider_id;
   insert into listing_cards select * from card_sources order by skill, lat, lng, rank, provider_id;
+  insert into listing_offers select * from offer_sources order by provider_id;
   insert into listing_points (skill, lat, lng)
     select distinct unnest(skills), lat, lng from listings order by 1, 2, 3;
   insert into listing_words
@@ -190,9 +217,11 @@ begin
 
   delete from listings where provider_id = provider;
   delete from listing_cards where provider_id = provider;
+  delete from listing_offers where provider_id = provider;
   if fresh.provider_id is not null then
     insert into listings values (fresh.*);
     insert into listing_cards select * from card_sources where provider_id = provider;
+    insert into listing_offers select * from offer_sources where provider_id = provider;
     insert into listing_points (skill, lat, lng)
       select unnest(fresh.skills), fresh.lat, fresh.lng on conflict do nothing;
   end if;

@@ -13,6 +13,7 @@ import { parseDiary } from '../availability/load-diaries';
 import { dayOfDate } from '../availability/zone';
 import { averageOf } from '../reviews/ratings';
 import { findByIds } from './listings';
+import { readText } from './read-text';
 import type { Listing } from './statement';
 
 export type Card = Omit<ProviderCard, 'nextFreeAt'> & { nextFreeAt: Date | null };
@@ -83,8 +84,16 @@ const unpackPhoto = ([id, width, height, thumbhash]: PackedPhoto): Photo => ({
 });
 
 async function cardsOf(scope: Scope, ids: string[], filters: ProviderFilters): Promise<Card[]> {
-  const { skill, freeOn } = filters;
-  const found = await findByIds(scope, { ids, skill, freeOn, limit: ids.length, ...FOR_CARDS });
+  const { skill, freeOn, q } = filters;
+  const text = q ? await readText(scope, q) : undefined;
+  const found = await findByIds(scope, {
+    ids,
+    skill,
+    freeOn,
+    text,
+    limit: ids.length,
+    ...FOR_CARDS,
+  });
   return found.map((listing) => cardOf(listing, filters, scope.now));
 }
 

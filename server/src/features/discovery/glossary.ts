@@ -15,7 +15,7 @@ const SYNONYMS = [
   'microlocs microlocks',
   'faux fausses',
   'starter depart',
-  'children kids enfant enfants',
+  'children child kids girl girls boy enfant enfants fille filles fillette garcon',
   'extensions meches rajouts',
   'sew weave tissage',
   'curl curls boucles',

@@ -1,7 +1,15 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { unseen } from '../../platform/db/prepared';
-import { cardColumns, finder, skillOf, withCards, type Find, type Shape } from './statement';
+import {
+  cardColumns,
+  finder,
+  hasWords,
+  skillOf,
+  withCards,
+  type Find,
+  type Shape,
+} from './statement';
 
 /**
  * The listings that suit a search, in order. With `freeOn` they only have hours on that date:
@@ -97,8 +105,6 @@ function suits(shape: Shape): RawBuilder<unknown> {
 
 const allOf = (...conditions: (RawBuilder<unknown> | false)[]) =>
   sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
-
-const hasWords = ({ param }: Shape) => sql`words @@ ${unseen(param('tsquery'), 'tsquery')}`;
 
 /** For later dates, notice rules out too few to be worth reading for everyone. */
 const NOTICE_MATTERS_DAYS = 2;

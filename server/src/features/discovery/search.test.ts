@@ -121,6 +121,21 @@ describe.each([
     expect(await names({ q, limit: 1 })).toEqual(expected);
   });
 
+  test('a card and a pin have the price and the free time of the service that the text names', async () => {
+    const prices = async (q: string) => {
+      const [card] = await everyCard(market, { q });
+      const { items } = await market.visitor.listProviderPins({ q });
+      const opened = await market.visitor.getProviderCard({ id: String(card?.id), q });
+      return [card, items[0], opened].map((shown) => shown?.lowestPriceCents);
+    };
+    expect(await prices('fatou')).toEqual([3500, 3500, 3500]);
+    expect(await prices('bantous 4C')).toEqual([6000, 6000, 6000]);
+
+    market.clock.set('2027-03-01T14:00:00Z');
+    expect(await names({ q: 'nattes', freeOn: '2027-03-01' })).toEqual([FATOU]);
+    expect(await names({ q: 'bantous', freeOn: '2027-03-01' })).toEqual([]);
+  });
+
   test('a card has the price and the next free time of the chosen skill and date', async () => {
     const first = async (search: Search) =>
       (await market.visitor.searchProviders({ ...PARIS, ...search })).items[0];
@@ -272,7 +287,7 @@ describe('among neighbours', () => {
 
   const derivedTables = () =>
     Promise.all(
-      ['listings', 'listing_cards', 'listing_points', 'listing_words'].map(
+      ['listings', 'listing_cards', 'listing_offers', 'listing_points', 'listing_words'].map(
         async (table) =>
           (await sql`select kept::text from ${sql.table(table)} kept order by 1`.execute(market.db))
             .rows,

@@ -22,7 +22,7 @@ export const Position = v.object({
 });
 export type Position = v.InferOutput<typeof Position>;
 
-/** The price and the duration are those of the chosen skill. */
+/** The price and the duration are those of the chosen skill, and of the services that the text names. */
 export interface Listing extends Position {
   lat: number;
   lng: number;
@@ -75,6 +75,9 @@ export interface Shape {
 export const skillOf = ({ param, has }: Shape): RawBuilder<unknown> =>
   has('skill') ? unseen(param('skill'), 'text') : sql.lit('any');
 
+export const hasWords = ({ param }: Shape): RawBuilder<unknown> =>
+  sql`words @@ ${unseen(param('tsquery'), 'tsquery')}`;
+
 /** What a search reads of a card. Without a face or a diary, the indexes hold it all. */
 export const cardColumns = ({ has }: Shape): RawBuilder<unknown> => sql`
   provider_id, lat, lng, mode, rank, currency, lowest_price_cents
@@ -113,11 +116,22 @@ export function finder(path: Path): Find {
   };
 }
 
-function inOrder(found: RawBuilder<unknown>, { param, has }: Shape) {
+function inOrder(found: RawBuilder<unknown>, shape: Shape) {
+  const { param, has } = shape;
   const diary = diaryColumn(param, sql`found.provider_id`, sql`routine`);
+  const least = (ofCard: string, ofOffer: string) =>
+    sql.raw(has('tsquery') ? `coalesce(${ofOffer}, ${ofCard}) as ${ofCard}` : ofCard);
   return sql<Listing>`
-    select provider_id as id, lat, lng, mode, rank, chord, currency, lowest_price_cents
+    select provider_id as id, lat, lng, mode, rank, chord, currency, ${least('lowest_price_cents', 'named.price')}
       ${has('withFace') ? sql`, face` : sql``}
-      ${has('withDiary') ? sql`, shortest_min, ${diary} as diary` : sql``}
-    from (${found}) found order by chord, rank, provider_id`;
+      ${has('withDiary') ? sql`, ${least('shortest_min', 'named.minutes')}, ${diary} as diary` : sql``}
+    from (${found}) found ${has('tsquery') ? namedOffers(shape) : sql``}
+    order by chord, rank, provider_id`;
 }
+
+/** Someone who looks for knotless braids must not be shown the price and the free time of a cut. */
+const namedOffers = (shape: Shape) => sql`
+  cross join lateral (
+    select min(price_cents) as price, min(duration_min) as minutes from listing_offers
+    where provider_id = found.provider_id and ${skillOf(shape)} in (skill, 'any') and ${hasWords(shape)}
+  ) named`;

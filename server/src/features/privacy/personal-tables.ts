@@ -16,6 +16,8 @@ export const OTHER_TABLES = [
   'listingPoints',
   'listingSources',
   'listingCards',
+  'listingOffers',
+  'offerSources',
   'listingWords',
   'listings',
   'placeAreas',
