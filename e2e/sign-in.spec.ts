@@ -88,3 +88,19 @@ test('when someone else signs in, no tab shows the person before', async ({
     .poll(() => first.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(/Awa|Binta/);
 });
+
+test('a heart is given though the page reloads while she fetches her code', async ({
+  page,
+  make,
+  server,
+}) => {
+  const [{ email }, stylist] = await Promise.all([make.client(), make.stylist()]);
+  await page.goto(`/stylists/${stylist.id}`);
+  await page.getByRole('button', { name: 'Add Fatou Sow to favourites' }).click();
+  await askForCode(page, email);
+  await page.reload();
+  await page.getByLabel('6-digit code').fill(server.codeFor(email));
+  await expect(
+    page.getByRole('button', { name: 'Remove Fatou Sow from favourites' }),
+  ).toBeVisible();
+});

@@ -15,6 +15,7 @@ import { keptAwaitedCode } from './awaited-code';
 import { LinkScreen } from './link-screen';
 import { useRequireSignIn } from './require-sign-in';
 import { SignInScreen } from './sign-in-screen';
+import { keptVisitorPress } from './use-once-signed-in';
 
 const awa = aClient();
 const newcomer = aClient({ role: null, displayName: null });
@@ -40,7 +41,7 @@ const routes = {
 };
 
 const open = (options: Parameters<typeof renderRoutes>[1]) =>
-  renderRoutes(routes, { keptSlices: [keptAwaitedCode], ...options });
+  renderRoutes(routes, { keptSlices: [keptAwaitedCode, keptVisitorPress], ...options });
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label: string, text: string) =>

@@ -1,5 +1,4 @@
-import { router, useIsFocused, useUnstableGlobalHref } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { router, useUnstableGlobalHref } from 'expo-router';
 
 import { useMe } from '@/platform/session/session';
 
@@ -15,26 +14,5 @@ export function useRequireSignIn(): (next?: string) => boolean {
     if (me?.role) return true;
     router.push({ pathname: me ? '/setup' : '/sign-in', params: { next } });
     return false;
-  };
-}
-
-/** For a client's one-press action. A visitor's press is carried out when she is back, signed in. */
-export function useOnceSignedIn(act: () => unknown, next?: string): () => void {
-  const requireSignIn = useRequireSignIn();
-  const isClient = useMe()?.role === 'client';
-  const isFocused = useIsFocused();
-  const pressed = useRef(false);
-
-  const resume = useEffectEvent(() => {
-    if (pressed.current && isClient) act();
-    pressed.current = false;
-  });
-  useEffect(() => {
-    if (isFocused) resume();
-  }, [isFocused]);
-
-  return () => {
-    if (requireSignIn(next)) act();
-    else pressed.current = true;
   };
 }

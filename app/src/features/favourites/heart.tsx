@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import HeartIcon from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 
-import { useOnceSignedIn } from '@/features/auth/require-sign-in';
+import { useOnceSignedIn } from '@/features/auth/use-once-signed-in';
 import { api, apiSlice } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useMe } from '@/platform/session/session';
@@ -29,7 +29,7 @@ export function Heart({ stylist: { id, displayName: name }, raised }: HeartProps
   });
   const [add] = api.addFavourite.useMutation();
   const [remove] = api.removeFavourite.useMutation();
-  const keep = useOnceSignedIn(() => change(true));
+  const keep = useOnceSignedIn(`heart ${id}`, () => change(true));
   if (role && role !== 'client') return null;
   const kept = role === 'client' && data !== undefined && data.ids.includes(id);
 

@@ -1,4 +1,5 @@
 import { keptAwaitedCode } from '@/features/auth/awaited-code';
+import { keptVisitorPress } from '@/features/auth/use-once-signed-in';
 import { keptBookingDraft } from '@/features/booking-flow/draft';
 import { keptDrafts } from '@/features/chat/drafts-slice';
 import { keptOutbox } from '@/features/chat/outbox-slice';
@@ -9,6 +10,7 @@ import type { KeptSlice } from '@/platform/store/kept-slices';
 
 export const keptSlices: readonly KeptSlice[] = [
   keptAwaitedCode,
+  keptVisitorPress,
   keptBookingDraft,
   keptOutbox,
   keptDrafts,

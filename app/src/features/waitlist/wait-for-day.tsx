@@ -3,7 +3,7 @@ import type { Wait, WaitRequest } from '@tresse/contract/waitlist/schemas';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
-import { useOnceSignedIn } from '@/features/auth/require-sign-in';
+import { useOnceSignedIn } from '@/features/auth/use-once-signed-in';
 import { useCanBook } from '@/features/profile/booking-link';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
@@ -40,10 +40,14 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
   const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
   const leave = useLeaveWaitlist();
   const wait = waits.data?.items.find((item) => termsOf(item) === termsOf(request));
-  const join = useOnceSignedIn(async () => {
-    const { error } = await joinWaitlist(request);
-    if (error) toast(describeError(error), 'danger');
-  }, here);
+  const join = useOnceSignedIn(
+    `wait ${termsOf(request)}`,
+    async () => {
+      const { error } = await joinWaitlist(request);
+      if (error) toast(describeError(error), 'danger');
+    },
+    here,
+  );
   if (!useCanBook()) return null;
 
   return (
