@@ -121,6 +121,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await press(desk, /Disputed no-show/);
   await expect(desk.getByText('I was there.')).toBeVisible();
   await press(desk, 'Count as attended');
+  await press(desk.getByRole('dialog'), 'Count as attended');
   await expect(page.getByRole('link', { name: 'Leave a review' })).toBeVisible();
 
   const review = await client.reviewBooking({ id: booking.id, stars: 1, text: 'A thief.' });

@@ -19,6 +19,7 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   providerId: aStylist().id,
   providerName: aStylist().displayName,
   providerPhoto: null,
+  providerIsListed: true,
   clientId: aClient().id,
   clientName: aClient().displayName,
   clientPhoto: null,

@@ -7,10 +7,10 @@ create table reports (
   -- Whose doing it is. Null for the review of someone who has deleted her account.
   reported_id uuid references users,
   -- Null for a dispute.
-  reason text check (reason in ('abusive', 'misleading', 'privacy', 'spam', 'other')),
+  reason text check (reason in ('abusive', 'misleading', 'privacy', 'absent', 'price', 'spam', 'other')),
   text text not null,
   -- Null while it is open.
-  outcome text check (outcome in ('hide', 'hide_reply', 'keep', 'dismiss', 'suspend', 'uphold')),
+  outcome text check (outcome in ('hide', 'hide_reply', 'keep', 'dismiss', 'suspend', 'uphold', 'lift')),
   created_at timestamptz not null
 );
 create unique index reports_once_each on reports (subject_id, subject, reporter_id) where outcome is null;

@@ -4,6 +4,9 @@ import type { View } from 'react-native';
 /** A ref that moves the keyboard's focus to a pane as it opens. Only browsers need it. */
 export const focusOnOpen: ((pane: unknown) => void) | undefined = undefined;
 
+/** For when the control in use leaves the screen. Only browsers need it. */
+export const focusHeading = (): void => undefined;
+
 /** A ref for a screen, which takes the focus when it comes into view. Phones do so by themselves. */
 export const useScreenFocus: (title: string) => Ref<View> = () => null;
 

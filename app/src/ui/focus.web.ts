@@ -7,6 +7,13 @@ export function focusOnOpen(pane: HTMLElement | null): void {
   pane?.focus({ preventScroll: true });
 }
 
+export function focusHeading(
+  heading = document.querySelector<HTMLElement>('h1:not([aria-hidden=true] *)'),
+): void {
+  heading?.setAttribute('tabindex', '-1');
+  focusOnOpen(heading);
+}
+
 /**
  * The control that leads to another screen is hidden with its own, and the focus is lost with it.
  * It goes to the new heading, which a screen reader then says, and on the way back to that control.
@@ -19,9 +26,8 @@ export function useScreenFocus(title: string): Ref<HTMLElement> {
       const main = screen.current;
       if (!main || !title) return undefined;
       if (document.activeElement?.matches('body, [aria-hidden=true] *')) {
-        const heading = main.querySelector('h1');
-        heading?.setAttribute('tabindex', '-1');
-        focusOnOpen(lastUsed.current?.isConnected ? lastUsed.current : heading);
+        if (lastUsed.current?.isConnected) focusOnOpen(lastUsed.current);
+        else focusHeading(main.querySelector('h1'));
       }
       // Not a field, which would bring up a phone's keyboard.
       const remember = () => (lastUsed.current = main.querySelector(':is(a, button):focus'));

@@ -14,7 +14,11 @@ import {
   Reason,
 } from './schemas';
 
-const write = { method: 'POST', output: Booking, changes: ['bookings', 'availability'] } as const;
+const write = {
+  method: 'POST',
+  output: Booking,
+  changes: ['bookings', 'availability', 'notifications'],
+} as const;
 
 export const bookingsEndpoints = {
   requestBooking: {

@@ -102,6 +102,8 @@ export const Booking = v.object({
   /** Names are null once the account is deleted. */
   providerName: v.nullable(v.string()),
   providerPhoto: v.nullable(Photo),
+  /** False once her page is closed, by a suspension or a deletion. */
+  providerIsListed: v.boolean(),
   /** Null for someone without an account. */
   clientId: v.nullable(Id),
   clientName: v.nullable(v.string()),

@@ -34,7 +34,7 @@ export const curationEndpoints = {
     summary: 'Ask a curator to count a no-show as attended',
     access: 'client',
     input: v.object({ id: Id, ...DisputeDraft.entries }),
-    changes: ['bookings'],
+    changes: ['bookings', 'notifications'],
   },
   answerDispute: {
     method: 'POST',

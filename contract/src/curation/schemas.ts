@@ -16,8 +16,9 @@ export type ReportSubject = (typeof REPORT_SUBJECTS)[number];
 const CaseSubject = v.picklist([...REPORT_SUBJECTS, 'no_show']);
 export type CaseSubject = v.InferOutput<typeof CaseSubject>;
 
-export const REPORT_REASONS = ['abusive', 'misleading', 'privacy', 'spam', 'other'] as const;
-const ReportReason = v.picklist(REPORT_REASONS);
+export const CONTENT_REASONS = ['abusive', 'misleading', 'privacy', 'spam', 'other'] as const;
+export const VISIT_REASONS = ['absent', 'price', 'abusive', 'spam', 'other'] as const;
+const ReportReason = v.picklist([...new Set([...CONTENT_REASONS, ...VISIT_REASONS])]);
 export type ReportReason = v.InferOutput<typeof ReportReason>;
 
 export const ReportDraft = v.object({
@@ -39,7 +40,7 @@ export const Note = text(0, MAX_NOTE_LENGTH);
 /** Why someone is rejected or suspended. She reads it. */
 export const Explanation = v.object({ note: text(1, MAX_NOTE_LENGTH) });
 
-const OUTCOMES = ['hide', 'hide_reply', 'keep', 'dismiss', 'suspend', 'uphold'] as const;
+const OUTCOMES = ['hide', 'hide_reply', 'keep', 'dismiss', 'suspend', 'uphold', 'lift'] as const;
 export const Outcome = v.picklist(OUTCOMES);
 export type Outcome = v.InferOutput<typeof Outcome>;
 
@@ -87,7 +88,10 @@ export const Evidence = v.object({
   reply: v.nullish(v.string()),
   visit: v.optional(
     v.object({
-      serviceName: v.string(),
+      /** With their options. */
+      services: v.string(),
+      /** The booked total. */
+      priceCents: v.number(),
       place: Booking.entries.place,
       startAt: Instant,
       timezone: v.string(),

@@ -19,6 +19,7 @@ export const NOTIFICATION_KINDS = [
   'no_show_disputed',
   'dispute_upheld',
   'dispute_dismissed',
+  'no_show_lifted',
   'review_received',
   'review_replied',
   'application_approved',

@@ -45,7 +45,7 @@ export const reviewsEndpoints = {
     access: 'client',
     input: v.object({ id: Id, ...ReviewDraft.entries }),
     output: Review,
-    changes: ['reviews', 'bookings', 'provider'],
+    changes: ['reviews', 'bookings', 'provider', 'notifications'],
   },
   replyToReview: {
     method: 'POST',

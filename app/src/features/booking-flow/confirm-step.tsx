@@ -92,7 +92,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
       {signedIn ? (
         <PhotosField
           label={photosLabel}
-          hint={t`Up to ${MAX_INSPIRATION_PHOTOS}. Only the stylist sees them.`}
+          hint={t`Up to ${MAX_INSPIRATION_PHOTOS}. Only the stylist sees them, and our curators if the appointment is reported.`}
           uploads={uploads}
         />
       ) : (

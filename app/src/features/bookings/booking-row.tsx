@@ -23,7 +23,7 @@ interface BookingRowProps {
 export function BookingRow({ booking, withinDay, zone }: BookingRowProps): ReactNode {
   const format = useFormat(zone);
   const { name } = useOtherParty(booking);
-  const { day, hours, localStart, suggestion, service, forWhom, extras } = useSummary(
+  const { day, hours, localStart, suggestion, service, forWhom, extras, place } = useSummary(
     booking,
     zone,
   );
@@ -31,7 +31,11 @@ export function BookingRow({ booking, withinDay, zone }: BookingRowProps): React
     ? {
         title: joined(hours, name),
         leading: <OtherAvatar booking={booking} />,
-        lines: [joined(service, forWhom), ...extras],
+        lines: [
+          joined(service, forWhom),
+          ...extras,
+          booking.place === 'client' && joined(place, booking.town),
+        ],
       }
     : {
         title: booking.serviceName,

@@ -1,5 +1,7 @@
 import { aBooking } from '@test/bookings';
+import { aCalendar } from '@test/calendar';
 import { type Answers, refusal } from '@test/fake-server';
+import { anOwnProvider } from '@test/own-provider';
 import { aClient, aStylist } from '@test/people';
 import { pass, renderRoutes, renderScreen } from '@test/render';
 import { aService, idOf } from '@test/stylists';
@@ -193,6 +195,38 @@ test('a proposed time that was taken meanwhile is reported', async () => {
   await press('Accept the new time');
   await screen.findByText(/This time was just taken/);
   expect(server.received('acceptMove')).toEqual([{ id, startAt }]);
+});
+
+test('a stylist who moves a visit freely is told what lies at that time', async () => {
+  const timeOff = [
+    { id, startAt: '2027-03-11T13:00:00.000Z', endAt: '2027-03-11T18:00:00.000Z', note: '' },
+  ];
+  const { server } = await show(aStylist(), aVisit({ durationMin: 180 }), '/move');
+  server.answer({
+    getOwnProvider: anOwnProvider(),
+    getCalendar: aCalendar({ timeOff }),
+    moveBooking: refusal('slot_taken'),
+  });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Any other time' }));
+  await press(/^Start,/);
+  fireEvent.press(await screen.findByRole('radio', { name: '12:00' }));
+  expect(await screen.findByText(/This is during your time off/)).toBeVisible();
+  await press(/^Suggest/);
+  expect(await screen.findByText(/Two appointments can’t overlap/)).toBeVisible();
+});
+
+test('a stylist who has left is not offered again', async () => {
+  await show(
+    aClient(),
+    aVisit({
+      status: 'cancelled_provider',
+      deadlineAt: null,
+      actions: [],
+      providerIsListed: false,
+    }),
+  );
+  expect(await screen.findByText(/no longer taking bookings/)).toBeVisible();
+  expect(screen.queryByText(/Book again|See the profile|Message/)).toBeNull();
 });
 
 test('a visit that has started cannot be moved', async () => {

@@ -36,6 +36,7 @@ const EVENTS: Record<EventKind, MessageDescriptor> = {
   no_show_retracted: msg`No-show withdrawn`,
   disputed: msg`No-show disputed`,
   dispute_upheld: msg`Dispute upheld`,
+  no_show_lifted: msg`No-show removed`,
   dispute_dismissed: msg`Dispute dismissed`,
 };
 

@@ -4,7 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 
+import { EntrySpan, OVERLAP } from '@/features/calendar/entry-span';
 import { api } from '@/platform/api/api';
+import { errorCodeOf } from '@/platform/api/call-error';
 import { useOnline } from '@/platform/connection/use-online';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -70,6 +72,7 @@ function MoveForm({ booking }: { booking: Booking }) {
     );
     router.dismissTo(`/bookings/${id}`);
   }
+  const overlaps = freely && errorCodeOf(error) === 'slot_taken';
   const Picker = freely ? AnyTime : FreeTimes;
   const label = atOnce ? t`Move to ${time}` : t`Suggest ${time}`;
 
@@ -80,7 +83,8 @@ function MoveForm({ booking }: { booking: Booking }) {
       back={`/bookings/${id}`}
       footer={
         <>
-          {error && <Notice tone="danger" message={describeError(error)} />}
+          {freely && time && <EntrySpan {...booking} start={Date.parse(startAt)} format={format} />}
+          {error && <Notice tone="danger" message={overlaps ? t(OVERLAP) : describeError(error)} />}
           <Button
             label={time ? label : t`Choose a new time`}
             busy={isLoading}

@@ -83,8 +83,12 @@ export function Closing({ booking, onOpen }: VisitProps): ReactNode {
 export function ReviewInvitation({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const { name } = useOtherParty(booking);
+  const day = useFormat().day(booking.startAt, 'long');
   return (
-    <Prompt title={t`How was your visit?`} message={t`Your review helps others choose ${name}.`}>
+    <Prompt
+      title={t`How was your visit on ${day}?`}
+      message={t`Your review helps others choose ${name}.`}
+    >
       <Button icon={Star} label={t`Leave a review`} href={`/bookings/${booking.id}/review`} />
     </Prompt>
   );
@@ -116,7 +120,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
     return (
       <Notice
         tone="caution"
-        message={t`${name} says you didn’t come. If you did, a curator can put it right.`}
+        message={t`${name} says you didn’t come. If that’s wrong, a curator can put it right.`}
         action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
       />
     );

@@ -59,7 +59,7 @@ function Party({ booking }: { booking: Booking }) {
   const { id, name, side } = useOtherParty(booking);
   const link =
     side === 'provider'
-      ? id && { href: `/stylists/${id}`, subtitle: t`See the profile` }
+      ? booking.providerIsListed && { href: `/stylists/${id}`, subtitle: t`See the profile` }
       : booking.bookEntryId && {
           href: `/clients/${booking.bookEntryId}`,
           subtitle: t`History and notes in your client book`,

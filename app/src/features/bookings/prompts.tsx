@@ -96,7 +96,15 @@ function Attendance({ booking, onOpen }: VisitProps) {
 
 function Ending({ booking }: { booking: Booking }) {
   const { t } = useLingui();
+  const { side } = useOtherParty(booking);
+  const isOff = booking.status === 'declined' || booking.status === 'cancelled_provider';
   const reason = booking.declineReason ?? booking.cancelReason;
   if (booking.expired) return <Notice message={t`This request was not answered in time.`} />;
+  if (!reason && isOff && side === 'provider' && !booking.providerIsListed) {
+    const action = { label: t`Find a stylist`, href: '/' };
+    return (
+      <Notice message={t`This stylist is no longer taking bookings on Tresse.`} action={action} />
+    );
+  }
   return reason ? <Notice title={t`Reason`} message={reason} /> : null;
 }

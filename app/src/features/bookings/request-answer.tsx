@@ -40,22 +40,21 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
           done={t`Accepted. ${name} has been notified.`}
         />
       </Steps>
-      {declining && (
-        <DeclineSheet id={booking.id} name={name} onClose={() => setDeclining(false)} />
-      )}
+      {declining && <DeclineSheet booking={booking} onClose={() => setDeclining(false)} />}
     </>
   );
 }
 
-function DeclineSheet({ id, name, onClose }: { id: string; name: string; onClose: () => void }) {
+function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const { t } = useLingui();
+  const { name } = useOtherParty(booking);
   const toast = useToast();
   const [decline] = api.declineBooking.useMutation();
   const form = useForm({
     schema: v.object({ reason: Reason }),
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      await decline({ id, reason }).unwrap();
+      await decline({ id: booking.id, reason }).unwrap();
       toast(t`Declined. ${name} has been notified.`);
       onClose();
     },
@@ -63,7 +62,7 @@ function DeclineSheet({ id, name, onClose }: { id: string; name: string; onClose
   const usualReasons = [
     t`I’m not available at that time.`,
     t`This style needs more time.`,
-    t`It’s too far for me.`,
+    ...(booking.place === 'client' ? [t`It’s too far for me.`] : []),
   ];
   return (
     <FormSheet

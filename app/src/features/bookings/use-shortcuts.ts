@@ -1,6 +1,5 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
 
-import { optionsOf } from './options-of';
 import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 
@@ -21,13 +20,12 @@ export function useShortcuts(booking: Booking): Shortcuts {
   const isAhead = !useIsOver(booking) && status === 'confirmed';
   const isClient = other.side === 'provider';
   const travels = isClient === (place === 'salon');
-  const { serviceId, variantId, addOnIds, extraIds } = optionsOf(booking);
-  const choices = `serviceId=${serviceId}&variantId=${variantId ?? ''}&addOnIds=${addOnIds.join()}&extraIds=${extraIds.join()}&place=${place}`;
+  const reachableId = isClient && !booking.providerIsListed ? null : other.id;
   const againHref = isClient
-    ? other.id && `/book/${other.id}?again=${id}`
-    : bookEntryId && `/studio/new-booking?bookEntryId=${bookEntryId}&${choices}`;
+    ? reachableId && `/book/${reachableId}?again=${id}`
+    : bookEntryId && `/studio/new-booking?again=${id}`;
   return {
-    threadHref: other.id && `/messages/new?userId=${other.id}`,
+    threadHref: reachableId && `/messages/new?userId=${reachableId}`,
     destination: isAhead && travels ? addressText : null,
     calendarEventId: isAhead && isClient ? id : null,
     againHref: deadlineAt === null ? againHref : null,

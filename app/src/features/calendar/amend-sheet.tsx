@@ -4,7 +4,6 @@ import { priceToText } from '@tresse/contract/money/prices';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { inEveryPlace } from '@/features/booking-flow/for-whom';
 import { optionsOf } from '@/features/bookings/options-of';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
@@ -15,7 +14,7 @@ import { Waiting } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { useToast } from '@/ui/toast';
 
-import { visitEntries } from './entry-form';
+import { namesOf, visitEntries } from './entry-form';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
 
@@ -42,8 +41,7 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
       durationMin,
       priceCents: priceToText(booking.priceCents, currency, useLanguage()),
       addressText: booking.addressText ?? '',
-      forName: booking.forName ?? '',
-      extraForNames: inEveryPlace(extras.map(({ forName }) => forName)),
+      ...namesOf(booking),
       note,
     },
     currency,

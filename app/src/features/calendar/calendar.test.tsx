@@ -146,6 +146,34 @@ test('a tap on a free time opens a new appointment at that time', async () => {
   await waitFor(() => expect(url()).toBe('/studio/new-booking?date=2027-03-08&time=00%3A00'));
 });
 
+test('her own price outlasts a change of place, which adds only its fee', async () => {
+  await open(`/studio/new-booking?bookEntryId=${id(4)}`);
+  await press(/^Option,/);
+  await press(/Small, Waist/, 'radio');
+  fireEvent.changeText(screen.getByLabelText(/^Price/), '72,50');
+  await press('At the client’s', 'radio');
+  expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('82.50');
+  await press('At my place', 'radio');
+  expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('72.50');
+});
+
+test('booking a visit again keeps whom it was for, and where', async () => {
+  const earlier = { ...morning, serviceId: knotless.id, variantId: id(3), bookEntryId: id(4) };
+  const home = { place: 'client', addressText: '3 rue Myrha', forName: 'Maya' };
+  const { server } = await open(
+    `/studio/new-booking?again=${morning.id}&date=2027-03-28&time=10:00`,
+    {
+      getBooking: { ...earlier, ...home, photos: [], preparations: [], reminders: [], history: [] },
+    },
+  );
+  await press('Add to my calendar');
+  await waitFor(() =>
+    expect(server.received('enterBooking')).toMatchObject([
+      { ...home, bookEntryId: id(4), variantId: id(3) },
+    ]),
+  );
+});
+
 test('an entered visit takes its quote, and a second try keeps its id', async () => {
   const { server, url } = await open(
     `/studio/new-booking?date=2027-03-28&time=10:00&bookEntryId=${id(4)}`,

@@ -5,6 +5,7 @@ import { extrasNamed, quote } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import * as v from 'valibot';
 
+import { inEveryPlace } from '@/features/booking-flow/for-whom';
 import type { Form } from '@/platform/forms/use-form';
 
 const { entries } = BookingEntry;
@@ -60,7 +61,20 @@ export function stillOffered(services: Service[], earlier: Options): Options {
   };
 }
 
+/** The first names of an earlier visit, as the form holds them. */
+export const namesOf = (visit?: Booking): Pick<VisitValues, 'forName' | 'extraForNames'> => ({
+  forName: visit?.forName ?? '',
+  extraForNames: inEveryPlace(visit?.extras.map(({ forName }) => forName)),
+});
+
 export type Terms = Pick<Booking, 'currency' | 'homeVisitFeeCents'>;
+
+type Figures = Pick<VisitValues, 'priceCents' | 'durationMin'>;
+
+function quoteOf(choices: Choices, services: Service[], terms: Terms) {
+  const service = services.find(({ id }) => id === choices.serviceId);
+  return service && quote(service, terms, choices, services);
+}
 
 /** The price and duration that her menu gives for these choices, for her to keep or change. */
 export function quoted(
@@ -68,13 +82,32 @@ export function quoted(
   services: Service[],
   terms: Terms,
   language: Language,
-): Pick<VisitValues, 'priceCents' | 'durationMin'> {
-  const service = services.find(({ id }) => id === choices.serviceId);
-  const total = service && quote(service, terms, choices, services);
+): Figures {
+  const total = quoteOf(choices, services, terms);
   return total
     ? {
         priceCents: priceToText(total.priceCents, terms.currency, language),
         durationMin: total.durationMin,
       }
     : { priceCents: '', durationMin: 60 };
+}
+
+/** Another style starts from her menu again. Anything else only adds to, or takes from, what she set. */
+export function requoted(
+  before: Choices & Figures,
+  after: Choices,
+  services: Service[],
+  terms: Terms,
+  language: Language,
+): Figures {
+  const [was, now] = [before, after].map((choices) => quoteOf(choices, services, terms));
+  const isSameStyle = before.serviceId === after.serviceId && before.variantId === after.variantId;
+  const typed = v.safeParse(typedPrice(terms.currency, MAX_AMOUNT), before.priceCents);
+  if (!was || !now || !isSameStyle || !typed.success)
+    return quoted(after, services, terms, language);
+  const priceCents = Math.max(0, typed.output + now.priceCents - was.priceCents);
+  return {
+    priceCents: priceToText(priceCents, terms.currency, language),
+    durationMin: Math.max(15, before.durationMin + now.durationMin - was.durationMin),
+  };
 }

@@ -17,7 +17,7 @@ import { Select } from '@/ui/select';
 import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
-import { type Choices, quoted, stillOffered, type Terms, type VisitForm } from './entry-form';
+import { type Choices, requoted, stillOffered, type Terms, type VisitForm } from './entry-form';
 import { LastTime } from './last-time';
 
 interface Props {
@@ -45,7 +45,7 @@ export function EntryService({ form, services, terms, places, bookEntryId }: Pro
     const changed = {
       ...change,
       ...offered,
-      ...quoted({ ...choices, ...offered }, services, terms, format.language),
+      ...requoted(values, { ...choices, ...offered }, services, terms, format.language),
     };
     for (const name of Object.keys(changed) as (keyof typeof changed)[]) {
       form.set(name, changed[name]);

@@ -1,27 +1,38 @@
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { Calendar } from '@tresse/contract/calendar/schemas';
+import type { Booking } from '@tresse/contract/bookings/schemas';
+import { MINUTE } from '@tresse/contract/durations';
 import type { ReactNode } from 'react';
 
 import { useHerTime } from '@/features/availability/use-her-time';
+import { api } from '@/platform/api/api';
+import type { Format } from '@/platform/i18n/use-format';
 import { timeSpan } from '@/ui/joined';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { fitOf, type Margins } from './fit';
+import { fitOf, marginsOf } from './fit';
 import { visitInWords } from './summary';
+import { useDaysFrom } from './use-days-from';
 
-interface EntrySpanProps {
+export const OVERLAP = msg`Two appointments can’t overlap, including breaks and travel. Choose another time.`;
+
+interface EntrySpanProps extends Pick<Booking, 'id' | 'durationMin' | 'place'> {
   start: number;
-  end: number;
-  margins: Margins;
-  calendar: Calendar | undefined;
+  /** That of the screen's other times. */
+  format: Format;
 }
 
-/** When the visit ends, and anything that she should know of that time. */
-export function EntrySpan({ start, end, margins, calendar }: EntrySpanProps): ReactNode {
+/** When a visit that she enters or moves would end, and anything that she should know of that time. */
+export function EntrySpan({ id, start, durationMin, place, format }: EntrySpanProps): ReactNode {
   const { t } = useLingui();
-  const { format, now } = useHerTime();
-  const fit = calendar && fitOf(calendar, start, end, margins);
+  const { format: hers, now } = useHerTime();
+  const calendar = useDaysFrom(hers.localDate(start));
+  const rules = api.getOwnProvider.useQuery().data?.rules;
+  const end = start + durationMin * MINUTE;
+  const bookings = calendar?.bookings.filter((other) => other.id !== id) ?? [];
+  const fit =
+    calendar && rules && fitOf({ ...calendar, bookings }, start, end, marginsOf(rules, place));
 
   function advice() {
     if (fit?.kind === 'overlap') {
@@ -33,8 +44,9 @@ export function EntrySpan({ start, end, margins, calendar }: EntrySpanProps): Re
       return t`This overlaps ${other}, which keeps you busy until ${free}.`;
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
-    if (fit?.kind === 'time_off') return t`This is during your time off. You can still add it.`;
-    if (fit?.kind === 'outside_hours') return t`This is outside your hours. You can still add it.`;
+    if (fit?.kind === 'time_off') return t`This is during your time off. You can still choose it.`;
+    if (fit?.kind === 'outside_hours')
+      return t`This is outside your hours. You can still choose it.`;
     return undefined;
   }
   const words = advice();

@@ -5,6 +5,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
 import { optionsOf } from '@/features/bookings/options-of';
+import { useForWhom } from '@/features/bookings/use-summary';
 import { api, itemsOf } from '@/platform/api/api';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -12,19 +13,20 @@ import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { type Options, stillOffered } from './entry-form';
+import { namesOf, type Options, stillOffered } from './entry-form';
 
 interface LastTimeProps {
   bookEntryId: string;
   services: Service[];
   /** The one that she has chosen, if any. */
   serviceId: string;
-  onChoose: (options: Options) => void;
+  onChoose: (same: Options & ReturnType<typeof namesOf>) => void;
 }
 
 /** A regular's last style in one tap. */
 export function LastTime({ bookEntryId, services, serviceId, onChoose }: LastTimeProps): ReactNode {
   const { t } = useLingui();
+  const forWhom = useForWhom();
   const history = itemsOf(api.listBookings.useInfiniteQuery({ bookEntryId }).currentData);
   const last = history
     .filter(({ status }) => status === 'completed' || status === 'confirmed')
@@ -39,10 +41,11 @@ export function LastTime({ bookEntryId, services, serviceId, onChoose }: LastTim
     service.name,
     same.variantId && last.variantName,
     ...addOns.map(({ name }) => name),
+    forWhom(last),
     ...extrasNamed(same.extraIds, services).map(({ serviceName }) => `+ ${serviceName}`),
   ];
   return (
-    <Card tone="accent" padding="md" onPress={() => onChoose(same)}>
+    <Card tone="accent" padding="md" onPress={() => onChoose({ ...same, ...namesOf(last) })}>
       <Row gap="md">
         <Icon icon={History} color="accent" />
         <Stack grow>

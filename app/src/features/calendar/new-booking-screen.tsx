@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { MINUTE } from '@tresse/contract/durations';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Booking } from '@tresse/contract/bookings/schemas';
 import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import type { Service } from '@tresse/contract/services/schemas';
-import { addDays } from '@tresse/contract/time/dates';
 import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -12,7 +12,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
-import { inEveryPlace } from '@/features/booking-flow/for-whom';
+import { optionsOf } from '@/features/bookings/options-of';
 import { ClientPicker } from '@/features/clients/client-picker';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
@@ -28,20 +28,13 @@ import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { useToast } from '@/ui/toast';
 
-import { entrySchema, quoted, stillOffered } from './entry-form';
+import { entrySchema, namesOf, quoted, stillOffered } from './entry-form';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
-import { EntrySpan } from './entry-span';
+import { EntrySpan, OVERLAP } from './entry-span';
 import { EntryTime } from './entry-time';
 import { marginsOf } from './fit';
-
-const Ids = v.fallback(
-  v.pipe(
-    v.string(),
-    v.transform((ids) => ids.split(',')),
-  ),
-  [],
-);
+import { useDaysFrom } from './use-days-from';
 
 /** What a link may fill in. */
 const Suggested = v.object({
@@ -49,10 +42,6 @@ const Suggested = v.object({
   time: v.fallback(WallTime, ''),
   bookEntryId: v.fallback(Id, ''),
   serviceId: v.fallback(Id, ''),
-  variantId: v.fallback(Id, ''),
-  addOnIds: Ids,
-  extraIds: Ids,
-  place: v.fallback(v.string(), ''),
 });
 
 interface Frame {
@@ -75,10 +64,15 @@ function WithMenu({ provider, ...frame }: Frame) {
   const { t } = useLingui();
   const query = api.listServices.useQuery();
   const services = query.data?.items.filter(({ active }) => active);
-  if (services?.length) return <EntryForm {...frame} provider={provider} services={services} />;
+  const { again } = useLocalSearchParams<{ again?: string }>();
+  const { currentData: earlier, isLoading } = api.getBooking.useQuery(
+    again ? { id: again } : skipToken,
+  );
+  if (services?.length && !isLoading)
+    return <EntryForm {...{ ...frame, provider, services, earlier }} />;
   return (
     <Screen {...frame}>
-      {services ? (
+      {services?.length === 0 ? (
         <EmptyState
           icon={Scissors}
           title={t`Add a service first`}
@@ -96,16 +90,17 @@ function WithMenu({ provider, ...frame }: Frame) {
   );
 }
 
-function EntryForm({ provider, services, ...frame }: Frame & { services: Service[] }) {
+interface EntryFormProps extends Frame {
+  services: Service[];
+  /** A visit to book again. */
+  earlier: Booking | undefined;
+}
+
+function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
-  const {
-    date = today,
-    time,
-    bookEntryId,
-    ...suggested
-  } = v.parse(Suggested, useLocalSearchParams());
+  const { date = today, time, bookEntryId, serviceId } = v.parse(Suggested, useLocalSearchParams());
   // Kept across tries, so that one whose answer was lost is not entered twice.
   const [id] = useState(newId);
   const [enter, entering] = api.enterBooking.useMutation();
@@ -114,20 +109,24 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   const terms = { ...provider.rules, currency: provider.currency };
   const places = placesOffered(provider.mode);
   const choices = {
-    ...stillOffered(services, { ...suggested, serviceId: only?.id ?? suggested.serviceId }),
-    place: places.find((place) => place === suggested.place) ?? places[0],
+    ...stillOffered(
+      services,
+      earlier
+        ? optionsOf(earlier)
+        : { serviceId: only?.id ?? serviceId, addOnIds: [], extraIds: [] },
+    ),
+    place: places.find((place) => place === earlier?.place) ?? places[0],
   };
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
       ...choices,
       ...quoted(choices, services, terms, format.language),
-      bookEntryId,
+      bookEntryId: earlier?.bookEntryId ?? bookEntryId,
       date,
       time,
-      addressText: '',
-      forName: '',
-      extraForNames: inEveryPlace(),
+      addressText: (earlier?.place === 'client' && earlier.addressText) || '',
+      ...namesOf(earlier),
       note: '',
     },
     currency: provider.currency,
@@ -144,15 +143,13 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
   }, [savedOn]);
 
   const { values } = form;
-  const twoDays = { from: values.date, to: addDays(values.date, 1) };
-  const calendar = api.getCalendar.useQuery(twoDays).currentData;
+  const calendar = useDaysFrom(values.date);
   const start = values.time ? Date.parse(instantAt(values.date, values.time, format.zone)) : null;
   const margins = marginsOf(provider.rules, values.place);
   const wasTaken = errorCodeOf(entering.error) === 'slot_taken';
   const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
-  const overlap = t`Two appointments can’t overlap, including breaks and travel. Choose another time.`;
   // That refusal no longer holds once she has chosen another time.
-  const refusal = form.error && wasTaken ? (isSameTime ? overlap : undefined) : form.error;
+  const refusal = form.error && wasTaken ? (isSameTime ? t(OVERLAP) : undefined) : form.error;
   // A picker cannot take the focus as a text field does, so it may be out of sight.
   const pickers = [
     ['bookEntryId', t`Choose the client.`],
@@ -169,18 +166,7 @@ function EntryForm({ provider, services, ...frame }: Frame & { services: Service
       footer={
         <>
           {start !== null && values.serviceId ? (
-            <EntrySpan
-              start={start}
-              end={start + values.durationMin * MINUTE}
-              margins={margins}
-              // Once it is saved, the visit would be found overlapping itself.
-              calendar={
-                calendar && {
-                  ...calendar,
-                  bookings: calendar.bookings.filter((it) => it.id !== id),
-                }
-              }
-            />
+            <EntrySpan {...values} id={id} start={start} format={format} />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
         </>

@@ -46,7 +46,11 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
           <Decision
             opened={opened}
             label={t`Reason`}
-            hint={suspension ? t`Only curators read it, in the log.` : t`The person will see this.`}
+            hint={
+              suspension
+                ? t`Required. Only curators read it, in the log.`
+                : t`Required. The person will see it.`
+            }
             choices={[suspension ? reinstating : suspending]}
           />
         )

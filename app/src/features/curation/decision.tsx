@@ -88,9 +88,10 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
       {failure && <Notice tone="danger" message={failure} />}
       <AtRest>
         <Row wrap gap="sm">
-          {choices.map((choice) => (
+          {choices.map((choice, place) => (
             <Button
-              key={choice.label}
+              // The button that undoes a decision takes its place, and so keeps the focus.
+              key={place}
               label={choice.label}
               variant={choice.variant}
               busy={sending === choice.label}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useBreakpoint } from '@/ui/breakpoints';
+import { focusHeading } from '@/ui/focus';
 import { TwoPane } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 
@@ -34,6 +35,7 @@ export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps
     const following = queue[queue.findIndex((item) => item.id === id) + 1];
     const next = following ?? queue.find((item) => item.id !== id);
     router.setParams({ open: wide ? next?.id : undefined });
+    if (!wide || !next) focusHeading();
   }
   return (
     <Screen title={title} width="wide" scroll={false} back={id && !wide ? close : undefined}>

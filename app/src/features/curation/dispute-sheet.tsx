@@ -34,7 +34,7 @@ export function DisputeSheet({
           send: dispute,
           title: t`Dispute the no-show`,
           action: t`Send the dispute`,
-          explanation: t`If a curator agrees that the visit took place, it counts as attended and you can review it. You can dispute it once. If it was the stylist who didn’t come, report the appointment instead.`,
+          explanation: t`Say whether the visit took place, or it was the stylist who didn’t come. If a curator agrees, the no-show is removed. You can dispute it once.`,
         };
   const form = useForm({
     schema: DisputeDraft,

@@ -20,6 +20,7 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
   const { t } = useLingui();
   const { text, photos, stars, reply, visit } = evidence;
   const format = useFormat(visit?.timezone);
+  const booked = visit ? format.price(visit.priceCents, visit.currency) : '';
   if (!text && photos.length === 0 && !stars && !visit) {
     return <Notice message={t`There is nothing to show: it is empty, or has been removed.`} />;
   }
@@ -28,7 +29,8 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
       {stars ? <Stars value={stars} size="md" /> : null}
       {visit && (
         <Stack>
-          <Text strong>{visit.serviceName}</Text>
+          <Text strong>{visit.services}</Text>
+          <Text>{t`Booked for ${booked}`}</Text>
           <Text muted>{format.dateTime(visit.startAt, 'full')}</Text>
           <Text muted>
             {visit.place === 'client' ? t`At the client’s home` : t`At the stylist’s place of work`}

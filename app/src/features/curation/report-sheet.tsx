@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  CONTENT_REASONS,
   MAX_STATEMENT_LENGTH,
-  REPORT_REASONS,
   ReportDraft,
   type ReportReason,
+  VISIT_REASONS,
 } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
@@ -27,6 +28,7 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
   const { t, i18n } = useLingui();
   const toast = useToast();
   const title = useReportTitle(subject);
+  const reasons = subject === 'booking' ? VISIT_REASONS : CONTENT_REASONS;
   const [fileReport] = api.fileReport.useMutation();
   const form = useForm({
     schema: ReportDraft,
@@ -48,7 +50,7 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
       <RadioGroup
         plain
         label={t`What’s wrong?`}
-        options={REPORT_REASONS.map((value) => ({ value, label: i18n._(REASON_NAMES[value]) }))}
+        options={reasons.map((value) => ({ value, label: i18n._(REASON_NAMES[value]) }))}
         value={form.values.reason}
         error={form.errorOf('reason') && t`Choose a reason.`}
         onChange={(reason) => form.set('reason', reason)}

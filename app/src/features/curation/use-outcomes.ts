@@ -50,6 +50,17 @@ export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcom
       label: t`Count as attended`,
       variant: 'secondary',
       done: t`The appointment now counts as attended.`,
+      question: { ...forGood, title: t`Count this visit as attended?` },
+    },
+    lift: {
+      label: t`The stylist didn’t come`,
+      variant: 'secondary',
+      done: t`The no-show is removed.`,
+      question: {
+        title: t`Remove the no-show?`,
+        message: t`The appointment will count as cancelled by the stylist. This can’t be undone.`,
+        destructive: true,
+      },
     },
     suspend: useSuspension(),
   };

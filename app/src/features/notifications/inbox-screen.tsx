@@ -54,6 +54,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   no_show_disputed: [CircleAlert, 'caution'],
   dispute_upheld: [BadgeCheck, 'positive'],
   dispute_dismissed: [CircleAlert, 'neutral'],
+  no_show_lifted: [CircleAlert, 'neutral'],
   review_received: [Star, 'caution'],
   review_replied: [MessageCircle, 'accent'],
   application_approved: [BadgeCheck, 'positive'],

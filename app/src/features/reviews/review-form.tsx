@@ -89,6 +89,9 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
         value={stars}
         onChange={(chosen) => form.set('stars', chosen)}
       />
+      <Text variant="small" muted>
+        {t`Your review is public, with your name, the service and the month of your visit. It can’t be changed afterwards.`}
+      </Text>
       <Field
         multiline
         label={t`Tell others about it (optional)`}
@@ -101,9 +104,6 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
         hint={t`Up to ${MAX_REVIEW_PHOTOS}. If someone else is in them, get their consent.`}
         uploads={uploads}
       />
-      <Text variant="small" muted>
-        {t`Your review is public, with your name, the service and the month of your visit. It can’t be changed afterwards.`}
-      </Text>
     </Screen>
   );
 }

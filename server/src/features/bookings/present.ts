@@ -10,6 +10,7 @@ import type { StoredBooking } from './stored';
 export interface JoinedBooking extends StoredBooking {
   providerName: string | null;
   providerPhoto: Photo | null;
+  providerIsListed: boolean;
   clientName: string | null;
   clientPhoto: Photo | null;
   bookName: string | null;

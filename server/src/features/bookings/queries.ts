@@ -30,6 +30,9 @@ export function joinedBookings(db: Db) {
     .select([
       'provider.displayName as providerName',
       photoOf('provider.photoId').as('providerPhoto'),
+      sql<boolean>`provider.suspended_at is null and provider.deleted_at is null`.as(
+        'providerIsListed',
+      ),
       'client.displayName as clientName',
       photoOf('client.photoId').as('clientPhoto'),
       'bookEntries.name as bookName',

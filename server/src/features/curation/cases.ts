@@ -18,7 +18,7 @@ const OUTCOMES: Record<CaseSubject, Outcome[]> = {
   message: ['keep', 'hide'],
   profile: ['dismiss', 'suspend'],
   booking: ['dismiss', 'suspend'],
-  no_show: ['dismiss', 'uphold'],
+  no_show: ['dismiss', 'lift', 'uphold'],
 };
 
 const STATEMENTS_SHOWN = 50;

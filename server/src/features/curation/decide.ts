@@ -1,10 +1,11 @@
+import type { Action } from '@tresse/contract/bookings/lifecycle';
 import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
 
 import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockBooking } from '../bookings/lock';
-import { takeStep } from '../bookings/step';
+import { applyStep, requireStep } from '../bookings/step';
 import type { StoredBooking } from '../bookings/stored';
 import { hideMessage } from '../chat/hide-message';
 import { notify } from '../notifications/notify';
@@ -13,6 +14,11 @@ import { hideReply, hideReview } from '../reviews/hide';
 import { getCase, idsOfCase } from './cases';
 import { record } from './log';
 import { suspend } from './suspend';
+
+const RULINGS: Partial<Record<Outcome, Action>> = {
+  uphold: 'uphold-dispute',
+  lift: 'lift-no-show',
+};
 
 interface Verdict {
   subject: CaseSubject;
@@ -42,7 +48,7 @@ export function decideCase(
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
 
-    if (disputed) await settleDispute(call, disputed, outcome === 'uphold');
+    if (disputed) await settleDispute(call, disputed, outcome);
     else await carryOut(call, { subject, subjectId, userId, outcome, note });
     await record(call, { action: outcome, subject, userId, note });
   });
@@ -62,9 +68,10 @@ async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promis
   await announce(call, [userId], ['me', 'provider', 'portfolio', 'reviews']);
 }
 
-async function settleDispute(call: Call, booking: StoredBooking, upheld: boolean): Promise<void> {
-  await takeStep(call, booking, 'curator', upheld ? 'uphold-dispute' : 'dismiss-dispute');
+async function settleDispute(call: Call, booking: StoredBooking, outcome: Outcome): Promise<void> {
+  const step = requireStep(call, booking, 'curator', RULINGS[outcome] ?? 'dismiss-dispute');
+  await applyStep(call, booking, 'curator', step);
   // The step tells only the client.
-  const kind = upheld ? 'dispute_upheld' : 'dispute_dismissed';
-  await notify(call, { userId: booking.providerId, kind, bookingId: booking.id });
+  if (step.tells)
+    await notify(call, { userId: booking.providerId, kind: step.tells, bookingId: booking.id });
 }

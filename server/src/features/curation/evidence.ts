@@ -1,3 +1,4 @@
+import { describeServices } from '@tresse/contract/bookings/visit-name';
 import type { CaseSubject, Evidence } from '@tresse/contract/curation/schemas';
 import { sql } from 'kysely';
 
@@ -12,11 +13,15 @@ type Read = (db: Db, id: string) => Promise<Answer<Evidence> | undefined>;
 const visit: Read = async (db, id) => {
   const { note, photos, ...booking } = await db
     .selectFrom('bookings')
-    .select(['note', 'serviceName', 'place', 'startAt', 'timezone', 'currency'])
+    .select(['note', 'serviceName', 'variantName', 'addOns', 'extras'])
+    .select(['place', 'startAt', 'timezone', 'priceCents', 'currency'])
     .select(photosOf('bookings.photoIds').as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return { text: note, photos, visit: { ...booking, history: await historyOf(db, id) } };
+  const services = [describeServices(booking), ...booking.addOns.map(({ name }) => name)].join(
+    ' + ',
+  );
+  return { text: note, photos, visit: { ...booking, services, history: await historyOf(db, id) } };
 };
 
 const READ: Record<CaseSubject, Read> = {

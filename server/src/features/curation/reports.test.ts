@@ -259,6 +259,24 @@ describe('a disputed no-show', () => {
     await expect(answer('Too late.')).rejects.toMatchObject({ status: 409 });
   });
 
+  test('lifted, counts neither against the client nor as revenue', async () => {
+    const { awa, fatou, id, dispute } = await missed();
+    await dispute();
+    expect((await caseAbout(fatou)).evidence.visit).toMatchObject({
+      services: 'Box braids',
+      priceCents: 5000,
+    });
+    await decide(fatou, 'lift');
+    expect(await awa.getBooking({ id })).toMatchObject({
+      status: 'cancelled_provider',
+      paidCents: null,
+      actions: [],
+    });
+    expect((await fatou.listClients()).items).toMatchObject([{ noShows: 0, visits: 0 }]);
+    for (const party of [awa, fatou])
+      expect(await newsOf(party, { id })).toContain('no_show_lifted');
+  });
+
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();

@@ -37,6 +37,32 @@ test('news from a stylist who has since left still reads as a sentence', async (
   ]);
 });
 
+test('answering a request reads its notification, and no other', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const answered = await market.booking(client, provider);
+  const waiting = await market.booking(client, provider, { startAt: '2027-03-05T09:00:00Z' });
+  await provider.acceptBooking(answered);
+  const { items } = await provider.listNotifications();
+  expect(items.filter(({ kind }) => kind === 'booking_requested')).toMatchObject([
+    { bookingId: waiting.id, read: false },
+    { bookingId: answered.id, read: true },
+  ]);
+});
+
+test('a suspended stylist is not said to have declined', async () => {
+  const [client, provider, curator] = await Promise.all([
+    market.client(),
+    market.provider(),
+    market.curator(),
+  ]);
+  const { id } = await market.booking(client, provider);
+  await curator.suspendAccount({ id: provider.id, note: 'Stolen photos.' });
+  expect((await client.listNotifications()).items[0]?.title).toBe(
+    'Your request to Fatou Sow can’t go ahead',
+  );
+  expect(await client.getBooking({ id })).toMatchObject({ providerIsListed: false });
+});
+
 test('reading marks only one’s own, and only what was seen', async () => {
   const [client, other] = await Promise.all([market.client(), market.client()]);
   const tell = ({ id }: { id: string }) =>

@@ -62,6 +62,11 @@ export async function readThreadNotification(call: Call, threadId: string): Prom
   await markRead(call, call.caller.id).where('threadId', '=', threadId).execute();
 }
 
+/** Whoever acts on a booking has had its news. */
+export async function readBookingNotifications(call: Call, bookingId: string): Promise<void> {
+  await markRead(call, call.caller.id).where('bookingId', '=', bookingId).execute();
+}
+
 /** A thread has one line in an inbox: the next message's takes the place of this one. */
 export async function dropThreadNotification(
   { db }: Scope,

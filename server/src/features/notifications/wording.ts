@@ -47,7 +47,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   booking_declined: ({ i18n, name, row }) => ({
     title: row.expired
       ? i18n._('Your request to {name} has expired', { name })
-      : i18n._('{name} declined your request', { name }),
+      : // Only a block, a suspension or a deletion ends a request without a reason.
+        row.reason === null
+        ? i18n._('Your request to {name} can’t go ahead', { name })
+        : i18n._('{name} declined your request', { name }),
     quote: row.reason,
   }),
   booking_cancelled: ({ i18n, name, row }) => ({
@@ -65,7 +68,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
         },
   booking_no_show: ({ i18n, name, visit }) => ({
     title: i18n._('{name} marked your appointment as missed', { name }),
-    body: `${visit}\n${i18n._('If you did attend, you have 30 days to dispute it.')}`,
+    body: `${visit}\n${i18n._('If that is wrong, you have 30 days to dispute it.')}`,
   }),
   booking_amended: ({ i18n, name }) => ({
     title: i18n._('{name} changed the details of your appointment', { name }),
@@ -105,6 +108,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   dispute_upheld: ({ i18n }) => ({ title: i18n._('The appointment now counts as attended') }),
   dispute_dismissed: ({ i18n }) => ({ title: i18n._('The appointment stays marked as missed') }),
+  no_show_lifted: ({ i18n }) => ({
+    title: i18n._('The appointment now counts as cancelled by the stylist'),
+  }),
   review_received: ({ i18n, name }) => ({
     ...news('/studio/reviews'),
     title: i18n._('{name} left you a review', { name }),
@@ -162,7 +168,7 @@ export function wordingOf(row: Described): Wording {
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
   const service = visitName({ serviceName: row.serviceName ?? '', extras: row.extras ?? [] });
-  const visit = dotted(service, at(row.startAt));
+  const visit = dotted(service, row.extras?.length ? null : row.forName, at(row.startAt));
   const name = row.otherName ?? i18n._('a deleted account');
   const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
   return {
