@@ -87,7 +87,7 @@ test('a mother adds her child to the visit, and the stylist sees who has what', 
   await times(page, '10:00').click();
 
   await expect(shown(page, 'Bring 4 packs of hair.')).toBeVisible();
-  await page.getByLabel('2. Knotless').fill('Maya');
+  await page.getByLabel('2. Knotless, Jumbo, Bob').fill('Maya');
   await expectAccessible(page);
   await press(page, 'Send the request');
   await expect(title(page)).toHaveText('Box braids + Knotless');

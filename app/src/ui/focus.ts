@@ -12,3 +12,6 @@ export const useScreenFocus: (title: string) => Ref<View> = () => null;
 
 /** For what takes the focus as it opens: gives it back on closing. Only browsers need it. */
 export const useReturnFocus = (): void => undefined;
+
+/** A ref for a list, whose last button takes the focus that a change of length loses. For browsers. */
+export const useFocusFallback: (length: number) => Ref<View> = () => null;

@@ -48,3 +48,14 @@ export function useReturnFocus(): void {
     [opener],
   );
 }
+
+export function useFocusFallback(length: number): Ref<HTMLElement> {
+  const list = useRef<HTMLElement>(null);
+  const previous = useRef(length);
+  useEffect(() => {
+    if (length !== previous.current && document.activeElement === document.body)
+      focusOnOpen([...(list.current?.querySelectorAll('button') ?? [])].at(-1) ?? null);
+    previous.current = length;
+  }, [length]);
+  return list;
+}

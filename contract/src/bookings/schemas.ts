@@ -60,10 +60,11 @@ export const BookingEntry = v.object({
 
 /**
  * What she may change in a visit that she entered. Whatever is left out stays as it is, but a
- * `serviceId` comes with all its options and extras, and brings their price and duration.
+ * `serviceId` comes with all its options and extras. Those already booked keep their price and duration.
  */
 export const Amendment = v.object({
-  ...v.omit(BookingEntry, ['bookEntryId', 'startAt', 'place']).entries,
+  ...v.omit(BookingEntry, ['bookEntryId', 'startAt']).entries,
+  place: v.optional(VisitPlace),
   serviceId: v.optional(Id),
 });
 
@@ -168,6 +169,8 @@ export const BookingDetail = v.object({
   photos: v.array(Photo),
   /** For each of its services that has something to say. */
   preparations: v.array(Preparation),
+  /** What the caller has told the curators, while her dispute is open. */
+  statement: v.nullable(v.string()),
   /** Those still to be sent. */
   reminders: v.array(v.object({ kind: v.picklist(['h24', 'h2']), sendAt: Instant })),
   history: v.array(BookingEvent),

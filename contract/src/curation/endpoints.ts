@@ -42,6 +42,7 @@ export const curationEndpoints = {
     summary: 'Give curators her side of a disputed no-show, in place of any given before',
     access: 'provider',
     input: v.object({ id: Id, ...DisputeDraft.entries }),
+    changes: ['bookings', 'notifications'],
   },
   countWaiting: {
     ...look,

@@ -23,7 +23,9 @@ export const Dashboard = v.object({
   requests: v.array(Booking),
   /** The agreed visits that start today. */
   today: v.array(Booking),
-  /** On other days: open disputes, visits to close, new times to answer, and "Still on?" unanswered. */
+  /** Her no-shows that a client disputes, until a curator has decided. */
+  disputes: v.array(Booking),
+  /** On other days: visits to close, new times to answer, and "Still on?" left unanswered. */
   followUps: v.array(Booking),
 
   monthRevenueCents: v.number(),

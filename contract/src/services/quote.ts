@@ -23,20 +23,20 @@ export interface Quote {
 
 type Priced = Pick<Service, 'priceCents' | 'durationMin' | 'variants' | 'addOns'>;
 
-export type Offered = Pick<Service, 'id' | 'name' | 'priceCents' | 'durationMin' | 'variants'>;
+type Offered = Pick<Service, 'id' | 'name' | 'priceCents' | 'durationMin' | 'variants'>;
 
 /** What a visit costs and how long it lasts, or null if a choice is not on the menu. */
 export function quote(
   service: Priced,
   provider: { homeVisitFeeCents: number },
   { variantId, addOnIds = [], extraIds = [], place }: Choice,
-  menu: readonly Offered[] = [],
+  onOffer: readonly Extra[] = [],
 ): Quote | null {
   const variant = service.variants.find(({ id }) => id === variantId) ?? null;
   const addOns = service.addOns.filter(({ id }) => addOnIds.includes(id));
   if ((variantId && !variant) || addOns.length < new Set(addOnIds).size) return null;
 
-  const extras = extrasNamed(extraIds, menu);
+  const extras = extrasNamed(extraIds, onOffer);
   if (extras.length < extraIds.length) return null;
 
   const parts = [variant ?? service, ...addOns, ...extras];
@@ -52,9 +52,11 @@ export function quote(
   };
 }
 
-/** Leaves out those that are not on the menu. */
-export const extrasNamed = (ids: readonly string[], menu: readonly Offered[]): Extra[] =>
-  ids.flatMap((id) => menu.flatMap(asExtras).find((extra) => extra.id === id) ?? []);
+/** Leaves out those that are not on offer. */
+export const extrasNamed = (ids: readonly string[], onOffer: readonly Extra[]): Extra[] =>
+  ids.flatMap((id) => onOffer.find((extra) => extra.id === id) ?? []);
+
+export const extrasOn = (menu: readonly Offered[]): Extra[] => menu.flatMap(asExtras);
 
 function asExtras(service: Offered): Extra[] {
   const line = (

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Clash } from '@tresse/contract/availability/schemas';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
@@ -57,7 +58,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
   const { t } = useLingui();
   const { format } = useHerTime();
   const booking = api.getBooking.useQuery({ id: clash.id }).data;
-  const { id, startAt, endAt, status, serviceName, clientName } = booking ?? clash;
+  const { id, startAt, endAt, status, clientName } = booking ?? clash;
   const when = format.dateTime(startAt);
 
   function outcome() {
@@ -74,7 +75,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
         strong
         href={`/bookings/${id}`}
         title={joined(format.day(startAt), timeSpan(format.time(startAt), format.time(endAt)))}
-        subtitle={joined(clientName, serviceName)}
+        subtitle={joined(clientName, booking ? visitName(booking) : clash.serviceName)}
       >
         {settled ? <Badge label={settled} /> : null}
       </ListRow>

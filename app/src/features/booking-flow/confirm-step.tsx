@@ -31,8 +31,9 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const { choices } = props;
   const { service, visit, quoted } = choices.chosen;
   const { extras } = quoted;
-  const extraServices = extras.flatMap(({ serviceId }) =>
-    choices.stylist.services.filter(({ id }) => id === serviceId),
+  const serviceIds = [service.id, ...extras.map(({ serviceId }) => serviceId)];
+  const services = [...new Set(serviceIds)].flatMap((asked) =>
+    choices.stylist.services.filter(({ id }) => id === asked),
   );
   const request = useRequest(props);
   const { form, uploads } = request;
@@ -77,8 +78,13 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           field={form.field}
         />
       )}
-      {[service, ...extraServices].map((each, index) => (
-        <ServiceNotes key={index} service={each} named={extras.length > 0} />
+      {services.map((each) => (
+        <ServiceNotes
+          key={each.id}
+          service={each}
+          heads={serviceIds.filter((id) => id === each.id).length}
+          named={extras.length > 0}
+        />
       ))}
       {extras.length === 0 && <ForSomeoneElse request={request} />}
       <Field

@@ -15,7 +15,7 @@ import type { RootState } from '@/platform/store/store';
 const Draft = v.object({
   note: v.string(),
   forName: v.string(),
-  extraForNames: v.array(v.string()),
+  extras: v.array(v.object({ id: v.string(), forName: v.string() })),
   addressText: v.string(),
   pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
   photos: v.array(Photo),
@@ -27,7 +27,7 @@ export type Draft = v.InferOutput<typeof Draft>;
 const BLANK: Draft = {
   note: '',
   forName: '',
-  extraForNames: [],
+  extras: [],
   addressText: '',
   pin: null,
   photos: [],

@@ -1,23 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
-import { type Extra, MAX_EXTRAS } from '@tresse/contract/services/extras';
+import { describeService } from '@tresse/contract/bookings/visit-name';
+import type { Extra } from '@tresse/contract/services/extras';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Field } from '@/ui/field';
 import { Section } from '@/ui/section';
-
-/** A form keeps a name for every place that an extra could take. */
-export const inEveryPlace = (names: readonly (string | null)[] = []): string[] =>
-  Array.from({ length: MAX_EXTRAS }, (_, index) => names[index] ?? '');
-
-export const without = <Item,>(items: readonly Item[], index: number): Item[] =>
-  items.filter((_, at) => at !== index);
 
 interface ForWhomProps {
   serviceName: string;
   extras: Extra[];
   hint: string;
   field: (
-    name: 'forName' | `extraForNames.${number}`,
+    name: 'forName' | `extras.${number}.forName`,
   ) => Omit<ComponentProps<typeof Field>, 'label'>;
 }
 
@@ -30,9 +24,9 @@ export function ForWhom({ serviceName, extras, hint, field }: ForWhomProps): Rea
       {extras.map((extra, index) => (
         <Field
           key={index}
-          label={`${index + 2}. ${extra.serviceName}`}
+          label={`${index + 2}. ${describeService(extra)}`}
           keypad="name"
-          {...field(`extraForNames.${index}`)}
+          {...field(`extras.${index}.forName`)}
         />
       ))}
     </Section>

@@ -13,12 +13,15 @@ interface ServiceNotesProps {
   service: Service;
   /** In a visit of several services. */
   named?: boolean;
+  /** How many people have it. */
+  heads?: number;
 }
 
 /** What the client must know before she comes: whose hair is used, and how to prepare. */
-export function ServiceNotes({ service, named }: ServiceNotesProps): ReactNode {
+export function ServiceNotes({ service, named, heads = 1 }: ServiceNotesProps): ReactNode {
   const { t } = useLingui();
-  const { hair, hairPacks: packs, preparation } = service;
+  const { hair, hairPacks, preparation } = service;
+  const packs = (hairPacks ?? 0) * heads;
   if (hair === 'none' && !preparation) return null;
   const toBring = packs
     ? t({

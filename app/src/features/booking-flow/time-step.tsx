@@ -8,7 +8,6 @@ import { type ReactNode, useCallback } from 'react';
 import { WaitForDay } from '@/features/waitlist/wait-for-day';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { useAppDispatch } from '@/platform/store/hooks';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
@@ -20,9 +19,7 @@ import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { editDraft } from './draft';
 import { ExtraServices } from './extra-services';
-import { without } from './for-whom';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
 import { type Chosen, hasOptions } from './use-choices';
@@ -43,6 +40,13 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   const pick = lost ? choices.set : choices.advance;
+  const { extraIds } = chosen.visit;
+  const setExtras = (ids: string[]) =>
+    choices.set({ extraIds: ids.join() || undefined, step: 'time' });
+  const otherwise =
+    extraIds.length > 0
+      ? { label: t`Remove the last service`, onPress: () => setExtras(extraIds.slice(0, -1)) }
+      : { label: t`Find a stylist`, href: '/' };
 
   return (
     <StepScreen
@@ -53,7 +57,15 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
     >
       {lost ? <Notice tone="danger" message={lost} /> : null}
       {hasOptions(chosen.service) && <Options choices={choices} />}
-      <Extras choices={choices} />
+      <Stack style={{ marginVertical: -space.md }}>
+        <ExtraServices
+          services={stylist.services}
+          currency={stylist.currency}
+          extras={chosen.quoted.extras}
+          onAdd={(id) => setExtras([...extraIds, id])}
+          onRemove={(index) => setExtras(extraIds.filter((_, at) => at !== index))}
+        />
+      </Stack>
       <Where choices={choices} />
       <QueryView
         query={query}
@@ -73,7 +85,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
             onDateChange={(date) => choices.set({ date, step: 'time' })}
             durationMin={chosen.quoted.durationMin}
             onChange={(startAt) => pick({ startAt, step: 'time' })}
-            otherwise={{ label: t`Find a stylist`, href: '/' }}
+            otherwise={otherwise}
             renderFullDay={(date) => (
               <WaitForDay
                 request={{ ...chosen.visit, date }}
@@ -111,30 +123,6 @@ function Options({ choices }: { choices: Chosen }) {
         onPress={() => choices.advance({ step: undefined })}
       />
     </Row>
-  );
-}
-
-function Extras({ choices: { stylist, chosen, set } }: { choices: Chosen }) {
-  const dispatch = useAppDispatch();
-  const { extraIds } = chosen.visit;
-  const setExtras = (ids: string[]) => set({ extraIds: ids.join() || undefined, step: 'time' });
-  return (
-    <Stack style={{ marginVertical: -space.md }}>
-      <ExtraServices
-        services={stylist.services}
-        currency={stylist.currency}
-        extras={chosen.quoted.extras}
-        onAdd={(id) => setExtras([...extraIds, id])}
-        onRemove={(index) => {
-          setExtras(without(extraIds, index));
-          dispatch(
-            editDraft(stylist.id, (draft) => ({
-              extraForNames: without(draft.extraForNames, index),
-            })),
-          );
-        }}
-      />
-    </Stack>
   );
 }
 

@@ -1,15 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { choiceOf } from '@tresse/contract/bookings/as-booked';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { Wait } from '@tresse/contract/waitlist/schemas';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { optionsOf } from '@/features/bookings/options-of';
 import { api } from '@/platform/api/api';
 import { useMe } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
 
 import { editDraft } from './draft';
+import { namedExtrasOf } from './named-extras';
 import type { Choices } from './use-choices';
 
 type Earlier = Pick<Wait, 'serviceId' | 'variantId' | 'addOnIds' | 'extraIds' | 'place'>;
@@ -30,7 +31,7 @@ function goToTimes({ serviceId, variantId, addOnIds, extraIds, place }: Earlier)
 const detailsOf = ({ note, forName, extras, place, addressText, lat, lng }: Booking) => ({
   note,
   forName: forName ?? '',
-  extraForNames: extras.map((extra) => extra.forName ?? ''),
+  extras: namedExtrasOf(extras),
   ...(place === 'client' && {
     addressText: addressText ?? '',
     pin: lat === null || lng === null ? null : { lat, lng },
@@ -57,7 +58,7 @@ export function useRecall({ stylist, params }: Choices): boolean {
     useCallback(() => {
       if (booking) {
         dispatch(editDraft(stylist.id, () => detailsOf(booking)));
-        goToTimes({ ...optionsOf(booking), place: booking.place });
+        goToTimes({ ...booking, ...choiceOf(booking) });
       } else if (wait) goToTimes(wait);
     }, [booking, wait, dispatch, stylist.id]),
   );

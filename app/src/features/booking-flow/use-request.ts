@@ -19,7 +19,7 @@ import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
 import { type Draft, draftSent, editDraft, selectDraft } from './draft';
-import { inEveryPlace } from './for-whom';
+import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-extras';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
 
@@ -31,7 +31,7 @@ const detailsSchema = (atHome: boolean, forSomeoneElse: boolean) =>
   v.object({
     note: v.unwrap(entries.note),
     forName: requiredIf(forSomeoneElse, v.unwrap(entries.forName)),
-    extraForNames: v.unwrap(entries.extraForNames),
+    extras: v.array(NamedExtra),
     addressText: requiredIf(atHome, v.unwrap(entries.addressText)),
   });
 
@@ -45,7 +45,7 @@ export interface RequestProps {
 }
 
 export interface Request {
-  form: Form<Pick<Draft, 'note' | 'forName' | 'extraForNames' | 'addressText'>>;
+  form: Form<Pick<Draft, 'note' | 'forName' | 'extras' | 'addressText'>>;
   forSomeoneElse: boolean;
   setForSomeoneElse: (on: boolean) => void;
   uploads: Uploads;
@@ -79,11 +79,11 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     defaultValues: {
       note: draft.note,
       forName: draft.forName,
-      extraForNames: inEveryPlace(draft.extraForNames),
+      extras: withEarlierNames(chosen.visit.extraIds, draft.extras),
       addressText: draft.addressText,
     },
     guard: false,
-    async onSubmit({ addressText, ...details }) {
+    async onSubmit({ addressText, extras, ...details }) {
       const visit = JSON.stringify([chosen.visit, startAt]);
       const id = draft.attempt?.visit === visit ? draft.attempt.id : newId();
       edit({ attempt: { visit, id } });
@@ -94,6 +94,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
           ...chosen.visit,
           startAt,
           ...details,
+          ...asSent(extras),
           ...(atHome && { addressText, ...draft.pin }),
           lookId: choices.look?.id,
           photoIds: uploads.photoIds,
@@ -122,9 +123,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const { values } = form;
   const { addressText } = values;
   useEffect(() => {
-    dispatch(
-      editDraft(stylist.id, () => ({ ...values, extraForNames: [...values.extraForNames] })),
-    );
+    dispatch(editDraft(stylist.id, () => ({ ...values, extras: namedExtrasOf(values.extras) })));
   }, [dispatch, stylist.id, values]);
 
   const likeliest = useTownOf(atHome ? addressText : '');

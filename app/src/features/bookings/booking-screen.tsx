@@ -117,7 +117,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
       {sheet === 'cancel' && <CancelSheet booking={booking} onClose={close} />}
       {sheet === 'amend' && <AmendSheet booking={booking} onClose={close} />}
       {sheet === 'amount' && <AmountSheet booking={booking} onClose={close} />}
-      {sheet === 'dispute' && <DisputeSheet bookingId={booking.id} onClose={close} />}
+      {sheet === 'dispute' && <DisputeSheet booking={booking} onClose={close} />}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function CancelSheet({
   const toast = useToast();
   const label = useCancelLabel(booking);
   const { id: readerId, name } = useOtherParty(booking);
-  const { day, hours, service } = useSummary(booking);
+  const { day, hours, service, forWhom, extras } = useSummary(booking);
   const [cancel] = api.cancelBooking.useMutation();
   const form = useForm({
     schema: v.object({ reason: text(0, MAX_REASON_LENGTH) }),
@@ -46,8 +46,8 @@ export function CancelSheet({
   return (
     <FormSheet danger title={label} action={label} form={form} onClose={onClose}>
       <Stack gap="xxs">
-        <Text strong>{joined(day, hours)}</Text>
-        <Text>{joined(service, name)}</Text>
+        <Text strong>{joined(name, day, hours)}</Text>
+        <Text>{[joined(service, forWhom), ...extras].join('\n')}</Text>
         <Text variant="small" muted>
           {t`This frees the time for someone else, and can’t be undone.`}
         </Text>

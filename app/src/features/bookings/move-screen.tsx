@@ -83,7 +83,9 @@ function MoveForm({ booking }: { booking: Booking }) {
       back={`/bookings/${id}`}
       footer={
         <>
-          {freely && time && <EntrySpan {...booking} start={Date.parse(startAt)} format={format} />}
+          {freely && time && !error && (
+            <EntrySpan {...booking} start={Date.parse(startAt)} format={format} />
+          )}
           {error && <Notice tone="danger" message={overlaps ? t(OVERLAP) : describeError(error)} />}
           <Button
             label={time ? label : t`Choose a new time`}

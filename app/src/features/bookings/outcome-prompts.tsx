@@ -126,14 +126,19 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
     );
   }
   if (!booking.disputed) return null;
+  const { statement } = booking;
   return booking.history.some(({ kind }) => kind === 'dispute_dismissed') ? (
     <Notice message={t`A curator looked at the dispute, and the no-show stands.`} />
   ) : (
     <Notice
-      message={t`This no-show has been disputed. A curator will decide.`}
+      title={t`This no-show has been disputed. A curator will decide.`}
+      message={statement ? t`You wrote: “${statement}”` : t`You have not given your side yet.`}
       action={
         side === 'client'
-          ? { label: t`Give your side`, onPress: () => onOpen('dispute') }
+          ? {
+              label: statement ? t`Edit your side` : t`Give your side`,
+              onPress: () => onOpen('dispute'),
+            }
           : undefined
       }
     />

@@ -25,7 +25,7 @@ export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
       cancelled_client: [isStylist ? t`Cancelled by the client` : t`Cancelled`, 'neutral'],
       cancelled_provider: [isStylist ? t`Cancelled` : t`Cancelled by the stylist`, 'neutral'],
       completed: [t`Completed`, 'accent'],
-      no_show: [booking.disputed ? t`No-show, disputed` : t`No-show`, 'danger'],
+      no_show: [t`No-show`, 'danger'],
     } as const
   )[booking.status];
   return <Badge label={label} tone={tone} />;

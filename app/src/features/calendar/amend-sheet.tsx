@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { priceToText } from '@tresse/contract/money/prices';
+import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
-import { optionsOf } from '@/features/bookings/options-of';
+import { asSent } from '@/features/booking-flow/named-extras';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { FormSheet } from '@/platform/forms/form-sheet';
@@ -14,9 +15,11 @@ import { Waiting } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { useToast } from '@/ui/toast';
 
-import { namesOf, visitEntries } from './entry-form';
+import { optionsOf, visitEntries, whereOf } from './entry-form';
+import { menuOf } from './entry-menu';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
+import { OVERLAP } from './entry-span';
 
 interface AmendSheetProps {
   booking: Booking;
@@ -27,35 +30,34 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
   const { t } = useLingui();
   const toast = useToast();
   const [amend, amending] = api.amendBooking.useMutation();
-  const menu = api.listServices.useQuery();
-  const { id, currency, place, durationMin, note, extras } = booking;
-  const booked = optionsOf(booking);
-  const bookedServices = [booking, ...extras].map(({ serviceId }) => serviceId);
-  const services = menu.data?.items.filter((it) => it.active || bookedServices.includes(it.id));
+  const services = api.listServices.useQuery();
+  const own = api.getOwnProvider.useQuery();
+  const provider = own.data;
+  // A home visit keeps the fee that it was booked with.
+  const terms = booking.place === 'client' ? booking : { ...booking, ...provider?.rules };
+  const menu = services.data && provider && menuOf(services.data.items, terms, booking);
+  const offered = placesOffered(provider?.mode ?? 'both');
+  const places = offered.includes(booking.place) ? offered : placesOffered('both');
+  const { id, currency, durationMin, note } = booking;
 
   const form = useForm({
     schema: v.object(visitEntries(currency)),
     defaultValues: {
-      ...booked,
-      place,
+      ...optionsOf(booking),
+      ...whereOf(booking, places),
       durationMin,
       priceCents: priceToText(booking.priceCents, currency, useLanguage()),
-      addressText: booking.addressText ?? '',
-      ...namesOf(booking),
       note,
     },
     currency,
-    async onSubmit({ serviceId, variantId, addOnIds, extraIds, ...details }) {
-      // What was booked may have left her menu since, so it is sent only if she changes it.
-      const options = { serviceId, variantId, addOnIds, extraIds };
-      const isSame = JSON.stringify(options) === JSON.stringify(booked);
-      await amend({ id, ...details, ...(!isSame && options) }).unwrap();
+    async onSubmit({ extras, ...details }) {
+      await amend({ id, ...details, ...asSent(extras) }).unwrap();
       toast(t`Details changed`);
       onClose();
     },
   });
   const overlaps = form.error && errorCodeOf(amending.error) === 'slot_taken';
-  const error = overlaps ? t`At that length, it would run into your next appointment.` : form.error;
+  const error = overlaps ? t(OVERLAP) : form.error;
   const noteHint = booking.clientId
     ? t`Your client sees this note, and is told of any change.`
     : undefined;
@@ -66,13 +68,17 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
       form={{ ...form, error, submit: form.isDirty ? form.submit : onClose }}
       onClose={onClose}
     >
-      {services ? (
+      {menu ? (
         <>
-          <EntryService {...{ form, services }} terms={booking} places={[place]} />
-          <EntryPeople {...{ form, services, noteHint }} />
+          <EntryService {...{ form, menu, places }} />
+          <EntryPeople {...{ form, menu, noteHint }} />
         </>
       ) : (
-        <Waiting query={menu} loading={<SkeletonRows />} failed={t`Could not load your services`} />
+        <Waiting
+          query={services.data ? own : services}
+          loading={<SkeletonRows />}
+          failed={t`Could not load your services`}
+        />
       )}
     </FormSheet>
   );

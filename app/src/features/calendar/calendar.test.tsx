@@ -163,7 +163,15 @@ test('booking a visit again keeps whom it was for, and where', async () => {
   const { server } = await open(
     `/studio/new-booking?again=${morning.id}&date=2027-03-28&time=10:00`,
     {
-      getBooking: { ...earlier, ...home, photos: [], preparations: [], reminders: [], history: [] },
+      getBooking: {
+        ...earlier,
+        ...home,
+        photos: [],
+        preparations: [],
+        statement: null,
+        reminders: [],
+        history: [],
+      },
     },
   );
   await press('Add to my calendar');
@@ -172,6 +180,33 @@ test('booking a visit again keeps whom it was for, and where', async () => {
       { ...home, bookEntryId: id(4), variantId: id(3) },
     ]),
   );
+});
+
+test('another client does not inherit an address or a child', async () => {
+  const earlier = { ...morning, serviceId: knotless.id, bookEntryId: id(4), place: 'client' };
+  const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };
+  const lea = {
+    id: id(6),
+    name: 'Léa Sow',
+    phone: null,
+    phoneText: null,
+    email: null,
+    notes: '',
+    userId: null,
+    photo: null,
+    visits: 0,
+    noShows: 0,
+    lastVisitAt: null,
+    nextVisitAt: null,
+  };
+  await open(`/studio/new-booking?again=${morning.id}`, {
+    getBooking: { ...earlier, ...blank, addressText: '3 rue Myrha', forName: 'Maya' },
+    listClients: { items: [lea], nextCursor: null },
+  });
+  await screen.findByDisplayValue('3 rue Myrha');
+  await press(/^Client,/);
+  await press(/Léa Sow/);
+  expect(screen.queryByDisplayValue(/Myrha|Maya/)).toBeNull();
 });
 
 test('an entered visit takes its quote, and a second try keeps its id', async () => {

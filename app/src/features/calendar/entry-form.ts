@@ -1,11 +1,12 @@
+import { choiceOf } from '@tresse/contract/bookings/as-booked';
 import { type Booking, BookingEntry, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
-import { priceToText, typedPrice } from '@tresse/contract/money/prices';
-import { type Language, LocalDate, problem, WallTime } from '@tresse/contract/primitives';
-import { extrasNamed, quote } from '@tresse/contract/services/quote';
+import { typedPrice } from '@tresse/contract/money/prices';
+import { LocalDate, problem, WallTime } from '@tresse/contract/primitives';
+import type { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { Service } from '@tresse/contract/services/schemas';
 import * as v from 'valibot';
 
-import { inEveryPlace } from '@/features/booking-flow/for-whom';
+import { NamedExtra, namedExtrasOf } from '@/features/booking-flow/named-extras';
 import type { Form } from '@/platform/forms/use-form';
 
 const { entries } = BookingEntry;
@@ -16,11 +17,10 @@ const chosen = <Schema extends v.GenericSchema<string>>(schema: Schema) =>
 
 /** What she says of a visit, whether she is entering it or amending it. */
 export const visitEntries = (currency: string) => ({
-  ...v.omit(BookingEntry, ['id', 'startAt', 'bookEntryId']).entries,
+  ...v.omit(BookingEntry, ['id', 'startAt', 'bookEntryId', 'extraIds', 'extraForNames']).entries,
   serviceId: chosen(entries.serviceId),
   addOnIds: entries.addOnIds.wrapped,
-  extraIds: entries.extraIds.wrapped,
-  extraForNames: entries.extraForNames.wrapped,
+  extras: v.array(NamedExtra),
   durationMin: entries.durationMin.wrapped,
   priceCents: typedPrice(currency, MAX_AMOUNT),
 });
@@ -47,67 +47,28 @@ export const entrySchema = (services: Service[], currency: string) =>
   );
 export type EntryValues = v.InferInput<ReturnType<typeof entrySchema>>;
 
-export type Options = Pick<VisitValues, 'serviceId' | 'variantId' | 'addOnIds' | 'extraIds'>;
-export type Choices = Options & Pick<VisitValues, 'place'>;
+export type Options = Pick<
+  VisitValues,
+  'serviceId' | 'variantId' | 'addOnIds' | 'extras' | 'forName'
+>;
+export type Choices = Options & Pick<VisitValues, 'place' | 'addressText'>;
+export type Places = ReturnType<typeof placesOffered>;
+export type Figures = Pick<VisitValues, 'priceCents' | 'durationMin'>;
 
-/** Those of an earlier visit's options that are still on the menu. */
-export function stillOffered(services: Service[], earlier: Options): Options {
-  const service = services.find(({ id }) => id === earlier.serviceId);
-  return {
-    serviceId: service?.id ?? '',
-    variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
-    addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
-    extraIds: extrasNamed(earlier.extraIds, services).map(({ id }) => id),
-  };
-}
-
-/** The first names of an earlier visit, as the form holds them. */
-export const namesOf = (visit?: Booking): Pick<VisitValues, 'forName' | 'extraForNames'> => ({
-  forName: visit?.forName ?? '',
-  extraForNames: inEveryPlace(visit?.extras.map(({ forName }) => forName)),
+/** What a visit took from the menu and for whom, as the form holds it. */
+export const optionsOf = (visit: Booking): Options => ({
+  serviceId: visit.serviceId,
+  variantId: visit.variantId,
+  addOnIds: choiceOf(visit).addOnIds,
+  extras: namedExtrasOf(visit.extras),
+  forName: visit.forName ?? '',
 });
 
-export type Terms = Pick<Booking, 'currency' | 'homeVisitFeeCents'>;
-
-type Figures = Pick<VisitValues, 'priceCents' | 'durationMin'>;
-
-function quoteOf(choices: Choices, services: Service[], terms: Terms) {
-  const service = services.find(({ id }) => id === choices.serviceId);
-  return service && quote(service, terms, choices, services);
-}
-
-/** The price and duration that her menu gives for these choices, for her to keep or change. */
-export function quoted(
-  choices: Choices,
-  services: Service[],
-  terms: Terms,
-  language: Language,
-): Figures {
-  const total = quoteOf(choices, services, terms);
-  return total
-    ? {
-        priceCents: priceToText(total.priceCents, terms.currency, language),
-        durationMin: total.durationMin,
-      }
-    : { priceCents: '', durationMin: 60 };
-}
-
-/** Another style starts from her menu again. Anything else only adds to, or takes from, what she set. */
-export function requoted(
-  before: Choices & Figures,
-  after: Choices,
-  services: Service[],
-  terms: Terms,
-  language: Language,
-): Figures {
-  const [was, now] = [before, after].map((choices) => quoteOf(choices, services, terms));
-  const isSameStyle = before.serviceId === after.serviceId && before.variantId === after.variantId;
-  const typed = v.safeParse(typedPrice(terms.currency, MAX_AMOUNT), before.priceCents);
-  if (!was || !now || !isSameStyle || !typed.success)
-    return quoted(after, services, terms, language);
-  const priceCents = Math.max(0, typed.output + now.priceCents - was.priceCents);
-  return {
-    priceCents: priceToText(priceCents, terms.currency, language),
-    durationMin: Math.max(15, before.durationMin + now.durationMin - was.durationMin),
-  };
+/** Where a visit was, if she still works that way. */
+export function whereOf(
+  visit: Booking | undefined,
+  places: Places,
+): Pick<VisitValues, 'place' | 'addressText'> {
+  const place = places.find((offered) => offered === visit?.place) ?? places[0];
+  return { place, addressText: (visit?.place === 'client' && visit.addressText) || '' };
 }

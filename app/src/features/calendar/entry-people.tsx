@@ -1,26 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
 import { MAX_VISIT_NOTE_LENGTH } from '@tresse/contract/bookings/schemas';
 import { extrasNamed } from '@tresse/contract/services/quote';
-import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { ForWhom } from '@/features/booking-flow/for-whom';
+import { asSent } from '@/features/booking-flow/named-extras';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/stack';
 
 import type { VisitForm } from './entry-form';
+import type { Menu } from './entry-menu';
 
 interface EntryPeopleProps {
   form: VisitForm;
-  services: Service[];
+  menu: Menu;
   noteHint: string | undefined;
 }
 
 /** Who sits in the chair, and her note. */
-export function EntryPeople({ form, services, noteHint }: EntryPeopleProps): ReactNode {
+export function EntryPeople({ form, menu, noteHint }: EntryPeopleProps): ReactNode {
   const { t } = useLingui();
-  const service = services.find(({ id }) => id === form.values.serviceId);
-  const extras = extrasNamed(form.values.extraIds, services);
+  const service = menu.services.find(({ id }) => id === form.values.serviceId);
+  const extras = extrasNamed(asSent(form.values.extras).extraIds, menu.extras);
   return (
     <Stack gap="lg">
       {service && extras.length > 0 ? (

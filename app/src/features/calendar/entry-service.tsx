@@ -1,14 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { MAX_ENTERED_MINUTES } from '@tresse/contract/bookings/schemas';
-import type { VisitPlace } from '@tresse/contract/providers/places-offered';
 import { extrasNamed, variantName } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import type { ReactNode } from 'react';
 
 import { EarlierAddresses } from '@/features/booking-flow/earlier-addresses';
 import { ExtraServices } from '@/features/booking-flow/extra-services';
-import { inEveryPlace, without } from '@/features/booking-flow/for-whom';
+import { asSent } from '@/features/booking-flow/named-extras';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
@@ -17,47 +16,48 @@ import { Select } from '@/ui/select';
 import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
-import { type Choices, requoted, stillOffered, type Terms, type VisitForm } from './entry-form';
+import type { Choices, Places, VisitForm } from './entry-form';
+import { type Menu, requoted } from './entry-menu';
 import { LastTime } from './last-time';
 
 interface Props {
   form: VisitForm;
-  services: Service[];
-  terms: Terms;
-  places: readonly VisitPlace[];
+  menu: Menu;
+  places: Places;
   /** Whose earlier visits may save her some typing. */
   bookEntryId?: string;
 }
 
 /** What she will do, and where. Each choice fills in the price and duration from her menu. */
-export function EntryService({ form, services, terms, places, bookEntryId }: Props): ReactNode {
+export function EntryService({ form, menu, places, bookEntryId }: Props): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { values } = form;
-  const { currency } = terms;
+  const { services, currency } = menu;
   const service = services.find(({ id }) => id === values.serviceId);
-  const extras = extrasNamed(values.extraIds, services);
+  const longest = format.duration(MAX_ENTERED_MINUTES);
   const isUndecided = !service || (service.variants.length > 0 && !values.variantId);
 
   function choose(change: Partial<Choices>) {
-    const choices = { ...values, ...change };
-    const offered = stillOffered(services, choices);
     const changed = {
       ...change,
-      ...offered,
-      ...requoted(values, { ...choices, ...offered }, services, terms, format.language),
+      ...requoted(menu, values, { ...values, ...change }, format.language),
     };
     for (const name of Object.keys(changed) as (keyof typeof changed)[]) {
       form.set(name, changed[name]);
     }
   }
   const figures = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
-    `${format.price(priceCents, currency)} · ${format.duration(durationMin)}`;
+    `${format.price(Math.max(0, priceCents), currency)} · ${format.duration(Math.max(15, durationMin))}`;
 
   return (
     <Stack gap="lg">
       {bookEntryId && isUndecided ? (
-        <LastTime {...{ bookEntryId, services }} serviceId={values.serviceId} onChoose={choose} />
+        <LastTime
+          {...{ bookEntryId, menu, places }}
+          serviceId={values.serviceId}
+          onChoose={choose}
+        />
       ) : null}
       <Select
         label={t`Service`}
@@ -99,13 +99,11 @@ export function EntryService({ form, services, terms, places, bookEntryId }: Pro
       )}
       {service && (
         <ExtraServices
-          {...{ services, currency }}
-          extras={extras}
-          onAdd={(id) => choose({ extraIds: [...values.extraIds, id] })}
-          onRemove={(index) => {
-            choose({ extraIds: without(extras, index).map(({ id }) => id) });
-            form.set('extraForNames', inEveryPlace(without(values.extraForNames, index)));
-          }}
+          services={menu.active}
+          currency={currency}
+          extras={extrasNamed(asSent(values.extras).extraIds, menu.extras)}
+          onAdd={(id) => choose({ extras: [...values.extras, { id, forName: '' }] })}
+          onRemove={(index) => choose({ extras: values.extras.filter((_, at) => at !== index) })}
         />
       )}
       {places.length > 1 && (
@@ -134,7 +132,7 @@ export function EntryService({ form, services, terms, places, bookEntryId }: Pro
             label={t`Duration`}
             max={MAX_ENTERED_MINUTES}
             value={values.durationMin}
-            error={form.errorOf('durationMin')}
+            error={form.errorOf('durationMin') && t`A visit can last ${longest} at most.`}
             onChange={(minutes) => form.set('durationMin', minutes)}
           />
 

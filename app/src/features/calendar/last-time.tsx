@@ -1,10 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { extrasNamed } from '@tresse/contract/services/quote';
-import type { Service } from '@tresse/contract/services/schemas';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
-import { optionsOf } from '@/features/bookings/options-of';
 import { useForWhom } from '@/features/bookings/use-summary';
 import { api, itemsOf } from '@/platform/api/api';
 import { Card } from '@/ui/card';
@@ -13,19 +10,28 @@ import { joined } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { namesOf, type Options, stillOffered } from './entry-form';
+import { type Choices, optionsOf, type Places, whereOf } from './entry-form';
+import { type Menu, stillOffered } from './entry-menu';
 
 interface LastTimeProps {
   bookEntryId: string;
-  services: Service[];
+  menu: Menu;
+  places: Places;
   /** The one that she has chosen, if any. */
   serviceId: string;
-  onChoose: (same: Options & ReturnType<typeof namesOf>) => void;
+  onChoose: (same: Choices) => void;
 }
 
 /** A regular's last style in one tap. */
-export function LastTime({ bookEntryId, services, serviceId, onChoose }: LastTimeProps): ReactNode {
+export function LastTime({
+  bookEntryId,
+  menu,
+  places,
+  serviceId,
+  onChoose,
+}: LastTimeProps): ReactNode {
   const { t } = useLingui();
+  const { services } = menu;
   const forWhom = useForWhom();
   const history = itemsOf(api.listBookings.useInfiniteQuery({ bookEntryId }).currentData);
   const last = history
@@ -35,22 +41,27 @@ export function LastTime({ bookEntryId, services, serviceId, onChoose }: LastTim
   const service = services.find(({ id }) => id === last?.serviceId);
   if (!last || !service) return null;
 
-  const same = stillOffered(services, optionsOf(last));
+  const same = { ...stillOffered(menu, optionsOf(last)), ...whereOf(last, places) };
   const addOns = service.addOns.filter(({ id }) => same.addOnIds.includes(id));
-  const words = [
-    service.name,
-    same.variantId && last.variantName,
-    ...addOns.map(({ name }) => name),
-    forWhom(last),
-    ...extrasNamed(same.extraIds, services).map(({ serviceName }) => `+ ${serviceName}`),
+  const lines = [
+    joined(
+      service.name,
+      same.variantId && last.variantName,
+      ...addOns.map(({ name }) => name),
+      forWhom(last),
+    ),
+    ...last.extras
+      .filter((extra) => same.extras.some(({ id }) => id === extra.id))
+      .map((extra) => joined(`+ ${extra.serviceName}`, forWhom(extra))),
+    ...(same.place === 'client' ? [joined(t`At the client’s`, same.addressText)] : []),
   ];
   return (
-    <Card tone="accent" padding="md" onPress={() => onChoose({ ...same, ...namesOf(last) })}>
+    <Card tone="accent" padding="md" onPress={() => onChoose(same)}>
       <Row gap="md">
         <Icon icon={History} color="accent" />
         <Stack grow>
           <Text strong color="accent">{t`Same as last time`}</Text>
-          <Text variant="small">{joined(...words)}</Text>
+          <Text variant="small">{lines.join('\n')}</Text>
         </Stack>
       </Row>
     </Card>

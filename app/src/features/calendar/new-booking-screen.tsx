@@ -12,7 +12,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
-import { optionsOf } from '@/features/bookings/options-of';
+import { asSent } from '@/features/booking-flow/named-extras';
 import { ClientPicker } from '@/features/clients/client-picker';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
 import { api } from '@/platform/api/api';
@@ -28,7 +28,8 @@ import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 import { useToast } from '@/ui/toast';
 
-import { entrySchema, namesOf, quoted, stillOffered } from './entry-form';
+import { entrySchema, optionsOf, whereOf } from './entry-form';
+import { menuOf, quoted, stillOffered } from './entry-menu';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
 import { EntrySpan, OVERLAP } from './entry-span';
@@ -106,33 +107,32 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const [enter, entering] = api.enterBooking.useMutation();
 
   const only = services.length === 1 ? services[0] : undefined;
-  const terms = { ...provider.rules, currency: provider.currency };
+  const menu = menuOf(services, { ...provider.rules, currency: provider.currency });
+  const blank = { serviceId: only?.id ?? serviceId, addOnIds: [], extras: [], forName: '' };
   const places = placesOffered(provider.mode);
   const choices = {
-    ...stillOffered(
-      services,
-      earlier
-        ? optionsOf(earlier)
-        : { serviceId: only?.id ?? serviceId, addOnIds: [], extraIds: [] },
-    ),
-    place: places.find((place) => place === earlier?.place) ?? places[0],
+    ...stillOffered(menu, earlier ? optionsOf(earlier) : blank),
+    ...whereOf(earlier, places),
   };
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
       ...choices,
-      ...quoted(choices, services, terms, format.language),
+      ...quoted(menu, choices, format.language),
       bookEntryId: earlier?.bookEntryId ?? bookEntryId,
       date,
       time,
-      addressText: (earlier?.place === 'client' && earlier.addressText) || '',
-      ...namesOf(earlier),
       note: '',
     },
     currency: provider.currency,
     guard: !entering.isSuccess,
-    async onSubmit({ date: day, time, ...entry }) {
-      await enter({ ...entry, id, startAt: instantAt(day, time, format.zone) }).unwrap();
+    async onSubmit({ date: day, time, extras, ...entry }) {
+      await enter({
+        ...entry,
+        ...asSent(extras),
+        id,
+        startAt: instantAt(day, time, format.zone),
+      }).unwrap();
       toast(t`Appointment added`);
     },
   });
@@ -159,6 +159,19 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   ] as const;
   const error = pickers.find(([name]) => !values[name] && form.errorOf(name))?.[1] ?? refusal;
 
+  /** One client's address and children must not pass to another. */
+  function chooseClient(entryId: string) {
+    if (values.bookEntryId && values.bookEntryId !== entryId) {
+      form.set('addressText', '');
+      form.set('forName', '');
+      form.set(
+        'extras',
+        values.extras.map(({ id }) => ({ id, forName: '' })),
+      );
+    }
+    form.set('bookEntryId', entryId);
+  }
+
   return (
     <Screen
       {...frame}
@@ -175,14 +188,14 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       <ClientPicker
         value={values.bookEntryId || null}
         error={form.errorOf('bookEntryId')}
-        onChange={(entryId) => form.set('bookEntryId', entryId)}
+        onChange={chooseClient}
       />
-      <EntryService {...{ form, services, terms, places }} bookEntryId={values.bookEntryId} />
+      <EntryService {...{ form, menu, places }} bookEntryId={values.bookEntryId} />
       <Divider />
       <EntryTime {...{ form, calendar, margins }} />
       <Divider />
       <EntryPeople
-        {...{ form, services }}
+        {...{ form, menu }}
         noteHint={t`A client who has an account sees the appointment, and this note.`}
       />
     </Screen>

@@ -58,8 +58,8 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
     no_show: t`No-show`,
   }[look];
   const name = booking.clientName ?? t`Deleted account`;
-  const others = [booking, ...booking.extras].flatMap(({ forName }) => forName ?? []);
-  const who = others.length > 0 ? `${name} (${[...new Set(others)].join(', ')})` : name;
+  const sitters = [...new Set([booking, ...booking.extras].map(({ forName }) => forName ?? name))];
+  const who = sitters.includes(name) ? sitters.join(' + ') : `${name} (${sitters.join(' + ')})`;
   const start = format.time(booking.startAt);
   const times = timeSpan(start, format.time(booking.endAt));
   const service = describeServices(booking);

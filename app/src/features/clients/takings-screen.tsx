@@ -18,10 +18,12 @@ import { RadioChips } from '@/ui/chip';
 import { DateRangeField } from '@/ui/date-field';
 import { List } from '@/ui/list';
 import { Notice } from '@/ui/notice';
+import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { SkeletonRows } from '@/ui/skeleton';
+import { Skeleton, SkeletonRows } from '@/ui/skeleton';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { VisitRow } from './visit-row';
 
@@ -52,7 +54,7 @@ function Takings(frame: { title: string; back: '/account' }) {
     { label: t`Last year`, ...months(today, -month - 12, 12) },
   ];
   const { from, to } = period;
-  const totals = api.getTakings.useQuery({ from, to }).currentData?.totals ?? [];
+  const takings = api.getTakings.useQuery({ from, to });
   const visits = api.listTakings.useInfiniteQuery({ from, to });
   const [download, { isLoading, error }] = api.downloadTakings.useMutation();
 
@@ -67,7 +69,9 @@ function Takings(frame: { title: string; back: '/account' }) {
             icon={Download}
             label={t`Download the spreadsheet`}
             busy={isLoading}
-            disabled={online ? totals.length === 0 : t`You’re offline.`}
+            disabled={
+              online ? visits.currentData?.pages[0]?.items.length === 0 : t`You’re offline.`
+            }
             onPress={() => void download({ from, to, filename: t`takings-${from}-${to}.csv` })}
           />
         </>
@@ -92,11 +96,18 @@ function Takings(frame: { title: string; back: '/account' }) {
               value={period}
               onChange={setPeriod}
             />
-            {totals.length > 0 && <Totals totals={totals} />}
+            <QueryView
+              query={{ ...takings, data: takings.currentData }}
+              loading={<Skeleton height={space.huge + space.xxl} shape="control" />}
+              failed={t`Could not load your revenue`}
+              empty={null}
+            >
+              {({ totals }) => totals.length > 0 && <Totals totals={totals} />}
+            </QueryView>
           </>
         }
         loading={<SkeletonRows />}
-        failed={t`Could not load your revenue`}
+        failed={t`Could not load the visits`}
         empty={<Notice message={t`No completed visits in this period.`} />}
         renderItem={(booking) => <VisitRow named booking={booking} />}
       />

@@ -4,11 +4,18 @@ import type { BookEntry } from '@tresse/contract/clients/schemas';
 import { api } from '@/platform/api/api';
 import { describeError } from '@/platform/i18n/describe-error';
 import { useConfirm } from '@/ui/confirm';
+import { unbroken } from '@/ui/joined';
 import { useToast } from '@/ui/toast';
+
+/** Two entries often bear the same name. */
+function withContact({ name, phoneText, email }: BookEntry): string {
+  const contact = phoneText ?? email;
+  return contact ? `${name} (${unbroken(contact)})` : name;
+}
 
 /** Asks, then merges another entry into this one. */
 export function useMerge(
-  { id, name }: BookEntry,
+  entry: BookEntry,
   onSure?: () => void,
 ): (other: BookEntry) => Promise<void> {
   const { t } = useLingui();
@@ -16,7 +23,8 @@ export function useMerge(
   const toast = useToast();
   const [merge] = api.mergeClients.useMutation();
 
-  return async ({ id: otherId, name: other }) => {
+  return async (duplicate) => {
+    const [name, other] = [withContact(entry), withContact(duplicate)];
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
       message: t`Their details, notes and visits will be combined. This can’t be undone.`,
@@ -24,7 +32,7 @@ export function useMerge(
     });
     if (!sure) return;
     onSure?.();
-    const { error } = await merge({ id, otherId });
+    const { error } = await merge({ id: entry.id, otherId: duplicate.id });
     if (error) return toast(describeError(error), 'danger');
     toast(t`The two entries are now one.`);
   };

@@ -1,5 +1,5 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import { describeServices } from '@tresse/contract/bookings/visit-name';
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { ReactNode } from 'react';
 
 import { StandingBadge } from '@/features/bookings/status-badge';
@@ -8,6 +8,7 @@ import { useSummary } from '@/features/bookings/use-summary';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
 
 interface VisitRowProps {
   booking: Booking;
@@ -20,17 +21,23 @@ export function VisitRow({ booking, named }: VisitRowProps): ReactNode {
   const { id, status, startAt, timezone } = booking;
   const format = useFormat(timezone);
   const { name } = useOtherParty(booking);
-  const { forWhom, price } = useSummary(booking);
-  const service = describeServices(booking);
+  const { service, forWhom, extras, price } = useSummary(booking);
   const day = format.day(startAt, 'dayMonthYear');
   const counts = status === 'completed' || status === 'confirmed' || status === 'requested';
   return (
     <ListRow
       href={`/bookings/${id}`}
       title={named ? name : service}
-      subtitle={named ? joined(day, service) : joined(day, format.time(startAt), forWhom)}
+      subtitle={
+        named ? joined(day, visitName(booking)) : joined(day, format.time(startAt), forWhom)
+      }
       value={counts ? price : undefined}
     >
+      {!named && extras.length > 0 && (
+        <Text variant="small" muted>
+          {extras.join('\n')}
+        </Text>
+      )}
       {status !== 'completed' && <StandingBadge booking={booking} />}
     </ListRow>
   );

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { BookingDetail } from '@tresse/contract/bookings/schemas';
 import { DisputeDraft, MAX_STATEMENT_LENGTH } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
@@ -12,10 +13,10 @@ import { useToast } from '@/ui/toast';
 
 /** Either side's account of a no-show. */
 export function DisputeSheet({
-  bookingId,
+  booking: { id, statement },
   onClose,
 }: {
-  bookingId: string;
+  booking: BookingDetail;
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
@@ -38,9 +39,9 @@ export function DisputeSheet({
         };
   const form = useForm({
     schema: DisputeDraft,
-    defaultValues: { text: '' },
+    defaultValues: { text: statement ?? '' },
     async onSubmit(draft) {
-      await send({ id: bookingId, ...draft }).unwrap();
+      await send({ id, ...draft }).unwrap();
       toast(t`Thank you. A curator will look at it.`);
       onClose();
     },

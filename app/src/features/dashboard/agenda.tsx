@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { Dashboard } from '@tresse/contract/dashboard/schemas';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -80,15 +81,21 @@ export function Day(dashboard: Dashboard): ReactNode {
           ))}
         </Ruled>
       </Section>
-      {followUps.length > 0 && (
-        <Section title={t`To follow up`}>
-          <Ruled>
-            {followUps.map((booking) => (
-              <BookingRow key={booking.id} booking={booking} />
-            ))}
-          </Ruled>
-        </Section>
-      )}
+      <Listed title={t`To follow up`} bookings={followUps} />
+      <Listed title={t`Disputed no-shows`} bookings={dashboard.disputes} />
     </>
+  );
+}
+
+function Listed({ title, bookings }: { title: string; bookings: Booking[] }) {
+  if (bookings.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Ruled>
+        {bookings.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </Ruled>
+    </Section>
   );
 }

@@ -21,6 +21,7 @@ const dashboard: Dashboard = {
   requestCount: 5,
   requests: [request],
   today: [aBooking({ clientName: 'Binta', attendance: 'asked' })],
+  disputes: [],
   followUps: [],
   monthRevenueCents: 12500,
   monthVisitCount: 3,

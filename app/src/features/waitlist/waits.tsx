@@ -36,7 +36,7 @@ function WaitRow({ wait }: { wait: Wait }) {
   const format = useFormat();
   const online = useOnline();
   const leave = useLeaveWaitlist();
-  const { providerId, providerName, serviceId, serviceName, date } = wait;
+  const { providerId, providerName, serviceId, serviceName, extraIds, date } = wait;
   const day = format.date(date);
   return (
     <Row gap="sm">
@@ -44,7 +44,7 @@ function WaitRow({ wait }: { wait: Wait }) {
         <ListRow
           strong
           avatar={{ name: providerName, photo: wait.providerPhoto }}
-          title={serviceName}
+          title={extraIds.length > 0 ? `${serviceName} + ${extraIds.length}` : serviceName}
           subtitle={`${day} · ${providerName}`}
           href={`/book/${providerId}?serviceId=${serviceId}&date=${date}`}
           chevron={false}

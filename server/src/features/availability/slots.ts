@@ -9,7 +9,7 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Call, Caller } from '../../platform/scope';
 import { isListed, mayPreview } from '../providers/listing';
-import { menuForExtras } from '../services/extras-menu';
+import { extrasOnOffer } from '../services/extras-on-offer';
 import type { Diary, Visit } from './diary';
 import { freeStarts } from './free-starts';
 import { boundsOf, diaryColumn, parseDiary, windowOfDates, type DiaryBounds } from './load-diaries';
@@ -45,7 +45,7 @@ export async function listSlots(
   const places = placesOffered(offer.mode);
   const place = search.place ?? places[0];
   if (!places.includes(place)) throw new Refusal('place_not_offered');
-  const quoted = offer.active && quote(offer, offer, search, await menuForExtras(call, id, search));
+  const quoted = offer.active && quote(offer, offer, search, await extrasOnOffer(call, id, search));
   if (!quoted) throw new Refusal('service_unavailable');
 
   return slotsOf(parseDiary(offer.diary), { ...quoted, place }, { now, from, to });

@@ -1,11 +1,14 @@
+import { asBooked, choiceOf } from '@tresse/contract/bookings/as-booked';
 import type { Amendment } from '@tresse/contract/bookings/schemas';
 import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 import type * as v from 'valibot';
 
 import type { Call } from '../../platform/scope';
+import { heldSpan } from '../availability/diary';
+import { findOwnProvider, type ProviderRow } from '../providers/lock';
 import { requireNoClash } from './free-start';
 import { notedHome } from './home-visit';
-import { copyOf, findOwnService, namesFor, requireQuote } from './offer';
+import { copyOf, findOwnService, requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { applyStep, requireStep, takeStep } from './step';
 import type { StoredBooking } from './stored';
@@ -14,35 +17,50 @@ import { changeBooking } from './transition';
 type Amended = v.InferOutput<typeof Amendment>;
 
 export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooking> {
-  const { id, priceCents, addressText, forName, extraForNames, note } = amendment;
+  const { id, forName, note } = amendment;
   return changeBooking(call, id, async (call, booking) => {
     const step = requireStep(call, booking, 'provider', 'amend');
-    const offer = await requote(call, booking, amendment);
-    const durationMin = amendment.durationMin ?? offer?.quote.durationMin;
-    const end = durationMin ? +booking.startAt + durationMin * MINUTE : +booking.endAt;
-    const timing = end === +booking.endAt ? undefined : endingAt(booking, end);
-    if (timing) await requireNoClash(call, booking, { ...booking, ...timing });
+    const { place = booking.place, extraForNames = booking.extraForNames } = amendment;
+    const provider = await findOwnProvider(call);
+    const { service, quote } = await requote(call, provider, booking, { ...amendment, place });
 
-    const home =
-      booking.place === 'client' && addressText !== undefined && (await notedHome(call, amendment));
+    const durationMin = amendment.durationMin ?? Math.max(15, quote.durationMin);
+    const isElsewhere = place !== booking.place;
+    const timing = {
+      ...endingAt(booking, +booking.startAt + durationMin * MINUTE),
+      ...(isElsewhere && heldSpan(provider, { durationMin, place }, booking.startAt)),
+    };
+    await requireNoClash(call, booking, { ...booking, ...timing });
+
+    const isReaddressed = isElsewhere || amendment.addressText !== undefined;
+    const home = place === 'client' ? await notedHome(call, amendment) : {};
     const changes = {
-      ...(offer && copyOf(offer.service, offer.quote, extraForNames)),
+      ...copyOf(service, quote, extraForNames),
       ...timing,
-      ...(home && { addressText: home.addressText ?? null, town: home.town ?? null }),
-      ...(priceCents !== undefined && { priceCents }),
+      place,
+      priceCents: amendment.priceCents ?? Math.max(0, quote.priceCents),
+      ...(isReaddressed && { addressText: home.addressText ?? null, town: home.town ?? null }),
       ...(forName !== undefined && { forName: forName || null }),
-      ...(extraForNames && !offer && { extraForNames: namesFor(booking.extras, extraForNames) }),
       ...(note !== undefined && { note: note ?? '' }),
     };
     await applyStep(call, booking, 'provider', step, { changes });
   });
 }
 
-async function requote(call: Call, booking: StoredBooking, { serviceId, ...choice }: Amended) {
-  if (!serviceId) return undefined;
-  const service = await findOwnService(call, serviceId);
-  const quote = await requireQuote(call, service, booking, { ...choice, place: booking.place });
-  return { service, quote };
+async function requote(
+  call: Call,
+  provider: ProviderRow,
+  booking: StoredBooking,
+  amendment: Amended,
+) {
+  const { serviceId = booking.serviceId, place } = amendment;
+  const named = await findOwnService(call, serviceId);
+  const durationMin = (+booking.endAt - +booking.startAt) / MINUTE;
+  const service =
+    serviceId === booking.serviceId ? asBooked(named, { ...booking, durationMin }) : named;
+  const choice = amendment.serviceId ? amendment : { ...choiceOf(booking), place };
+  const terms = booking.place === 'client' ? booking : provider;
+  return { service, quote: await requireQuote(call, service, terms, choice, booking.extras) };
 }
 
 /** She can then complete it or mark a no-show, as after any visit's end. */

@@ -54,8 +54,7 @@ test('a mother and two children make one visit, with one journey and one fee', a
     ],
     preparations: [
       { serviceName: 'Box braids', preparation: 'Come washed.' },
-      { serviceName: 'Cornrows', hairPacks: 2 },
-      { serviceName: 'Cornrows', hairPacks: 2 },
+      { serviceName: 'Cornrows', hairPacks: 4 },
     ],
   });
   const event = await client.downloadBookingEvent({ id });
@@ -65,10 +64,9 @@ test('a mother and two children make one visit, with one journey and one fee', a
   await market.runJobs();
   const { items } = await client.listNotifications();
   expect(items.find(({ kind }) => kind === 'reminder_h24')?.body.split('\n')).toEqual([
-    expect.stringContaining('Box braids + Cornrows + Cornrows · '),
+    expect.stringContaining('Box braids + Cornrows ×2 · '),
     'Box braids · Come washed.',
-    'Cornrows · Bring 2 packs of hair.',
-    'Cornrows · Bring 2 packs of hair.',
+    'Cornrows · Bring 4 packs of hair.',
   ]);
 });
 
@@ -119,5 +117,30 @@ test('she changes the services of a visit that she entered, at her menu’s pric
   expect(await provider.amendBooking({ id, extraForNames: ['Inès'] })).toMatchObject({
     priceCents: 6000,
     extras: [{ serviceName: 'Cornrows', forName: 'Inès' }],
+  });
+});
+
+test('what was booked keeps its price in an amendment, though it has left her menu', async () => {
+  const { provider, cornrows, childId } = await braider();
+  const choice = { serviceId: cornrows.id, variantId: childId };
+  const { id } = await provider.enterBooking({
+    id: randomUUID(),
+    bookEntryId: (await provider.addClient({ name: 'Awa' })).id,
+    ...choice,
+    extraIds: [childId],
+    place: 'salon',
+    startAt: TEN,
+    priceCents: 5500,
+  });
+  await provider.saveService({ ...cornrows, name: 'Gone', variants: [] });
+  await provider.archiveService(cornrows);
+
+  const extraIds = [childId, provider.service.id];
+  expect(await provider.amendBooking({ id, ...choice, extraIds })).toMatchObject({
+    serviceName: 'Cornrows',
+    variantName: 'Child',
+    priceCents: 10_500,
+    durationMin: 150,
+    extras: [{ serviceName: 'Cornrows', priceCents: 3000 }, { serviceName: 'Box braids' }],
   });
 });

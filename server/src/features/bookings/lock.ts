@@ -3,7 +3,6 @@ import { lapseOf } from '@tresse/contract/bookings/lifecycle';
 import { prepared, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db, Scope } from '../../platform/scope';
-import { readBookingNotifications } from '../notifications/inbox';
 import { lockProvider, type ProviderRow } from '../providers/lock';
 import { applyStep } from './step';
 import { belongsTo, storedBookings, type StoredBooking } from './stored';
@@ -80,11 +79,9 @@ export async function lockParties({ caller, db }: Call, serviceId: string) {
   return { account: { displayName, suspendedAt, deletedAt }, provider };
 }
 
-/** One of the caller's own bookings, for her to act on, as it stands once its diary is locked. */
+/** One of the caller's own bookings, as it stands once its diary is locked. */
 export async function lockOwnBooking(call: Call, id: string): Promise<StoredBooking> {
-  const booking = await lockBooking(call, id, belongsTo(call.caller));
-  await readBookingNotifications(call, id);
-  return booking;
+  return lockBooking(call, id, belongsTo(call.caller));
 }
 
 export async function lockBooking(

@@ -6,7 +6,7 @@ import { prepared, type Param } from '../../platform/db/prepared';
 import type { DB } from '../../platform/db/schema.generated';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
-import { menuForExtras } from '../services/extras-menu';
+import { extrasOnOffer } from '../services/extras-on-offer';
 
 /** Without its one date, so that it can also travel as JSON. */
 export type ServiceRow = Omit<Selectable<DB['services']>, 'createdAt'>;
@@ -33,16 +33,17 @@ export async function requireQuote(
   service: ServiceRow,
   provider: { homeVisitFeeCents: number },
   choice: Choice,
+  alreadyBooked: Extra[] = [],
 ): Promise<Quote> {
-  const menu = await menuForExtras(scope, service.providerId, choice);
-  const quoted = service.active ? quote(service, provider, choice, menu) : null;
+  const onOffer = [...alreadyBooked, ...(await extrasOnOffer(scope, service.providerId, choice))];
+  const quoted = service.active ? quote(service, provider, choice, onOffer) : null;
   if (!quoted) throw new Refusal('service_unavailable');
   if (quoted.needsVariant) throw invalidField('variantId', 'required');
   return quoted;
 }
 
 /** The columns in which a booking keeps what was chosen, since the menu may change afterwards. */
-export const copyOf = (service: ServiceRow, quote: Quote, extraForNames?: string[]) => ({
+export const copyOf = (service: ServiceRow, quote: Quote, extraForNames: string[] = []) => ({
   serviceId: service.id,
   serviceName: service.name,
   skill: service.skill,
@@ -50,10 +51,7 @@ export const copyOf = (service: ServiceRow, quote: Quote, extraForNames?: string
   variantName: quote.variant && variantName(quote.variant),
   addOns: JSON.stringify(quote.addOns),
   extras: JSON.stringify(quote.extras),
-  extraForNames: namesFor(quote.extras, extraForNames),
+  extraForNames: extraForNames.slice(0, quote.extras.length),
   priceCents: quote.priceCents,
   homeVisitFeeCents: quote.homeVisitFeeCents,
 });
-
-export const namesFor = (extras: Extra[], given: string[] = []): string[] =>
-  given.slice(0, extras.length);

@@ -66,6 +66,10 @@ export async function getBooking(
   const booking = await joinedBookings(db)
     .select([
       sql<Preparation[]>`preparations_of(service_id, service_name, extras)`.as('preparations'),
+      sql<string | null>`(
+        select text from reports
+        where (subject_id, subject, reporter_id) = (bookings.id, 'no_show', ${caller.id}) and outcome is null
+      )`.as('statement'),
       photosOf('bookings.photoIds').as('photos'),
     ])
     .where('bookings.id', '=', id)

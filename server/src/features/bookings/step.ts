@@ -18,7 +18,7 @@ import { tell } from './tell';
 
 type Changes = Omit<Updateable<Bookings>, 'status'>;
 
-const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'town'];
+const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'place', 'town'];
 
 export interface Particulars {
   /** What changes besides the status and all that follows from it. */

@@ -1,6 +1,7 @@
 import type { Action } from '@tresse/contract/bookings/lifecycle';
 
 import { inTransaction, type Call } from '../../platform/scope';
+import { readBookingNotifications } from '../notifications/inbox';
 import { lockOwnBooking } from './lock';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
@@ -15,6 +16,7 @@ export function changeBooking(
 ): Promise<ShownBooking> {
   return inTransaction(call, async (call) => {
     await change(call, await lockOwnBooking(call, id));
+    await readBookingNotifications(call, id);
     return findBooking(call, id);
   });
 }

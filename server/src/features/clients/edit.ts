@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { clientsEndpoints } from '@tresse/contract/clients/endpoints';
 import { MAX_BOOK_ENTRIES } from '@tresse/contract/clients/schemas';
 import type { Input } from '@tresse/contract/endpoint';
 import type { endpoints } from '@tresse/contract/endpoints';
@@ -19,7 +20,7 @@ export function changeBook<Result>(
 ): Promise<Result> {
   return inTransaction(call, async (call) => {
     const result = await change(call, await lockOwnProvider(call));
-    await announce(call, [call.caller.id], ['clients', 'bookings', 'threads', 'notifications']);
+    await announce(call, [call.caller.id], [...clientsEndpoints.updateClient.changes]);
     return result;
   });
 }

@@ -1,4 +1,4 @@
-import { visitName } from '@tresse/contract/bookings/visit-name';
+import { describeServices } from '@tresse/contract/bookings/visit-name';
 import type { Output } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
 import { minorDigits } from '@tresse/contract/money/currencies';
@@ -109,7 +109,7 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
       localDateOf(visit.startAt, timezone),
       wallTimeOf(visit.startAt, timezone),
       visit.client ?? formerClient,
-      visitName(visit),
+      describeServices({ ...visit, variantName: null }),
       [visit.variantName, ...visit.addOnNames].filter(Boolean).join(' + '),
       places[visit.place],
       ...currencies.flatMap((currency) =>

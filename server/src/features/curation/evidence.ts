@@ -18,9 +18,10 @@ const visit: Read = async (db, id) => {
     .select(photosOf('bookings.photoIds').as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const services = [describeServices(booking), ...booking.addOns.map(({ name }) => name)].join(
-    ' + ',
-  );
+  const variantName = [booking.variantName, ...booking.addOns.map(({ name }) => name)]
+    .filter(Boolean)
+    .join(', ');
+  const services = describeServices({ ...booking, variantName });
   return { text: note, photos, visit: { ...booking, services, history: await historyOf(db, id) } };
 };
 

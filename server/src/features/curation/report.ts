@@ -11,6 +11,7 @@ import { findKnownPerson } from '../accounts/known-person';
 import { lockOwnBooking } from '../bookings/lock';
 import { takeStep } from '../bookings/step';
 import { belongsTo } from '../bookings/stored';
+import { readBookingNotifications } from '../notifications/inbox';
 import { showPhotosToCurators } from '../photos/audience';
 import { findVisiblePhoto } from '../photos/serve';
 
@@ -87,6 +88,7 @@ export function disputeNoShow(
     const booking = await lockOwnBooking(call, id);
     await takeStep(call, booking, 'client', 'dispute', { changes: { disputedAt: call.now } });
     await file(call, { subject: 'no_show', subjectId: id, reportedId: booking.providerId, text });
+    await readBookingNotifications(call, id);
   });
 }
 
@@ -105,6 +107,7 @@ export function answerDispute(
       .where('outcome', 'is', null)
       .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
     await file(call, { ...about, text });
+    await readBookingNotifications(call, id);
   });
 }
 

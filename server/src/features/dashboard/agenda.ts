@@ -33,7 +33,7 @@ export async function waitingRequests({
 export async function dayAndFollowUps(
   { caller, db, now }: Call,
   { timezone, date }: Pick<Dashboard, 'timezone' | 'date'>,
-): Promise<Answer<Pick<Dashboard, 'today' | 'followUps'>>> {
+): Promise<Answer<Pick<Dashboard, 'today' | 'disputes' | 'followUps'>>> {
   const [dawn, midnight] = [startOfDate(timezone, date), startOfDate(timezone, addDays(date, 1))];
   const hers = joinedBookings(db)
     .where('bookings.providerId', '=', caller.id)
@@ -42,7 +42,7 @@ export async function dayAndFollowUps(
     select subject_id from reports
     where reported_id = ${caller.id} and subject = 'no_show' and outcome is null`;
 
-  const [today, disputed, followUps] = await Promise.all([
+  const [today, disputes, followUps] = await Promise.all([
     hers
       .where('bookings.status', 'in', ['confirmed', 'completed', 'no_show'])
       .where('bookings.startAt', '>=', dawn)
@@ -50,7 +50,6 @@ export async function dayAndFollowUps(
       .execute(),
     hers
       .where('bookings.id', '=', sql<string>`any(array(${openDisputes}))`)
-      .where('bookings.startAt', '<', dawn)
       .limit(FOLLOW_UPS_SHOWN)
       .execute(),
     hers
@@ -72,8 +71,7 @@ export async function dayAndFollowUps(
   ]);
   return {
     today: today.map((row) => present(row, 'provider', now)),
-    followUps: [...disputed, ...followUps]
-      .slice(0, FOLLOW_UPS_SHOWN)
-      .map((row) => present(row, 'provider', now)),
+    disputes: disputes.map((row) => present(row, 'provider', now)),
+    followUps: followUps.map((row) => present(row, 'provider', now)),
   };
 }

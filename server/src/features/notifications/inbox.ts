@@ -47,24 +47,29 @@ export function countUnreadNotifications({ db, caller }: Call): Promise<{ count:
   return db.selectNoFrom(countUpTo(MAX_UNREAD_COUNT, unread).as('count')).executeTakeFirstOrThrow();
 }
 
-export async function readNotifications(
+export function readNotifications(
   call: Call,
   { from, to }: { from: number; to: number },
 ): Promise<void> {
-  const { numUpdatedRows } = await markRead(call, call.caller.id)
-    .where((eb) => eb.between('id', from, to))
-    .executeTakeFirstOrThrow();
+  return readEverywhere(
+    call,
+    markRead(call, call.caller.id).where((eb) => eb.between('id', from, to)),
+  );
+}
+
+/** Whoever acts on a booking has had its news. */
+export function readBookingNotifications(call: Call, bookingId: string): Promise<void> {
+  return readEverywhere(call, markRead(call, call.caller.id).where('bookingId', '=', bookingId));
+}
+
+async function readEverywhere(call: Call, marking: ReturnType<typeof markRead>): Promise<void> {
+  const { numUpdatedRows } = await marking.executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) await announce(call, [call.caller.id], ['notifications']);
 }
 
 /** Reading a thread reads its notification, which also calls off the push. */
 export async function readThreadNotification(call: Call, threadId: string): Promise<void> {
   await markRead(call, call.caller.id).where('threadId', '=', threadId).execute();
-}
-
-/** Whoever acts on a booking has had its news. */
-export async function readBookingNotifications(call: Call, bookingId: string): Promise<void> {
-  await markRead(call, call.caller.id).where('bookingId', '=', bookingId).execute();
 }
 
 /** A thread has one line in an inbox: the next message's takes the place of this one. */

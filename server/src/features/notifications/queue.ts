@@ -16,6 +16,8 @@ const REMINDER_LEADS: Partial<Record<Described['kind'], number>> = {
   reminder_h2: 2 * HOUR,
 };
 
+const CANCELLATIONS: Described['kind'][] = ['booking_cancelled', 'no_show_lifted'];
+
 /**
  * Hands the due notifications of one way of sending to `send`, a batch at a time, until none is
  * left. `send` settles each with `finish`, `retry` or `passToMail`. No two processes get the same.
@@ -82,7 +84,7 @@ function isWanted(row: Described, now: Date): boolean {
   }
   // A retried "confirmed" must not arrive after the "cancelled" that followed it.
   const isCancelled = row.status === 'cancelled_client' || row.status === 'cancelled_provider';
-  return !(isCancelled && row.attempts > 1 && row.kind !== 'booking_cancelled');
+  return !(isCancelled && row.attempts > 1 && !CANCELLATIONS.includes(row.kind));
 }
 
 export async function finish(scope: Scope, rows: Described[]): Promise<void> {

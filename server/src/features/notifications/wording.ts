@@ -168,7 +168,7 @@ export function wordingOf(row: Described): Wording {
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
   const service = visitName({ serviceName: row.serviceName ?? '', extras: row.extras ?? [] });
-  const visit = dotted(service, row.extras?.length ? null : row.forName, at(row.startAt));
+  const visit = dotted(service, at(row.startAt));
   const name = row.otherName ?? i18n._('a deleted account');
   const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
   return {

@@ -7,6 +7,7 @@ import type { Endpoints } from '@tresse/contract/endpoints';
 import { Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { lockOwnBooking } from '../bookings/lock';
+import { readBookingNotifications } from '../notifications/inbox';
 import { notify } from '../notifications/notify';
 import { attachPhotos } from '../photos/audience';
 import { reviewOfBooking, type ShownReview } from './queries';
@@ -29,6 +30,7 @@ export function reviewBooking(
       .insertInto('reviews')
       .values({ ...review, id: randomUUID(), createdAt: now })
       .execute();
+    await readBookingNotifications(call, bookingId);
     await countReview(call, review, 1);
     await notify(call, { userId: review.providerId, kind: 'review_received', bookingId });
     return reviewOfBooking(call, bookingId);

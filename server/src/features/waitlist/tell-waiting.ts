@@ -1,12 +1,12 @@
 import { placesOffered } from '@tresse/contract/providers/places-offered';
-import { quote } from '@tresse/contract/services/quote';
+import { extrasNamed, quote } from '@tresse/contract/services/quote';
 
 import { inTransaction, type Scope } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
 import { notify } from '../notifications/notify';
 import { lockProvider } from '../providers/lock';
-import { menuForExtras } from '../services/extras-menu';
+import { extrasOnOffer } from '../services/extras-on-offer';
 import { isStillTold, openWaits } from './queries';
 
 /** Tells everyone whose visit now fits on the day they wait for. Nothing is held for them. */
@@ -27,11 +27,14 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
     if (waits.length === 0) return;
 
     const diary = await loadDiary(scope, providerId);
-    const menu = await menuForExtras(scope, providerId, ...waits);
+    const onOffer = await extrasOnOffer(scope, providerId, ...waits);
     const fitting = waits.filter((wait) => {
       const { date, place } = wait;
+      // The booking flow will point out an extra that has left the menu.
+      const extraIds = extrasNamed(wait.extraIds, onOffer).map(({ id }) => id);
       const quoted =
-        placesOffered(provider.mode).includes(place) && quote(wait, provider, wait, menu);
+        placesOffered(provider.mode).includes(place) &&
+        quote(wait, provider, { ...wait, extraIds }, onOffer);
       if (!quoted) return false;
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
       return days.some(({ starts }) => starts.length > 0);

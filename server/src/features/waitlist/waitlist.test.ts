@@ -77,6 +77,15 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('goes on without an extra that has left the menu', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    const extra = await stylist.addService({ ...stylist.service, name: 'Twists' });
+    await join(waiter, stylist, { extraIds: [extra.id] });
+    await stylist.archiveService(extra);
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('tells of a time that was freed while the service was archived, once it is back', async () => {
     const { stylist, holder, waiter, first } = await fullDay();
     await join(waiter, stylist);

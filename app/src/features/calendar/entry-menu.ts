@@ -1,0 +1,84 @@
+import { asBooked } from '@tresse/contract/bookings/as-booked';
+import { type Booking, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
+import { priceToText, typedPrice } from '@tresse/contract/money/prices';
+import type { Language } from '@tresse/contract/primitives';
+import type { Extra } from '@tresse/contract/services/extras';
+import { extrasOn, quote } from '@tresse/contract/services/quote';
+import type { Service } from '@tresse/contract/services/schemas';
+import * as v from 'valibot';
+
+import { asSent } from '@/features/booking-flow/named-extras';
+
+import type { Choices, Figures, Options } from './entry-form';
+
+type Terms = Pick<Booking, 'currency' | 'homeVisitFeeCents'>;
+
+/** What she can choose from in a visit's form. */
+export interface Menu extends Terms {
+  /** For its first service. */
+  services: Service[];
+  /** For a further one. */
+  active: Service[];
+  extras: Extra[];
+}
+
+/** For a visit that she amends, it still holds all that was booked. */
+export function menuOf(all: Service[], terms: Terms, booked?: Booking): Menu {
+  const active = all.filter((service) => service.active);
+  return {
+    currency: terms.currency,
+    homeVisitFeeCents: terms.homeVisitFeeCents,
+    services: all
+      .map((service) => (service.id === booked?.serviceId ? asBooked(service, booked) : service))
+      .filter((service) => service.active),
+    active,
+    extras: [...(booked?.extras ?? []), ...extrasOn(active)],
+  };
+}
+
+/** Those of an earlier visit's options that are still on the menu. */
+export function stillOffered({ services, extras }: Menu, earlier: Options): Options {
+  const service = services.find(({ id }) => id === earlier.serviceId);
+  return {
+    serviceId: service?.id ?? '',
+    variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
+    addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
+    extras: earlier.extras.filter((kept) => extras.some(({ id }) => id === kept.id)),
+    forName: earlier.forName,
+  };
+}
+
+function quoteOf(menu: Menu, choices: Choices) {
+  const service = menu.services.find(({ id }) => id === choices.serviceId);
+  return service && quote(service, menu, { ...choices, ...asSent(choices.extras) }, menu.extras);
+}
+
+/** The price and duration that her menu gives for these choices, for her to keep or change. */
+export function quoted(menu: Menu, choices: Choices, language: Language): Figures {
+  const total = quoteOf(menu, choices);
+  return total
+    ? {
+        priceCents: priceToText(Math.max(0, total.priceCents), menu.currency, language),
+        durationMin: Math.max(15, total.durationMin),
+      }
+    : { priceCents: '', durationMin: 60 };
+}
+
+/** Another style starts from her menu again. Anything else only adds to, or takes from, what she set. */
+export function requoted(
+  menu: Menu,
+  before: Choices & Figures,
+  after: Choices,
+  language: Language,
+): Figures {
+  const [was, now] = [quoteOf(menu, before), quoteOf(menu, after)];
+  const isSameStyle = before.serviceId === after.serviceId && before.variantId === after.variantId;
+  const typed = v.safeParse(typedPrice(menu.currency, MAX_AMOUNT), before.priceCents);
+  if (!was || !now || !isSameStyle || !typed.success) return quoted(menu, after, language);
+
+  const priceCents = Math.max(0, typed.output + now.priceCents - was.priceCents);
+  return {
+    priceCents: priceToText(priceCents, menu.currency, language),
+    durationMin: Math.max(15, before.durationMin + now.durationMin - was.durationMin),
+  };
+}
