@@ -55,3 +55,18 @@ test('the focus comes back from the place sheet, and goes on into the map', asyn
   await tabToAndPress(page.getByRole('button', { name: 'Close' }));
   await expect(pin).toBeFocused();
 });
+
+test('the keyboard never reaches a tab that she has left', async ({ make, open }) => {
+  const page = await open(await make.client(), '/', WIDE);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await tabToAndPress(page.getByRole('link', { name: /^Account/ }));
+  await expect(page.getByRole('link', { name: /Edit/ })).toBeVisible();
+  for (let tabs = 0; tabs < MAX_TABS / 2; tabs++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+
+  await page.goBack();
+  await tabToAndPress(page.getByRole('button', { name: /^Place:/ }));
+  await expect(page.getByRole('dialog')).toBeVisible();
+});

@@ -7,7 +7,7 @@ export const focusOnOpen: ((pane: unknown) => void) | undefined = undefined;
 /** For when the control in use leaves the screen. Only browsers need it. */
 export const focusHeading = (): void => undefined;
 
-/** A ref for a screen, which takes the focus when it comes into view. Phones do so by themselves. */
+/** A ref for a screen, which can have the focus only while in view. Phones see to that by themselves. */
 export const useScreenFocus: (title: string) => Ref<View> = () => null;
 
 /** For what takes the focus as it opens: gives it back on closing. Only browsers need it. */

@@ -21,6 +21,14 @@ export function focusHeading(
 export function useScreenFocus(title: string): Ref<HTMLElement> {
   const screen = useRef<HTMLElement>(null);
   const lastUsed = useRef<HTMLElement>(null);
+  // A tab that is left stays on the page, behind the next, where the keyboard would still reach it.
+  useFocusEffect(
+    useCallback(() => {
+      const main = screen.current;
+      main?.removeAttribute('inert');
+      return () => main?.setAttribute('inert', '');
+    }, []),
+  );
   useFocusEffect(
     useCallback(() => {
       const main = screen.current;

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -29,13 +29,18 @@ interface DeskProps {
 export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps): ReactNode {
   const { wide } = useBreakpoint();
   const { open: id } = useLocalSearchParams<{ open?: string }>();
+  const navigation = useNavigation<{
+    isFocused: () => boolean;
+    setParams: (params: object) => void;
+  }>();
   const [notes, setNotes] = useState<Record<string, string>>({});
   const close = () => router.setParams({ open: undefined });
   function moveOn() {
     const following = queue[queue.findIndex((item) => item.id === id) + 1];
     const next = following ?? queue.find((item) => item.id !== id);
-    router.setParams({ open: wide ? next?.id : undefined });
-    if (!wide || !next) focusHeading();
+    // She may have left for another desk while the decision was on its way.
+    navigation.setParams({ open: wide ? next?.id : undefined });
+    if (navigation.isFocused() && (!wide || !next)) focusHeading();
   }
   return (
     <Screen title={title} width="wide" scroll={false} back={id && !wide ? close : undefined}>
