@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Wait } from '@tresse/contract/waitlist/schemas';
 import X from 'lucide-react-native/icons/x';
@@ -38,13 +39,18 @@ function WaitRow({ wait }: { wait: Wait }) {
   const leave = useLeaveWaitlist();
   const { providerId, providerName, serviceId, serviceName, extraIds, date } = wait;
   const day = format.date(date);
+  const more = extraIds.length;
   return (
     <Row gap="sm">
       <Stack grow>
         <ListRow
           strong
           avatar={{ name: providerName, photo: wait.providerPhoto }}
-          title={extraIds.length > 0 ? `${serviceName} + ${extraIds.length}` : serviceName}
+          title={
+            more > 0
+              ? t`${serviceName} + ${plural(more, { one: '# other service', other: '# other services' })}`
+              : serviceName
+          }
           subtitle={`${day} · ${providerName}`}
           href={`/book/${providerId}?serviceId=${serviceId}&date=${date}`}
           chevron={false}

@@ -10,15 +10,20 @@ const BOOKED_THAT_DAY = sql`
   where bookings.provider_id = waits.provider_id
     and bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end`;
 
+/** Of a row of `bookings`: when it took its present time. */
+const PLACED_AT = sql`coalesce(
+  (select max(at) from booking_events where booking_id = bookings.id and kind = 'moved'), bookings.created_at
+)`;
+
 /** Once the time she was told of may have gone to someone else, the next one is news again. */
 export const isStillTold = sql<boolean>`(
-  waits.told_at is not null and not exists (${BOOKED_THAT_DAY} and bookings.created_at > waits.told_at)
+  waits.told_at is not null and not exists (${BOOKED_THAT_DAY} and ${PLACED_AT} > waits.told_at)
 )`;
 
 /** The waits that can still lead to a booking, and have not led to one. */
 export function openWaits({ db, now }: Scope) {
   const isServed = sql<boolean>`exists (
-    ${BOOKED_THAT_DAY} and bookings.client_id = waits.client_id and bookings.created_at > waits.created_at
+    ${BOOKED_THAT_DAY} and bookings.client_id = waits.client_id and ${PLACED_AT} > waits.created_at
   )`;
   return db
     .selectFrom('waits')

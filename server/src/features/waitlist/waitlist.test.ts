@@ -111,6 +111,20 @@ describe('the waitlist', () => {
     expect(await news(quicker, 'slot_freed')).toHaveLength(1);
   });
 
+  test('ends when she moves a visit to that day', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    const { id } = await market.confirmedBooking(waiter, stylist, {
+      startAt: '2027-03-11T09:00:00Z',
+    });
+    await join(waiter, stylist);
+    await holder.cancelBooking({ id: first.id });
+    await news(waiter, 'slot_freed');
+    await waiter.moveBooking({ id, startAt: TEN });
+    expect((await waiter.listWaits()).items).toHaveLength(1);
+    await stylist.acceptMove({ id, startAt: TEN });
+    expect((await waiter.listWaits()).items).toEqual([]);
+  });
+
   test('hears of longer hours, and of a request that expires', async () => {
     const { stylist, holder, waiter } = await fullDay();
     await join(waiter, stylist);
