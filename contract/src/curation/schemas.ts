@@ -86,6 +86,8 @@ export const Evidence = v.object({
   photos: v.array(Photo),
   stars: v.optional(v.number()),
   reply: v.nullish(v.string()),
+  /** The stylist whom a review is about, and whose reply it is. */
+  reviewed: v.nullish(Person),
   visit: v.optional(
     v.object({
       /** With their options. */

@@ -3,11 +3,13 @@ import type { CaseSubject, Evidence } from '@tresse/contract/curation/schemas';
 import type { ReactNode } from 'react';
 
 import { useFormat } from '@/platform/i18n/use-format';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Stars } from '@/ui/stars';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { ContactSheet } from './contact-sheet';
 
@@ -18,14 +20,25 @@ interface EvidenceViewProps {
 
 export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNode {
   const { t } = useLingui();
-  const { text, photos, stars, reply, visit } = evidence;
+  const { text, photos, stars, reply, reviewed, visit } = evidence;
   const format = useFormat(visit?.timezone);
+  const stylist = reviewed?.displayName;
   const booked = visit ? format.price(visit.priceCents, visit.currency) : '';
   if (!text && photos.length === 0 && !stars && !visit) {
     return <Notice message={t`There is nothing to show: it is empty, or has been removed.`} />;
   }
   return (
     <Card>
+      {reviewed && stylist ? (
+        <Button
+          compact
+          variant="quiet"
+          align="left"
+          label={t`About ${stylist}`}
+          href={`/curation/accounts?open=${reviewed.id}`}
+          style={{ alignSelf: 'flex-start', marginLeft: -space.md }}
+        />
+      ) : null}
       {stars ? <Stars value={stars} size="md" /> : null}
       {visit && (
         <Stack>

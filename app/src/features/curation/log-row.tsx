@@ -29,7 +29,7 @@ const ACTIONS: Record<LogEntry['action'], [MessageDescriptor, Glyph]> = {
   keep: [msg`Content kept`, Check],
   dismiss: [msg`Dismissed`, Archive],
   uphold: [msg`Counted as attended`, Scale],
-  lift: [msg`No-show removed`, Scale],
+  lift: [msg`Counted as cancelled by the stylist`, Scale],
   suspend: [msg`Account suspended`, Ban],
   reinstate: [msg`Account reinstated`, RotateCcw],
   switch_on: [msg`Feature switched on`, ToggleRight],

@@ -53,11 +53,11 @@ export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcom
       question: { ...forGood, title: t`Count this visit as attended?` },
     },
     lift: {
-      label: t`The stylist didn’t come`,
+      label: t`Count as cancelled`,
       variant: 'secondary',
-      done: t`The no-show is removed.`,
+      done: t`The appointment now counts as cancelled.`,
       question: {
-        title: t`Remove the no-show?`,
+        title: t`Was it the stylist who didn’t come?`,
         message: t`The appointment will count as cancelled by the stylist. This can’t be undone.`,
         destructive: true,
       },

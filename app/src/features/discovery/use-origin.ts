@@ -32,7 +32,7 @@ export function useOrigin(filters: Filters): Origin {
     ? { name: filters.place, lat: filters.lat, lng: filters.lng }
     : device
       ? { name: t`Near me`, ...device }
-      : { name: me?.addressText || undefined, lat: me?.lat, lng: me?.lng };
+      : { name: me?.addressText?.split(',')[0] || undefined, lat: me?.lat, lng: me?.lng };
   const point = useMemo(
     () => (typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : undefined),
     [lat, lng],

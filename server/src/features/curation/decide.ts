@@ -33,7 +33,8 @@ export function decideCase(
   { id, outcome, note }: { id: string; outcome: Outcome; note: string },
 ): Promise<void> {
   return inTransaction(call, async (call) => {
-    const { subject, subjectId, reportedId: userId, outcomes } = await getCase(call, { id });
+    const { subject, subjectId, reportedId, outcomes, evidence } = await getCase(call, { id });
+    const userId = outcome === 'hide_reply' ? String(evidence.reviewed?.id) : reportedId;
     if (!outcomes.includes(outcome)) throw new Refusal('not_possible');
     if (outcome === 'suspend' && !note) throw invalidField('note', 'required');
     // Or a stylist's answer that arrives meanwhile would stay open, with nothing to decide.

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { Answer } from '../../platform/http/route';
 import type { Db } from '../../platform/scope';
+import { personOf } from '../accounts/person';
 import { historyOf } from '../bookings/queries';
 import { photosOf } from '../photos/select';
 
@@ -30,6 +31,7 @@ const READ: Record<CaseSubject, Read> = {
     db
       .selectFrom('reviews')
       .select(['text', 'stars', 'reply', photosOf('reviews.photoIds').as('photos')])
+      .select(personOf('reviews.providerId').as('reviewed'))
       .where('id', '=', id)
       .executeTakeFirst(),
 

@@ -65,6 +65,21 @@ describe('a review', () => {
     await expect(report(fatou, 'review', review)).rejects.toMatchObject({ status: 404 });
   });
 
+  test('is not held against its author when it is the reply that is hidden', async () => {
+    const [{ awa, fatou, review }, passerBy, curator] = await Promise.all([
+      reviewed(),
+      market.client(),
+      market.curator(),
+    ]);
+    await fatou.replyToReview({ id: review.id, text: 'Never come back.' });
+    await report(passerBy, 'review', review);
+    await decide(awa, 'hide_reply');
+    const actionsOn = async ({ id }: { id: string }) =>
+      (await curator.listCuratorActions({ userId: id })).items.map(({ action }) => action);
+    expect(await actionsOn(fatou)).toContain('hide_reply');
+    expect(await actionsOn(awa)).toEqual([]);
+  });
+
   test('outlives a rude reply, which cannot be written again', async () => {
     const { awa, fatou, review } = await reviewed();
     await expect(report(awa, 'review', review)).rejects.toMatchObject({ status: 409 });
