@@ -20,7 +20,8 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
   const { id, forName, note } = amendment;
   return changeBooking(call, id, async (call, booking) => {
     const step = requireStep(call, booking, 'provider', 'amend');
-    const { place = booking.place, extraForNames = booking.extraForNames } = amendment;
+    const { place = booking.place, serviceId } = amendment;
+    const extraForNames = amendment.extraForNames ?? (serviceId ? [] : booking.extraForNames);
     const provider = await findOwnProvider(call);
     const { service, quote } = await requote(call, provider, booking, { ...amendment, place });
 
