@@ -18,7 +18,7 @@ export const clientsEndpoints = {
   listClients: {
     ...read,
     path: '/me/clients',
-    summary: 'Her client book by name, searched by name, phone or mail',
+    summary: 'Her client book by name, searched by name, phone, mail or notes',
     input: v.object({
       ...paging,
       q: v.optional(text(0, 100)),

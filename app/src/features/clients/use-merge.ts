@@ -27,7 +27,7 @@ export function useMerge(
     const [name, other] = [withContact(entry), withContact(duplicate)];
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
-      message: t`Their details, notes and visits will be combined. This can’t be undone.`,
+      message: t`Their details, notes and visits will be combined. A second name or number goes in the notes. This can’t be undone.`,
       confirmLabel: t`Merge`,
     });
     if (!sure) return;

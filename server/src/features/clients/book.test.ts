@@ -179,7 +179,7 @@ test('merging loses nothing, and never joins two accounts', async () => {
     name: 'Tata Awa',
     userId: awa.id,
     phone: '+33781223344',
-    notes: 'Tender scalp\n4C\n+33612345678',
+    notes: 'Tender scalp\n4C\nTata Awa · 06 12 34 56 78',
   });
   expect((await provider.listBookings({ bookEntryId: id })).items).toHaveLength(2);
   expect(await namesIn(provider)).toEqual(['Binta', 'Tata Awa']);

@@ -3,15 +3,17 @@ import { MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { fileBookings } from '../bookings/file';
+import { aliasOf } from './alias';
 import { changeBook } from './edit';
+import { showPhone } from './phones';
 import { getClient, type ShownEntry } from './queries';
 
-/** The entry gains the other's visits and details. A second phone or mail goes in its notes. */
+/** The entry gains the other's visits and details. A second name, phone or mail goes in its notes. */
 export function mergeClients(
   call: Call,
   { id, otherId }: { id: string; otherId: string },
 ): Promise<ShownEntry> {
-  return changeBook(call, async (call, { userId: providerId }) => {
+  return changeBook(call, async (call, { userId: providerId, countryCode }) => {
     const both = await call.db
       .selectFrom('bookEntries')
       .selectAll()
@@ -25,15 +27,28 @@ export function mergeClients(
 
     const phone = kept.phone ?? other.phone;
     const email = kept.email ?? other.email;
-    const notes = [...new Set([kept.notes, other.notes, other.phone, other.email])]
-      .filter((text) => text && text !== phone && text !== email)
+    // What she wrote herself outlives the account, under the name that she gave it.
+    const hers = kept.origin === 'booking' ? other : kept;
+    const spare = [
+      other.phone !== phone && other.phone && showPhone(other.phone, countryCode),
+      other.email !== email && other.email,
+    ].filter((text) => typeof text === 'string');
+    const isNews = other.nameKey !== hers.nameKey || spare.length > 0;
+    const alias = other.origin !== 'booking' && isNews ? aliasOf(other, countryCode) : '';
+    const notes = [
+      ...new Set([
+        kept.notes,
+        other.notes,
+        alias,
+        ...spare.filter((text) => !alias.endsWith(text)),
+      ]),
+    ]
+      .filter(Boolean)
       .join('\n');
     if (notes.length > MAX_NOTES_LENGTH) throw new Refusal('notes_too_long');
 
     await fileBookings(call, { providerId, bookEntryId: otherId }, id);
     await call.db.deleteFrom('bookEntries').where('id', '=', otherId).execute();
-    // What she wrote herself outlives the account, under the name that she gave it.
-    const hers = kept.origin === 'booking' ? other : kept;
     await call.db
       .updateTable('bookEntries')
       .set({

@@ -17,6 +17,9 @@ export type ShownEntry = Omit<BookEntry, 'lastVisitAt' | 'nextVisitAt'> & {
   nextVisitAt: Date | null;
 };
 
+/** Fewer letters would be found in nearly every note. */
+const SHORTEST_IN_NOTES = 4;
+
 export async function listClients(
   call: Call,
   search: Input<typeof endpoints.listClients>,
@@ -94,6 +97,12 @@ function matches(typed: string): Expression<SqlBool> {
   // A stored number has no leading zero.
   const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
   if (digits) ways.push(sql`strpos(book_entries.phone, ${digits}) > 0`);
+  if (typed.length >= SHORTEST_IN_NOTES) {
+    const inNotes = digits
+      ? sql`strpos(translate(book_entries.notes, ' .-', ''), ${digits})`
+      : sql`strpos(fold_text(book_entries.notes), fold_text(${typed}))`;
+    ways.push(sql`(book_entries.notes <> '' and ${inNotes} > 0)`);
+  }
   return sql`(${sql.join(ways, sql` or `)})`;
 }
 

@@ -17,10 +17,12 @@ export class Matcher {
   private readonly byContact = new Map<string, Entry[]>();
   private readonly byName = new Map<string, Entry>();
   private readonly exactly = new Map<string, Entry>();
+  private readonly byNoteLine = new Map<string, Entry>();
 
   /** Call it again once an entry has gained a phone or a mail. */
   add(entry: Entry): void {
     const name = sortedWords(entry.name);
+    for (const line of entry.notes.split('\n')) this.byNoteLine.set(line, entry);
     const contacts = [entry.phone, entry.email].filter((contact) => contact !== null);
     if (contacts.length === 0 || !this.byName.has(name)) this.byName.set(name, entry);
     for (const contact of contacts) {
@@ -28,6 +30,11 @@ export class Matcher {
       if (sharing.length < MAX_SHARING) this.byContact.set(contact, [...sharing, entry]);
       this.exactly.set(`${contact} ${name}`, entry);
     }
+  }
+
+  /** The entry into which someone was merged. */
+  findAlias(line: string): Entry | undefined {
+    return this.byNoteLine.get(line);
   }
 
   /** A shared phone or mail is not enough: a mother books for her daughters on her own number. */

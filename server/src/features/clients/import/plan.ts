@@ -8,6 +8,7 @@ import {
   type RowRemark,
 } from '@tresse/contract/clients/schemas';
 
+import { aliasOf } from '../alias';
 import { showPhone } from '../phones';
 import { Matcher, type Entry } from './matcher';
 import type { Person } from './person';
@@ -31,7 +32,7 @@ export class Plan {
     if (!person.name) return this.count('no_name', person);
     const [phone = null] = person.phones;
     const [email = null] = person.emails;
-    const known = this.matcher.find(person);
+    const known = this.matcher.find(person) ?? this.findMerged({ name: person.name, phone, email });
 
     if (!known) {
       const entry = { id: randomUUID(), name: person.name, phone, email, notes: person.notes };
@@ -64,6 +65,12 @@ export class Plan {
         ({ count }) => count > 0,
       ),
     };
+  }
+
+  /** A name alone could be any line of any note. */
+  private findMerged(person: Pick<Entry, 'name' | 'phone' | 'email'>): Entry | undefined {
+    const hasContact = Boolean(person.phone ?? person.email);
+    return hasContact ? this.matcher.findAlias(aliasOf(person, this.countryCode)) : undefined;
   }
 
   private countKept(result: Result, person: Person): void {
