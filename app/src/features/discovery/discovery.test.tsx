@@ -78,6 +78,24 @@ test.each([
   expect(server.received('searchProviders').at(-1)).toMatchObject(search);
 });
 
+test('a hair word is not offered as a town', async () => {
+  const village = { town: 'Tresses', formattedAddress: 'Tresses, France', lat: 44.8, lng: -0.5 };
+  await renderScreen(<DiscoverScreen />, {
+    url: '/?q=tresses%204C',
+    answers: {
+      searchProviders: pageOf(),
+      suggestPlaces: pageOf({
+        ...village,
+        isApproximate: false,
+        timezone: 'Europe/Paris',
+        countryCode: 'FR',
+      }),
+    },
+  });
+  await pass(1000);
+  expect(screen.getByText(/No stylist matches/)).toBeVisible();
+});
+
 test('with location denied, a town that matches nothing is kept, without a map', async () => {
   jest.mocked(askForPosition).mockResolvedValue('denied');
   await renderScreen(<DiscoverScreen />, { answers: { ...answers, suggestPlaces: pageOf() } });

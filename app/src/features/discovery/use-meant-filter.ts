@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { SYNONYMS } from '@tresse/contract/discovery/synonyms';
 
 import { withoutTown } from '@/features/places/complete-address';
 import { api } from '@/platform/api/api';
@@ -33,7 +34,8 @@ export function useMeantFilter(q = ''): MeantFilter | undefined {
       changes,
     };
   }
-  if (!q || !place) return undefined;
+  // Tresses is also a village near Bordeaux.
+  if (!q || !place || SYNONYMS.flat().includes(place.town.toLowerCase())) return undefined;
   const { town, lat, lng } = place;
   const rest = withoutTown(q, place);
   // A stylist's name may only resemble a town's.

@@ -1,39 +1,19 @@
-import { closestSpellings } from '../places/typos';
+import { SYNONYMS } from '@tresse/contract/discovery/synonyms';
 
-/** Each line names one thing, in both languages. Its words are folded: no capitals, no accents. */
-const SYNONYMS = [
-  'braids braid braider tresses tresse tresseuse',
-  'twists twist vanilles vanille',
-  'locs loc locks dreadlocks dreads loctician locticienne',
-  'cornrows nattes collees',
-  'treatment conditioning soin soins',
-  'natural naturel naturels',
-  'cut haircut coupe',
-  'colour color coloration couleur',
-  'retwist reprise racines',
-  'retightening resserrage',
-  'microlocs microlocks',
-  'faux fausses',
-  'starter depart',
-  'children child kids girl girls boy enfant enfants fille filles fillette garcon',
-  'extensions meches rajouts',
-  'sew weave tissage',
-  'curl curls boucles',
-  'consultation diagnostic',
-  '4a 4b 4c coily kinky crepus crepu',
-  '3a 3b 3c curly frises frise boucles',
-].map((line) => line.split(' '));
+import { closestSpellings } from '../places/typos';
 
 const KNOWN = SYNONYMS.flat();
 
 /** Words that say nothing about whom to find. */
 export const FILLERS = new Set(
-  'a au avec de des du en et la le les pour and for in of the with'.split(' '),
+  'a au avec de des du en et la le les ma mes mon petit petite pour and for in little my of the with'.split(
+    ' ',
+  ),
 );
 
 /** Words that are true of every stylist here. */
 export const TRADE_WORDS = new Set(
-  'afro cheveu cheveux coiffeur coiffeuse coiffure styliste type hair hairdresser stylist'.split(
+  'africaine africaines afro cheveu cheveux coiffeur coiffeuse coiffure styliste type african hair hairdresser stylist'.split(
     ' ',
   ),
 );
@@ -51,5 +31,10 @@ export function synonymsOf(typed: string): string[] {
 function guess(typed: string): string[] {
   if (typed.length < SHORTEST_BEGINNING) return [];
   const begun = KNOWN.filter((word) => word.startsWith(typed));
-  return begun.length > 0 || typed.length < SHORTEST_TYPO ? begun : closestSpellings(typed, KNOWN);
+  if (begun.length > 0 || typed.length < SHORTEST_TYPO) return begun;
+  // A slip is rarely in the first letter, and Lille is not a fille.
+  return closestSpellings(
+    typed,
+    KNOWN.filter((word) => word[0] === typed[0]),
+  );
 }

@@ -121,6 +121,16 @@ describe.each([
     expect(await names({ q, limit: 1 })).toEqual(expected);
   });
 
+  test('a child’s style is found as a parent words it, but not by Lille', async () => {
+    const provider = await market.provider({
+      displayName: 'Zoé',
+      service: { name: 'Tresses enfant' },
+    });
+    expect(await names({ q: 'tresses pour ma petite fille' })).toEqual(['Zoé']);
+    expect(await names({ q: 'Lille' })).toEqual([]);
+    await provider.deleteMe({ confirm: 'DELETE' });
+  });
+
   test('a card and a pin have the price and the free time of the service that the text names', async () => {
     const prices = async (q: string) => {
       const [card] = await everyCard(market, { q });

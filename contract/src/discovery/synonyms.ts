@@ -1,0 +1,23 @@
+/** Each line names one thing, in both languages. Its words are folded: no capitals, no accents. */
+export const SYNONYMS = [
+  'braids braid braider tresses tresse tresseuse',
+  'twists twist vanilles vanille',
+  'locs loc locks dreadlocks dreads loctician locticienne',
+  'cornrows nattes collees',
+  'treatment conditioning soin soins',
+  'natural naturel naturels',
+  'cut haircut coupe',
+  'colour color coloration couleur',
+  'retwist reprise racines',
+  'retightening resserrage',
+  'microlocs microlocks',
+  'faux fausses',
+  'starter depart',
+  'children child kids girl girls boy enfant enfants fille filles fillette garcon',
+  'extensions meches rajouts',
+  'sew weave tissage',
+  'curl curls boucles',
+  'consultation diagnostic',
+  '4a 4b 4c coily kinky crepus crepu',
+  '3a 3b 3c curly frises frise boucles',
+].map((line) => line.split(' '));
