@@ -128,8 +128,8 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await stylist.fileReport({ subject: 'review', subjectId: review.id, reason: 'abusive' });
   await press(desk, /Reported review/);
   await expect(desk.getByText('A thief.')).toBeVisible();
-  await press(desk, 'Hide');
-  await press(question(desk, 'Hide it from everyone?'), 'Hide');
+  await press(desk, 'Hide the review');
+  await press(question(desk, 'Hide it from everyone?'), 'Hide the review');
   await expect(desk.getByText('No reports to review')).toBeVisible();
   expect((await stylist.getDashboard()).ratingCount).toBe(0);
 

@@ -28,35 +28,47 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
   const { t } = useLingui();
   const { id } = opened;
   const query = api.getProvider.useQuery({ id });
+  // Another curator may decide while it is open here.
+  const status = api.getAccount.useQuery({ id }).currentData?.providerStatus ?? 'pending';
   const [approve] = api.approveProvider.useMutation();
   const [reject] = api.rejectProvider.useMutation();
 
   return (
     <Dossier
       query={query}
-      decision={({ displayName: name }) => (
-        <Decision
-          opened={opened}
-          label={t`Note to the applicant`}
-          hint={t`Required to reject: say what to change.`}
-          onDecided={opened.moveOn}
-          choices={[
-            {
-              label: t`Reject`,
-              variant: 'danger',
-              needsNote: true,
-              done: t`${name} has your note, and can apply again.`,
-              send: (note) => reject({ id, note }).unwrap(),
-            },
-            {
-              label: t`Approve`,
-              variant: 'primary',
-              done: t`${name} is now in Discover.`,
-              send: (note) => approve({ id, note }).unwrap(),
-            },
-          ]}
-        />
-      )}
+      decision={({ displayName: name }) =>
+        status !== 'pending' ? (
+          <Notice
+            message={
+              status === 'rejected'
+                ? t`This application has been rejected.`
+                : t`This application has been approved.`
+            }
+          />
+        ) : (
+          <Decision
+            opened={opened}
+            label={t`Note to the applicant`}
+            hint={t`Required to reject: say what to change.`}
+            onDecided={opened.moveOn}
+            choices={[
+              {
+                label: t`Reject`,
+                variant: 'danger',
+                needsNote: true,
+                done: t`${name} has your note, and can apply again.`,
+                send: (note) => reject({ id, note }).unwrap(),
+              },
+              {
+                label: t`Approve`,
+                variant: 'primary',
+                done: t`${name} is now in Discover.`,
+                send: (note) => approve({ id, note }).unwrap(),
+              },
+            ]}
+          />
+        )
+      }
     >
       {(stylist) => (
         <>

@@ -34,7 +34,9 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
         <>
           <Stack gap="sm">
             <Text variant="title" level={2}>
-              {t(SUBJECT_NAMES[subject])}
+              {reported && reported.id === evidence.reviewed?.id
+                ? t`Reported reply`
+                : t(SUBJECT_NAMES[subject])}
             </Text>
             {firstReason && <Badge tone="caution" label={t(REASON_NAMES[firstReason])} />}
             <PersonRow

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useBreakpoint } from '@/ui/breakpoints';
-import { focusHeading } from '@/ui/focus';
 import { TwoPane } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 
@@ -29,10 +28,7 @@ interface DeskProps {
 export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps): ReactNode {
   const { wide } = useBreakpoint();
   const { open: id } = useLocalSearchParams<{ open?: string }>();
-  const navigation = useNavigation<{
-    isFocused: () => boolean;
-    setParams: (params: object) => void;
-  }>();
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const [notes, setNotes] = useState<Record<string, string>>({});
   const close = () => router.setParams({ open: undefined });
   function moveOn() {
@@ -40,7 +36,6 @@ export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps
     const next = following ?? queue.find((item) => item.id !== id);
     // She may have left for another desk while the decision was on its way.
     navigation.setParams({ open: wide ? next?.id : undefined });
-    if (navigation.isFocused() && (!wide || !next)) focusHeading();
   }
   return (
     <Screen title={title} width="wide" scroll={false} back={id && !wide ? close : undefined}>

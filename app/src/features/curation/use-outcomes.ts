@@ -28,14 +28,19 @@ export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcom
     keep: { label: t`Leave it visible`, variant: 'secondary', done: closed },
     dismiss:
       subject === 'no_show'
-        ? { label: t`Keep the no-show`, variant: 'secondary', done: t`The dispute is closed.` }
+        ? {
+            label: t`Keep the no-show`,
+            variant: 'secondary',
+            done: t`The dispute is closed.`,
+            question: { ...forGood, title: t`Keep the no-show?` },
+          }
         : {
             label: isSuspended ? t`Close the report` : t`Dismiss`,
             variant: 'secondary',
             done: closed,
           },
     hide: {
-      label: t`Hide`,
+      label: subject === 'review' ? t`Hide the review` : t`Hide`,
       variant: 'danger',
       done: t`It is now hidden.`,
       question: { ...forGood, title: t`Hide it from everyone?` },

@@ -80,8 +80,10 @@ export async function getCase(
     .limit(STATEMENTS_SHOWN)
     .execute();
   // Else a rude reply would be a way to have a bad review taken down.
+  const isAboutReply = found.reportedId === evidence.reviewed?.id;
   const outcomes = OUTCOMES[found.subject]
     .toSpliced(1, 0, ...(evidence.reply ? ['hide_reply' as const] : []))
+    .filter((outcome) => outcome !== 'hide' || !isAboutReply)
     .filter((outcome) => outcome !== 'suspend' || !found.isSuspended);
   return { ...found, evidence, statements, outcomes };
 }

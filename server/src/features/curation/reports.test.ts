@@ -85,6 +85,7 @@ describe('a review', () => {
     await expect(report(awa, 'review', review)).rejects.toMatchObject({ status: 409 });
     await fatou.replyToReview({ id: review.id, text: 'Never come back.' });
     await report(awa, 'review', review);
+    await expect(decide(fatou, 'hide')).rejects.toMatchObject({ status: 409 });
     await decide(fatou, 'hide_reply');
 
     const { items } = await market.visitor.listProviderReviews({ id: fatou.id });
