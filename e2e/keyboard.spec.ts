@@ -1,6 +1,6 @@
 import { expect, type Locator } from '@playwright/test';
 
-import { times } from './support/booking-flow';
+import { day, times } from './support/booking-flow';
 import { WIDE } from './support/screens';
 import { test } from './support/test';
 
@@ -28,6 +28,8 @@ test('a client books by keyboard alone, and the focus follows her', async ({ mak
 
   await tabToAndPress(page.getByRole('link', { name: /Box braids/ }));
   await expect(heading).toBeFocused();
+  await tabToAndPress(day(page, 'Monday 5 March'), 'ArrowRight');
+  await expect(day(page, 'Tuesday 6 March')).toBeChecked();
   await tabToAndPress(times(page).first());
   await expect(heading).toBeFocused();
   await tabToAndPress(page.getByRole('button', { name: 'Send the request' }));
@@ -69,4 +71,24 @@ test('the keyboard never reaches a tab that she has left', async ({ make, open }
   await page.goBack();
   await tabToAndPress(page.getByRole('button', { name: /^Place:/ }));
   await expect(page.getByRole('dialog')).toBeVisible();
+});
+
+test('a stylist keeps the focus as she accepts, and picks a date with the arrows', async ({
+  make,
+  open,
+}) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  await make.request(client, stylist);
+  const page = await open(stylist, '/dashboard', WIDE);
+  const accept = page.getByRole('button', { name: /^Accept the request/ });
+  await tabToAndPress(accept);
+  await expect(accept).toBeHidden();
+  await expect(page.locator('main :focus')).toContainText('No pending requests');
+
+  await page.goto('/studio/new-booking?date=2035-03-07');
+  await tabToAndPress(page.getByRole('button', { name: /^Day,/ }));
+  await tabToAndPress(page.getByRole('button', { name: /7 March 2035, selected/ }), 'ArrowDown');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Day, Thu 15 Mar' })).toBeVisible();
 });

@@ -4,14 +4,8 @@ import type { View } from 'react-native';
 /** A ref that moves the keyboard's focus to a pane as it opens. Only browsers need it. */
 export const focusOnOpen: ((pane: unknown) => void) | undefined = undefined;
 
-/** For when the control in use leaves the screen. Only browsers need it. */
-export const focusHeading = (): void => undefined;
-
 /** A ref for a screen, which can have the focus only while in view. Phones see to that by themselves. */
 export const useScreenFocus: (title: string) => Ref<View> = () => null;
 
 /** For what takes the focus as it opens: gives it back on closing. Only browsers need it. */
 export const useReturnFocus = (): void => undefined;
-
-/** A ref for a list, whose last button takes the focus that a change of length loses. For browsers. */
-export const useFocusFallback: (length: number) => Ref<View> = () => null;

@@ -1,17 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { type Ref, useCallback, useEffect, useRef, useState } from 'react';
 
+import { rescueFocusIn } from './rescue-focus.web';
+
 export function focusOnOpen(pane: HTMLElement | null): void {
   // On a page that has only just loaded, it would be framed for someone who has touched nothing.
   if (navigator.userActivation?.hasBeenActive === false) return;
   pane?.focus({ preventScroll: true });
-}
-
-export function focusHeading(
-  heading = document.querySelector<HTMLElement>('h1:not([aria-hidden=true] *)'),
-): void {
-  heading?.setAttribute('tabindex', '-1');
-  focusOnOpen(heading);
 }
 
 /**
@@ -25,8 +20,13 @@ export function useScreenFocus(title: string): Ref<HTMLElement> {
   useFocusEffect(
     useCallback(() => {
       const main = screen.current;
-      main?.removeAttribute('inert');
-      return () => main?.setAttribute('inert', '');
+      if (!main) return undefined;
+      main.inert = false;
+      const stopRescuing = rescueFocusIn(main);
+      return () => {
+        stopRescuing();
+        main.inert = true;
+      };
     }, []),
   );
   useFocusEffect(
@@ -34,8 +34,9 @@ export function useScreenFocus(title: string): Ref<HTMLElement> {
       const main = screen.current;
       if (!main || !title) return undefined;
       if (document.activeElement?.matches('body, [aria-hidden=true] *')) {
-        if (lastUsed.current?.isConnected) focusOnOpen(lastUsed.current);
-        else focusHeading(main.querySelector('h1'));
+        const heading = main.querySelector('h1');
+        heading?.setAttribute('tabindex', '-1');
+        focusOnOpen(lastUsed.current?.isConnected ? lastUsed.current : heading);
       }
       // Not a field, which would bring up a phone's keyboard.
       const remember = () => (lastUsed.current = main.querySelector(':is(a, button):focus'));
@@ -55,15 +56,4 @@ export function useReturnFocus(): void {
     },
     [opener],
   );
-}
-
-export function useFocusFallback(length: number): Ref<HTMLElement> {
-  const list = useRef<HTMLElement>(null);
-  const previous = useRef(length);
-  useEffect(() => {
-    if (length !== previous.current && document.activeElement === document.body)
-      focusOnOpen([...(list.current?.querySelectorAll('button') ?? [])].at(-1) ?? null);
-    previous.current = length;
-  }, [length]);
-  return list;
 }

@@ -2,12 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { datesFrom, firstOfMonth, mondayOf } from '@tresse/contract/time/dates';
 import { formatDate } from '@tresse/contract/time/format';
 
 import { IconButton } from './icon-button';
+import { monthKeys } from './keys';
 import { useLanguage } from './language';
 import { Row, Stack } from './stack';
 import { Text } from './text';
@@ -48,15 +49,21 @@ export function MonthGrid({
   const days = datesFrom(mondayOf(month), 42);
   const title = formatDate(month, language, 'monthYear');
 
+  const isOff = (date: string) =>
+    date < (min ?? date) || date > (max ?? date) || Boolean(isDisabled?.(date));
+  const open = days.filter((date) => date >= month && date < next && !isOff(date));
+  const tabStop = [value, today].find((date) => date && open.includes(date)) ?? open[0];
+
   function renderDay(date: string) {
     const end = date === value || date === until;
     const within = Boolean(value && until && date > value && date < until);
-    const off = date < (min ?? date) || date > (max ?? date) || Boolean(isDisabled?.(date));
+    const off = isOff(date);
     const name = formatDate(date, language, 'full');
     return (
       <Touchable
         aria-label={end || within ? t`${name}, selected` : name}
         disabled={off}
+        tabIndex={date === tabStop || Platform.OS !== 'web' ? 0 : -1}
         feedback={end || within ? 'fade' : 'tint'}
         onPress={() => onChange(date)}
         style={[
@@ -108,7 +115,7 @@ export function MonthGrid({
           </Text>
         ))}
       </Row>
-      <Row wrap role="group" aria-label={title}>
+      <Row wrap role="group" aria-label={title} {...monthKeys}>
         {days.map((date) => (
           <View key={date} style={[styles.cell, styles.slot]}>
             {date >= month && date < next && renderDay(date)}

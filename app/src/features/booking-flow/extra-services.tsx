@@ -5,18 +5,16 @@ import type { Service } from '@tresse/contract/services/schemas';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { ServiceRow } from '@/features/profile/service-row';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Ruled } from '@/ui/divider';
-import { useFocusFallback } from '@/ui/focus';
 import { IconButton } from '@/ui/icon-button';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { Row } from '@/ui/stack';
+import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
@@ -38,13 +36,12 @@ export function ExtraServices({ extras, onRemove, ...menu }: ExtraServicesProps)
   const { t } = useLingui();
   const format = useFormat();
   const [adding, setAdding] = useState(false);
-  const fallback = useFocusFallback(extras.length);
   const removal = (line: Pick<Extra, 'serviceName' | 'variantName'>) => {
     const serviceName = describeService(line);
     return t`Remove ${serviceName}`;
   };
   return (
-    <View ref={fallback}>
+    <Stack>
       {extras.map(({ serviceName, variantName, durationMin, priceCents }, index) => (
         <ListRow
           key={index}
@@ -77,7 +74,7 @@ export function ExtraServices({ extras, onRemove, ...menu }: ExtraServicesProps)
         </Row>
       )}
       {adding && <MenuSheet {...menu} onClose={() => setAdding(false)} />}
-    </View>
+    </Stack>
   );
 }
 

@@ -3,6 +3,7 @@ import type { Thread } from '@tresse/contract/chat/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { api, itemsOf } from '@/platform/api/api';
@@ -10,6 +11,7 @@ import { errorCodeOf } from '@/platform/api/call-error';
 import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { EmptyState } from '@/ui/empty-state';
+import { focusOnOpen } from '@/ui/focus';
 import { TwoPane } from '@/ui/panes';
 import { Waiting } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -90,7 +92,7 @@ function OpenThread({ thread }: { thread: Thread }) {
     );
   }
   return (
-    <>
+    <View ref={focusOnOpen} tabIndex={-1} style={{ flex: 1 }}>
       <Row gap="md" style={{ paddingHorizontal: gutter, paddingBottom: space.md }}>
         {avatar}
         <Stack grow>
@@ -101,6 +103,6 @@ function OpenThread({ thread }: { thread: Thread }) {
         {menu}
       </Row>
       {conversation}
-    </>
+    </View>
   );
 }
