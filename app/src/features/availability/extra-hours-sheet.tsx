@@ -6,6 +6,7 @@ import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { DateField } from '@/ui/date-field';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
@@ -33,6 +34,10 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
       onClose();
     },
   });
+  const fixedStarts = api.getOwnProvider.useQuery().data?.rules.fixedStarts ?? [];
+  const { start, end } = form.values;
+  const isUseless = fixedStarts.length > 0 && !fixedStarts.some((at) => start <= at && at < end);
+  const times = fixedStarts.join(', ');
   return (
     <FormSheet title={t`Extra hours`} action={t`Open these hours`} form={form} onClose={onClose}>
       <Text muted>{t`Clients can book them on top of your usual hours.`}</Text>
@@ -46,11 +51,17 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
       />
       <TimeRange
         value={form.values}
-        onChange={({ start, end }) => {
-          form.set('start', start);
-          form.set('end', end);
+        onChange={(range) => {
+          form.set('start', range.start);
+          form.set('end', range.end);
         }}
       />
+      {isUseless && (
+        <Notice
+          tone="caution"
+          message={t`Nobody could book these hours: clients start only at your fixed times (${times}). Add one in your booking rules, or enter the appointment yourself.`}
+        />
+      )}
     </FormSheet>
   );
 }

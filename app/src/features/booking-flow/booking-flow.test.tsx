@@ -90,6 +90,20 @@ test('a second person lengthens the visit, and her name outlasts a restart', asy
   });
 });
 
+test('a first name left in a draft does not pass to another service', async () => {
+  const cornrows = aService({ id: idOf(77), name: 'Cornrows' });
+  const { server } = await open(LAST_STEP, {
+    getProvider: { ...profile, services: [service, cornrows] },
+  });
+  await press(/someone else/, 'switch');
+  fireEvent.changeText(await screen.findByLabelText('Their first name'), 'Zoé');
+  act(() => router.replace(LAST_STEP.replace(service.id, cornrows.id)));
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([
+    { serviceId: cornrows.id, forName: '' },
+  ]);
+});
+
 test('a new price is shown and asked about before it is sent', async () => {
   const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
   await screen.findAllByText('€85');

@@ -15,6 +15,8 @@ import type { RootState } from '@/platform/store/store';
 const Draft = v.object({
   note: v.string(),
   forName: v.string(),
+  /** The one that `forName` was given for: a child's name must not pass to her mother's style. */
+  serviceId: v.optional(v.string()),
   extras: v.array(v.object({ id: v.string(), forName: v.string() })),
   addressText: v.string(),
   pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),

@@ -28,9 +28,19 @@ function goToTimes({ serviceId, variantId, addOnIds, extraIds, place }: Earlier)
 }
 
 /** The street is erased a month after a visit, and is then asked for again. */
-const detailsOf = ({ note, forName, extras, place, addressText, lat, lng }: Booking) => ({
+const detailsOf = ({
+  note,
+  forName,
+  serviceId,
+  extras,
+  place,
+  addressText,
+  lat,
+  lng,
+}: Booking) => ({
   note,
   forName: forName ?? '',
+  serviceId,
   extras: namedExtrasOf(extras),
   ...(place === 'client' && {
     addressText: addressText ?? '',

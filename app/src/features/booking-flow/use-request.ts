@@ -72,13 +72,15 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const uploads = useDraftPhotos(stylist.id, draft);
   const [requestBooking] = api.requestBooking.useMutation();
   const atHome = chosen.visit.place === 'client';
-  const [forSomeoneElse, setForSomeoneElse] = useState(draft.forName !== '');
+  const { serviceId } = chosen.visit;
+  const forName = draft.serviceId === serviceId ? draft.forName : '';
+  const [forSomeoneElse, setForSomeoneElse] = useState(forName !== '');
 
   const form = useForm({
     schema: detailsSchema(atHome, forSomeoneElse && chosen.quoted.extras.length === 0),
     defaultValues: {
       note: draft.note,
-      forName: draft.forName,
+      forName,
       extras: withEarlierNames(chosen.visit.extraIds, draft.extras),
       addressText: draft.addressText,
     },
@@ -123,8 +125,10 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const { values } = form;
   const { addressText } = values;
   useEffect(() => {
-    dispatch(editDraft(stylist.id, () => ({ ...values, extras: namedExtrasOf(values.extras) })));
-  }, [dispatch, stylist.id, values]);
+    dispatch(
+      editDraft(stylist.id, () => ({ ...values, serviceId, extras: namedExtrasOf(values.extras) })),
+    );
+  }, [dispatch, stylist.id, serviceId, values]);
 
   const likeliest = useTownOf(atHome ? addressText : '');
   const town = atHome && likeliest && namesTown(addressText, likeliest) ? likeliest : undefined;

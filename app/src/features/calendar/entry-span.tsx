@@ -31,17 +31,16 @@ export function EntrySpan({ id, start, durationMin, place, format }: EntrySpanPr
   const rules = api.getOwnProvider.useQuery().data?.rules;
   const end = start + durationMin * MINUTE;
   const bookings = calendar?.bookings.filter((other) => other.id !== id) ?? [];
-  const fit =
-    calendar && rules && fitOf({ ...calendar, bookings }, start, end, marginsOf(rules, place));
+  const margins = rules && marginsOf(rules, place);
+  const fit = calendar && margins && fitOf({ ...calendar, bookings }, start, end, margins);
 
   function advice() {
-    if (fit?.kind === 'overlap') {
+    if (margins && fit?.kind === 'overlap') {
       const other = visitInWords(fit.booking, format);
-      if (end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.blockedUntil)) {
-        return t`This leaves no time for your break or travel next to ${other}.`;
-      }
-      const free = format.time(fit.booking.blockedUntil);
-      return t`This overlaps ${other}, which keeps you busy until ${free}.`;
+      const free = format.time(Date.parse(fit.booking.blockedUntil) + margins.before * MINUTE);
+      return end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.endAt)
+        ? t`This leaves no time for your break or travel next to ${other}. After it, you can start at ${free}.`
+        : t`This overlaps ${other}. After it, you can start at ${free}.`;
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
     if (fit?.kind === 'time_off') return t`This is during your time off. You can still choose it.`;

@@ -90,7 +90,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
         onChange={(chosen) => form.set('stars', chosen)}
       />
       <Text variant="small" muted>
-        {t`Your review is public, with your name, the service and the month of your visit. It can’t be changed afterwards.`}
+        {t`Your review is public, with your name, today’s date, the service and the month of your visit. It can’t be changed afterwards.`}
       </Text>
       <Field
         multiline
