@@ -1,4 +1,4 @@
-import { MINUTE } from '@tresse/contract/durations';
+import { DAY, MINUTE } from '@tresse/contract/durations';
 
 /** Half-open, in milliseconds since 1970. */
 export interface Span {
@@ -32,6 +32,9 @@ export interface Diary {
   timeOff: Span[];
   bookings: HeldSpan[];
 }
+
+/** With all its add-ons and extras. A diary is loaded only that far around the starts asked about. */
+export const LONGEST_VISIT = DAY;
 
 export interface Visit {
   durationMin: number;

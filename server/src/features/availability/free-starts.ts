@@ -1,7 +1,7 @@
 import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
 import { DAY, MINUTE } from '@tresse/contract/durations';
 
-import { travelTime, type Diary, type Visit } from './diary';
+import { LONGEST_VISIT, travelTime, type Diary, type Visit } from './diary';
 import { openSpans } from './open-spans';
 import { insertInOrder, runOf, STEP, stepFrom, subtract, type Run } from './runs';
 import { dayAt, instantAt } from './zone';
@@ -93,6 +93,7 @@ export function judgeStart(
  * journeys stay inside the hours and outside time off; its pause need only avoid other bookings.
  */
 function fittingStarts(diary: Diary, visit: Visit, firstDay: number, lastDay: number): Run[] {
+  if (visit.durationMin * MINUTE > LONGEST_VISIT) return [];
   const before = travelTime(diary, visit);
   const after = visit.durationMin * MINUTE + before;
   const pause = diary.pauseMin * MINUTE;

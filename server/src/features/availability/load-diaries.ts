@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { prepared, unseen, type Param } from '../../platform/db/prepared';
 import { notFound } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import type { Diary } from './diary';
+import { LONGEST_VISIT, type Diary } from './diary';
 
 /** The starts that a diary will be asked about. By default, the whole horizon. */
 export interface Window {
@@ -25,8 +25,8 @@ export interface DiaryBounds {
   until: Date;
 }
 
-/** Longer than any visit with all its add-ons, extras, journeys and pause. */
-const REACH = 100 * HOUR;
+/** Two journeys and a pause take at most 9 hours. */
+const REACH = LONGEST_VISIT + 12 * HOUR;
 
 export const boundsOf = (now: Date, { from = now, until }: Window): DiaryBounds => ({
   now,

@@ -70,6 +70,17 @@ test('a mother and two children make one visit, with one journey and one fee', a
   ]);
 });
 
+test('a visit of more than a day has no start, even round the clock', async () => {
+  const hours = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
+  const { id, service } = await market.provider({ hours, service: { durationMin: 480 } });
+  const hasStarts = async (extras: number) => {
+    const extraIds = Array<string>(extras).fill(service.id);
+    const { days } = await market.visitor.getSlots({ id, serviceId: service.id, extraIds });
+    return days.some(({ starts }) => starts.length > 0);
+  };
+  expect([await hasStarts(2), await hasStarts(3)]).toEqual([true, false]);
+});
+
 test('an extra must be on her menu, with its option, and must fit', async () => {
   const [client, other, { provider, cornrows, childId }] = await Promise.all([
     market.client(),
