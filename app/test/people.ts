@@ -1,4 +1,5 @@
 import type { Me } from '@tresse/contract/accounts/schemas';
+import type { BookEntry } from '@tresse/contract/clients/schemas';
 
 export const aClient = (changes?: Partial<Me>): Me => ({
   id: '00000000-0000-4000-8000-0000000000c1',
@@ -36,3 +37,19 @@ export const aCurator = (changes?: Partial<Me>): Me =>
     role: 'curator',
     ...changes,
   });
+
+export const aBookEntry = (changes?: Partial<BookEntry>): BookEntry => ({
+  id: '00000000-0000-4000-8000-0000000000b1',
+  name: 'Awa Ba',
+  phone: '+33612345678',
+  phoneText: '06 12 34 56 78',
+  email: null,
+  notes: '',
+  userId: null,
+  photo: null,
+  visits: 0,
+  noShows: 0,
+  lastVisitAt: null,
+  nextVisitAt: null,
+  ...changes,
+});

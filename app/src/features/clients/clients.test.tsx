@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
-import { aStylist } from '@test/people';
+import { aBookEntry, aStylist } from '@test/people';
 import { pass, renderScreen } from '@test/render';
-import { type BookEntry, MAX_IMPORT_BYTES } from '@tresse/contract/clients/schemas';
+import { MAX_IMPORT_BYTES } from '@tresse/contract/clients/schemas';
 import { Linking } from 'react-native';
 
 import { pickDocument } from '@/platform/documents/pick';
@@ -14,20 +14,7 @@ import { ImportScreen } from './import-screen';
 
 jest.mock('@/platform/documents/pick', () => ({ pickDocument: jest.fn() }));
 
-const awa: BookEntry = {
-  id: '00000000-0000-4000-8000-0000000000b1',
-  name: 'Awa Ba',
-  phone: '+33612345678',
-  phoneText: '06 12 34 56 78',
-  email: null,
-  notes: '',
-  userId: null,
-  photo: null,
-  visits: 0,
-  noShows: 0,
-  lastVisitAt: null,
-  nextVisitAt: null,
-};
+const awa = aBookEntry();
 const nothing = { items: [], nextCursor: null };
 
 async function press(name: string | RegExp) {

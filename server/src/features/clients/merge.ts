@@ -1,5 +1,7 @@
 import { MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
+import type { Selectable } from 'kysely';
 
+import type { BookEntries } from '../../platform/db/schema.generated';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { fileBookings } from '../bookings/file';
@@ -29,22 +31,8 @@ export function mergeClients(
     const email = kept.email ?? other.email;
     // What she wrote herself outlives the account, under the name that she gave it.
     const hers = kept.origin === 'booking' ? other : kept;
-    const spare = [
-      other.phone !== phone && other.phone && showPhone(other.phone, countryCode),
-      other.email !== email && other.email,
-    ].filter((text) => typeof text === 'string');
-    const isNews = other.nameKey !== hers.nameKey || spare.length > 0;
-    const alias = other.origin !== 'booking' && isNews ? aliasOf(other, countryCode) : '';
-    const notes = [
-      ...new Set([
-        kept.notes,
-        other.notes,
-        alias,
-        ...spare.filter((text) => !alias.endsWith(text)),
-      ]),
-    ]
-      .filter(Boolean)
-      .join('\n');
+    const displaced = displacedOf(other, { nameKey: hers.nameKey, phone, email }, countryCode);
+    const notes = [...new Set([kept.notes, other.notes, ...displaced])].filter(Boolean).join('\n');
     if (notes.length > MAX_NOTES_LENGTH) throw new Refusal('notes_too_long');
 
     await fileBookings(call, { providerId, bookEntryId: otherId }, id);
@@ -64,4 +52,22 @@ export function mergeClients(
       .execute();
     return getClient(call, { id });
   });
+}
+
+type Entry = Selectable<BookEntries>;
+
+/** Lines for what the merged entry has no field for. A name from an account must go with it. */
+function displacedOf(
+  other: Entry,
+  merged: Pick<Entry, 'nameKey' | 'phone' | 'email'>,
+  countryCode: string,
+): string[] {
+  const contacts = [
+    ...(other.phone && other.phone !== merged.phone ? [showPhone(other.phone, countryCode)] : []),
+    ...(other.email && other.email !== merged.email ? [other.email] : []),
+  ];
+  const isNews = other.nameKey !== merged.nameKey || contacts.length > 0;
+  if (other.origin === 'booking' || !isNews) return contacts;
+  const alias = aliasOf(other, countryCode);
+  return [alias, ...contacts.filter((contact) => !alias.endsWith(contact))];
 }
