@@ -46,6 +46,7 @@ export const aBookEntry = (changes?: Partial<BookEntry>): BookEntry => ({
   email: null,
   notes: '',
   userId: null,
+  madeByBooking: false,
   photo: null,
   visits: 0,
   noShows: 0,

@@ -38,6 +38,8 @@ export const BookEntry = v.object({
   notes: v.string(),
   /** Null until this person has booked her through the marketplace. */
   userId: v.nullable(Id),
+  /** It bears the account's name, and goes with that account. */
+  madeByBooking: v.boolean(),
   photo: v.nullable(Photo),
   visits: v.number(),
   noShows: v.number(),

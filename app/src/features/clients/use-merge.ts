@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { namingEntry } from '@tresse/contract/clients/naming';
 import type { BookEntry } from '@tresse/contract/clients/schemas';
 
 import { api } from '@/platform/api/api';
@@ -25,9 +26,10 @@ export function useMerge(
 
   return async (duplicate) => {
     const [name, other] = [withContact(entry), withContact(duplicate)];
+    const kept = namingEntry(entry, duplicate).name;
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
-      message: t`Their details, notes and visits will be combined. A second name or number goes in the notes. This can’t be undone.`,
+      message: t`Their details, notes and visits will be combined under the name ${kept}. A second name or number goes in the notes. This can’t be undone.`,
       confirmLabel: t`Merge`,
     });
     if (!sure) return;

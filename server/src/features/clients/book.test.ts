@@ -158,6 +158,23 @@ test('someone who books is matched by name with the entries that could be hers',
   await expect(rival.listClients({ namesakesOf })).rejects.toMatchObject({ status: 404 });
 });
 
+test('a nickname that is merged away does not rename a client who books here', async () => {
+  const [awa, provider] = await Promise.all([market.client(), market.provider()]);
+  const booking = await provider.getBooking(await market.booking(awa, provider));
+  const real = await provider.addClient({ name: 'Awa Diallo', phone: '0612345678' });
+  const { id: otherId } = await provider.mergeClients({
+    id: real.id,
+    otherId: String(booking.bookEntryId),
+  });
+  const { id } = await provider.addClient({ name: 'Awa tresses', phone: '0755443322' });
+  expect(await provider.mergeClients({ id, otherId })).toMatchObject({
+    name: 'Awa Diallo',
+    phone: '+33612345678',
+    userId: awa.id,
+    notes: 'Awa tresses · 07 55 44 33 22',
+  });
+});
+
 test('merging loses nothing, and never joins two accounts', async () => {
   const [awa, binta, provider] = await Promise.all([
     market.client(),

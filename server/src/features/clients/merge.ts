@@ -1,3 +1,4 @@
+import { namingEntry } from '@tresse/contract/clients/naming';
 import { MAX_NOTES_LENGTH } from '@tresse/contract/clients/schemas';
 import type { Selectable } from 'kysely';
 
@@ -8,7 +9,7 @@ import { fileBookings } from '../bookings/file';
 import { aliasOf } from './alias';
 import { changeBook } from './edit';
 import { showPhone } from './phones';
-import { getClient, type ShownEntry } from './queries';
+import { getClient, MADE_BY_BOOKING, type ShownEntry } from './queries';
 
 /** The entry gains the other's visits and details. A second name, phone or mail goes in its notes. */
 export function mergeClients(
@@ -19,6 +20,7 @@ export function mergeClients(
     const both = await call.db
       .selectFrom('bookEntries')
       .selectAll()
+      .select(MADE_BY_BOOKING)
       .where('providerId', '=', providerId)
       .where('id', 'in', [id, otherId])
       .execute();
@@ -27,11 +29,12 @@ export function mergeClients(
     if (!kept || !other) throw notFound();
     if (kept.userId && other.userId) throw new Refusal('two_accounts');
 
-    const phone = kept.phone ?? other.phone;
-    const email = kept.email ?? other.email;
-    // What she wrote herself outlives the account, under the name that she gave it.
-    const hers = kept.origin === 'booking' ? other : kept;
-    const displaced = displacedOf(other, { nameKey: hers.nameKey, phone, email }, countryCode);
+    const hers = namingEntry(kept, other);
+    // A name that she gave keeps its own number.
+    const [first, second] = hers === other && !kept.madeByBooking ? [other, kept] : [kept, other];
+    const phone = first.phone ?? second.phone;
+    const email = first.email ?? second.email;
+    const displaced = displacedOf(second, { nameKey: hers.nameKey, phone, email }, countryCode);
     const notes = [...new Set([kept.notes, other.notes, ...displaced])].filter(Boolean).join('\n');
     if (notes.length > MAX_NOTES_LENGTH) throw new Refusal('notes_too_long');
 

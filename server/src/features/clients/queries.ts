@@ -17,6 +17,8 @@ export type ShownEntry = Omit<BookEntry, 'lastVisitAt' | 'nextVisitAt'> & {
   nextVisitAt: Date | null;
 };
 
+export const MADE_BY_BOOKING = sql<boolean>`book_entries.origin = 'booking'`.as('madeByBooking');
+
 /** Fewer letters would be found in nearly every note. */
 const SHORTEST_IN_NOTES = 4;
 
@@ -73,6 +75,7 @@ function ownEntries({ caller, db, now }: Call) {
       'bookEntries.phone',
       'bookEntries.email',
       'bookEntries.notes',
+      MADE_BY_BOOKING,
       'bookEntries.userId',
       'providers.countryCode',
       photoOf('users.photoId').as('photo'),
