@@ -32,7 +32,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
   const { service, visit, quoted } = choices.chosen;
   const { extras } = quoted;
   const serviceIds = [service.id, ...extras.map(({ serviceId }) => serviceId)];
-  const services = [...new Set(serviceIds)].flatMap((asked) =>
+  const services = serviceIds.flatMap((asked) =>
     choices.stylist.services.filter(({ id }) => id === asked),
   );
   const request = useRequest(props);
@@ -78,14 +78,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           field={form.field}
         />
       )}
-      {services.map((each) => (
-        <ServiceNotes
-          key={each.id}
-          service={each}
-          heads={serviceIds.filter((id) => id === each.id).length}
-          named={extras.length > 0}
-        />
-      ))}
+      <ServiceNotes services={services} />
       {extras.length === 0 && <ForSomeoneElse request={request} />}
       <Field
         label={t`Note for the stylist (optional)`}

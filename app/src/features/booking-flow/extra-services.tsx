@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { describeService } from '@tresse/contract/bookings/visit-name';
 import { type Extra, MAX_EXTRAS } from '@tresse/contract/services/extras';
 import type { Service } from '@tresse/contract/services/schemas';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
+import { useForWhom } from '@/features/bookings/use-summary';
 import { ServiceRow } from '@/features/profile/service-row';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
@@ -27,7 +27,7 @@ interface Menu {
 }
 
 interface ExtraServicesProps extends Menu {
-  extras: Extra[];
+  extras: (Extra & { forName?: string })[];
   onRemove: (index: number) => void;
 }
 
@@ -36,32 +36,32 @@ export function ExtraServices({ extras, onRemove, ...menu }: ExtraServicesProps)
   const { t } = useLingui();
   const format = useFormat();
   const [adding, setAdding] = useState(false);
-  const removal = (line: Pick<Extra, 'serviceName' | 'variantName'>) => {
-    const serviceName = describeService(line);
-    return t`Remove ${serviceName}`;
-  };
+  const forWhom = useForWhom();
+  const removal = (serviceName: string) => t`Remove ${serviceName}`;
   return (
     <Stack>
-      {extras.map(({ serviceName, variantName, durationMin, priceCents }, index) => (
-        <ListRow
-          key={index}
-          strong
-          title={`+ ${serviceName}`}
-          subtitle={joined(
-            variantName,
-            format.duration(durationMin),
-            format.price(priceCents, menu.currency),
-          )}
-          trailing={
-            <IconButton
-              icon={X}
-              color="inkMuted"
-              label={removal({ serviceName, variantName })}
-              onPress={() => onRemove(index)}
-            />
-          }
-        />
-      ))}
+      {extras.map(
+        ({ serviceName, variantName, durationMin, priceCents, forName = null }, index) => (
+          <ListRow
+            key={index}
+            strong
+            title={joined(`+ ${serviceName}`, forWhom({ forName }))}
+            subtitle={joined(
+              variantName,
+              format.duration(durationMin),
+              format.price(priceCents, menu.currency),
+            )}
+            trailing={
+              <IconButton
+                icon={X}
+                color="inkMuted"
+                label={removal(joined(serviceName, variantName, forWhom({ forName })))}
+                onPress={() => onRemove(index)}
+              />
+            }
+          />
+        ),
+      )}
       {extras.length < MAX_EXTRAS && (
         <Row style={{ marginLeft: -space.md }}>
           <Button
@@ -101,7 +101,9 @@ function MenuSheet({ services, currency, onAdd, onClose }: Menu & { onClose: () 
         />
       ) : (
         <>
-          <Text muted>{t`It follows straight on, in the same appointment.`}</Text>
+          <Text
+            muted
+          >{t`It follows straight on, in the same appointment. Add-ons can be chosen for the first service only.`}</Text>
           <Ruled>
             {services.map((service) => (
               <ServiceRow

@@ -66,7 +66,7 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
           onChange={(ids) => change({ addOnIds: ids.join(',') })}
         />
       )}
-      <ServiceNotes service={service} />
+      <ServiceNotes services={[service]} />
     </StepScreen>
   );
 }

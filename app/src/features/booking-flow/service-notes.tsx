@@ -1,5 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { saidOnce } from '@tresse/contract/bookings/preparations';
+import type { Preparation } from '@tresse/contract/bookings/schemas';
 import type { Service } from '@tresse/contract/services/schemas';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -9,20 +11,27 @@ import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-interface ServiceNotesProps {
-  service: Service;
-  /** In a visit of several services. */
-  named?: boolean;
-  /** How many people have it. */
-  heads?: number;
+/** What the client must know before she comes, for each service of the visit. One may come twice. */
+export function ServiceNotes({ services }: { services: Service[] }): ReactNode {
+  const preparations = [...new Set(services)].map((service) => ({
+    ...service,
+    serviceName: service.name,
+    hairPacks:
+      service.hairPacks && service.hairPacks * services.filter((other) => other === service).length,
+  }));
+  return saidOnce(preparations).map((asked, index) => (
+    <Notes key={index} {...asked} named={services.length > 1} />
+  ));
 }
 
-/** What the client must know before she comes: whose hair is used, and how to prepare. */
-export function ServiceNotes({ service, named, heads = 1 }: ServiceNotesProps): ReactNode {
+function Notes({
+  serviceName,
+  hair,
+  hairPacks: packs,
+  preparation,
+  named,
+}: Preparation & { named: boolean }) {
   const { t } = useLingui();
-  const { hair, hairPacks, preparation } = service;
-  const packs = (hairPacks ?? 0) * heads;
-  if (hair === 'none' && !preparation) return null;
   const toBring = packs
     ? t({
         message: plural(packs, { one: 'Bring # pack of hair.', other: 'Bring # packs of hair.' }),
@@ -30,7 +39,7 @@ export function ServiceNotes({ service, named, heads = 1 }: ServiceNotesProps): 
     : t`Bring your own hair extensions.`;
   return (
     <Stack gap="sm">
-      {named && <Text strong>{service.name}</Text>}
+      {named && <Text strong>{serviceName}</Text>}
       {hair !== 'none' && (
         <Notice
           icon={ShoppingBag}

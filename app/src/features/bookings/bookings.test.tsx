@@ -193,7 +193,7 @@ test('removing an extra takes off its booked price, and its name with it', async
     listServices: { items: [aService({ id: aVisit().serviceId }), twists] },
   });
   await press('Edit the details');
-  await press('Remove Twists');
+  await press('Remove Twists · For Inès');
   await press('Save');
   await waitFor(() =>
     expect(server.received('amendBooking')).toMatchObject([

@@ -76,9 +76,13 @@ export function requoted(
   const typed = v.safeParse(typedPrice(menu.currency, MAX_AMOUNT), before.priceCents);
   if (!was || !now || !isSameStyle || !typed.success) return quoted(menu, after, language);
 
-  const priceCents = Math.max(0, typed.output + now.priceCents - was.priceCents);
+  const priceCents = typed.output + now.priceCents - was.priceCents;
+  const durationMin = before.durationMin + now.durationMin - was.durationMin;
+  // Her figure for the whole may be less than the part that she takes away.
+  const ofMenu = quoted(menu, after, language);
   return {
-    priceCents: priceToText(priceCents, menu.currency, language),
-    durationMin: Math.max(15, before.durationMin + now.durationMin - was.durationMin),
+    priceCents:
+      priceCents < 0 ? ofMenu.priceCents : priceToText(priceCents, menu.currency, language),
+    durationMin: durationMin > 0 ? durationMin : ofMenu.durationMin,
   };
 }

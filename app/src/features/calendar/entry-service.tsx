@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 
 import { EarlierAddresses } from '@/features/booking-flow/earlier-addresses';
 import { ExtraServices } from '@/features/booking-flow/extra-services';
-import { asSent } from '@/features/booking-flow/named-extras';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
@@ -101,7 +100,9 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
         <ExtraServices
           services={menu.active}
           currency={currency}
-          extras={extrasNamed(asSent(values.extras).extraIds, menu.extras)}
+          extras={values.extras.flatMap(({ id, forName }) =>
+            extrasNamed([id], menu.extras).map((extra) => ({ ...extra, forName })),
+          )}
           onAdd={(id) => choose({ extras: [...values.extras, { id, forName: '' }] })}
           onRemove={(index) => choose({ extras: values.extras.filter((_, at) => at !== index) })}
         />

@@ -178,7 +178,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       width="form"
       footer={
         <>
-          {start !== null && values.serviceId ? (
+          {start !== null && values.serviceId && !refusal ? (
             <EntrySpan {...values} id={id} start={start} format={format} />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />

@@ -61,7 +61,7 @@ export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNo
         hint={
           subject === 'message'
             ? t`Curators will see this message, and none of the others. The sender isn’t notified.`
-            : t`Only curators read this. The person isn’t told who reported it.`
+            : t`Only curators read this. The person isn’t notified of your report.`
         }
         limit={MAX_STATEMENT_LENGTH}
         {...form.field('text')}

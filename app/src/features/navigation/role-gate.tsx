@@ -33,7 +33,11 @@ export function RoleGate({
   children: ReactNode;
 }): ReactNode {
   const me = useMe();
-  return me && admits(access, me) ? <Fragment key={me.id}>{children}</Fragment> : <Closed />;
+  return me && admits(access, me) ? (
+    <Fragment key={me.id}>{children}</Fragment>
+  ) : (
+    <Closed access={access} />
+  );
 }
 
 /** For a route file: `export default gated('client', AppointmentsScreen)`. */
@@ -47,17 +51,17 @@ export function gated(access: Audience, Content: ComponentType): () => ReactNode
   };
 }
 
-function Closed() {
+function Closed({ access }: { access: Audience }) {
   const isTab = useSegments()[0] === '(tabs)';
   const tab = useTabs().find(({ current }) => current);
   return (
     <Screen title={(isTab && tab?.label) || 'Tresse'} back={isTab ? undefined : '/'}>
-      <WayIn />
+      <WayIn access={access} />
     </Screen>
   );
 }
 
-function WayIn() {
+function WayIn({ access }: { access: Audience }) {
   const { t } = useLingui();
   const me = useMe();
   const userId = useUserId();
@@ -73,15 +77,15 @@ function WayIn() {
       />
     );
   }
+  const why =
+    access === 'curator'
+      ? t`A curator’s session ends after a day without use.`
+      : t`Your appointments, messages and favourites are kept in your account. All it takes is an email address.`;
   return (
     <EmptyState
       icon={KeyRound}
       title={me ? t`One last step` : t`Sign in to see this`}
-      message={
-        me
-          ? t`Tell us your name, and your account is ready.`
-          : t`Your appointments, messages and favourites are kept in your account. All it takes is an email address.`
-      }
+      message={me ? t`Tell us your name, and your account is ready.` : why}
       action={{ label: me ? t`Finish setting up` : t`Sign in`, onPress: () => requireSignIn() }}
     />
   );

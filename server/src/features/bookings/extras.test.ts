@@ -70,6 +70,16 @@ test('a mother and two children make one visit, with one journey and one fee', a
   ]);
 });
 
+test('an instruction that two services share is given once', async () => {
+  const [client, { provider, cornrows, childId }] = await Promise.all([market.client(), braider()]);
+  await provider.saveService({ ...cornrows, preparation: 'Come washed.' });
+  const { id } = await market.booking(client, provider, { startAt: TEN, extraIds: [childId] });
+  expect((await client.getBooking({ id })).preparations).toMatchObject([
+    { serviceName: 'Cornrows', hairPacks: 2, preparation: '' },
+    { serviceName: 'Box braids + Cornrows', hair: 'none', preparation: 'Come washed.' },
+  ]);
+});
+
 test('a visit of more than a day has no start, even round the clock', async () => {
   const hours = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '00:00', end: '24:00' }));
   const { id, service } = await market.provider({ hours, service: { durationMin: 480 } });

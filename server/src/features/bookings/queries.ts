@@ -1,6 +1,7 @@
 import type { endpoints } from '@tresse/contract/endpoints';
 import type { Input } from '@tresse/contract/endpoint';
 import { lapseOf, type EventKind } from '@tresse/contract/bookings/lifecycle';
+import { saidOnce } from '@tresse/contract/bookings/preparations';
 import type { BookingDetail, Preparation } from '@tresse/contract/bookings/schemas';
 import type { Photo } from '@tresse/contract/photos/schemas';
 import type { Page } from '@tresse/contract/primitives';
@@ -95,7 +96,7 @@ export async function getBooking(
       amountCents: shown.paidCents,
     });
   }
-  return { ...booking, ...shown, history, reminders };
+  return { ...booking, ...shown, preparations: saidOnce(booking.preparations), history, reminders };
 }
 
 export function historyOf(db: Db, bookingId: string) {

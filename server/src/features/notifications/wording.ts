@@ -1,3 +1,4 @@
+import { saidOnce } from '@tresse/contract/bookings/preparations';
 import type { Preparation } from '@tresse/contract/bookings/schemas';
 import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { PushChannel } from '@tresse/contract/notifications/devices';
@@ -194,7 +195,7 @@ function withQuery(path: string, values: Record<string, string | null>): string 
 
 /** In a visit of several services, each line says which one it is about. */
 const toPrepare = (i18n: Translator, { preparations, extras }: Described): string[] =>
-  (preparations ?? []).flatMap((asked) =>
+  saidOnce(preparations ?? []).flatMap((asked) =>
     [hairToBring(i18n, asked), asked.preparation]
       .filter(Boolean)
       .map((line) => dotted(extras?.length ? asked.serviceName : null, line)),
