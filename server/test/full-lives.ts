@@ -6,6 +6,12 @@ import type { Marketplace } from './marketplace';
 import type { Person } from './people';
 import { jpeg } from './pictures/pictures';
 
+/** No digits: five in a row in an address would be read as its postcode. */
+const randomLetters = () =>
+  randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghjkmnqtvw'.charAt(Number(digit)));
+
 const upload = async (person: Person) => (await person.uploadPhoto(await jpeg())).id;
 
 /**
@@ -13,7 +19,7 @@ const upload = async (person: Person) => (await person.uploadPhoto(await jpeg())
  * holds her `mark`, except the texts that are meant to outlive her.
  */
 export async function liveFullLives(market: Marketplace) {
-  const [c, p] = ['cl', 'pr'].map((side) => side + randomUUID().slice(0, 8)) as [string, string];
+  const [c, p] = ['cl', 'pr'].map((side) => side + randomLetters()) as [string, string];
   const inHours = (hours: number) => new Date(+market.clock.now() + hours * HOUR).toISOString();
   const curator = await market.curator();
   const client = await market.client({
