@@ -39,7 +39,7 @@ export function CalendarScreen(): ReactNode {
   const styles = useStyles();
   const { medium, wide, gutter } = useBreakpoint();
   const { format, now, today } = useHerTime();
-  const [{ date = today, view = medium ? 'week' : 'day' }, turnTo] = usePage();
+  const [{ date = today, view = medium ? 'week' : 'day', time }, turnTo] = usePage();
   const [spot, setSpot] = useState<Spot>();
   const [timeOff, setTimeOff] = useState<TimeOff>();
   const hasLargeText = useTextScale() > 1.2;
@@ -107,6 +107,7 @@ export function CalendarScreen(): ReactNode {
                 days={shown}
                 format={format}
                 now={now}
+                time={time}
                 onPressFree={setSpot}
                 onPressTimeOff={setTimeOff}
               />

@@ -214,7 +214,7 @@ test('an entered visit takes its quote, and a second try keeps its id', async ()
 
   server.answer({ enterBooking: morning });
   await press('Add to my calendar');
-  await waitFor(() => expect(url()).toBe('/calendar?date=2027-03-08'));
+  await waitFor(() => expect(url()).toBe('/calendar?date=2027-03-08&time=10%3A00'));
   const [first, second] = server.received('enterBooking');
   expect(second).toEqual(first);
   expect(first).toMatchObject({

@@ -137,10 +137,12 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     },
   });
 
-  const savedOn = entering.data && format.localDate(entering.data.startAt);
+  const savedAt = entering.data?.startAt;
+  const [savedOn, savedTime] = savedAt ? [format.localDate(savedAt), format.time(savedAt)] : [];
   useEffect(() => {
-    if (savedOn) router.dismissTo({ pathname: '/calendar', params: { date: savedOn } });
-  }, [savedOn]);
+    if (savedOn)
+      router.dismissTo({ pathname: '/calendar', params: { date: savedOn, time: savedTime } });
+  }, [savedOn, savedTime]);
 
   const { values } = form;
   const calendar = useDaysFrom(values.date);
@@ -178,7 +180,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       width="form"
       footer={
         <>
-          {start !== null && values.serviceId && !refusal ? (
+          {start !== null && values.serviceId && !(wasTaken && refusal) ? (
             <EntrySpan {...values} id={id} start={start} format={format} />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { minuteOfWallTime } from '@tresse/contract/time/dates';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -27,9 +28,11 @@ interface TimeGridProps extends Presses {
   days: DayPlan[];
   format: Format;
   now: number;
+  /** The time to open on. By default, the first that is worked. */
+  time: string | undefined;
 }
 
-export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): ReactNode {
+export function TimeGrid({ days, format, now, time, ...presses }: TimeGridProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const textScale = Math.max(1, useTextScale());
@@ -40,7 +43,7 @@ export function TimeGrid({ days, format, now, ...presses }: TimeGridProps): Reac
   const room: Room = days.length === 1 ? 'ample' : isNarrow ? 'sliver' : 'column';
   const minuteHeight = (HOUR_HEIGHTS[room] * textScale) / 60;
   const today = format.localDate(now);
-  const topMinute = Math.max(0, firstBusyMinute(days) - 30);
+  const topMinute = Math.max(0, (time ? minuteOfWallTime(time) : firstBusyMinute(days)) - 30);
 
   const scrollToWork = () => {
     scroller.current?.scrollTo({ y: topMinute * minuteHeight, animated: false });

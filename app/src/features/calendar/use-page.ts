@@ -1,10 +1,12 @@
-import { LocalDate } from '@tresse/contract/primitives';
+import { LocalDate, WallTime } from '@tresse/contract/primitives';
 import { useRoute } from 'expo-router';
 import { useState } from 'react';
 import * as v from 'valibot';
 
 const Page = v.object({
   date: v.fallback(v.optional(LocalDate), undefined),
+  /** To bring into view. */
+  time: v.fallback(v.optional(WallTime), undefined),
   view: v.fallback(v.optional(v.picklist(['day', 'week'])), undefined),
 });
 type Page = v.InferOutput<typeof Page>;
@@ -20,6 +22,9 @@ export function usePage(): [Page, (change: Page) => void] {
   const page =
     turned && turned.after === params
       ? turned.page
-      : { date: linked.date, view: linked.view ?? turned?.page.view };
-  return [page, (change) => setTurned({ page: { ...page, ...change }, after: params })];
+      : { ...linked, view: linked.view ?? turned?.page.view };
+  return [
+    page,
+    (change) => setTurned({ page: { ...page, time: undefined, ...change }, after: params }),
+  ];
 }

@@ -26,7 +26,7 @@ export function useMerge(
 
   return async (duplicate) => {
     const [name, other] = [withContact(entry), withContact(duplicate)];
-    const kept = namingEntry(entry, duplicate).name;
+    const kept = withContact(namingEntry(entry, duplicate));
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
       message: t`Their details, notes and visits will be combined under the name ${kept}. A second name or number goes in the notes. This can’t be undone.`,

@@ -30,10 +30,9 @@ export function mergeClients(
     if (kept.userId && other.userId) throw new Refusal('two_accounts');
 
     const hers = namingEntry(kept, other);
-    // A name that she gave keeps its own number.
-    const [first, second] = hers === other && !kept.madeByBooking ? [other, kept] : [kept, other];
-    const phone = first.phone ?? second.phone;
-    const email = first.email ?? second.email;
+    const second = hers === kept ? other : kept;
+    const phone = hers.phone ?? second.phone;
+    const email = hers.email ?? second.email;
     const displaced = displacedOf(second, { nameKey: hers.nameKey, phone, email }, countryCode);
     const notes = [...new Set([kept.notes, other.notes, ...displaced])].filter(Boolean).join('\n');
     if (notes.length > MAX_NOTES_LENGTH) throw new Refusal('notes_too_long');

@@ -94,9 +94,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
-  reminder_h24: ({ i18n, name, row, visit }) => ({
+  reminder_h24: ({ i18n, name, row, service, visit }) => ({
     title: i18n._('Still on for your appointment with {name}?', { name }),
-    body: [visit, ...toPrepare(i18n, row)].join('\n'),
+    body: [visit, ...toPrepare(i18n, row, service)].join('\n'),
     channel: 'reminders',
   }),
   reminder_h2: ({ i18n, name }) => ({
@@ -193,12 +193,14 @@ function withQuery(path: string, values: Record<string, string | null>): string 
   return `${path}?${new URLSearchParams(given).toString()}`;
 }
 
-/** In a visit of several services, each line says which one it is about. */
-const toPrepare = (i18n: Translator, { preparations, extras }: Described): string[] =>
+/** In a visit of several services, a line that is not about them all says which. */
+const toPrepare = (i18n: Translator, { preparations, extras }: Described, all: string): string[] =>
   saidOnce(preparations ?? []).flatMap((asked) =>
     [hairToBring(i18n, asked), asked.preparation]
       .filter(Boolean)
-      .map((line) => dotted(extras?.length ? asked.serviceName : null, line)),
+      .map((line) =>
+        dotted(extras?.length && asked.serviceName !== all ? asked.serviceName : null, line),
+      ),
   );
 
 function hairToBring(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
