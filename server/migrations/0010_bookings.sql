@@ -79,16 +79,11 @@ create function preparations_of(first_id uuid, first_name text, extras jsonb) re
   language sql stable parallel safe
   return to_jsonb(array(
     select jsonb_build_object(
-      'serviceName', lines.name, 'preparation', preparation, 'hair', hair, 'hairPacks', hair_packs * heads
+      'serviceName', line ->> 'serviceName', 'preparation', preparation, 'hair', hair, 'hairPacks', hair_packs
     )
-    from (
-      select (line ->> 'serviceId')::uuid as id, min(line ->> 'serviceName') as name, count(*) as heads,
-        min(rank) as rank
-      from jsonb_array_elements(jsonb_build_object('serviceId', first_id, 'serviceName', first_name) || extras)
-        with ordinality as listed (line, rank)
-      group by 1
-    ) lines
-    cross join lateral (select * from services where id = lines.id offset 0) service
+    from jsonb_array_elements(jsonb_build_object('serviceId', first_id, 'serviceName', first_name) || extras)
+      with ordinality as listed (line, rank)
+    cross join lateral (select * from services where id = (line ->> 'serviceId')::uuid offset 0) service
     where hair <> 'none' or preparation <> ''
     order by rank
   ));

@@ -2,6 +2,8 @@ import type { Extra } from '../services/extras';
 import type { Service } from '../services/schemas';
 import type { Booking } from './schemas';
 
+type Figures = Pick<Booking, 'priceCents' | 'durationMin'>;
+
 type Booked = Pick<
   Booking,
   | 'serviceName'
@@ -22,7 +24,7 @@ export function asBooked<S extends Pick<Service, 'variants' | 'addOns'>>(
   booking: Booked,
 ): S {
   // Below zero if she set a total lower than its other parts.
-  const rest = (figure: 'priceCents' | 'durationMin', total: number) =>
+  const rest = (figure: keyof Figures, total: number) =>
     [...booking.addOns, ...booking.extras].reduce((left, part) => left - part[figure], total);
   const figures = {
     priceCents: rest('priceCents', booking.priceCents - booking.homeVisitFeeCents),
@@ -39,6 +41,12 @@ export function asBooked<S extends Pick<Service, 'variants' | 'addOns'>>(
     addOns: withCopies(service.addOns, booking.addOns),
   };
 }
+
+/** A booked service's figures can be below zero. What is shown or saved never is. */
+export const floored = ({ priceCents, durationMin }: Figures): Figures => ({
+  priceCents: Math.max(0, priceCents),
+  durationMin: Math.max(15, durationMin),
+});
 
 /** What a booking took from the menu, as a request names it. */
 export const choiceOf = ({

@@ -1,7 +1,8 @@
 import type { Preparation } from './schemas';
 
-/** An instruction that several services share is given once, under all their names. */
-export function saidOnce(preparations: Preparation[]): Preparation[] {
+/** From what each line of a visit asks. An instruction that services share is given under all their names. */
+export function saidOnce(lines: Preparation[]): Preparation[] {
+  const preparations = perService(lines);
   const askersOf = (text: string) => preparations.filter(({ preparation }) => preparation === text);
   const shared = [...new Set(preparations.map(({ preparation }) => preparation))].filter(
     (text) => text !== '' && askersOf(text).length > 1,
@@ -19,4 +20,15 @@ export function saidOnce(preparations: Preparation[]): Preparation[] {
       hairPacks: null,
     })),
   ];
+}
+
+/** A service that is booked for two people takes twice the hair. */
+function perService(lines: Preparation[]): Preparation[] {
+  const services = new Map<string, Preparation>();
+  for (const line of lines) {
+    const key = [line.serviceName, line.hair, line.preparation].join('\n');
+    const packsSoFar = services.get(key)?.hairPacks ?? 0;
+    services.set(key, { ...line, hairPacks: line.hairPacks && line.hairPacks + packsSoFar });
+  }
+  return [...services.values()];
 }

@@ -13,13 +13,8 @@ import { Text } from '@/ui/text';
 
 /** What the client must know before she comes, for each service of the visit. One may come twice. */
 export function ServiceNotes({ services }: { services: Service[] }): ReactNode {
-  const preparations = [...new Set(services)].map((service) => ({
-    ...service,
-    serviceName: service.name,
-    hairPacks:
-      service.hairPacks && service.hairPacks * services.filter((other) => other === service).length,
-  }));
-  return saidOnce(preparations).map((asked, index) => (
+  const lines = services.map((service) => ({ ...service, serviceName: service.name }));
+  return saidOnce(lines).map((asked, index) => (
     <Notes key={index} {...asked} named={services.length > 1} />
   ));
 }

@@ -1,4 +1,4 @@
-import { asBooked } from '@tresse/contract/bookings/as-booked';
+import { asBooked, floored } from '@tresse/contract/bookings/as-booked';
 import { type Booking, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
 import { priceToText, typedPrice } from '@tresse/contract/money/prices';
 import type { Language } from '@tresse/contract/primitives';
@@ -56,12 +56,9 @@ function quoteOf(menu: Menu, choices: Choices) {
 /** The price and duration that her menu gives for these choices, for her to keep or change. */
 export function quoted(menu: Menu, choices: Choices, language: Language): Figures {
   const total = quoteOf(menu, choices);
-  return total
-    ? {
-        priceCents: priceToText(Math.max(0, total.priceCents), menu.currency, language),
-        durationMin: Math.max(15, total.durationMin),
-      }
-    : { priceCents: '', durationMin: 60 };
+  if (!total) return { priceCents: '', durationMin: 60 };
+  const { priceCents, durationMin } = floored(total);
+  return { priceCents: priceToText(priceCents, menu.currency, language), durationMin };
 }
 
 /** Another style starts from her menu again. Anything else only adds to, or takes from, what she set. */

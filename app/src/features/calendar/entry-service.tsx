@@ -1,5 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { floored } from '@tresse/contract/bookings/as-booked';
 import { MAX_ENTERED_MINUTES } from '@tresse/contract/bookings/schemas';
 import { extrasNamed, variantName } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
@@ -47,7 +48,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
     }
   }
   const figures = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
-    `${format.price(Math.max(0, priceCents), currency)} · ${format.duration(Math.max(15, durationMin))}`;
+    `${format.price(priceCents, currency)} · ${format.duration(durationMin)}`;
 
   return (
     <Stack gap="lg">
@@ -66,7 +67,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
           hint:
             it.variants.length > 0
               ? plural(it.variants.length, { one: '# option', other: '# options' })
-              : figures(it),
+              : figures(floored(it)),
         }))}
         value={values.serviceId}
         error={form.errorOf('serviceId')}
@@ -78,7 +79,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
           options={service.variants.map((it) => ({
             value: it.id,
             label: variantName(it),
-            hint: figures(it),
+            hint: figures(floored(it)),
           }))}
           value={values.variantId}
           error={form.errorOf('variantId')}

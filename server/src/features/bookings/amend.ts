@@ -1,4 +1,4 @@
-import { asBooked, choiceOf } from '@tresse/contract/bookings/as-booked';
+import { asBooked, choiceOf, floored } from '@tresse/contract/bookings/as-booked';
 import type { Amendment } from '@tresse/contract/bookings/schemas';
 import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 import type * as v from 'valibot';
@@ -25,7 +25,8 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
     const provider = await findOwnProvider(call);
     const { service, quote } = await requote(call, provider, booking, { ...amendment, place });
 
-    const durationMin = amendment.durationMin ?? Math.max(15, quote.durationMin);
+    const quoted = floored(quote);
+    const durationMin = amendment.durationMin ?? quoted.durationMin;
     const isElsewhere = place !== booking.place;
     const timing = {
       ...endingAt(booking, +booking.startAt + durationMin * MINUTE),
@@ -39,7 +40,7 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
       ...copyOf(service, quote, extraForNames),
       ...timing,
       place,
-      priceCents: amendment.priceCents ?? Math.max(0, quote.priceCents),
+      priceCents: amendment.priceCents ?? quoted.priceCents,
       ...(isReaddressed && { addressText: home.addressText ?? null, town: home.town ?? null }),
       ...(forName !== undefined && { forName: forName || null }),
       ...(note !== undefined && { note: note ?? '' }),

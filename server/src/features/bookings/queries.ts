@@ -14,6 +14,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db } from '../../platform/scope';
 import { photoOf, photosOf } from '../photos/select';
+import { isListed } from '../providers/listing';
 import { present, type ShownBooking } from './present';
 import { belongsTo, sideOf, storedBookings } from './stored';
 
@@ -31,9 +32,7 @@ export function joinedBookings(db: Db) {
     .select([
       'provider.displayName as providerName',
       photoOf('provider.photoId').as('providerPhoto'),
-      sql<boolean>`provider.suspended_at is null and provider.deleted_at is null`.as(
-        'providerIsListed',
-      ),
+      isListed.as('providerIsListed'),
       'client.displayName as clientName',
       photoOf('client.photoId').as('clientPhoto'),
       'bookEntries.name as bookName',

@@ -75,7 +75,7 @@ export async function applyStep(
       })
       .execute();
   }
-  if (step.to ?? changes.endAt) {
+  if (step.to || +after.endAt !== +before.endAt) {
     await dropPlans(scope, before);
     await planAhead(scope, after);
   }

@@ -13,7 +13,7 @@ import { parseDiary } from '../availability/load-diaries';
 import { dayOfDate } from '../availability/zone';
 import { averageOf } from '../reviews/ratings';
 import { findByIds } from './listings';
-import { readText } from './read-text';
+import { readText, type TextSearch } from './read-text';
 import type { Listing } from './statement';
 
 export type Card = Omit<ProviderCard, 'nextFreeAt'> & { nextFreeAt: Date | null };
@@ -83,9 +83,11 @@ const unpackPhoto = ([id, width, height, thumbhash]: PackedPhoto): Photo => ({
   url: photoPath(id, 'large'),
 });
 
-async function cardsOf(scope: Scope, ids: string[], filters: ProviderFilters): Promise<Card[]> {
-  const { skill, freeOn, q } = filters;
-  const text = q ? await readText(scope, q) : undefined;
+/** With the typed text as `readText` understood it. */
+type ReadFilters = ProviderFilters & { text?: TextSearch };
+
+async function cardsOf(scope: Scope, ids: string[], filters: ReadFilters): Promise<Card[]> {
+  const { skill, freeOn, text } = filters;
   const found = await findByIds(scope, {
     ids,
     skill,
@@ -102,7 +104,7 @@ export async function lookBeyond(
   scope: Scope,
   until: Date,
   cards: Card[],
-  filters: ProviderFilters,
+  filters: ReadFilters,
 ): Promise<Card[]> {
   const ids = cards
     .filter(({ nextFreeAt }) => !nextFreeAt || nextFreeAt > until)
@@ -118,7 +120,7 @@ export async function getProviderCard(
   scope: Scope,
   { id, ...filters }: ProviderFilters & { id: string },
 ): Promise<Card> {
-  const [card] = await cardsOf(scope, [id], filters);
+  const [card] = await cardsOf(scope, [id], { ...filters, text: await readText(scope, filters.q) });
   if (!card) throw notFound();
   return card;
 }

@@ -59,7 +59,7 @@ const lookUp = prepared(
  * Each typed word must begin one of a listing's words, or be a synonym or a misspelling of one.
  * Undefined if the text has no words to look for.
  */
-export async function readText({ db }: Scope, text: string): Promise<TextSearch | undefined> {
+export async function readText({ db }: Scope, text = ''): Promise<TextSearch | undefined> {
   const typed = wordsIn(text);
   if (typed.length === 0) return undefined;
   const synonyms = typed.map(synonymsOf);

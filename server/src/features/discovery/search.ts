@@ -33,14 +33,15 @@ export const searchWith =
   async (scope: Scope, search: ProviderSearch): Promise<Page<Card>> => {
     const after = search.cursor === undefined ? undefined : decodeCursor(Position, search.cursor);
     const until = search.freeOn ? undefined : new Date(+scope.now + FIRST_LOOK);
+    const filters = { ...search, text: await readText(scope, search.q) };
     const { listings, last } = await findPage(
       scope,
-      { ...search, ...FOR_CARDS, after, until },
+      { ...filters, ...FOR_CARDS, after, until },
       find,
     );
     const cards = listings.map((listing) => cardOf(listing, search, scope.now));
     return {
-      items: until ? await lookBeyond(scope, until, cards, search) : cards,
+      items: until ? await lookBeyond(scope, until, cards, filters) : cards,
       nextCursor: last ? encodeCursor({ chord: last.chord, rank: last.rank, id: last.id }) : null,
     };
   };
@@ -51,17 +52,19 @@ export async function listProviderPins(
   scope: Scope,
   filters: ProviderFilters,
 ): Promise<ProviderPins> {
-  const search = { ...filters, limit: MAX_PINS, withFace: false, withDiary: !!filters.freeOn };
+  const text = await readText(scope, filters.q);
+  const search = {
+    ...filters,
+    text,
+    limit: MAX_PINS,
+    withFace: false,
+    withDiary: !!filters.freeOn,
+  };
   const { listings, last } = await findPage(scope, search, findListings);
   return { items: listings, complete: !last };
 }
 
-async function findPage(
-  scope: Scope,
-  { q, ...filters }: ListingSearch & ProviderFilters,
-  find: Find,
-): Promise<Found> {
-  const search = { ...filters, text: q ? await readText(scope, q) : undefined };
+async function findPage(scope: Scope, search: ListingSearch, find: Find): Promise<Found> {
   if (search.freeOn) return findFree(scope, search, search.freeOn, find);
 
   const found = await find(scope, { ...search, limit: search.limit + 1 });
