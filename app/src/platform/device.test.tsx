@@ -3,11 +3,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aClient } from '@test/people';
 import { pass, renderScreen } from '@test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type * as ExpoLinking from 'expo-linking';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import NativeMap from 'react-native-maps';
 
@@ -133,4 +134,22 @@ test('the map tells its zoom before it is touched, and moves to its frame once i
   fireEvent(map, 'mapReady');
   await pass(0);
   expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining({ latitude: 48.5 }));
+});
+
+test('back from another screen, the map is where she left it', async () => {
+  await renderScreen(<MapView label="Map" frame={[2, 48, 4.25, 49]} markers={[]} />);
+  const map = () => screen.UNSAFE_getByType(NativeMap);
+  const panned = { latitude: 45, longitude: 5, latitudeDelta: 1, longitudeDelta: 1 };
+  fireEvent(map(), 'mapReady');
+  fireEvent(map(), 'regionChangeComplete', panned);
+
+  act(() => router.push('/elsewhere'));
+  expect(screen.UNSAFE_queryAllByType(NativeMap)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  act(() => router.back());
+  const { animateToRegion } = map().instance as { animateToRegion: jest.Mock };
+  animateToRegion.mockClear();
+  fireEvent(map(), 'mapReady');
+  await pass(0);
+  expect(map().props.initialRegion).toEqual(panned);
+  expect(animateToRegion).not.toHaveBeenCalled();
 });

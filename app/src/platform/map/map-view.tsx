@@ -1,7 +1,8 @@
 import type { Point } from '@tresse/contract/places/distance';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Fragment, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, type Region } from 'react-native-maps';
 
@@ -12,11 +13,11 @@ import { type Bounds, liftFor } from './geometry';
 import type { MapProps, Viewport } from './map-props';
 import { MapUnavailable } from './map-unavailable';
 
+const onAndroid = Platform.OS === 'android';
+
 /** Without a key, Google's map closes the app. Expo Go brings its own. */
 const canDraw = () =>
-  Platform.OS !== 'android' ||
-  Constants.expoConfig?.extra?.hasMapsKey === true ||
-  isRunningInExpoGo();
+  !onAndroid || Constants.expoConfig?.extra?.hasMapsKey === true || isRunningInExpoGo();
 
 const coordinate = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng });
 
@@ -48,9 +49,16 @@ export function MapView({
   const map = useRef<NativeMap>(null);
   const [{ width, height }, onLayout] = useSize();
   const [isReady, setReady] = useState(false);
+  // Behind another screen, Android's map loses track of its pins. It is made afresh on the way back.
+  const isPutAway = !useIsFocused() && onAndroid;
+  if (isPutAway && isReady) setReady(false);
+
   // A map that is not ready drops the order to move.
+  const framed = useRef<Bounds>(null);
   useEffect(() => {
-    if (isReady) map.current?.animateToRegion(regionOf(frame));
+    if (!isReady || framed.current === frame) return;
+    framed.current = frame;
+    map.current?.animateToRegion(regionOf(frame));
   }, [frame, isReady]);
 
   // A map need not report the region on which it opens, and may do so before it is measured.
@@ -72,13 +80,20 @@ export function MapView({
   }, [uncover]);
 
   if (!canDraw()) return <MapUnavailable />;
+  if (isPutAway) return <View style={{ flex: 1 }} />;
+
+  // Android shows a picture of a marker's view, which it takes again only if the size changes.
+  const keyOf = (marker: MapProps['markers'][number]) =>
+    [marker.key, marker.label, marker.raised, scheme].join();
+  // It also overwrites a child when another is inserted before it, so all are replaced at once.
+  const batch = onAndroid ? [Boolean(ring), ...markers.map(keyOf)].join() : undefined;
   return (
     <View style={{ flex: 1 }} onLayout={onLayout}>
       <NativeMap
         ref={map}
         aria-label={label}
         style={StyleSheet.absoluteFill}
-        initialRegion={regionOf(frame)}
+        initialRegion={region}
         userInterfaceStyle={scheme}
         rotateEnabled={false}
         pitchEnabled={false}
@@ -90,30 +105,31 @@ export function MapView({
         onMapReady={() => setReady(true)}
         onRegionChangeComplete={(shown) => setRegion(shown)}
       >
-        {ring && (
-          <Circle
-            center={coordinate(ring)}
-            radius={ring.km * 1000}
-            strokeColor={colors.accent}
-            strokeWidth={1.5}
-            fillColor={colors.hover}
-          />
-        )}
-        {markers.map((marker) => (
-          <Marker
-            // Android shows a picture of the view, which it takes again only if the size changes.
-            key={[marker.key, marker.label, marker.raised, scheme].join()}
-            coordinate={coordinate(marker)}
-            anchor={{ x: 0.5, y: 0.5 }}
-            zIndex={marker.raised ? 1 : 0}
-            accessibilityLabel={marker.label}
-            stopPropagation
-            onPress={marker.onPress}
-          >
-            {/* That picture has the size of the first native child, without its margin. */}
-            <View collapsable={false}>{marker.view}</View>
-          </Marker>
-        ))}
+        <Fragment key={batch}>
+          {ring && (
+            <Circle
+              center={coordinate(ring)}
+              radius={ring.km * 1000}
+              strokeColor={colors.accent}
+              strokeWidth={1.5}
+              fillColor={colors.hover}
+            />
+          )}
+          {markers.map((marker) => (
+            <Marker
+              key={keyOf(marker)}
+              coordinate={coordinate(marker)}
+              anchor={{ x: 0.5, y: 0.5 }}
+              zIndex={marker.raised ? 1 : 0}
+              accessibilityLabel={marker.label}
+              stopPropagation
+              onPress={marker.onPress}
+            >
+              {/* That picture has the size of the first native child, without its margin. */}
+              <View collapsable={false}>{marker.view}</View>
+            </Marker>
+          ))}
+        </Fragment>
       </NativeMap>
     </View>
   );
