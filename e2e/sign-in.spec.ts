@@ -104,3 +104,14 @@ test('a heart is given though the page reloads while she fetches her code', asyn
     page.getByRole('button', { name: 'Remove Fatou Sow from favourites' }),
   ).toBeVisible();
 });
+
+test('a stylist who opens the site lands on her dashboard, and Back leaves it', async ({
+  make,
+  open,
+}) => {
+  const page = await open(await make.stylist(), '/');
+  await expect(page).toHaveURL('/dashboard');
+  await expect(page.getByText('No appointments today')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
+});

@@ -3,6 +3,7 @@ import { refusal } from '@test/fake-server';
 import { aClient, aCurator, aStylist } from '@test/people';
 import { pass, renderRoutes } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Alert } from 'react-native';
 
 import { keptOutbox } from '@/features/chat/outbox-slice';
@@ -28,6 +29,9 @@ const routes = {
     </Frame>
   ),
   '(tabs)/index': () => null,
+  '(tabs)/dashboard': () => null,
+  '(tabs)/application': () => null,
+  '(tabs)/curation/index': () => null,
   '(tabs)/account': AccountScreen,
   '(tabs)/messages': gated('member', Unread),
   'account/profile': gated('member', EditProfileScreen),
@@ -43,9 +47,10 @@ test.each([
   ['a stylist', '/dashboard', aStylist()],
   ['an applicant', '/application', aStylist({ providerStatus: 'pending' })],
   ['a curator', '/curation', aCurator()],
-])('%s lands on %s', async (_who, home, me) => {
+])('%s lands on %s, with nothing for Back to return to', async (_who, home, me) => {
   const { url } = await open({ as: me });
   await waitFor(() => expect(url()).toBe(home));
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('a refused name is shown by its field, and leaving with it asks first', async () => {

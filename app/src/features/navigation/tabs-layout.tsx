@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '@/platform/session/session';
@@ -21,11 +21,25 @@ export function TabsLayout(): ReactNode {
       tabBar={() => !medium && <TabBar />}
       screenLayout={({ route, children }) =>
         route.name === 'index' && home !== '/' ? (
-          <Redirect href={home} />
+          <StartAt home={home} />
         ) : (
           <BottomInsetHandled>{children}</BottomInsetHandled>
         )
       }
     />
   );
+}
+
+/** A redirect would leave Discover in the tabs' history, and Back would only ever come here again. */
+function StartAt({ home }: { home: string }) {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      const name = navigation
+        .getState()
+        ?.routeNames.find((each) => [home, `${home}/index`].includes(`/${each}`));
+      navigation.dispatch({ type: 'RESET', payload: { routes: [{ name }] } });
+    }, [navigation, home]),
+  );
+  return null;
 }
