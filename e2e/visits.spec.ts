@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
+import { MINUTE } from '@tresse/contract/durations';
 
 import { expectAccessible } from './support/accessibility';
 import { press } from './support/press';
@@ -119,7 +120,7 @@ test.describe('as time passes', () => {
     await press(studio, 'Mark as done');
     await studio.getByLabel('Amount paid').fill('45,50 €');
     await expectAccessible(studio);
-    await press(studio, 'Complete the visit');
+    await press(studio, 'Confirm');
     await press(studio, 'Correct the amount');
     await expect(studio.getByRole('textbox', { name: 'Amount paid' })).toHaveValue('45.50');
     await studio.getByRole('textbox', { name: 'Amount paid' }).fill('60');
@@ -128,10 +129,10 @@ test.describe('as time passes', () => {
     expect(await stylist.getDashboard()).toMatchObject({ monthRevenueCents: 6000 });
   });
 
-  test('a no-show is marked, then disputed', async ({ make, open, clock }) => {
+  test('a no-show is marked after half an hour, then disputed', async ({ make, open, clock }) => {
     const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
-    const { id, endAt } = await make.booking(client, stylist);
-    await clock.set(endAt);
+    const { id, startAt } = await make.booking(client, stylist);
+    await clock.set(new Date(Date.parse(startAt) + 30 * MINUTE));
     const path = `/bookings/${id}`;
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
     await press(studio, 'The client didn’t come');

@@ -11,17 +11,21 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { PriceField } from '@/ui/field';
 import { useToast } from '@/ui/toast';
 
+import { useEndIfUnderWay } from './use-end-if-under-way';
+
 /** Asks what was really paid, to complete a visit or to correct a completed one. */
 export function AmountSheet({
-  booking: { id, currency, paidCents, priceCents, status },
+  booking,
   onClose,
 }: {
   booking: Booking;
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
+  const { id, currency, paidCents, priceCents, status } = booking;
   const format = useFormat();
   const toast = useToast();
+  const endIfUnderWay = useEndIfUnderWay(booking);
   const [complete] = api.completeBooking.useMutation();
   const [correct] = api.correctAmount.useMutation();
   const isDone = status === 'completed';
@@ -30,6 +34,7 @@ export function AmountSheet({
     defaultValues: { paidCents: priceToText(paidCents ?? priceCents, currency, format.language) },
     currency,
     async onSubmit(paid) {
+      await endIfUnderWay();
       await (isDone ? correct : complete)({ id, ...paid }).unwrap();
       const amount = format.price(paid.paidCents, currency);
       toast(t`${amount} counts towards your revenue.`);
@@ -40,7 +45,7 @@ export function AmountSheet({
   return (
     <FormSheet
       title={isDone ? t`Correct the amount` : t`Mark as done`}
-      action={isDone ? t`Save` : t`Complete the visit`}
+      action={isDone ? t`Save` : t`Confirm`}
       form={form}
       onClose={onClose}
     >

@@ -1,6 +1,6 @@
 import { aBooking } from '@test/bookings';
 import { aCalendar } from '@test/calendar';
-import { type Answers, refusal } from '@test/fake-server';
+import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
 import { aClient, aStylist } from '@test/people';
 import { pass, renderRoutes, renderScreen } from '@test/render';
@@ -127,29 +127,30 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await waitFor(() => expect(server.received('markNoShow')).toEqual([{ id }]));
 });
 
-test.each([
-  ['endBookingEarly', 'End it now', 'End the visit', { actions: ['end-early'] }],
-  [
-    'retractNoShow',
-    'The client did come',
-    'Mark as done',
-    { status: 'no_show', actions: ['retract-no-show'] },
-  ],
-] as [keyof Answers, string, string, Partial<BookingDetail>][])(
-  '%s is sent only once she has confirmed it',
-  async (call, button, answer, state) => {
-    const { server } = await show(
-      aStylist(),
-      aVisit({ startAt: '2027-03-08T07:00:00.000Z', ...state }),
-    );
-    const alert = jest.spyOn(Alert, 'alert').mockClear();
-    await press(button);
-    await waitFor(() => expect(alert).toHaveBeenCalled());
-    expect(server.received(call)).toEqual([]);
-    act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === answer)?.onPress?.());
-    await waitFor(() => expect(server.received(call)).toEqual([{ id }]));
-  },
-);
+test('a no-show is withdrawn only once she has confirmed it', async () => {
+  const { server } = await show(
+    aStylist(),
+    aVisit({ status: 'no_show', actions: ['retract-no-show'] }),
+  );
+  const alert = jest.spyOn(Alert, 'alert').mockClear();
+  await press('The client did come');
+  await waitFor(() => expect(alert).toHaveBeenCalled());
+  expect(server.received('retractNoShow')).toEqual([]);
+  act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Mark as done')?.onPress?.());
+  await waitFor(() => expect(server.received('retractNoShow')).toEqual([{ id }]));
+});
+
+test('a visit under way is ended only as she marks it as done', async () => {
+  const underWay = aVisit({ startAt: '2027-03-08T07:00:00.000Z', actions: ['end-early'] });
+  const { server } = await show(aStylist(), underWay);
+  server.answer({ endBookingEarly: underWay, completeBooking: underWay });
+  await press('Mark as done');
+  await screen.findByLabelText(/^Amount paid/);
+  expect(server.received('endBookingEarly')).toEqual([]);
+  await press('Confirm');
+  await screen.findByText('€85 counts towards your revenue.');
+  expect(server.received('endBookingEarly')).toEqual([{ id }]);
+});
 
 test('an amendment keeps a service that she has archived, until she chooses another', async () => {
   const twists = aService({ id: idOf(77), name: 'Twists', priceCents: 4500, durationMin: 120 });

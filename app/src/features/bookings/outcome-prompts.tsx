@@ -11,44 +11,31 @@ import { Notice } from '@/ui/notice';
 import { Prompt } from './prompt';
 import { SHARING, StepButton, Steps } from './step-button';
 import { useDeadline } from './use-deadline';
+import { useEndIfUnderWay } from './use-end-if-under-way';
 import { useOtherParty } from './use-other-party';
 import type { VisitProps } from './visit-props';
 
-export function UnderWay({ booking: { id, actions, endAt } }: VisitProps): ReactNode {
+export function UnderWay(props: VisitProps): ReactNode {
   const { t } = useLingui();
-  const end = useFormat().time(endAt);
-  const [endEarly] = api.endBookingEarly.useMutation();
+  const end = useFormat().time(props.booking.endAt);
   const title = t`In progress until ${end}`;
-  if (!actions.includes('end-early'))
+  if (!props.booking.actions.includes('end-early'))
     return <Notice title={title} message={t`After the first 15 minutes, you can end it early.`} />;
   return (
     <Prompt
       title={title}
-      message={t`Finished early, or no one there? End it now to free the rest of the time.`}
+      message={t`Finished early, or no one there? Say so, and the rest of the time is freed.`}
     >
-      <Steps>
-        <StepButton
-          variant="secondary"
-          style={SHARING}
-          label={t`End it now`}
-          send={() => endEarly({ id })}
-          question={{
-            title: t`End this visit now?`,
-            message: t`The time until ${end} can be booked again. Next, mark the visit as done or as a no-show.`,
-            confirmLabel: t`End the visit`,
-            cancelLabel: t`Back`,
-          }}
-        />
-      </Steps>
+      <Outcomes {...props} />
     </Prompt>
   );
 }
 
-export function Closing({ booking, onOpen }: VisitProps): ReactNode {
+export function Closing(props: VisitProps): ReactNode {
   const { t } = useLingui();
-  const { id: readerId, name, side } = useOtherParty(booking);
+  const { booking } = props;
+  const { name, side } = useOtherParty(booking);
   const deadline = useDeadline(booking);
-  const [markNoShow] = api.markNoShow.useMutation();
   if (!booking.actions.includes('complete')) {
     const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
     return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
@@ -58,25 +45,35 @@ export function Closing({ booking, onOpen }: VisitProps): ReactNode {
       title={t`How did it go?`}
       message={t`Unless you answer, it will be marked as done on ${deadline}, at the booked price.`}
     >
-      <Steps>
-        <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
-        <StepButton
-          variant="secondary"
-          style={SHARING}
-          label={t`The client didn’t come`}
-          send={() => markNoShow({ id: booking.id })}
-          question={{
-            title: t`${name} didn’t come?`,
-            message: readerId
-              ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
-              : t`The visit won’t count towards your revenue.`,
-            confirmLabel: t`Mark as a no-show`,
-            cancelLabel: t`Back`,
-            destructive: true,
-          }}
-        />
-      </Steps>
+      <Outcomes {...props} />
     </Prompt>
+  );
+}
+
+function Outcomes({ booking, onOpen }: VisitProps) {
+  const { t } = useLingui();
+  const { id: readerId, name } = useOtherParty(booking);
+  const endIfUnderWay = useEndIfUnderWay(booking);
+  const [markNoShow] = api.markNoShow.useMutation();
+  return (
+    <Steps>
+      <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
+      <StepButton
+        variant="secondary"
+        style={SHARING}
+        label={t`The client didn’t come`}
+        send={() => endIfUnderWay().then(() => markNoShow({ id: booking.id }))}
+        question={{
+          title: t`${name} didn’t come?`,
+          message: readerId
+            ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
+            : t`The visit won’t count towards your revenue.`,
+          confirmLabel: t`Mark as a no-show`,
+          cancelLabel: t`Back`,
+          destructive: true,
+        }}
+      />
+    </Steps>
   );
 }
 
