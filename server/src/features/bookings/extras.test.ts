@@ -68,6 +68,12 @@ test('a mother and two children make one visit, with one journey and one fee', a
     'Box braids · Come washed.',
     'Cornrows · Bring 4 packs of hair.',
   ]);
+
+  market.clock.set('2027-03-04T18:00:00Z');
+  await provider.completeBooking({ id });
+  await client.reviewBooking({ id, stars: 5, text: '' });
+  const [review] = (await provider.listMyReviews()).items;
+  expect(review?.serviceName).toBe('Box braids + Cornrows ×2');
 });
 
 test('an instruction that two services share is given once', async () => {

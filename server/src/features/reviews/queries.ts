@@ -1,3 +1,4 @@
+import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { Page } from '@tresse/contract/primitives';
 import type { Review, ReviewSearch } from '@tresse/contract/reviews/schemas';
 import { sql } from 'kysely';
@@ -19,7 +20,7 @@ export async function listProviderReviews(
   return listReviews(scope, id, search);
 }
 
-export function listReviews(
+export async function listReviews(
   { db }: Scope,
   providerId: string,
   search: ReviewSearch,
@@ -28,7 +29,11 @@ export function listReviews(
     .where('reviews.providerId', '=', providerId)
     .where('reviews.hidden', '=', false);
   if (search.stars) query = query.where('reviews.stars', '=', search.stars);
-  return keysetPage(query, search, { by: ['reviews.createdAt', 'reviews.id'], direction: 'desc' });
+  const page = await keysetPage(query, search, {
+    by: ['reviews.createdAt', 'reviews.id'],
+    direction: 'desc',
+  });
+  return { ...page, items: page.items.map(withVisitName) };
 }
 
 export function reviewOfBooking({ db, caller }: Call, bookingId: string): Promise<ShownReview> {
@@ -40,8 +45,14 @@ export function reviewOfBooking({ db, caller }: Call, bookingId: string): Promis
         eb.and({ 'reviews.providerId': caller.id, 'reviews.hidden': false }),
       ]),
     )
-    .executeTakeFirstOrThrow(notFound);
+    .executeTakeFirstOrThrow(notFound)
+    .then(withVisitName);
 }
+
+const withVisitName = <Row extends Parameters<typeof visitName>[0]>(review: Row): Row => ({
+  ...review,
+  serviceName: visitName(review),
+});
 
 function shownReviews(db: Db) {
   const visitMonth = sql<string>`to_char(bookings.start_at at time zone bookings.timezone, 'YYYY-MM')`;
@@ -61,6 +72,7 @@ function shownReviews(db: Db) {
       'reviews.createdAt',
       'users.displayName as authorName',
       'bookings.serviceName',
+      'bookings.extras',
       visitMonth.as('visitMonth'),
       photosOf('reviews.photoIds').as('photos'),
     ]);
