@@ -31,7 +31,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await press(desk, /Inès Ba/);
   await expect(desk.getByText('Fulani')).toBeVisible();
   await press(desk, 'Reject');
-  await expect(desk.getByText('This is required.')).toBeVisible();
+  await expect(desk.getByRole('alert')).toHaveText('Required to reject: say what to change.');
   await expectAccessible(desk);
   await expect(desk.getByRole('textbox', { name: 'Note to the applicant' })).toBeFocused();
   await desk.keyboard.type('Add more photos.');
@@ -47,7 +47,7 @@ test('a curator rejects with a note, then suspends, reinstates and switches a fe
   await press(desk, /Fatou Sow/);
   await desk.getByRole('textbox', { name: 'Reason' }).fill('Stolen photos.');
   await press(desk, 'Suspend the account');
-  await press(question(desk, 'Suspend this account?'), 'Suspend the account');
+  await press(question(desk, 'Suspend Fatou Sow?'), 'Suspend the account');
   await expect(desk.getByText('Reason for suspension')).toBeVisible();
   await expectAccessible(desk);
   expect((await client.getBooking(booking)).status).toBe('cancelled_provider');
@@ -102,7 +102,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await page.getByRole('textbox', { name: 'Details (optional)' }).fill('That is me.');
   await expectAccessible(page);
   await press(page, 'Send the report');
-  await expect(page.getByRole('dialog').getByText('A curator will look at it.')).toBeVisible();
+  await expect(page.getByText('A curator will look at it.')).toBeVisible();
 
   await press(desk, /Reported photo/);
   await expect(desk.getByText('That is me.')).toBeVisible();
@@ -149,7 +149,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   await expect(desk.getByText('Braids since 2015.')).toBeVisible();
   await desk.getByRole('textbox', { name: 'Note' }).fill('Stolen photos.');
   await press(desk, 'Suspend the account');
-  await press(question(desk, 'Suspend this account?'), 'Suspend the account');
+  await press(question(desk, 'Suspend Fatou Sow?'), 'Suspend the account');
   await expect(desk.getByText('No reports to review')).toBeVisible();
   expect((await stylist.getMe()).suspension).toEqual({ reason: 'Stolen photos.' });
 });

@@ -52,6 +52,7 @@ function SystemModal({ label, onClose, children }: ModalProps) {
   );
 }
 
+/** Its children arrive one commit late. Keep text fields out: iOS would rewrite each keystroke. */
 function InnerModal({ label, children, cover }: ModalProps & { cover: Cover }) {
   useLayoutEffect(() => {
     cover(

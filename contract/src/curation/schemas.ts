@@ -64,6 +64,8 @@ export const AccountDetail = v.object({
   ...Account.entries,
   /** The requests and visits that a suspension would end. */
   upcomingBookings: v.number(),
+  /** Those that stand against a client, or that a stylist has marked against an account. */
+  noShows: v.number(),
   timesReported: v.number(),
 });
 export type AccountDetail = v.InferOutput<typeof AccountDetail>;

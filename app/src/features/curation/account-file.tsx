@@ -29,7 +29,10 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
   const query = api.getAccount.useQuery({ id });
   const [suspend] = api.suspendAccount.useMutation();
   const [reinstate] = api.reinstateAccount.useMutation();
-  const suspending: Choice = { ...useSuspension(), send: (note) => suspend({ id, note }).unwrap() };
+  const suspending: Choice = {
+    ...useSuspension(query.currentData?.displayName),
+    send: (note) => suspend({ id, note }).unwrap(),
+  };
   const reinstating: Choice = {
     label: t`Reinstate the account`,
     variant: 'primary',
@@ -76,6 +79,10 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
             <ListRow
               title={t`Requests and upcoming appointments`}
               value={format.number(account.upcomingBookings)}
+            />
+            <ListRow
+              title={account.role === 'provider' ? t`No-shows marked` : t`Appointments missed`}
+              value={format.number(account.noShows)}
             />
             <ListRow title={t`Times reported`} value={format.number(account.timesReported)} />
             {account.providerStatus && (

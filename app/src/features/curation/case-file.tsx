@@ -46,11 +46,15 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
               {isSuspended && <Badge tone="danger" label={t`Suspended`} />}
             </PersonRow>
           </Stack>
-          {!SEEN_AT_A_GLANCE.includes(subject) && <Statements {...{ subject, statements }} />}
+          {!SEEN_AT_A_GLANCE.includes(subject) && (
+            <Statements {...{ subject, reported, statements }} />
+          )}
           <Section title={evidence.visit ? t`The appointment` : t`What was reported`}>
             <EvidenceView subject={subject} evidence={evidence} />
           </Section>
-          {SEEN_AT_A_GLANCE.includes(subject) && <Statements {...{ subject, statements }} />}
+          {SEEN_AT_A_GLANCE.includes(subject) && (
+            <Statements {...{ subject, reported, statements }} />
+          )}
           {evidence.visit && (
             <History {...evidence.visit} names={{ client: t`Client`, provider: t`Stylist` }} />
           )}
@@ -60,7 +64,11 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
   );
 }
 
-function Statements({ subject, statements }: Pick<CaseDetail, 'subject' | 'statements'>) {
+function Statements({
+  subject,
+  reported,
+  statements,
+}: Pick<CaseDetail, 'subject' | 'reported' | 'statements'>) {
   const { t } = useLingui();
   const format = useFormat();
   return (
@@ -83,6 +91,12 @@ function Statements({ subject, statements }: Pick<CaseDetail, 'subject' | 'state
           </Stack>
         ))}
       </Ruled>
+      {subject === 'no_show' &&
+        !statements.some(({ reporter }) => reporter?.id === reported?.id) && (
+          <Text
+            muted
+          >{t`The stylist has been asked for their side, and has not answered yet.`}</Text>
+        )}
     </Section>
   );
 }

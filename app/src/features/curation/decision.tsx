@@ -52,7 +52,8 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
   async function decide({ label, done, needsNote, question, send }: Choice) {
     const { issues } = v.safeParse(needsNote ? Explanation : v.object({ note: Note }), { note });
     const found = issues && fieldProblems(issues).note;
-    setProblem(found && describeProblem(found));
+    // The hint says what a missing note is needed for.
+    setProblem(found && (note.trim() ? describeProblem(found) : hint));
     if (found) return field.current?.focus();
     if (question && !(await confirm({ ...question, confirmLabel: label }))) return;
 

@@ -65,7 +65,7 @@ export function EvidenceView({ subject, evidence }: EvidenceViewProps): ReactNod
         <Text
           variant="caption"
           muted
-        >{t`The stylist has been asked for their side. Count the visit as attended only if it took place: it then joins their revenue and can be reviewed. If it was the stylist who didn’t come, it counts as cancelled.`}</Text>
+        >{t`Count the visit as attended only if it took place: it then joins the stylist’s revenue and can be reviewed. If it was the stylist who didn’t come, it counts as cancelled.`}</Text>
       )}
       {subject === 'message' && (
         <Text variant="caption" muted>{t`The rest of the conversation stays private.`}</Text>

@@ -17,6 +17,8 @@ interface ReportButtonProps {
   author?: string;
   /** `icon` is a small flag, and `raised` one that stays legible over a photo. */
   variant?: 'text' | 'icon' | 'raised';
+  /** For a parent that draws the sheet itself. */
+  onOpen?: () => void;
 }
 
 /** A visitor is sent to sign in first. */
@@ -25,12 +27,13 @@ export function ReportButton({
   id,
   author,
   variant = 'text',
+  onOpen,
 }: ReportButtonProps): ReactNode {
   const { t } = useLingui();
   const title = joined(useReportTitle(subject), author);
   const signedIn = useRequireSignIn();
   const [open, setOpen] = useState(false);
-  const onPress = () => setOpen(signedIn());
+  const onPress = onOpen ?? (() => setOpen(signedIn()));
   return (
     <>
       {variant === 'text' ? (

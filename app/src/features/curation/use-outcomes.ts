@@ -5,7 +5,7 @@ import type { Choice } from './decision';
 
 type Wording = Omit<Choice, 'send'>;
 
-export function useSuspension(): Wording {
+export function useSuspension(name: string | null | undefined): Wording {
   const { t } = useLingui();
   return {
     label: t`Suspend the account`,
@@ -13,14 +13,18 @@ export function useSuspension(): Wording {
     needsNote: true,
     done: t`Account suspended.`,
     question: {
-      title: t`Suspend this account?`,
+      title: name ? t`Suspend ${name}?` : t`Suspend this account?`,
       message: t`Its profile is hidden and its chat stops. Its requests and upcoming appointments are cancelled for good, and the other people are told.`,
       destructive: true,
     },
   };
 }
 
-export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcome, Wording> {
+export function useOutcomes({
+  subject,
+  reported,
+  isSuspended,
+}: CaseDetail): Record<Outcome, Wording> {
   const { t } = useLingui();
   const closed = t`The report is closed.`;
   const forGood = { message: t`This can’t be undone.`, destructive: true };
@@ -67,6 +71,6 @@ export function useOutcomes({ subject, isSuspended }: CaseDetail): Record<Outcom
         destructive: true,
       },
     },
-    suspend: useSuspension(),
+    suspend: useSuspension(reported?.displayName),
   };
 }

@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { LazyReportSheet } from '@/features/curation/lazy-report-sheet';
 import { ReportButton } from '@/features/curation/report-button';
 import { useSkillNames } from '@/features/providers/skills';
 import { useMe } from '@/platform/session/session';
@@ -31,6 +32,11 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
   const [turnedTo, setTurnedTo] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
   const close = () => setViewed(null);
+  const [reportedId, setReportedId] = useState<string>();
+  function report(photoId: string) {
+    close();
+    setReportedId(photoId);
+  }
 
   // A visitor would be sent to sign in behind the viewer.
   const me = useMe();
@@ -130,10 +136,19 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
         renderActions={(look) => (
           <>
             <BookLook stylist={stylist} look={look} onPress={close} />
-            {mayReport && <ReportButton subject="photo" id={look.photo.id} />}
+            {mayReport && (
+              <ReportButton
+                subject="photo"
+                id={look.photo.id}
+                onOpen={() => report(look.photo.id)}
+              />
+            )}
           </>
         )}
       />
+      {reportedId && (
+        <LazyReportSheet subject="photo" id={reportedId} onClose={() => setReportedId(undefined)} />
+      )}
     </Stack>
   );
 }

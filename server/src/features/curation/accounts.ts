@@ -40,6 +40,10 @@ export function getAccount(call: Call, { id }: { id: string }): Promise<Answer<A
         where (client_id = ${id} or provider_id = ${id})
           and deadline_at > ${call.now} and start_at > ${call.now}
       )`.as('upcomingBookings'),
+      sql<number>`(
+        select count(client_id)::int from bookings
+        where (client_id = ${id} or provider_id = ${id}) and status = 'no_show'
+      )`.as('noShows'),
       sql<number>`(select count(*)::int from reports where reported_id = ${id} and ${IS_COMPLAINT})`.as(
         'timesReported',
       ),

@@ -283,7 +283,11 @@ describe('a disputed no-show', () => {
       services: 'Box braids',
       priceCents: 5000,
     });
+    const curator = await market.curator();
+    for (const party of [awa, fatou])
+      expect(await curator.getAccount(party)).toMatchObject({ noShows: 1 });
     await decide(fatou, 'lift');
+    expect(await curator.getAccount(awa)).toMatchObject({ noShows: 0 });
     expect(await awa.getBooking({ id })).toMatchObject({
       status: 'cancelled_provider',
       paidCents: null,
