@@ -112,7 +112,7 @@ function Options({ choices }: { choices: Chosen }) {
       style={{ columnGap: space.lg, marginTop: -space.xs, marginBottom: -space.lg }}
     >
       <Text variant="small" strong>
-        {joined(...names) || t`No add-ons`}
+        {joined(choices.chosen.service.name, ...names)}
       </Text>
       <Button
         variant="quiet"

@@ -89,14 +89,19 @@ export function Report({
       </Stack>
       <Ruled>
         {groups.map((group) => (
-          <Group key={group.reason} {...group} />
+          <Group key={group.reason} {...group} isCards={/\.vcf$/i.test(filename)} />
         ))}
       </Ruled>
     </>
   );
 }
 
-function Group({ reason, count, rows }: ImportReport['added'] & { reason: Kind }) {
+function Group({
+  reason,
+  count,
+  rows,
+  isCards,
+}: ImportReport['added'] & { reason: Kind; isCards: boolean }) {
   const { t } = useLingui();
   const format = useFormat();
   const [icon, title, detail] = WORDING[reason];
@@ -120,7 +125,9 @@ function Group({ reason, count, rows }: ImportReport['added'] & { reason: Kind }
           {rows.map(({ row, name, value }, index) => (
             <Row key={index} wrap justify="space-between" style={{ columnGap: space.md }}>
               <Text variant="small">{joined(name, value) || '—'}</Text>
-              <Text variant="small" muted>{t`Row ${row}`}</Text>
+              <Text variant="small" muted>
+                {isCards ? t`Contact ${row}` : t`Row ${row}`}
+              </Text>
             </Row>
           ))}
           {count > rows.length && <Text variant="small" muted>{t`and ${more} more`}</Text>}

@@ -107,10 +107,12 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} disputes the no-show', { name }),
     body: `${visit}\n${i18n._('Give your side before a curator decides.')}`,
   }),
-  dispute_upheld: ({ i18n }) => ({ title: i18n._('The appointment now counts as attended') }),
+  dispute_upheld: ({ i18n }) => ({
+    title: i18n._('No-show removed: the appointment counts as attended'),
+  }),
   dispute_dismissed: ({ i18n }) => ({ title: i18n._('The appointment stays marked as missed') }),
   no_show_lifted: ({ i18n }) => ({
-    title: i18n._('The appointment now counts as cancelled by the stylist'),
+    title: i18n._('No-show removed: the appointment counts as cancelled by the stylist'),
   }),
   review_received: ({ i18n, name }) => ({
     ...news('/studio/reviews'),
