@@ -154,6 +154,8 @@ test('a new time waits among her requests, and a visit that she cancels stays in
   const studio = await open(stylist, '/dashboard');
   await expect(studio.getByText('1 awaits your answer')).toBeVisible();
   await expect(studio.getByText('Would move to Thu 8 Mar at 14:00')).toBeVisible();
+  await studio.goto('/requests');
+  await expect(studio.getByText('Would move to Thu 8 Mar at 14:00')).toBeVisible();
 
   const page = await open(client, '/appointments');
   await stylist.cancelBooking({ id });

@@ -1,4 +1,4 @@
-import { RequestsScreen } from '@/features/bookings/requests-screen';
+import { RequestsScreen } from '@/features/dashboard/requests-screen';
 import { gated } from '@/features/navigation/role-gate';
 
 export default gated('provider', RequestsScreen);

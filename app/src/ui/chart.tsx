@@ -66,7 +66,7 @@ export function Chart({
 
   return (
     <Stack gap="xs">
-      <Row gap="sm" justify="space-between" aria-hidden>
+      <Row wrap justify="space-between" aria-hidden style={{ columnGap: space.sm }}>
         <Text variant="small" muted>
           {points[chosen]?.label}
         </Text>
@@ -121,7 +121,7 @@ export function Chart({
         {peak > 0 && (
           <Stack aria-hidden justify="space-between" align="flex-end">
             {[high, low].map((value) => (
-              <Text key={value} variant="caption" muted>
+              <Text key={value} variant="caption" muted maxFontSizeMultiplier={1.2}>
                 {format(value)}
               </Text>
             ))}

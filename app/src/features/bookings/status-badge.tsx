@@ -20,7 +20,9 @@ export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
   const [label, tone] = (
     {
       requested: [t`Awaiting an answer`, 'caution'],
-      confirmed: [t`Confirmed`, 'positive'],
+      confirmed: booking.actions.includes('complete')
+        ? ([t`To complete`, 'caution'] as const)
+        : ([t`Confirmed`, 'positive'] as const),
       declined: [booking.expired ? t`Expired` : t`Declined`, 'danger'],
       cancelled_client: [isStylist ? t`Cancelled by the client` : t`Cancelled`, 'neutral'],
       cancelled_provider: [isStylist ? t`Cancelled` : t`Cancelled by the stylist`, 'neutral'],
@@ -38,7 +40,7 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   const { actions, attendance, deadlineAt, status } = booking;
 
   if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;
-  if (actions.includes('complete')) return <Badge tone="caution" label={t`To complete`} />;
+  if (actions.includes('complete')) return <StatusBadge booking={booking} />;
   if (actions.includes('accept-move'))
     return <Badge tone="caution" icon={CalendarSync} label={t`New time to confirm`} />;
   if (booking.proposal)

@@ -9,6 +9,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
 import type { Format } from '@/platform/i18n/use-format';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { type Glyph, Icon } from '@/ui/icon';
 import { joined, timeSpan } from '@/ui/joined';
 import { Row } from '@/ui/stack';
@@ -24,6 +25,10 @@ import type { Visit } from './day-plan';
 export type Room = 'ample' | 'column' | 'sliver';
 
 const BORDER = 1.5;
+
+/** Where there is room for one word of a name, this would tell her nothing. */
+const TITLE =
+  /^(?:m|mme|mlle|madame|monsieur|mr|mrs|ms|miss|dr|tata|tante|tantine|maman|auntie)\.? /i;
 
 type Look = 'requested' | 'confirmed' | 'completed' | 'no_show';
 
@@ -47,6 +52,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const { t } = useLingui();
   const styles = useStyles();
   const textScale = useTextScale();
+  const { cramped } = useBreakpoint();
   const { booking } = visit;
   const look = lookOf(booking);
   const { ink, icon } = LOOKS[look];
@@ -83,12 +89,19 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
             who,
             ...(lineCount > 3 ? [times, service] : [`${times} · ${service}`]),
             flag,
+            cramped ? price : '',
             home,
             addOns,
             booking.note,
           ],
     column: lineCount < 2 ? [`${start} ${who}`] : [who, times, visitName(booking), flag, home],
-    sliver: [...name.split(' ').slice(0, lineCount > 3 ? 2 : 1), start],
+    sliver: [
+      ...name
+        .replace(TITLE, '')
+        .split(' ')
+        .slice(0, lineCount > 3 ? 2 : 1),
+      start,
+    ],
   }[room].filter(Boolean);
   const shown = details.slice(0, Math.max(0, lineCount - 1));
   const marks = (
@@ -119,7 +132,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
           {headline}
         </Text>
         {room !== 'sliver' && marks}
-        {room === 'ample' && (
+        {room === 'ample' && !cramped && (
           <Text strong {...type} style={[styles.price, squeezed]}>
             {price}
           </Text>

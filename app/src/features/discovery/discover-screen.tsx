@@ -5,7 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { api, itemsOf } from '@/platform/api/api';
@@ -32,9 +32,13 @@ import { useOrigin } from './use-origin';
 import { usePreview } from './use-preview';
 import { wishesOf } from './wishes';
 
+/** Lower than this, as on a phone held sideways, the chips would leave the map no room. */
+const LOW_WINDOW = 500;
+
 export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
   const { wide, cramped, gutter } = useBreakpoint();
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
   const me = useMe();
   const userId = useUserId();
   const [filters, change] = useFilters();
@@ -148,7 +152,7 @@ export function DiscoverScreen(): ReactNode {
           </Stack>
           {wide && filterChips}
         </Row>
-        {mapped && !wide && chips}
+        {mapped && !wide && !isLow && chips}
       </Stack>
       {/* The endless list comes last, or Tab would never get past it. */}
       {(mapped || canMap) && toggle}

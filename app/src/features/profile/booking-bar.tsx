@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
@@ -16,7 +15,7 @@ import { useBookingLink } from './booking-link';
 
 export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode {
   const { t } = useLingui();
-  const { medium, cramped } = useBreakpoint();
+  const { medium } = useBreakpoint();
   const format = useFormat();
   const requireSignIn = useRequireSignIn();
   const linkTo = useBookingLink(stylist.id);
@@ -38,14 +37,8 @@ export function BookingBar({ stylist }: { stylist: ProviderProfile }): ReactNode
           {price ? <Text variant="small" muted>{t`From ${price}`}</Text> : null}
         </Stack>
       )}
-      <Row grow gap="md" style={medium && { maxWidth: widths.form * 0.75 }}>
-        <Button
-          grow
-          variant="secondary"
-          icon={cramped ? undefined : MessageCircle}
-          label={t`Message`}
-          onPress={write}
-        />
+      <Row grow gap="md" style={medium && { flex: 2, maxWidth: widths.form * 0.75 }}>
+        <Button grow variant="secondary" label={t`Message`} onPress={write} />
         <Button grow label={t`Book`} href={linkTo()} disabled={prices.length === 0} />
       </Row>
     </Row>

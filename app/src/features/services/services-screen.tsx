@@ -145,7 +145,7 @@ function ServiceRow({ service, currency, misfit }: ServiceRowProps) {
       strong={service.active}
       title={service.name}
       subtitle={joined(...facts.map((fact) => fact && unbroken(fact)))}
-      value={varies ? t`from ${price}` : price}
+      value={varies ? t`From ${price}` : price}
       strongValue={service.active}
       href={`/studio/services/${service.id}`}
     >

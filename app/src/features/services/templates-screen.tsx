@@ -144,7 +144,7 @@ function TemplateRow({ form, currency, templateKey: key, isOnMenu }: TemplateRow
       <CheckRow
         label={name}
         hint={isOnMenu ? t`Already on your menu` : summary}
-        detail={suggests && !pick && !isOnMenu ? (isGrid ? t`from ${price}` : price) : undefined}
+        detail={suggests && !pick && !isOnMenu ? (isGrid ? t`From ${price}` : price) : undefined}
         value={Boolean(pick)}
         onChange={toggle}
       />

@@ -2,19 +2,24 @@ import { useLingui } from '@lingui/react/macro';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 
+import { BookingRow } from '@/features/bookings/booking-row';
+import { RequestCard } from '@/features/bookings/request-card';
 import { api } from '@/platform/api/api';
 import { useBreakpoint } from '@/ui/breakpoints';
+import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 
-import { RequestCard } from './request-card';
+import { movesToAnswer } from './awaiting';
 
 export function RequestsScreen(): ReactNode {
   const { t } = useLingui();
   const { wide } = useBreakpoint();
   const query = api.listBookings.useInfiniteQuery({ view: 'requests' });
+  const { data: dashboard } = api.getDashboard.useQuery();
+  const moves = dashboard ? movesToAnswer(dashboard) : [];
   return (
     <Screen
       title={t`Requests`}
@@ -27,15 +32,26 @@ export function RequestsScreen(): ReactNode {
         query={query}
         columns={wide ? 2 : 1}
         gap={wide ? 'xl' : 'md'}
+        header={
+          moves.length > 0 && (
+            <Ruled>
+              {moves.map((booking) => (
+                <BookingRow key={booking.id} booking={booking} />
+              ))}
+            </Ruled>
+          )
+        }
         loading={<SkeletonRows avatar />}
         failed={t`Could not load your requests`}
         empty={
-          <EmptyState
-            icon={Inbox}
-            title={t`No pending requests`}
-            message={t`Put your link in your bio, and new requests will arrive here.`}
-            action={{ label: t`Share my link`, href: '/studio/share' }}
-          />
+          moves.length === 0 && (
+            <EmptyState
+              icon={Inbox}
+              title={t`No pending requests`}
+              message={t`Put your link in your bio, and new requests will arrive here.`}
+              action={{ label: t`Share my link`, href: '/studio/share' }}
+            />
+          )
         }
         renderItem={(booking, rank) => <RequestCard booking={booking} rank={rank} />}
       />
