@@ -6,7 +6,8 @@ import type { Scope } from '../../platform/scope';
 import { geocoder } from '../places/geocoder';
 import { requirePlace } from '../places/require-place';
 
-export interface Home extends Point {
+/** It has a point only if she placed her pin. */
+export interface Home extends Partial<Point> {
   town: string;
   addressText: string;
   /** A village with a borrowed point and no pin, so only the provider can tell how far it is. */
@@ -33,8 +34,7 @@ export async function locateHome(
   if (overKm > 0) {
     throw new Refusal('too_far', { figures: { overKm, radiusKm: provider.travelRadiusKm } });
   }
-  const point = pin ?? { lat: place.lat, lng: place.lng };
-  return { ...point, town: place.town, addressText, isApproximate: place.isApproximate && !pin };
+  return { ...pin, town: place.town, addressText, isApproximate: place.isApproximate && !pin };
 }
 
 /** A provider who enters a visit knows the way, so the address is kept as she typed it, whether or not a town matches. */

@@ -272,7 +272,8 @@ describe('addresses', () => {
         ...request,
       });
 
-    expect((await visit(7)).status).toBe('requested');
+    // Booking it again must not take the borrowed point for her pin.
+    expect(await visit(7)).toMatchObject({ status: 'requested', lat: null, lng: null });
     expect((await visit(8, { lat: 16.33, lng: -61.46 })).status).toBe('confirmed');
     expect(await outcome(visit(14, { lat: 16.4, lng: -61.47 }))).toBe('too_far');
     expect(await outcome(visit(14, { addressText: 'Le Diamant' }))).toBe('too_far');
