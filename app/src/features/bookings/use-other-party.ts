@@ -21,7 +21,7 @@ export function useOtherParty(booking: Booking): OtherParty {
     ? {
         side: 'client',
         id: clientName === null ? null : clientId,
-        name: clientName ?? t`Deleted account`,
+        name: clientName ?? (clientId ? t`Deleted account` : t`Removed from the book`),
         photo: booking.clientPhoto,
       }
     : {

@@ -8,6 +8,7 @@ import House from 'lucide-react-native/icons/house';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
+import { useOtherParty } from '@/features/bookings/use-other-party';
 import type { Format } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { type Glyph, Icon } from '@/ui/icon';
@@ -63,7 +64,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
     completed: t`Completed`,
     no_show: t`No-show`,
   }[look];
-  const name = booking.clientName ?? t`Deleted account`;
+  const { name } = useOtherParty(booking);
   const sitters = [...new Set([booking, ...booking.extras].map(({ forName }) => forName ?? name))];
   const who = sitters.includes(name) ? sitters.join(' + ') : `${name} (${sitters.join(' + ')})`;
   const start = format.time(booking.startAt);

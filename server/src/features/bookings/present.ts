@@ -46,6 +46,8 @@ export function present(stored: JoinedBooking, side: Side, now: Date) {
       proposedBy && proposedStartAt && proposer(booking, now)
         ? { by: proposedBy, startAt: proposedStartAt, endAt: new Date(+proposedStartAt + length) }
         : null,
+    // Once her account is deleted, an entry that the stylist typed is all there is of her.
+    clientId: booking.clientName === null && booking.bookName !== null ? null : booking.clientId,
     // The client book is hers alone, with the names that she gave.
     clientName: side === 'provider' ? (booking.bookName ?? booking.clientName) : booking.clientName,
     bookEntryId: side === 'provider' ? booking.bookEntryId : null,

@@ -298,6 +298,15 @@ describe('a disputed no-show', () => {
       expect(await newsOf(party, { id })).toContain('no_show_lifted');
   });
 
+  test('is still decided after the client has deleted her account', async () => {
+    const { awa, fatou, id, dispute } = await missed();
+    await dispute();
+    await awa.deleteMe({ confirm: 'DELETE' });
+    expect((await caseAbout(fatou)).statements).toMatchObject([{ text: '' }]);
+    await decide(fatou, 'uphold');
+    expect((await fatou.getBooking({ id })).status).toBe('completed');
+  });
+
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();

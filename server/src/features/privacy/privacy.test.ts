@@ -143,7 +143,7 @@ describe('deleting an account', () => {
 
   test('an entry that the stylist typed stays, unlinked', async () => {
     const [client, provider] = await Promise.all([market.client(), market.provider()]);
-    await market.booking(client, provider);
+    const { id } = await market.booking(client, provider);
     await market.runJobs();
     const [filed] = (await provider.listClients()).items;
     const typed = await provider.addClient({ name: 'Awa from the salon', notes: 'Tender scalp' });
@@ -151,6 +151,7 @@ describe('deleting an account', () => {
 
     await client.deleteMe({ confirm: 'DELETE' });
     expect(await provider.getClient(typed)).toMatchObject({ notes: 'Tender scalp', userId: null });
+    expect(await provider.getBooking({ id })).toMatchObject({ clientId: null });
   });
 
   test('what slips in behind the deletion goes at the next run, however late', async () => {

@@ -177,8 +177,15 @@ export const bookEntries: Treatment = {
 export const reports: Treatment = {
   ...copied('reports', 'reporterId', ['subject', 'reason', 'text', 'outcome', 'createdAt']),
   async erase({ db }, id) {
-    await db.deleteFrom('reports').where('reporterId', '=', id).execute();
-    // A review and a no-show outlive her, and still need a decision.
+    // A review and a no-show outlive her, and still need a decision. So does her own dispute.
+    const hers = sql<boolean>`reporter_id = ${id}`;
+    const isOpenDispute = sql<boolean>`subject = 'no_show' and outcome is null and reported_id is distinct from ${id}`;
+    await db
+      .deleteFrom('reports')
+      .where(hers)
+      .where(sql<boolean>`not (${isOpenDispute})`)
+      .execute();
+    await db.updateTable('reports').set({ text: '' }).where(hers).execute();
     await db
       .updateTable('reports')
       .set({ outcome: 'dismiss' })
