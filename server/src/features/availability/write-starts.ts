@@ -1,8 +1,6 @@
-import { DAY, MINUTE } from '@tresse/contract/durations';
+import { DAY, QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { dateOfDay } from './zone';
-
-const QUARTER_HOUR = 15 * MINUTE;
 
 /**
  * Writing a thousand instants costs far more than finding them, and every answer draws on the same

@@ -6,7 +6,7 @@ import type * as v from 'valibot';
 import type { Call } from '../../platform/scope';
 import { heldSpan } from '../availability/diary';
 import { findOwnProvider, type ProviderRow } from '../providers/lock';
-import { requireNoClash } from './free-start';
+import { requireEnterable, requireNoClash } from './free-start';
 import { notedHome } from './home-visit';
 import { copyOf, findOwnService, requireQuote } from './offer';
 import type { ShownBooking } from './present';
@@ -27,6 +27,7 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
 
     const quoted = floored(quote);
     const durationMin = amendment.durationMin ?? quoted.durationMin;
+    requireEnterable(durationMin);
     const isElsewhere = place !== booking.place;
     const timing = {
       ...endingAt(booking, +booking.startAt + durationMin * MINUTE),

@@ -4,7 +4,7 @@ import type * as v from 'valibot';
 import { notFound } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
-import { requireQuarterHour } from './free-start';
+import { requireEnterable, requireQuarterHour } from './free-start';
 import { notedHome } from './home-visit';
 import { bookingExists, insertBooking } from './insert';
 import { lockDiary } from './lock';
@@ -24,17 +24,15 @@ export function enterBooking(call: Call, entry: Entry): Promise<ShownBooking> {
     const startAt = new Date(entry.startAt);
     requireQuarterHour(startAt);
     const quote = await requireQuote(call, service, provider, entry);
+    const durationMin = entry.durationMin ?? quote.durationMin;
+    requireEnterable(durationMin);
     await insertBooking(call, {
       ...entry,
       beginning: 'entered',
       clientId: await reachableAccount(call, entry.bookEntryId),
       provider,
       service,
-      quote: {
-        ...quote,
-        priceCents: entry.priceCents ?? quote.priceCents,
-        durationMin: entry.durationMin ?? quote.durationMin,
-      },
+      quote: { ...quote, priceCents: entry.priceCents ?? quote.priceCents, durationMin },
       startAt,
       home: entry.place === 'client' ? await notedHome(call, entry) : null,
     });

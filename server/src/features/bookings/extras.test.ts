@@ -97,6 +97,16 @@ test('a visit of more than a day has no start, even round the clock', async () =
   expect([await hasStarts(2), await hasStarts(3)]).toEqual([true, false]);
 });
 
+test('services that add up past the limit cannot be entered either', async () => {
+  const provider = await market.provider({ service: { durationMin: 600 } });
+  const { id: bookEntryId } = await provider.addClient({ name: 'Nadia' });
+  const { id: serviceId } = provider.service;
+  const visit = { id: randomUUID(), bookEntryId, serviceId, startAt: TEN, place: 'salon' } as const;
+  await expect(provider.enterBooking({ ...visit, extraIds: [serviceId] })).rejects.toMatchObject({
+    fields: { durationMin: { code: 'too_large' } },
+  });
+});
+
 test('an extra must be on her menu, with its option, and must fit', async () => {
   const [client, other, { provider, cornrows, childId }] = await Promise.all([
     market.client(),

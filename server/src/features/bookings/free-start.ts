@@ -1,3 +1,4 @@
+import { MAX_ENTERED_MINUTES } from '@tresse/contract/bookings/schemas';
 import { QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { invalidField, Refusal } from '../../platform/refusal';
@@ -32,4 +33,10 @@ export async function requireNoClash(
 /** A provider may pick any quarter hour, inside her hours or not. */
 export function requireQuarterHour(startAt: Date): void {
   if (+startAt % QUARTER_HOUR !== 0) throw invalidField('startAt', 'not_quarter_hour');
+}
+
+/** Several services can add up to more than she could have typed. */
+export function requireEnterable(durationMin: number): void {
+  if (durationMin > MAX_ENTERED_MINUTES)
+    throw invalidField('durationMin', 'too_large', MAX_ENTERED_MINUTES);
 }

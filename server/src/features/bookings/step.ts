@@ -79,7 +79,7 @@ export async function applyStep(
     await dropPlans(scope, before);
     await planAhead(scope, after);
   }
-  const isGone = before.startAt > scope.now && (after.deadlineAt === null || changes.startAt);
+  const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
   if (isGone || after.endAt < before.endAt) {
     await announceFreedTime(scope, before.providerId);
   }

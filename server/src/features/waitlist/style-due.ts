@@ -1,4 +1,5 @@
 import { DAY } from '@tresse/contract/durations';
+import { sql } from 'kysely';
 
 import { enqueue } from '../../platform/jobs/queue';
 import { inTransaction, type Scope } from '../../platform/scope';
@@ -39,6 +40,12 @@ const lockVisit = ({ db }: Scope, id: string) =>
     .$narrowType<{ clientId: string }>()
     .executeTakeFirst();
 
+const HAS_THE_SKILL = sql<boolean>`(later.skill = visit.skill or exists (
+  select from jsonb_array_elements(later.extras) extra
+  join services on services.id = (extra ->> 'serviceId')::uuid
+  where services.skill = visit.skill
+))`;
+
 /** She can book it again, has not been nudged, and has not seen to it already, here or elsewhere. */
 async function isWelcome({ db }: Scope, id: string): Promise<boolean> {
   const found = await db
@@ -65,7 +72,7 @@ async function isWelcome({ db }: Scope, id: string): Promise<boolean> {
             selectFrom('bookings as later')
               .whereRef('later.clientId', '=', 'visit.clientId')
               .whereRef('later.startAt', '>', 'visit.startAt')
-              .whereRef('later.skill', '=', 'visit.skill')
+              .where(HAS_THE_SKILL)
               .where('later.status', 'in', ['requested', 'confirmed', 'completed']),
           ),
         ]),

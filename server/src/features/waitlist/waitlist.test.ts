@@ -58,6 +58,22 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('hears of a long request that expires as it was to start', async () => {
+    const [stylist, holder, waiter] = await Promise.all([
+      market.provider({ hours: [{ weekday: 4, start: '10:00', end: '16:00' }] }),
+      market.client(),
+      market.client(),
+    ]);
+    const long = { name: 'Knotless', skill: 'braids', durationMin: 360, priceCents: 9000 } as const;
+    const { id: serviceId } = await stylist.addService(long);
+    market.clock.set(`${THURSDAY}T00:00:00Z`);
+    await market.booking(holder, stylist, { serviceId, startAt: TEN });
+    await join(waiter, stylist);
+    market.clock.set(TEN);
+    await market.runJobs();
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('waits for a time long enough for the options chosen', async () => {
     const addOns = [{ name: 'Wash', priceCents: 2000, durationMin: 30 }];
     const { stylist, holder, waiter, first, second } = await fullDay({ service: { addOns } });
@@ -221,6 +237,17 @@ describe('a style that is due', () => {
     [
       'she has booked the same kind of style elsewhere',
       async ({ client }) => market.confirmedBooking(client, await market.provider()),
+    ],
+    [
+      'she has booked it after another service',
+      async ({ stylist, client }) => {
+        const wash = { name: 'Wash', skill: 'other', durationMin: 30, priceCents: 1000 } as const;
+        const { id: serviceId } = await stylist.addService(wash);
+        await market.confirmedBooking(client, stylist, {
+          serviceId,
+          extraIds: [stylist.service.id],
+        });
+      },
     ],
     ['she has blocked the stylist', ({ stylist, client }) => client.blockUser({ id: stylist.id })],
     [
