@@ -196,6 +196,16 @@ test('photos that were swept from a draft do not keep it from being sent', async
   ]);
 });
 
+test('a request that was withdrawn after its answer was lost is made afresh', async () => {
+  const withdrawn = aBooking({ status: 'cancelled_client', deadlineAt: null });
+  const { server, url } = await open(LAST_STEP, { requestBooking: withdrawn });
+  await press('Send the request');
+  await pass(0);
+  const [first, second] = server.received('requestBooking');
+  expect(second?.id).not.toBe(first?.id);
+  expect(url()).toBe(`/bookings/${second?.id}`);
+});
+
 test('the look that she came from is shown, and sent with the request', async () => {
   const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
   const look = { id: idOf(4), photo, caption: '', skill: 'braids', serviceId: service.id } as const;

@@ -20,6 +20,7 @@ import { ServiceStep } from './service-step';
 import { TimeStep } from './time-step';
 import { hasOptions, useChoices } from './use-choices';
 import { useRecall } from './use-recall';
+import type { RequestProps } from './use-request';
 
 export function BookingFlowScreen(): ReactNode {
   const { t } = useLingui();
@@ -41,7 +42,10 @@ export function BookingFlowScreen(): ReactNode {
   );
 }
 
-function Flow({ stylist, reloadMenu }: { stylist: ProviderProfile; reloadMenu: () => unknown }) {
+function Flow({
+  stylist,
+  reloadMenu,
+}: { stylist: ProviderProfile } & Pick<RequestProps, 'reloadMenu'>) {
   const { t } = useLingui();
   const format = useFormat();
   const choices = useChoices(stylist);

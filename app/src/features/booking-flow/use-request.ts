@@ -40,7 +40,7 @@ const MENU_HAS_CHANGED = ['price_changed', 'service_unavailable', 'place_not_off
 export interface RequestProps {
   choices: Chosen;
   startAt: string;
-  reloadMenu: () => unknown;
+  reloadMenu: () => Promise<{ error?: unknown }>;
   onTimeLost: (reason: string) => void;
 }
 
@@ -87,11 +87,11 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     guard: false,
     async onSubmit({ addressText, extras, ...details }) {
       const visit = JSON.stringify([chosen.visit, startAt]);
-      const id = draft.attempt?.visit === visit ? draft.attempt.id : newId();
+      let id = draft.attempt?.visit === visit ? draft.attempt.id : newId();
       edit({ attempt: { visit, id } });
       if (!requireSignIn(choices.linkWith({}))) return;
-      try {
-        await requestBooking({
+      const send = () =>
+        requestBooking({
           id,
           ...chosen.visit,
           startAt,
@@ -102,11 +102,18 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
           photoIds: uploads.photoIds,
           expectedPriceCents: chosen.quoted.priceCents,
         }).unwrap();
+      try {
+        // An earlier attempt whose answer was lost has been withdrawn or declined since.
+        if ((await send()).deadlineAt === null) {
+          id = newId();
+          edit({ attempt: { visit, id } });
+          await send();
+        }
       } catch (error) {
         const code = errorCodeOf(error) ?? '';
         if (code.startsWith('slot_')) return onTimeLost(describeError(error));
-        // The server sweeps an upload that waited a day, which a draft can outlast.
-        if (code === 'not_found' && draft.photos.length > 0) {
+        // Unless the stylist has gone, it is an upload: the server sweeps one that waited a day.
+        if (code === 'not_found' && !(await reloadMenu()).error && draft.photos.length > 0) {
           edit({ photos: [] });
           return toast(
             t`Your photos have expired. Add them again, then send the request.`,
