@@ -1,9 +1,10 @@
 import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
 import { aStylist } from '@test/people';
-import { renderScreen } from '@test/render';
+import { pass, renderScreen } from '@test/render';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ExtraHoursSheet } from './extra-hours-sheet';
 import { HoursScreen } from './hours-screen';
 import { TimeOffScreen } from './time-off-screen';
 
@@ -75,4 +76,25 @@ test('time off is read, taken and changed on her own clock, wherever the phone i
   expect(server.received('changeTimeOff')).toEqual([
     { id: evening.id, startAt: '2027-03-12T23:00:00.000Z', endAt: evening.endAt, note: '' },
   ]);
+});
+
+test.each([
+  ['18:00', false],
+  ['19:00', true],
+])('with fixed starts, extra hours from %s are called useless: %s', async (time, isUseless) => {
+  const { rules } = anOwnProvider();
+  await renderScreen(<ExtraHoursSheet date="2027-03-09" time={time} onClose={jest.fn()} />, {
+    as: aStylist(),
+    answers: {
+      getOwnProvider: anOwnProvider({ rules: { ...rules, fixedStarts: ['09:00', '14:00'] } }),
+      getHours: {
+        timezone: 'Europe/Paris',
+        hours: [{ weekday: 2, start: '09:00', end: '18:00' }],
+        extraHours: [],
+        longestVisitMin: 540,
+      },
+    },
+  });
+  await pass(100);
+  expect(screen.queryByText(/Nobody could book these hours/) !== null).toBe(isUseless);
 });

@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
-import { ExtraHoursDraft } from '@tresse/contract/availability/schemas';
+import { ExtraHoursDraft, type OwnHours } from '@tresse/contract/availability/schemas';
+import { joinRanges } from '@tresse/contract/availability/weekly-ranges';
+import { weekdayOf } from '@tresse/contract/time/dates';
 import type { ReactNode } from 'react';
+import type * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
@@ -28,15 +31,19 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
     schema: ExtraHoursDraft,
     defaultValues: { date: date ?? today, ...timesFrom(time, 180) },
     guard: false,
-    async onSubmit(hours) {
-      await add(hours).unwrap();
+    async onSubmit(extra) {
+      await add(extra).unwrap();
       toast(t`Extra hours added`);
       onClose();
     },
   });
   const fixedStarts = api.getOwnProvider.useQuery().data?.rules.fixedStarts ?? [];
-  const { start, end } = form.values;
-  const isUseless = fixedStarts.length > 0 && !fixedStarts.some((at) => start <= at && at < end);
+  const { data: hours } = api.getHours.useQuery();
+  const from = hours && startOfStretch(hours, form.values);
+  const isUseless =
+    from !== undefined &&
+    fixedStarts.length > 0 &&
+    !fixedStarts.some((at) => from <= at && at < form.values.end);
   const times = fixedStarts.join(', ');
   return (
     <FormSheet title={t`Extra hours`} action={t`Open these hours`} form={form} onClose={onClose}>
@@ -64,4 +71,16 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
       )}
     </FormSheet>
   );
+}
+
+/** Hours that touch are one stretch, so a long style that starts earlier can run into the new ones. */
+function startOfStretch(
+  { hours, extraHours }: OwnHours,
+  added: v.InferInput<typeof ExtraHoursDraft>,
+) {
+  const weekday = weekdayOf(added.date);
+  const extra = [...extraHours, added].filter(({ date }) => date === added.date);
+  return joinRanges([...hours, ...extra.map((range) => ({ ...range, weekday }))]).findLast(
+    (stretch) => stretch.weekday === weekday && stretch.start <= added.start,
+  )?.start;
 }
