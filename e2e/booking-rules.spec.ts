@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { expectAccessible } from './support/accessibility';
+import { times } from './support/booking-flow';
 import { choose, field } from './support/fields';
 import { press } from './support/press';
 import { test } from './support/test';
 
 const MORNINGS = [1, 2, 3].map((weekday) => ({ weekday, start: '09:00', end: '13:00' }));
 
-const times = (page: Page) => page.getByRole('button', { name: /^\d\d:\d\d, until/ });
 const startingAt = (...starts: string[]) => starts.map((start) => new RegExp(`^${start}`));
 
 async function saveRules(page: Page) {

@@ -10,7 +10,7 @@ import { type DayLimits, MonthGrid } from './month-grid';
 import { PickerField, type PickerLabels } from './picker-field';
 import { Text } from './text';
 
-interface Picked<Value> extends PickerLabels, DayLimits {
+interface Picked<Value> extends PickerLabels, Omit<DayLimits, 'isDisabled'> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }
@@ -21,7 +21,6 @@ export function DateField({
   today,
   min,
   max,
-  isDisabled,
   ...labels
 }: Picked<string>): ReactNode {
   const language = useLanguage();
@@ -29,7 +28,7 @@ export function DateField({
     <PickerField {...labels} icon={Calendar} text={value ? formatDate(value, language) : undefined}>
       {(close) => (
         <MonthGrid
-          {...{ value, today, min, max, isDisabled }}
+          {...{ value, today, min, max }}
           onChange={(date) => {
             close();
             onChange(date);
@@ -52,7 +51,6 @@ export function DateRangeField({
   today,
   min,
   max,
-  isDisabled,
   ...labels
 }: Picked<DateRange>): ReactNode {
   const language = useLanguage();
@@ -63,9 +61,7 @@ export function DateRangeField({
       icon={Calendar}
       text={days?.map((date) => formatDate(date, language)).join(' – ')}
     >
-      {(close) => (
-        <RangePicker {...{ value, onChange, today, min, max, isDisabled }} onDone={close} />
-      )}
+      {(close) => <RangePicker {...{ value, onChange, today, min, max }} onDone={close} />}
     </PickerField>
   );
 }

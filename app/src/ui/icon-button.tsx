@@ -11,7 +11,7 @@ interface IconButtonProps extends Action {
   icon: Glyph;
   label: string;
   /** `raised` stays legible over a photo or a map. */
-  variant?: 'plain' | 'outline' | 'raised' | 'primary';
+  variant?: 'plain' | 'raised' | 'primary';
   color?: ColorName;
   filled?: boolean;
   /** Shown in the corner when above zero. Say it in the label too. */
@@ -50,7 +50,6 @@ const useStyles = makeStyles(({ colors }) => ({
   target: { width: TARGET, height: TARGET, padding: space.xs, borderRadius: radius.full },
   off: { opacity: 0.35 },
   disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.full },
-  outline: { borderWidth: 1, borderColor: colors.lineStrong },
   raised: { backgroundColor: colors.surface, boxShadow: shadows.low },
   primary: { backgroundColor: colors.accent },
   count: { position: 'absolute', top: 0, right: 0 },

@@ -22,8 +22,7 @@ interface PagedQuery<Item> extends Query<{ pages: Page<Item>[] }> {
 interface ListProps<Item> extends WaitingProps {
   query: PagedQuery<Item>;
   empty: ReactNode;
-  /** `previous` lets a row start a group, such as a new day. */
-  renderItem: (item: Item, index: number, previous: Item | undefined) => ReactNode;
+  renderItem: (item: Item, index: number) => ReactNode;
   /** Scrolls with the rows, and stays in every state. */
   header?: ReactNode;
   /** After the last row of the last page. */
@@ -54,7 +53,7 @@ export function List<Item extends { id: string | number }>({
   const refresh = useRefresh(query.refetch);
   const pages = shownData(query)?.pages;
   const items = useMemo(
-    () => itemsOf(pages ?? []).filter(({ id }) => id !== except),
+    () => distinctItemsOf(pages ?? []).filter(({ id }) => id !== except),
     [pages, except],
   );
   const lines = useMemo(() => inLinesOf(columns, items), [columns, items]);
@@ -89,7 +88,7 @@ export function List<Item extends { id: string | number }>({
             const index = lineIndex * columns + column;
             return (
               <Stack grow key={item?.id ?? column}>
-                {item && renderItem(item, index, items[index - 1])}
+                {item && renderItem(item, index)}
               </Stack>
             );
           })}
@@ -118,7 +117,7 @@ export function List<Item extends { id: string | number }>({
 }
 
 /** A row that moved while its list was being read can be on two pages. */
-const itemsOf = <Item extends { id: string | number }>(pages: Page<Item>[]) => [
+const distinctItemsOf = <Item extends { id: string | number }>(pages: Page<Item>[]) => [
   ...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
 ];
 

@@ -17,7 +17,7 @@ import { EntrySheet } from './entry-sheet';
 interface ClientPickerProps {
   /** The id of an entry of her book. */
   value: string | null | undefined;
-  onChange: (id: string, entry: BookEntry) => void;
+  onChange: (id: string) => void;
   error?: string;
 }
 
@@ -34,7 +34,7 @@ export function ClientPicker({ value, onChange, error }: ClientPickerProps): Rea
   const close = () => setStep(undefined);
   function choose(entry: BookEntry) {
     close();
-    onChange(entry.id, entry);
+    onChange(entry.id);
   }
 
   return (

@@ -41,7 +41,7 @@ test('someone who is not in the book is added from the picker, through a refused
   server.answer({ addClient: awa });
   fireEvent.changeText(screen.getByLabelText('Phone (optional)'), '0612345678');
   await press('Add to my book');
-  await waitFor(() => expect(onChange).toHaveBeenCalledWith(awa.id, awa));
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(awa.id));
   const [first, second] = server.received('addClient');
   expect(second).toMatchObject({ id: first?.id, name: 'Awa Ba', email: null });
 });

@@ -16,7 +16,7 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { api } from '@/platform/api/api';
+import { api, itemsOf } from '@/platform/api/api';
 import { useInForeground } from '@/platform/connection/use-in-foreground';
 import { useOnline } from '@/platform/connection/use-online';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -69,7 +69,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
 export function InboxScreen(): ReactNode {
   const { t } = useLingui();
   const inbox = api.listNotifications.useInfiniteQuery({});
-  const wasUnread = useReadOnSight(inbox.currentData?.pages.flatMap(({ items }) => items) ?? []);
+  const wasUnread = useReadOnSight(itemsOf(inbox.currentData));
   return (
     <Screen title={t`Notifications`} back="/" scroll={false}>
       <List
