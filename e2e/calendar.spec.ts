@@ -185,8 +185,10 @@ test('she copies a day with a break to others, and settles what is left outside'
   await press(page, 'Save');
 
   await press(page, 'Keep: Tue 6 Mar at 12:00');
-  await press(page, 'Cancel: Thu 8 Mar at 16:00');
-  await press(page, 'Cancel the appointment');
+  await page.getByRole('link', { name: 'Cancel: Thu 8 Mar at 16:00' }).click();
+  await press(page.getByRole('dialog'), 'Cancel the appointment');
+  await expect(page.getByText('Appointment cancelled')).toBeVisible();
+  await page.goBack();
   await expect(page.getByRole('link', { name: /Thu 8 Mar.*Cancelled/ })).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Done');

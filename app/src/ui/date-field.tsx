@@ -55,13 +55,10 @@ export function DateRangeField({
 }: Picked<DateRange>): ReactNode {
   const language = useLanguage();
   const days = value && [...new Set([value.from, value.to])];
+  const text = days?.map((date) => formatDate(date, language)).join(' – ');
   return (
-    <PickerField
-      {...labels}
-      icon={Calendar}
-      text={days?.map((date) => formatDate(date, language)).join(' – ')}
-    >
-      {(close) => <RangePicker {...{ value, onChange, today, min, max }} onDone={close} />}
+    <PickerField {...labels} icon={Calendar} text={text}>
+      {(close) => <RangePicker {...{ value, text, onChange, today, min, max }} onDone={close} />}
     </PickerField>
   );
 }
@@ -69,20 +66,26 @@ export function DateRangeField({
 function RangePicker({
   value,
   onChange,
+  text,
   onDone,
   ...limits
-}: Omit<Picked<DateRange>, keyof PickerLabels> & { onDone: () => void }) {
+}: Omit<Picked<DateRange>, keyof PickerLabels> & { text: string | undefined; onDone: () => void }) {
   const { t } = useLingui();
   const [first, setFirst] = useState<string>();
+  const [isClosed, setClosed] = useState(false);
   function choose(date: string) {
     const closes = first !== undefined && date >= first;
     onChange({ from: closes ? first : date, to: date });
     setFirst(closes ? undefined : date);
+    setClosed(closes);
   }
+  const hint = first
+    ? t`Now choose the last day, or keep just this one.`
+    : t`Choose the first day.`;
   return (
     <>
       <Text variant="small" muted aria-live="polite">
-        {first ? t`Now choose the last day, or keep just this one.` : t`Choose the first day.`}
+        {isClosed ? text : hint}
       </Text>
       <MonthGrid {...limits} value={value?.from} until={value?.to} onChange={choose} />
       <Button label={t`Done`} onPress={onDone} />

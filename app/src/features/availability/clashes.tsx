@@ -5,16 +5,13 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
 import { api } from '@/platform/api/api';
-import { describeError } from '@/platform/i18n/describe-error';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { useConfirm } from '@/ui/confirm';
 import { joined, timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
-import { useToast } from '@/ui/toast';
 
 import { useHerTime } from './use-her-time';
 
@@ -97,24 +94,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
 
 function Remedies({ booking, when }: { booking: Booking; when: string }) {
   const { t } = useLingui();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const [cancel, cancelling] = api.cancelBooking.useMutation();
-  const { id, actions, clientId } = booking;
-
-  async function askAndCancel() {
-    const isSure = await confirm({
-      title: t`Cancel the appointment on ${when}?`,
-      message: clientId
-        ? t`We’ll let your client know.`
-        : t`This person has no account, so let them know yourself.`,
-      confirmLabel: t`Cancel the appointment`,
-      cancelLabel: t`Keep`,
-      destructive: true,
-    });
-    if (isSure && !(await cancel({ id })).error) toast(t`Appointment cancelled`);
-  }
-
+  const { id, actions } = booking;
   return (
     <>
       {actions.includes('decline') && (
@@ -135,15 +115,9 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
           variant="quietDanger"
           label={t`Cancel`}
           accessibilityLabel={t`Cancel: ${when}`}
-          busy={cancelling.isLoading}
-          onPress={() => void askAndCancel()}
+          href={`/bookings/${id}?do=cancel`}
         />
       )}
-      {cancelling.error ? (
-        <Stack style={{ width: '100%' }}>
-          <Notice tone="danger" message={describeError(cancelling.error)} />
-        </Stack>
-      ) : null}
     </>
   );
 }

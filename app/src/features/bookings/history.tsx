@@ -28,7 +28,7 @@ const EVENTS: Record<EventKind, MessageDescriptor> = {
   move_withdrawn: msg`Suggestion withdrawn`,
   moved: msg`Appointment moved`,
   amended: msg`Details changed`,
-  ended_early: msg`Ended early`,
+  ended_early: msg`Rest of the time freed`,
   cancelled: msg`Appointment cancelled`,
   completed: msg`Visit completed`,
   amount_corrected: msg`Amount corrected`,

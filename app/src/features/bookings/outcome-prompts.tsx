@@ -105,7 +105,9 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
           send={() => retract({ id: booking.id })}
           question={{
             title: t`Withdraw the no-show?`,
-            message: t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`,
+            message: booking.history.some(({ kind }) => kind === 'ended_early')
+              ? t`The visit will be marked as done, at the booked price. The time that was freed stays free: if you are doing their hair now, add time off.`
+              : t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`,
             confirmLabel: t`Mark as done`,
             cancelLabel: t`Back`,
           }}

@@ -29,7 +29,7 @@ export function useMerge(
     const kept = withContact(namingEntry(entry, duplicate));
     const sure = await confirm({
       title: t`Are ${name} and ${other} the same person?`,
-      message: t`Their details, notes and visits will be combined under the name ${kept}. A second name or number goes in the notes. This can’t be undone.`,
+      message: t`Their details, notes and visits will be combined in one entry: ${kept}. A second name or number goes in the notes. This can’t be undone.`,
       confirmLabel: t`Merge`,
     });
     if (!sure) return;

@@ -103,6 +103,13 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
   );
 }
 
+/** A name as it is spelt, or as it stands on Instagram. */
+const asHandle = (typed: string) =>
+  typed
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[@'’]/g, '')
+    .replace(/[\s_.-]+/g, '-');
+
 function HandleForm({ handle }: { handle: string }) {
   const { t } = useLingui();
   const toast = useToast();
@@ -137,7 +144,7 @@ function HandleForm({ handle }: { handle: string }) {
         autoCapitalize="none"
         autoCorrect={false}
         {...field}
-        onChangeText={(typed) => field.onChangeText(typed.replace(/[\s_.]/g, '-').replace('@', ''))}
+        onChangeText={(typed) => field.onChangeText(asHandle(typed))}
       />
       {form.error ? <Notice tone="danger" message={form.error} /> : null}
       <Button

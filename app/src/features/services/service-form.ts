@@ -95,7 +95,14 @@ export function valuesOf(service: Service, currency: string, language: Language)
   const isGrid = columns.length > 0;
   const cellAt = (row: string, column: string | null) => {
     const variant = variants.find((cell) => cell.row === row && cell.column === column);
-    return variant ? typed(variant) : blankCell(service.durationMin);
+    if (variant) return typed(variant);
+    // A grid grows longer downward and to the right, and too short a time would overbook her.
+    const before = variants.filter(
+      (cell) =>
+        rows.indexOf(cell.row) <= rows.indexOf(row) &&
+        columns.indexOf(cell.column ?? '') <= columns.indexOf(column ?? ''),
+    );
+    return blankCell(Math.max(service.durationMin, ...before.map((cell) => cell.durationMin)));
   };
 
   return {
