@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DB } from '../../platform/db/schema.generated';
 import type { Db } from '../../platform/scope';
 import { releasePhotosOf } from '../photos/audience';
@@ -107,7 +109,13 @@ const TREATMENTS: Record<Exclude<keyof DB, (typeof OTHER_TABLES)[number]>, Treat
   favourites: owned('favourites', 'clientId', 'providerId'),
   waits: owned('waits', 'clientId', 'providerId'),
   curatorActions: {
-    ...copied('curatorActions', 'userId', ['action', 'subject', 'note', 'at']),
+    // Any other note is for curators alone, and may say who reported her.
+    copy: (db, id) =>
+      db
+        .selectFrom('curatorActions')
+        .select(['action', 'subject', 'at'])
+        .select(sql`case when action in ('approve', 'reject', 'suspend') then note end`.as('note'))
+        .where('userId', '=', id),
     erase: ({ db }, id) =>
       db.updateTable('curatorActions').set({ note: '' }).where('userId', '=', id).execute(),
   },

@@ -196,6 +196,15 @@ describe('my data', () => {
     }
   });
 
+  test('holds the notes that curators wrote to her, and not those that they kept', async () => {
+    const [client, curator] = await Promise.all([market.client(), market.curator()]);
+    await curator.suspendAccount({ id: client.id, note: 'Rude messages.' });
+    await curator.reinstateAccount({ id: client.id, note: 'Awa withdrew her complaint.' });
+    const json = String((await unzip(await client.downloadMyData())).get('data.json'));
+    expect(json).toContain('Rude messages.');
+    expect(json).not.toContain('withdrew');
+  });
+
   test('holds neither the other party’s address nor any secret', async () => {
     const { client, provider } = await liveFullLives(market);
     for (const [person, other] of [
