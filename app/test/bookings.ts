@@ -20,6 +20,7 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   providerName: aStylist().displayName,
   providerPhoto: null,
   providerIsListed: true,
+  endedByCurator: false,
   clientId: aClient().id,
   clientName: aClient().displayName,
   clientPhoto: null,

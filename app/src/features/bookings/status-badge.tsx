@@ -17,6 +17,7 @@ const URGENT_WITHIN = 3 * HOUR;
 export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const isStylist = useOtherParty(booking).side === 'client';
+  if (booking.endedByCurator) return <Badge label={t`Cancelled by a curator`} />;
   const [label, tone] = (
     {
       requested: [t`Awaiting an answer`, 'caution'],

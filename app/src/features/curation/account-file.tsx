@@ -81,7 +81,11 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
               value={format.number(account.upcomingBookings)}
             />
             <ListRow
-              title={account.role === 'provider' ? t`No-shows marked` : t`Appointments missed`}
+              title={
+                account.role === 'provider'
+                  ? t`No-shows marked, and standing`
+                  : t`Appointments missed`
+              }
               value={format.number(account.noShows)}
             />
             <ListRow title={t`Times reported`} value={format.number(account.timesReported)} />

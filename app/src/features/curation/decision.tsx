@@ -55,7 +55,8 @@ export function Decision({ opened, label, hint, choices, onDecided }: DecisionPr
     // The hint says what a missing note is needed for.
     setProblem(found && (note.trim() ? describeProblem(found) : hint));
     if (found) return field.current?.focus();
-    if (question && !(await confirm({ ...question, confirmLabel: label }))) return;
+    if (question && !(await confirm({ ...question, confirmLabel: label, cancelLabel: t`Back` })))
+      return;
 
     setSending(label);
     setFailure(undefined);

@@ -14,7 +14,7 @@ export function useSuspension(name: string | null | undefined): Wording {
     done: t`Account suspended.`,
     question: {
       title: name ? t`Suspend ${name}?` : t`Suspend this account?`,
-      message: t`Its profile is hidden and its chat stops. Its requests and upcoming appointments are cancelled for good, and the other people are told.`,
+      message: t`Their profile is hidden and their chat stops. Their requests and upcoming appointments are cancelled for good, and the other people are told.`,
       destructive: true,
     },
   };

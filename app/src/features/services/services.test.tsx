@@ -60,6 +60,20 @@ test('the menu warns of options that fit nowhere in her hours', async () => {
   expect(await screen.findByText('Some options are too long')).toBeOnTheScreen();
 });
 
+test('a cell that she prices at last takes as long as those before it', async () => {
+  const variants = [...knotless.variants.slice(1), { ...knotless.variants[0]!, column: 'Bob' }];
+  const { server } = await open(`/${knotless.id}`, {
+    listServices: { items: [{ ...knotless, variants }] },
+  });
+  fireEvent.changeText(await screen.findByLabelText(/^Price.*Micro, Waist/), '190');
+  press('Save');
+  await waitFor(() =>
+    expect(server.received('saveService')[0]?.variants).toContainEqual(
+      expect.objectContaining({ priceCents: 19_000, durationMin: 510 }),
+    ),
+  );
+});
+
 test('a grid keeps its columns in order, and is saved back as it was', async () => {
   const { server, url } = await open(`/${knotless.id}`);
   expect(await screen.findByLabelText('Length 1')).toHaveDisplayValue('Bob');

@@ -11,6 +11,7 @@ export interface JoinedBooking extends StoredBooking {
   providerName: string | null;
   providerPhoto: Photo | null;
   providerIsListed: boolean;
+  endedByCurator: boolean;
   clientName: string | null;
   clientPhoto: Photo | null;
   bookName: string | null;

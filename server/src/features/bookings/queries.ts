@@ -22,6 +22,14 @@ const LOOK = sql<Photo | null>`(
   select ${photoOf('look.photoId')} from portfolio_items look where look.id = bookings.look_id
 )`;
 
+/** As by a suspension. Its status then names the side that was suspended. */
+const ENDED_BY_CURATOR = sql<boolean>`(
+  bookings.status in ('declined', 'cancelled_client', 'cancelled_provider') and exists (
+    select from booking_events where booking_id = bookings.id and actor = 'curator'
+      and kind in ('declined', 'withdrawn', 'cancelled') offset 0
+  )
+)`;
+
 /** Bookings with what `present` needs of both parties. */
 export function joinedBookings(db: Db) {
   return storedBookings(db)
@@ -37,6 +45,7 @@ export function joinedBookings(db: Db) {
       photoOf('client.photoId').as('clientPhoto'),
       'bookEntries.name as bookName',
       LOOK.as('look'),
+      ENDED_BY_CURATOR.as('endedByCurator'),
       'providers.town as salonTown',
       'providers.addressText as salonAddress',
       'providers.addressIsPublic as salonIsPublic',

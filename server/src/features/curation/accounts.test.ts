@@ -59,6 +59,7 @@ test('suspending a provider hides her, ends what is ahead and closes her chat, u
   await expect(market.visitor.getProvider(fatou)).rejects.toMatchObject({ status: 404 });
   const now = await Promise.all([past, asked, planned].map((booking) => awa.getBooking(booking)));
   expect(now.map(({ status }) => status)).toEqual(['completed', 'declined', 'cancelled_provider']);
+  expect(now.map(({ endedByCurator }) => endedByCurator)).toEqual([false, true, true]);
   expect(now[2]?.history.at(-1)).toMatchObject({ actor: 'curator' });
   expect(await newsOf(awa, planned)).toEqual(['booking_confirmed', 'booking_cancelled']);
   await expect(write(awa)).rejects.toMatchObject({ code: 'chat_closed' });

@@ -30,17 +30,18 @@ const pair = () => Promise.all([market.client(), market.provider()]);
 test('each side is mailed in her language, at the hour of a day when clocks change', async () => {
   const [client, provider] = await Promise.all([
     market.client({ language: 'fr' }),
-    market.provider(),
+    market.provider({ service: { addOns: [{ name: 'Perles', priceCents: 500, durationMin: 0 }] } }),
   ]);
   const { id } = await market.confirmedBooking(client, provider, {
     startAt: '2027-03-28T08:00:00Z',
+    addOnIds: provider.service.addOns.map((addOn) => addOn.id),
   });
   await deliver();
 
   const [french] = mailServer.mailsTo(client.email);
   expect(french?.subject).toBe('Fatou Sow a confirmé votre rendez-vous');
   expect(french?.text).toMatch(/dimanche 28 mars 2027 à 10:00/);
-  expect(french?.text).toMatch(/50\s€/);
+  expect(french?.text).toMatch(/Perles[^]*55\s€/);
   expect(french?.html).toContain(`/bookings/${id}"`);
   expect(french?.text).not.toContain('Rosiers');
 

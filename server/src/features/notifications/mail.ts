@@ -54,6 +54,7 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
           : i18n._('At the stylist’s, {town}', { town }),
     },
     { label: i18n._('Option'), value: row.variantName ?? '' },
+    { label: i18n._('Add-ons'), value: (row.addOns ?? []).map(({ name }) => name).join(', ') },
     { label: i18n._('For'), value: row.forName ?? '' },
     ...(row.extras ?? []).map(({ serviceName, variantName }, at) => ({
       label: i18n._('Then'),

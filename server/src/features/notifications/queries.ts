@@ -65,6 +65,7 @@ export function describedNotifications(db: Db) {
       'bookings.proposedStartAt',
       'bookings.timezone',
       'bookings.variantName',
+      'bookings.addOns',
       'bookings.forName',
       'bookings.extraForNames',
       'bookings.priceCents',
