@@ -25,6 +25,7 @@ create table curator_actions (
   -- The account that it concerns, the kind of thing reported, or the flag switched.
   user_id uuid references users,
   subject text check (subject in ('review', 'photo', 'message', 'profile', 'booking', 'no_show')),
+  subject_id uuid,
   flag text,
   note text not null default '',
   at timestamptz not null

@@ -86,6 +86,16 @@ export async function liveFullLives(market: Marketplace) {
     id: (await market.booking(client, provider)).id,
     reason: `${c} ${p}`,
   });
+  const missed = await market.confirmedBooking(client, provider);
+  market.clock.set(missed.endAt);
+  await provider.markNoShow({ id: missed.id });
+  await client.disputeNoShow({ id: missed.id, text: `${c} ${p}` });
+  await provider.answerDispute({ id: missed.id, text: `${c} ${p}` });
+  const judge = await market.curator();
+  const cases = (await judge.listCases({ limit: 100 })).items;
+  const dispute = cases.find(({ reported }) => reported?.id === provider.id);
+  await judge.decideCase({ id: dispute!.id, outcome: 'dismiss', note: `${c} ${p}` });
+
   const future = await market.confirmedBooking(client, provider, home);
   const request = await market.booking(client, provider, { startAt: inHours(5 * 24) });
 

@@ -17,7 +17,7 @@ export function findKnownPerson(
     .where(
       sql<boolean>`(
         exists (select from listed_providers where user_id = ${id})
-        or exists (select from threads where ${pair})
+        or exists (select from threads where ${pair} and last_seq > 0)
         or exists (select from bookings where ${pair})
       )`,
     )

@@ -51,7 +51,7 @@ export function decideCase(
 
     if (disputed) await settleDispute(call, disputed, outcome);
     else await carryOut(call, { subject, subjectId, userId, outcome, note });
-    await record(call, { action: outcome, subject, userId, note });
+    await record(call, { action: outcome, subject, subjectId, userId, note });
   });
 }
 

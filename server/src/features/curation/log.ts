@@ -12,6 +12,7 @@ interface Action {
   action: LogEntry['action'];
   userId?: string | null;
   subject?: CaseSubject;
+  subjectId?: string;
   flag?: FlagName;
   note?: string | null;
 }

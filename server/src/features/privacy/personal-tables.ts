@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { DB } from '../../platform/db/schema.generated';
 import type { Db } from '../../platform/scope';
 import { releasePhotosOf } from '../photos/audience';
@@ -104,21 +102,18 @@ const TREATMENTS: Record<Exclude<keyof DB, (typeof OTHER_TABLES)[number]>, Treat
   },
 
   ...shared,
-  threadMembers: copied('threadMembers', 'userId'),
+  threadMembers: {
+    // Until someone writes, a thread is known only to whoever opened it.
+    copy: (db, id) =>
+      db
+        .selectFrom('threadMembers')
+        .selectAll()
+        .where('userId', '=', id)
+        .where('lastMessageAt', 'is not', null),
+  },
   blocks: owned('blocks', 'blockerId', 'blockedId'),
   favourites: owned('favourites', 'clientId', 'providerId'),
   waits: owned('waits', 'clientId', 'providerId'),
-  curatorActions: {
-    // Any other note is for curators alone, and may say who reported her.
-    copy: (db, id) =>
-      db
-        .selectFrom('curatorActions')
-        .select(['action', 'subject', 'at'])
-        .select(sql`case when action in ('approve', 'reject', 'suspend') then note end`.as('note'))
-        .where('userId', '=', id),
-    erase: ({ db }, id) =>
-      db.updateTable('curatorActions').set({ note: '' }).where('userId', '=', id).execute(),
-  },
   photos: {
     copy: (db, id) =>
       db

@@ -141,6 +141,16 @@ describe('deleting an account', () => {
     expect(await newsOf(client, request)).toContain('booking_declined');
   });
 
+  test('a stylist who has left can no longer be reviewed', async () => {
+    const [client, provider] = await Promise.all([market.client(), market.provider()]);
+    const { id } = await market.completedBooking(client, provider);
+    await provider.deleteMe({ confirm: 'DELETE' });
+    expect((await client.getBooking({ id })).actions).toEqual([]);
+    await expect(client.reviewBooking({ id, stars: 1, text: 'Late.' })).rejects.toMatchObject({
+      status: 409,
+    });
+  });
+
   test('an entry that the stylist typed stays, unlinked', async () => {
     const [client, provider] = await Promise.all([market.client(), market.provider()]);
     const { id } = await market.booking(client, provider);
@@ -203,6 +213,21 @@ describe('my data', () => {
     const json = String((await unzip(await client.downloadMyData())).get('data.json'));
     expect(json).toContain('Rude messages.');
     expect(json).not.toContain('withdrew');
+  });
+
+  test('shows no one who only opened a thread, and no report that came to nothing', async () => {
+    const [client, provider] = await Promise.all([market.client(), market.provider()]);
+    const curator = await market.curator();
+    await client.openThread({ userId: provider.id });
+    await client.fileReport({ subject: 'profile', subjectId: provider.id, reason: 'other' });
+    const { items } = await curator.listCases({ limit: 100 });
+    const report = items.find(({ reported }) => reported?.id === provider.id);
+    await curator.decideCase({ id: report!.id, outcome: 'dismiss' });
+
+    const json = String((await unzip(await provider.downloadMyData())).get('data.json'));
+    expect(json).not.toContain(client.id);
+    expect(json).not.toContain('dismiss');
+    await expect(provider.blockUser(client)).rejects.toMatchObject({ status: 404 });
   });
 
   test('holds neither the other party’s address nor any secret', async () => {

@@ -12,6 +12,8 @@ const bookingIdsOf = (db: Db, id: string) =>
     .select('id')
     .where(naming(id, 'clientId', 'providerId'));
 
+const amongBookingsOf = (db: Db, id: string) => sql<string>`any(array(${bookingIdsOf(db, id)}))`;
+
 const threadIdsOf = (db: Db, id: string) =>
   db
     .selectFrom('threads')
@@ -175,7 +177,7 @@ export const bookEntries: Treatment = {
 };
 
 export const reports: Treatment = {
-  ...copied('reports', 'reporterId', ['subject', 'reason', 'text', 'outcome', 'createdAt']),
+  ...copied('reports', 'reporterId', ['subject', 'reason', 'text', 'createdAt']),
   async erase({ db }, id) {
     // A review and a no-show outlive her, and still need a decision. So does her own dispute.
     const hers = sql<boolean>`reporter_id = ${id}`;
@@ -185,7 +187,11 @@ export const reports: Treatment = {
       .where(hers)
       .where(sql<boolean>`not (${isOpenDispute})`)
       .execute();
-    await db.updateTable('reports').set({ text: '' }).where(hers).execute();
+    await db
+      .updateTable('reports')
+      .set({ text: '' })
+      .where((eb) => eb.or([hers, eb('subjectId', '=', amongBookingsOf(db, id))]))
+      .execute();
     await db
       .updateTable('reports')
       .set({ outcome: 'dismiss' })
@@ -199,4 +205,21 @@ export const reports: Treatment = {
       .where('reportedId', '=', id)
       .execute();
   },
+};
+
+export const curatorActions: Treatment = {
+  // She is told neither of a report that came to nothing, nor what curators wrote for each other.
+  copy: (db, id) =>
+    db
+      .selectFrom('curatorActions')
+      .select(['action', 'subject', 'at'])
+      .select(sql`case when action in ('approve', 'reject', 'suspend') then note end`.as('note'))
+      .where('userId', '=', id)
+      .where(sql<boolean>`(action not in ('keep', 'dismiss') or subject = 'no_show')`),
+  erase: ({ db }, id) =>
+    db
+      .updateTable('curatorActions')
+      .set({ note: '' })
+      .where((eb) => eb.or([eb('userId', '=', id), eb('subjectId', '=', amongBookingsOf(db, id))]))
+      .execute(),
 };
