@@ -1,12 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aBooking } from '@test/bookings';
 import { refusal } from '@test/fake-server';
 import { aClient } from '@test/people';
-import { pass, renderRoutes } from '@test/render';
+import { pass, renderRoutes, renderScreen } from '@test/render';
 import { aProfile, aService, idOf } from '@test/stylists';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Slots } from '@tresse/contract/availability/schemas';
 import { router } from 'expo-router';
 
+import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { keptOutbox } from '@/features/chat/outbox-slice';
 import { writePersonal } from '@/platform/store/personal-storage';
 
 import { BookingFlowScreen } from './booking-flow';
@@ -204,6 +207,21 @@ test('a request that was withdrawn after its answer was lost is made afresh', as
   const [first, second] = server.received('requestBooking');
   expect(second?.id).not.toBe(first?.id);
   expect(url()).toBe(`/bookings/${second?.id}`);
+});
+
+test('signing out erases a draft that was too old to be read back', async () => {
+  const { restart } = await renderScreen(<SignOutButton />, {
+    as: aClient(),
+    keptSlices: [keptBookingDraft, keptOutbox],
+    answers: { signOut: null },
+  });
+  const stale = { providerId: profile.id, savedAt: 0, draft: { addressText: '3 rue Myrha' } };
+  await writePersonal(keptBookingDraft.name, aClient().id, stale);
+  await restart();
+  await press('Sign out');
+  await pass(0);
+  const kept = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(kept)).not.toContain('Myrha');
 });
 
 test('the look that she came from is shown, and sent with the request', async () => {

@@ -50,10 +50,14 @@ export function keepSlices(
 ): void {
   const owner = () => selectUserId(store.getState()) ?? null;
   let previous: Record<string, unknown> = store.getState();
+  let previousOwner = owner();
   store.subscribe(() => {
     const state: Record<string, unknown> = store.getState();
-    const changed = slices.filter(({ name }) => state[name] !== previous[name]);
+    // What was too old to be read back looks unchanged, and is still on the device.
+    const hasLeft = previousOwner !== null && previousOwner !== owner();
+    const changed = slices.filter(({ name }) => hasLeft || state[name] !== previous[name]);
     previous = state;
+    previousOwner = owner();
     if (changed.length === 0) return;
 
     lastWrite = Promise.all(changed.map(({ name }) => writePersonal(name, owner(), state[name])));
