@@ -15,6 +15,8 @@ create table services (
   preparation text not null default '',
   redo_after_weeks integer,
   active boolean not null default true,
+  -- Her currency when it was saved. She can change that while the service is archived.
+  priced_in text not null,
   position integer not null,
   created_at timestamptz not null
 );

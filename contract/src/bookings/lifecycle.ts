@@ -32,6 +32,8 @@ export interface Facts {
   enteredByProvider: boolean;
   disputedAt: Date | null;
   reviewed: boolean;
+  /** Of a completed visit: its stylist has deleted her account. */
+  providerHasLeft: boolean;
 }
 
 const ANSWER_WITHIN = 24 * HOUR;
@@ -53,6 +55,7 @@ const noAccount: Condition = ({ clientId }) => clientId === null;
 const entered: Condition = ({ enteredByProvider }) => enteredByProvider;
 const bookedByClient: Condition = ({ enteredByProvider }) => !enteredByProvider;
 const notReviewed: Condition = ({ reviewed }) => !reviewed;
+const providerIsThere: Condition = ({ providerHasLeft }) => !providerHasLeft;
 const disputed: Condition = ({ disputedAt }) => disputedAt !== null;
 const notDisputed: Condition = ({ disputedAt }) => disputedAt === null;
 const attendanceAsked: Condition = ({ attendance }) => attendance === 'asked';
@@ -96,7 +99,7 @@ const LIFECYCLE = [
   { action: 'cancel',             by: ['provider'], from: 'confirmed', to: 'cancelled_provider', event: 'cancelled',            tells: 'booking_cancelled',    when: [entered] },
   { action: 'lapse',              by: ['system'],   from: 'confirmed', to: 'completed',          event: 'completed',            tells: 'booking_completed' },
 
-  { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, recent] },
+  { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, providerIsThere, recent] },
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
   { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, recent] },

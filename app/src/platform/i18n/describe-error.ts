@@ -36,6 +36,7 @@ const WORDING: Record<
   slot_taken: msg`This time was just taken. Choose another.`,
   slot_unavailable: msg`This time is no longer offered. Choose another.`,
   service_unavailable: msg`This service or option is no longer offered.`,
+  old_currency: msg`These prices were written in your former currency. Correct them and save, then put the service back.`,
   place_not_offered: msg`This stylist doesn’t offer appointments there.`,
   price_changed: msg`The price has just changed. Check the new total before you confirm.`,
   too_far: ({ overKm }) =>

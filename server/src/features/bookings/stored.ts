@@ -4,14 +4,24 @@ import { sql, type ExpressionBuilder, type Selectable } from 'kysely';
 import type { DB } from '../../platform/db/schema.generated';
 import type { Caller, Db } from '../../platform/scope';
 
-/** A row of `bookings`, with the one other fact that the lifecycle asks about. */
-export type StoredBooking = Selectable<DB['bookings']> & { reviewed: boolean };
+/** A row of `bookings`, with the other facts that the lifecycle asks about. */
+export type StoredBooking = Selectable<DB['bookings']> & {
+  reviewed: boolean;
+  providerHasLeft: boolean;
+};
 
 /** Without `offset 0`, a long history may have the planner read every review into a hash. */
 const IS_REVIEWED = sql<boolean>`exists (select from reviews where booking_id = bookings.id offset 0)`;
 
+const PROVIDER_HAS_LEFT = sql<boolean>`(bookings.status = 'completed' and exists (
+  select from users where users.id = bookings.provider_id and deleted_at is not null offset 0
+))`;
+
 export function storedBookings(db: Db) {
-  return db.selectFrom('bookings').selectAll('bookings').select(IS_REVIEWED.as('reviewed'));
+  return db
+    .selectFrom('bookings')
+    .selectAll('bookings')
+    .select([IS_REVIEWED.as('reviewed'), PROVIDER_HAS_LEFT.as('providerHasLeft')]);
 }
 
 export const sideOf = (caller: Caller): Side =>

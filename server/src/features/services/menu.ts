@@ -8,7 +8,7 @@ import {
 } from '@tresse/contract/services/schemas';
 import { sql } from 'kysely';
 
-import { notFound, requireRoom } from '../../platform/refusal';
+import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announceFreedTime } from '../providers/freed-time';
 import { lockOwnProvider } from '../providers/lock';
@@ -42,7 +42,9 @@ export function saveService(
   return inTransaction(call, async (call) => {
     const { userId, currency } = await lockOwnProvider(call);
     checkPriceCap(currency, pricesOf(draft));
-    const service = await updateOwn(call, id).set(rowOf(draft)).executeTakeFirstOrThrow(notFound);
+    const service = await updateOwn(call, id)
+      .set(rowOf(draft, currency))
+      .executeTakeFirstOrThrow(notFound);
     await announceFreedTime(call, userId);
     return service;
   });
@@ -56,9 +58,9 @@ export function restoreService(call: Call, { id }: { id: string }): Promise<Serv
     const { userId, currency } = await lockOwnProvider(call);
     const service = await updateOwn(call, id)
       .set({ active: true })
+      .returning('pricedIn')
       .executeTakeFirstOrThrow(notFound);
-    // Her currency may have changed while it was archived.
-    checkPriceCap(currency, pricesOf(service));
+    if (service.pricedIn !== currency) throw new Refusal('old_currency');
     await announceFreedTime(call, userId);
     return service;
   });
@@ -95,7 +97,7 @@ function insertServices(call: Call, drafts: ServiceDraft[], pathOf: (index: numb
     requireRoom(count + drafts.length, MAX_SERVICES);
 
     const rows = drafts.map((draft, index) => ({
-      ...rowOf(draft),
+      ...rowOf(draft, currency),
       id: randomUUID(),
       providerId,
       position: count + index,
@@ -112,7 +114,7 @@ const updateOwn = ({ db, caller }: Call, id: string) =>
     .where('providerId', '=', caller.id)
     .returning(SERVICE_COLUMNS);
 
-function rowOf({ variants, addOns, ...draft }: ServiceDraft) {
+function rowOf({ variants, addOns, ...draft }: ServiceDraft, pricedIn: string) {
   const withIds = (options: { id?: string }[]) =>
     JSON.stringify(options.map((option) => ({ ...option, id: option.id ?? randomUUID() })));
   const choices = variants.length > 0 ? variants : [draft];
@@ -122,6 +124,7 @@ function rowOf({ variants, addOns, ...draft }: ServiceDraft) {
     durationMin: Math.min(...choices.map(({ durationMin }) => durationMin)),
     variants: withIds(variants),
     addOns: withIds(addOns),
+    pricedIn,
     hairPacks: draft.hair === 'none' ? null : draft.hairPacks,
   };
 }
