@@ -21,11 +21,13 @@ export const Dashboard = v.object({
   requestCount: v.number(),
   /** The most urgent few. */
   requests: v.array(Booking),
+  /** The visits for which a client suggests a new time. */
+  moves: v.array(Booking),
   /** The agreed visits that start today. */
   today: v.array(Booking),
   /** Her no-shows that a client disputes, until a curator has decided. */
   disputes: v.array(Booking),
-  /** On other days: visits to close, new times to answer, and "Still on?" left unanswered. */
+  /** On other days: visits to close, and "Still on?" left unanswered. */
   followUps: v.array(Booking),
 
   monthRevenueCents: v.number(),

@@ -92,7 +92,8 @@ function Statements({
         ))}
       </Ruled>
       {subject === 'no_show' &&
-        !statements.some(({ reporter }) => reporter?.id === reported?.id) && (
+        reported &&
+        !statements.some(({ reporter }) => reporter?.id === reported.id) && (
           <Text
             muted
           >{t`The stylist has been asked for their side, and has not answered yet.`}</Text>

@@ -16,7 +16,7 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
-import { countAwaiting, movesToAnswer } from './awaiting';
+import { countAwaiting } from './awaiting';
 
 export function Requests(dashboard: Dashboard): ReactNode {
   const { t } = useLingui();
@@ -39,7 +39,7 @@ export function Requests(dashboard: Dashboard): ReactNode {
       {requestCount > requests.length && (
         <Button variant="soft" label={t`See all ${requestCount} requests`} href="/requests" />
       )}
-      {movesToAnswer(dashboard).map((booking) => (
+      {dashboard.moves.map((booking) => (
         <BookingRow key={booking.id} booking={booking} />
       ))}
     </Section>
@@ -48,9 +48,8 @@ export function Requests(dashboard: Dashboard): ReactNode {
 
 export function Day(dashboard: Dashboard): ReactNode {
   const { t } = useLingui();
-  const { today, date } = dashboard;
-  const moves = movesToAnswer(dashboard);
-  const followUps = dashboard.followUps.filter((booking) => !moves.includes(booking));
+  const { today, date, moves } = dashboard;
+  const followUps = dashboard.followUps.filter(({ id }) => !moves.some((move) => move.id === id));
   useRefetchAtNextChange(today);
   const count = today.length;
   return (

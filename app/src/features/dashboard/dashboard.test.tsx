@@ -23,6 +23,7 @@ const dashboard: Dashboard = {
   today: [aBooking({ clientName: 'Binta', attendance: 'asked' })],
   disputes: [],
   followUps: [],
+  moves: [],
   monthRevenueCents: 12500,
   monthVisitCount: 3,
   monthExpectedCents: 0,

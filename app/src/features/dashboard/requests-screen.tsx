@@ -12,14 +12,11 @@ import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { SkeletonRows } from '@/ui/skeleton';
 
-import { movesToAnswer } from './awaiting';
-
 export function RequestsScreen(): ReactNode {
   const { t } = useLingui();
   const { wide } = useBreakpoint();
   const query = api.listBookings.useInfiniteQuery({ view: 'requests' });
-  const { data: dashboard } = api.getDashboard.useQuery();
-  const moves = dashboard ? movesToAnswer(dashboard) : [];
+  const moves = api.getDashboard.useQuery().data?.moves ?? [];
   return (
     <Screen
       title={t`Requests`}

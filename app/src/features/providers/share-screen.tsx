@@ -106,6 +106,7 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
 /** A name as it is spelt, or as it stands on Instagram. */
 const asHandle = (typed: string) =>
   typed
+    .replace(/œ/gi, 'oe')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[@'’]/g, '')
     .replace(/[\s_.-]+/g, '-');

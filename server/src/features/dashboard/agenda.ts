@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Answer } from '../../platform/http/route';
 import type { Call } from '../../platform/scope';
 import { startOfDate } from '../availability/zone';
-import { present } from '../bookings/present';
+import { present, type JoinedBooking } from '../bookings/present';
 import { inView, joinedBookings } from '../bookings/queries';
 
 const REQUESTS_SHOWN = 3;
@@ -33,16 +33,19 @@ export async function waitingRequests({
 export async function dayAndFollowUps(
   { caller, db, now }: Call,
   { timezone, date }: Pick<Dashboard, 'timezone' | 'date'>,
-): Promise<Answer<Pick<Dashboard, 'today' | 'disputes' | 'followUps'>>> {
+): Promise<Answer<Pick<Dashboard, 'today' | 'disputes' | 'followUps' | 'moves'>>> {
   const [dawn, midnight] = [startOfDate(timezone, date), startOfDate(timezone, addDays(date, 1))];
   const hers = joinedBookings(db)
     .where('bookings.providerId', '=', caller.id)
     .orderBy('bookings.startAt');
+  const open = hers
+    .where('bookings.status', '=', 'confirmed')
+    .where('bookings.deadlineAt', '>', now);
   const openDisputes = sql`
     select subject_id from reports
     where reported_id = ${caller.id} and subject = 'no_show' and outcome is null`;
 
-  const [today, disputes, followUps] = await Promise.all([
+  const [today, disputes, followUps, moves] = await Promise.all([
     hers
       .where('bookings.status', 'in', ['confirmed', 'completed', 'no_show'])
       .where('bookings.startAt', '>=', dawn)
@@ -52,26 +55,22 @@ export async function dayAndFollowUps(
       .where('bookings.id', '=', sql<string>`any(array(${openDisputes}))`)
       .limit(FOLLOW_UPS_SHOWN)
       .execute(),
-    hers
-      .where('bookings.status', '=', 'confirmed')
-      .where('bookings.deadlineAt', '>', now)
+    open
       .where((eb) =>
         eb.or([
           eb('bookings.startAt', '<', dawn),
-          eb('bookings.startAt', '>=', midnight).and(
-            eb.or([
-              eb('bookings.attendance', '=', 'asked'),
-              eb('bookings.proposedBy', '=', 'client').and('bookings.proposedStartAt', '>', now),
-            ]),
-          ),
+          eb('bookings.startAt', '>=', midnight).and('bookings.attendance', '=', 'asked'),
         ]),
       )
       .limit(FOLLOW_UPS_SHOWN)
       .execute(),
+    open.where('bookings.proposedBy', '=', 'client').execute(),
   ]);
+  const shown = (rows: JoinedBooking[]) => rows.map((row) => present(row, 'provider', now));
   return {
-    today: today.map((row) => present(row, 'provider', now)),
-    disputes: disputes.map((row) => present(row, 'provider', now)),
-    followUps: followUps.map((row) => present(row, 'provider', now)),
+    today: shown(today),
+    disputes: shown(disputes),
+    followUps: shown(followUps),
+    moves: shown(moves).filter(({ actions }) => actions.includes('accept-move')),
   };
 }

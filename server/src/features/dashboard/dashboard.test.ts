@@ -138,5 +138,6 @@ test('she is shown what to close, what to answer and who has not answered', asyn
 
   const dashboard = await provider.getDashboard();
   expect(dashboard.today).toMatchObject([{ id: today.id, attendance: 'asked' }]);
-  expect(ids(dashboard.followUps)).toEqual(ids([yesterday, silent, moving]));
+  expect(ids(dashboard.followUps)).toEqual(ids([yesterday, silent]));
+  expect(ids(dashboard.moves)).toEqual(ids([moving]));
 });

@@ -50,7 +50,7 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
       label: i18n._('Where'),
       value:
         row.place === 'client'
-          ? i18n._('Home visit, {town}', { town })
+          ? dotted(i18n._('Home visit'), town)
           : i18n._('At the stylist’s, {town}', { town }),
     },
     { label: i18n._('Option'), value: row.variantName ?? '' },

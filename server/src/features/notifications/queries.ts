@@ -6,6 +6,16 @@ import { sql, type InferResult } from 'kysely';
 import type { Db } from '../../platform/scope';
 import { nameKnownTo } from '../accounts/person';
 
+/** Only the last decision's note is kept, and an earlier notice must not quote it. */
+const ifLatestOf = (kinds: NotificationKind[], note: string) => {
+  const decisions = sql.join(kinds.map((kind) => sql.lit(kind)));
+  return sql<string | null>`case when notifications.kind in (${decisions}) and not exists (
+    select from notifications later
+    where later.user_id = notifications.user_id and later.id > notifications.id and later.kind in (${decisions})
+    offset 0
+  ) then ${sql.raw(note)} end`;
+};
+
 /** Notifications with all that wording them takes. No street is selected, so none can leak. */
 export function describedNotifications(db: Db) {
   return db
@@ -47,8 +57,10 @@ export function describedNotifications(db: Db) {
       'reader.language',
       'reader.email',
       'reader.notificationsEnabled',
-      'reader.suspensionReason',
-      'ownProfile.curatorNote',
+      ifLatestOf(['account_suspended'], 'reader.suspension_reason').as('suspensionReason'),
+      ifLatestOf(['application_approved', 'application_rejected'], 'own_profile.curator_note').as(
+        'curatorNote',
+      ),
       'other.id as otherId',
       nameKnownTo('reader.id', 'other').as('otherName'),
       'member.unreadCount',
@@ -72,7 +84,9 @@ export function describedNotifications(db: Db) {
       'bookings.currency',
       'bookings.place',
       'bookings.enteredByProvider',
-      eb.fn.coalesce('bookings.town', 'host.town').as('town'),
+      sql<string | null>`case bookings.place when 'salon' then host.town else bookings.town end`.as(
+        'town',
+      ),
     ]);
 }
 

@@ -122,10 +122,11 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     ...news(`/stylists/${row.otherId}/reviews`),
     title: i18n._('{name} replied to your review', { name }),
   }),
-  application_approved: ({ i18n }) => ({
+  application_approved: ({ i18n, row }) => ({
     ...decision('/dashboard'),
     title: i18n._('Your profile is live'),
     body: i18n._('Clients can now find you and book.'),
+    quote: row.curatorNote,
   }),
   application_rejected: ({ i18n, row }) => ({
     ...decision('/application'),

@@ -7,12 +7,13 @@ import type { Call } from '../../platform/scope';
 import { profileNeeded } from './lock';
 
 const checklist = sql<OwnProvider['checklist']>`json_build_object(
-  'photo', users.photo_id is not null,
+  'photo', exists (select from photos where id = users.photo_id and not hidden),
   'bio', providers.bio <> '',
   'services', exists (select from services where provider_id = providers.user_id and active),
   'hours', exists (select from weekly_hours where provider_id = providers.user_id),
   'portfolio', ${sql.lit(CHECKLIST_PHOTOS)} <= (
-    select count(*) from portfolio_items where provider_id = providers.user_id
+    select count(*) from portfolio_items join photos on photos.id = portfolio_items.photo_id
+    where provider_id = providers.user_id and not photos.hidden
   )
 )`;
 

@@ -195,6 +195,24 @@ describe('her place', () => {
       currency: 'XOF',
       rules: { homeVisitFeeCents: 0 },
     });
+
+    await expect(fatou.restoreService(fatou.service)).rejects.toMatchObject({
+      code: 'old_currency',
+    });
+    await fatou.saveService({ ...fatou.service, priceCents: 30_000 });
+    expect(await fatou.restoreService(fatou.service)).toMatchObject({ active: true });
+  });
+
+  test('an old rejection does not quote the note of her approval', async () => {
+    const [fatou, curator] = await Promise.all([
+      market.provider({ approved: false }),
+      market.curator(),
+    ]);
+    await curator.rejectProvider({ id: fatou.id, note: 'Too blurry.' });
+    await curator.approveProvider({ id: fatou.id, note: 'Welcome!' });
+    const [approval, rejection] = (await fatou.listNotifications()).items;
+    expect(approval?.body).toContain('Welcome!');
+    expect(rejection?.body).not.toContain('Welcome!');
   });
 
   test('while home visits are switched off, only those who offered them keep them', async () => {

@@ -34,7 +34,7 @@ export interface Download {
   etag?: string;
 }
 
-/** What only the sign-in verbs need of the request itself. */
+/** What signing in and leaving need of the request itself. */
 export interface Transport {
   /** The sender's IPv4 address or IPv6 network, as far as `TRUST_PROXY` lets it be known. */
   networkAddress: () => string;
