@@ -18,6 +18,8 @@ create table bookings (
 
   start_at timestamptz not null,
   end_at timestamptz not null check (end_at > start_at),
+  -- What `end_at` was, if the visit was ended early.
+  booked_end_at timestamptz,
   -- The visit with its travel and pause: what it takes out of the diary.
   blocked_from timestamptz not null,
   blocked_until timestamptz not null,

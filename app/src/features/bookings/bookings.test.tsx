@@ -167,7 +167,7 @@ test('an amendment keeps a service that she has archived, until she chooses anot
   await press('Edit the details');
   fireEvent.changeText(await screen.findByLabelText(/^Price/), '90');
   await press('Save');
-  await screen.findByText(/Two appointments can’t overlap/);
+  await screen.findByText(/It would run into another appointment/);
 
   await press(/^Service,/);
   fireEvent.press(await screen.findByRole('radio', { name: /Twists/ }));

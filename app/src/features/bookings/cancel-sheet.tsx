@@ -49,7 +49,7 @@ export function CancelSheet({
         <Text strong>{joined(name, day, hours)}</Text>
         <Text>{[joined(service, forWhom), ...extras].join('\n')}</Text>
         <Text variant="small" muted>
-          {t`This frees the time for someone else, and can’t be undone.`}
+          {t`This can’t be undone.`}
         </Text>
       </Stack>
       <Field

@@ -106,7 +106,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
           question={{
             title: t`Withdraw the no-show?`,
             message: booking.history.some(({ kind }) => kind === 'ended_early')
-              ? t`The visit will be marked as done, at the booked price. The time that was freed stays free: if you are doing their hair now, add time off.`
+              ? t`The visit will be marked as done, at the booked price. It gets its whole time back, unless someone else has booked it.`
               : t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`,
             confirmLabel: t`Mark as done`,
             cancelLabel: t`Back`,

@@ -19,7 +19,6 @@ import { optionsOf, visitEntries, whereOf } from './entry-form';
 import { menuOf } from './entry-menu';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
-import { OVERLAP } from './entry-span';
 
 interface AmendSheetProps {
   booking: Booking;
@@ -57,7 +56,9 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
     },
   });
   const overlaps = form.error && errorCodeOf(amending.error) === 'slot_taken';
-  const error = overlaps ? t(OVERLAP) : form.error;
+  const error = overlaps
+    ? t`It would run into another appointment. Shorten it, or move one of the two first.`
+    : form.error;
   const noteHint = booking.clientId
     ? t`Your client sees this note, and is told of any change.`
     : undefined;

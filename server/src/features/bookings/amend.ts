@@ -1,6 +1,6 @@
 import { asBooked, choiceOf, floored } from '@tresse/contract/bookings/as-booked';
 import type { Amendment } from '@tresse/contract/bookings/schemas';
-import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
+import { MINUTE } from '@tresse/contract/durations';
 import type * as v from 'valibot';
 
 import type { Call } from '../../platform/scope';
@@ -10,8 +10,8 @@ import { requireEnterable, requireNoClash } from './free-start';
 import { notedHome } from './home-visit';
 import { copyOf, findOwnService, requireQuote } from './offer';
 import type { ShownBooking } from './present';
-import { applyStep, requireStep, takeStep } from './step';
-import type { StoredBooking } from './stored';
+import { applyStep, requireStep } from './step';
+import { endingAt, type StoredBooking } from './stored';
 import { changeBooking } from './transition';
 
 type Amended = v.InferOutput<typeof Amendment>;
@@ -65,17 +65,3 @@ async function requote(
   const terms = booking.place === 'client' ? booking : provider;
   return { service, quote: await requireQuote(call, service, terms, choice, booking.extras) };
 }
-
-/** She can then complete it or mark a no-show, as after any visit's end. */
-export function endBookingEarly(call: Call, { id }: { id: string }): Promise<ShownBooking> {
-  const lastQuarter = +call.now - (+call.now % QUARTER_HOUR);
-  return changeBooking(call, id, (call, booking) =>
-    takeStep(call, booking, 'provider', 'end-early', { changes: endingAt(booking, lastQuarter) }),
-  );
-}
-
-/** The journey back and the break keep their lengths. */
-const endingAt = ({ endAt, blockedUntil }: StoredBooking, end: number) => ({
-  endAt: new Date(end),
-  blockedUntil: new Date(end + (+blockedUntil - +endAt)),
-});

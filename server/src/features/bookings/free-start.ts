@@ -14,12 +14,18 @@ export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now:
     throw new Refusal(verdict === 'taken' ? 'slot_taken' : 'slot_unavailable');
 }
 
+type Held = Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>;
+
 /** Refuses to let a booking hold a span that another holds. */
 export async function requireNoClash(
-  { db }: Scope,
+  scope: Scope,
   booking: StoredBooking,
-  held: Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>,
+  held: Held,
 ): Promise<void> {
+  if (await clashes(scope, booking, held)) throw new Refusal('slot_taken');
+}
+
+export async function clashes({ db }: Scope, booking: StoredBooking, held: Held): Promise<boolean> {
   const clash = await db
     .selectFrom('bookings')
     .select('id')
@@ -27,7 +33,7 @@ export async function requireNoClash(
     .where('id', '<>', booking.id)
     .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
     .executeTakeFirst();
-  if (clash) throw new Refusal('slot_taken');
+  return clash !== undefined;
 }
 
 /** A provider may pick any quarter hour, inside her hours or not. */

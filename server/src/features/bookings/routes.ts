@@ -2,7 +2,8 @@ import { bookingsEndpoints as endpoints } from '@tresse/contract/bookings/endpoi
 import { HOUR } from '@tresse/contract/durations';
 
 import { route, type Route } from '../../platform/http/route';
-import { amendBooking, endBookingEarly } from './amend';
+import { amendBooking } from './amend';
+import { endBookingEarly, retractNoShow } from './end-early';
 import { enterBooking } from './enter';
 import { acceptMove, listMoveSlots, moveBooking } from './move';
 import { getBooking, listBookings } from './queries';
@@ -16,7 +17,6 @@ import {
   declineBooking,
   declineMove,
   markNoShow,
-  retractNoShow,
   withdrawMove,
 } from './transition';
 

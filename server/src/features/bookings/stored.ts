@@ -42,3 +42,9 @@ export function holdsTimeBetween(from: Date, until: Date) {
     and tstzrange(bookings.blocked_from, bookings.blocked_until) && tstzrange(${from}, ${until})
   )`;
 }
+
+/** The journey back and the break keep their lengths. */
+export const endingAt = ({ endAt, blockedUntil }: StoredBooking, end: number) => ({
+  endAt: new Date(end),
+  blockedUntil: new Date(end + (+blockedUntil - +endAt)),
+});

@@ -278,5 +278,22 @@ test('ending a visit early frees its time, and a mistaken no-show can be taken b
   expect(await client.getBooking({ id })).toMatchObject({
     status: 'completed',
     actions: ['review'],
+    durationMin: 30,
   });
+});
+
+test('a client who was only late gets her whole visit back, while its time is free', async () => {
+  const [client, provider] = await Promise.all([
+    market.client(),
+    market.provider({ service: { durationMin: 300 } }),
+  ]);
+  const { id, endAt } = await market.confirmedBooking(client, provider, {
+    startAt: '2027-03-04T08:00:00Z',
+  });
+  market.clock.set('2027-03-04T08:40:00Z');
+  await provider.endBookingEarly({ id });
+  await provider.markNoShow({ id });
+  expect(await provider.retractNoShow({ id })).toMatchObject({ status: 'completed', endAt });
+  const late = market.booking(await market.client(), provider, { startAt: '2027-03-04T11:00:00Z' });
+  await expect(late).rejects.toMatchObject({ code: 'slot_taken' });
 });

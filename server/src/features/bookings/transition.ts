@@ -47,8 +47,6 @@ export const completeBooking: Verb<{ paidCents?: number }> = (call, { id, paidCe
 
 export const markNoShow: Verb = (call, { id }) => transition(call, id, 'no-show');
 
-export const retractNoShow: Verb = (call, { id }) => transition(call, id, 'retract-no-show');
-
 export const correctAmount: Verb<{ paidCents: number }> = (call, { id, paidCents }) =>
   transition(call, id, 'correct-amount', { paidCents });
 
