@@ -79,22 +79,16 @@ test('time off is read, taken and changed on her own clock, wherever the phone i
 });
 
 test.each([
-  ['18:00', false],
-  ['19:00', true],
-])('with fixed starts, extra hours from %s are called useless: %s', async (time, isUseless) => {
+  ['13:00', false],
+  ['18:00', true],
+])('with fixed starts, extra hours from %s draw a warning: %s', async (time, warns) => {
   const { rules } = anOwnProvider();
   await renderScreen(<ExtraHoursSheet date="2027-03-09" time={time} onClose={jest.fn()} />, {
     as: aStylist(),
     answers: {
       getOwnProvider: anOwnProvider({ rules: { ...rules, fixedStarts: ['09:00', '14:00'] } }),
-      getHours: {
-        timezone: 'Europe/Paris',
-        hours: [{ weekday: 2, start: '09:00', end: '18:00' }],
-        extraHours: [],
-        longestVisitMin: 540,
-      },
     },
   });
   await pass(100);
-  expect(screen.queryByText(/Nobody could book these hours/) !== null).toBe(isUseless);
+  expect(screen.queryByText(/start only at your fixed times/) !== null).toBe(warns);
 });

@@ -1,9 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { ExtraHoursDraft, type OwnHours } from '@tresse/contract/availability/schemas';
-import { joinRanges } from '@tresse/contract/availability/weekly-ranges';
-import { weekdayOf } from '@tresse/contract/time/dates';
+import { ExtraHoursDraft } from '@tresse/contract/availability/schemas';
 import type { ReactNode } from 'react';
-import type * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { FormSheet } from '@/platform/forms/form-sheet';
@@ -38,12 +35,8 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
     },
   });
   const fixedStarts = api.getOwnProvider.useQuery().data?.rules.fixedStarts ?? [];
-  const { data: hours } = api.getHours.useQuery();
-  const from = hours && startOfStretch(hours, form.values);
-  const isUseless =
-    from !== undefined &&
-    fixedStarts.length > 0 &&
-    !fixedStarts.some((at) => from <= at && at < form.values.end);
+  const { start, end } = form.values;
+  const hasNoStart = fixedStarts.length > 0 && !fixedStarts.some((at) => start <= at && at < end);
   const times = fixedStarts.join(', ');
   return (
     <FormSheet title={t`Extra hours`} action={t`Open these hours`} form={form} onClose={onClose}>
@@ -63,24 +56,12 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
           form.set('end', range.end);
         }}
       />
-      {isUseless && (
+      {hasNoStart && (
         <Notice
           tone="caution"
-          message={t`Nobody could book these hours: clients start only at your fixed times (${times}). Add one in your booking rules, or enter the appointment yourself.`}
+          message={t`Clients start only at your fixed times (${times}), so these hours only let an earlier appointment run later. Add a time in your booking rules, or enter the appointment yourself.`}
         />
       )}
     </FormSheet>
   );
-}
-
-/** Hours that touch are one stretch, so a long style that starts earlier can run into the new ones. */
-function startOfStretch(
-  { hours, extraHours }: OwnHours,
-  added: v.InferInput<typeof ExtraHoursDraft>,
-) {
-  const weekday = weekdayOf(added.date);
-  const extra = [...extraHours, added].filter(({ date }) => date === added.date);
-  return joinRanges([...hours, ...extra.map((range) => ({ ...range, weekday }))]).findLast(
-    (stretch) => stretch.weekday === weekday && stretch.start <= added.start,
-  )?.start;
 }

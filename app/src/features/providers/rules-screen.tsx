@@ -24,6 +24,7 @@ import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
 import { useToast } from '@/ui/toast';
 
+import { HomeVisitFit } from './home-visit-fit';
 import { useStudioHome, WithOwnProvider } from './with-own-provider';
 
 const NOTICE_HOURS = [2, 4, 12, 24, 48, 72, 7 * 24, 14 * 24];
@@ -127,6 +128,7 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
               format={(minutes) => (minutes ? format.duration(minutes) : t`Not counted`)}
               onChange={(minutes) => form.set('travelMin', minutes)}
             />
+            <HomeVisitFit />
             <PriceField
               label={t`Travel fee`}
               hint={t`Added to the price of each home visit.`}

@@ -144,6 +144,8 @@ describe('hours', () => {
 
     await fatou.saveRules({ fixedStarts: ['10:15'] });
     expect((await fatou.getHours()).longestVisitMin).toBe(225);
+    await fatou.saveRules({ fixedStarts: ['09:00'], travelMin: 30 });
+    expect(await fatou.getHours()).toMatchObject({ longestVisitMin: 300, longestHomeVisitMin: 0 });
     expect((await fatou.saveHours({ hours: [] })).longestVisitMin).toBe(0);
   });
 

@@ -44,6 +44,7 @@ export async function readHours(call: Call): Promise<OwnHours> {
     ),
     extraHours,
     longestVisitMin: longestVisit(diary, placesOffered(mode)[0], call.now),
+    ...(mode !== 'salon' && { longestHomeVisitMin: longestVisit(diary, 'client', call.now) }),
   };
 }
 
