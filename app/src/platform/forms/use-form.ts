@@ -82,15 +82,16 @@ export function useForm<Values extends FieldValues, Valid>({
       ] as const;
     });
 
-  const { control, formState, handleSubmit, reset, setError, setValue } = useHookForm<Values>({
-    defaultValues: defaultValues as DefaultValues<Values>,
-    resolver(values, _context, options) {
-      const { issues } = v.safeParse(schema, values);
-      if (!issues) return { values, errors: {} };
-      const errors = toNestErrors(Object.fromEntries(worded(fieldProblems(issues))), options);
-      return { values: {}, errors: errors as FieldErrors<Values> };
-    },
-  });
+  const { clearErrors, control, formState, handleSubmit, reset, setError, setValue } =
+    useHookForm<Values>({
+      defaultValues: defaultValues as DefaultValues<Values>,
+      resolver(values, _context, options) {
+        const { issues } = v.safeParse(schema, values);
+        if (!issues) return { values, errors: {} };
+        const errors = toNestErrors(Object.fromEntries(worded(fieldProblems(issues))), options);
+        return { values: {}, errors: errors as FieldErrors<Values> };
+      },
+    });
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
   const values = useWatch({ control }) as Values;
   const guarded = useLeaveGuard(guard && isDirty && !isSubmitting);
@@ -100,14 +101,20 @@ export function useForm<Values extends FieldValues, Valid>({
     return error?.message ?? error?.root?.message;
   };
   const set: Form<Values>['set'] = (name, value) => {
+    if (errors.root?.submission?.type === 'fields') clearErrors('root.submission');
     setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
   };
 
   /** Focuses the first text field at fault. Any other fault may be out of sight, so it is summed up. */
-  function pointOut(isAtFault: (name: string) => boolean, error: unknown) {
-    const first = [...inputs.current].find(([name, input]) => input && isAtFault(name));
-    if (first) first[1]?.focus();
-    else setError('root.submission', { message: describeError(error) });
+  function pointOut(faults: string[], isAtFault: (name: string) => boolean, error: unknown) {
+    const fields = [...inputs.current].filter(([name, input]) => input && isAtFault(name));
+    fields[0]?.[1]?.focus();
+    const isShown = (fault: string) => fields.some(([name]) => `${name}.`.startsWith(`${fault}.`));
+    if (fields.length === 0 || !faults.every(isShown))
+      setError('root.submission', {
+        type: faults.length > 0 ? 'fields' : 'call',
+        message: describeError(error),
+      });
   }
 
   async function send(typed: Values) {
@@ -117,7 +124,7 @@ export function useForm<Values extends FieldValues, Valid>({
     } catch (error) {
       const fields = (isCallError(error) && error.fields) || {};
       for (const [path, problem] of worded(fields)) setError(path as FieldPath<Values>, problem);
-      pointOut((name) => name in fields, error);
+      pointOut(Object.keys(fields), (name) => name in fields, error);
     }
   }
 
@@ -127,7 +134,8 @@ export function useForm<Values extends FieldValues, Valid>({
     let invalid: FieldErrors<Values> | undefined;
     void handleSubmit(send, (found) => (invalid = found))().finally(() => {
       sending.current = false;
-      if (invalid) pointOut((name) => Boolean(get(invalid, name)), { code: 'invalid' });
+      if (invalid)
+        pointOut(Object.keys(invalid), (name) => Boolean(get(invalid, name)), { code: 'invalid' });
     });
   }
 
