@@ -224,6 +224,11 @@ test('signing out erases a draft that was too old to be read back', async () => 
   expect(JSON.stringify(kept)).not.toContain('Myrha');
 });
 
+test('a home visit that is no longer offered does not silently become another', async () => {
+  await open(`${LAST_STEP}&place=client`);
+  expect(await screen.findByText(/so this appointment is at the stylist’s/)).toBeVisible();
+});
+
 test('the look that she came from is shown, and sent with the request', async () => {
   const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
   const look = { id: idOf(4), photo, caption: '', skill: 'braids', serviceId: service.id } as const;

@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Card } from '@/ui/card';
 import { FormScroll } from '@/ui/keyboard';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
@@ -41,6 +42,18 @@ export function StepScreen({
   const name = choices.stylist.displayName;
   const subtitle = cramped ? t`Step ${step} of 3` : t`Step ${step} of 3, with ${name}`;
   const heading = { title, back, subtitle };
+  const isMovedToSalon = choices.params.place === 'client' && chosen?.visit.place === 'salon';
+  const content = (
+    <>
+      {isMovedToSalon && (
+        <Notice
+          tone="caution"
+          message={t`A home visit can’t be booked at the moment, so this appointment is at the stylist’s.`}
+        />
+      )}
+      {children}
+    </>
+  );
 
   if (!wide) {
     const bar = chosen && (
@@ -51,7 +64,7 @@ export function StepScreen({
     );
     return (
       <Screen {...heading} footer={bar}>
-        {children}
+        {content}
       </Screen>
     );
   }
@@ -61,7 +74,7 @@ export function StepScreen({
       <Row grow align="stretch">
         <Stack grow>
           <FormScroll footerHeight={0} contentContainerStyle={{ ...padding, gap: space.xl }}>
-            {children}
+            {content}
           </FormScroll>
         </Stack>
         <ScrollView

@@ -49,9 +49,11 @@ export function Summary({ choices }: { choices: Choices }): ReactNode {
 
 /** The short form, for the fixed bar of a phone. */
 export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
+  const { t } = useLingui();
   const format = useFormat();
   const { hours, duration, total } = useFigures(choices);
   const { startAt, chosen } = choices;
+  const travel = chosen.quoted.homeVisitFeeCents > 0 && t`travel fee included`;
   const separator = useBreakpoint().cramped ? '\n' : ' · ';
   return (
     <Row gap="md" aria-live="polite">
@@ -60,7 +62,9 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
           {visitName({ serviceName: chosen.service.name, extras: chosen.quoted.extras })}
         </Text>
         <Text variant="small" muted>
-          {startAt ? `${format.day(startAt)}${separator}${hours}` : duration}
+          {startAt
+            ? `${format.day(startAt)}${separator}${hours}`
+            : [duration, travel].filter(Boolean).join(separator)}
         </Text>
       </Stack>
       <Text variant={chosen.quoted.needsVariant ? 'body' : 'figure'}>{total}</Text>

@@ -10,7 +10,7 @@ import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import type { Uploads } from '@/features/photos/use-uploads';
 import { namesTown } from '@/features/places/complete-address';
 import { useTownOf } from '@/features/places/use-towns';
-import { api } from '@/platform/api/api';
+import { api, topicsChanged } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
@@ -122,6 +122,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
         }
         // The new total must be on screen before she is asked again.
         if (MENU_HAS_CHANGED.includes(code)) await reloadMenu();
+        if (code === 'place_not_offered') dispatch(topicsChanged(['flags']));
         throw error;
       }
       leaveFlow(`/bookings/${id}`);

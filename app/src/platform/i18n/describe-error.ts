@@ -37,7 +37,7 @@ const WORDING: Record<
   slot_unavailable: msg`This time is no longer offered. Choose another.`,
   service_unavailable: msg`This service or option is no longer offered.`,
   old_currency: msg`These prices were written in your former currency. Correct them and save, then put the service back.`,
-  place_not_offered: msg`This stylist doesn’t offer appointments there.`,
+  place_not_offered: msg`Appointments can’t be booked there at the moment.`,
   price_changed: msg`The price has just changed. Check the new total before you confirm.`,
   too_far: ({ overKm }) =>
     overKm === undefined
