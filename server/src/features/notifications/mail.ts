@@ -25,11 +25,17 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
             { label: i18n._('Suggest another time'), url: `${url}/move` },
             { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
           ]
-        : [{ label: row.bookingId ? i18n._('See the appointment') : i18n._('Open Tresse'), url }],
+        : [{ label: buttonOf(i18n, row), url }],
     footnote: i18n._('To stop these emails, turn notifications off in your account: {url}', {
       url: `${publicUrl}/account`,
     }),
   };
+}
+
+function buttonOf(i18n: Translator, { kind, bookingId }: Described): string {
+  if (kind === 'booking_completed') return i18n._('Leave a review');
+  if (kind === 'slot_freed') return i18n._('See the free times');
+  return bookingId ? i18n._('See the appointment') : i18n._('Open Tresse');
 }
 
 function factsOf(i18n: Translator, row: Described): Mail['facts'] {
@@ -40,7 +46,8 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
   const town = row.town ?? '';
   const facts = [
     {
-      label: i18n._('When'),
+      label:
+        row.kind === 'move_proposed' ? i18n._('Current time, until you accept') : i18n._('When'),
       value: i18n._('{start} (local time), for {duration}', {
         start: formatDateTime(startAt, timezone, language, 'full'),
         duration: formatDuration((+endAt - +startAt) / MINUTE),
@@ -51,7 +58,9 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
       value:
         row.place === 'client'
           ? dotted(i18n._('Home visit'), town)
-          : i18n._('At the stylist’s, {town}', { town }),
+          : row.isHost
+            ? i18n._('At your place')
+            : i18n._('At the stylist’s, {town}', { town }),
     },
     { label: i18n._('Option'), value: row.variantName ?? '' },
     { label: i18n._('Add-ons'), value: (row.addOns ?? []).map(({ name }) => name).join(', ') },

@@ -83,6 +83,7 @@ export function describedNotifications(db: Db) {
       'bookings.priceCents',
       'bookings.currency',
       'bookings.place',
+      eb('bookings.providerId', '=', eb.ref('notifications.userId')).as('isHost'),
       'bookings.enteredByProvider',
       sql<string | null>`case bookings.place when 'salon' then host.town else bookings.town end`.as(
         'town',
