@@ -10,15 +10,23 @@ export interface Breakpoint {
   wide: boolean;
   /** Enlarged text on a phone: what usually shares a line goes one above the other. */
   cramped: boolean;
+  /** As on a phone held sideways: fixed bars would leave the content no room. */
+  low: boolean;
   /** The margin at each side of a screen. */
   gutter: number;
 }
 
 export function useBreakpoint(): Breakpoint {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const medium = width >= 720;
   const room = width / Math.max(1, useTextScale());
-  return { medium, wide: room >= 1080, cramped: room < 290, gutter: medium ? space.xxl : space.lg };
+  return {
+    medium,
+    wide: room >= 1080,
+    cramped: room < 290,
+    low: width > height && height < 500,
+    gutter: medium ? space.xxl : space.lg,
+  };
 }
 
 /** A column's greatest width. It grows with the text, so that a line holds as many words. */

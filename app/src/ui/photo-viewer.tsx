@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBreakpoint } from './breakpoints';
 import { Carousel } from './carousel';
 import { IconButton } from './icon-button';
 import { Modal } from './modal';
@@ -53,6 +54,7 @@ function Viewer<Item extends Shown>({
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [size, onLayout] = useSize(useWindowDimensions());
+  const { low } = useBreakpoint();
   const [chosen, setChosen] = useState(first ?? 0);
   const index = Math.min(chosen, photos.length - 1);
   const current = photos[index];
@@ -60,10 +62,11 @@ function Viewer<Item extends Shown>({
     <View
       style={[
         styles.room,
+        low && styles.sideways,
         { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
-      <Row justify="flex-end" padding="xs">
+      <Row justify="flex-end" align="flex-start" padding="xs">
         <IconButton icon={X} label={t`Close`} onPress={onClose} />
       </Row>
       <View style={styles.stage} onLayout={onLayout}>
@@ -85,7 +88,7 @@ function Viewer<Item extends Shown>({
           )}
         />
       </View>
-      <Stack gap="md" padding="lg" style={styles.below}>
+      <Stack gap="md" padding="lg" style={low ? styles.beside : styles.below}>
         <InBar>
           {current?.caption ? <Text align="center">{current.caption}</Text> : null}
           {current && renderActions?.(current)}
@@ -97,6 +100,8 @@ function Viewer<Item extends Shown>({
 
 const useStyles = makeStyles(({ colors }) => ({
   room: { flex: 1, backgroundColor: colors.canvas },
+  sideways: { flexDirection: 'row' },
+  beside: { width: '35%', justifyContent: 'center' },
   stage: { flex: 1, overflow: 'hidden' },
   below: {
     alignSelf: 'center',

@@ -19,7 +19,8 @@ export function Stars({ value, size = 'sm' }: { value: number; size?: 'sm' | 'md
   return (
     <Row gap="xxs" accessible role="img" aria-label={t`${stars} out of 5`}>
       {FIVE.map((star) => {
-        const lit = star <= Math.round(value);
+        // 4.5 must not look like full marks.
+        const lit = star <= value + 0.25;
         return <Icon key={star} icon={Star} size={size} filled color={lit ? 'star' : 'line'} />;
       })}
     </Row>

@@ -83,7 +83,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
             <ListRow
               title={
                 account.role === 'provider'
-                  ? t`No-shows marked, and standing`
+                  ? t`No-shows marked, less those removed`
                   : t`Appointments missed`
               }
               value={format.number(account.noShows)}

@@ -22,7 +22,8 @@ interface DossierProps<Data> {
 export function Dossier<Data>({ query, decision, children }: DossierProps<Data>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { gutter, medium } = useBreakpoint();
+  const { gutter, medium, low } = useBreakpoint();
+  const isFixed = medium && !low;
   const sides = { paddingHorizontal: gutter };
   const bar = query.currentData && decision(query.currentData);
   return (
@@ -41,9 +42,9 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         >
           {children}
         </QueryView>
-        {medium ? null : bar}
+        {isFixed ? null : bar}
       </ShrinkingScroll>
-      {bar && medium ? (
+      {bar && isFixed ? (
         <UnderToasts style={[styles.bar, sides]}>
           <InBar>{bar}</InBar>
         </UnderToasts>

@@ -10,6 +10,7 @@ import { Ruled } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
 
 export function RequestsScreen(): ReactNode {
@@ -17,6 +18,15 @@ export function RequestsScreen(): ReactNode {
   const { wide } = useBreakpoint();
   const query = api.listBookings.useInfiniteQuery({ view: 'requests' });
   const moves = api.getDashboard.useQuery().data?.moves ?? [];
+  const suggestions = moves.length > 0 && (
+    <Section title={t`New times to confirm`}>
+      <Ruled>
+        {moves.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </Ruled>
+    </Section>
+  );
   return (
     <Screen
       title={t`Requests`}
@@ -29,19 +39,11 @@ export function RequestsScreen(): ReactNode {
         query={query}
         columns={wide ? 2 : 1}
         gap={wide ? 'xl' : 'md'}
-        header={
-          moves.length > 0 && (
-            <Ruled>
-              {moves.map((booking) => (
-                <BookingRow key={booking.id} booking={booking} />
-              ))}
-            </Ruled>
-          )
-        }
+        footer={suggestions}
         loading={<SkeletonRows avatar />}
         failed={t`Could not load your requests`}
         empty={
-          moves.length === 0 && (
+          suggestions || (
             <EmptyState
               icon={Inbox}
               title={t`No pending requests`}

@@ -5,7 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { api, itemsOf } from '@/platform/api/api';
@@ -32,13 +32,9 @@ import { useOrigin } from './use-origin';
 import { usePreview } from './use-preview';
 import { wishesOf } from './wishes';
 
-/** Lower than this, as on a phone held sideways, the chips would leave the map no room. */
-const LOW_WINDOW = 500;
-
 export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
-  const { wide, cramped, gutter } = useBreakpoint();
-  const isLow = useWindowDimensions().height < LOW_WINDOW;
+  const { wide, cramped, low, gutter } = useBreakpoint();
   const me = useMe();
   const userId = useUserId();
   const [filters, change] = useFilters();
@@ -80,7 +76,11 @@ export function DiscoverScreen(): ReactNode {
         icon={mapped ? LayoutGrid : MapIcon}
         label={mapped ? (wide ? t`Hide the map` : t`List`) : t`Map`}
         onPress={() => change({ view: mapped ? undefined : 'map' })}
-        style={[styles.toggle, mapped && wide && styles.onMap]}
+        style={[
+          styles.toggle,
+          mapped && wide && styles.onMap,
+          mapped && low && !wide && styles.aside,
+        ]}
       />
     </InBar>
   );
@@ -126,7 +126,9 @@ export function DiscoverScreen(): ReactNode {
   return (
     <Screen
       title={t`Discover`}
-      subtitle={userId || cramped ? undefined : t`Afro and natural hair, by selected stylists.`}
+      subtitle={
+        userId || cramped || low ? undefined : t`Afro and natural hair, by selected stylists.`
+      }
       width={mapped && wide ? 'full' : 'wide'}
       scroll={false}
       actions={
@@ -152,7 +154,7 @@ export function DiscoverScreen(): ReactNode {
           </Stack>
           {wide && filterChips}
         </Row>
-        {mapped && !wide && !isLow && chips}
+        {mapped && !wide && !low && chips}
       </Stack>
       {/* The endless list comes last, or Tab would never get past it. */}
       {(mapped || canMap) && toggle}
@@ -188,5 +190,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   toggle: { position: 'absolute', bottom: space.xl, zIndex: 1, alignSelf: 'center' },
+  aside: { left: space.lg, bottom: space.sm, alignSelf: 'flex-start' },
   onMap: { left: '50%', right: space.xxl, alignItems: 'center', pointerEvents: 'box-none' },
 });

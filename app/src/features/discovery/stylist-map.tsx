@@ -10,6 +10,7 @@ import { Dot } from '@/platform/map/dot';
 import { type Bounds, boundsAround } from '@/platform/map/geometry';
 import type { MapMarker } from '@/platform/map/map-props';
 import { MapView } from '@/platform/map/map-view';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { useSize } from '@/ui/size';
@@ -78,9 +79,12 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
     .filter((id) => found.items.some((pin) => pin.id === id));
   const [{ height: cardHeight }, onPanelLayout] = useSize();
   const carded = shown.length > 0 ? chosen : undefined;
+  // In a low window that button stands aside.
+  const { low } = useBreakpoint();
+  const bottom = low ? space.sm : PANEL_BOTTOM;
   const uncover = useMemo(
-    () => carded && { lat: carded.lat, lng: carded.lng, panelHeight: PANEL_BOTTOM + cardHeight },
-    [carded, cardHeight],
+    () => carded && { lat: carded.lat, lng: carded.lng, panelHeight: bottom + cardHeight },
+    [carded, bottom, cardHeight],
   );
 
   function markerOf(cluster: Cluster): MapMarker {
@@ -126,7 +130,10 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
         onPress={() => setChosen(undefined)}
         onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom))}
       />
-      <Stack align="center" style={styles.over}>
+      <Stack
+        align={low ? 'flex-end' : 'center'}
+        style={[styles.over, { bottom }, low && styles.besideButton]}
+      >
         <View style={styles.panel} onLayout={onPanelLayout}>
           <InBar>
             {carded ? (
@@ -186,9 +193,9 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: PANEL_BOTTOM,
     pointerEvents: 'box-none',
   },
+  besideButton: { left: '25%', right: space.huge },
   panel: { width: '100%', maxWidth: widths.form },
   target: { padding: space.sm },
   pin: {

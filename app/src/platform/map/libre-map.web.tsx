@@ -23,7 +23,7 @@ import { TownNames } from './town-names.web';
 
 /** Leaves room for the buttons along the map's edges, as far as a small map can. */
 const fitIn = ({ clientWidth, clientHeight }: HTMLElement) => ({
-  padding: Math.min(space.huge + space.xl, clientWidth / 4, clientHeight / 4),
+  padding: Math.min(space.huge + space.xl, clientWidth / 4, clientHeight / 3),
 });
 
 export function LibreMap({
