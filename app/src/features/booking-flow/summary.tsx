@@ -53,7 +53,8 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
   const format = useFormat();
   const { hours, duration, total } = useFigures(choices);
   const { startAt, chosen } = choices;
-  const travel = chosen.quoted.homeVisitFeeCents > 0 && t`travel fee included`;
+  const fee = format.price(chosen.quoted.homeVisitFeeCents, choices.stylist.currency);
+  const travel = chosen.quoted.homeVisitFeeCents > 0 && t`with ${fee} for travel`;
   const separator = useBreakpoint().cramped ? '\n' : ' · ';
   return (
     <Row gap="md" aria-live="polite">
