@@ -41,8 +41,7 @@ export class Plan {
       return this.countKept('added', person);
     }
     const isRepeat = this.added.has(known);
-    const knownLines = new Set(known.notes.split('\n').map((line) => line.trim()));
-    const newLines = person.notes.split('\n').filter((line) => !knownLines.has(line.trim()));
+    const newLines = this.linesLacking(known, person);
     const allNotes = [known.notes, ...newLines].filter(Boolean).join('\n');
     const notes = allNotes.length > MAX_NOTES_LENGTH ? wholeLinesOf(allNotes) : allNotes;
     if (notes !== allNotes) this.count('notes_cut', person, '');
@@ -65,6 +64,23 @@ export class Plan {
         ({ count }) => count > 0,
       ),
     };
+  }
+
+  /** What the row says and the entry will not: another number or address, or a line of notes. */
+  private linesLacking(entry: Entry, { phones, emails, notes }: Person): string[] {
+    const show = (phone: string) => showPhone(phone, this.countryCode);
+    const contacts = [...phones.map(show), ...emails];
+    const [phone, email] = [entry.phone ?? phones[0], entry.email ?? emails[0]];
+    const known = new Set([
+      phone && show(phone),
+      email,
+      // A merge keeps them in a line with their name.
+      ...contacts.filter((contact) => entry.notes.includes(contact)),
+      ...entry.notes.split('\n').map((line) => line.trim()),
+    ]);
+    return [...new Set([...contacts, ...notes.split('\n')])].filter(
+      (line) => !known.has(line.trim()),
+    );
   }
 
   /** A name alone could be any line of any note. */
