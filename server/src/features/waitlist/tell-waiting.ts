@@ -30,11 +30,15 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
     const onOffer = await extrasOnOffer(scope, providerId, ...waits);
     const fitting = waits.filter((wait) => {
       const { date, place } = wait;
-      // The booking flow will point out an extra that has left the menu.
-      const extraIds = extrasNamed(wait.extraIds, onOffer).map(({ id }) => id);
+      // The booking flow will point out an option that has left the menu.
+      const choice = {
+        place,
+        variantId: wait.variants.find(({ id }) => id === wait.variantId)?.id,
+        addOnIds: wait.addOnIds.filter((asked) => wait.addOns.some(({ id }) => id === asked)),
+        extraIds: extrasNamed(wait.extraIds, onOffer).map(({ id }) => id),
+      };
       const quoted =
-        placesOffered(provider.mode).includes(place) &&
-        quote(wait, provider, { ...wait, extraIds }, onOffer);
+        placesOffered(provider.mode).includes(place) && quote(wait, provider, choice, onOffer);
       if (!quoted) return false;
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
       return days.some(({ starts }) => starts.length > 0);

@@ -84,6 +84,15 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('goes on without an add-on that has left the menu', async () => {
+    const addOns = [{ name: 'Wash', priceCents: 2000, durationMin: 30 }];
+    const { stylist, holder, waiter, first } = await fullDay({ service: { addOns } });
+    await join(waiter, stylist, { addOnIds: stylist.service.addOns.map(({ id }) => id) });
+    await stylist.saveService({ ...stylist.service, addOns: [] });
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('waits for a time long enough for a second person', async () => {
     const { stylist, holder, waiter, first, second } = await fullDay();
     await join(waiter, stylist, { extraIds: [stylist.service.id] });
