@@ -3,6 +3,7 @@ import type { Amendment } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
 import type * as v from 'valibot';
 
+import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { heldSpan } from '../availability/diary';
 import { findOwnProvider, type ProviderRow } from '../providers/lock';
@@ -40,6 +41,7 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
     const changes = {
       ...copyOf(service, quote, extraForNames),
       ...timing,
+      bookedEndAt: null,
       place,
       priceCents: amendment.priceCents ?? quoted.priceCents,
       ...(isReaddressed && { addressText: home.addressText ?? null, town: home.town ?? null }),
@@ -63,5 +65,15 @@ async function requote(
     serviceId === booking.serviceId ? asBooked(named, { ...booking, durationMin }) : named;
   const choice = amendment.serviceId ? amendment : { ...choiceOf(booking), place };
   const terms = booking.place === 'client' ? booking : provider;
-  return { service, quote: await requireQuote(call, service, terms, choice, booking.extras) };
+  const quote = await requireQuote(call, service, terms, choice, booking.extras);
+
+  // Today's prices cannot be added to those of a currency that she has since left.
+  const booked = [booking.serviceId, ...Object.values(choiceOf(booking)).flat()];
+  const parts = [service, quote.variant, ...quote.addOns, ...quote.extras];
+  if (
+    booking.currency !== provider.currency &&
+    parts.some((part) => part && !booked.includes(part.id))
+  )
+    throw new Refusal('not_possible');
+  return { service, quote };
 }

@@ -79,6 +79,7 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
     startAt,
     endAt: new Date(+startAt + length),
     ...held,
+    bookedEndAt: null,
     timezone: rules.timezone,
     attendance: null,
   };
