@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
 import { useTextScale } from './text-scale';
 import { space, widths } from './tokens';
@@ -10,21 +10,24 @@ export interface Breakpoint {
   wide: boolean;
   /** Enlarged text on a phone: what usually shares a line goes one above the other. */
   cramped: boolean;
-  /** As on a phone held sideways: fixed bars would leave the content no room. */
-  low: boolean;
+  /** A phone held sideways: fixed bars would leave the content no room. */
+  sideways: boolean;
   /** The margin at each side of a screen. */
   gutter: number;
 }
 
 export function useBreakpoint(): Breakpoint {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  // Not the window's height, which the keyboard changes on the web.
+  const screen = Dimensions.get('screen');
+  const shortSide = Math.min(screen.width, screen.height);
   const medium = width >= 720;
   const room = width / Math.max(1, useTextScale());
   return {
     medium,
     wide: room >= 1080,
     cramped: room < 290,
-    low: width > height && height < 500,
+    sideways: shortSide < 500 && width > 1.4 * shortSide,
     gutter: medium ? space.xxl : space.lg,
   };
 }

@@ -54,7 +54,7 @@ function Viewer<Item extends Shown>({
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const [size, onLayout] = useSize(useWindowDimensions());
-  const { low } = useBreakpoint();
+  const { sideways } = useBreakpoint();
   const [chosen, setChosen] = useState(first ?? 0);
   const index = Math.min(chosen, photos.length - 1);
   const current = photos[index];
@@ -62,7 +62,7 @@ function Viewer<Item extends Shown>({
     <View
       style={[
         styles.room,
-        low && styles.sideways,
+        sideways && styles.sideways,
         { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
       ]}
     >
@@ -88,7 +88,7 @@ function Viewer<Item extends Shown>({
           )}
         />
       </View>
-      <Stack gap="md" padding="lg" style={low ? styles.beside : styles.below}>
+      <Stack gap="md" padding="lg" style={sideways ? styles.beside : styles.below}>
         <InBar>
           {current?.caption ? <Text align="center">{current.caption}</Text> : null}
           {current && renderActions?.(current)}

@@ -22,8 +22,8 @@ interface DossierProps<Data> {
 export function Dossier<Data>({ query, decision, children }: DossierProps<Data>): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const { gutter, medium, low } = useBreakpoint();
-  const isFixed = medium && !low;
+  const { gutter, medium, sideways } = useBreakpoint();
+  const isFixed = medium && !sideways;
   const sides = { paddingHorizontal: gutter };
   const bar = query.currentData && decision(query.currentData);
   return (

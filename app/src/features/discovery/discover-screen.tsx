@@ -34,7 +34,7 @@ import { wishesOf } from './wishes';
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useLingui();
-  const { wide, cramped, low, gutter } = useBreakpoint();
+  const { wide, cramped, sideways, gutter } = useBreakpoint();
   const me = useMe();
   const userId = useUserId();
   const [filters, change] = useFilters();
@@ -79,7 +79,7 @@ export function DiscoverScreen(): ReactNode {
         style={[
           styles.toggle,
           mapped && wide && styles.onMap,
-          mapped && low && !wide && styles.aside,
+          mapped && sideways && !wide && styles.aside,
         ]}
       />
     </InBar>
@@ -127,7 +127,7 @@ export function DiscoverScreen(): ReactNode {
     <Screen
       title={t`Discover`}
       subtitle={
-        userId || cramped || low ? undefined : t`Afro and natural hair, by selected stylists.`
+        userId || cramped || sideways ? undefined : t`Afro and natural hair, by selected stylists.`
       }
       width={mapped && wide ? 'full' : 'wide'}
       scroll={false}
@@ -154,7 +154,7 @@ export function DiscoverScreen(): ReactNode {
           </Stack>
           {wide && filterChips}
         </Row>
-        {mapped && !wide && !low && chips}
+        {mapped && !wide && !sideways && chips}
       </Stack>
       {/* The endless list comes last, or Tab would never get past it. */}
       {(mapped || canMap) && toggle}

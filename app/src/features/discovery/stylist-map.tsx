@@ -79,9 +79,9 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
     .filter((id) => found.items.some((pin) => pin.id === id));
   const [{ height: cardHeight }, onPanelLayout] = useSize();
   const carded = shown.length > 0 ? chosen : undefined;
-  // In a low window that button stands aside.
-  const { low } = useBreakpoint();
-  const bottom = low ? space.sm : PANEL_BOTTOM;
+  // Held sideways, that button stands aside.
+  const { sideways } = useBreakpoint();
+  const bottom = sideways ? space.sm : PANEL_BOTTOM;
   const uncover = useMemo(
     () => carded && { lat: carded.lat, lng: carded.lng, panelHeight: bottom + cardHeight },
     [carded, bottom, cardHeight],
@@ -131,8 +131,8 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
         onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom))}
       />
       <Stack
-        align={low ? 'flex-end' : 'center'}
-        style={[styles.over, { bottom }, low && styles.besideButton]}
+        align={sideways ? 'flex-end' : 'center'}
+        style={[styles.over, { bottom }, sideways && styles.besideButton]}
       >
         <View style={styles.panel} onLayout={onPanelLayout}>
           <InBar>
