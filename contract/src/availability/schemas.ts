@@ -37,7 +37,7 @@ export const OwnHours = v.object({
   extraHours: v.array(ExtraHours),
   /** The longest visit that her hours and rules leave room for. A longer one fits nowhere. */
   longestVisitMin: v.number(),
-  /** The same with her journeys. Left out if she does not travel. */
+  /** The same for a home visit. Left out if she does not travel. */
   longestHomeVisitMin: v.optional(v.number()),
 });
 export type OwnHours = v.InferOutput<typeof OwnHours>;

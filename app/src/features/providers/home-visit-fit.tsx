@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Mode } from '@tresse/contract/providers/schemas';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
@@ -6,14 +7,17 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { Notice } from '@/ui/notice';
 
 /** Warns when her journeys, with her saved hours and rules, keep services from being booked at home. */
-export function HomeVisitFit(): ReactNode {
+export function HomeVisitFit({ mode }: { mode: Mode }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { longestVisitMin = 0, longestHomeVisitMin: room = 0 } = api.getHours.useQuery().data ?? {};
+  const { data: hours } = api.getHours.useQuery();
+  const { longestVisitMin = 0, longestHomeVisitMin: room = 0 } = hours ?? {};
   const options = (api.listServices.useQuery().data?.items ?? [])
     .filter(({ active }) => active)
     .flatMap((service) => [service, ...service.variants]);
-  if (!options.some(({ durationMin }) => room < durationMin && durationMin <= longestVisitMin))
+  // Her menu points out what is too long for her own place as well.
+  const elsewhere = mode === 'mobile' && hours?.hours.length ? Infinity : longestVisitMin;
+  if (!options.some(({ durationMin }) => room < durationMin && durationMin <= elsewhere))
     return null;
 
   const longest = format.duration(room);

@@ -128,7 +128,7 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
               format={(minutes) => (minutes ? format.duration(minutes) : t`Not counted`)}
               onChange={(minutes) => form.set('travelMin', minutes)}
             />
-            <HomeVisitFit />
+            <HomeVisitFit mode={mode} />
             <PriceField
               label={t`Travel fee`}
               hint={t`Added to the price of each home visit.`}

@@ -1,7 +1,7 @@
-import { MINUTE } from '@tresse/contract/durations';
+import { QUARTER_HOUR } from '@tresse/contract/durations';
 
 /** Every zone in use is a whole number of quarter hours from UTC, so they share one grid. */
-export const STEP = 15 * MINUTE;
+export const STEP = QUARTER_HOUR;
 
 /** The first quarter hour at or after an instant, counted from 1970. */
 export const stepFrom = (instant: number): number => Math.ceil(instant / STEP);

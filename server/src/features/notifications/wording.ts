@@ -61,7 +61,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     quote: row.reason,
   }),
   booking_completed: ({ i18n, name, row, visit }) =>
-    row.enteredByProvider
+    row.enteredByProvider || !row.otherName
       ? { title: i18n._('Your appointment with {name} is complete', { name }), mailed: false }
       : {
           title: i18n._('How was your appointment with {name}?', { name }),
