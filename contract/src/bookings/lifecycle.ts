@@ -59,6 +59,8 @@ const providerIsThere: Condition = ({ providerHasLeft }) => !providerHasLeft;
 const disputed: Condition = ({ disputedAt }) => disputedAt !== null;
 const notDisputed: Condition = ({ disputedAt }) => disputedAt === null;
 const attendanceAsked: Condition = ({ attendance }) => attendance === 'asked';
+/** Beside a suggested time, “Yes, I’ll be there” would seem to accept it. */
+const noProposal: Condition = (booking, now) => proposer(booking, now) === null;
 const ownProposal: Condition = (booking, now, actor) => proposer(booking, now) === actor;
 const othersProposal: Condition = (booking, now, actor) =>
   ![null, actor].includes(proposer(booking, now));
@@ -84,7 +86,7 @@ const LIFECYCLE = [
   { action: 'cancel',             by: ['client'],   from: 'requested', to: 'cancelled_client',   event: 'withdrawn',            tells: 'booking_cancelled' },
   { action: 'lapse',              by: ['system'],   from: 'requested', to: 'declined',           event: 'expired',              tells: 'booking_declined' },
 
-  { action: 'confirm-attendance', by: ['client'],   from: 'confirmed',                           event: 'attendance_confirmed', tells: 'attendance_confirmed', when: [beforeStart, attendanceAsked] },
+  { action: 'confirm-attendance', by: ['client'],   from: 'confirmed',                           event: 'attendance_confirmed', tells: 'attendance_confirmed', when: [beforeStart, attendanceAsked, noProposal] },
   { action: 'accept-move',        by: SIDES,        from: 'confirmed',                           event: 'moved',                tells: 'booking_moved',        when: [othersProposal] },
   { action: 'decline-move',       by: SIDES,        from: 'confirmed',                           event: 'move_declined',        tells: 'move_declined',        when: [othersProposal] },
   { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',                                      when: [ownProposal] },

@@ -246,6 +246,9 @@ describe('reminders', () => {
     await expect(client.confirmAttendance(booking)).rejects.toMatchObject(NOT_POSSIBLE);
     await runJobsAt(after(booking.startAt, -DAY));
     expect((await provider.getBooking(booking)).attendance).toBe('asked');
+    await provider.moveBooking({ id: booking.id, startAt: '2027-03-12T09:00:00Z' });
+    await expect(client.confirmAttendance(booking)).rejects.toMatchObject(NOT_POSSIBLE);
+    await client.declineMove({ id: booking.id });
     await client.confirmAttendance(booking);
     expect((await provider.getBooking(booking)).attendance).toBe('confirmed');
   });
