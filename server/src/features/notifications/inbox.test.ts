@@ -1,3 +1,4 @@
+import { MINUTE } from '@tresse/contract/durations';
 import { NOTIFICATION_KINDS } from '@tresse/contract/notifications/kinds';
 import { expect, test } from 'vitest';
 
@@ -75,4 +76,20 @@ test('reading marks only one’s own, and only what was seen', async () => {
   await client.readNotifications({ to: seen?.id ?? 0 });
   expect((await client.listNotifications()).items).toMatchObject([{ read: false }, { read: true }]);
   expect(await other.countUnreadNotifications()).toEqual({ count: 1 });
+});
+
+test('a request says when to answer, and claims no time once its visit has moved', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.booking(client, provider, { startAt: '2027-03-05T09:00:00Z' });
+  const request = async () =>
+    (await provider.listNotifications()).items.find(({ kind }) => kind === 'booking_requested')
+      ?.body;
+  expect(await request()).toMatch(/Fri 5 Mar at 10:00\nAnswer by Tue 2 Mar/);
+
+  await provider.acceptBooking({ id });
+  market.clock.advance(MINUTE);
+  const move = { id, startAt: '2027-03-05T13:00:00Z' };
+  await client.moveBooking(move);
+  await provider.acceptMove(move);
+  expect(await request()).toBe('Box braids · since moved');
 });

@@ -66,13 +66,20 @@ export function describedNotifications(db: Db) {
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
-      sql<Preparation[] | null>`case when notifications.kind = 'reminder_h24'
+      sql<
+        Preparation[] | null
+      >`case when notifications.kind in ('booking_confirmed', 'reminder_h24')
         then preparations_of(bookings.service_id, bookings.service_name, bookings.extras)
       end`.as('preparations'),
       eb.ref('bookings.status').$castTo<Status | null>().as('status'),
       'bookings.expired',
       'bookings.reason',
+      'bookings.deadlineAt',
       'bookings.startAt',
+      sql<boolean>`exists (
+        select from booking_events
+        where booking_id = bookings.id and kind = 'moved' and at > notifications.created_at offset 0
+      )`.as('hasMovedSince'),
       'bookings.endAt',
       'bookings.proposedStartAt',
       'bookings.timezone',

@@ -37,9 +37,19 @@ type Words = Pick<Wording, 'title'> & Partial<Wording>;
 
 /** What a kind leaves out is that of booking news: the visit, its screen, and a mail. */
 const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
-  booking_requested: ({ i18n, name }) => ({ title: i18n._('New request from {name}', { name }) }),
-  booking_confirmed: ({ i18n, name }) => ({
+  booking_requested: ({ i18n, name, row, visit, at }) => ({
+    title: i18n._('New request from {name}', { name }),
+    body: lines(
+      visit,
+      row.status === 'requested' &&
+        i18n._('Answer by {deadline}.', { deadline: at(row.deadlineAt) }),
+      row.expired && i18n._('It has expired.'),
+    ),
+  }),
+  booking_confirmed: ({ i18n, name, row, service, visit }) => ({
     title: i18n._('{name} confirmed your appointment', { name }),
+    // The reminder comes too late for buying hair.
+    body: lines(visit, ...toPrepare(i18n, row, service)),
   }),
   booking_instant: ({ i18n, name }) => ({ title: i18n._('{name} booked with you', { name }) }),
   booking_entered: ({ i18n, name }) => ({
@@ -96,7 +106,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   reminder_h24: ({ i18n, name, row, service, visit }) => ({
     title: i18n._('Still on for your appointment with {name}?', { name }),
-    body: [visit, ...toPrepare(i18n, row, service)].join('\n'),
+    body: lines(visit, ...toPrepare(i18n, row, service)),
     channel: 'reminders',
   }),
   reminder_h2: ({ i18n, name }) => ({
@@ -172,7 +182,7 @@ export function wordingOf(row: Described): Wording {
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
   const service = visitName({ serviceName: row.serviceName ?? '', extras: row.extras ?? [] });
-  const visit = dotted(service, at(row.startAt));
+  const visit = dotted(service, row.hasMovedSince ? i18n._('since moved') : at(row.startAt));
   const name = row.otherName ?? i18n._('a deleted account');
   const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
   return {
@@ -188,6 +198,7 @@ export function wordingOf(row: Described): Wording {
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
