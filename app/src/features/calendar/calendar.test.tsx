@@ -70,7 +70,10 @@ const knotless: Service = {
   skill: 'braids',
   priceCents: 6000,
   durationMin: 240,
-  variants: [{ id: id(3), row: 'Small', column: 'Waist', priceCents: 9000, durationMin: 300 }],
+  variants: [
+    { id: id(3), row: 'Small', column: 'Waist', priceCents: 9000, durationMin: 300 },
+    { id: id(9), row: 'Small', column: 'Hip', priceCents: 10_000, durationMin: 360 },
+  ],
   addOns: [],
   description: '',
   hair: 'none',
@@ -146,7 +149,7 @@ test('a tap on a free time opens a new appointment at that time', async () => {
   await waitFor(() => expect(url()).toBe('/studio/new-booking?date=2027-03-08&time=00%3A00'));
 });
 
-test('her own price outlasts a change of place, which adds only its fee', async () => {
+test('her own price outlasts a change of place or length, which adds only the difference', async () => {
   await open(`/studio/new-booking?bookEntryId=${id(4)}`);
   await press(/^Option,/);
   await press(/Small, Waist/, 'radio');
@@ -155,6 +158,9 @@ test('her own price outlasts a change of place, which adds only its fee', async 
   expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('82.50');
   await press('At my place', 'radio');
   expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('72.50');
+  await press(/^Option,/);
+  await press(/Small, Hip/, 'radio');
+  expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('82.50');
 });
 
 test('booking a visit again keeps whom it was for, and where', async () => {

@@ -61,7 +61,7 @@ export function quoted(menu: Menu, choices: Choices, language: Language): Figure
   return { priceCents: priceToText(priceCents, menu.currency, language), durationMin };
 }
 
-/** Another style starts from her menu again. Anything else only adds to, or takes from, what she set. */
+/** Another service starts from her menu again. Anything else only adds to, or takes from, what she set. */
 export function requoted(
   menu: Menu,
   before: Choices & Figures,
@@ -69,9 +69,10 @@ export function requoted(
   language: Language,
 ): Figures {
   const [was, now] = [quoteOf(menu, before), quoteOf(menu, after)];
-  const isSameStyle = before.serviceId === after.serviceId && before.variantId === after.variantId;
+  const isSameService = before.serviceId === after.serviceId;
   const typed = v.safeParse(typedPrice(menu.currency, MAX_AMOUNT), before.priceCents);
-  if (!was || !now || !isSameStyle || !typed.success) return quoted(menu, after, language);
+  if (!was || was.needsVariant || !now || !isSameService || !typed.success)
+    return quoted(menu, after, language);
 
   const priceCents = typed.output + now.priceCents - was.priceCents;
   const durationMin = before.durationMin + now.durationMin - was.durationMin;
