@@ -37,6 +37,8 @@ interface SlotPickerProps extends TimeChoice {
   onDateChange?: (date: string) => void;
   /** Drawn under a day that only bookings keep from having a start. */
   renderFullDay?: (date: string) => ReactNode;
+  /** Why no day has a start, for a reader who is not the client. */
+  noRoom?: string;
   /** The way on when no day has a start. */
   otherwise?: ButtonProps;
 }
@@ -47,6 +49,7 @@ export function SlotPicker({
   firstDate,
   onDateChange,
   renderFullDay,
+  noRoom,
   otherwise,
   ...choice
 }: SlotPickerProps): ReactNode {
@@ -66,7 +69,7 @@ export function SlotPicker({
       <EmptyState
         icon={CalendarX}
         title={t`Nothing available in the next 60 days`}
-        message={t`The stylist has no room for this appointment at the moment.`}
+        message={noRoom ?? t`The stylist has no room for this appointment at the moment.`}
         action={otherwise}
       />
     );

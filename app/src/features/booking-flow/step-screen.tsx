@@ -43,28 +43,27 @@ export function StepScreen({
   const subtitle = cramped ? t`Step ${step} of 3` : t`Step ${step} of 3, with ${name}`;
   const heading = { title, back, subtitle };
   const isMovedToSalon = choices.params.place === 'client' && chosen?.visit.place === 'salon';
-  const content = (
-    <>
-      {isMovedToSalon && (
-        <Notice
-          tone="caution"
-          message={t`A home visit can’t be booked at the moment, so this appointment is at the stylist’s.`}
-        />
-      )}
-      {children}
-    </>
+  const moved = isMovedToSalon && (
+    <Notice
+      tone="caution"
+      message={t`A home visit can’t be booked at the moment, so this appointment is at the stylist’s.`}
+    />
   );
+  // On the last step it stands by the button that would send the request, wherever she has scrolled.
+  const [atHead, byButton] = step === 3 ? [null, moved] : [moved, null];
 
   if (!wide) {
     const bar = chosen && (
       <>
         <TotalBar choices={{ ...choices, chosen }} />
+        {byButton}
         {action}
       </>
     );
     return (
       <Screen {...heading} footer={bar}>
-        {content}
+        {atHead}
+        {children}
       </Screen>
     );
   }
@@ -74,7 +73,8 @@ export function StepScreen({
       <Row grow align="stretch">
         <Stack grow>
           <FormScroll footerHeight={0} contentContainerStyle={{ ...padding, gap: space.xl }}>
-            {content}
+            {atHead}
+            {children}
           </FormScroll>
         </Stack>
         <ScrollView
@@ -83,6 +83,7 @@ export function StepScreen({
         >
           <Card padding="xl" gap="lg">
             <Summary choices={choices} />
+            {byButton}
             {action}
           </Card>
         </ScrollView>

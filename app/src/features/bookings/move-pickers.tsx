@@ -12,6 +12,8 @@ import { QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { TimeField } from '@/ui/time-field';
 
+import { useOtherParty } from './use-other-party';
+
 interface PickerProps {
   booking: Booking;
   value: string | undefined;
@@ -22,6 +24,7 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
+  const isStylist = useOtherParty(booking).side === 'client';
   return (
     <QueryView
       query={query}
@@ -40,6 +43,11 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
             })),
           }}
           durationMin={booking.durationMin}
+          noRoom={
+            isStylist
+              ? t`Your hours and booking rules leave no start for it. You can still choose one under “Any other time”.`
+              : undefined
+          }
           firstDate={format.localDate(choice.value ?? booking.startAt)}
         />
       )}

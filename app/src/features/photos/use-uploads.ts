@@ -103,7 +103,7 @@ export function useUploads({ max, onUploaded }: Options): Uploads {
 
   const failed = items.find(({ error }) => error !== undefined);
   let unsettled: string | undefined;
-  if (failed) unsettled = t`A photo wasn’t sent. Try it again or remove it.`;
+  if (failed) unsettled = t`A photo wasn’t sent. Remove it to go on without it.`;
   else if (items.some(({ photo }) => !photo)) unsettled = t`Your photos are still uploading.`;
 
   return {

@@ -105,12 +105,12 @@ export function useForm<Values extends FieldValues, Valid>({
     setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
   };
 
-  /** Focuses the first text field at fault. Any other fault may be out of sight, so it is summed up. */
+  /** Focuses the first text field at fault. If another kind is, it may be out of sight, so all are summed up. */
   function pointOut(faults: string[], isAtFault: (name: string) => boolean, error: unknown) {
     const fields = [...inputs.current].filter(([name, input]) => input && isAtFault(name));
-    fields[0]?.[1]?.focus();
     const isShown = (fault: string) => fields.some(([name]) => `${name}.`.startsWith(`${fault}.`));
-    if (fields.length === 0 || !faults.every(isShown))
+    if (fields[0] && faults.every(isShown)) fields[0][1]?.focus();
+    else
       setError('root.submission', {
         type: faults.length > 0 ? 'fields' : 'call',
         message: describeError(error),

@@ -12,7 +12,7 @@ const WORDING: Record<
 > = {
   offline: msg`Tresse can’t be reached. Check your connection and try again.`,
   unreadable_answer: msg`This version of Tresse is out of date. Update or reload it, then try again.`,
-  invalid: msg`Some details aren’t valid. Check them and try again.`,
+  invalid: msg`Something is missing or needs correcting.`,
   code_invalid: msg`Code invalid, request a new one.`,
   place_unknown: msg`We couldn’t find this address. Add its postcode.`,
   not_a_picture: msg`This file isn’t a picture. Choose a JPEG, PNG, WebP or HEIC photo.`,
