@@ -20,7 +20,7 @@ export function Stars({ value, size = 'sm' }: { value: number; size?: 'sm' | 'md
     <Row gap="xxs" accessible role="img" aria-label={t`${stars} out of 5`}>
       {FIVE.map((star) => {
         // 4.5 must not look like full marks.
-        const lit = star <= value + 0.25;
+        const lit = star < value + 0.5;
         return <Icon key={star} icon={Star} size={size} filled color={lit ? 'star' : 'line'} />;
       })}
     </Row>

@@ -59,7 +59,7 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
       {hasNoStart && (
         <Notice
           tone="caution"
-          message={t`Clients start only at your fixed times (${times}), so these hours only let an earlier appointment run later. Add a time in your booking rules, or enter the appointment yourself.`}
+          message={t`Clients start only at your fixed times (${times}), and none falls within these hours. Add one in your booking rules, or enter the appointment yourself.`}
         />
       )}
     </FormSheet>

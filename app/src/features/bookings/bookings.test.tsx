@@ -269,3 +269,25 @@ test('someone else’s booking names the account in use, and offers no retry', a
   expect(screen.getByText(me.email, { exact: false })).toBeOnTheScreen();
   expect(screen.queryByText('Try again')).toBeNull();
 });
+
+test('an amendment carries her own price to another option', async () => {
+  const waist = { id: idOf(5), row: 'Waist', column: null, priceCents: 9000, durationMin: 180 };
+  const hip = { ...waist, id: idOf(6), row: 'Hip', priceCents: 10_000 };
+  const { server } = await show(
+    aStylist(),
+    aVisit({
+      enteredByProvider: true,
+      actions: ['amend'],
+      variantId: waist.id,
+      variantName: 'Waist',
+    }),
+  );
+  server.answer({
+    getOwnProvider: anOwnProvider(),
+    listServices: { items: [aService({ id: aVisit().serviceId, variants: [waist, hip] })] },
+  });
+  await press('Edit the details');
+  await press(/^Option,/);
+  fireEvent.press(await screen.findByRole('radio', { name: /Hip/ }));
+  expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('95');
+});

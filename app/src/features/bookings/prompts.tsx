@@ -70,7 +70,7 @@ function Attendance({ booking, onOpen }: VisitProps) {
     const message = side === 'client' ? t`${name} will be there.` : t`${name} knows you’re coming.`;
     return <Notice tone="positive" message={message} />;
   }
-  if (side === 'client')
+  if (side === 'client' && !booking.proposal)
     return <Notice tone="caution" message={t`${name} has not answered “Still on?” yet.`} />;
   if (!actions.includes('confirm-attendance')) return null;
   return (

@@ -68,7 +68,12 @@ export function requoted(
   after: Choices,
   language: Language,
 ): Figures {
-  const [was, now] = [quoteOf(menu, before), quoteOf(menu, after)];
+  // A booked option bears her own figures, so two options are compared on today's menu.
+  const today = { ...menu, services: menu.active };
+  const isOtherOption = before.variantId !== after.variantId && quoteOf(today, before);
+  const [was, now] = [before, after].map((choices) =>
+    quoteOf(isOtherOption ? today : menu, choices),
+  );
   const isSameService = before.serviceId === after.serviceId;
   const typed = v.safeParse(typedPrice(menu.currency, MAX_AMOUNT), before.priceCents);
   if (!was || was.needsVariant || !now || !isSameService || !typed.success)

@@ -1,9 +1,9 @@
 import { HORIZON_DAYS } from '@tresse/contract/availability/schemas';
-import { DAY, MINUTE } from '@tresse/contract/durations';
+import { DAY, MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { LONGEST_VISIT, travelTime, type Diary, type Visit } from './diary';
 import { openSpans } from './open-spans';
-import { insertInOrder, runOf, STEP, stepFrom, subtract, type Run } from './runs';
+import { insertInOrder, runOf, stepFrom, subtract, type Run } from './runs';
 import { dayAt, instantAt } from './zone';
 
 export interface Search {
@@ -50,7 +50,7 @@ export function freeStarts(diary: Diary, visit: Visit, search: Search): DayOfSta
     for (let run = fitting[next]; run && run.first < midnight; run = fitting[++next]) {
       const end = Math.min(run.end, midnight);
       for (let step = Math.max(run.first, dawn); step < end && starts.length < wanted; step++) {
-        if (!fixed || fixed.includes(step * STEP)) starts.push(step * STEP);
+        if (!fixed || fixed.includes(step * QUARTER_HOUR)) starts.push(step * QUARTER_HOUR);
       }
       if (run.end > midnight) break;
     }

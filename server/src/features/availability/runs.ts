@@ -1,10 +1,9 @@
 import { QUARTER_HOUR } from '@tresse/contract/durations';
 
-/** Every zone in use is a whole number of quarter hours from UTC, so they share one grid. */
-export const STEP = QUARTER_HOUR;
+// Every zone in use is a whole number of quarter hours from UTC, so they share one grid.
 
 /** The first quarter hour at or after an instant, counted from 1970. */
-export const stepFrom = (instant: number): number => Math.ceil(instant / STEP);
+export const stepFrom = (instant: number): number => Math.ceil(instant / QUARTER_HOUR);
 
 /** Quarter hours in a row, from `first` to the one before `end`. */
 export interface Run {

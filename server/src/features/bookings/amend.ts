@@ -1,6 +1,7 @@
 import { asBooked, choiceOf, floored } from '@tresse/contract/bookings/as-booked';
 import type { Amendment } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
+import type { Quote } from '@tresse/contract/services/quote';
 import type * as v from 'valibot';
 
 import { Refusal } from '../../platform/refusal';
@@ -41,7 +42,7 @@ export function amendBooking(call: Call, amendment: Amended): Promise<ShownBooki
     const changes = {
       ...copyOf(service, quote, extraForNames),
       ...timing,
-      bookedEndAt: null,
+      ...(+timing.endAt !== +booking.endAt && { bookedEndAt: null }),
       place,
       priceCents: amendment.priceCents ?? quoted.priceCents,
       ...(isReaddressed && { addressText: home.addressText ?? null, town: home.town ?? null }),
@@ -66,14 +67,20 @@ async function requote(
   const choice = amendment.serviceId ? amendment : { ...choiceOf(booking), place };
   const terms = booking.place === 'client' ? booking : provider;
   const quote = await requireQuote(call, service, terms, choice, booking.extras);
-
-  // Today's prices cannot be added to those of a currency that she has since left.
-  const booked = [booking.serviceId, ...Object.values(choiceOf(booking)).flat()];
-  const parts = [service, quote.variant, ...quote.addOns, ...quote.extras];
-  if (
-    booking.currency !== provider.currency &&
-    parts.some((part) => part && !booked.includes(part.id))
-  )
+  if (booking.currency !== provider.currency && takesNewPrice(booking, service.id, quote))
     throw new Refusal('not_possible');
   return { service, quote };
+}
+
+/** Whether any part comes from today's menu or rules, and not from the booking's own copy. */
+function takesNewPrice(booking: StoredBooking, serviceId: string, quote: Quote): boolean {
+  const isNewTo = (booked: { id: string }[]) => (part: { id: string }) =>
+    !booked.some(({ id }) => id === part.id);
+  return (
+    serviceId !== booking.serviceId ||
+    (quote.variant?.id ?? null) !== booking.variantId ||
+    quote.addOns.some(isNewTo(booking.addOns)) ||
+    quote.extras.some(isNewTo(booking.extras)) ||
+    quote.homeVisitFeeCents > booking.homeVisitFeeCents
+  );
 }

@@ -119,6 +119,10 @@ test('a visit entered in a former currency takes nothing from her new menu', asy
   await expect(provider.amendBooking({ id, serviceId: twists.id })).rejects.toMatchObject({
     status: 409,
   });
+  await provider.saveRules({ homeVisitFeeCents: 5000 });
+  await expect(provider.amendBooking({ id, place: 'client' })).rejects.toMatchObject({
+    status: 409,
+  });
   expect(await provider.amendBooking({ id, serviceId, note: '4C' })).toMatchObject({
     note: '4C',
     currency: 'EUR',

@@ -93,3 +93,23 @@ test('a request says when to answer, and claims no time once its visit has moved
   await provider.acceptMove(move);
   expect(await request()).toBe('Box braids · since moved');
 });
+
+test('a suggestion keeps its own time, and the reminder asks nothing while one is open', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.confirmedBooking(client, provider, {
+    startAt: '2027-03-04T09:00:00Z',
+  });
+  await client.moveBooking({ id, startAt: '2027-03-10T09:00:00Z' });
+  market.clock.advance(MINUTE);
+  await provider.moveBooking({ id, startAt: '2027-03-12T09:00:00Z' });
+  expect((await provider.listNotifications()).items[0]?.body).toBe(
+    'Box braids · Wed 10 Mar at 10:00',
+  );
+
+  market.clock.set('2027-03-03T09:00:00Z');
+  await market.runJobs();
+  expect((await client.listNotifications()).items.slice(0, 2)).toMatchObject([
+    { title: 'Your appointment with Fatou Sow has not moved yet' },
+    { body: 'Box braids · Fri 12 Mar at 10:00, instead of Thu 4 Mar at 10:00' },
+  ]);
+});

@@ -19,7 +19,7 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
     facts: factsOf(i18n, row),
     // A link only opens a screen, because mail scanners follow links.
     actions:
-      row.kind === 'reminder_h24'
+      row.kind === 'reminder_h24' && !row.proposedStartAt
         ? [
             { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
             { label: i18n._('Suggest another time'), url: `${url}/move` },

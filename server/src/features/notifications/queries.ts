@@ -66,9 +66,8 @@ export function describedNotifications(db: Db) {
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
-      sql<
-        Preparation[] | null
-      >`case when notifications.kind in ('booking_confirmed', 'reminder_h24')
+      sql<Preparation[] | null>`case
+        when notifications.kind in ('booking_confirmed', 'reminder_h24') and bookings.status = 'confirmed'
         then preparations_of(bookings.service_id, bookings.service_name, bookings.extras)
       end`.as('preparations'),
       eb.ref('bookings.status').$castTo<Status | null>().as('status'),
@@ -82,6 +81,11 @@ export function describedNotifications(db: Db) {
       )`.as('hasMovedSince'),
       'bookings.endAt',
       'bookings.proposedStartAt',
+      sql<Date | null>`case when notifications.kind = 'move_proposed' then (
+        select start_at from booking_events
+        where booking_id = bookings.id and kind = 'move_proposed' and at <= notifications.created_at
+        order by id desc limit 1
+      ) end`.as('suggestedThen'),
       'bookings.timezone',
       'bookings.variantName',
       'bookings.addOns',

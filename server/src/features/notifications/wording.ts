@@ -89,13 +89,14 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   move_proposed: ({ i18n, name, row, service, at }) => ({
     title: i18n._('{name} suggests a new time', { name }),
-    ...(row.proposedStartAt && {
-      body: i18n._('{service} · {proposed}, instead of {present}', {
-        service,
-        proposed: at(row.proposedStartAt),
-        present: at(row.startAt),
-      }),
-    }),
+    body:
+      row.proposedStartAt && +row.proposedStartAt === row.suggestedThen?.getTime()
+        ? i18n._('{service} · {proposed}, instead of {present}', {
+            service,
+            proposed: at(row.proposedStartAt),
+            present: at(row.startAt),
+          })
+        : dotted(service, at(row.suggestedThen)),
   }),
   move_declined: ({ i18n, name }) => ({
     title: i18n._('{name} is keeping the original time', { name }),
@@ -105,7 +106,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     mailed: false,
   }),
   reminder_h24: ({ i18n, name, row, service, visit }) => ({
-    title: i18n._('Still on for your appointment with {name}?', { name }),
+    title: row.proposedStartAt
+      ? i18n._('Your appointment with {name} has not moved yet', { name })
+      : i18n._('Still on for your appointment with {name}?', { name }),
     body: lines(visit, ...toPrepare(i18n, row, service)),
     channel: 'reminders',
   }),

@@ -75,7 +75,8 @@ export class Plan {
       phone && show(phone),
       email,
       // A merge keeps them in a line with their name.
-      ...contacts.filter((contact) => entry.notes.includes(contact)),
+      ...phones.map(show).filter((number) => entry.notes.includes(number)),
+      ...entry.notes.split(/[\s,;:()]+/).filter((word) => emails.includes(word)),
       ...entry.notes.split('\n').map((line) => line.trim()),
     ]);
     return [...new Set([...contacts, ...notes.split('\n')])].filter(
