@@ -10,12 +10,14 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
 import { Button } from '@/ui/button';
 import { SwitchRow } from '@/ui/choices';
 import { DateRangeField } from '@/ui/date-field';
 import { Field } from '@/ui/field';
+import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 
 import { periodOf } from './period';
@@ -89,6 +91,8 @@ export function TimeOffSheet({
     },
   });
   const { days, wholeDays, times } = form.values;
+  const now = useNow();
+  const isOver = !wholeDays && Date.parse(instantAt(days.to, times.end, format.zone)) <= now;
   const firstDay = timeOff ? format.localDate(timeOff.startAt) : today;
 
   return (
@@ -123,6 +127,7 @@ export function TimeOffSheet({
           onChange={(range) => form.set('times', range)}
         />
       )}
+      {isOver && <Notice tone="caution" message={t`This time has already passed.`} />}
       <Field
         label={t`Note (optional)`}
         hint={t`Only you can see it.`}

@@ -6,7 +6,7 @@ import { joined, timeSpan, unbroken } from '@/ui/joined';
 
 import type { DayPlan } from './day-plan';
 
-/** `3 appointments · 9 h 30 · €245`. Requests are counted apart, and a no-show earns nothing. */
+/** `3 appointments · 9 h 30 · €245`. Requests and no-shows are counted apart. */
 export function summaryOf(days: DayPlan[], format: Format): string {
   const all = days
     .flatMap(({ visits }) => visits)
@@ -15,6 +15,7 @@ export function summaryOf(days: DayPlan[], format: Format): string {
   const booked = all.filter(({ status }) => status === 'confirmed' || status === 'completed');
   const count = booked.length;
   const waiting = all.filter(({ status }) => status === 'requested').length;
+  const missed = all.filter(({ status }) => status === 'no_show').length;
 
   const takings = new Map<string, number>();
   for (const { currency, paidCents, priceCents } of booked) {
@@ -25,6 +26,7 @@ export function summaryOf(days: DayPlan[], format: Format): string {
     count > 0 && format.duration(booked.reduce((sum, { durationMin }) => sum + durationMin, 0)),
     ...[...takings].map(([currency, cents]) => format.price(cents, currency)),
     waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
+    missed > 0 && plural(missed, { one: '# no-show', other: '# no-shows' }),
   ];
   const nothing = days.length === 1 ? t`Nothing that day` : t`Nothing that week`;
   return joined(...parts.map((part) => part && unbroken(part))) || nothing;

@@ -8,7 +8,6 @@ import { useSummary } from '@/features/bookings/use-summary';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
 
 interface VisitRowProps {
   booking: Booking;
@@ -23,21 +22,19 @@ export function VisitRow({ booking, named }: VisitRowProps): ReactNode {
   const { name } = useOtherParty(booking);
   const { service, forWhom, extras, price } = useSummary(booking);
   const day = format.day(startAt, 'dayMonthYear');
+  const when = joined(day, format.time(startAt));
   const counts = status === 'completed' || status === 'confirmed' || status === 'requested';
   return (
     <ListRow
       href={`/bookings/${id}`}
       title={named ? name : service}
       subtitle={
-        named ? joined(day, visitName(booking)) : joined(day, format.time(startAt), forWhom)
+        named
+          ? joined(day, visitName(booking))
+          : [forWhom, ...extras, when].filter(Boolean).join('\n')
       }
       value={counts ? price : undefined}
     >
-      {!named && extras.length > 0 && (
-        <Text variant="small" muted>
-          {extras.join('\n')}
-        </Text>
-      )}
       {status !== 'completed' && <StandingBadge booking={booking} />}
     </ListRow>
   );

@@ -1,10 +1,10 @@
 import { QUARTER_HOUR } from '@tresse/contract/durations';
 
-import type { Call } from '../../platform/scope';
+import type { Call, Scope } from '../../platform/scope';
 import { clashes } from './free-start';
 import type { ShownBooking } from './present';
-import { takeStep } from './step';
-import { endingAt } from './stored';
+import { takeStep, type Particulars } from './step';
+import { endingAt, type StoredBooking } from './stored';
 import { changeBooking } from './transition';
 
 /** She can then complete it or mark a no-show, as after any visit's end. */
@@ -17,11 +17,19 @@ export function endBookingEarly(call: Call, { id }: { id: string }): Promise<Sho
   );
 }
 
-/** The client was only late, so a visit that was cut short gets its length back if that is still free. */
 export function retractNoShow(call: Call, { id }: { id: string }): Promise<ShownBooking> {
   return changeBooking(call, id, async (call, booking) => {
-    const whole = booking.bookedEndAt && endingAt(booking, +booking.bookedEndAt);
-    const isFree = whole && !(await clashes(call, booking, { ...booking, ...whole }));
-    await takeStep(call, booking, 'provider', 'retract-no-show', { changes: isFree ? whole : {} });
+    const changes = await wholeAgain(call, booking);
+    await takeStep(call, booking, 'provider', 'retract-no-show', { changes });
   });
+}
+
+/** A visit that was cut short for a no-show, and did take place, gets its length back if that is free. */
+export async function wholeAgain(
+  scope: Scope,
+  booking: StoredBooking,
+): Promise<Particulars['changes']> {
+  if (!booking.bookedEndAt) return {};
+  const whole = endingAt(booking, +booking.bookedEndAt);
+  return (await clashes(scope, booking, { ...booking, ...whole })) ? {} : whole;
 }

@@ -307,6 +307,17 @@ describe('a disputed no-show', () => {
     expect((await fatou.getBooking({ id })).status).toBe('completed');
   });
 
+  test('upheld, gives a visit that was cut short its length back', async () => {
+    const [awa, fatou] = await Promise.all([market.client(), market.provider()]);
+    const { id, startAt, endAt } = await market.confirmedBooking(awa, fatou);
+    market.clock.set(new Date(Date.parse(startAt) + 20 * MINUTE));
+    await fatou.endBookingEarly({ id });
+    await fatou.markNoShow({ id });
+    await awa.disputeNoShow({ id, text: 'I was only late.' });
+    await decide(fatou, 'uphold');
+    expect(await awa.getBooking({ id })).toMatchObject({ status: 'completed', endAt });
+  });
+
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();

@@ -91,7 +91,7 @@ test('a request says when to answer, and claims no time once its visit has moved
   const move = { id, startAt: '2027-03-05T13:00:00Z' };
   await client.moveBooking(move);
   await provider.acceptMove(move);
-  expect(await request()).toBe('Box braids · since moved');
+  expect(await request()).toBe('Box braids · the time has since changed');
 });
 
 test('a suggestion keeps its own time, and the reminder asks nothing while one is open', async () => {

@@ -120,12 +120,19 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} disputes the no-show', { name }),
     body: `${visit}\n${i18n._('Give your side before a curator decides.')}`,
   }),
-  dispute_upheld: ({ i18n }) => ({
-    title: i18n._('No-show removed: the appointment counts as attended'),
+  dispute_upheld: ({ i18n, name }) => ({
+    title: i18n._('Your appointment with {name} counts as attended after all', { name }),
   }),
-  dispute_dismissed: ({ i18n }) => ({ title: i18n._('The appointment stays marked as missed') }),
-  no_show_lifted: ({ i18n }) => ({
-    title: i18n._('No-show removed: the appointment counts as cancelled by the stylist'),
+  dispute_dismissed: ({ i18n, name }) => ({
+    title: i18n._('A curator decided: your appointment with {name} stays marked as missed', {
+      name,
+    }),
+  }),
+  no_show_lifted: ({ i18n, name }) => ({
+    title: i18n._(
+      'A curator decided: your appointment with {name} counts as cancelled by the stylist',
+      { name },
+    ),
   }),
   review_received: ({ i18n, name }) => ({
     ...news('/studio/reviews'),
@@ -185,7 +192,10 @@ export function wordingOf(row: Described): Wording {
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
   const service = visitName({ serviceName: row.serviceName ?? '', extras: row.extras ?? [] });
-  const visit = dotted(service, row.hasMovedSince ? i18n._('since moved') : at(row.startAt));
+  const visit = dotted(
+    service,
+    row.hasMovedSince ? i18n._('the time has since changed') : at(row.startAt),
+  );
   const name = row.otherName ?? i18n._('a deleted account');
   const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
   return {
