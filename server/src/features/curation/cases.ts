@@ -79,6 +79,10 @@ export async function getCase(
     .orderBy('createdAt')
     .limit(STATEMENTS_SHOWN)
     .execute();
+  const isGone =
+    ['photo', 'message'].includes(found.subject) && !evidence.text && evidence.photos.length === 0;
+  if (isGone) return { ...found, evidence, statements, outcomes: ['dismiss'] };
+
   // Else a rude reply would be a way to have a bad review taken down.
   const isAboutReply = found.reportedId === evidence.reviewed?.id;
   const outcomes = OUTCOMES[found.subject]

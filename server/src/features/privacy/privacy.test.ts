@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 
@@ -71,7 +72,7 @@ test('the lives that these tests erase reach every table that may be personal', 
 describe('deleting an account', () => {
   // Her id alone remains, where other people's rows refer to it.
   test.each([
-    ['client', ['bookings', 'deletionRequests', 'users']],
+    ['client', ['bookings', 'deletionRequests', 'reports', 'users']],
     [
       'provider',
       [
@@ -80,6 +81,7 @@ describe('deleting an account', () => {
         'deletionRequests',
         'photos',
         'providers',
+        'reports',
         'reviews',
         'services',
         'users',
@@ -139,6 +141,30 @@ describe('deleting an account', () => {
     expect(await client.getBooking(past)).toMatchObject({ status: 'completed', actions: [] });
     expect(await newsOf(client, future)).toContain('booking_cancelled');
     expect(await newsOf(client, request)).toContain('booking_declined');
+  });
+
+  test('what she reported is still decided, even a message that went with her', async () => {
+    const [client, provider] = await Promise.all([market.client(), market.provider()]);
+    const { id: threadId } = await client.openThread({ userId: provider.id });
+    await client.sendMessage({ threadId, id: randomUUID(), text: 'Hello' });
+    const rude = await provider.sendMessage({ threadId, id: randomUUID(), text: 'Rude' });
+    await client.fileReport({
+      subject: 'message',
+      subjectId: rude.id,
+      reason: 'abusive',
+      text: 'Me',
+    });
+    await client.deleteMe({ confirm: 'DELETE' });
+
+    const curator = await market.curator();
+    expect(await curator.getAccount(provider)).toMatchObject({ timesReported: 1 });
+    const { items } = await curator.listCases({ limit: 100 });
+    const { id } = items.find(({ reported }) => reported?.id === provider.id)!;
+    const { statements, outcomes } = await curator.getCase({ id });
+    expect(statements).toMatchObject([{ text: '', reporter: { displayName: null } }]);
+    expect(outcomes).toEqual(['dismiss']);
+    await curator.decideCase({ id, outcome: 'dismiss' });
+    await expect(curator.getCase({ id })).rejects.toMatchObject({ status: 404 });
   });
 
   test('a stylist who has left can no longer be reviewed', async () => {

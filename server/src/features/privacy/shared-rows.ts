@@ -179,19 +179,15 @@ export const bookEntries: Treatment = {
 export const reports: Treatment = {
   ...copied('reports', 'reporterId', ['subject', 'reason', 'text', 'createdAt']),
   async erase({ db }, id) {
-    // A review and a no-show outlive her, and still need a decision. So does her own dispute.
-    const hers = sql<boolean>`reporter_id = ${id}`;
-    const isOpenDispute = sql<boolean>`subject = 'no_show' and outcome is null and reported_id is distinct from ${id}`;
-    await db
-      .deleteFrom('reports')
-      .where(hers)
-      .where(sql<boolean>`not (${isOpenDispute})`)
-      .execute();
+    // Leaving does not withdraw a report: it stays, without her words.
     await db
       .updateTable('reports')
       .set({ text: '' })
-      .where((eb) => eb.or([hers, eb('subjectId', '=', amongBookingsOf(db, id))]))
+      .where((eb) =>
+        eb.or([eb('reporterId', '=', id), eb('subjectId', '=', amongBookingsOf(db, id))]),
+      )
       .execute();
+    // A review and a no-show outlive her, and still need a decision.
     await db
       .updateTable('reports')
       .set({ outcome: 'dismiss' })
