@@ -24,6 +24,8 @@ export const Review = v.object({
   stars: v.number(),
   text: v.string(),
   photos: v.array(Photo),
+  /** The caller wrote it. */
+  isOwn: v.boolean(),
   /** Null for a former client. */
   authorName: v.nullable(v.string()),
   serviceName: v.string(),

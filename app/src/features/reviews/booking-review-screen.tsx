@@ -65,11 +65,7 @@ function PublishedReview({ booking }: { booking: Booking }) {
               message={t`Our curators have hidden this review. Only you can see it.`}
             />
           )}
-          <ReviewItem
-            review={review}
-            reportable={review.hidden ? 'nothing' : 'reply'}
-            stylistName={booking.providerName ?? t`The stylist`}
-          />
+          <ReviewItem review={review} stylistName={booking.providerName ?? t`The stylist`} />
           {booking.providerName !== null && (
             <Button
               variant="secondary"

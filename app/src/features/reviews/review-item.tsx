@@ -18,18 +18,11 @@ interface ReviewItemProps {
   review: Review;
   /** Who replied. Left out when that is the reader. */
   stylistName?: string;
-  /** Of her own review, the reader can report only the reply. */
-  reportable?: 'review' | 'reply' | 'nothing';
   /** Buttons, beneath it. */
   children?: ReactNode;
 }
 
-export function ReviewItem({
-  review,
-  stylistName: name,
-  reportable = 'review',
-  children,
-}: ReviewItemProps): ReactNode {
+export function ReviewItem({ review, stylistName: name, children }: ReviewItemProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const format = useFormat();
@@ -49,7 +42,7 @@ export function ReviewItem({
             </Text>
           </Row>
         </Stack>
-        {reportable === 'review' && (
+        {!review.isOwn && (
           <ReportButton variant="icon" subject="review" id={review.id} author={author} />
         )}
       </Row>
@@ -69,7 +62,9 @@ export function ReviewItem({
             </Text>
             <Text variant="small">{review.reply}</Text>
           </Stack>
-          {reportable === 'reply' && <ReportButton variant="icon" subject="reply" id={review.id} />}
+          {review.isOwn && !review.hidden && (
+            <ReportButton variant="icon" subject="reply" id={review.id} />
+          )}
         </Row>
       ) : null}
       {children}

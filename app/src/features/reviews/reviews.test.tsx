@@ -14,6 +14,7 @@ const review: Review = {
   stars: 4,
   text: 'Neat partings.',
   photos: [aPhoto()],
+  isOwn: false,
   authorName: null,
   serviceName: 'Knotless',
   visitMonth: '2027-02',

@@ -6,26 +6,26 @@ import { sql } from 'kysely';
 import { keysetPage } from '../../platform/db/paging';
 import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
-import type { Call, Db, Scope } from '../../platform/scope';
+import type { Call, Caller } from '../../platform/scope';
 import { photosOf } from '../photos/select';
 import { requireListed } from '../providers/listing';
 
 export type ShownReview = Answer<Review>;
 
 export async function listProviderReviews(
-  scope: Scope,
+  call: Call<Caller | null>,
   { id, ...search }: ReviewSearch & { id: string },
 ): Promise<Page<ShownReview>> {
-  await requireListed(scope, id);
-  return listReviews(scope, id, search);
+  await requireListed(call, id);
+  return listReviews(call, id, search);
 }
 
 export async function listReviews(
-  { db }: Scope,
+  call: Call<Caller | null>,
   providerId: string,
   search: ReviewSearch,
 ): Promise<Page<ShownReview>> {
-  let query = shownReviews(db)
+  let query = shownReviews(call)
     .where('reviews.providerId', '=', providerId)
     .where('reviews.hidden', '=', false);
   if (search.stars) query = query.where('reviews.stars', '=', search.stars);
@@ -36,8 +36,9 @@ export async function listReviews(
   return { ...page, items: page.items.map(withVisitName) };
 }
 
-export function reviewOfBooking({ db, caller }: Call, bookingId: string): Promise<ShownReview> {
-  return shownReviews(db)
+export function reviewOfBooking(call: Call, bookingId: string): Promise<ShownReview> {
+  const { caller } = call;
+  return shownReviews(call)
     .where('reviews.bookingId', '=', bookingId)
     .where((eb) =>
       eb.or([
@@ -54,7 +55,7 @@ const withVisitName = <Row extends Parameters<typeof visitName>[0]>(review: Row)
   serviceName: visitName(review),
 });
 
-function shownReviews(db: Db) {
+function shownReviews({ db, caller }: Call<Caller | null>) {
   const visitMonth = sql<string>`to_char(bookings.start_at at time zone bookings.timezone, 'YYYY-MM')`;
   return db
     .selectFrom('reviews')
@@ -71,6 +72,7 @@ function shownReviews(db: Db) {
       'reviews.hidden',
       'reviews.createdAt',
       'users.displayName as authorName',
+      sql<boolean>`(reviews.client_id = ${caller?.id ?? null}) is true`.as('isOwn'),
       'bookings.serviceName',
       'bookings.extras',
       visitMonth.as('visitMonth'),

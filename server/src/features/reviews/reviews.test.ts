@@ -46,6 +46,10 @@ describe('who may review', () => {
     expect((await market.visitor.listProviderReviews({ id: fatou.id })).items).toMatchObject([
       { stars: 4, text: 'Très soigné.', authorName: 'Awa Diallo', serviceName: 'Box braids' },
     ]);
+    for (const reader of [awa, fatou, market.visitor]) {
+      const { items } = await reader.listProviderReviews({ id: fatou.id });
+      expect(items).toMatchObject([{ isOwn: reader === awa }]);
+    }
     expect((await awa.getBooking({ id })).actions).not.toContain('review');
     expect(await kindsFor(fatou)).toEqual(['review_received']);
   });

@@ -7,7 +7,7 @@ import { replyToReview } from './reply';
 import { reviewBooking } from './review';
 
 export const reviewsRoutes: Route[] = [
-  route(endpoints.listProviderReviews, listProviderReviews, { anonymous: true }),
+  route(endpoints.listProviderReviews, listProviderReviews),
   route(endpoints.listMyReviews, (call, search) => listReviews(call, call.caller.id, search)),
   route(endpoints.getMyRating, (call) => ratingOf(call, call.caller.id)),
   route(endpoints.getBookingReview, (call, { id }) => reviewOfBooking(call, id)),
