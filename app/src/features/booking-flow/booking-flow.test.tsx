@@ -229,6 +229,12 @@ test('a home visit that is no longer offered does not silently become another', 
   expect(await screen.findByText(/so this appointment is at the stylist’s/)).toBeVisible();
 });
 
+test('a link to a day that has no time left says so, and opens the next', async () => {
+  await open(`${TIMES}&date=2027-03-08&step=time`);
+  expect(await screen.findByText('No time is free on Monday 8 March.')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Wednesday 10 March' })).toBeChecked();
+});
+
 test('the look that she came from is shown, and sent with the request', async () => {
   const photo = { id: idOf(3), url: '/photo', width: 640, height: 800, thumbhash: 'AAAA' };
   const look = { id: idOf(4), photo, caption: '', skill: 'braids', serviceId: service.id } as const;

@@ -84,10 +84,15 @@ export function SlotPicker({
   const zone = zoneName(slots.timezone);
   const other = nextFree(day.date) ?? days.findLast(isFree);
   const name = format.date(day.date, 'long');
+  const gone =
+    !picked && !choice.value && firstDate && firstDate !== day.date
+      ? format.date(firstDate, 'long')
+      : null;
   const otherName = other && format.date(other.date);
   return (
     <Stack gap="xl">
       <DayStrip days={days} value={day.date} onChange={pickDay} />
+      {gone && <Notice message={t`No time is free on ${gone}.`} />}
       {start && !clocksAgree(start, format.zone, slots.timezone) && (
         <Notice
           icon={Globe}

@@ -69,7 +69,7 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
       label: i18n._('Then'),
       value: dotted(serviceName, variantName, row.extraForNames?.[at]),
     })),
-    { label: i18n._('Price, paid in person'), value: formatPrice(priceCents, currency, language) },
+    { label: i18n._('To pay in person'), value: formatPrice(priceCents, currency, language) },
   ];
   return facts.filter(({ value }) => value !== '');
 }
