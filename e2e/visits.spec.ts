@@ -137,6 +137,8 @@ test.describe('as time passes', () => {
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
     await press(studio, 'The client didn’t come');
     await press(studio, 'Mark as a no-show');
+    await expect(page.getByText('Rest of the time freed')).toBeVisible();
+    await expect(page.getByText(/· 30\smin/)).toBeHidden();
     await press(page, 'Dispute the no-show');
     await page.getByLabel('What happened?').fill('I was there at ten.');
     await press(page, 'Send the dispute');

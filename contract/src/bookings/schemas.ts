@@ -105,6 +105,8 @@ export const Booking = v.object({
   providerPhoto: v.nullable(Photo),
   /** False once her page is closed, by a suspension or a deletion. */
   providerIsListed: v.boolean(),
+  /** What `endAt` was, if the visit was ended early. */
+  bookedEndAt: v.nullable(Instant),
   /** A suspension ended it, and neither side chose to. */
   endedByCurator: v.boolean(),
   /** Null for someone without an account. */

@@ -231,7 +231,9 @@ test('a home visit that is no longer offered does not silently become another', 
 
 test('a link to a day that has no time left says so, and opens the next', async () => {
   await open(`${TIMES}&date=2027-03-08&step=time`);
-  expect(await screen.findByText('No time is free on Monday 8 March.')).toBeVisible();
+  expect(
+    await screen.findByText('No time is free on Monday 8 March. Here is Wednesday 10 March.'),
+  ).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Wednesday 10 March' })).toBeChecked();
 });
 

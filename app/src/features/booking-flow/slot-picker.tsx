@@ -92,7 +92,7 @@ export function SlotPicker({
   return (
     <Stack gap="xl">
       <DayStrip days={days} value={day.date} onChange={pickDay} />
-      {gone && <Notice message={t`No time is free on ${gone}.`} />}
+      {gone && <Notice message={t`No time is free on ${gone}. Here is ${name}.`} />}
       {start && !clocksAgree(start, format.zone, slots.timezone) && (
         <Notice
           icon={Globe}

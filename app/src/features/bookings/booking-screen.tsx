@@ -12,7 +12,6 @@ import { DisputeSheet } from '@/features/curation/dispute-sheet';
 import { ReportButton } from '@/features/curation/report-button';
 import { homeOf } from '@/features/navigation/home';
 import { api } from '@/platform/api/api';
-import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
 import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
@@ -123,8 +122,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
 }
 
 function When({ booking }: { booking: BookingDetail }) {
-  const format = useFormat();
-  const { day, hours, forWhom } = useSummary(booking);
+  const { day, hours, duration, forWhom } = useSummary(booking);
   return (
     <Row gap="lg">
       <DateTile large booking={booking} />
@@ -132,7 +130,7 @@ function When({ booking }: { booking: BookingDetail }) {
         <Text variant="heading" level={2}>
           {day}
         </Text>
-        <Text>{joined(hours, format.duration(booking.durationMin))}</Text>
+        <Text>{joined(hours, duration)}</Text>
         {forWhom && booking.extras.length === 0 && <Text strong>{forWhom}</Text>}
         <StatusBadge booking={booking} />
       </Stack>

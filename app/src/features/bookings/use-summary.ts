@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { MINUTE } from '@tresse/contract/durations';
 import { clocksAgree, zoneName } from '@tresse/contract/time/zones';
 
 import { spellsTown } from '@/features/places/complete-address';
@@ -14,6 +15,7 @@ interface Summary {
   day: string;
   /** `10:00 – 13:30`, in the zone asked for, or else the device's. */
   hours: string;
+  duration: string;
   /** The start on the stylist's clock, when that differs. */
   localStart: string | undefined;
   /** The new time that awaits an answer. */
@@ -40,7 +42,9 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   const format = useFormat(shownIn);
   const there = useFormat(booking.timezone);
   const now = useNow();
-  const { startAt, endAt, timezone, addressText, town } = booking;
+  const { startAt, timezone, addressText, town } = booking;
+  // A missed visit was never short: only the rest of its time was freed.
+  const endAt = (booking.status === 'no_show' ? booking.bookedEndAt : null) ?? booking.endAt;
   const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
   const zone = zoneName(timezone);
   const time =
@@ -56,6 +60,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   return {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
     hours: timeSpan(format.time(startAt), format.time(endAt)),
+    duration: format.duration((Date.parse(endAt) - Date.parse(startAt)) / MINUTE),
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
     suggestion: suggested ? t`Would move to ${suggested}` : undefined,
     service: joined(booking.serviceName, booking.variantName),

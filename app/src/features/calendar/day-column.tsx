@@ -90,7 +90,7 @@ export function DayColumn(props: DayColumnProps): ReactNode {
         <View key={stretch.from} aria-hidden style={[styles.held, boxOf(stretch)]}>
           {room !== 'sliver' && stretch.until - stretch.from >= 30 && (
             <Text variant="caption" color="accent" numberOfLines={1}>
-              {stretch.isJourney ? t`Travel` : t`Break`}
+              {{ journey: t`Travel`, pause: t`Break`, both: t`Travel and break` }[stretch.use]}
             </Text>
           )}
         </View>

@@ -23,8 +23,8 @@ export interface DayPlan {
   date: string;
   open: Stretch[];
   timeOff: (Stretch & { timeOff: TimeOff })[];
-  /** What is kept free around the visits. A home visit's pause is part of its journey back. */
-  held: (Stretch & { isJourney: boolean })[];
+  /** What is kept free around the visits. */
+  held: (Stretch & { use: 'journey' | 'pause' | 'both' })[];
   visits: Visit[];
   /** By how many minutes the clocks go forward that day. Negative when they go back. */
   shift: number;
@@ -83,14 +83,15 @@ export function planDay(calendar: Calendar, date: string): DayPlan {
     timeOff: calendar.timeOff.flatMap((timeOff) =>
       within(timeOff.startAt, timeOff.endAt).map((stretch) => ({ ...stretch, timeOff })),
     ),
-    held: calendar.bookings.flatMap(({ blockedFrom, startAt, endAt, blockedUntil, place }) =>
-      [...within(blockedFrom, startAt), ...within(endAt, blockedUntil)]
-        .filter(({ from, until }) => from < until)
-        .map((stretch) => ({
-          ...stretch,
-          isJourney: place === 'client' && blockedFrom !== startAt,
-        })),
-    ),
+    held: calendar.bookings.flatMap(({ blockedFrom, startAt, endAt, blockedUntil }) => {
+      const journey = Date.parse(startAt) - Date.parse(blockedFrom);
+      const hasPause = Date.parse(blockedUntil) - Date.parse(endAt) > journey;
+      const after = journey === 0 ? 'pause' : hasPause ? 'both' : 'journey';
+      return [
+        ...within(blockedFrom, startAt).map((stretch) => ({ ...stretch, use: 'journey' }) as const),
+        ...within(endAt, blockedUntil).map((stretch) => ({ ...stretch, use: after }) as const),
+      ].filter(({ from, until }) => from < until);
+    }),
     visits: calendar.bookings.flatMap((booking) =>
       within(booking.startAt, booking.endAt).map((stretch) => ({
         ...stretch,

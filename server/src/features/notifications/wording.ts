@@ -118,7 +118,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   no_show_disputed: ({ i18n, name, visit }) => ({
     title: i18n._('{name} disputes the no-show', { name }),
-    body: `${visit}\n${i18n._('Give your side before a curator decides.')}`,
+    body: `${visit}\n${i18n._('Each side can be heard before a curator decides.')}`,
   }),
   dispute_upheld: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} counts as attended after all', { name }),
