@@ -28,14 +28,13 @@ test.describe('on an empty marketplace', () => {
     await expect(cards).toHaveCount(3);
     await expectAccessible(page);
 
-    await page.getByRole('button', { name: 'Place: Anywhere' }).click();
+    await page.getByRole('button', { name: 'Distance' }).click();
     await page.getByRole('button', { name: 'Use my location' }).click();
     await expect(page.getByText('Type your town instead')).toBeVisible();
     await page.getByRole('searchbox', { name: 'Town or postcode' }).fill('Paris');
     await page.keyboard.press('Enter');
-    await expect(page.getByRole('button', { name: 'Place: Paris' })).toBeVisible();
-    await page.getByRole('button', { name: 'Distance' }).click();
     await page.getByRole('radio', { name: 'Within 10 km' }).click();
+    await expect(page.getByRole('button', { name: 'Place: Paris' })).toBeVisible();
     await expect(cards).toHaveCount(2);
     await page.getByRole('searchbox').fill('tresses');
     await expect(cards).toHaveText([/Fatou Sow/]);

@@ -81,11 +81,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
               value={format.number(account.upcomingBookings)}
             />
             <ListRow
-              title={
-                account.role === 'provider'
-                  ? t`No-shows marked, less those removed`
-                  : t`Appointments missed`
-              }
+              title={account.role === 'provider' ? t`No-shows on record` : t`Appointments missed`}
               value={format.number(account.noShows)}
             />
             <ListRow title={t`Times reported`} value={format.number(account.timesReported)} />

@@ -45,6 +45,8 @@ export function DiscoverScreen(): ReactNode {
   const closeSheet = () => setSheet(undefined);
 
   const { point, name: place } = origin;
+  // A distance means nothing without a place, which is then asked for first.
+  const shownSheet = sheet === 'distance' && !point ? 'place' : sheet;
   const narrowing = {
     q: filters.q,
     skill: filters.skill,
@@ -166,12 +168,13 @@ export function DiscoverScreen(): ReactNode {
         )}
         {(!mapped || wide) && list}
       </Row>
-      <FilterSheets sheet={sheet} filters={filters} onChange={change} onClose={closeSheet} />
-      {sheet === 'place' && (
+      <FilterSheets sheet={shownSheet} filters={filters} onChange={change} onClose={closeSheet} />
+      {shownSheet === 'place' && (
         <PlaceSheet
           origin={origin}
           typedPlace={filters.place}
           onChange={change}
+          onPlaced={() => setSheet(sheet === 'distance' ? sheet : undefined)}
           onClose={closeSheet}
         />
       )}

@@ -17,7 +17,6 @@ import type { ChangeFilters, Filters } from './filters';
 interface FilterChipsProps {
   filters: Filters;
   onChange: ChangeFilters;
-  /** A distance means nothing without a place, so its chip asks for one first. */
   placed: boolean;
   onOpen: (sheet: SheetName) => void;
 }
@@ -63,7 +62,7 @@ export function FilterChips({
           icon={Radar}
           label={km && placed ? t`Within ${km} km` : t`Distance`}
           selected={km !== undefined && placed}
-          onPress={() => onOpen(placed ? 'distance' : 'place')}
+          onPress={() => onOpen('distance')}
         />
         <Chip
           quiet

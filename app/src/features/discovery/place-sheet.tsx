@@ -27,10 +27,18 @@ interface PlaceSheetProps {
   /** The town typed earlier, if the search starts from one. */
   typedPlace: string | undefined;
   onChange: ChangeFilters;
+  /** In place of `onClose`, once the search has a point to start from. */
+  onPlaced: () => void;
   onClose: () => void;
 }
 
-export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheetProps): ReactNode {
+export function PlaceSheet({
+  origin,
+  typedPlace,
+  onChange,
+  onPlaced,
+  onClose,
+}: PlaceSheetProps): ReactNode {
   const { t } = useLingui();
   const language = useLanguage();
   const [typed, setTyped] = useState('');
@@ -39,9 +47,9 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
   const towns = api.suggestPlaces.useQuery({ q, language }, { skip: q === '' });
   const [suggest] = api.suggestPlaces.useLazyQuery();
 
-  function choose(place?: Partial<Place>) {
+  function choose(place?: Partial<Place>, isPlaced = place?.lat !== undefined) {
     onChange({ place: place?.town, lat: place?.lat, lng: place?.lng });
-    onClose();
+    (isPlaced ? onPlaced : onClose)();
   }
 
   async function chooseTyped() {
@@ -55,7 +63,7 @@ export function PlaceSheet({ origin, typedPlace, onChange, onClose }: PlaceSheet
     setPosition('waiting');
     const refused = await origin.locate();
     if (refused) setPosition(refused);
-    else choose();
+    else choose(undefined, true);
   }
 
   const refusals = {

@@ -66,7 +66,7 @@ function PublishedReview({ booking }: { booking: Booking }) {
             />
           )}
           <ReviewItem review={review} stylistName={booking.providerName ?? t`The stylist`} />
-          {booking.providerName !== null && (
+          {booking.providerIsListed && (
             <Button
               variant="secondary"
               label={t`See all reviews`}

@@ -103,13 +103,16 @@ test('a suggestion keeps its own time, and the reminder asks nothing while one i
   market.clock.advance(MINUTE);
   await provider.moveBooking({ id, startAt: '2027-03-12T09:00:00Z' });
   expect((await provider.listNotifications()).items[0]?.body).toBe(
-    'Box braids · Wed 10 Mar at 10:00',
+    'Box braids · Wed 10 Mar at 10:00\nThis suggestion no longer stands.',
   );
 
   market.clock.set('2027-03-03T09:00:00Z');
   await market.runJobs();
   expect((await client.listNotifications()).items.slice(0, 2)).toMatchObject([
-    { title: 'Your appointment with Fatou Sow has not moved yet' },
+    {
+      title: 'Reminder: your appointment with Fatou Sow',
+      body: expect.stringContaining('Fri 12 Mar'),
+    },
     { body: 'Box braids · Fri 12 Mar at 10:00, instead of Thu 4 Mar at 10:00' },
   ]);
 });

@@ -96,7 +96,11 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
             proposed: at(row.proposedStartAt),
             present: at(row.startAt),
           })
-        : dotted(service, at(row.suggestedThen)),
+        : lines(
+            dotted(service, at(row.suggestedThen)),
+            row.suggestedThen?.getTime() !== row.startAt?.getTime() &&
+              i18n._('This suggestion no longer stands.'),
+          ),
   }),
   move_declined: ({ i18n, name }) => ({
     title: i18n._('{name} is keeping the original time', { name }),
@@ -105,11 +109,18 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
-  reminder_h24: ({ i18n, name, row, service, visit }) => ({
+  reminder_h24: ({ i18n, name, row, service, visit, at }) => ({
     title: row.proposedStartAt
-      ? i18n._('Your appointment with {name} has not moved yet', { name })
+      ? i18n._('Reminder: your appointment with {name}', { name })
       : i18n._('Still on for your appointment with {name}?', { name }),
-    body: lines(visit, ...toPrepare(i18n, row, service)),
+    body: lines(
+      visit,
+      row.proposedStartAt &&
+        i18n._('This time stands unless the one suggested, {proposed}, is accepted.', {
+          proposed: at(row.proposedStartAt),
+        }),
+      ...toPrepare(i18n, row, service),
+    ),
     channel: 'reminders',
   }),
   reminder_h2: ({ i18n, name }) => ({
