@@ -14,12 +14,16 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db } from '../../platform/scope';
 import { photoOf, photosOf } from '../photos/select';
-import { isListed } from '../providers/listing';
 import { present, type ShownBooking } from './present';
 import { belongsTo, sideOf, storedBookings } from './stored';
 
 const LOOK = sql<Photo | null>`(
   select ${photoOf('look.photoId')} from portfolio_items look where look.id = bookings.look_id
+)`;
+
+/** From the rows at hand: asked of `listed_providers`, a long history has them all read into a hash. */
+const IS_LISTED = sql<boolean>`(
+  providers.status = 'approved' and provider.suspended_at is null and provider.deleted_at is null
 )`;
 
 /** As by a suspension. Its status then names the side that was suspended. */
@@ -40,7 +44,7 @@ export function joinedBookings(db: Db) {
     .select([
       'provider.displayName as providerName',
       photoOf('provider.photoId').as('providerPhoto'),
-      isListed.as('providerIsListed'),
+      IS_LISTED.as('providerIsListed'),
       'client.displayName as clientName',
       photoOf('client.photoId').as('clientPhoto'),
       'bookEntries.name as bookName',
