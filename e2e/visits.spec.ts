@@ -135,7 +135,7 @@ test.describe('as time passes', () => {
     await clock.set(new Date(Date.parse(startAt) + 30 * MINUTE));
     const path = `/bookings/${id}`;
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
-    await press(studio, 'The client didn’t come');
+    await press(studio, 'The client wasn’t there');
     await press(studio, 'Mark as a no-show');
     await expect(page.getByText('Rest of the time freed')).toBeVisible();
     await expect(page.getByText(/· 30\smin/)).toBeHidden();

@@ -118,7 +118,7 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await pass(MINUTE);
 
   const alert = jest.spyOn(Alert, 'alert');
-  await press('The client didn’t come');
+  await press('The client wasn’t there');
   await waitFor(() => expect(alert).toHaveBeenCalled());
   expect(server.received('markNoShow')).toEqual([]);
   act(() =>
@@ -133,7 +133,7 @@ test('a no-show is withdrawn only once she has confirmed it', async () => {
     aVisit({ status: 'no_show', actions: ['retract-no-show'] }),
   );
   const alert = jest.spyOn(Alert, 'alert').mockClear();
-  await press('The client did come');
+  await press('The client was there');
   await waitFor(() => expect(alert).toHaveBeenCalled());
   expect(server.received('retractNoShow')).toEqual([]);
   act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Mark as done')?.onPress?.());

@@ -61,10 +61,10 @@ function Outcomes({ booking, onOpen }: VisitProps) {
       <StepButton
         variant="secondary"
         style={SHARING}
-        label={t`The client didn’t come`}
+        label={t`The client wasn’t there`}
         send={() => endIfUnderWay().then(() => markNoShow({ id: booking.id }))}
         question={{
-          title: t`${name} didn’t come?`,
+          title: t`${name} wasn’t there?`,
           message: readerId
             ? t`The visit won’t count towards your revenue. ${name} will be notified, and has 30 days to dispute it.`
             : t`The visit won’t count towards your revenue.`,
@@ -101,7 +101,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
         <StepButton
           variant="secondary"
           style={SHARING}
-          label={t`The client did come`}
+          label={t`The client was there`}
           send={() => retract({ id: booking.id })}
           question={{
             title: t`Withdraw the no-show?`,
@@ -119,7 +119,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
     return (
       <Notice
         tone="caution"
-        message={t`${name} says you didn’t come. If that’s wrong, a curator can put it right.`}
+        message={t`${name} says you weren’t there. If that’s wrong, a curator can put it right.`}
         action={{ label: t`Dispute the no-show`, onPress: () => onOpen('dispute') }}
       />
     );

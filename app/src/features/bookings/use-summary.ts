@@ -43,8 +43,9 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   const there = useFormat(booking.timezone);
   const now = useNow();
   const { startAt, timezone, addressText, town } = booking;
+  const isMissed = booking.status === 'no_show' || booking.status === 'cancelled_provider';
   // A missed visit was never short: only the rest of its time was freed.
-  const endAt = (booking.status === 'no_show' ? booking.bookedEndAt : null) ?? booking.endAt;
+  const endAt = (isMissed ? booking.bookedEndAt : null) ?? booking.endAt;
   const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
   const zone = zoneName(timezone);
   const time =

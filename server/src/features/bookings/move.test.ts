@@ -100,3 +100,12 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
     actions: ['move', 'cancel'],
   });
 });
+
+test('a client’s suggestion cannot be accepted once it lies in time off', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.confirmedBooking(client, provider);
+  const move = { id, startAt: '2027-03-10T09:00:00Z' };
+  await client.moveBooking(move);
+  await provider.addTimeOff({ from: '2027-03-10', to: '2027-03-10' });
+  await expect(provider.acceptMove(move)).rejects.toMatchObject({ status: 409 });
+});

@@ -72,6 +72,7 @@ export function describedNotifications(db: Db) {
       end`.as('preparations'),
       eb.ref('bookings.status').$castTo<Status | null>().as('status'),
       'bookings.expired',
+      'bookings.disputedAt',
       'bookings.reason',
       'bookings.deadlineAt',
       'bookings.startAt',

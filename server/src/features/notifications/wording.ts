@@ -77,9 +77,14 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
           title: i18n._('How was your appointment with {name}?', { name }),
           body: `${visit}\n${i18n._('You have 30 days to leave a review.')}`,
         },
-  booking_no_show: ({ i18n, name, visit }) => ({
+  booking_no_show: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} marked your appointment as missed', { name }),
-    body: `${visit}\n${i18n._('If that is wrong, you have 30 days to dispute it.')}`,
+    body: lines(
+      visit,
+      row.status === 'no_show' &&
+        !row.disputedAt &&
+        i18n._('If that is wrong, you have 30 days to dispute it.'),
+    ),
   }),
   booking_amended: ({ i18n, name }) => ({
     title: i18n._('{name} changed the details of your appointment', { name }),
