@@ -74,6 +74,8 @@ export type AccountDetail = v.InferOutput<typeof AccountDetail>;
 export const Case = v.object({
   id: Id,
   subject: CaseSubject,
+  /** Of a review: it is the stylist's reply that was reported. */
+  isAboutReply: v.boolean(),
   /** Null for a dispute. */
   reason: v.nullable(ReportReason),
   reported: v.nullable(Person),
@@ -132,6 +134,7 @@ export const LogEntry = v.object({
   curatorEmail: v.nullable(v.string()),
   person: v.nullable(Person),
   subject: v.nullable(CaseSubject),
+  isAboutReply: v.boolean(),
   flag: v.nullable(FlagName),
   note: v.string(),
   at: Instant,

@@ -20,7 +20,7 @@ import type { Opened } from './desk';
 import { Dossier } from './dossier';
 import { EvidenceView } from './evidence-view';
 import { useOutcomes } from './use-outcomes';
-import { DELETED_ACCOUNT, REASON_NAMES, SUBJECT_NAMES } from './words';
+import { DELETED_ACCOUNT, nameOfCase, REASON_NAMES } from './words';
 
 /** These come before the complaint, which a profile's thirty photos would push out of sight. */
 const SEEN_AT_A_GLANCE: CaseSubject[] = ['photo', 'review', 'message'];
@@ -30,13 +30,19 @@ export function CaseFile({ opened }: { opened: Opened }): ReactNode {
   const query = api.getCase.useQuery({ id: opened.id });
   return (
     <Dossier query={query} decision={(found) => <Verdict found={found} opened={opened} />}>
-      {({ subject, reason: firstReason, reported, isSuspended, evidence, statements }) => (
+      {({
+        subject,
+        isAboutReply,
+        reason: firstReason,
+        reported,
+        isSuspended,
+        evidence,
+        statements,
+      }) => (
         <>
           <Stack gap="sm">
             <Text variant="title" level={2}>
-              {reported && reported.id === evidence.reviewed?.id
-                ? t`Reported reply`
-                : t(SUBJECT_NAMES[subject])}
+              {t(nameOfCase(subject, isAboutReply))}
             </Text>
             {firstReason && <Badge tone="caution" label={t(REASON_NAMES[firstReason])} />}
             <PersonRow

@@ -21,7 +21,7 @@ import { SkeletonRows } from '@/ui/skeleton';
 
 import { CaseFile } from './case-file';
 import { Desk } from './desk';
-import { DELETED_ACCOUNT, SUBJECT_NAMES } from './words';
+import { DELETED_ACCOUNT, nameOfCase } from './words';
 
 const ICONS: Record<CaseSubject, Glyph> = {
   review: Star,
@@ -53,12 +53,12 @@ export function CasesScreen(): ReactNode {
               message={t`Reports and disputed no-shows appear here as they come in.`}
             />
           }
-          renderItem={({ id, subject, reported, reportCount, createdAt }) => (
+          renderItem={({ id, subject, isAboutReply, reported, reportCount, createdAt }) => (
             <ListRow
               strong
               chevron
               icon={ICONS[subject]}
-              title={t(SUBJECT_NAMES[subject])}
+              title={t(nameOfCase(subject, isAboutReply))}
               subtitle={joined(
                 reported?.displayName ?? t(DELETED_ACCOUNT),
                 unbroken(format.day(createdAt)),

@@ -88,6 +88,7 @@ test('a case shows what was reported, and offers the outcomes that the server al
     subject: 'review',
     reason: 'abusive',
     reported: null,
+    isAboutReply: false,
     reportCount: 2,
     createdAt,
     evidence: { text: 'Awful.', stars: 1, photos: [], reply: 'Never come back.' },

@@ -19,7 +19,7 @@ import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { DELETED_ACCOUNT, FLAG_WORDS, SUBJECT_NAMES } from './words';
+import { DELETED_ACCOUNT, FLAG_WORDS, nameOfCase } from './words';
 
 const ACTIONS: Record<LogEntry['action'], [MessageDescriptor, Glyph]> = {
   approve: [msg`Application approved`, Check],
@@ -43,7 +43,7 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactNode {
   const [name, icon] = ACTIONS[action];
   const about = joined(
     person && (person.displayName ?? t(DELETED_ACCOUNT)),
-    subject && t(SUBJECT_NAMES[subject]),
+    subject && t(nameOfCase(subject, entry.isAboutReply)),
     flag && t(FLAG_WORDS[flag].name),
   );
   return (

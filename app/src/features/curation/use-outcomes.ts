@@ -11,7 +11,7 @@ export function useSuspension(name: string | null | undefined): Wording {
     label: t`Suspend the account`,
     variant: 'danger',
     needsNote: true,
-    done: t`Account suspended.`,
+    done: name ? t`${name}’s account is suspended.` : t`Account suspended.`,
     question: {
       title: name ? t`Suspend ${name}?` : t`Suspend this account?`,
       message: t`Their profile is hidden and their chat stops. Their requests and upcoming appointments are cancelled for good, and the other people are told.`,

@@ -13,7 +13,7 @@ export const REASON_NAMES: Record<ReportReason, MessageDescriptor> = {
   other: msg`Something else`,
 };
 
-export const SUBJECT_NAMES: Record<CaseSubject, MessageDescriptor> = {
+const SUBJECT_NAMES: Record<CaseSubject, MessageDescriptor> = {
   review: msg`Reported review`,
   photo: msg`Reported photo`,
   message: msg`Reported message`,
@@ -21,6 +21,9 @@ export const SUBJECT_NAMES: Record<CaseSubject, MessageDescriptor> = {
   booking: msg`Reported appointment`,
   no_show: msg`Disputed no-show`,
 };
+
+export const nameOfCase = (subject: CaseSubject, isAboutReply: boolean): MessageDescriptor =>
+  isAboutReply ? msg`Reported reply` : SUBJECT_NAMES[subject];
 
 export const FLAG_WORDS: Record<FlagName, Record<'name' | 'effect', MessageDescriptor>> = {
   mobileMode: {

@@ -9,6 +9,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db } from '../../platform/scope';
 import { personOf } from '../accounts/person';
+import { isAboutReply } from './about-reply';
 import { pendingApplications } from './applications';
 import { readEvidence } from './evidence';
 
@@ -52,6 +53,7 @@ const cases = (db: Db) =>
   openReports(db)
     .select(['id', 'subject', 'subjectId', 'reportedId', 'reason', 'createdAt'])
     .select(personOf('reports.reportedId').as('reported'))
+    .select(isAboutReply('reports.reportedId').as('isAboutReply'))
     .select(
       sql<number>`(select count(*)::int from ${OF_THE_CASE} and ${IS_COMPLAINT})`.as('reportCount'),
     );
@@ -84,10 +86,9 @@ export async function getCase(
   if (isGone) return { ...found, evidence, statements, outcomes: ['dismiss'] };
 
   // Else a rude reply would be a way to have a bad review taken down.
-  const isAboutReply = found.reportedId === evidence.reviewed?.id;
   const outcomes = OUTCOMES[found.subject]
     .toSpliced(1, 0, ...(evidence.reply ? ['hide_reply' as const] : []))
-    .filter((outcome) => outcome !== 'hide' || !isAboutReply)
+    .filter((outcome) => outcome !== 'hide' || !found.isAboutReply)
     .filter((outcome) => outcome !== 'suspend' || !found.isSuspended);
   return { ...found, evidence, statements, outcomes };
 }

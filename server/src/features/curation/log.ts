@@ -7,6 +7,7 @@ import type { Answer } from '../../platform/http/route';
 import type { Call } from '../../platform/scope';
 import { refreshConsoles } from '../accounts/consoles';
 import { personOf } from '../accounts/person';
+import { isAboutReply } from './about-reply';
 
 interface Action {
   action: LogEntry['action'];
@@ -35,6 +36,7 @@ export function listActions(
     .innerJoin('users as curator', 'curator.id', 'curatorActions.curatorId')
     .select(['curatorActions.id', 'action', 'subject', 'flag', 'note', 'at'])
     .select(['curator.email as curatorEmail', personOf('curatorActions.userId').as('person')])
+    .select(isAboutReply('curatorActions.userId').as('isAboutReply'))
     .$narrowType<Pick<LogEntry, 'action' | 'flag'>>();
   if (userId) actions = actions.where('userId', '=', userId);
   return keysetPage(actions, paging, { by: ['curatorActions.id'], direction: 'desc' });
