@@ -14,6 +14,8 @@ create table waits (
   day_end timestamptz not null,
   created_at timestamptz not null,
   told_at timestamptz,
+  -- The last moment for booking a time that she was told of.
+  told_until timestamptz,
   unique (client_id, service_id, date)
 );
 create index waits_by_provider on waits (provider_id, day_end);

@@ -52,6 +52,19 @@ export function quote(
   };
 }
 
+/** A choice without whatever has since left the menu. */
+export function stillOnMenu(
+  service: Priced | undefined,
+  { variantId, addOnIds = [], extraIds = [] }: Choice,
+  onOffer: readonly Extra[] = [],
+): { variantId: string | undefined; addOnIds: string[]; extraIds: string[] } {
+  return {
+    variantId: service?.variants.find(({ id }) => id === variantId)?.id,
+    addOnIds: service?.addOns.map(({ id }) => id).filter((id) => addOnIds.includes(id)) ?? [],
+    extraIds: extrasNamed(extraIds, onOffer).map(({ id }) => id),
+  };
+}
+
 /** Leaves out those that are not on offer. */
 export const extrasNamed = (ids: readonly string[], onOffer: readonly Extra[]): Extra[] =>
   ids.flatMap((id) => onOffer.find((extra) => extra.id === id) ?? []);

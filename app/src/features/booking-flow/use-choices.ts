@@ -3,7 +3,7 @@ import { placesOffered, type VisitPlace } from '@tresse/contract/providers/place
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { Instant, LocalDate } from '@tresse/contract/primitives';
 import { MAX_EXTRAS } from '@tresse/contract/services/extras';
-import { extrasNamed, extrasOn, quote, type Quote } from '@tresse/contract/services/quote';
+import { extrasOn, quote, stillOnMenu, type Quote } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
@@ -75,11 +75,8 @@ export function useChoices(stylist: ProviderProfile): Choices {
   const askedAddOns = listed(params.addOnIds);
   const askedExtras = listed(params.extraIds).slice(0, MAX_EXTRAS);
   const onOffer = extrasOn(stylist.services);
-  const options = {
-    variantId: service?.variants.find(({ id }) => id === params.variantId)?.id,
-    addOnIds: service?.addOns.map(({ id }) => id).filter((id) => askedAddOns.includes(id)) ?? [],
-    extraIds: extrasNamed(askedExtras, onOffer).map(({ id }) => id),
-  };
+  const asked = { variantId: params.variantId, addOnIds: askedAddOns, extraIds: askedExtras };
+  const options = stillOnMenu(service, asked, onOffer);
   const quoted = service && quote(service, stylist, { ...options, place }, onOffer);
 
   const linkWith = (changes: Params) => bookingLink(providerId, { ...params, ...changes });

@@ -3,7 +3,7 @@ import { type Booking, MAX_AMOUNT } from '@tresse/contract/bookings/schemas';
 import { priceToText, typedPrice } from '@tresse/contract/money/prices';
 import type { Language } from '@tresse/contract/primitives';
 import type { Extra } from '@tresse/contract/services/extras';
-import { extrasOn, quote } from '@tresse/contract/services/quote';
+import { extrasOn, quote, stillOnMenu } from '@tresse/contract/services/quote';
 import type { Service } from '@tresse/contract/services/schemas';
 import * as v from 'valibot';
 
@@ -39,11 +39,12 @@ export function menuOf(all: Service[], terms: Terms, booked?: Booking): Menu {
 /** Those of an earlier visit's options that are still on the menu. */
 export function stillOffered({ services, extras }: Menu, earlier: Options): Options {
   const service = services.find(({ id }) => id === earlier.serviceId);
+  const kept = stillOnMenu(service, { ...earlier, ...asSent(earlier.extras) }, extras);
   return {
     serviceId: service?.id ?? '',
-    variantId: service?.variants.find(({ id }) => id === earlier.variantId)?.id ?? null,
-    addOnIds: earlier.addOnIds.filter((kept) => service?.addOns.some(({ id }) => id === kept)),
-    extras: earlier.extras.filter((kept) => extras.some(({ id }) => id === kept.id)),
+    variantId: kept.variantId ?? null,
+    addOnIds: kept.addOnIds,
+    extras: earlier.extras.filter(({ id }) => kept.extraIds.includes(id)),
     forName: earlier.forName,
   };
 }

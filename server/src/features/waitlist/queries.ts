@@ -15,9 +15,10 @@ const PLACED_AT = sql`coalesce(
   (select max(at) from booking_events where booking_id = bookings.id and kind = 'moved'), bookings.created_at
 )`;
 
-/** Once the time she was told of may have gone to someone else, the next one is news again. */
-export const isStillTold = sql<boolean>`(
-  waits.told_at is not null and not exists (${BOOKED_THAT_DAY} and ${PLACED_AT} > waits.told_at)
+/** Once the time she was told of has passed, or may have gone to someone else, the next one is news again. */
+export const isStillTold = (now: Date) => sql<boolean>`(
+  waits.told_at is not null and waits.told_until >= ${now}
+  and not exists (${BOOKED_THAT_DAY} and ${PLACED_AT} > waits.told_at)
 )`;
 
 /** The waits that can still lead to a booking, and have not led to one. */
@@ -39,7 +40,7 @@ export async function listWaits(call: Call): Promise<{ items: Wait[] }> {
     .select(['waits.id', 'waits.date', 'waits.providerId', 'waits.serviceId'])
     .select(['waits.variantId', 'waits.addOnIds', 'waits.extraIds', 'waits.place'])
     .select('services.name as serviceName')
-    .select(['provider.displayName as providerName', isStillTold.as('opened')])
+    .select(['provider.displayName as providerName', isStillTold(call.now).as('opened')])
     .select(photoOf('provider.photoId').as('providerPhoto'))
     .where('waits.clientId', '=', call.caller.id)
     .orderBy('waits.date')

@@ -1,5 +1,6 @@
+import { MINUTE } from '@tresse/contract/durations';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
-import { extrasNamed, quote } from '@tresse/contract/services/quote';
+import { quote, stillOnMenu } from '@tresse/contract/services/quote';
 
 import { inTransaction, type Scope } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
@@ -21,32 +22,29 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
       .where('waits.providerId', '=', providerId)
       .where('client.suspendedAt', 'is', null)
       .where('client.deletedAt', 'is', null)
-      .where((eb) => eb.not(isStillTold))
+      .where((eb) => eb.not(isStillTold(now)))
       .orderBy('waits.createdAt')
       .execute();
     if (waits.length === 0) return;
 
     const diary = await loadDiary(scope, providerId);
     const onOffer = await extrasOnOffer(scope, providerId, ...waits);
-    const fitting = waits.filter((wait) => {
+    const fitting = waits.flatMap((wait) => {
       const { date, place } = wait;
       // The booking flow will point out an option that has left the menu.
-      const choice = {
-        place,
-        variantId: wait.variants.find(({ id }) => id === wait.variantId)?.id,
-        addOnIds: wait.addOnIds.filter((asked) => wait.addOns.some(({ id }) => id === asked)),
-        extraIds: extrasNamed(wait.extraIds, onOffer).map(({ id }) => id),
-      };
+      const choice = { ...stillOnMenu(wait, wait, onOffer), place };
       const quoted =
         placesOffered(provider.mode).includes(place) && quote(wait, provider, choice, onOffer);
-      if (!quoted) return false;
+      if (!quoted) return [];
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
-      return days.some(({ starts }) => starts.length > 0);
+      const last = days[0]?.starts.at(-1);
+      return last
+        ? { ...wait, toldUntil: new Date(Date.parse(last) - diary.noticeMin * MINUTE) }
+        : [];
     });
-    if (fitting.length === 0) return;
 
-    const ids = fitting.map(({ id }) => id);
-    await db.updateTable('waits').set({ toldAt: now }).where('id', 'in', ids).execute();
+    for (const { id, toldUntil } of fitting)
+      await db.updateTable('waits').set({ toldAt: now, toldUntil }).where('id', '=', id).execute();
     await notify(
       scope,
       fitting.map(({ clientId, serviceId, date }) => ({

@@ -58,6 +58,18 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('stops pointing to a time that is too near to book, and tells of the next', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    await join(waiter, stylist);
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+
+    market.clock.set(`${THURSDAY}T07:01:00Z`);
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: false }]);
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(2);
+  });
+
   test('hears of a long request that expires as it was to start', async () => {
     const [stylist, holder, waiter] = await Promise.all([
       market.provider({ hours: [{ weekday: 4, start: '10:00', end: '16:00' }] }),
