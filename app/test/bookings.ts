@@ -21,7 +21,6 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   providerPhoto: null,
   providerIsListed: true,
   endedByCurator: false,
-  bookedEndAt: null,
   clientId: aClient().id,
   clientName: aClient().displayName,
   clientPhoto: null,

@@ -24,6 +24,8 @@ export interface Facts {
   statusChangedAt: Date;
   startAt: Date;
   endAt: Date;
+  /** What `endAt` was, if the visit was ended early. */
+  bookedEndAt: Date | null;
   proposedStartAt: Date | null;
   proposedBy: Side | null;
   attendance: 'asked' | 'confirmed' | null;
@@ -48,6 +50,8 @@ const beforeStart: Condition = ({ startAt }, now) => now < startAt;
 const afterEnd: Condition = ({ endAt }, now) => now >= endAt;
 const underWay: Condition = ({ startAt, endAt }, now) =>
   +now >= +startAt + MAY_END_AFTER && now < endAt;
+const beforeBookedEnd: Condition = ({ bookedEndAt }, now) =>
+  bookedEndAt !== null && now < bookedEndAt;
 const recent: Condition = ({ statusChangedAt }, now) =>
   +now < +statusChangedAt + REVIEW_OR_DISPUTE_WITHIN;
 const hasAccount: Condition = ({ clientId }) => clientId !== null;
@@ -89,7 +93,7 @@ const LIFECYCLE = [
   { action: 'confirm-attendance', by: ['client'],   from: 'confirmed',                           event: 'attendance_confirmed', tells: 'attendance_confirmed', when: [beforeStart, attendanceAsked, noProposal] },
   { action: 'accept-move',        by: SIDES,        from: 'confirmed',                           event: 'moved',                tells: 'booking_moved',        when: [othersProposal] },
   { action: 'decline-move',       by: SIDES,        from: 'confirmed',                           event: 'move_declined',        tells: 'move_declined',        when: [othersProposal] },
-  { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',                                      when: [ownProposal] },
+  { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',       tells: 'move_withdrawn',       when: [ownProposal] },
   { action: 'move',               by: SIDES,        from: 'confirmed',                           event: 'move_proposed',        tells: 'move_proposed',        when: [beforeStart, hasAccount] },
   { action: 'move',               by: ['provider'], from: 'confirmed',                           event: 'moved',                                               when: [noAccount] },
   { action: 'amend',              by: ['provider'], from: 'confirmed',                           event: 'amended',              tells: 'booking_amended',      when: [entered] },
@@ -104,6 +108,7 @@ const LIFECYCLE = [
   { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, providerIsThere, recent] },
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
+  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'confirmed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, beforeBookedEnd] },
   { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, recent] },
   { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',             tells: 'no_show_disputed',     when: [notDisputed, recent] },
   { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'dispute_upheld',       when: [disputed] },
@@ -151,9 +156,17 @@ export function actionsFor(booking: Facts, side: Side, now: Date): Action[] {
   return [...new Set(allowed.map(({ action }) => action))];
 }
 
-/** Who is waiting for an answer about a new time. A proposal dies when either time arrives. */
-export function proposer({ proposedBy, proposedStartAt, startAt }: Facts, now: Date): Actor | null {
-  return proposedStartAt && now < proposedStartAt && now < startAt ? proposedBy : null;
+/** The new time that awaits an answer. A proposal dies when either time arrives. */
+export function proposedStart(
+  { proposedStartAt, startAt }: Pick<Facts, 'proposedStartAt' | 'startAt'>,
+  now: Date,
+): Date | null {
+  return proposedStartAt && now < proposedStartAt && now < startAt ? proposedStartAt : null;
+}
+
+/** Who is waiting for that answer. */
+export function proposer(booking: Facts, now: Date): Actor | null {
+  return proposedStart(booking, now) && booking.proposedBy;
 }
 
 type Timed = Pick<Facts, 'status' | 'statusChangedAt' | 'startAt' | 'endAt'>;

@@ -94,6 +94,7 @@ export const Booking = v.object({
   actions: v.array(v.picklist(ACTIONS)),
 
   startAt: Instant,
+  /** As booked, unless the visit took place and was ended early. */
   endAt: Instant,
   durationMin: v.number(),
   timezone: v.string(),
@@ -105,8 +106,6 @@ export const Booking = v.object({
   providerPhoto: v.nullable(Photo),
   /** False once her page is closed, by a suspension or a deletion. */
   providerIsListed: v.boolean(),
-  /** What `endAt` was, if the visit was ended early. */
-  bookedEndAt: v.nullable(Instant),
   /** A suspension ended it, and neither side chose to. */
   endedByCurator: v.boolean(),
   /** Null for someone without an account. */

@@ -13,6 +13,7 @@ export const NOTIFICATION_KINDS = [
   'booking_moved',
   'move_proposed',
   'move_declined',
+  'move_withdrawn',
   'attendance_confirmed',
   'reminder_h24',
   'reminder_h2',

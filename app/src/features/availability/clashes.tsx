@@ -12,6 +12,7 @@ import { joined, timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
 
 import { useHerTime } from './use-her-time';
 
@@ -62,8 +63,9 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
     if (status === 'declined') return t`Declined`;
     if (status.startsWith('cancelled')) return t`Cancelled`;
     if (startAt !== clash.startAt) return t`Moved`;
-    return booking?.proposal ? t`New time suggested` : undefined;
+    return booking?.proposal?.by === 'provider' ? t`New time suggested` : undefined;
   }
+  const suggested = booking?.proposal && format.dateTime(booking.proposal.startAt);
   const settled = outcome();
 
   return (
@@ -74,6 +76,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
         title={joined(format.day(startAt), timeSpan(format.time(startAt), format.time(endAt)))}
         subtitle={joined(clientName, booking ? visitName(booking) : clash.serviceName)}
       >
+        {suggested ? <Text variant="small" muted>{t`Would move to ${suggested}`}</Text> : null}
         {settled ? <Badge label={settled} /> : null}
       </ListRow>
       {!settled && (

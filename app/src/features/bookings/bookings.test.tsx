@@ -127,18 +127,24 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
   await waitFor(() => expect(server.received('markNoShow')).toEqual([{ id }]));
 });
 
-test('a no-show is withdrawn only once she has confirmed it', async () => {
-  const { server } = await show(
-    aStylist(),
-    aVisit({ status: 'no_show', actions: ['retract-no-show'] }),
-  );
-  const alert = jest.spyOn(Alert, 'alert').mockClear();
-  await press('The client was there');
-  await waitFor(() => expect(alert).toHaveBeenCalled());
-  expect(server.received('retractNoShow')).toEqual([]);
-  act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Mark as done')?.onPress?.());
-  await waitFor(() => expect(server.received('retractNoShow')).toEqual([{ id }]));
-});
+test.each([
+  ['2027-03-08T07:45:00.000Z', 'The client was there', 'Mark as done'],
+  ['2027-03-08T12:00:00.000Z', 'The client has arrived', 'Resume the visit'],
+])(
+  'a no-show booked until %s is withdrawn once she has confirmed it',
+  async (endAt, label, yes) => {
+    const { server } = await show(
+      aStylist(),
+      aVisit({ status: 'no_show', endAt, actions: ['retract-no-show'] }),
+    );
+    const alert = jest.spyOn(Alert, 'alert').mockClear();
+    await press(label);
+    await waitFor(() => expect(alert).toHaveBeenCalled());
+    expect(server.received('retractNoShow')).toEqual([]);
+    act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === yes)?.onPress?.());
+    await waitFor(() => expect(server.received('retractNoShow')).toEqual([{ id }]));
+  },
+);
 
 test('a visit under way is ended only as she marks it as done', async () => {
   const underWay = aVisit({ startAt: '2027-03-08T07:00:00.000Z', actions: ['end-early'] });

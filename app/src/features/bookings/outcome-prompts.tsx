@@ -12,6 +12,7 @@ import { Prompt } from './prompt';
 import { SHARING, StepButton, Steps } from './step-button';
 import { useDeadline } from './use-deadline';
 import { useEndIfUnderWay } from './use-end-if-under-way';
+import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 import type { VisitProps } from './visit-props';
 
@@ -94,6 +95,7 @@ export function ReviewInvitation({ booking }: { booking: Booking }): ReactNode {
 export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
+  const isOver = useIsOver(booking);
   const [retract] = api.retractNoShow.useMutation();
   if (booking.actions.includes('retract-no-show')) {
     return (
@@ -101,14 +103,14 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
         <StepButton
           variant="secondary"
           style={SHARING}
-          label={t`The client was there`}
+          label={isOver ? t`The client was there` : t`The client has arrived`}
           send={() => retract({ id: booking.id })}
           question={{
             title: t`Withdraw the no-show?`,
-            message: booking.history.some(({ kind }) => kind === 'ended_early')
-              ? t`The visit will be marked as done, at the booked price. It gets its whole time back, unless someone else has booked it.`
-              : t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`,
-            confirmLabel: t`Mark as done`,
+            message: isOver
+              ? t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`
+              : t`The visit goes ahead, and gets its whole time back unless someone else has booked it.`,
+            confirmLabel: isOver ? t`Mark as done` : t`Resume the visit`,
             cancelLabel: t`Back`,
           }}
         />

@@ -42,10 +42,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
   const format = useFormat(shownIn);
   const there = useFormat(booking.timezone);
   const now = useNow();
-  const { startAt, timezone, addressText, town } = booking;
-  const isMissed = booking.status === 'no_show' || booking.status === 'cancelled_provider';
-  // A missed visit was never short: only the rest of its time was freed.
-  const endAt = (isMissed ? booking.bookedEndAt : null) ?? booking.endAt;
+  const { startAt, endAt, timezone, addressText, town } = booking;
   const yearOf = (moment: string | number) => format.localDate(moment).slice(0, 4);
   const zone = zoneName(timezone);
   const time =

@@ -42,6 +42,18 @@ describe('a day’s column', () => {
     ]);
   });
 
+  test('a no-show is drawn whole, and the time that it gave up can be filled', () => {
+    const missed = {
+      ...morning,
+      status: 'no_show',
+      blockedUntil: '2027-03-08T09:30:00.000Z',
+    } as const;
+    const hours = [{ weekday: 1, start: '10:00', end: '12:00' }];
+    const day = planDay(aCalendar({ hours, bookings: [missed] }), '2027-03-08');
+    expect(day.visits).toMatchObject([{ from: 600, bookedUntil: 720 }]);
+    expect(openingsOf(day, 60, NO_MARGINS).map(wallTimeOfMinute)).toEqual(['10:30', '11:00']);
+  });
+
   test('a visit over midnight is within her hours only if both days are open', () => {
     const night = [Date.parse('2027-03-08T22:00Z'), Date.parse('2027-03-09T00:00Z')] as const;
     const hours = [{ weekday: 1, start: '20:00', end: '24:00' }];

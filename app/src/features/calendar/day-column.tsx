@@ -110,7 +110,12 @@ type VisitsProps = Pick<DayColumnProps, 'minuteHeight' | 'room' | 'format'> & { 
 /** Keyed by rank, so that the next week reuses these blocks. */
 const Visits = memo(function Visits({ visits, minuteHeight, ...look }: VisitsProps) {
   return visits.map((visit, rank) => (
-    <VisitBlock key={rank} visit={visit} box={boxAt(visit, minuteHeight)} {...look} />
+    <VisitBlock
+      key={rank}
+      visit={visit}
+      box={boxAt({ from: visit.from, until: visit.bookedUntil }, minuteHeight)}
+      {...look}
+    />
   ));
 });
 

@@ -17,6 +17,8 @@ export interface Visit extends Stretch {
   booking: HeldBooking;
   /** It began the day before. */
   continued: boolean;
+  /** Past `until` for a no-show that has given up the rest of its time. */
+  bookedUntil: number;
 }
 
 export interface DayPlan {
@@ -92,13 +94,16 @@ export function planDay(calendar: Calendar, date: string): DayPlan {
         ...within(endAt, blockedUntil).map((stretch) => ({ ...stretch, use: after }) as const),
       ].filter(({ from, until }) => from < until);
     }),
-    visits: calendar.bookings.flatMap((booking) =>
-      within(booking.startAt, booking.endAt).map((stretch) => ({
+    visits: calendar.bookings.flatMap((booking) => {
+      const { startAt, endAt, blockedUntil } = booking;
+      const heldUntil = Date.parse(blockedUntil) < Date.parse(endAt) ? blockedUntil : endAt;
+      return within(startAt, heldUntil).map((stretch) => ({
         ...stretch,
         booking,
-        continued: Date.parse(booking.startAt) < start,
-      })),
-    ),
+        continued: Date.parse(startAt) < start,
+        bookedUntil: minuteOf(Date.parse(endAt)),
+      }));
+    }),
   };
 }
 

@@ -37,4 +37,5 @@ export const visitInWords = (visit: HeldBooking, format: Format): string =>
   joined(
     timeSpan(format.time(visit.startAt), format.time(visit.endAt)),
     visit.clientName ?? visit.serviceName,
+    visit.status === 'no_show' && t`No-show`,
   );

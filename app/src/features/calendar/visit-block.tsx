@@ -55,6 +55,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const textScale = useTextScale();
   const { cramped } = useBreakpoint();
   const { booking } = visit;
+  const isFreed = visit.until < visit.bookedUntil;
   const look = lookOf(booking);
   const { ink, icon } = LOOKS[look];
 
@@ -120,7 +121,14 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         .filter(Boolean)
         .join(', ')}
       feedback="fade"
-      style={[styles.block, styles[look], styles[room], box, lineCount < 2 && styles.oneLine]}
+      style={[
+        styles.block,
+        styles[look],
+        styles[room],
+        box,
+        lineCount < 2 && styles.oneLine,
+        isFreed && room !== 'sliver' && styles.freed,
+      ]}
     >
       <Row gap="xs">
         <Text
@@ -170,6 +178,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 1.5 * radius.photo,
   },
   sliver: { left: 1, right: 1, paddingLeft: 1, borderRadius: radius.photo },
+  // It leaves a strip of the time that is free again, to see and to tap.
+  freed: { right: '25%' },
   oneLine: { justifyContent: 'center', paddingTop: 0, paddingBottom: 0 },
   headline: { flexGrow: 1 },
   price: { flexShrink: 0 },

@@ -48,6 +48,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   booking_moved: [CalendarClock, 'positive'],
   move_proposed: [CalendarClock, 'caution'],
   move_declined: [CalendarClock, 'neutral'],
+  move_withdrawn: [CalendarClock, 'neutral'],
   attendance_confirmed: [CalendarCheck, 'positive'],
   reminder_h24: [AlarmClock, 'accent'],
   reminder_h2: [AlarmClock, 'accent'],

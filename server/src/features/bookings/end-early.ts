@@ -31,5 +31,7 @@ export async function wholeAgain(
 ): Promise<Particulars['changes']> {
   if (!booking.bookedEndAt) return {};
   const whole = endingAt(booking, +booking.bookedEndAt);
-  return (await clashes(scope, booking, { ...booking, ...whole })) ? {} : whole;
+  return (await clashes(scope, booking, { ...booking, ...whole }))
+    ? {}
+    : { ...whole, bookedEndAt: null };
 }

@@ -92,6 +92,7 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
   expect(await provider.declineMove({ id })).toMatchObject({ startAt: TEN, proposal: null });
   await client.moveBooking({ id, startAt: FRIDAY });
   expect((await client.withdrawMove({ id })).proposal).toBeNull();
+  expect(await newsOf(provider, { id })).toContain('move_withdrawn');
 
   await client.moveBooking({ id, startAt: '2027-03-02T09:00:00Z' });
   market.clock.set('2027-03-02T09:00:00Z');

@@ -1,4 +1,4 @@
-import { actionsFor, lapseOf, proposer, type Side } from '@tresse/contract/bookings/lifecycle';
+import { actionsFor, lapseOf, proposedStart, type Side } from '@tresse/contract/bookings/lifecycle';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
 import type { Photo } from '@tresse/contract/photos/schemas';
@@ -29,13 +29,18 @@ export type ShownBooking = ReturnType<typeof present>;
 export function present(stored: JoinedBooking, side: Side, now: Date) {
   const lapse = lapseOf(stored, now);
   const booking = lapse ? { ...stored, ...consequences(stored, lapse.step, lapse.at) } : stored;
-  const length = +booking.endAt - +booking.startAt;
-  const { status, proposedBy, proposedStartAt } = booking;
+  const { status, proposedBy } = booking;
+  const proposed = proposedStart(booking, now);
+  // A missed visit was never short: only the rest of its time was freed.
+  const isMissed = status === 'no_show' || status === 'cancelled_provider';
+  const endAt = (isMissed ? booking.bookedEndAt : null) ?? booking.endAt;
+  const length = +endAt - +booking.startAt;
 
   return {
     ...booking,
     ...whereabouts(booking, side),
     actions: actionsFor(booking, side, now),
+    endAt,
     durationMin: length / MINUTE,
     extras: booking.extras.map((extra, at) => ({
       ...extra,
@@ -44,8 +49,8 @@ export function present(stored: JoinedBooking, side: Side, now: Date) {
     declineReason: status === 'declined' ? booking.reason : null,
     cancelReason: status === 'declined' ? null : booking.reason,
     proposal:
-      proposedBy && proposedStartAt && proposer(booking, now)
-        ? { by: proposedBy, startAt: proposedStartAt, endAt: new Date(+proposedStartAt + length) }
+      proposedBy && proposed
+        ? { by: proposedBy, startAt: proposed, endAt: new Date(+proposed + length) }
         : null,
     // Once her account is deleted, an entry that the stylist typed is all there is of her.
     clientId: booking.clientName === null && booking.bookName !== null ? null : booking.clientId,

@@ -86,6 +86,7 @@ describe('a review', () => {
     await fatou.replyToReview({ id: review.id, text: 'Never come back.' });
     await report(awa, 'review', review);
     await expect(decide(fatou, 'hide')).rejects.toMatchObject({ status: 409 });
+    expect(await caseAbout(fatou)).toMatchObject({ subject: 'review', isAboutReply: true });
     await decide(fatou, 'hide_reply');
 
     const { items } = await market.visitor.listProviderReviews({ id: fatou.id });
@@ -321,7 +322,10 @@ describe('a disputed no-show', () => {
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();
+    const told = async () => (await fatou.listNotifications()).items.map(({ body }) => body).join();
+    expect(await told()).toContain('Each side can be heard');
     await decide(fatou, 'dismiss');
+    expect(await told()).not.toContain('Each side can be heard');
     expect(await awa.getBooking({ id })).toMatchObject({ status: 'no_show', actions: [] });
     expect(await newsOf(awa, { id })).toContain('dispute_dismissed');
     await expect(dispute()).rejects.toMatchObject({ status: 409 });

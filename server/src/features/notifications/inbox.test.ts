@@ -58,9 +58,10 @@ test('a suspended stylist is not said to have declined', async () => {
   ]);
   const { id } = await market.booking(client, provider);
   await curator.suspendAccount({ id: provider.id, note: 'Stolen photos.' });
-  expect((await client.listNotifications()).items[0]?.title).toBe(
-    'Your request to Fatou Sow can’t go ahead',
-  );
+  expect((await client.listNotifications()).items[0]).toMatchObject({
+    title: 'Your request to Fatou Sow can’t go ahead',
+    body: expect.stringContaining('not active on Tresse'),
+  });
   expect(await client.getBooking({ id })).toMatchObject({ providerIsListed: false });
 });
 
@@ -114,5 +115,19 @@ test('a suggestion keeps its own time, and the reminder asks nothing while one i
       body: expect.stringContaining('Fri 12 Mar'),
     },
     { body: 'Box braids · Fri 12 Mar at 10:00, instead of Thu 4 Mar at 10:00' },
+  ]);
+});
+
+test('a suggestion whose time has passed no longer holds back “Still on?”', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.confirmedBooking(client, provider, {
+    startAt: '2027-03-04T09:00:00Z',
+  });
+  await provider.moveBooking({ id, startAt: '2027-03-02T09:00:00Z' });
+  market.clock.set('2027-03-03T09:00:00Z');
+  await market.runJobs();
+  expect((await client.listNotifications()).items.slice(0, 2)).toMatchObject([
+    { title: 'Still on for your appointment with Fatou Sow?' },
+    { body: expect.stringContaining('no longer stands') },
   ]);
 });

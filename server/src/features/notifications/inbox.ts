@@ -10,17 +10,17 @@ import { describedNotifications, type Described } from './queries';
 import { inLanguage, wordingOf } from './wording';
 
 export async function listNotifications(
-  { db, caller }: Call,
+  { db, caller, now }: Call,
   paging: Paging,
 ): Promise<Page<Answer<Notification>>> {
   const own = describedNotifications(db).where('notifications.userId', '=', caller.id);
   const page = await keysetPage(own, paging, { by: ['notifications.id'], direction: 'desc' });
-  return { ...page, items: page.items.map(notificationOf) };
+  return { ...page, items: page.items.map((row) => notificationOf(row, now)) };
 }
 
-function notificationOf(row: Described): Answer<Notification> {
+function notificationOf(row: Described, now: Date): Answer<Notification> {
   const { id, kind, bookingId, createdAt, readAt, language } = row;
-  const { title, body, quote, path } = wordingOf(row);
+  const { title, body, quote, path } = wordingOf(row, now);
   const i18n = inLanguage(language);
   const whole = quote ? `${body}\n${i18n._('“{quote}”', { quote })}` : body;
   // A nudge is about a past visit, and names no time.

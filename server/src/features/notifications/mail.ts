@@ -5,11 +5,11 @@ import { formatDateTime, formatDuration } from '@tresse/contract/time/format';
 import type { Translator } from '../../platform/i18n/translator';
 import type { Mail } from '../../platform/mailer/mail';
 import type { Described } from './queries';
-import { dotted, inLanguage, wordingOf } from './wording';
+import { dotted, inLanguage, proposedIn, wordingOf } from './wording';
 
-export function mailOf(row: Described, to: string, publicUrl: string): Mail {
+export function mailOf(row: Described, to: string, publicUrl: string, now: Date): Mail {
   const i18n = inLanguage(row.language);
-  const { title, body, quote, path } = wordingOf(row);
+  const { title, body, quote, path } = wordingOf(row, now);
   const url = publicUrl + path;
   return {
     to,
@@ -19,7 +19,7 @@ export function mailOf(row: Described, to: string, publicUrl: string): Mail {
     facts: factsOf(i18n, row),
     // A link only opens a screen, because mail scanners follow links.
     actions:
-      row.kind === 'reminder_h24' && !row.proposedStartAt
+      row.kind === 'reminder_h24' && !proposedIn(row, now)
         ? [
             { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
             { label: i18n._('Suggest another time'), url: `${url}/move` },

@@ -63,6 +63,7 @@ export function describedNotifications(db: Db) {
       ),
       'other.id as otherId',
       nameKnownTo('reader.id', 'other').as('otherName'),
+      sql<boolean | null>`other.suspended_at = notifications.created_at`.as('cameWithSuspension'),
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
@@ -73,6 +74,9 @@ export function describedNotifications(db: Db) {
       eb.ref('bookings.status').$castTo<Status | null>().as('status'),
       'bookings.expired',
       'bookings.disputedAt',
+      sql<boolean>`(notifications.kind = 'no_show_disputed' and exists (
+        select from reports where (subject_id, subject) = (bookings.id, 'no_show') and outcome is null offset 0
+      ))`.as('awaitsRuling'),
       'bookings.reason',
       'bookings.deadlineAt',
       'bookings.startAt',

@@ -35,8 +35,9 @@ export function sendMails(scope: Scope): Promise<void> {
 
 /** False if it is worth another try. */
 async function send(scope: Scope, row: Described): Promise<boolean> {
-  if (row.email === null || row.pushedTo.length > 0 || !wordingOf(row).mailed) return true;
-  const mail = mailOf(row, row.email, scope.config.publicUrl);
+  if (row.email === null || row.pushedTo.length > 0 || !wordingOf(row, scope.now).mailed)
+    return true;
+  const mail = mailOf(row, row.email, scope.config.publicUrl, scope.now);
   try {
     await scope.mailer.send(scope, mail);
     return true;

@@ -47,7 +47,7 @@ async function attempt(scope: Scope, rows: Described[]): Promise<Attempt[]> {
 }
 
 function pushOf(row: Described, device: PushDevice, now: Date): Push {
-  const { title, body, path, channel } = wordingOf(row);
+  const { title, body, path, channel } = wordingOf(row, now);
   const characters = [...body];
   return {
     to: device.address,
@@ -89,7 +89,8 @@ async function record(scope: Scope, rows: Described[], attempts: Attempt[]): Pro
   const reached = new Set(having('sent').map(({ row }) => row));
   const next = new Map([retry, passToMail, finish].map((step) => [step, [] as Described[]]));
   for (const row of rows) {
-    const needsMail = !reached.has(row) && row.pushedTo.length === 0 && wordingOf(row).mailed;
+    const needsMail =
+      !reached.has(row) && row.pushedTo.length === 0 && wordingOf(row, scope.now).mailed;
     const mayRetry = failed.has(row) && !(needsMail && row.attempts >= TRIES_BEFORE_MAIL);
     next.get(mayRetry ? retry : needsMail ? passToMail : finish)?.push(row);
   }

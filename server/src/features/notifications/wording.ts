@@ -1,3 +1,4 @@
+import { proposedStart } from '@tresse/contract/bookings/lifecycle';
 import { saidOnce } from '@tresse/contract/bookings/preparations';
 import type { Preparation } from '@tresse/contract/bookings/schemas';
 import { visitName } from '@tresse/contract/bookings/visit-name';
@@ -30,6 +31,8 @@ interface Parts {
   service: string;
   /** The service and its time. */
   visit: string;
+  /** The new time that awaits an answer. */
+  proposed: Date | null;
   at: (instant: Date | null) => string;
 }
 
@@ -55,19 +58,21 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   booking_entered: ({ i18n, name }) => ({
     title: i18n._('{name} added an appointment for you', { name }),
   }),
-  booking_declined: ({ i18n, name, row }) => ({
+  booking_declined: ({ i18n, name, row, visit }) => ({
     title: row.expired
       ? i18n._('Your request to {name} has expired', { name })
       : // Only a block, a suspension or a deletion ends a request without a reason.
         row.reason === null
         ? i18n._('Your request to {name} can’t go ahead', { name })
         : i18n._('{name} declined your request', { name }),
+    body: lines(visit, ifSuspended(i18n, row)),
     quote: row.reason,
   }),
-  booking_cancelled: ({ i18n, name, row }) => ({
+  booking_cancelled: ({ i18n, name, row, visit }) => ({
     title: row.otherName
       ? i18n._('Your appointment with {name} is cancelled', { name })
       : i18n._('An appointment is cancelled: the account was deleted'),
+    body: lines(visit, ifSuspended(i18n, row)),
     quote: row.reason,
   }),
   booking_completed: ({ i18n, name, row, visit }) =>
@@ -75,7 +80,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       ? { title: i18n._('Your appointment with {name} is complete', { name }), mailed: false }
       : {
           title: i18n._('How was your appointment with {name}?', { name }),
-          body: `${visit}\n${i18n._('You have 30 days to leave a review.')}`,
+          body: lines(visit, i18n._('You have 30 days to leave a review.')),
         },
   booking_no_show: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} marked your appointment as missed', { name }),
@@ -92,13 +97,13 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   booking_moved: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} has moved', { name }),
   }),
-  move_proposed: ({ i18n, name, row, service, at }) => ({
+  move_proposed: ({ i18n, name, row, service, proposed, at }) => ({
     title: i18n._('{name} suggests a new time', { name }),
     body:
-      row.proposedStartAt && +row.proposedStartAt === row.suggestedThen?.getTime()
+      proposed && +proposed === row.suggestedThen?.getTime()
         ? i18n._('{service} · {proposed}, instead of {present}', {
             service,
-            proposed: at(row.proposedStartAt),
+            proposed: at(proposed),
             present: at(row.startAt),
           })
         : lines(
@@ -110,19 +115,22 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   move_declined: ({ i18n, name }) => ({
     title: i18n._('{name} is keeping the original time', { name }),
   }),
+  move_withdrawn: ({ i18n, name }) => ({
+    title: i18n._('{name} no longer suggests a new time', { name }),
+  }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
-  reminder_h24: ({ i18n, name, row, service, visit, at }) => ({
-    title: row.proposedStartAt
+  reminder_h24: ({ i18n, name, row, service, visit, proposed, at }) => ({
+    title: proposed
       ? i18n._('Reminder: your appointment with {name}', { name })
       : i18n._('Still on for your appointment with {name}?', { name }),
     body: lines(
       visit,
-      row.proposedStartAt &&
+      proposed &&
         i18n._('This time stands unless the one suggested, {proposed}, is accepted.', {
-          proposed: at(row.proposedStartAt),
+          proposed: at(proposed),
         }),
       ...toPrepare(i18n, row, service),
     ),
@@ -132,9 +140,12 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('Your appointment with {name} starts soon', { name }),
     channel: 'reminders',
   }),
-  no_show_disputed: ({ i18n, name, visit }) => ({
+  no_show_disputed: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} disputes the no-show', { name }),
-    body: `${visit}\n${i18n._('Each side can be heard before a curator decides.')}`,
+    body: lines(
+      visit,
+      row.awaitsRuling && i18n._('Each side can be heard before a curator decides.'),
+    ),
   }),
   dispute_upheld: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} counts as attended after all', { name }),
@@ -203,7 +214,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
 };
 
 /** In the reader's language, with times on the clock of the place where the visit is. */
-export function wordingOf(row: Described): Wording {
+export function wordingOf(row: Described, now: Date): Wording {
   const i18n = inLanguage(row.language);
   const at = (instant: Date | null): string =>
     instant && row.timezone ? formatDateTime(instant, row.timezone, row.language) : '';
@@ -213,7 +224,15 @@ export function wordingOf(row: Described): Wording {
     row.hasMovedSince ? i18n._('the time has since changed') : at(row.startAt),
   );
   const name = row.otherName ?? i18n._('a deleted account');
-  const words = KINDS[row.kind]({ i18n, row, name, service, visit, at });
+  const words = KINDS[row.kind]({
+    i18n,
+    row,
+    name,
+    service,
+    visit,
+    proposed: proposedIn(row, now),
+    at,
+  });
   return {
     body: visit,
     path: `/bookings/${row.bookingId}`,
@@ -224,12 +243,18 @@ export function wordingOf(row: Described): Wording {
   };
 }
 
+export const proposedIn = ({ proposedStartAt, startAt }: Described, now: Date): Date | null =>
+  startAt && proposedStart({ proposedStartAt, startAt }, now);
+
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+const ifSuspended = (i18n: Translator, { cameWithSuspension }: Described): string | null =>
+  cameWithSuspension ? i18n._('This account is not active on Tresse at present.') : null;
 
 function withQuery(path: string, values: Record<string, string | null>): string {
   const given = Object.entries(values).filter((entry): entry is [string, string] => !!entry[1]);
