@@ -3,12 +3,14 @@ import { stepFor, type Actor } from '@tresse/contract/bookings/lifecycle';
 import type { Scope } from '../../platform/scope';
 import { lockAccount, lockDiary } from './lock';
 import { applyStep } from './step';
-import { storedBookings } from './stored';
+import { isFiledUnder, storedBookings } from './stored';
 
 interface Ending {
   /** Only the bookings with this person. */
   otherId?: string;
   recordedAs?: Actor;
+  /** Her entries in client books go too, and would leave visits with no name. */
+  isLeaving?: boolean;
 }
 
 /**
@@ -18,10 +20,16 @@ interface Ending {
 export async function endOpenBookings(
   scope: Scope,
   userId: string,
-  { otherId, recordedAs }: Ending = {},
+  { otherId, recordedAs, isLeaving }: Ending = {},
 ): Promise<void> {
   const open = storedBookings(scope.db)
-    .where((eb) => eb.or([eb('clientId', '=', userId), eb('providerId', '=', userId)]))
+    .where((eb) =>
+      eb.or([
+        eb('clientId', '=', userId),
+        eb('providerId', '=', userId),
+        ...(isLeaving ? [isFiledUnder(userId)] : []),
+      ]),
+    )
     .$if(otherId !== undefined, (query) =>
       query.where((eb) =>
         eb.or([eb('clientId', '=', otherId ?? null), eb('providerId', '=', otherId ?? null)]),

@@ -13,7 +13,7 @@ const SECOND_PASS_AFTER = DAY;
 export function deleteAccount(call: Call): Promise<void> {
   return inTransaction(call, async (call) => {
     const { db, now, caller } = call;
-    await endOpenBookings(call, caller.id);
+    await endOpenBookings(call, caller.id, { isLeaving: true });
     await announce(call, await correspondentsOf(call, caller.id), TOPICS);
     await erase(call, caller.id);
     await db

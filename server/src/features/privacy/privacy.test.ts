@@ -10,7 +10,7 @@ import { fromBufferPromise } from 'yauzl';
 import { liveFullLives } from '../../../test/full-lives';
 import { newsOf } from '../../../test/inbox';
 import { testMarketplace } from '../../../test/marketplace';
-import type { Person } from '../../../test/people';
+import type { Person, Provider } from '../../../test/people';
 import { OTHER_TABLES, PERSONAL_TABLES } from './personal-tables';
 
 const market = testMarketplace({ LOG_LEVEL: 'silent' });
@@ -45,6 +45,20 @@ async function photoIdsOf({ id }: Person) {
 async function storedFilesOf(ids: string[]) {
   const files = await readdir(market.scope.config.dataDir, { recursive: true });
   return files.filter((file) => ids.some((id) => file.includes(id)));
+}
+
+/** For the only client in her book. */
+async function enterHomeVisit(provider: Provider, addressText: string) {
+  const [entry] = (await provider.listClients()).items;
+  return provider.enterBooking({
+    id: randomUUID(),
+    serviceId: provider.service.id,
+    bookEntryId: entry!.id,
+    place: 'client',
+    addressText,
+    note: `Ring at ${addressText}`,
+    startAt: '2027-04-20T09:00:00.000Z',
+  });
 }
 
 async function unzip(response: Response) {
@@ -190,6 +204,16 @@ describe('deleting an account', () => {
     expect(await provider.getBooking({ id })).toMatchObject({ clientId: null });
   });
 
+  test('a visit entered while she had blocked the stylist goes like her others', async () => {
+    const [client, provider] = await Promise.all([market.client(), market.provider()]);
+    await market.completedBooking(client, provider);
+    await client.blockUser({ id: provider.id });
+    const { id } = await enterHomeVisit(provider, '5 rue Cachette, Paris');
+    await client.deleteMe({ confirm: 'DELETE' });
+    expect(await provider.getBooking({ id })).toMatchObject({ status: 'cancelled_client' });
+    expect(await tablesHolding('cachette')).toEqual([]);
+  });
+
   test('what slips in behind the deletion goes at the next run, however late', async () => {
     const client = await market.client();
     await client.deleteMe({ confirm: 'DELETE' });
@@ -254,6 +278,14 @@ describe('my data', () => {
     expect(json).not.toContain(client.id);
     expect(json).not.toContain('dismiss');
     await expect(provider.blockUser(client)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('holds her own address where the stylist typed it', async () => {
+    const [client, provider] = await Promise.all([market.client(), market.provider()]);
+    await market.completedBooking(client, provider);
+    await enterHomeVisit(provider, '8 rue Haute, Paris');
+    const files = await unzip(await client.downloadMyData());
+    expect(String(files.get('data.json'))).toContain('"8 rue Haute, Paris"');
   });
 
   test('holds neither the other party’s address nor any secret', async () => {

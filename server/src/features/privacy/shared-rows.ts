@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../../platform/scope';
+import { isFiledUnder } from '../bookings/stored';
 import { releasePhotos } from '../photos/audience';
 import { copied, naming, type Treatment } from './treatment';
 
@@ -20,12 +21,9 @@ const threadIdsOf = (db: Db, id: string) =>
     .select('id')
     .where(naming(id, 'clientId', 'providerId'));
 
-/** The home's address and the note are those of whoever made the booking. */
-const madeBy = (id: string) =>
-  sql<boolean>`case when entered_by_provider then provider_id else client_id end = ${id}`;
-
-const ifMadeBy = (id: string, column: 'addressText' | 'lat' | 'lng' | 'note' | 'photoIds') =>
-  sql`case when ${madeBy(id)} then ${sql.ref(column)} end`.as(column);
+/** A stylist has a claim to a home's address, and to the note, only where she typed them. */
+const ifHers = (id: string, column: 'addressText' | 'lat' | 'lng' | 'note' | 'photoIds') =>
+  sql`case when client_id = ${id} or entered_by_provider then ${sql.ref(column)} end`.as(column);
 
 export const bookings: Treatment = {
   copy: (db, id) =>
@@ -41,25 +39,22 @@ export const bookings: Treatment = {
       .select(sql`case when provider_id = ${id} then book_entry_id end`.as('bookEntryId'))
       .select(
         (['addressText', 'lat', 'lng', 'note', 'photoIds'] as const).map((column) =>
-          ifMadeBy(id, column),
+          ifHers(id, column),
         ),
       )
       .where(naming(id, 'clientId', 'providerId'))
       .orderBy('startAt'),
   async erase({ db }, id) {
-    await db
+    const hers = db
       .updateTable('bookings')
+      .where((eb) => eb.or([naming(id, 'clientId', 'providerId'), isFiledUnder(id)]));
+    await hers
       .set({ town: null, addressText: null, lat: null, lng: null, forName: null })
       .set({ extraForNames: [], photoIds: [], lookId: null })
-      .where(naming(id, 'clientId', 'providerId'))
       .where((eb) => eb.or([eb('clientId', '=', id), eb('enteredByProvider', '=', true)]))
       .execute();
     // Free text may name her, whoever wrote it.
-    await db
-      .updateTable('bookings')
-      .set({ note: '', reason: null })
-      .where(naming(id, 'clientId', 'providerId'))
-      .execute();
+    await hers.set({ note: '', reason: null }).execute();
   },
 };
 
