@@ -19,10 +19,10 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
       .innerJoin('users as client', 'client.id', 'waits.clientId')
       .selectAll('waits')
       .select(['services.priceCents', 'services.durationMin', 'variants', 'addOns'])
+      .select(isStillTold(now).as('knows'))
       .where('waits.providerId', '=', providerId)
       .where('client.suspendedAt', 'is', null)
       .where('client.deletedAt', 'is', null)
-      .where((eb) => eb.not(isStillTold(now)))
       .orderBy('waits.createdAt')
       .execute();
     if (waits.length === 0) return;
@@ -43,11 +43,14 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
         : [];
     });
 
-    for (const { id, toldUntil } of fitting)
-      await db.updateTable('waits').set({ toldAt: now, toldUntil }).where('id', '=', id).execute();
+    for (const { id, knows, toldAt, toldUntil } of fitting) {
+      const told = { toldAt: knows ? toldAt : now, toldUntil };
+      await db.updateTable('waits').set(told).where('id', '=', id).execute();
+    }
+    const unaware = fitting.filter(({ knows }) => !knows);
     await notify(
       scope,
-      fitting.map(({ clientId, serviceId, date }) => ({
+      unaware.map(({ clientId, serviceId, date }) => ({
         userId: clientId,
         kind: 'slot_freed' as const,
         providerId,

@@ -56,6 +56,8 @@ describe('the waitlist', () => {
 
     await holder.cancelBooking({ id: second.id });
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+    market.clock.set(`${THURSDAY}T07:30:00Z`);
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: true }]);
   });
 
   test('stops pointing to a time that is too near to book, and tells of the next', async () => {
