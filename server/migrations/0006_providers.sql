@@ -34,8 +34,12 @@ create table providers (
 );
 create index providers_pending on providers (applied_at, user_id) where status = 'pending';
 
--- Those whom clients can see and book.
+-- Whether clients can see and book a provider.
+create function is_listed(status text, suspended_at timestamptz, deleted_at timestamptz) returns boolean
+  language sql immutable parallel safe
+  return status = 'approved' and suspended_at is null and deleted_at is null;
+
 create view listed_providers as
   select providers.*, users.display_name, users.photo_id
   from providers join users on users.id = providers.user_id
-  where providers.status = 'approved' and users.suspended_at is null and users.deleted_at is null;
+  where is_listed(providers.status, users.suspended_at, users.deleted_at);

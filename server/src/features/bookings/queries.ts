@@ -22,9 +22,7 @@ const LOOK = sql<Photo | null>`(
 )`;
 
 /** From the rows at hand: asked of `listed_providers`, a long history has them all read into a hash. */
-const IS_LISTED = sql<boolean>`(
-  providers.status = 'approved' and provider.suspended_at is null and provider.deleted_at is null
-)`;
+const IS_LISTED = sql<boolean>`is_listed(providers.status, provider.suspended_at, provider.deleted_at)`;
 
 /** As by a suspension. Its status then names the side that was suspended. */
 const ENDED_BY_CURATOR = sql<boolean>`(
