@@ -109,7 +109,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
             title: t`Withdraw the no-show?`,
             message: isOver
               ? t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`
-              : t`The visit goes ahead, and gets its whole time back unless someone else has booked it.`,
+              : t`The visit goes ahead. If some of its time has been booked since, it will end sooner.`,
             confirmLabel: isOver ? t`Mark as done` : t`Resume the visit`,
             cancelLabel: t`Back`,
           }}

@@ -22,18 +22,22 @@ export async function requireNoClash(
   booking: StoredBooking,
   held: Held,
 ): Promise<void> {
-  if (await clashes(scope, booking, held)) throw new Refusal('slot_taken');
+  if (await firstClash(scope, booking, held)) throw new Refusal('slot_taken');
 }
 
-export async function clashes({ db }: Scope, booking: StoredBooking, held: Held): Promise<boolean> {
-  const clash = await db
+export function firstClash(
+  { db }: Scope,
+  booking: StoredBooking,
+  held: Held,
+): Promise<Held | undefined> {
+  return db
     .selectFrom('bookings')
-    .select('id')
+    .select(['blockedFrom', 'blockedUntil'])
     .where('providerId', '=', booking.providerId)
     .where('id', '<>', booking.id)
     .where(holdsTimeBetween(held.blockedFrom, held.blockedUntil))
+    .orderBy('blockedFrom')
     .executeTakeFirst();
-  return clash !== undefined;
 }
 
 /** A provider may pick any quarter hour, inside her hours or not. */

@@ -282,7 +282,7 @@ test('ending a visit early frees its time, and a mistaken no-show can be taken b
   expect(await client.getBooking({ id })).toMatchObject({
     status: 'completed',
     actions: ['review'],
-    durationMin: 30,
+    endAt: replacement.startAt,
   });
 });
 

@@ -15,7 +15,7 @@ const EVENT_STATUS: Record<Status, ICalEventStatus> = {
   requested: ICalEventStatus.TENTATIVE,
   confirmed: ICalEventStatus.CONFIRMED,
   completed: ICalEventStatus.CONFIRMED,
-  no_show: ICalEventStatus.CONFIRMED,
+  no_show: ICalEventStatus.CANCELLED,
   declined: ICalEventStatus.CANCELLED,
   cancelled_client: ICalEventStatus.CANCELLED,
   cancelled_provider: ICalEventStatus.CANCELLED,

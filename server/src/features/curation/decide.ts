@@ -4,7 +4,7 @@ import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
 import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
-import { wholeAgain } from '../bookings/end-early';
+import { timeGivenBack } from '../bookings/end-early';
 import { lockBooking } from '../bookings/lock';
 import { applyStep, requireStep } from '../bookings/step';
 import type { StoredBooking } from '../bookings/stored';
@@ -72,7 +72,7 @@ async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promis
 
 async function settleDispute(call: Call, booking: StoredBooking, outcome: Outcome): Promise<void> {
   const step = requireStep(call, booking, 'curator', RULINGS[outcome] ?? 'dismiss-dispute');
-  const changes = outcome === 'uphold' ? await wholeAgain(call, booking) : {};
+  const changes = outcome === 'uphold' ? await timeGivenBack(call, booking) : {};
   await applyStep(call, booking, 'curator', step, { changes });
   // The step tells only the client.
   if (step.tells)

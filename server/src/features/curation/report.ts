@@ -8,10 +8,7 @@ import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { refreshConsoles } from '../accounts/consoles';
 import { findKnownPerson } from '../accounts/known-person';
-import { lockOwnBooking } from '../bookings/lock';
-import { takeStep } from '../bookings/step';
 import { belongsTo } from '../bookings/stored';
-import { readBookingNotifications } from '../notifications/inbox';
 import { showPhotosToCurators } from '../photos/audience';
 import { findVisiblePhoto } from '../photos/serve';
 
@@ -76,43 +73,12 @@ export function fileReport(call: Call, report: NewReport): Promise<void> {
     const { reportedId, privatePhotoIds = [] } = await FIND[report.subject](call, report.subjectId);
     if (reportedId === call.caller.id) throw new Refusal('not_possible');
     await showPhotosToCurators(call, privatePhotoIds);
-    await file(call, { ...report, reportedId });
-  });
-}
-
-export function disputeNoShow(
-  call: Call,
-  { id, text }: { id: string; text: string },
-): Promise<void> {
-  return inTransaction(call, async (call) => {
-    const booking = await lockOwnBooking(call, id);
-    await takeStep(call, booking, 'client', 'dispute', { changes: { disputedAt: call.now } });
-    await file(call, { subject: 'no_show', subjectId: id, reportedId: booking.providerId, text });
-    await readBookingNotifications(call, id);
-  });
-}
-
-/** Her side joins the client's in the open case. */
-export function answerDispute(
-  call: Call,
-  { id, text }: { id: string; text: string },
-): Promise<void> {
-  return inTransaction(call, async (call) => {
-    const { providerId } = await lockOwnBooking(call, id);
-    const about = { subject: 'no_show', subjectId: id, reportedId: providerId } as const;
-    await call.db
-      .selectFrom('reports')
-      .select('id')
-      .where((eb) => eb.and(about))
-      .where('outcome', 'is', null)
-      .executeTakeFirstOrThrow(() => new Refusal('not_possible'));
-    await file(call, { ...about, text });
-    await readBookingNotifications(call, id);
+    await saveReport(call, { ...report, reportedId });
   });
 }
 
 /** Reporting the same thing again, while it is open, replaces what she said. */
-async function file(
+export async function saveReport(
   call: Call,
   report: Omit<Insertable<Reports>, 'id' | 'reporterId' | 'createdAt'>,
 ): Promise<void> {

@@ -6,9 +6,10 @@ import { getAccount, searchAccounts } from './accounts';
 import { decideApplication, listApplications } from './applications';
 import { countWaiting, getCase, listCases } from './cases';
 import { decideCase } from './decide';
+import { answerDispute, disputeNoShow } from './dispute';
 import { switchFlag } from './flags';
 import { listActions } from './log';
-import { answerDispute, disputeNoShow, fileReport } from './report';
+import { fileReport } from './report';
 import { reinstateAccount, suspendAccount } from './suspend';
 
 export const curationRoutes: Route[] = [
