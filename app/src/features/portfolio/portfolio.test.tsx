@@ -18,7 +18,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///a' }, { uri: 'file:///b' }] }),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate: (uri: string) => ({
       resize: mockResize,

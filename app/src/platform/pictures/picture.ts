@@ -25,4 +25,4 @@ export interface Sent {
 }
 
 /** The server encodes it again, so this errs on the high side. */
-export const JPEG_QUALITY = 0.85;
+export const QUALITY = 0.85;

@@ -1,9 +1,13 @@
 import { LONGEST_EDGE } from '@tresse/contract/photos/sizes';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
-import { JPEG_QUALITY, type Picture } from './picture';
+import { type Picture, QUALITY } from './picture';
 
-/** An upright JPEG no larger than the server keeps. Rejects if the device cannot decode it. */
+/** Android's JPEG would turn what is transparent black. */
+const FORMAT = Platform.OS === 'android' ? SaveFormat.WEBP : SaveFormat.JPEG;
+
+/** An upright picture no larger than the server keeps. Rejects if the device cannot decode it. */
 export async function shrinkPicture({ uri }: Picture): Promise<Picture> {
   const context = ImageManipulator.manipulate(uri);
   try {
@@ -16,7 +20,7 @@ export async function shrinkPicture({ uri }: Picture): Promise<Picture> {
     }
 
     const shrunk = await context.renderAsync();
-    const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const saved = await shrunk.saveAsync({ format: FORMAT, compress: QUALITY });
     shrunk.release();
     return { uri: saved.uri };
   } finally {

@@ -1,7 +1,7 @@
 import { LONGEST_EDGE } from '@tresse/contract/photos/sizes';
 
 import { blobOf, pictureOfBlob } from './blob.web';
-import { JPEG_QUALITY, type Picture } from './picture';
+import { type Picture, QUALITY } from './picture';
 
 /** Expo's manipulator resamples in JavaScript, which freezes the page for each picture. */
 export async function shrinkPicture(picture: Picture): Promise<Picture> {
@@ -19,5 +19,5 @@ export async function shrinkPicture(picture: Picture): Promise<Picture> {
   context.drawImage(original, 0, 0, width, height);
   original.close();
 
-  return pictureOfBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }));
+  return pictureOfBlob(await canvas.convertToBlob({ type: 'image/jpeg', quality: QUALITY }));
 }
