@@ -98,7 +98,7 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
   const page = await open(client, `/stylists/${stylist.id}`);
   await press(page, /^Enlarge/);
   await press(page, 'Report this photo');
-  await page.getByRole('radio', { name: 'Shows someone without their consent' }).click();
+  await page.getByRole('radio', { name: 'Exposes someone without their consent' }).click();
   await page.getByRole('textbox', { name: 'Details (optional)' }).fill('That is me.');
   await expectAccessible(page);
   await press(page, 'Send the report');

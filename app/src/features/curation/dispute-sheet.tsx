@@ -35,7 +35,7 @@ export function DisputeSheet({
           send: dispute,
           title: t`Dispute the no-show`,
           action: t`Send the dispute`,
-          explanation: t`Say whether the visit took place, or it was the stylist who didn’t come. If a curator agrees, the no-show is removed. You can dispute it once.`,
+          explanation: t`Say whether the visit took place, or whether it was the stylist who didn’t come. If a curator agrees, the no-show is removed. You can dispute it once.`,
         };
   const form = useForm({
     schema: DisputeDraft,

@@ -6,7 +6,7 @@ import type { FlagName } from '@tresse/contract/system/flags';
 export const REASON_NAMES: Record<ReportReason, MessageDescriptor> = {
   abusive: msg`Abusive or offensive`,
   misleading: msg`False, misleading or stolen`,
-  privacy: msg`Shows someone without their consent`,
+  privacy: msg`Exposes someone without their consent`,
   absent: msg`The other person didn’t come`,
   price: msg`The agreed price wasn’t kept`,
   spam: msg`Spam or a scam`,

@@ -12,6 +12,7 @@ import { hideMessage } from '../chat/hide-message';
 import { notify } from '../notifications/notify';
 import { hidePhotos } from '../photos/audience';
 import { hideReply, hideReview } from '../reviews/hide';
+import { isAboutReply } from './about-reply';
 import { getCase, idsOfCase } from './cases';
 import { record } from './log';
 import { suspend } from './suspend';
@@ -61,6 +62,18 @@ async function carryOut(call: Call, verdict: Verdict): Promise<void> {
   if (outcome === 'suspend' && userId) await suspend(call, userId, note);
   else if (outcome === 'hide_reply') await hideReply(call, subjectId);
   else if (outcome === 'hide') await hide(call, verdict);
+  if (verdict.subject === 'review' && outcome !== 'keep') await closeReportsOfReply(call, verdict);
+}
+
+/** The reply is out of sight, alone or with its review, so they have nothing left to decide. */
+async function closeReportsOfReply({ db }: Call, { subjectId, outcome }: Verdict): Promise<void> {
+  await db
+    .updateTable('reports')
+    .set({ outcome })
+    .where('subjectId', '=', subjectId)
+    .where('outcome', 'is', null)
+    .where(isAboutReply('reports.reportedId'))
+    .execute();
 }
 
 async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promise<void> {

@@ -80,6 +80,19 @@ describe('a review', () => {
     expect(await actionsOn(awa)).toEqual([]);
   });
 
+  test.each(['hide', 'hide_reply'] as const)(
+    'on %s, closes the reports of its reply',
+    async (outcome) => {
+      const [{ awa, fatou, review }, curator] = await Promise.all([reviewed(), market.curator()]);
+      await fatou.replyToReview({ id: review.id, text: 'Never come back.' });
+      await report(fatou, 'review', review);
+      await report(awa, 'review', review);
+      const { id } = await caseAbout(fatou);
+      await decide(awa, outcome);
+      await expect(curator.getCase({ id })).rejects.toMatchObject({ status: 404 });
+    },
+  );
+
   test('outlives a rude reply, which cannot be written again', async () => {
     const { awa, fatou, review } = await reviewed();
     await expect(report(awa, 'review', review)).rejects.toMatchObject({ status: 409 });
