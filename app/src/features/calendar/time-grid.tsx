@@ -21,6 +21,8 @@ export const GUTTER = 44;
 
 /** Low enough for a day of long styles to fit, and high enough for half an hour to be pressed. */
 const HOUR_HEIGHTS: Record<Room, number> = { ample: 54, column: 50, sliver: 50 };
+/** With a visit of a quarter of an hour in view, so that its line can be read. */
+const TALL_HOUR = 96;
 const HOURS = Array.from({ length: 23 }, (_, index) => (index + 1) * 60);
 const LEAST_COLUMN = 84;
 
@@ -41,7 +43,10 @@ export function TimeGrid({ days, format, now, time, ...presses }: TimeGridProps)
 
   const isNarrow = (width - GUTTER) / days.length < LEAST_COLUMN;
   const room: Room = days.length === 1 ? 'ample' : isNarrow ? 'sliver' : 'column';
-  const minuteHeight = (HOUR_HEIGHTS[room] * textScale) / 60;
+  const hasBriefVisit = days.some(({ visits }) =>
+    visits.some(({ booking }) => booking.durationMin < 30),
+  );
+  const minuteHeight = ((hasBriefVisit ? TALL_HOUR : HOUR_HEIGHTS[room]) * textScale) / 60;
   const today = format.localDate(now);
   const topMinute = Math.max(0, (time ? minuteOfWallTime(time) : firstBusyMinute(days)) - 30);
 

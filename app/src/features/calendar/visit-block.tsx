@@ -140,7 +140,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         >
           {headline}
         </Text>
-        {room !== 'sliver' && marks}
+        {room !== 'sliver' && !squeezed && marks}
         {room === 'ample' && !cramped && (
           <Text strong {...type} style={[styles.price, squeezed]}>
             {price}
@@ -185,6 +185,6 @@ const useStyles = makeStyles(({ colors }) => ({
   price: { flexShrink: 0 },
   requested: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.surface },
   confirmed: { borderColor: colors.accent, backgroundColor: colors.accent },
-  completed: { borderColor: colors.surface, backgroundColor: colors.accentSoft },
+  completed: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   no_show: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
 }));

@@ -4,6 +4,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 
 import { api, itemsOf } from '@/platform/api/api';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
@@ -16,7 +17,7 @@ export function Namesakes({ entry }: { entry: BookEntry }): ReactNode {
   const { t } = useLingui();
   const askToMerge = useMerge(entry);
   const skip = !entry.userId || Boolean(entry.phone ?? entry.email);
-  const query = api.listClients.useInfiniteQuery({ namesakesOf: entry.id, limit: 3 }, { skip });
+  const query = api.listClients.useInfiniteQuery({ namesakesOf: entry.id, limit: 4 }, { skip });
   const namesakes = itemsOf(query.currentData);
   if (skip || namesakes.length === 0) return null;
   return (
@@ -33,6 +34,14 @@ export function Namesakes({ entry }: { entry: BookEntry }): ReactNode {
           onPress={() => void askToMerge(other)}
         />
       ))}
+      {query.hasNextPage && (
+        <Button
+          variant="quiet"
+          label={t`Show others with this name`}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
     </Card>
   );
 }
