@@ -36,7 +36,7 @@ export function Clashes({ title, clashes, onKeep }: ClashesProps): ReactNode {
       <Notice
         tone="caution"
         title={title}
-        message={t`These appointments still stand. Nothing changes unless you move or cancel them.`}
+        message={t`Nothing is moved or cancelled unless you say so.`}
       />
       {clashes.slice(0, shown).map((clash) => (
         <ClashCard key={clash.id} clash={clash} onKeep={() => onKeep(clash.id)} />

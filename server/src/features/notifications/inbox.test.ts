@@ -131,3 +131,16 @@ test('a suggestion whose time has passed no longer holds back “Still on?”', 
     { body: expect.stringContaining('no longer stands') },
   ]);
 });
+
+test('a stylist whose suggestion is refused is warned if the visit falls in her time off', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id } = await market.confirmedBooking(client, provider, {
+    startAt: '2027-03-04T09:00:00Z',
+  });
+  await provider.moveBooking({ id, startAt: '2027-03-05T09:00:00Z' });
+  await client.declineMove({ id });
+  const latest = async () => (await provider.listNotifications()).items[0]?.body;
+  expect(await latest()).not.toContain('time off');
+  await provider.addTimeOff({ from: '2027-03-04', to: '2027-03-04' });
+  expect(await latest()).toContain('It falls in your time off.');
+});

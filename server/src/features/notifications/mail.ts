@@ -65,10 +65,13 @@ function factsOf(i18n: Translator, row: Described): Mail['facts'] {
     { label: i18n._('Option'), value: row.variantName ?? '' },
     { label: i18n._('Add-ons'), value: (row.addOns ?? []).map(({ name }) => name).join(', ') },
     { label: i18n._('For'), value: row.forName ?? '' },
-    ...(row.extras ?? []).map(({ serviceName, variantName }, at) => ({
-      label: i18n._('Then'),
-      value: dotted(serviceName, variantName, row.extraForNames?.[at]),
-    })),
+    ...(row.extras ?? []).map(({ serviceName, variantName }, at) => {
+      const name = row.extraForNames?.[at];
+      return {
+        label: name ? i18n._('Then, for {name}', { name }) : i18n._('Then'),
+        value: dotted(serviceName, variantName),
+      };
+    }),
     { label: i18n._('To pay in person'), value: formatPrice(priceCents, currency, language) },
   ];
   return facts.filter(({ value }) => value !== '');

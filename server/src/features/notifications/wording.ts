@@ -112,8 +112,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
               i18n._('This suggestion no longer stands.'),
           ),
   }),
-  move_declined: ({ i18n, name }) => ({
+  move_declined: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} is keeping the original time', { name }),
+    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
   }),
   move_withdrawn: ({ i18n, name }) => ({
     title: i18n._('{name} no longer suggests a new time', { name }),
