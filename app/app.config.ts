@@ -24,6 +24,8 @@ const reasons = {
       'Tresse uses the photos you choose for a profile, a booking, a review or a message.',
     NSLocationWhenInUseUsageDescription: 'Tresse uses your location to find stylists near you.',
     NSMotionUsageDescription: 'Tresse does not use your motion or fitness activity.',
+    NSCalendarsUsageDescription: 'Tresse adds the appointments you choose to your calendar.',
+    NSRemindersUsageDescription: 'Tresse does not use your reminders.',
   },
   fr: {
     NSCameraUsageDescription:
@@ -34,6 +36,9 @@ const reasons = {
       'Tresse utilise votre position pour trouver des stylistes près de vous.',
     NSMotionUsageDescription:
       'Tresse n’utilise pas vos données de mouvement ni d’activité physique.',
+    NSCalendarsUsageDescription:
+      'Tresse ajoute à votre calendrier les rendez-vous que vous choisissez.',
+    NSRemindersUsageDescription: 'Tresse n’utilise pas vos rappels.',
   },
 };
 
@@ -62,7 +67,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: INDIGO,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // The calendar's own form adds an appointment, and needs neither.
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
     intentFilters: linkHost
       ? [
           {
@@ -106,6 +116,14 @@ const config: ExpoConfig = {
         cameraPermission: reasons.en.NSCameraUsageDescription,
         photosPermission: reasons.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: reasons.en.NSCalendarsUsageDescription,
+        // Never asked for, but the module can, so the App Store requires a reason.
+        remindersPermission: reasons.en.NSRemindersUsageDescription,
       },
     ],
     [

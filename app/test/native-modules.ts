@@ -54,6 +54,11 @@ jest.mock('@legendapp/list/react-native', () => ({
   LegendList: jest.requireActual<{ FlatList: unknown }>('react-native').FlatList,
 }));
 
+jest.mock('expo-calendar/legacy', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
+
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   getPermissionsAsync: jest.fn(),

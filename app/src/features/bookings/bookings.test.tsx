@@ -9,6 +9,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Me } from '@tresse/contract/accounts/schemas';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Alert, Linking } from 'react-native';
 
 import { AppointmentsScreen } from './appointments-screen';
@@ -108,6 +109,20 @@ test('the mail’s link only asks, and a failed cancellation keeps its reason', 
   await press('Cancel the appointment');
   await screen.findByText('Cancelled');
   expect(server.received('cancelBooking').at(-1)).toEqual({ id, reason: 'I am ill' });
+});
+
+test('a visit opens in the phone’s calendar without its street, or says that it cannot', async () => {
+  const visit = aVisit({ town: 'Paris' });
+  await show(aClient(), visit);
+  const form = jest.mocked(createEventInCalendarAsync).mockRejectedValue(new Error('No app'));
+  await press('Add to calendar');
+  await screen.findByText(/^Could not open your calendar/);
+  expect(form.mock.lastCall?.[0]).toMatchObject({
+    startDate: visit.startAt,
+    endDate: visit.endAt,
+    location: 'Paris',
+  });
+  expect(JSON.stringify(form.mock.lastCall)).not.toContain('Rosiers');
 });
 
 test('the end of a visit brings its buttons, and a no-show is asked about first', async () => {
@@ -241,7 +256,7 @@ test('a stylist who moves a visit freely is told what lies at that time', async 
     moveBooking: refusal('slot_taken'),
   });
   fireEvent.press(await screen.findByRole('tab', { name: 'Any other time' }));
-  await press(/^Start,/);
+  await press(/^Starts at,/);
   fireEvent.press(await screen.findByRole('radio', { name: '12:00' }));
   expect(await screen.findByText(/This is during your time off/)).toBeVisible();
   await press(/^Suggest/);

@@ -71,7 +71,7 @@ export function AnyTime({ booking, value = booking.startAt, onChange }: PickerPr
         onChange={(day) => onChange(instantAt(day, time, format.zone))}
       />
       <TimeField
-        label={t`Start`}
+        label={t`Starts at`}
         hint={t`It can be outside your hours, but can’t overlap another visit.`}
         value={time}
         onChange={(start) => onChange(instantAt(date, start, format.zone))}

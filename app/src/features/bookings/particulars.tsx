@@ -104,7 +104,14 @@ function Bill({ booking }: { booking: Booking }) {
       name: extra.serviceName,
       detail: joined(extra.variantName, forWhom(extra)),
     })),
-    ...(homeVisitFeeCents > 0 ? [{ name: t`Travel fee`, priceCents: homeVisitFeeCents }] : []),
+    ...(homeVisitFeeCents > 0
+      ? [
+          {
+            name: booking.enteredByProvider ? t`Travel included` : t`Travel fee`,
+            priceCents: homeVisitFeeCents,
+          },
+        ]
+      : []),
   ];
   const baseCents = lines.reduce((rest, line) => rest - line.priceCents, priceCents);
   // A stylist who enters a visit may set any total, which its parts then do not add up to.

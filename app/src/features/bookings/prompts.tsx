@@ -67,7 +67,8 @@ function Attendance({ booking, onOpen }: VisitProps) {
   if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
-    const message = side === 'client' ? t`${name} will be there.` : t`${name} knows you’re coming.`;
+    const message =
+      side === 'client' ? t`${name} will be there.` : t`${name} knows you’ll be there.`;
     return <Notice tone="positive" message={message} />;
   }
   if (side === 'client' && !booking.proposal)

@@ -7,8 +7,7 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
-import { serverAddress } from '@/platform/api/server-address';
-import { useConfig } from '@/platform/flags';
+import { useSite } from '@/platform/flags';
 import { useForm } from '@/platform/forms/use-form';
 import { useMe } from '@/platform/session/session';
 import { copyText } from '@/platform/sharing/clipboard';
@@ -54,7 +53,7 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
   const { t } = useLingui();
   const toast = useToast();
   const name = useMe()?.displayName ?? '';
-  const site = useConfig()?.publicUrl ?? serverAddress();
+  const site = useSite();
   const link = `${site}/stylists/${handle}`;
   // A printed code must outlive a change of handle.
   const lastingLink = `${site}/stylists/${id}`;
