@@ -43,6 +43,7 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   addressText: null,
   lat: null,
   lng: null,
+  calendarLocation: null,
   note: '',
   look: null,
   attendance: null,

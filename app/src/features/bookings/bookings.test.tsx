@@ -112,7 +112,7 @@ test('the mail’s link only asks, and a failed cancellation keeps its reason', 
 });
 
 test('a visit opens in the phone’s calendar without its street, or says that it cannot', async () => {
-  const visit = aVisit({ town: 'Paris' });
+  const visit = aVisit({ calendarLocation: 'Paris' });
   await show(aClient(), visit);
   const form = jest.mocked(createEventInCalendarAsync).mockRejectedValue(new Error('No app'));
   await press('Add to calendar');
@@ -160,6 +160,17 @@ test.each([
     await waitFor(() => expect(server.received('retractNoShow')).toEqual([{ id }]));
   },
 );
+
+test('a stylist is told when a resumed visit could get none of its time back', async () => {
+  const missed = aVisit({ status: 'no_show', actions: ['retract-no-show'] });
+  const { server } = await show(aStylist(), missed);
+  server.answer({ retractNoShow: aVisit({ endAt: '2027-03-08T07:45:00.000Z' }) });
+  const alert = jest.spyOn(Alert, 'alert').mockClear();
+  await press('The client has arrived');
+  await waitFor(() => expect(alert).toHaveBeenCalled());
+  act(() => alert.mock.lastCall?.[2]?.find(({ text }) => text === 'Resume the visit')?.onPress?.());
+  expect(await screen.findByText(/^Another visit came in between/)).toBeOnTheScreen();
+});
 
 test('a visit under way is ended only as she marks it as done', async () => {
   const underWay = aVisit({ startAt: '2027-03-08T07:00:00.000Z', actions: ['end-early'] });

@@ -4,9 +4,11 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { useToast } from '@/ui/toast';
 
 import { Prompt } from './prompt';
 import { SHARING, StepButton, Steps } from './step-button';
@@ -96,7 +98,19 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
   const { t } = useLingui();
   const { name, side } = useOtherParty(booking);
   const isOver = useIsOver(booking);
+  const now = useNow();
+  const toast = useToast();
   const [retract] = api.retractNoShow.useMutation();
+
+  async function withdraw() {
+    const answer = await retract({ id: booking.id });
+    if (answer.data?.status === 'confirmed' && Date.parse(answer.data.endAt) <= now)
+      toast(
+        t`Another visit came in between. To hold the time that is left, add an appointment.`,
+        'danger',
+      );
+    return answer;
+  }
   if (booking.actions.includes('retract-no-show')) {
     return (
       <Steps>
@@ -104,7 +118,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
           variant="secondary"
           style={SHARING}
           label={isOver ? t`The client was there` : t`The client has arrived`}
-          send={() => retract({ id: booking.id })}
+          send={withdraw}
           question={{
             title: t`Withdraw the no-show?`,
             message: isOver

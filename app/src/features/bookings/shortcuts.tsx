@@ -90,8 +90,7 @@ function AddToCalendarButton({ booking }: { booking: Booking }) {
       title: joined(describeServices(booking), name),
       startDate: booking.startAt,
       endDate: booking.endAt,
-      // Calendars are copied to other companies' servers, so the street stays out.
-      location: booking.town ?? undefined,
+      location: booking.calendarLocation ?? undefined,
       notes: t`Address and details: ${url}`,
     });
     if (!isOpen) toast(t`Could not open your calendar. Check your phone’s settings.`, 'danger');

@@ -96,6 +96,7 @@ export function planDay(calendar: Calendar, date: string): DayPlan {
     }),
     visits: calendar.bookings.flatMap((booking) => {
       const { startAt, endAt, blockedUntil } = booking;
+      // A no-show marked early keeps its booked end, and holds less.
       const heldUntil = Date.parse(blockedUntil) < Date.parse(endAt) ? blockedUntil : endAt;
       return within(startAt, heldUntil).map((stretch) => ({
         ...stretch,

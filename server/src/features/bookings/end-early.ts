@@ -1,13 +1,8 @@
-import { QUARTER_HOUR } from '@tresse/contract/durations';
-
-import type { Call, Scope } from '../../platform/scope';
-import { firstClash } from './free-start';
+import type { Call } from '../../platform/scope';
 import type { ShownBooking } from './present';
-import { takeStep, type Particulars } from './step';
-import { endingAt, type StoredBooking } from './stored';
+import { takeStep } from './step';
+import { endingAt, lastQuarter } from './stored';
 import { changeBooking } from './transition';
-
-const lastQuarter = (time: number): number => time - (time % QUARTER_HOUR);
 
 /** She can then complete it or mark a no-show, as after any visit's end. */
 export function endBookingEarly(call: Call, { id }: { id: string }): Promise<ShownBooking> {
@@ -19,24 +14,4 @@ export function endBookingEarly(call: Call, { id }: { id: string }): Promise<Sho
       },
     }),
   );
-}
-
-export function retractNoShow(call: Call, { id }: { id: string }): Promise<ShownBooking> {
-  return changeBooking(call, id, async (call, booking) => {
-    const changes = await timeGivenBack(call, booking);
-    await takeStep(call, booking, 'provider', 'retract-no-show', { changes });
-  });
-}
-
-/** A visit that was cut short for a no-show, and did take place, runs again up to the next one. */
-export async function timeGivenBack(
-  scope: Scope,
-  booking: StoredBooking,
-): Promise<Particulars['changes']> {
-  if (!booking.bookedEndAt) return {};
-  const whole = endingAt(booking, +booking.bookedEndAt);
-  const next = await firstClash(scope, booking, { ...booking, ...whole });
-  if (!next) return { ...whole, bookedEndAt: null };
-  const room = +next.blockedFrom - +booking.blockedUntil;
-  return endingAt(booking, lastQuarter(+booking.endAt + room));
 }

@@ -3,11 +3,12 @@ import { HOUR } from '@tresse/contract/durations';
 
 import { route, type Route } from '../../platform/http/route';
 import { amendBooking } from './amend';
-import { endBookingEarly, retractNoShow } from './end-early';
+import { endBookingEarly } from './end-early';
 import { enterBooking } from './enter';
 import { acceptMove, listMoveSlots, moveBooking } from './move';
 import { getBooking, listBookings } from './queries';
 import { requestBooking } from './request';
+import { retractNoShow } from './retract-no-show';
 import {
   acceptBooking,
   cancelBooking,

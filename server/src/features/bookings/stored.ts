@@ -1,4 +1,5 @@
 import type { Side } from '@tresse/contract/bookings/lifecycle';
+import { QUARTER_HOUR } from '@tresse/contract/durations';
 import { sql, type ExpressionBuilder, type Selectable } from 'kysely';
 
 import type { DB } from '../../platform/db/schema.generated';
@@ -47,6 +48,8 @@ export function holdsTimeBetween(from: Date, until: Date) {
     and tstzrange(bookings.blocked_from, bookings.blocked_until) && tstzrange(${from}, ${until})
   )`;
 }
+
+export const lastQuarter = (time: number): number => time - (time % QUARTER_HOUR);
 
 /** The journey back and the break keep their lengths. */
 export const endingAt = ({ endAt, blockedUntil }: StoredBooking, end: number) => ({

@@ -44,7 +44,6 @@ export function calendarOf(
         ? (booking.clientName ?? i18n._('Former client'))
         : (booking.providerName ?? i18n._('Former stylist'));
     const url = `${config.publicUrl}/bookings/${booking.id}`;
-    const isAtSalon = booking.place === 'salon';
     calendar.createEvent({
       id: `${booking.id}@tresse`,
       sequence: booking.revision,
@@ -56,10 +55,11 @@ export function calendarOf(
         booking.status === 'requested'
           ? i18n._('Request: {service} · {name}', { service, name })
           : `${service} · ${name}`,
-      location: isAtSalon && booking.salonIsPublic ? booking.addressText : booking.town,
-      description: isAtSalon
-        ? i18n._('Address and details: {url}', { url })
-        : i18n._('Home visit. Address and details: {url}', { url }),
+      location: booking.calendarLocation,
+      description:
+        booking.place === 'salon'
+          ? i18n._('Address and details: {url}', { url })
+          : i18n._('Home visit. Address and details: {url}', { url }),
       url,
     });
   }

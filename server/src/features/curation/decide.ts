@@ -4,8 +4,8 @@ import type { CaseSubject, Outcome } from '@tresse/contract/curation/schemas';
 import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
-import { timeGivenBack } from '../bookings/end-early';
 import { lockBooking } from '../bookings/lock';
+import { timeGivenBack } from '../bookings/retract-no-show';
 import { applyStep, requireStep } from '../bookings/step';
 import type { StoredBooking } from '../bookings/stored';
 import { hideMessage } from '../chat/hide-message';
@@ -62,7 +62,7 @@ async function carryOut(call: Call, verdict: Verdict): Promise<void> {
   if (outcome === 'suspend' && userId) await suspend(call, userId, note);
   else if (outcome === 'hide_reply') await hideReply(call, subjectId);
   else if (outcome === 'hide') await hide(call, verdict);
-  if (verdict.subject === 'review' && outcome !== 'keep') await closeReportsOfReply(call, verdict);
+  if (outcome === 'hide' || outcome === 'hide_reply') await closeReportsOfReply(call, verdict);
 }
 
 /** The reply is out of sight, alone or with its review, so they have nothing left to decide. */

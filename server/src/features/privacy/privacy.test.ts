@@ -181,6 +181,23 @@ describe('deleting an account', () => {
     await expect(curator.getCase({ id })).rejects.toMatchObject({ status: 404 });
   });
 
+  test('a stylist’s reviews and replies go, and leave no case to decide', async () => {
+    const [client, provider, curator] = await Promise.all([
+      market.client(),
+      market.provider(),
+      market.curator(),
+    ]);
+    const { id } = await market.completedBooking(client, provider);
+    const review = await client.reviewBooking({ id, stars: 1, text: 'Late.' });
+    await provider.replyToReview({ id: review.id, text: 'Liar.' });
+    const before = await curator.listCases();
+    for (const reporter of [client, provider])
+      await reporter.fileReport({ subject: 'review', subjectId: review.id, reason: 'abusive' });
+    expect((await curator.listCases()).items).toHaveLength(before.items.length + 2);
+    await provider.deleteMe({ confirm: 'DELETE' });
+    expect(await curator.listCases()).toEqual(before);
+  });
+
   test('a stylist who has left can no longer be reviewed', async () => {
     const [client, provider] = await Promise.all([market.client(), market.provider()]);
     const { id } = await market.completedBooking(client, provider);

@@ -45,6 +45,7 @@ export const bookings: Treatment = {
       .where(naming(id, 'clientId', 'providerId'))
       .orderBy('startAt'),
   async erase({ db }, id) {
+    // What was entered during a block was never hers to read, but it may name her all the same.
     const hers = db
       .updateTable('bookings')
       .where((eb) => eb.or([naming(id, 'clientId', 'providerId'), isFiledUnder(id)]));
@@ -182,13 +183,17 @@ export const reports: Treatment = {
         eb.or([eb('reporterId', '=', id), eb('subjectId', '=', amongBookingsOf(db, id))]),
       )
       .execute();
-    // A review and a no-show outlive her, and still need a decision.
-    await db
+    // A review that she wrote and a no-show outlive her, and still need a decision.
+    const dismissal = db
       .updateTable('reports')
       .set({ outcome: 'dismiss' })
+      .where('outcome', 'is', null);
+    await dismissal
       .where('reportedId', '=', id)
-      .where('outcome', 'is', null)
       .where('subject', 'not in', ['review', 'no_show'])
+      .execute();
+    await dismissal
+      .where('subjectId', 'in', db.selectFrom('reviews').select('id').where('providerId', '=', id))
       .execute();
     await db
       .updateTable('reports')
