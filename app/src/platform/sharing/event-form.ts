@@ -16,9 +16,11 @@ export const hasEventForm = (): boolean => true;
 /** Opens the system's form for a new event. False without a calendar app, or the right to use it. */
 export async function openEventForm(event: NewEvent): Promise<boolean> {
   const needsPermission = Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;
-  if (needsPermission && !(await requestCalendarPermissionsAsync()).granted) return false;
-  return createEventInCalendarAsync(event).then(
-    () => true,
-    () => false,
-  );
+  try {
+    if (needsPermission && !(await requestCalendarPermissionsAsync()).granted) return false;
+    await createEventInCalendarAsync(event);
+    return true;
+  } catch {
+    return false;
+  }
 }
