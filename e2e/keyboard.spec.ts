@@ -58,6 +58,20 @@ test('the focus comes back from the place sheet, and goes on into the map', asyn
   await expect(pin).toBeFocused();
 });
 
+test.describe('at a desk', () => {
+  test.use(WIDE);
+
+  test('Enter on a mistyped address leaves her in the field, to mend it', async ({ page }) => {
+    await page.goto('/sign-in');
+    const field = page.getByLabel('Email address');
+    await field.fill('awa@example');
+    await field.press('Enter');
+    await expect(field).toHaveAttribute('aria-invalid', 'true');
+    await page.keyboard.type('.com', { delay: 20 });
+    await expect(field).toHaveValue('awa@example.com');
+  });
+});
+
 test('the keyboard never reaches a tab that she has left', async ({ make, open }) => {
   const page = await open(await make.client(), '/', WIDE);
   await expect(page.getByRole('searchbox')).toBeVisible();

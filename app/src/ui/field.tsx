@@ -9,6 +9,7 @@ import { formatPrice } from '@tresse/contract/money/prices';
 
 import { type Glyph, Icon } from './icon';
 import { IconButton } from './icon-button';
+import { fieldKeys } from './keys';
 import { Labelled, type Labels, useBoxStyles } from './labelled';
 import { useLanguage } from './language';
 import { Text, typeStyles, useOuterLimit } from './text';
@@ -105,6 +106,7 @@ export function Field({
           maxFontSizeMultiplier={growthLimit}
           numberOfLines={inBrowser ? 1 : undefined}
           {...KEYPADS[keypad]}
+          {...fieldKeys}
           {...input}
           onFocus={(event) => {
             setFocused(true);

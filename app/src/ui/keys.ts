@@ -5,3 +5,6 @@ export const keyHandlers: (role: Role | undefined) => object = () => ({});
 
 /** For the box around a month's days. */
 export const monthKeys: object = {};
+
+/** For a text field. */
+export const fieldKeys: object = {};

@@ -45,3 +45,6 @@ export const monthKeys = {
     days[at]?.focus();
   },
 };
+
+/** Enter puts a touch screen's keyboard away. With a real one, it would only lose her place. */
+export const fieldKeys = matchMedia('(pointer: coarse)').matches ? {} : { blurOnSubmit: false };

@@ -7,9 +7,11 @@ import type { Page } from '@tresse/contract/primitives';
 import { useBreakpoint } from './breakpoints';
 import { Button } from './button';
 import { Divider } from './divider';
+import { useHost } from './host';
 import { type Query, shownData, Waiting, type WaitingProps } from './query-view';
 import { useRefresh } from './refresh';
 import { Row, Stack } from './stack';
+import { Text } from './text';
 import { type Space, space } from './tokens';
 import { VirtualList } from './virtual-list';
 
@@ -27,6 +29,8 @@ interface ListProps<Item> extends WaitingProps {
   header?: ReactNode;
   /** After the last row of the last page. */
   footer?: ReactNode;
+  /** Kept clear below the end, for a button that floats there. */
+  clearance?: number;
   /** The id of an item to leave out. */
   except?: string;
   columns?: number;
@@ -42,6 +46,7 @@ export function List<Item extends { id: string | number }>({
   renderItem,
   header,
   footer,
+  clearance,
   except,
   columns = 1,
   gap,
@@ -49,6 +54,7 @@ export function List<Item extends { id: string | number }>({
 }: ListProps<Item>): ReactNode {
   const { t } = useLingui();
   const { gutter, medium } = useBreakpoint();
+  const { describeError } = useHost();
   const { query } = waiting;
   const refresh = useRefresh(query.refetch);
   const pages = shownData(query)?.pages;
@@ -62,12 +68,19 @@ export function List<Item extends { id: string | number }>({
     if (!pages) return null;
     if (!query.hasNextPage) return items.length === 0 ? empty : footer;
     return (
-      <Button
-        variant="quiet"
-        label={t`Show more`}
-        busy={query.isFetchingNextPage}
-        onPress={() => void query.fetchNextPage()}
-      />
+      <>
+        {Boolean(query.error) && (
+          <Text role="alert" variant="small" align="center" muted>
+            {describeError(query.error)}
+          </Text>
+        )}
+        <Button
+          variant="quiet"
+          label={t`Show more`}
+          busy={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      </>
     );
   }
 
@@ -104,7 +117,7 @@ export function List<Item extends { id: string | number }>({
           {!pages && <Waiting {...waiting} />}
         </>
       }
-      ListFooterComponent={<View>{renderEnd()}</View>}
+      ListFooterComponent={<View style={{ paddingBottom: clearance }}>{renderEnd()}</View>}
       onEndReachedThreshold={1.5}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();

@@ -113,6 +113,7 @@ export function DiscoverScreen(): ReactNode {
           )}
         </Stack>
       }
+      clearance={TARGET}
       footer={
         <Button
           variant="quiet"
@@ -183,7 +184,7 @@ export function DiscoverScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  last: { alignSelf: 'center', marginBottom: TARGET },
+  last: { alignSelf: 'center' },
   panes: { flexDirection: 'row-reverse' },
   mapBeside: {
     marginTop: space.sm,

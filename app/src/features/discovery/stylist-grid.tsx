@@ -14,7 +14,7 @@ import { StylistCard } from './stylist-card';
 
 type StylistGridProps = Pick<
   ComponentProps<typeof List<ProviderCard>>,
-  'query' | 'failed' | 'empty' | 'header' | 'footer'
+  'query' | 'failed' | 'empty' | 'header' | 'footer' | 'clearance'
 > &
   Pick<ComponentProps<typeof StylistCard>, 'wishes'>;
 
