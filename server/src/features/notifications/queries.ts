@@ -67,6 +67,10 @@ export function describedNotifications(db: Db) {
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
+      sql<number | null>`case when notifications.kind = 'slot_freed' then (
+        select cardinality(extra_ids) from waits
+        where (client_id, waits.service_id, waits.date) = (notifications.user_id, notifications.service_id, notifications.date)
+      ) end`.as('awaitedExtras'),
       sql<Preparation[] | null>`case
         when notifications.kind in ('booking_confirmed', 'reminder_h24') and bookings.status = 'confirmed'
         then preparations_of(bookings.service_id, bookings.service_name, bookings.extras)

@@ -195,7 +195,15 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   slot_freed: ({ i18n, name, row, service }) => ({
     title: i18n._('A slot has opened up with {name}', { name }),
-    body: dotted(service, row.date && formatDate(row.date, i18n.language, 'long')),
+    body: dotted(
+      row.awaitedExtras
+        ? i18n._('{service} + {count, plural, one {# other service} other {# other services}}', {
+            service,
+            count: row.awaitedExtras,
+          })
+        : service,
+      row.date && formatDate(row.date, i18n.language, 'long'),
+    ),
     path: withQuery(`/book/${row.otherId}`, { serviceId: row.serviceId, date: row.date }),
   }),
   style_due: ({ i18n, name, row, service }) => ({
@@ -254,8 +262,8 @@ const lines = (...parts: (string | false | null)[]): string => parts.filter(Bool
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-const ifSuspended = (i18n: Translator, { cameWithSuspension }: Described): string | null =>
-  cameWithSuspension ? i18n._('This account is not active on Tresse at present.') : null;
+const ifSuspended = (i18n: Translator, { cameWithSuspension, otherName: name }: Described) =>
+  cameWithSuspension && name && i18n._('{name} is not active on Tresse at present.', { name });
 
 function withQuery(path: string, values: Record<string, string | null>): string {
   const given = Object.entries(values).filter((entry): entry is [string, string] => !!entry[1]);

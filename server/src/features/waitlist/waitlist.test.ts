@@ -113,7 +113,9 @@ describe('the waitlist', () => {
     await holder.cancelBooking({ id: first.id });
     expect(await news(waiter, 'slot_freed')).toEqual([]);
     await holder.cancelBooking({ id: second.id });
-    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+    expect(await news(waiter, 'slot_freed')).toMatchObject([
+      { body: 'Box braids + 1 other service · Thursday 4 March' },
+    ]);
   });
 
   test('goes on without an extra that has left the menu', async () => {
