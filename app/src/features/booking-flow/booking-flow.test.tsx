@@ -153,6 +153,18 @@ test('an earlier address and first name are one press away', async () => {
   ]);
 });
 
+test('an earlier first name is offered for each service of a visit', async () => {
+  const { server } = await open(`${LAST_STEP}&extraIds=${service.id}`, {
+    listBookings: { items: [aBooking({ forName: 'Maya' })], nextCursor: null },
+  });
+  const [, forSecond] = await screen.findAllByText('Maya');
+  fireEvent.press(forSecond!);
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([
+    { forName: '', extraForNames: ['Maya'] },
+  ]);
+});
+
 test('in a village with a borrowed point, she is asked for her pin and not told it is too far', async () => {
   const village = {
     formattedAddress: 'Davron, Yvelines, France',

@@ -72,6 +72,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
       {extras.length > 0 && (
         <ForWhom
+          offersEarlier
           serviceName={service.name}
           extras={extras}
           hint={t`A first name, or nothing if it’s for you.`}

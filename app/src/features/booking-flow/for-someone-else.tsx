@@ -1,12 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 
-import { Chip, ChipWrap } from '@/ui/chip';
 import { SwitchRow } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { Stack } from '@/ui/stack';
 
-import { useEarlier } from './use-earlier';
+import { EarlierNames } from './earlier-names';
 import type { Request } from './use-request';
 
 export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
@@ -38,17 +37,5 @@ export function ForSomeoneElse({ request }: { request: Request }): ReactNode {
         <EarlierNames onChoose={(name) => form.set('forName', name)} />
       )}
     </Stack>
-  );
-}
-
-function EarlierNames({ onChoose }: { onChoose: (name: string) => void }) {
-  return (
-    <ChipWrap>
-      {useEarlier((booking) => [booking, ...booking.extras].map(({ forName }) => forName)).map(
-        (name) => (
-          <Chip key={name} label={name} onPress={() => onChoose(name)} />
-        ),
-      )}
-    </ChipWrap>
   );
 }

@@ -7,14 +7,11 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { useOtherParty } from './use-other-party';
-
 export function Preparations({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
-  const { side } = useOtherParty(booking);
   if (booking.preparations.length === 0) return null;
   return (
-    <Section title={side === 'provider' ? t`Before the appointment` : t`Preparation you asked for`}>
+    <Section title={t`Before the appointment`}>
       {booking.preparations.map((asked, index) => (
         <Asked key={index} {...asked} named={booking.extras.length > 0} />
       ))}

@@ -67,7 +67,7 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       />
       <Field
         multiline
-        label={t`Private notes`}
+        label={t`Private notes (optional)`}
         hint={t`Hair type, colours, sensitivities. Only you can see them.`}
         limit={MAX_NOTES_LENGTH}
         {...form.field('notes')}

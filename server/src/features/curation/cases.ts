@@ -74,7 +74,9 @@ export async function getCase(
     .select(IS_SUSPENDED.as('isSuspended'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const evidence = await readEvidence(db, found);
+  const read = await readEvidence(db, found);
+  // The review's photos have no bearing on its reply, and would push it out of sight.
+  const evidence = found.isAboutReply ? { ...read, photos: [] } : read;
   const statements = await openReports(db)
     .select(['id', 'reason', 'text', 'createdAt', personOf('reports.reporterId').as('reporter')])
     .where('id', 'in', idsOfCase(id))
