@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { json } from 'node:stream/consumers';
 
 import { expect } from '@playwright/test';
@@ -20,6 +21,25 @@ test('she downloads her data', async ({ make, open }) => {
     contents.push(await json(await zip.openReadStreamPromise(entry)));
   expect(contents).toMatchObject([{ users: [{ email: client.email }] }]);
   await expectAccessible(page);
+});
+
+// The order of erasure matters here, and a bundler may change what the server's own tests see.
+test('the built server erases a visit that only her book entry ties to her', async ({ make }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  const { startAt } = await make.request(client, stylist);
+  await client.blockUser({ id: stylist.id });
+  const [entry] = (await stylist.listClients()).items;
+  const { id } = await stylist.enterBooking({
+    id: randomUUID(),
+    serviceId: stylist.service.id,
+    bookEntryId: entry!.id,
+    place: 'client',
+    addressText: '5 rue Cachette, Paris',
+    note: 'Ring Awa',
+    startAt,
+  });
+  await client.deleteMe({ confirm: 'DELETE' });
+  expect(await stylist.getBooking({ id })).toMatchObject({ addressText: null, note: '' });
 });
 
 test.describe('the legal pages', () => {

@@ -91,7 +91,10 @@ function AddToCalendarButton({ booking }: { booking: Booking }) {
       startDate: booking.startAt,
       endDate: booking.endAt,
       location: booking.calendarLocation ?? undefined,
-      notes: t`Address and details: ${url}`,
+      notes:
+        booking.place === 'salon'
+          ? t`Address and details: ${url}`
+          : t`Home visit. Address and details: ${url}`,
     });
     if (!isOpen) toast(t`Could not open your calendar. Check your phone’s settings.`, 'danger');
   };

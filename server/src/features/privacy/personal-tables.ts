@@ -1,7 +1,16 @@
 import type { DB } from '../../platform/db/schema.generated';
 import type { Db } from '../../platform/scope';
 import { releasePhotosOf } from '../photos/audience';
-import * as shared from './shared-rows';
+import {
+  bookEntries,
+  bookingEvents,
+  bookings,
+  curatorActions,
+  messages,
+  reminders,
+  reports,
+  reviews,
+} from './shared-rows';
 import { copied, deleted, owned, type Treatment } from './treatment';
 
 /** Tables that say nothing of a person, or only follow another table by trigger or cascade. */
@@ -101,7 +110,15 @@ const TREATMENTS: Record<Exclude<keyof DB, (typeof OTHER_TABLES)[number]>, Treat
     ...deleted('calendarFeeds', 'providerId'),
   },
 
-  ...shared,
+  // Some are found through her entry in a client book, so they go before it.
+  bookings,
+  bookingEvents,
+  reminders,
+  reviews,
+  messages,
+  bookEntries,
+  reports,
+  curatorActions,
   threadMembers: {
     // Until someone writes, a thread is known only to whoever opened it.
     copy: (db, id) =>
