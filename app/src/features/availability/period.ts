@@ -14,7 +14,9 @@ export interface Period {
   times: Times;
 }
 
-export function periodOf({ startAt, endAt }: TimeOff, zone: string): Period {
+type Span = Pick<TimeOff, 'startAt' | 'endAt'>;
+
+export function periodOf({ startAt, endAt }: Span, zone: string): Period {
   const from = localDateOf(startAt, zone);
   const to = localDateOf(Date.parse(endAt) - 1, zone);
   const opens = (date: string, instant: string) =>
@@ -31,7 +33,7 @@ export function periodOf({ startAt, endAt }: TimeOff, zone: string): Period {
 }
 
 /** `Mon 8 Mar, 12:00 – 13:00`, or only the days when it runs from midnight to midnight. */
-export function periodInWords(timeOff: TimeOff, format: Format): string {
+export function periodInWords(timeOff: Span, format: Format): string {
   const { days, wholeDays, times } = periodOf(timeOff, format.zone);
   const [first, last] = [unbroken(format.date(days.from)), unbroken(format.date(days.to))];
   const isOneDay = days.from === days.to;

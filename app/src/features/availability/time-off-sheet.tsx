@@ -20,7 +20,7 @@ import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
 import { useToast } from '@/ui/toast';
 
-import { periodOf } from './period';
+import { type Period, periodInWords, periodOf } from './period';
 import { TimeRange, timesFrom } from './time-range';
 import { useHerTime } from './use-her-time';
 import { useRemoveTimeOff } from './use-remove-time-off';
@@ -32,15 +32,18 @@ const Picked = v.object({
   note: v.string(),
 });
 
-function draftOf(picked: v.InferOutput<typeof Picked>, zone: string): TimeOffDraft {
-  const { days, wholeDays, times, note } = picked;
-  if (wholeDays) return { ...days, note };
-  return {
-    startAt: instantAt(days.from, times.start, zone),
-    endAt: instantAt(days.to, times.end, zone),
-    note,
-  };
-}
+const spanOf = ({ days, times }: Period, zone: string) => ({
+  startAt: instantAt(days.from, times.start, zone),
+  endAt: instantAt(days.to, times.end, zone),
+});
+
+const draftOf = (
+  { note, ...period }: v.InferOutput<typeof Picked>,
+  zone: string,
+): TimeOffDraft => ({
+  ...(period.wholeDays ? period.days : spanOf(period, zone)),
+  note,
+});
 
 const openClashes = (id: string) => router.push(`/studio/time-off?review=${id}`);
 
@@ -92,7 +95,9 @@ export function TimeOffSheet({
   });
   const { days, wholeDays, times } = form.values;
   const now = useNow();
-  const isOver = !wholeDays && Date.parse(instantAt(days.to, times.end, format.zone)) <= now;
+  const span = spanOf(form.values, format.zone);
+  const isOver = !wholeDays && Date.parse(span.endAt) <= now;
+  const period = periodInWords(span, format);
   const firstDay = timeOff ? format.localDate(timeOff.startAt) : today;
 
   return (
@@ -127,6 +132,7 @@ export function TimeOffSheet({
           onChange={(range) => form.set('times', range)}
         />
       )}
+      {!wholeDays && days.from < days.to && <Notice message={t`Without a break: ${period}`} />}
       {isOver && <Notice tone="caution" message={t`This time has already passed.`} />}
       <Field
         label={t`Note (optional)`}

@@ -172,6 +172,36 @@ test('a stylist is told when a resumed visit could get none of its time back', a
   expect(await screen.findByText(/^Another visit came in between/)).toBeOnTheScreen();
 });
 
+test('a client’s new time that is no longer free is not offered to accept', async () => {
+  const [startAt, endAt] = ['2027-03-12T09:00:00.000Z', '2027-03-12T12:00:00.000Z'];
+  const { server } = await renderRoutes(ROUTES, {
+    as: aStylist(),
+    url: `/bookings/${id}`,
+    answers: {
+      getBooking: aVisit({
+        proposal: { by: 'client', startAt, endAt },
+        actions: ['accept-move', 'decline-move', 'move'],
+      }),
+      listMoveSlots: {
+        timezone: 'Europe/Paris',
+        days: [{ date: '2027-03-12', starts: [], full: false }],
+      },
+    },
+  });
+  expect(await screen.findByText(/no longer leaves this time free/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Accept the new time' })).toBeNull();
+  expect(server.received('listMoveSlots')).toEqual([{ id }]);
+});
+
+test('cancelling a completed visit says what leaves her revenue', async () => {
+  await show(
+    aStylist(),
+    aVisit({ status: 'completed', clientId: null, paidCents: 11_550, actions: ['cancel'] }),
+  );
+  await press('Cancel the appointment');
+  expect(await screen.findByText('€115.50 will be taken off your revenue.')).toBeOnTheScreen();
+});
+
 test('a visit under way is ended only as she marks it as done', async () => {
   const underWay = aVisit({ startAt: '2027-03-08T07:00:00.000Z', actions: ['end-early'] });
   const { server } = await show(aStylist(), underWay);

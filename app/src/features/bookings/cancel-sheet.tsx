@@ -13,6 +13,7 @@ import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
+import { useIsOver } from './use-is-over';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
@@ -32,22 +33,27 @@ export function CancelSheet({
   const toast = useToast();
   const label = useCancelLabel(booking);
   const { id: readerId, name } = useOtherParty(booking);
-  const { day, hours, service, forWhom, extras } = useSummary(booking);
+  const { day, hours, service, forWhom, extras, price } = useSummary(booking);
+  const isOver = useIsOver(booking);
   const [cancel] = api.cancelBooking.useMutation();
   const form = useForm({
     schema: v.object({ reason: text(0, MAX_REASON_LENGTH) }),
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await cancel({ id: booking.id, reason: reason || undefined }).unwrap();
-      if (readerId) toast(t`Cancelled. ${name} has been notified.`);
+      toast(readerId ? t`Cancelled. ${name} has been notified.` : t`Appointment cancelled`);
       onClose();
     },
   });
+  const unreachable = isOver ? undefined : t`${name} has no account, so let them know yourself.`;
   return (
     <FormSheet danger title={label} action={label} form={form} onClose={onClose}>
       <Stack gap="xxs">
         <Text strong>{joined(name, day, hours)}</Text>
         <Text>{[joined(service, forWhom), ...extras].join('\n')}</Text>
+        {booking.status === 'completed' && (
+          <Text color="caution">{t`${price} will be taken off your revenue.`}</Text>
+        )}
         <Text variant="small" muted>
           {t`This can’t be undone.`}
         </Text>
@@ -55,11 +61,7 @@ export function CancelSheet({
       <Field
         multiline
         label={t`Reason (optional)`}
-        hint={
-          readerId
-            ? t`${name} will see this.`
-            : t`${name} has no account, so let them know yourself.`
-        }
+        hint={readerId ? t`${name} will see this.` : unreachable}
         limit={MAX_REASON_LENGTH}
         {...form.field('reason')}
       />

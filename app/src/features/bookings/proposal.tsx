@@ -3,6 +3,7 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
+import { Button } from '@/ui/button';
 import { joined } from '@/ui/joined';
 
 import { Prompt } from './prompt';
@@ -25,6 +26,11 @@ export function Proposal({
   const { id } = booking;
   const { day, hours, localStart } = useSummary({ ...booking, ...proposal });
   const time = joined(day, hours) + (localStart ? `\n${localStart}` : '');
+  // A client's choice must still be a free slot when the stylist accepts it.
+  const skip = proposal.by !== 'client' || !booking.actions.includes('accept-move');
+  const slots = api.listMoveSlots.useQuery({ id }, { skip, refetchOnMountOrArgChange: true });
+  const isGone =
+    !skip && slots.currentData?.days.every(({ starts }) => !starts.includes(proposal.startAt));
 
   if (booking.actions.includes('withdraw-move')) {
     return (
@@ -48,15 +54,23 @@ export function Proposal({
     <Prompt
       title={t`${name} suggests a new time`}
       subject={time}
-      message={t`The original time stands until you accept.`}
+      message={
+        isGone
+          ? t`Your diary no longer leaves this time free: see your hours, time off and booking rules.`
+          : t`The original time stands until you accept.`
+      }
     >
       <Steps>
-        <StepButton
-          style={SHARING}
-          label={t`Accept the new time`}
-          send={() => accept({ id, startAt: proposal.startAt })}
-          done={t`Appointment moved.`}
-        />
+        {isGone ? (
+          <Button style={SHARING} label={t`Suggest another time`} href={`/bookings/${id}/move`} />
+        ) : (
+          <StepButton
+            style={SHARING}
+            label={t`Accept the new time`}
+            send={() => accept({ id, startAt: proposal.startAt })}
+            done={t`Appointment moved.`}
+          />
+        )}
         <StepButton
           variant="secondary"
           style={SHARING}
