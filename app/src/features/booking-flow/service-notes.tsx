@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 
+import { usePreparationHeading } from '@/features/bookings/use-preparation-heading';
 import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -14,18 +15,18 @@ import { Text } from '@/ui/text';
 /** What the client must know before she comes, for each service of the visit. One may come twice. */
 export function ServiceNotes({ services }: { services: Service[] }): ReactNode {
   const lines = services.map((service) => ({ ...service, serviceName: service.name }));
+  const headingOf = usePreparationHeading(lines);
   return saidOnce(lines).map((asked, index) => (
-    <Notes key={index} {...asked} named={services.length > 1} />
+    <Notes key={index} {...asked} heading={headingOf(asked)} />
   ));
 }
 
 function Notes({
-  serviceName,
   hair,
   hairPacks: packs,
   preparation,
-  named,
-}: Preparation & { named: boolean }) {
+  heading,
+}: Preparation & { heading: string | undefined }) {
   const { t } = useLingui();
   const toBring = packs
     ? t({
@@ -34,7 +35,7 @@ function Notes({
     : t`Bring your own hair extensions.`;
   return (
     <Stack gap="sm">
-      {named && <Text strong>{serviceName}</Text>}
+      {heading ? <Text strong>{heading}</Text> : null}
       {hair !== 'none' && (
         <Notice
           icon={ShoppingBag}

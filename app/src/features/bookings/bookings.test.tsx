@@ -314,7 +314,7 @@ test('a stylist who has left is not offered again', async () => {
       providerIsListed: false,
     }),
   );
-  expect(await screen.findByText(/no longer taking bookings/)).toBeVisible();
+  expect(await screen.findByText(/not taking bookings/)).toBeVisible();
   expect(screen.queryByText(/Book again|See the profile|Message/)).toBeNull();
 });
 

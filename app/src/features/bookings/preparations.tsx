@@ -7,25 +7,27 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { usePreparationHeading } from './use-preparation-heading';
+
 export function Preparations({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
+  const headingOf = usePreparationHeading([booking, ...booking.extras]);
   if (booking.preparations.length === 0) return null;
   return (
     <Section title={t`Before the appointment`}>
       {booking.preparations.map((asked, index) => (
-        <Asked key={index} {...asked} named={booking.extras.length > 0} />
+        <Asked key={index} {...asked} heading={headingOf(asked)} />
       ))}
     </Section>
   );
 }
 
 function Asked({
-  serviceName,
   preparation,
   hair,
   hairPacks: packs,
-  named,
-}: Preparation & { named: boolean }) {
+  heading,
+}: Preparation & { heading: string | undefined }) {
   const { t } = useLingui();
   const extensions = {
     none: null,
@@ -36,11 +38,11 @@ function Asked({
   }[hair];
   return (
     <Stack gap="xs">
-      {named && (
+      {heading ? (
         <Text variant="small" muted>
-          {serviceName}
+          {heading}
         </Text>
-      )}
+      ) : null}
       {extensions && <Text strong>{extensions}</Text>}
       {preparation ? <Text>{preparation}</Text> : null}
     </Stack>

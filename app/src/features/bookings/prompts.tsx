@@ -102,10 +102,11 @@ function Ending({ booking }: { booking: Booking }) {
   const reason = booking.declineReason ?? booking.cancelReason;
   if (booking.expired) return <Notice message={t`This request was not answered in time.`} />;
   if (!reason && isOff && side === 'provider' && !booking.providerIsListed) {
+    const message = booking.providerName
+      ? t`This stylist is not taking bookings on Tresse at present.`
+      : t`This stylist has left Tresse.`;
     const action = { label: t`Find a stylist`, href: '/' };
-    return (
-      <Notice message={t`This stylist is no longer taking bookings on Tresse.`} action={action} />
-    );
+    return <Notice message={message} action={action} />;
   }
   return reason ? <Notice title={t`Reason`} message={reason} /> : null;
 }

@@ -30,6 +30,8 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
     <Stack grow>
       <ShrinkingScroll
         ref={focusOnOpen}
+        role="group"
+        aria-label={t`Details`}
         tabIndex={0}
         style={styles.pane}
         contentContainerStyle={[styles.content, sides]}
