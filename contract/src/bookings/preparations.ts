@@ -1,5 +1,14 @@
 import type { Preparation } from './schemas';
 
+export type Named = Pick<Preparation, 'serviceName'>;
+
+const namesOf = (lines: readonly Named[]): string =>
+  [...new Set(lines.map(({ serviceName }) => serviceName))].join(' + ');
+
+/** Whether one of `saidOnce`'s instructions is for every line of the visit. */
+export const isAboutAll = (asked: Named, lines: readonly Named[]): boolean =>
+  asked.serviceName === namesOf(lines);
+
 /** From what each line of a visit asks. An instruction that services share is given under all their names. */
 export function saidOnce(lines: Preparation[]): Preparation[] {
   const preparations = perService(lines);
@@ -12,9 +21,7 @@ export function saidOnce(lines: Preparation[]): Preparation[] {
       .map((own) => (shared.includes(own.preparation) ? { ...own, preparation: '' } : own))
       .filter(({ hair, preparation }) => hair !== 'none' || preparation !== ''),
     ...shared.map((preparation) => ({
-      serviceName: askersOf(preparation)
-        .map(({ serviceName }) => serviceName)
-        .join(' + '),
+      serviceName: namesOf(askersOf(preparation)),
       preparation,
       hair: 'none' as const,
       hairPacks: null,

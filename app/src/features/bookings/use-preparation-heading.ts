@@ -1,14 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Preparation } from '@tresse/contract/bookings/schemas';
-
-type Named = Pick<Preparation, 'serviceName'>;
+import { isAboutAll, type Named } from '@tresse/contract/bookings/preparations';
 
 /** Says which of a visit's lines an instruction is about. With one line, there is no need to. */
 export function usePreparationHeading(lines: Named[]): (asked: Named) => string | undefined {
   const { t } = useLingui();
-  const all = [...new Set(lines.map(({ serviceName }) => serviceName))].join(' + ');
-  return ({ serviceName }) => {
+  return (asked) => {
     if (lines.length === 1) return undefined;
-    return serviceName === all ? t`For the whole appointment` : serviceName;
+    return isAboutAll(asked, lines) ? t`For the whole appointment` : asked.serviceName;
   };
 }

@@ -79,9 +79,11 @@ test('a mother and two children make one visit, with one journey and one fee', a
 test('an instruction that two services share is given once', async () => {
   const [client, { provider, cornrows, childId }] = await Promise.all([market.client(), braider()]);
   await provider.saveService({ ...cornrows, preparation: 'Come washed.' });
-  const { id } = await market.booking(client, provider, { startAt: TEN, extraIds: [childId] });
+  const extraIds = [childId, childId];
+  const { id } = await market.confirmedBooking(client, provider, { startAt: TEN, extraIds });
+  expect((await client.listNotifications()).items[0]?.body).toMatch(/\nCome washed.$/);
   expect((await client.getBooking({ id })).preparations).toMatchObject([
-    { serviceName: 'Cornrows', hairPacks: 2, preparation: '' },
+    { serviceName: 'Cornrows', hairPacks: 4, preparation: '' },
     { serviceName: 'Box braids + Cornrows', hair: 'none', preparation: 'Come washed.' },
   ]);
 });

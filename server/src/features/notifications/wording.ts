@@ -1,5 +1,5 @@
 import { proposedStart } from '@tresse/contract/bookings/lifecycle';
-import { saidOnce } from '@tresse/contract/bookings/preparations';
+import { isAboutAll, saidOnce } from '@tresse/contract/bookings/preparations';
 import type { Preparation } from '@tresse/contract/bookings/schemas';
 import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { PushChannel } from '@tresse/contract/notifications/devices';
@@ -49,10 +49,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       row.expired && i18n._('It has expired.'),
     ),
   }),
-  booking_confirmed: ({ i18n, name, row, service, visit }) => ({
+  booking_confirmed: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} confirmed your appointment', { name }),
     // The reminder comes too late for buying hair.
-    body: lines(visit, ...toPrepare(i18n, row, service)),
+    body: lines(visit, ...toPrepare(i18n, row)),
   }),
   booking_instant: ({ i18n, name }) => ({ title: i18n._('{name} booked with you', { name }) }),
   booking_entered: ({ i18n, name }) => ({
@@ -123,7 +123,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
-  reminder_h24: ({ i18n, name, row, service, visit, proposed, at }) => ({
+  reminder_h24: ({ i18n, name, row, visit, proposed, at }) => ({
     title: proposed
       ? i18n._('Reminder: your appointment with {name}', { name })
       : i18n._('Still on for your appointment with {name}?', { name }),
@@ -133,7 +133,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
         i18n._('This time stands unless the one suggested, {proposed}, is accepted.', {
           proposed: at(proposed),
         }),
-      ...toPrepare(i18n, row, service),
+      ...toPrepare(i18n, row),
     ),
     channel: 'reminders',
   }),
@@ -271,14 +271,14 @@ function withQuery(path: string, values: Record<string, string | null>): string 
 }
 
 /** In a visit of several services, a line that is not about them all says which. */
-const toPrepare = (i18n: Translator, { preparations, extras }: Described, all: string): string[] =>
-  saidOnce(preparations ?? []).flatMap((asked) =>
+function toPrepare(i18n: Translator, { preparations, serviceName, extras }: Described): string[] {
+  const services = [{ serviceName: serviceName ?? '' }, ...(extras ?? [])];
+  return saidOnce(preparations ?? []).flatMap((asked) =>
     [hairToBring(i18n, asked), asked.preparation]
       .filter(Boolean)
-      .map((line) =>
-        dotted(extras?.length && asked.serviceName !== all ? asked.serviceName : null, line),
-      ),
+      .map((line) => dotted(isAboutAll(asked, services) ? null : asked.serviceName, line)),
   );
+}
 
 function hairToBring(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
   if (hair !== 'brought') return null;
