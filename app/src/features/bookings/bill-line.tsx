@@ -29,7 +29,7 @@ export function BillLine({ label, detail, amount, strong, small }: BillLineProps
         ) : null}
       </Stack>
       {amount ? (
-        <Text {...look} align="right">
+        <Text {...look} align={cramped ? 'left' : 'right'}>
           {amount}
         </Text>
       ) : null}

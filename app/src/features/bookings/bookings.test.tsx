@@ -188,7 +188,7 @@ test('a client’s new time that is no longer free is not offered to accept', as
       },
     },
   });
-  expect(await screen.findByText(/no longer leaves this time free/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has since been taken/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Accept the new time' })).toBeNull();
   expect(server.received('listMoveSlots')).toEqual([{ id }]);
 });

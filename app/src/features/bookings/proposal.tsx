@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { localDateOf } from '@tresse/contract/time/zones';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
@@ -56,7 +57,7 @@ export function Proposal({
       subject={time}
       message={
         isGone
-          ? t`Your diary no longer leaves this time free: see your hours, time off and booking rules.`
+          ? t`This time has since been taken by another appointment or request, or you have closed it.`
           : t`The original time stands until you accept.`
       }
     >
@@ -78,6 +79,14 @@ export function Proposal({
           send={() => decline({ id })}
           done={t`${name} has been notified.`}
         />
+        {isGone && (
+          <Button
+            variant="quiet"
+            style={SHARING}
+            label={t`See that day`}
+            href={`/calendar?date=${localDateOf(proposal.startAt, booking.timezone)}`}
+          />
+        )}
       </Steps>
     </Prompt>
   );

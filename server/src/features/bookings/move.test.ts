@@ -110,3 +110,15 @@ test('a client’s suggestion cannot be accepted once it lies in time off', asyn
   await provider.addTimeOff({ from: '2027-03-10', to: '2027-03-10' });
   await expect(provider.acceptMove(move)).rejects.toMatchObject({ status: 409 });
 });
+
+test('a provider may accept a client’s suggestion at shorter notice than she asks for', async () => {
+  const { client, provider, id } = await confirmed();
+  const move = { id, startAt: '2027-03-03T09:00:00.000Z' };
+  await client.moveBooking(move);
+  market.clock.set('2027-03-03T08:30:00Z');
+  const startsFor = async (side: typeof client) =>
+    (await side.listMoveSlots({ id })).days.flatMap(({ starts }) => starts);
+  expect(await startsFor(client)).not.toContain(move.startAt);
+  expect(await startsFor(provider)).toContain(move.startAt);
+  expect(await provider.acceptMove(move)).toMatchObject(move);
+});

@@ -4,7 +4,7 @@ import { MINUTE } from '@tresse/contract/durations';
 
 import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
-import { heldSpan, withoutBooking, type Visit } from '../availability/diary';
+import { heldSpan, withoutBooking, type Diary, type Visit } from '../availability/diary';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
 import { requireFreeStart, requireNoClash, requireQuarterHour } from './free-start';
@@ -52,8 +52,14 @@ export function acceptMove(call: Call, move: Move): Promise<ShownBooking> {
 export async function listMoveSlots(call: Call, { id }: { id: string }): Promise<Slots> {
   const booking = await findBooking(call, id);
   if (!booking.actions.includes('move')) throw new Refusal('not_possible');
-  const diary = withoutBooking(await loadDiary(call, booking.providerId), booking);
-  return slotsOf(diary, booking, { now: call.now });
+  const diary = await loadDiary(call, booking.providerId);
+  return slotsOf(asSeenBy(call, diary, booking), booking, { now: call.now });
+}
+
+/** A visit does not block its own move. Her notice is there to protect the provider, who may waive it. */
+function asSeenBy({ caller }: Call, diary: Diary, booking: StoredBooking | ShownBooking): Diary {
+  const noticeMin = sideOf(caller) === 'provider' ? 0 : diary.noticeMin;
+  return { ...withoutBooking(diary, booking), noticeMin };
 }
 
 /** A client chooses among the free slots. A provider may also go outside her hours. */
@@ -62,7 +68,7 @@ async function requireNewTime(call: Call, booking: StoredBooking, chosenBy: Side
   const visit: Visit = { durationMin: length / MINUTE, place: booking.place };
   if (chosenBy === 'client') {
     const diary = await loadDiary(call, booking.providerId, { from: startAt, until: startAt });
-    requireFreeStart(withoutBooking(diary, booking), visit, startAt, call.now);
+    requireFreeStart(asSeenBy(call, diary, booking), visit, startAt, call.now);
   }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= call.now) throw new Refusal('slot_unavailable');
