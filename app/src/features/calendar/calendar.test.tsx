@@ -200,6 +200,15 @@ test('booking a visit again keeps whom it was for, and where', async () => {
   );
 });
 
+test('booking a style again opens on the day that it is due', async () => {
+  const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };
+  await open(`/studio/new-booking?again=${morning.id}`, {
+    getBooking: { ...morning, ...blank, serviceId: knotless.id },
+    listServices: { items: [{ ...knotless, redoAfterWeeks: 6 }] },
+  });
+  expect(await screen.findByRole('button', { name: /^Day,.*19 Apr/ })).toBeOnTheScreen();
+});
+
 test('another client does not inherit an address or a child', async () => {
   const earlier = { ...morning, serviceId: knotless.id, bookEntryId: id(4), place: 'client' };
   const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };

@@ -5,6 +5,7 @@ import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import type { Service } from '@tresse/contract/services/schemas';
+import { addDays } from '@tresse/contract/time/dates';
 import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -101,7 +102,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
-  const { date = today, time, bookEntryId, serviceId } = v.parse(Suggested, useLocalSearchParams());
+  const { date, time, bookEntryId, serviceId } = v.parse(Suggested, useLocalSearchParams());
   // Kept across tries, so that one whose answer was lost is not entered twice.
   const [id] = useState(newId);
   const [enter, entering] = api.enterBooking.useMutation();
@@ -114,13 +115,15 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     ...stillOffered(menu, earlier ? optionsOf(earlier) : blank),
     ...whereOf(earlier, places),
   };
+  const weeks = services.find((service) => service.id === earlier?.serviceId)?.redoAfterWeeks;
+  const due = earlier && weeks && addDays(format.localDate(earlier.startAt), 7 * weeks);
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
       ...choices,
       ...quoted(menu, choices, format.language),
       bookEntryId: earlier?.bookEntryId ?? bookEntryId,
-      date,
+      date: date ?? (due && due > today ? due : today),
       time,
       note: '',
     },
