@@ -115,7 +115,7 @@ test('she taps a free time and enters a visit for someone new, never over anothe
 
   await expect(page).toHaveURL(/\/calendar\?.*2035-03-06/);
   expect(await drawnBetween(page, 'Tuesday 6 March', /Binta Ba.*Small, Waist/)).toEqual([14, 21.5]);
-  await expect(page.getByText(/^2\sappointments · 8\sh\s30/)).toBeVisible();
+  await expect(page.getByText(/^2\sappointments\s· 8\sh\s30/)).toBeVisible();
   await expectAccessible(page);
   const tuesday = { from: '2035-03-06', to: '2035-03-06' };
   expect((await fatou.getCalendar(tuesday)).bookings[1]).toMatchObject({
@@ -216,7 +216,7 @@ test('time off taken from the calendar lists the visit inside it', async ({ make
   await press(page, 'Save');
 
   await expect(page.getByText('Wed 7 Mar – Fri 9 Mar')).toBeVisible();
-  await expect(page.getByText('1 appointment still stands')).toBeVisible();
+  await expect(page.getByText('Covers 1 appointment')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Keep: Thu 8 Mar at 10:00');
   await press(page, /^Move or cancel/);

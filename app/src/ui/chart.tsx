@@ -130,7 +130,13 @@ export function Chart({
       </Row>
       <Row gap="sm" justify="space-between" aria-hidden>
         {[points[0], points.at(-1)].map((point, end) => (
-          <Text key={end} variant="caption" muted>
+          <Text
+            key={end}
+            variant="caption"
+            muted
+            align={end ? 'right' : 'left'}
+            maxFontSizeMultiplier={1.2}
+          >
             {point?.label}
           </Text>
         ))}

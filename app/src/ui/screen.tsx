@@ -128,7 +128,7 @@ function Header({ title, subtitle, back, leading, actions }: HeaderProps) {
   const styles = useStyles();
   const { medium, cramped } = useBreakpoint();
   const [onPhone, onDesk] = back
-    ? (['heading', 'title'] as const)
+    ? ([cramped && leading ? 'name' : 'heading', 'title'] as const)
     : (['title', 'display'] as const);
   return (
     <Row gap="sm" wrap={cramped && !leading} style={[styles.header, medium && styles.headerRoomy]}>

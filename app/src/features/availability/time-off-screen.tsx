@@ -112,8 +112,8 @@ function TimeOffRow({ timeOff, onEdit, onReview }: TimeOffRowProps) {
             <Badge
               tone="caution"
               label={plural(count, {
-                one: '# appointment still stands',
-                other: '# appointments still stand',
+                one: 'Covers # appointment',
+                other: 'Covers # appointments',
               })}
             />
           </Row>

@@ -73,7 +73,8 @@ export function ConfirmStep(props: RequestProps): ReactNode {
       {extras.length > 0 && (
         <ForWhom
           offersEarlier
-          serviceName={service.name}
+          service={service}
+          variant={quoted.variant}
           extras={extras}
           hint={t`A first name, or nothing if it’s for you.`}
           field={form.field}

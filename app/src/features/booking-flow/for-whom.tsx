@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { describeService } from '@tresse/contract/bookings/visit-name';
 import type { Extra } from '@tresse/contract/services/extras';
+import { variantName } from '@tresse/contract/services/quote';
+import type { Service, Variant } from '@tresse/contract/services/schemas';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Field } from '@/ui/field';
@@ -10,7 +12,8 @@ import { Stack } from '@/ui/stack';
 import { EarlierNames } from './earlier-names';
 
 interface ForWhomProps {
-  serviceName: string;
+  service: Service;
+  variant: Variant | null;
   extras: Extra[];
   hint: string;
   field: (
@@ -22,7 +25,8 @@ interface ForWhomProps {
 
 /** In a visit of several services, a first name for each. */
 export function ForWhom({
-  serviceName,
+  service,
+  variant,
   extras,
   hint,
   field,
@@ -30,17 +34,23 @@ export function ForWhom({
 }: ForWhomProps): ReactNode {
   const { t } = useLingui();
   const lines = [
-    { service: serviceName, input: field('forName') },
+    {
+      name: describeService({
+        serviceName: service.name,
+        variantName: variant && variantName(variant),
+      }),
+      input: field('forName'),
+    },
     ...extras.map((extra, index) => ({
-      service: describeService(extra),
+      name: describeService(extra),
       input: field(`extras.${index}.forName`),
     })),
   ];
   return (
     <Section title={t`Who is each one for?`} hint={hint}>
-      {lines.map(({ service, input }, index) => (
+      {lines.map(({ name, input }, index) => (
         <Stack key={index} gap="xs">
-          <Field label={`${index + 1}. ${service}`} keypad="name" {...input} />
+          <Field label={`${index + 1}. ${name}`} keypad="name" {...input} />
           {offersEarlier && input.value === '' && <EarlierNames onChoose={input.onChangeText} />}
         </Stack>
       ))}

@@ -26,7 +26,8 @@ export function EntryPeople({ form, menu, noteHint }: EntryPeopleProps): ReactNo
     <Stack gap="lg">
       {service && extras.length > 0 ? (
         <ForWhom
-          serviceName={service.name}
+          service={service}
+          variant={service.variants.find(({ id }) => id === form.values.variantId) ?? null}
           extras={extras}
           hint={t`A first name, or nothing if it’s for your client.`}
           field={form.field}

@@ -81,7 +81,9 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
               value={format.number(account.upcomingBookings)}
             />
             <ListRow
-              title={account.role === 'provider' ? t`No-shows on record` : t`Appointments missed`}
+              title={
+                account.role === 'provider' ? t`Clients marked as absent` : t`Appointments missed`
+              }
               value={format.number(account.noShows)}
             />
             <ListRow title={t`Times reported`} value={format.number(account.timesReported)} />

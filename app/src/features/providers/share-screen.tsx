@@ -77,7 +77,7 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
       <Card padding="xl" style={{ alignItems: 'center' }}>
         <QrCode text={lastingLink} label={t`QR code of your profile`} />
         <Stack gap="xxs" style={{ alignSelf: 'stretch' }}>
-          <Text variant="heading" align="center">
+          <Text variant="heading" align="center" maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
           <Text variant="small" muted align="center" selectable>
@@ -105,7 +105,8 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
 /** A name as it is spelt, or as it stands on Instagram. */
 const asHandle = (typed: string) =>
   typed
-    .replace(/œ/gi, 'oe')
+    .toLowerCase()
+    .replace(/œ/g, 'oe')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[@'’]/g, '')
     .replace(/[\s_.-]+/g, '-');
