@@ -200,13 +200,16 @@ test('booking a visit again keeps whom it was for, and where', async () => {
   );
 });
 
-test('booking a style again opens on the day that it is due', async () => {
+test.each([
+  ['completed', /^Day,.*19 Apr/],
+  ['no_show', /^Day,.*8 Mar/],
+])('booking again after a %s visit opens on %s', async (status, name) => {
   const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };
   await open(`/studio/new-booking?again=${morning.id}`, {
-    getBooking: { ...morning, ...blank, serviceId: knotless.id },
+    getBooking: { ...morning, ...blank, status, serviceId: knotless.id },
     listServices: { items: [{ ...knotless, redoAfterWeeks: 6 }] },
   });
-  expect(await screen.findByRole('button', { name: /^Day,.*19 Apr/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('another client does not inherit an address or a child', async () => {

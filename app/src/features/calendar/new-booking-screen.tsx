@@ -116,7 +116,10 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     ...whereOf(earlier, places),
   };
   const weeks = services.find((service) => service.id === earlier?.serviceId)?.redoAfterWeeks;
-  const due = earlier && weeks && addDays(format.localDate(earlier.startAt), 7 * weeks);
+  const due =
+    earlier?.status === 'completed' &&
+    weeks &&
+    addDays(format.localDate(earlier.startAt), 7 * weeks);
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {

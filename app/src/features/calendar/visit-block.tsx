@@ -86,10 +86,10 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const [headline = '', ...details] = {
     ample:
       lineCount < 2
-        ? [`${start} ${who} · ${visitName(booking)}`]
+        ? [joined(`${start} ${who}`, visitName(booking))]
         : [
             who,
-            ...(lineCount > 3 ? [times, service] : [`${times} · ${service}`]),
+            ...(lineCount > 3 ? [times, service] : [joined(times, service)]),
             flag,
             cramped ? price : '',
             home,

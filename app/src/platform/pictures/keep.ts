@@ -5,6 +5,7 @@ import type { Picture } from './picture';
 // Picked pictures are in the cache, which the system may empty. The folder's path changes when an
 // iOS app is updated, so callers store the key and never the address.
 const folder = (): Directory => new Directory(Paths.document, 'pictures');
+/** Whatever its format: those who read it go by its content. */
 const fileOf = (key: string): File => new File(folder(), `${key}.jpg`);
 
 /** Saves a picture so that it outlasts a restart. */
