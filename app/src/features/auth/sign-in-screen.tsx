@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { WaitingForAccount } from '@/features/navigation/role-gate';
 import { CAN_CHOOSE_SERVER } from '@/platform/api/server-address';
-import { useConfig } from '@/platform/flags';
+import { useConfig } from '@/platform/public-config';
 import { useUserId } from '@/platform/session/session';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { Screen } from '@/ui/screen';

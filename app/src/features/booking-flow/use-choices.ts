@@ -9,7 +9,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import * as v from 'valibot';
 
 import { bookingLink } from '@/features/profile/booking-link';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 
 /** `step=time` says that the options are settled, and `again` names a booking to copy. */
 export type Params = Partial<

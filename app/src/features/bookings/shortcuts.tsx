@@ -8,7 +8,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
-import { useSite } from '@/platform/flags';
+import { useSite } from '@/platform/public-config';
 import { hasEventForm, openEventForm } from '@/platform/sharing/event-form';
 import { openDirections } from '@/platform/sharing/links';
 import { Button } from '@/ui/button';

@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { InboxBell } from '@/features/notifications/inbox-bell';
 import { api, itemsOf } from '@/platform/api/api';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 import { useMe, useUserId } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';

@@ -6,7 +6,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
 import { useSkillNames } from '@/features/providers/skills';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Chip, ChipStrip, ChipWrap } from '@/ui/chip';
 import { Stack } from '@/ui/stack';

@@ -3,7 +3,7 @@ import { SYNONYMS } from '@tresse/contract/discovery/synonyms';
 
 import { withoutTown } from '@/features/places/complete-address';
 import { api } from '@/platform/api/api';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 import { useLanguage } from '@/ui/language';
 
 import type { Filters } from './filters';

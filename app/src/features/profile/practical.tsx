@@ -8,7 +8,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
 import { deviceZone, useNow } from '@/platform/clock';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 import { useFormat } from '@/platform/i18n/use-format';
 import { openDirections } from '@/platform/sharing/links';
 import { timeSpan } from '@/ui/joined';

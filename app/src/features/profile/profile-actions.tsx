@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { Heart } from '@/features/favourites/heart';
-import { useConfig } from '@/platform/flags';
+import { useConfig } from '@/platform/public-config';
 import { shareLink } from '@/platform/sharing/share-link';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/stack';

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
-import { useSite } from '@/platform/flags';
+import { useSite } from '@/platform/public-config';
 import { useForm } from '@/platform/forms/use-form';
 import { useMe } from '@/platform/session/session';
 import { copyText } from '@/platform/sharing/clipboard';

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { PinRow } from '@/features/places/pin-row';
 import { PlaceField } from '@/features/places/place-field';
 import { useTownOf } from '@/features/places/use-towns';
-import { useFlag } from '@/platform/flags';
+import { useFlag } from '@/platform/public-config';
 import { RadioGroup, SwitchRow } from '@/ui/choices';
 import { useLanguage } from '@/ui/language';
 import { Notice } from '@/ui/notice';

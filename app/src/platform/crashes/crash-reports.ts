@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useConfig } from '../flags';
+import { useConfig } from '../public-config';
 
 let reporter: Promise<(error: unknown) => void> | undefined;
 

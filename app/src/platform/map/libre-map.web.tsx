@@ -12,7 +12,7 @@ import { useTheme } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { useConfig } from '../flags';
+import { useConfig } from '../public-config';
 import { hideCoveredPins, showAllPins } from './covered-pins.web';
 import { liftFor } from './geometry';
 import { LibreMarker } from './libre-marker.web';
