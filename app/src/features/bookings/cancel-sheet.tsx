@@ -45,7 +45,9 @@ export function CancelSheet({
       onClose();
     },
   });
-  const unreachable = isOver ? undefined : t`${name} has no account, so let them know yourself.`;
+  const unreachable = isOver
+    ? undefined
+    : t`${name} doesn’t see this appointment on Tresse, so let them know yourself.`;
   return (
     <FormSheet danger title={label} action={label} form={form} onClose={onClose}>
       <Stack gap="xxs">

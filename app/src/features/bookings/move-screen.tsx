@@ -98,7 +98,7 @@ function MoveForm({ booking }: { booking: Booking }) {
     >
       <Text muted>
         {atOnce
-          ? t`${name} has no account, so let them know yourself.`
+          ? t`${name} doesn’t see this appointment on Tresse, so let them know yourself.`
           : t`The original time stands until ${name} accepts.`}
       </Text>
       {side === 'client' && (

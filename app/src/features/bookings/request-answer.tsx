@@ -10,10 +10,13 @@ import { useForm } from '@/platform/forms/use-form';
 import { Button } from '@/ui/button';
 import { Chip, ChipWrap } from '@/ui/chip';
 import { Field } from '@/ui/field';
+import { joined } from '@/ui/joined';
+import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 import { SHARING, StepButton, Steps } from './step-button';
 import { useOtherParty } from './use-other-party';
+import { useSummary } from './use-summary';
 
 export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
@@ -48,6 +51,7 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
 function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const { t } = useLingui();
   const { name } = useOtherParty(booking);
+  const { day, hours } = useSummary(booking);
   const toast = useToast();
   const [decline] = api.declineBooking.useMutation();
   const form = useForm({
@@ -72,6 +76,7 @@ function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => v
       form={form}
       onClose={onClose}
     >
+      <Text strong>{joined(name, day, hours)}</Text>
       <Field
         multiline
         label={t`Reason`}

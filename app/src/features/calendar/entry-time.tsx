@@ -22,10 +22,12 @@ interface EntryTimeProps {
   form: Form<EntryValues>;
   calendar: Calendar | undefined;
   margins: Margins;
+  /** The day on which the style that she books again is due. */
+  due?: string;
 }
 
 /** The day and time, with what that day already holds and where the visit would fit. */
-export function EntryTime({ form, calendar, margins }: EntryTimeProps): ReactNode {
+export function EntryTime({ form, calendar, margins, due }: EntryTimeProps): ReactNode {
   const { t } = useLingui();
   const { format, now, today } = useHerTime();
   const { date, time, durationMin, serviceId } = form.values;
@@ -44,6 +46,7 @@ export function EntryTime({ form, calendar, margins }: EntryTimeProps): ReactNod
       <SideBySide>
         <DateField
           label={t`Day`}
+          hint={date === due ? t`When the style is due` : undefined}
           today={today}
           value={date}
           onChange={(day) => form.set('date', day)}

@@ -117,9 +117,9 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   };
   const weeks = services.find((service) => service.id === earlier?.serviceId)?.redoAfterWeeks;
   const due =
-    earlier?.status === 'completed' &&
-    weeks &&
-    addDays(format.localDate(earlier.startAt), 7 * weeks);
+    earlier?.status === 'completed' && weeks
+      ? addDays(format.localDate(earlier.startAt), 7 * weeks)
+      : undefined;
   const form = useForm({
     schema: entrySchema(services, provider.currency),
     defaultValues: {
@@ -200,7 +200,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       />
       <EntryService {...{ form, menu, places }} bookEntryId={values.bookEntryId} />
       <Divider />
-      <EntryTime {...{ form, calendar, margins }} />
+      <EntryTime {...{ form, calendar, margins, due }} />
       <Divider />
       <EntryPeople
         {...{ form, menu }}

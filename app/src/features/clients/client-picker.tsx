@@ -53,6 +53,7 @@ export function ClientPicker({ value, onChange, error }: ClientPickerProps): Rea
       </Touchable>
       <Sheet tall scroll={false} open={step === 'choosing'} title={label} onClose={close}>
         <EntryList
+          inSheet
           actionOf={(entry) => ({ onPress: () => choose(entry) })}
           onAdd={(typed) => setStep({ typed })}
         />

@@ -28,12 +28,14 @@ interface EntryListProps {
   empty?: ReactNode;
   /** The id of someone to leave out. */
   except?: string;
+  /** Takes a sheet's margins, and not a screen's. */
+  inSheet?: boolean;
 }
 
 export const bookSearch = (q = ''): { q: string; limit: number } => ({ q, limit: 50 });
 
 /** Her book under a search field. */
-export function EntryList({ actionOf, onAdd, empty, except }: EntryListProps): ReactNode {
+export function EntryList({ actionOf, onAdd, empty, except, inSheet }: EntryListProps): ReactNode {
   const { t } = useLingui();
   const { gutter } = useBreakpoint();
   const [typed, setTyped] = useState('');
@@ -46,7 +48,7 @@ export function EntryList({ actionOf, onAdd, empty, except }: EntryListProps): R
     </Stack>
   );
   return (
-    <Stack grow>
+    <Stack grow style={inSheet && { marginHorizontal: space.xl - gutter }}>
       <Stack style={{ paddingHorizontal: gutter, paddingVertical: space.sm }}>
         <InBar>
           <SearchField

@@ -18,6 +18,7 @@ export function MergeSheet({ entry, onClose }: MergeSheetProps): ReactNode {
   return (
     <Sheet open tall scroll={false} title={t`Merge with a duplicate`} onClose={onClose}>
       <EntryList
+        inSheet
         except={entry.id}
         actionOf={(other) => ({ onPress: () => void askToMerge(other) })}
       />

@@ -56,7 +56,8 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pane: { outlineOffset: -2 },
+  // The focus ring is drawn in these borders, where what scrolls cannot cover it.
+  pane: { outlineOffset: -2, borderTopWidth: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
   bar: {
     paddingVertical: space.md,
