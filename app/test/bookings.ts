@@ -43,7 +43,6 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   addressText: null,
   lat: null,
   lng: null,
-  calendarLocation: null,
   note: '',
   look: null,
   attendance: null,

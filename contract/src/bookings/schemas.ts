@@ -136,8 +136,6 @@ export const Booking = v.object({
   addressText: v.nullable(v.string()),
   lat: v.nullable(v.number()),
   lng: v.nullable(v.number()),
-  /** Never a home's street, since calendars are copied to other companies' servers. */
-  calendarLocation: v.nullable(v.string()),
 
   note: v.string(),
   /** The portfolio photo that the client booked from, until it is removed or hidden. */

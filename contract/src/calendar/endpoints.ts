@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
 import { ById, LocalDate, text } from '../primitives';
-import { Calendar } from './schemas';
+import { Calendar, CalendarEvent } from './schemas';
 
 export const MAX_CALENDAR_DAYS = 42;
 
@@ -45,6 +45,15 @@ export const calendarEndpoints = {
     access: 'anyone',
     input: v.object({ key: text(1, 100) }),
     download: 'text/calendar',
+  },
+  getBookingEvent: {
+    method: 'GET',
+    path: '/bookings/:id/calendar-event',
+    summary: 'One booking, for a calendar’s form',
+    access: 'member',
+    input: ById,
+    output: CalendarEvent,
+    reads: ['bookings'],
   },
   downloadBookingEvent: {
     method: 'GET',

@@ -8,6 +8,16 @@ import { Instant } from '../primitives';
 const HeldBooking = v.object({ ...Booking.entries, blockedFrom: Instant, blockedUntil: Instant });
 export type HeldBooking = v.InferOutput<typeof HeldBooking>;
 
+/** What a calendar is given of a booking. */
+export const CalendarEvent = v.object({
+  title: v.string(),
+  startAt: Instant,
+  endAt: Instant,
+  location: v.nullable(v.string()),
+  notes: v.string(),
+});
+export type CalendarEvent = v.InferOutput<typeof CalendarEvent>;
+
 export const Calendar = v.object({
   timezone: v.string(),
   bookings: v.array(HeldBooking),

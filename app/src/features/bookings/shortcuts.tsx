@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
-import { describeServices } from '@tresse/contract/bookings/visit-name';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -8,16 +7,13 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import { api } from '@/platform/api/api';
-import { useSite } from '@/platform/public-config';
 import { hasEventForm, openEventForm } from '@/platform/sharing/event-form';
 import { openDirections } from '@/platform/sharing/links';
 import { Button } from '@/ui/button';
-import { joined } from '@/ui/joined';
 import { Row } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 
 import { SHARING, StepButton } from './step-button';
-import { useOtherParty } from './use-other-party';
 import { useShortcuts } from './use-shortcuts';
 
 // Each of these draws nothing for a booking that it does not apply to.
@@ -74,31 +70,25 @@ export function DirectionsButton({ booking }: { booking: Booking }): ReactNode {
 function AddToCalendarButton({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const toast = useToast();
-  const site = useSite();
-  const { name } = useOtherParty(booking);
+  const [read] = api.getBookingEvent.useLazyQuery();
   const [download] = api.downloadBookingEvent.useMutation();
   const { calendarEventId: id } = useShortcuts(booking);
   if (!id) return null;
 
-  const button = { ...SHORTCUT, icon: CalendarPlus, label: t`Add to calendar` };
-  if (!hasEventForm())
-    return <StepButton {...button} send={() => download({ id, filename: 'tresse.ics' })} />;
-
-  const open = async () => {
-    const url = `${site}/bookings/${id}`;
-    const isOpen = await openEventForm({
-      title: joined(describeServices(booking), name),
-      startDate: booking.startAt,
-      endDate: booking.endAt,
-      location: booking.calendarLocation ?? undefined,
-      notes:
-        booking.place === 'salon'
-          ? t`Address and details: ${url}`
-          : t`Home visit. Address and details: ${url}`,
-    });
-    if (!isOpen) toast(t`Could not open your calendar. Check your phone’s settings.`, 'danger');
+  const openForm = async () => {
+    const answer = await read({ id });
+    if (answer.isSuccess && !(await openEventForm(answer.data)))
+      toast(t`Could not open your calendar. Check your phone’s settings.`, 'danger');
+    return answer;
   };
-  return <Button {...button} onPress={() => void open()} />;
+  return (
+    <StepButton
+      {...SHORTCUT}
+      icon={CalendarPlus}
+      label={t`Add to calendar`}
+      send={hasEventForm() ? openForm : () => download({ id, filename: 'tresse.ics' })}
+    />
+  );
 }
 
 export function BookAgainButton({

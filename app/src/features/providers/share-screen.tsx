@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
-import { useSite } from '@/platform/public-config';
+import { serverAddress } from '@/platform/api/server-address';
+import { useConfig } from '@/platform/public-config';
 import { useForm } from '@/platform/forms/use-form';
 import { useMe } from '@/platform/session/session';
 import { copyText } from '@/platform/sharing/clipboard';
@@ -53,7 +54,7 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
   const { t } = useLingui();
   const toast = useToast();
   const name = useMe()?.displayName ?? '';
-  const site = useSite();
+  const site = useConfig()?.publicUrl ?? serverAddress();
   const link = `${site}/stylists/${handle}`;
   // A printed code must outlive a change of handle.
   const lastingLink = `${site}/stylists/${id}`;

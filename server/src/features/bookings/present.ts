@@ -35,13 +35,10 @@ export function present(stored: JoinedBooking, side: Side, now: Date) {
   const isMissed = status === 'no_show' || status === 'cancelled_provider';
   const endAt = (isMissed ? booking.bookedEndAt : null) ?? booking.endAt;
   const length = +endAt - +booking.startAt;
-  const where = whereabouts(booking, side);
 
   return {
     ...booking,
-    ...where,
-    calendarLocation:
-      booking.place === 'salon' && booking.salonIsPublic ? where.addressText : where.town,
+    ...whereabouts(booking, side),
     actions: actionsFor(booking, side, now),
     endAt,
     durationMin: length / MINUTE,

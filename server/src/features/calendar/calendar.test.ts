@@ -95,3 +95,12 @@ test('the feed keeps names as text, holds no street, and dies when renewed or re
   await provider.revokeCalendarFeed();
   expect((await fetch(second)).status).toBe(404);
 });
+
+test('a phone’s form is given the visit without a home’s street', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  const { id, startAt, endAt, town, addressText } = await market.confirmedBooking(client, provider);
+  const event = await client.getBookingEvent({ id });
+  expect(event).toMatchObject({ title: 'Box braids · Fatou Sow', startAt, endAt, location: town });
+  expect(event.notes).toContain(`/bookings/${id}`);
+  expect(JSON.stringify(event)).not.toContain(addressText);
+});

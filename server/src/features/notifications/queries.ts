@@ -63,6 +63,7 @@ export function describedNotifications(db: Db) {
       ),
       'other.id as otherId',
       nameKnownTo('reader.id', 'other').as('otherName'),
+      // A suspension and the notices that it causes share one reading of the clock.
       sql<boolean | null>`other.suspended_at = notifications.created_at`.as('cameWithSuspension'),
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
