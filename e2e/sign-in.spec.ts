@@ -105,6 +105,22 @@ test('a heart is given though the page reloads while she fetches her code', asyn
   ).toBeVisible();
 });
 
+test('a search that she cleared stays cleared after signing in', async ({ page, make, server }) => {
+  const [{ email }] = await Promise.all([make.client(), make.stylist()]);
+  await page.goto('/?q=locks&skill=braids');
+  await page.getByRole('button', { name: 'Clear the search' }).click();
+  await expect(page).not.toHaveURL(/locks/);
+  await page
+    .getByRole('button', { name: /to favourites$/ })
+    .first()
+    .click();
+  await askForCode(page, email);
+  await page.getByLabel('6-digit code').fill(server.codeFor(email));
+  await expect(page.getByRole('button', { name: /from favourites$/ })).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect(page).toHaveURL(/\?skill=braids$/);
+});
+
 test('a stylist who opens the site lands on her dashboard, and Back leaves it', async ({
   make,
   open,

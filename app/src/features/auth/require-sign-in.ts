@@ -1,4 +1,4 @@
-import { router, useUnstableGlobalHref } from 'expo-router';
+import { router, useGlobalSearchParams, useUnstableGlobalHref } from 'expo-router';
 
 import { useMe } from '@/platform/session/session';
 
@@ -9,10 +9,18 @@ import { useMe } from '@/platform/session/session';
  */
 export function useRequireSignIn(): (next?: string) => boolean {
   const me = useMe();
-  const here = useUnstableGlobalHref();
+  const here = useHere();
   return (next = here) => {
     if (me?.role) return true;
     router.push({ pathname: me ? '/setup' : '/sign-in', params: { next } });
     return false;
   };
+}
+
+/** The router's own address writes a parameter that was cleared as the word "undefined". */
+function useHere(): string {
+  const [path = '/', query] = useUnstableGlobalHref().split('?');
+  const params: Record<string, unknown> = useGlobalSearchParams();
+  const kept = [...new URLSearchParams(query)].filter(([name]) => params[name] !== undefined);
+  return kept.length > 0 ? `${path}?${new URLSearchParams(kept).toString()}` : path;
 }
