@@ -9,3 +9,6 @@ export const useScreenFocus: (title: string) => Ref<View> = () => null;
 
 /** For what takes the focus as it opens: gives it back on closing. Only browsers need it. */
 export const useReturnFocus = (): void => undefined;
+
+/** For a view that is dark in either theme, so that the focus shows on it. Only browsers need it. */
+export const onDarkGround: object = {};

@@ -57,3 +57,6 @@ export function useReturnFocus(): void {
     [opener],
   );
 }
+
+/** `Root` gives the focus another colour inside it. */
+export const onDarkGround = { dataSet: { ground: 'dark' } };

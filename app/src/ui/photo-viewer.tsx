@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBreakpoint } from './breakpoints';
 import { Carousel } from './carousel';
+import { onDarkGround } from './focus';
 import { IconButton } from './icon-button';
 import { Modal } from './modal';
 import { Photo, type Picture } from './photo';
@@ -60,6 +61,7 @@ function Viewer<Item extends Shown>({
   const current = photos[index];
   return (
     <View
+      {...onDarkGround}
       style={[
         styles.room,
         sideways && styles.sideways,

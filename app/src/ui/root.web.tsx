@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useTheme } from './theme';
+import { palettes } from './tokens';
 
 /** A field scrolled into view brings its label above and its error below. */
 const LABEL_ROOM = '2.5rem';
@@ -16,6 +17,7 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
         body{background:${colors.canvas}}
         *{scrollbar-width:thin;scrollbar-color:${colors.line} transparent;-webkit-tap-highlight-color:transparent}
         :focus-visible{outline:${ring}}
+        [data-ground=dark] :focus-visible{outline-color:${palettes.dark.accent}}
         :where(:focus-visible){outline-offset:2px}
         input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
         input,textarea{scroll-margin-block:${LABEL_ROOM}}

@@ -10,7 +10,8 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { joined } from '@/ui/joined';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Text, typeStyles } from '@/ui/text';
+import { useTextScale } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 
@@ -51,6 +52,7 @@ export function History({ history, currency, names, reminders = [] }: HistoryPro
   const { t } = useLingui();
   const format = useFormat();
   const styles = useStyles();
+  const aboveDot = (typeStyles.small.lineHeight * useTextScale() - space.md) / 2;
   const actors = {
     ...names,
     curator: t`A curator`,
@@ -79,7 +81,7 @@ export function History({ history, currency, names, reminders = [] }: HistoryPro
         {entries.map(({ what, when, planned }, index) => (
           <Row key={index} role="listitem" gap="md" align="stretch">
             <Stack align="center">
-              <View style={[styles.dot, planned && styles.hollow]} />
+              <View style={[styles.dot, { marginTop: aboveDot }, planned && styles.hollow]} />
               {index < entries.length - 1 && <View style={styles.thread} />}
             </Stack>
             <Stack grow style={styles.entry}>
@@ -101,7 +103,7 @@ const useStyles = makeStyles(({ colors }) => ({
   dot: {
     width: space.md,
     height: space.md,
-    marginVertical: space.xs,
+    marginBottom: space.xs,
     borderWidth: 2,
     borderRadius: radius.full,
     borderColor: colors.lineStrong,

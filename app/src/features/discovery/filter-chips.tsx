@@ -6,8 +6,8 @@ import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 
 import { useSkillNames } from '@/features/providers/skills';
-import { useFlag } from '@/platform/public-config';
 import { useFormat } from '@/platform/i18n/use-format';
+import { useFlag } from '@/platform/public-config';
 import { Chip, ChipStrip, ChipWrap } from '@/ui/chip';
 import { Stack } from '@/ui/stack';
 

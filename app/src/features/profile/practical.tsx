@@ -8,13 +8,14 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
 import { deviceZone, useNow } from '@/platform/clock';
-import { useFlag } from '@/platform/public-config';
 import { useFormat } from '@/platform/i18n/use-format';
+import { useFlag } from '@/platform/public-config';
 import { openDirections } from '@/platform/sharing/links';
+import { useBreakpoint } from '@/ui/breakpoints';
 import { timeSpan } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { Row, Stack } from '@/ui/stack';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
@@ -67,6 +68,7 @@ export function Hours({ stylist: { hours, timezone } }: { stylist: ProviderProfi
   const format = useFormat(timezone);
   const now = useNow();
   const today = format.localDate(now);
+  const { cramped } = useBreakpoint();
   const city = zoneName(timezone);
   return (
     <Section
@@ -78,14 +80,14 @@ export function Hours({ stylist: { hours, timezone } }: { stylist: ProviderProfi
           const ranges = hours.filter(({ weekday }) => weekday === weekdayOf(date));
           const look = { strong: date === today, muted: ranges.length === 0 };
           return (
-            <Row key={date} wrap align="flex-start" style={{ columnGap: space.md }}>
+            <Stack key={date} style={!cramped && { flexDirection: 'row', gap: space.md }}>
               <Text {...look} style={{ textTransform: 'capitalize' }}>
                 {format.date(date, 'weekday')}
               </Text>
-              <Text {...look} align="right" style={{ flexGrow: 1 }}>
+              <Text {...look} align={cramped ? 'left' : 'right'} style={{ flexGrow: 1 }}>
                 {ranges.map(({ start, end }) => timeSpan(start, end)).join('\n') || t`Closed`}
               </Text>
-            </Row>
+            </Stack>
           );
         })}
       </Stack>

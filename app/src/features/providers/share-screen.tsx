@@ -8,8 +8,8 @@ import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { serverAddress } from '@/platform/api/server-address';
-import { useConfig } from '@/platform/public-config';
 import { useForm } from '@/platform/forms/use-form';
+import { useConfig } from '@/platform/public-config';
 import { useMe } from '@/platform/session/session';
 import { copyText } from '@/platform/sharing/clipboard';
 import { saveFile } from '@/platform/sharing/save-file';
