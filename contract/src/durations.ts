@@ -4,3 +4,4 @@ export const MINUTE = 60 * SECOND;
 export const QUARTER_HOUR = 15 * MINUTE;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const WEEK = 7 * DAY;

@@ -15,7 +15,7 @@ import { Avatar } from '@/ui/avatar';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Divider } from '@/ui/divider';
 import { type Glyph, Icon } from '@/ui/icon';
-import { timeSpan } from '@/ui/joined';
+import { joined, timeSpan } from '@/ui/joined';
 import { Row, Stack } from '@/ui/stack';
 import { Rating } from '@/ui/stars';
 import { Text } from '@/ui/text';
@@ -55,7 +55,8 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
   const { startAt, chosen } = choices;
   const fee = format.price(chosen.quoted.homeVisitFeeCents, choices.stylist.currency);
   const travel = chosen.quoted.homeVisitFeeCents > 0 && t`with ${fee} for travel`;
-  const separator = useBreakpoint().cramped ? '\n' : ' · ';
+  const facts = startAt ? [format.day(startAt), hours] : [duration, travel];
+  const { cramped } = useBreakpoint();
   return (
     <Row gap="md" aria-live="polite">
       <Stack grow>
@@ -63,9 +64,7 @@ export function TotalBar({ choices }: { choices: Chosen }): ReactNode {
           {visitName({ serviceName: chosen.service.name, extras: chosen.quoted.extras })}
         </Text>
         <Text variant="small" muted>
-          {startAt
-            ? `${format.day(startAt)}${separator}${hours}`
-            : [duration, travel].filter(Boolean).join(separator)}
+          {cramped ? facts.filter(Boolean).join('\n') : joined(...facts)}
         </Text>
       </Stack>
       <Text variant={chosen.quoted.needsVariant ? 'body' : 'figure'}>{total}</Text>

@@ -11,6 +11,7 @@ import { ExtraServices } from '@/features/booking-flow/extra-services';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
+import { joined } from '@/ui/joined';
 import { SideBySide } from '@/ui/panes';
 import { Select } from '@/ui/select';
 import { Stack } from '@/ui/stack';
@@ -48,7 +49,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
     }
   }
   const figures = ({ priceCents, durationMin }: Pick<Service, 'priceCents' | 'durationMin'>) =>
-    `${format.price(priceCents, currency)} · ${format.duration(durationMin)}`;
+    joined(format.price(priceCents, currency), format.duration(durationMin));
 
   return (
     <Stack gap="lg">

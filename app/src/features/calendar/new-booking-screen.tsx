@@ -5,7 +5,7 @@ import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { OwnProvider } from '@tresse/contract/providers/schemas';
 import type { Service } from '@tresse/contract/services/schemas';
-import { addDays } from '@tresse/contract/time/dates';
+import { styleDueAt } from '@tresse/contract/services/style-due';
 import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -118,7 +118,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const weeks = services.find((service) => service.id === earlier?.serviceId)?.redoAfterWeeks;
   const due =
     earlier?.status === 'completed' && weeks
-      ? addDays(format.localDate(earlier.startAt), 7 * weeks)
+      ? format.localDate(+styleDueAt(earlier.startAt, weeks))
       : undefined;
   const form = useForm({
     schema: entrySchema(services, provider.currency),

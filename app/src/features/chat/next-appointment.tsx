@@ -9,6 +9,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Icon } from '@/ui/icon';
+import { joined } from '@/ui/joined';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -35,7 +36,7 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
           {format.dateTime(booking.startAt)}
         </Text>
         <Text variant="caption" muted numberOfLines={1}>
-          {visitName(booking)} · {format.price(booking.priceCents, booking.currency)}
+          {joined(visitName(booking), format.price(booking.priceCents, booking.currency))}
         </Text>
       </Stack>
       {booking.status === 'requested' && <Badge tone="caution" label={t`Requested`} />}

@@ -56,7 +56,7 @@ export function LogRow({ entry }: { entry: LogEntry }): ReactNode {
       {about ? <Text variant="small">{about}</Text> : null}
       {note ? <Text variant="small">{t`“${note}”`}</Text> : null}
       <Text variant="caption" muted>
-        {format.dateTime(at, 'dayMonthYear')} · {curatorEmail ?? t(DELETED_ACCOUNT)}
+        {joined(format.dateTime(at, 'dayMonthYear'), curatorEmail ?? t(DELETED_ACCOUNT))}
       </Text>
     </ListRow>
   );

@@ -10,6 +10,7 @@ import { PlaceField } from '@/features/places/place-field';
 import { useTownOf } from '@/features/places/use-towns';
 import { useFlag } from '@/platform/public-config';
 import { RadioGroup, SwitchRow } from '@/ui/choices';
+import { joined } from '@/ui/joined';
 import { useLanguage } from '@/ui/language';
 import { Notice } from '@/ui/notice';
 import type { Option } from '@/ui/option';
@@ -136,7 +137,7 @@ function CurrencyField({ form, saved, countryCode }: Props & { countryCode: stri
       disabled={isFixed}
       options={codes.map((code) => ({
         value: code,
-        label: `${code} · ${currencyName(code, language)}`,
+        label: joined(code, currencyName(code, language)),
       }))}
       value={form.values.currency ?? usual}
       error={form.errorOf('currency')}

@@ -19,6 +19,7 @@ import { useLeaveGuard } from '@/platform/forms/use-leave-guard';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
+import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
@@ -78,7 +79,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
         <Stack grow>
           <Text variant="name">{booking.providerName}</Text>
           <Text variant="small" muted>
-            {visitName(booking)} · {format.day(booking.startAt)}
+            {joined(visitName(booking), format.day(booking.startAt))}
           </Text>
         </Stack>
       </Row>

@@ -10,6 +10,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { Badge } from '@/ui/badge';
 import { Ruled } from '@/ui/divider';
 import { IconButton } from '@/ui/icon-button';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Row, Stack } from '@/ui/stack';
@@ -51,7 +52,7 @@ function WaitRow({ wait }: { wait: Wait }) {
               ? t`${serviceName} + ${plural(more, { one: '# other service', other: '# other services' })}`
               : serviceName
           }
-          subtitle={`${day} · ${providerName}`}
+          subtitle={joined(day, providerName)}
           href={`/book/${providerId}?serviceId=${serviceId}&date=${date}`}
           chevron={false}
         >

@@ -6,7 +6,7 @@ import { addDays } from '@tresse/contract/time/dates';
 import type { Answer } from '../../platform/http/route';
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreedTime } from '../providers/freed-time';
+import { announceFreeTimes } from '../providers/free-times';
 import { lockOwnProvider } from '../providers/lock';
 import { clashesWith, standingBookings } from './clashes';
 import { startOfDate } from './zone';
@@ -32,6 +32,7 @@ export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes
       .insertInto('unavailability')
       .values({ ...timeOff, providerId })
       .execute();
+    await announceFreeTimes(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
@@ -51,7 +52,7 @@ export function changeTimeOff(
       .executeTakeFirstOrThrow(notFound);
     // A period that was over may have been brought back.
     requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
-    await announceFreedTime(call, providerId);
+    await announceFreeTimes(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
@@ -64,7 +65,7 @@ export function removeTimeOff(call: Call, { id }: { id: string }): Promise<void>
       .where('providerId', '=', call.caller.id)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
-    await announceFreedTime(call, call.caller.id);
+    await announceFreeTimes(call, call.caller.id);
   });
 }
 

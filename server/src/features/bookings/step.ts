@@ -11,7 +11,7 @@ import type { Bookings } from '../../platform/db/schema.generated';
 import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import { announceFreedTime } from '../providers/freed-time';
+import { announceFreeTimes } from '../providers/free-times';
 import { dropPlans, planAhead } from './plan';
 import type { StoredBooking } from './stored';
 import { tell } from './tell';
@@ -81,7 +81,7 @@ export async function applyStep(
   }
   const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
   if (isGone || after.blockedUntil < before.blockedUntil) {
-    await announceFreedTime(scope, before.providerId);
+    await announceFreeTimes(scope, before.providerId);
   }
   if (step.to === 'completed' && after.clientId) {
     await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });

@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreedTime } from '../providers/freed-time';
+import { announceFreeTimes } from '../providers/free-times';
 import { lockOwnProvider } from '../providers/lock';
 import { checkPriceCap } from '../providers/price-cap';
 import { SERVICE_COLUMNS } from '../providers/service-columns';
@@ -45,7 +45,7 @@ export function saveService(
     const service = await updateOwn(call, id)
       .set(rowOf(draft, currency))
       .executeTakeFirstOrThrow(notFound);
-    await announceFreedTime(call, userId);
+    await announceFreeTimes(call, userId);
     return service;
   });
 }
@@ -61,7 +61,7 @@ export function restoreService(call: Call, { id }: { id: string }): Promise<Serv
       .returning('pricedIn')
       .executeTakeFirstOrThrow(notFound);
     if (service.pricedIn !== currency) throw new Refusal('old_currency');
-    await announceFreedTime(call, userId);
+    await announceFreeTimes(call, userId);
     return service;
   });
 }

@@ -1,12 +1,11 @@
-import { DAY } from '@tresse/contract/durations';
+import { WEEK } from '@tresse/contract/durations';
+import { styleDueAt } from '@tresse/contract/services/style-due';
 import { sql } from 'kysely';
 
 import { enqueue } from '../../platform/jobs/queue';
 import { inTransaction, type Scope } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
 import { notify } from '../notifications/notify';
-
-const WEEK = 7 * DAY;
 
 /** Past this, as after a long outage, the style has been redone or taken out. */
 const TOO_LATE = 2 * WEEK;
@@ -18,7 +17,7 @@ export function nudgeWhenDue(scope: Scope, { bookingId }: { bookingId: string })
     if (!visit?.redoAfterWeeks) return;
 
     // The wear time is read at each run, so a longer one set meanwhile puts the nudge off.
-    const runAt = new Date(+visit.startAt + visit.redoAfterWeeks * WEEK);
+    const runAt = styleDueAt(visit.startAt, visit.redoAfterWeeks);
     if (runAt > scope.now) {
       const key = `style-due:${bookingId}`;
       await enqueue(scope, 'waitlist.styleDue', { bookingId }, { runAt, key });

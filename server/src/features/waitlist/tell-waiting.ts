@@ -3,6 +3,7 @@ import { placesOffered } from '@tresse/contract/providers/places-offered';
 import { quote, stillOnMenu } from '@tresse/contract/services/quote';
 
 import { inTransaction, type Scope } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
 import { notify } from '../notifications/notify';
@@ -10,7 +11,10 @@ import { lockProvider } from '../providers/lock';
 import { extrasOnOffer } from '../services/extras-on-offer';
 import { isStillTold, openWaits } from './queries';
 
-/** Tells everyone whose visit now fits on the day they wait for. Nothing is held for them. */
+/**
+ * Tells everyone whose visit now fits on the day they wait for. Nothing is held for them.
+ * Someone whose time has gone again waits afresh.
+ */
 export function tellWaiting(scope: Scope, { providerId }: { providerId: string }): Promise<void> {
   return inTransaction(scope, async (scope) => {
     const { db, now } = scope;
@@ -46,6 +50,13 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
     for (const { id, knows, toldAt, toldUntil } of fitting) {
       const told = { toldAt: knows ? toldAt : now, toldUntil };
       await db.updateTable('waits').set(told).where('id', '=', id).execute();
+    }
+    const misled = waits.filter(
+      ({ id, knows }) => knows && !fitting.some((wait) => wait.id === id),
+    );
+    for (const { id, clientId } of misled) {
+      await db.updateTable('waits').set({ toldAt: null }).where('id', '=', id).execute();
+      await announce(scope, [clientId], ['waitlist']);
     }
     const unaware = fitting.filter(({ knows }) => !knows);
     await notify(

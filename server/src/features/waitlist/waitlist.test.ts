@@ -72,6 +72,19 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(2);
   });
 
+  test('waits afresh once the stylist closes the time that she was told of', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    await join(waiter, stylist);
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+
+    await stylist.addTimeOff({ startAt: TEN, endAt: ELEVEN });
+    await market.runJobs();
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: false }]);
+    await holder.cancelBooking({ id: second.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(2);
+  });
+
   test('hears of a long request that expires as it was to start', async () => {
     const [stylist, holder, waiter] = await Promise.all([
       market.provider({ hours: [{ weekday: 4, start: '10:00', end: '16:00' }] }),

@@ -12,8 +12,8 @@ const selectAnyWait = prepared((db, param: Param<{ providerId: string; now: Date
     .limit(1),
 );
 
-/** Call it after any change that may open a slot in a provider's diary. */
-export async function announceFreedTime(scope: Scope, providerId: string): Promise<void> {
+/** Call it after any change that may open or close a slot in a provider's diary. */
+export async function announceFreeTimes(scope: Scope, providerId: string): Promise<void> {
   await announce(scope, [providerId], ['availability']);
   const [wait] = await selectAnyWait(scope.db, { providerId, now: scope.now });
   if (!wait) return;
