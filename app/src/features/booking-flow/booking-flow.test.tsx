@@ -4,7 +4,7 @@ import { refusal } from '@test/fake-server';
 import { aClient } from '@test/people';
 import { pass, renderRoutes, renderScreen } from '@test/render';
 import { aProfile, aService, idOf } from '@test/stylists';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Slots } from '@tresse/contract/availability/schemas';
 import { router } from 'expo-router';
 
@@ -159,6 +159,7 @@ test('an earlier first name is offered for each service of a visit', async () =>
   });
   const [, forSecond] = await screen.findAllByText('Maya');
   fireEvent.press(forSecond!);
+  await waitFor(() => expect(screen.queryByText('Maya')).toBeNull());
   await press('Send the request');
   expect(server.received('requestBooking')).toMatchObject([
     { forName: '', extraForNames: ['Maya'] },

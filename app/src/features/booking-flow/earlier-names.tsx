@@ -4,8 +4,17 @@ import { Chip, ChipWrap } from '@/ui/chip';
 
 import { useEarlier } from './use-earlier';
 
-export function EarlierNames({ onChoose }: { onChoose: (name: string) => void }): ReactNode {
-  const names = useEarlier((booking) => [booking, ...booking.extras].map(({ forName }) => forName));
+interface EarlierNamesProps {
+  /** Those who already have a line of this visit. */
+  except?: string[];
+  onChoose: (name: string) => void;
+}
+
+export function EarlierNames({ except = [], onChoose }: EarlierNamesProps): ReactNode {
+  const earlier = useEarlier((booking) =>
+    [booking, ...booking.extras].map(({ forName }) => forName),
+  );
+  const names = earlier.filter((name) => !except.includes(name));
   if (names.length === 0) return null;
   return (
     <ChipWrap>

@@ -46,12 +46,15 @@ export function ForWhom({
       input: field(`extras.${index}.forName`),
     })),
   ];
+  const typed = lines.map(({ input }) => input.value);
   return (
     <Section title={t`Who is each one for?`} hint={hint}>
       {lines.map(({ name, input }, index) => (
         <Stack key={index} gap="xs">
           <Field label={`${index + 1}. ${name}`} keypad="name" {...input} />
-          {offersEarlier && input.value === '' && <EarlierNames onChoose={input.onChangeText} />}
+          {offersEarlier && input.value === '' && (
+            <EarlierNames except={typed} onChoose={input.onChangeText} />
+          )}
         </Stack>
       ))}
     </Section>

@@ -61,7 +61,10 @@ export function History({ history, currency, names, reminders = [] }: HistoryPro
   const entries = [
     ...history.map(({ kind, at, actor, startAt, amountCents }) => ({
       what: joined(
-        t(EVENTS[kind]),
+        // A suspension ends a request in one side's place, without judging it.
+        actor === 'curator' && (kind === 'declined' || kind === 'withdrawn')
+          ? t`Request cancelled`
+          : t(EVENTS[kind]),
         startAt && format.dateTime(startAt),
         amountCents !== null && format.price(amountCents, currency),
       ),
