@@ -80,7 +80,7 @@ export async function applyStep(
     await planAhead(scope, after);
   }
   const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
-  if (isGone || after.blockedUntil < before.blockedUntil) {
+  if (isGone || +after.blockedUntil !== +before.blockedUntil) {
     await announceFreeTimes(scope, before.providerId);
   }
   if (step.to === 'completed' && after.clientId) {

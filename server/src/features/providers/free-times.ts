@@ -12,7 +12,7 @@ const selectAnyWait = prepared((db, param: Param<{ providerId: string; now: Date
     .limit(1),
 );
 
-/** Call it after any change that may open or close a slot in a provider's diary. */
+/** Call it after any change but a new booking that may open or close a slot in a provider's diary. */
 export async function announceFreeTimes(scope: Scope, providerId: string): Promise<void> {
   await announce(scope, [providerId], ['availability']);
   const [wait] = await selectAnyWait(scope.db, { providerId, now: scope.now });

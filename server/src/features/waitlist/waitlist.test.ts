@@ -85,6 +85,28 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(2);
   });
 
+  test('waits afresh once a resumed visit takes its time back', async () => {
+    const [stylist, holder, waiter] = await Promise.all([
+      market.provider({
+        hours: [{ weekday: 4, start: '10:00', end: '16:00' }],
+        service: { durationMin: 360 },
+      }),
+      market.client(),
+      market.client(),
+    ]);
+    const trim = await stylist.addService({ ...stylist.service, name: 'Trim', durationMin: 60 });
+    const { id } = await market.confirmedBooking(holder, stylist, { startAt: TEN });
+    await join(waiter, stylist, { serviceId: trim.id });
+    market.clock.set(`${THURSDAY}T09:20:00Z`);
+    await stylist.endBookingEarly({ id });
+    await stylist.markNoShow({ id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+
+    await stylist.retractNoShow({ id });
+    await market.runJobs();
+    expect((await waiter.listWaits()).items).toMatchObject([{ opened: false }]);
+  });
+
   test('hears of a long request that expires as it was to start', async () => {
     const [stylist, holder, waiter] = await Promise.all([
       market.provider({ hours: [{ weekday: 4, start: '10:00', end: '16:00' }] }),
