@@ -6,6 +6,7 @@ import { endOpenBookings } from '../bookings/end-open';
 import { lockAccount } from '../bookings/lock';
 import { correspondentsOf } from '../chat/queries';
 import { notify } from '../notifications/notify';
+import { announceFreeTimes } from '../providers/free-times';
 import { record } from './log';
 
 interface Decision {
@@ -37,6 +38,7 @@ export function reinstateAccount(call: Call, { id, note }: Decision): Promise<vo
     await lockLivingAccount(call, id);
     if (!(await liftSuspension(call, id))) return;
     await tell(call, id, 'account_reinstated');
+    await announceFreeTimes(call, id);
     await record(call, { action: 'reinstate', userId: id, note });
   });
 }

@@ -226,6 +226,28 @@ describe('the waitlist', () => {
       expect(await news(client, 'slot_freed')).toEqual([]);
       expect((await client.listWaits()).items).toEqual([]);
     }
+    await blocker.unblockUser({ id: stylist.id });
+    expect(await news(blocker, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('tells of the time that a suspension freed, once the stylist is back', async () => {
+    const [{ stylist, waiter }, curator] = await Promise.all([fullDay(), market.curator()]);
+    await join(waiter, stylist);
+    await curator.suspendAccount({ id: stylist.id, note: 'Stolen photos.' });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await curator.reinstateAccount({ id: stylist.id, note: 'They were hers.' });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('follows a change of where the stylist works', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    await join(waiter, stylist);
+    const profile = await stylist.getOwnProvider();
+    await stylist.saveProvider({ ...profile, mode: 'mobile' });
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await stylist.saveProvider({ ...profile, mode: 'both' });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
   test('is only for a full day, and is forgotten once the day is over', async () => {
