@@ -13,3 +13,7 @@ const PLACES: Record<Mode, readonly [VisitPlace, ...VisitPlace[]]> = {
 
 /** Where a provider works, her usual place first. */
 export const placesOffered = (mode: Mode): readonly [VisitPlace, ...VisitPlace[]] => PLACES[mode];
+
+/** Those that a client can book, given whether home visits are switched on. */
+export const placesBookable = (mode: Mode, homeVisits: boolean): VisitPlace[] =>
+  placesOffered(mode).filter((place) => place === 'salon' || homeVisits);

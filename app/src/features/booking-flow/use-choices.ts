@@ -1,5 +1,5 @@
 import type { PortfolioItem } from '@tresse/contract/portfolio/schemas';
-import { placesOffered, type VisitPlace } from '@tresse/contract/providers/places-offered';
+import { placesBookable, type VisitPlace } from '@tresse/contract/providers/places-offered';
 import type { ProviderProfile } from '@tresse/contract/providers/schemas';
 import { Instant, LocalDate } from '@tresse/contract/primitives';
 import { MAX_EXTRAS } from '@tresse/contract/services/extras';
@@ -68,7 +68,7 @@ const listed = (ids = ''): string[] => String(ids).split(',').filter(Boolean);
 export function useChoices(stylist: ProviderProfile): Choices {
   const { providerId, ...params } = useLocalSearchParams<Params & { providerId: string }>();
   const homeVisits = useFlag('mobileMode');
-  const places = placesOffered(stylist.mode).filter((place) => place === 'salon' || homeVisits);
+  const places = placesBookable(stylist.mode, homeVisits);
   const place = places.find((offered) => offered === params.place) ?? places[0];
   const service = stylist.services.find(({ id }) => id === params.serviceId);
 

@@ -1,5 +1,5 @@
 import { MAX_WAITING_REQUESTS, type BookingRequest } from '@tresse/contract/bookings/schemas';
-import { placesOffered } from '@tresse/contract/providers/places-offered';
+import { placesBookable } from '@tresse/contract/providers/places-offered';
 import type * as v from 'valibot';
 
 import { readFlags } from '../../platform/flags';
@@ -75,9 +75,8 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
 
 /** The client's home for a home visit, and null for a visit at the provider's. */
 async function checkPlace(call: Call, provider: Terms, request: Request): Promise<Home | null> {
-  const isOffered =
-    placesOffered(provider.mode).includes(request.place) &&
-    (request.place === 'salon' || (await readFlags(call)).mobileMode);
-  if (!isOffered) throw new Refusal('place_not_offered');
+  const homeVisits = request.place === 'client' && (await readFlags(call)).mobileMode;
+  if (!placesBookable(provider.mode, homeVisits).includes(request.place))
+    throw new Refusal('place_not_offered');
   return request.place === 'salon' ? null : locateHome(call, provider, request);
 }

@@ -1,7 +1,8 @@
 import { MINUTE } from '@tresse/contract/durations';
-import { placesOffered } from '@tresse/contract/providers/places-offered';
+import { placesBookable } from '@tresse/contract/providers/places-offered';
 import { quote, stillOnMenu } from '@tresse/contract/services/quote';
 
+import { readFlags } from '../../platform/flags';
 import { inTransaction, type Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { loadDiary } from '../availability/load-diaries';
@@ -33,12 +34,12 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
 
     const diary = await loadDiary(scope, providerId);
     const onOffer = await extrasOnOffer(scope, providerId, ...waits);
+    const places = placesBookable(provider.mode, (await readFlags(scope)).mobileMode);
     const fitting = waits.flatMap((wait) => {
       const { date, place } = wait;
       // The booking flow will point out an option that has left the menu.
       const choice = { ...stillOnMenu(wait, wait, onOffer), place };
-      const quoted =
-        placesOffered(provider.mode).includes(place) && quote(wait, provider, choice, onOffer);
+      const quoted = places.includes(place) && quote(wait, provider, choice, onOffer);
       if (!quoted) return [];
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
       const last = days[0]?.starts.at(-1);

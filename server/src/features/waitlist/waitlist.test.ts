@@ -239,6 +239,21 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('offers a home visit only while they are switched on', async () => {
+    const [{ stylist, holder, waiter, first }, curator] = await Promise.all([
+      fullDay(),
+      market.curator(),
+    ]);
+    await stylist.saveProvider({ ...(await stylist.getOwnProvider()), mode: 'both' });
+    await join(waiter, stylist, { place: 'client' });
+    await curator.switchFlag({ name: 'mobileMode', enabled: false });
+    await holder.cancelBooking({ id: first.id });
+    const whileOff = await news(waiter, 'slot_freed');
+    await curator.switchFlag({ name: 'mobileMode', enabled: true });
+    expect(whileOff).toEqual([]);
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('follows a change of where the stylist works', async () => {
     const { stylist, holder, waiter, first } = await fullDay();
     await join(waiter, stylist);
