@@ -14,7 +14,7 @@ import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates'
 import type { Answer } from '../../platform/http/route';
 import { invalidField, notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreeTimes } from '../providers/free-times';
+import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
 import { findOwnProvider, lockOwnProvider } from '../providers/lock';
 import { onTheClock } from '../providers/on-the-clock';
 import { leftOutside, standingBookings } from './clashes';
@@ -101,7 +101,7 @@ export function removeExtraHours(call: Call, { id }: { id: string }): Promise<Cl
         .returning('id')
         .executeTakeFirstOrThrow(notFound),
     );
-    await announceFreeTimes(call, call.caller.id);
+    await announceClosedTimes(call, call.caller.id);
     return { clashes };
   });
 }

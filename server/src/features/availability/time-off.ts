@@ -6,7 +6,7 @@ import { addDays } from '@tresse/contract/time/dates';
 import type { Answer } from '../../platform/http/route';
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreeTimes } from '../providers/free-times';
+import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
 import { lockOwnProvider } from '../providers/lock';
 import { clashesWith, standingBookings } from './clashes';
 import { startOfDate } from './zone';
@@ -32,7 +32,7 @@ export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes
       .insertInto('unavailability')
       .values({ ...timeOff, providerId })
       .execute();
-    await announceFreeTimes(call, providerId);
+    await announceClosedTimes(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }

@@ -11,7 +11,7 @@ import type { Bookings } from '../../platform/db/schema.generated';
 import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import { announceFreeTimes } from '../providers/free-times';
+import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
 import { dropPlans, planAhead } from './plan';
 import type { StoredBooking } from './stored';
 import { tell } from './tell';
@@ -80,8 +80,10 @@ export async function applyStep(
     await planAhead(scope, after);
   }
   const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
-  if (isGone || +after.blockedUntil !== +before.blockedUntil) {
+  if (isGone || after.blockedUntil < before.blockedUntil) {
     await announceFreeTimes(scope, before.providerId);
+  } else if (after.blockedUntil > before.blockedUntil) {
+    await announceClosedTimes(scope, before.providerId);
   }
   if (step.to === 'completed' && after.clientId) {
     await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });

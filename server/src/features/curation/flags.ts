@@ -2,7 +2,7 @@ import type { FlagName } from '@tresse/contract/system/flags';
 
 import { readFlags, setFlag } from '../../platform/flags';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreeTimes } from '../providers/free-times';
+import { announceToWaits } from '../providers/free-times';
 import { record } from './log';
 
 export function switchFlag(
@@ -13,17 +13,7 @@ export function switchFlag(
     if ((await readFlags(call))[name] === enabled) return;
     await setFlag(call, name, enabled);
     await record(call, { action: enabled ? 'switch_on' : 'switch_off', flag: name });
-    await recheckHomeVisits(call);
+    // The one switch there is opens or closes home visits.
+    await announceToWaits(call, { place: 'client' });
   });
-}
-
-/** The one switch there is opens or closes the home visits that clients are waiting for. */
-async function recheckHomeVisits(call: Call): Promise<void> {
-  const awaited = await call.db
-    .selectFrom('waits')
-    .select('providerId')
-    .distinct()
-    .where('place', '=', 'client')
-    .execute();
-  for (const { providerId } of awaited) await announceFreeTimes(call, providerId);
 }

@@ -6,7 +6,7 @@ import { endOpenBookings } from '../bookings/end-open';
 import { lockAccount } from '../bookings/lock';
 import { correspondentsOf } from '../chat/queries';
 import { notify } from '../notifications/notify';
-import { announceFreeTimes } from '../providers/free-times';
+import { announceFreeTimes, announceToWaits } from '../providers/free-times';
 import { record } from './log';
 
 interface Decision {
@@ -39,6 +39,7 @@ export function reinstateAccount(call: Call, { id, note }: Decision): Promise<vo
     if (!(await liftSuspension(call, id))) return;
     await tell(call, id, 'account_reinstated');
     await announceFreeTimes(call, id);
+    await announceToWaits(call, { clientId: id });
     await record(call, { action: 'reinstate', userId: id, note });
   });
 }

@@ -51,7 +51,7 @@ export function saveProfile(call: Call, draft: ProfileDraft): Promise<Answer<Own
 
     if (saved) {
       await db.updateTable('providers').set(profile).where('userId', '=', caller.id).execute();
-      await announceFreeTimes(call, caller.id);
+      if (profile.mode !== saved.mode) await announceFreeTimes(call, caller.id);
     } else {
       for (const handle of handlesFor(displayName ?? '', address.town)) {
         const filed = await db

@@ -50,8 +50,16 @@ export function saveService(
   });
 }
 
-export const archiveService = (call: Call, { id }: { id: string }): Promise<Service> =>
-  updateOwn(call, id).set({ active: false }).executeTakeFirstOrThrow(notFound);
+export function archiveService(call: Call, { id }: { id: string }): Promise<Service> {
+  return inTransaction(call, async (call) => {
+    const service = await updateOwn(call, id)
+      .set({ active: false })
+      .executeTakeFirstOrThrow(notFound);
+    // A visit that was awaited with this as an extra is now shorter.
+    await announceFreeTimes(call, call.caller.id);
+    return service;
+  });
+}
 
 export function restoreService(call: Call, { id }: { id: string }): Promise<Service> {
   return inTransaction(call, async (call) => {

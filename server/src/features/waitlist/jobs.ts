@@ -8,12 +8,16 @@ import { tellWaiting } from './tell-waiting';
 declare module '../../platform/jobs/job' {
   interface JobPayloads {
     'waitlist.timeFreed': { providerId: string };
+    'waitlist.timeClosed': { providerId: string };
     'waitlist.styleDue': { bookingId: string };
   }
 }
 
 export const waitlistJobs: Job[] = [
   job('waitlist.timeFreed', tellWaiting),
+  job('waitlist.timeClosed', (scope, { providerId }) =>
+    tellWaiting(scope, { providerId, onlyClosed: true }),
+  ),
   job('waitlist.styleDue', nudgeWhenDue),
   sweep('waitlist.past', HOUR, forgetPastWaits),
 ];

@@ -16,7 +16,10 @@ import { isStillTold, openWaits } from './queries';
  * Tells everyone whose visit now fits on the day they wait for. Nothing is held for them.
  * Someone whose time has gone again waits afresh.
  */
-export function tellWaiting(scope: Scope, { providerId }: { providerId: string }): Promise<void> {
+export function tellWaiting(
+  scope: Scope,
+  { providerId, onlyClosed }: { providerId: string; onlyClosed?: boolean },
+): Promise<void> {
   return inTransaction(scope, async (scope) => {
     const { db, now } = scope;
     const provider = await lockProvider(scope, providerId);
@@ -28,6 +31,7 @@ export function tellWaiting(scope: Scope, { providerId }: { providerId: string }
       .where('waits.providerId', '=', providerId)
       .where('client.suspendedAt', 'is', null)
       .where('client.deletedAt', 'is', null)
+      .$if(onlyClosed === true, (query) => query.where(isStillTold(now)))
       .orderBy('waits.createdAt')
       .execute();
     if (waits.length === 0) return;

@@ -254,6 +254,40 @@ describe('the waitlist', () => {
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
+  test('says nothing new when time is only closed', async () => {
+    const { stylist, holder, waiter, first, second } = await fullDay();
+    await join(waiter, stylist);
+    for (const { id } of [first, second]) await holder.cancelBooking({ id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+    await market.booking(holder, stylist, { startAt: TEN });
+    await stylist.addTimeOff({ from: '2027-04-20', to: '2027-04-21' });
+    await stylist.saveProvider({ ...(await stylist.getOwnProvider()), bio: 'New.' });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('tells of a time that fits once an extra is archived', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    const extra = await stylist.addService({ ...stylist.service, name: 'Twists' });
+    await join(waiter, stylist, { extraIds: [extra.id] });
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(waiter, 'slot_freed')).toEqual([]);
+    await stylist.archiveService({ id: extra.id });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('tells a reinstated client of a time that was freed meanwhile', async () => {
+    const [{ stylist, holder, waiter, first }, curator] = await Promise.all([
+      fullDay(),
+      market.curator(),
+    ]);
+    await join(waiter, stylist);
+    await curator.suspendAccount({ id: waiter.id, note: 'Spam.' });
+    await holder.cancelBooking({ id: first.id });
+    await market.runJobs();
+    await curator.reinstateAccount({ id: waiter.id, note: 'A mistake.' });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
   test('follows a change of where the stylist works', async () => {
     const { stylist, holder, waiter, first } = await fullDay();
     await join(waiter, stylist);
