@@ -4,13 +4,14 @@ import { anOwnProvider } from '@test/own-provider';
 import { aBookEntry, aStylist } from '@test/people';
 import { renderRoutes } from '@test/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Margins } from '@tresse/contract/availability/margins';
 import type { Service } from '@tresse/contract/services/schemas';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { Dimensions } from 'react-native';
 
 import { CalendarScreen } from './calendar-screen';
 import { planDay, rulerOf, startAtTap } from './day-plan';
-import { fitOf, type Margins, openingsOf } from './fit';
+import { fitOf, openingsOf } from './fit';
 import { NewBookingScreen } from './new-booking-screen';
 
 const id = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;

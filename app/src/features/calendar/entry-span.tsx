@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { marginsOf } from '@tresse/contract/availability/margins';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ import { timeSpan } from '@/ui/joined';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { fitOf, marginsOf } from './fit';
+import { fitOf } from './fit';
 import { visitInWords } from './summary';
 import { useDaysFrom } from './use-days-from';
 

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Margins } from '@tresse/contract/availability/margins';
 import type { Calendar } from '@tresse/contract/calendar/schemas';
 import { wallTimeOfMinute } from '@tresse/contract/time/dates';
 import { wallTimeOf } from '@tresse/contract/time/zones';
@@ -15,7 +16,7 @@ import { TimeField } from '@/ui/time-field';
 
 import { planDay } from './day-plan';
 import type { EntryValues } from './entry-form';
-import { type Margins, openingsOf } from './fit';
+import { openingsOf } from './fit';
 import { visitInWords } from './summary';
 
 interface EntryTimeProps {

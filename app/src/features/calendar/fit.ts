@@ -1,6 +1,6 @@
+import type { Margins } from '@tresse/contract/availability/margins';
 import type { Calendar, HeldBooking } from '@tresse/contract/calendar/schemas';
 import { MINUTE } from '@tresse/contract/durations';
-import type { BookingRules } from '@tresse/contract/providers/schemas';
 import { addDays } from '@tresse/contract/time/dates';
 import { localDateOf } from '@tresse/contract/time/zones';
 
@@ -10,20 +10,6 @@ const QUARTERS = Array.from({ length: DAY_MINUTES / 15 }, (_, index) => index * 
 
 export type Fit =
   { kind: 'overlap'; booking: HeldBooking } | { kind: 'time_off' | 'outside_hours' | 'free' };
-
-/** The minutes that a visit keeps free on either side. */
-export interface Margins {
-  before: number;
-  after: number;
-}
-
-export function marginsOf(
-  { travelMin, pauseMin }: BookingRules,
-  place: HeldBooking['place'],
-): Margins {
-  const journey = place === 'client' ? travelMin : 0;
-  return { before: journey, after: journey + pauseMin };
-}
 
 /** How a visit would sit in her diary. It is advice: the server decides. */
 export function fitOf(calendar: Calendar, start: number, end: number, margins: Margins): Fit {

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { marginsOf } from '@tresse/contract/availability/margins';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { Id, LocalDate, WallTime } from '@tresse/contract/primitives';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
@@ -35,7 +36,6 @@ import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
 import { EntrySpan, OVERLAP } from './entry-span';
 import { EntryTime } from './entry-time';
-import { marginsOf } from './fit';
 import { useDaysFrom } from './use-days-from';
 
 /** What a link may fill in. */

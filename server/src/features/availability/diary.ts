@@ -1,3 +1,4 @@
+import { marginsOf } from '@tresse/contract/availability/margins';
 import { DAY, MINUTE } from '@tresse/contract/durations';
 
 /** Half-open, in milliseconds since 1970. */
@@ -42,8 +43,8 @@ export interface Visit {
 }
 
 /** The time that the provider spends on the road before a visit, and again after it. */
-export const travelTime = (rules: Pick<Diary, 'travelMin'>, visit: Visit): number =>
-  visit.place === 'client' ? rules.travelMin * MINUTE : 0;
+export const travelTime = (diary: Diary, visit: Visit): number =>
+  marginsOf(diary, visit.place).before * MINUTE;
 
 /** What a visit keeps from other visits: itself, the journey both ways and the pause after. */
 export function heldSpan(
@@ -51,11 +52,11 @@ export function heldSpan(
   visit: Visit,
   startAt: Date,
 ): { blockedFrom: Date; blockedUntil: Date } {
-  const travel = travelTime(rules, visit);
+  const { before, after } = marginsOf(rules, visit.place);
   const end = startAt.getTime() + visit.durationMin * MINUTE;
   return {
-    blockedFrom: new Date(startAt.getTime() - travel),
-    blockedUntil: new Date(end + travel + rules.pauseMin * MINUTE),
+    blockedFrom: new Date(startAt.getTime() - before * MINUTE),
+    blockedUntil: new Date(end + after * MINUTE),
   };
 }
 
