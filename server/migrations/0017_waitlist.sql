@@ -16,6 +16,8 @@ create table waits (
   told_at timestamptz,
   -- The last moment for booking a time that she was told of.
   told_until timestamptz,
+  -- How many of the extras were still on the menu then.
+  told_extras smallint not null default 0,
   unique (client_id, service_id, date)
 );
 create index waits_by_provider on waits (provider_id, day_end);

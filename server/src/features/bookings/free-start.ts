@@ -5,7 +5,7 @@ import { invalidField, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import type { Diary, Visit } from '../availability/diary';
 import { judgeStart } from '../availability/free-starts';
-import { holdsTimeBetween, type StoredBooking } from './stored';
+import { holdsTimeBetween, type Held, type StoredBooking } from './stored';
 
 /** Refuses a start that the slot list would not show. */
 export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now: Date): void {
@@ -13,8 +13,6 @@ export function requireFreeStart(diary: Diary, visit: Visit, startAt: Date, now:
   if (verdict !== 'free')
     throw new Refusal(verdict === 'taken' ? 'slot_taken' : 'slot_unavailable');
 }
-
-type Held = Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>;
 
 /** Refuses to let a booking hold a span that another holds. */
 export async function requireNoClash(

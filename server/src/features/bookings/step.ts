@@ -13,7 +13,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
 import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
 import { dropPlans, planAhead } from './plan';
-import type { StoredBooking } from './stored';
+import type { Held, StoredBooking } from './stored';
 import { tell } from './tell';
 
 type Changes = Omit<Updateable<Bookings>, 'status'>;
@@ -80,9 +80,9 @@ export async function applyStep(
     await planAhead(scope, after);
   }
   const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
-  if (isGone || after.blockedUntil < before.blockedUntil) {
+  if (isGone || holdsMore(before, after)) {
     await announceFreeTimes(scope, before.providerId);
-  } else if (after.blockedUntil > before.blockedUntil) {
+  } else if (holdsMore(after, before)) {
     await announceClosedTimes(scope, before.providerId);
   }
   if (step.to === 'completed' && after.clientId) {
@@ -90,6 +90,9 @@ export async function applyStep(
   }
   await tell(scope, after, actor, step.tells);
 }
+
+const holdsMore = (one: Held, other: Held): boolean =>
+  one.blockedFrom < other.blockedFrom || one.blockedUntil > other.blockedUntil;
 
 /** The columns that follow from a step. Reads use it too, for a deadline whose job has not run yet. */
 export function consequences(

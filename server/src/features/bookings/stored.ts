@@ -11,6 +11,8 @@ export type StoredBooking = Selectable<DB['bookings']> & {
   providerHasLeft: boolean;
 };
 
+export type Held = Pick<StoredBooking, 'blockedFrom' | 'blockedUntil'>;
+
 /** Without `offset 0`, a long history may have the planner read every review into a hash. */
 const IS_REVIEWED = sql<boolean>`exists (select from reviews where booking_id = bookings.id offset 0)`;
 

@@ -2,7 +2,7 @@ import type { FlagName } from '@tresse/contract/system/flags';
 
 import { readFlags, setFlag } from '../../platform/flags';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceToWaits } from '../providers/free-times';
+import { announceClosedTimes, announceFreeTimes, announceToWaits } from '../providers/free-times';
 import { record } from './log';
 
 export function switchFlag(
@@ -14,6 +14,10 @@ export function switchFlag(
     await setFlag(call, name, enabled);
     await record(call, { action: enabled ? 'switch_on' : 'switch_off', flag: name });
     // The one switch there is opens or closes home visits.
-    await announceToWaits(call, { place: 'client' });
+    await announceToWaits(
+      call,
+      { place: 'client' },
+      enabled ? announceFreeTimes : announceClosedTimes,
+    );
   });
 }

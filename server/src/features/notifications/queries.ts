@@ -69,7 +69,7 @@ export function describedNotifications(db: Db) {
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
       sql<number | null>`case when notifications.kind = 'slot_freed' then (
-        select cardinality(extra_ids) from waits
+        select told_extras from waits
         where (client_id, waits.service_id, waits.date) = (notifications.user_id, notifications.service_id, notifications.date)
       ) end`.as('awaitedExtras'),
       sql<Preparation[] | null>`case

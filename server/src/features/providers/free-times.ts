@@ -24,6 +24,7 @@ export const announceClosedTimes = (scope: Scope, providerId: string): Promise<v
 export async function announceToWaits(
   scope: Scope,
   which: { clientId: string } | { place: 'client' },
+  announceTo = announceFreeTimes,
 ): Promise<void> {
   const awaited = await scope.db
     .selectFrom('waits')
@@ -31,7 +32,7 @@ export async function announceToWaits(
     .distinct()
     .where((eb) => eb.and(which))
     .execute();
-  for (const { providerId } of awaited) await announceFreeTimes(scope, providerId);
+  for (const { providerId } of awaited) await announceTo(scope, providerId);
 }
 
 async function recheck(

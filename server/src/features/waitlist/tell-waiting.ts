@@ -47,13 +47,13 @@ export function tellWaiting(
       if (!quoted) return [];
       const { days } = slotsOf(diary, { ...quoted, place }, { now, from: date, to: date });
       const last = days[0]?.starts.at(-1);
-      return last
-        ? { ...wait, toldUntil: new Date(Date.parse(last) - diary.noticeMin * MINUTE) }
-        : [];
+      if (!last) return [];
+      const toldUntil = new Date(Date.parse(last) - diary.noticeMin * MINUTE);
+      return { ...wait, toldUntil, toldExtras: quoted.extras.length };
     });
 
-    for (const { id, knows, toldAt, toldUntil } of fitting) {
-      const told = { toldAt: knows ? toldAt : now, toldUntil };
+    for (const { id, knows, toldAt, toldUntil, toldExtras } of fitting) {
+      const told = { toldAt: knows ? toldAt : now, toldUntil, toldExtras };
       await db.updateTable('waits').set(told).where('id', '=', id).execute();
     }
     const misled = waits.filter(

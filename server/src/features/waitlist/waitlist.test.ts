@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DAY, MINUTE } from '@tresse/contract/durations';
 import { MAX_WAITS } from '@tresse/contract/waitlist/schemas';
 import { addDays } from '@tresse/contract/time/dates';
@@ -255,14 +257,25 @@ describe('the waitlist', () => {
   });
 
   test('says nothing new when time is only closed', async () => {
-    const { stylist, holder, waiter, first, second } = await fullDay();
-    await join(waiter, stylist);
+    const [{ stylist, holder, waiter, first, second }, curator] = await Promise.all([
+      fullDay(),
+      market.curator(),
+    ]);
+    await stylist.saveProvider({ ...(await stylist.getOwnProvider()), mode: 'both' });
+    await Promise.all([
+      join(waiter, stylist),
+      join(await market.client(), stylist, { place: 'client' }),
+    ]);
     for (const { id } of [first, second]) await holder.cancelBooking({ id });
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
     await market.booking(holder, stylist, { startAt: TEN });
     await stylist.addTimeOff({ from: '2027-04-20', to: '2027-04-21' });
     await stylist.saveProvider({ ...(await stylist.getOwnProvider()), bio: 'New.' });
-    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+    await curator.switchFlag({ name: 'mobileMode', enabled: false });
+    const told = await news(waiter, 'slot_freed');
+    await curator.switchFlag({ name: 'mobileMode', enabled: true });
+    await market.runJobs();
+    expect(told).toHaveLength(1);
   });
 
   test('tells of a time that fits once an extra is archived', async () => {
@@ -272,7 +285,9 @@ describe('the waitlist', () => {
     await holder.cancelBooking({ id: first.id });
     expect(await news(waiter, 'slot_freed')).toEqual([]);
     await stylist.archiveService({ id: extra.id });
-    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+    expect(await news(waiter, 'slot_freed')).toMatchObject([
+      { body: 'Box braids · Thursday 4 March' },
+    ]);
   });
 
   test('tells a reinstated client of a time that was freed meanwhile', async () => {
@@ -285,6 +300,25 @@ describe('the waitlist', () => {
     await holder.cancelBooking({ id: first.id });
     await market.runJobs();
     await curator.reinstateAccount({ id: waiter.id, note: 'A mistake.' });
+    expect(await news(waiter, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('tells of the time that a journey no longer takes', async () => {
+    const [stylist, waiter] = await Promise.all([
+      market.provider({ hours: [{ weekday: 4, start: '10:00', end: '12:00' }] }),
+      market.client(),
+    ]);
+    await stylist.saveRules({ ...(await stylist.getOwnProvider()).rules, travelMin: 30 });
+    const { id } = await stylist.enterBooking({
+      id: randomUUID(),
+      bookEntryId: (await stylist.addClient({ name: 'Nadia' })).id,
+      serviceId: stylist.service.id,
+      place: 'client',
+      startAt: ELEVEN,
+      durationMin: 30,
+    });
+    await join(waiter, stylist);
+    await stylist.amendBooking({ id, place: 'salon', durationMin: 60 });
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
