@@ -7,8 +7,9 @@ create table notifications (
   provider_id uuid references users,
   service_id uuid references services,
   thread_id uuid,
-  -- The day on which a slot was freed.
+  -- The day on which a slot was freed, and for how many further services.
   date date,
+  extra_count smallint,
   created_at timestamptz not null,
   read_at timestamptz,
 

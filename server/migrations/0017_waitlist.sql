@@ -13,11 +13,8 @@ create table waits (
   day_start timestamptz not null,
   day_end timestamptz not null,
   created_at timestamptz not null,
-  told_at timestamptz,
-  -- The last moment for booking a time that she was told of.
-  told_until timestamptz,
-  -- How many of the extras were still on the menu then.
-  told_extras smallint not null default 0,
+  -- Whether the visit fitted when it was last checked. She is told each time this becomes true.
+  had_room boolean not null,
   unique (client_id, service_id, date)
 );
 create index waits_by_provider on waits (provider_id, day_end);

@@ -108,7 +108,7 @@ const LIFECYCLE = [
   { action: 'review',             by: ['client'],   from: 'completed',                                                                                         when: [bookedByClient, notReviewed, providerIsThere, recent] },
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
-  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'confirmed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, beforeBookedEnd] },
+  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'confirmed',          event: 'no_show_retracted',    tells: 'booking_resumed',      when: [notDisputed, beforeBookedEnd] },
   { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, recent] },
   { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',             tells: 'no_show_disputed',     when: [notDisputed, recent] },
   { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'dispute_upheld',       when: [disputed] },

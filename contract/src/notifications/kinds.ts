@@ -10,6 +10,8 @@ export const NOTIFICATION_KINDS = [
   'booking_cancelled',
   'booking_completed',
   'booking_no_show',
+  // The no-show is taken back while the visit can still go ahead.
+  'booking_resumed',
   'booking_moved',
   'move_proposed',
   'move_declined',

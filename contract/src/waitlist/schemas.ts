@@ -27,7 +27,7 @@ export const Wait = v.object({
   addOnIds: v.array(Id),
   extraIds: v.array(Id),
   place: VisitPlace,
-  /** She was told of a freed time that is still ahead, and nobody has booked that day since. */
+  /** The day has a free start for this visit now. */
   opened: v.boolean(),
 });
 export type Wait = v.InferOutput<typeof Wait>;

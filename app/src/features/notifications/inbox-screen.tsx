@@ -45,6 +45,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   booking_cancelled: [CalendarX, 'danger'],
   booking_completed: [Star, 'caution'],
   booking_no_show: [CircleAlert, 'danger'],
+  booking_resumed: [CalendarCheck, 'positive'],
   booking_moved: [CalendarClock, 'positive'],
   move_proposed: [CalendarClock, 'caution'],
   move_declined: [CalendarClock, 'neutral'],

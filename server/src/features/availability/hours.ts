@@ -14,7 +14,7 @@ import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates'
 import type { Answer } from '../../platform/http/route';
 import { invalidField, notFound, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
+import { diaryChanged } from '../providers/diary-changed';
 import { findOwnProvider, lockOwnProvider } from '../providers/lock';
 import { onTheClock } from '../providers/on-the-clock';
 import { leftOutside, standingBookings } from './clashes';
@@ -64,7 +64,7 @@ export function saveHours(
       await call.db.deleteFrom('weeklyHours').where('providerId', '=', providerId).execute();
       if (rows.length > 0) await call.db.insertInto('weeklyHours').values(rows).execute();
     });
-    await announceFreeTimes(call, providerId);
+    await diaryChanged(call, providerId);
     return { ...(await readHours(call)), clashes };
   });
 }
@@ -85,7 +85,7 @@ export function addExtraHours(call: Call, draft: Omit<ExtraHours, 'id'>): Promis
       .insertInto('extraHours')
       .values({ id, providerId, date, ...minutes })
       .execute();
-    await announceFreeTimes(call, providerId);
+    await diaryChanged(call, providerId);
     return { id, ...draft };
   });
 }
@@ -101,7 +101,7 @@ export function removeExtraHours(call: Call, { id }: { id: string }): Promise<Cl
         .returning('id')
         .executeTakeFirstOrThrow(notFound),
     );
-    await announceClosedTimes(call, call.caller.id);
+    await diaryChanged(call, call.caller.id);
     return { clashes };
   });
 }

@@ -6,7 +6,7 @@ import { addDays } from '@tresse/contract/time/dates';
 import type { Answer } from '../../platform/http/route';
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
+import { diaryChanged } from '../providers/diary-changed';
 import { lockOwnProvider } from '../providers/lock';
 import { clashesWith, standingBookings } from './clashes';
 import { startOfDate } from './zone';
@@ -32,7 +32,7 @@ export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes
       .insertInto('unavailability')
       .values({ ...timeOff, providerId })
       .execute();
-    await announceClosedTimes(call, providerId);
+    await diaryChanged(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
@@ -52,7 +52,7 @@ export function changeTimeOff(
       .executeTakeFirstOrThrow(notFound);
     // A period that was over may have been brought back.
     requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
-    await announceFreeTimes(call, providerId);
+    await diaryChanged(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
@@ -65,7 +65,7 @@ export function removeTimeOff(call: Call, { id }: { id: string }): Promise<void>
       .where('providerId', '=', call.caller.id)
       .returning('id')
       .executeTakeFirstOrThrow(notFound);
-    await announceFreeTimes(call, call.caller.id);
+    await diaryChanged(call, call.caller.id);
   });
 }
 

@@ -3,7 +3,6 @@ import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { findKnownPerson } from '../accounts/known-person';
 import { endOpenBookings } from '../bookings/end-open';
-import { announceFreeTimes } from '../providers/free-times';
 
 export function blockUser(call: Call, { id }: { id: string }): Promise<void> {
   return inTransaction(call, async (call) => {
@@ -28,7 +27,6 @@ export function unblockUser(call: Call, { id }: { id: string }): Promise<void> {
       .where('blockedId', '=', id)
       .returning('blockedId')
       .executeTakeFirstOrThrow(notFound);
-    await announceFreeTimes(call, call.caller.role === 'provider' ? call.caller.id : id);
     await announce(call, [call.caller.id, id], ['blocks', 'threads']);
   });
 }

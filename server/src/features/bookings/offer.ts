@@ -1,9 +1,12 @@
+import { placesBookable, type VisitPlace } from '@tresse/contract/providers/places-offered';
+import type { Mode } from '@tresse/contract/providers/schemas';
 import type { Extra } from '@tresse/contract/services/extras';
 import { quote, variantName, type Choice, type Quote } from '@tresse/contract/services/quote';
 import type { Selectable } from 'kysely';
 
 import { prepared, type Param } from '../../platform/db/prepared';
 import type { DB } from '../../platform/db/schema.generated';
+import { readFlags } from '../../platform/flags';
 import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import type { Call, Scope } from '../../platform/scope';
 import { extrasOnOffer } from '../services/extras-on-offer';
@@ -25,6 +28,16 @@ export async function findOwnService(call: Call, id: string): Promise<ServiceRow
   const service = await findService(call, id);
   if (service.providerId !== call.caller.id) throw notFound();
   return service;
+}
+
+/** Most visits are at the salon, and cost no query. */
+export async function requireBookablePlace(
+  scope: Scope,
+  { mode }: { mode: Mode },
+  place: VisitPlace,
+): Promise<void> {
+  const homeVisits = place === 'client' && (await readFlags(scope)).mobileMode;
+  if (!placesBookable(mode, homeVisits).includes(place)) throw new Refusal('place_not_offered');
 }
 
 /** The quote for a choice that is complete and still on the menu. */

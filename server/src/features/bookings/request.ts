@@ -1,18 +1,16 @@
 import { MAX_WAITING_REQUESTS, type BookingRequest } from '@tresse/contract/bookings/schemas';
-import { placesBookable } from '@tresse/contract/providers/places-offered';
 import type * as v from 'valibot';
 
-import { readFlags } from '../../platform/flags';
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { parseDiary } from '../availability/load-diaries';
 import { attachPhotos } from '../photos/audience';
 import { fileBookings, fileClient } from './file';
 import { requireFreeStart } from './free-start';
-import { locateHome, type Home } from './home-visit';
+import { locateHome } from './home-visit';
 import { insertBooking } from './insert';
-import { lockParties, type Terms } from './lock';
-import { requireQuote } from './offer';
+import { lockParties } from './lock';
+import { requireBookablePlace, requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { readStanding } from './standing';
@@ -33,7 +31,8 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     if (!standing.isListed) throw notFound();
     if (standing.isBlocked) throw new Refusal('blocked');
 
-    const home = await checkPlace(call, provider, request);
+    await requireBookablePlace(call, provider, request.place);
+    const home = request.place === 'client' ? await locateHome(call, provider, request) : null;
     const quote = await requireQuote(call, standing.service, provider, request);
     requireFreeStart(
       parseDiary(standing.diary),
@@ -71,12 +70,4 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     if (standing.hasUnfiled) await fileBookings(call, pair, filing.bookEntryId);
     return findBooking(call, id);
   });
-}
-
-/** The client's home for a home visit, and null for a visit at the provider's. */
-async function checkPlace(call: Call, provider: Terms, request: Request): Promise<Home | null> {
-  const homeVisits = request.place === 'client' && (await readFlags(call)).mobileMode;
-  if (!placesBookable(provider.mode, homeVisits).includes(request.place))
-    throw new Refusal('place_not_offered');
-  return request.place === 'salon' ? null : locateHome(call, provider, request);
 }

@@ -11,7 +11,7 @@ import type { Bookings } from '../../platform/db/schema.generated';
 import { enqueue } from '../../platform/jobs/queue';
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import { announceClosedTimes, announceFreeTimes } from '../providers/free-times';
+import { diaryChanged } from '../providers/diary-changed';
 import { dropPlans, planAhead } from './plan';
 import type { Held, StoredBooking } from './stored';
 import { tell } from './tell';
@@ -80,11 +80,7 @@ export async function applyStep(
     await planAhead(scope, after);
   }
   const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
-  if (isGone || holdsMore(before, after)) {
-    await announceFreeTimes(scope, before.providerId);
-  } else if (holdsMore(after, before)) {
-    await announceClosedTimes(scope, before.providerId);
-  }
+  if (isGone || holdsMore(before, after)) await diaryChanged(scope, before.providerId);
   if (step.to === 'completed' && after.clientId) {
     await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });
   }

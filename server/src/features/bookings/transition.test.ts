@@ -299,6 +299,7 @@ test('a client who was only late gets her whole visit back, while its time is fr
   await provider.markNoShow({ id });
   expect(await provider.retractNoShow({ id })).toMatchObject({ status: 'confirmed', endAt });
   expect((await client.getBooking({ id })).actions).toEqual([]);
+  expect((await client.listNotifications({})).items[0]?.title).toMatch(/going ahead after all$/);
   const late = market.booking(await market.client(), provider, { startAt: '2027-03-04T11:00:00Z' });
   await expect(late).rejects.toMatchObject({ code: 'slot_taken' });
 });

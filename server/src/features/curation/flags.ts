@@ -2,7 +2,6 @@ import type { FlagName } from '@tresse/contract/system/flags';
 
 import { readFlags, setFlag } from '../../platform/flags';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceClosedTimes, announceFreeTimes, announceToWaits } from '../providers/free-times';
 import { record } from './log';
 
 export function switchFlag(
@@ -13,11 +12,5 @@ export function switchFlag(
     if ((await readFlags(call))[name] === enabled) return;
     await setFlag(call, name, enabled);
     await record(call, { action: enabled ? 'switch_on' : 'switch_off', flag: name });
-    // The one switch there is opens or closes home visits.
-    await announceToWaits(
-      call,
-      { place: 'client' },
-      enabled ? announceFreeTimes : announceClosedTimes,
-    );
   });
 }

@@ -6,7 +6,6 @@ import { endOpenBookings } from '../bookings/end-open';
 import { lockAccount } from '../bookings/lock';
 import { correspondentsOf } from '../chat/queries';
 import { notify } from '../notifications/notify';
-import { announceFreeTimes, announceToWaits } from '../providers/free-times';
 import { record } from './log';
 
 interface Decision {
@@ -38,8 +37,6 @@ export function reinstateAccount(call: Call, { id, note }: Decision): Promise<vo
     await lockLivingAccount(call, id);
     if (!(await liftSuspension(call, id))) return;
     await tell(call, id, 'account_reinstated');
-    await announceFreeTimes(call, id);
-    await announceToWaits(call, { clientId: id });
     await record(call, { action: 'reinstate', userId: id, note });
   });
 }

@@ -12,9 +12,10 @@ export interface Notice {
   kind: NotificationKind;
   bookingId?: string;
   threadId?: string;
-  /** For `slot_freed`: whose diary, for which service, on which of her days. */
+  /** For `slot_freed`: whose diary, for which services, on which of her days. */
   providerId?: string;
   serviceId?: string;
+  extraCount?: number;
   date?: string;
 }
 
@@ -76,11 +77,12 @@ export const savingNotices = (notices: RawBuilder<string>, onlyIf = sql`true`) =
   Record<string, never>
 >`(
   insert into notifications (
-    user_id, kind, booking_id, thread_id, provider_id, service_id, date, deliver_at, created_at
+    user_id, kind, booking_id, thread_id, provider_id, service_id, extra_count, date,
+    deliver_at, created_at
   )
   select * from json_to_recordset(${notices}) as notice (
     "userId" uuid, kind text, "bookingId" uuid, "threadId" uuid, "providerId" uuid,
-    "serviceId" uuid, date date, "deliverAt" timestamptz, "createdAt" timestamptz
+    "serviceId" uuid, "extraCount" smallint, date date, "deliverAt" timestamptz, "createdAt" timestamptz
   )
   where ${onlyIf}
 )`;

@@ -49,6 +49,7 @@ export function describedNotifications(db: Db) {
       'notifications.bookingId',
       'notifications.threadId',
       'notifications.serviceId',
+      'notifications.extraCount',
       sql<string | null>`notifications.date::text`.as('date'),
       'notifications.createdAt',
       'notifications.readAt',
@@ -68,10 +69,6 @@ export function describedNotifications(db: Db) {
       'member.unreadCount',
       eb.fn.coalesce('bookings.serviceName', 'services.name').as('serviceName'),
       'bookings.extras',
-      sql<number | null>`case when notifications.kind = 'slot_freed' then (
-        select told_extras from waits
-        where (client_id, waits.service_id, waits.date) = (notifications.user_id, notifications.service_id, notifications.date)
-      ) end`.as('awaitedExtras'),
       sql<Preparation[] | null>`case
         when notifications.kind in ('booking_confirmed', 'reminder_h24') and bookings.status = 'confirmed'
         then preparations_of(bookings.service_id, bookings.service_name, bookings.extras)

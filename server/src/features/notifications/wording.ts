@@ -148,6 +148,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       row.awaitsRuling && i18n._('Each side can be heard before a curator decides.'),
     ),
   }),
+  booking_resumed: ({ i18n, name }) => ({
+    title: i18n._('Your appointment with {name} is going ahead after all', { name }),
+  }),
   dispute_upheld: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} counts as attended after all', { name }),
   }),
@@ -196,10 +199,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   slot_freed: ({ i18n, name, row, service }) => ({
     title: i18n._('A slot has opened up with {name}', { name }),
     body: dotted(
-      row.awaitedExtras
+      row.extraCount
         ? i18n._('{service} + {count, plural, one {# other service} other {# other services}}', {
             service,
-            count: row.awaitedExtras,
+            count: row.extraCount,
           })
         : service,
       row.date && formatDate(row.date, i18n.language, 'long'),

@@ -3,7 +3,7 @@ import { minuteOfWallTime } from '@tresse/contract/time/dates';
 
 import type { Answer } from '../../platform/http/route';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreeTimes } from './free-times';
+import { diaryChanged } from './diary-changed';
 import { lockOwnProvider } from './lock';
 import { readOwnProvider } from './own-profile';
 import { checkPriceCap } from './price-cap';
@@ -25,7 +25,7 @@ export function saveRules(
       .set({ ...rules, fixedStartMinutes })
       .where('userId', '=', provider.userId)
       .execute();
-    await announceFreeTimes(call, provider.userId);
+    await diaryChanged(call, provider.userId);
     return readOwnProvider(call);
   });
 }

@@ -13,7 +13,6 @@ import { invalidField, notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { refreshConsoles } from '../accounts/consoles';
 import { requirePlace } from '../places/require-place';
-import { announceFreeTimes } from './free-times';
 import { handlesFor } from './handle';
 import type { ProviderRow } from './lock';
 import { readOwnProvider } from './own-profile';
@@ -51,7 +50,6 @@ export function saveProfile(call: Call, draft: ProfileDraft): Promise<Answer<Own
 
     if (saved) {
       await db.updateTable('providers').set(profile).where('userId', '=', caller.id).execute();
-      if (profile.mode !== saved.mode) await announceFreeTimes(call, caller.id);
     } else {
       for (const handle of handlesFor(displayName ?? '', address.town)) {
         const filed = await db

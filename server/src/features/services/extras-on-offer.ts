@@ -3,13 +3,13 @@ import { extrasOn, type Choice } from '@tresse/contract/services/quote';
 
 import type { Scope } from '../../platform/scope';
 
-/** For quoting these choices. Most visits have none, and cost no query. */
+/** For quoting this choice. Most visits have none, and cost no query. */
 export async function extrasOnOffer(
   { db }: Scope,
   providerId: string,
-  ...choices: Choice[]
+  { extraIds }: Choice,
 ): Promise<Extra[]> {
-  if (!choices.some(({ extraIds }) => extraIds?.length)) return [];
+  if (!extraIds?.length) return [];
   const menu = await db
     .selectFrom('services')
     .select(['id', 'name', 'priceCents', 'durationMin', 'variants'])

@@ -10,7 +10,6 @@ import { sql } from 'kysely';
 
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
-import { announceFreeTimes } from '../providers/free-times';
 import { lockOwnProvider } from '../providers/lock';
 import { checkPriceCap } from '../providers/price-cap';
 import { SERVICE_COLUMNS } from '../providers/service-columns';
@@ -40,36 +39,23 @@ export function saveService(
   { id, ...draft }: ServiceDraft & { id: string },
 ): Promise<Service> {
   return inTransaction(call, async (call) => {
-    const { userId, currency } = await lockOwnProvider(call);
+    const { currency } = await lockOwnProvider(call);
     checkPriceCap(currency, pricesOf(draft));
-    const service = await updateOwn(call, id)
-      .set(rowOf(draft, currency))
-      .executeTakeFirstOrThrow(notFound);
-    await announceFreeTimes(call, userId);
-    return service;
+    return updateOwn(call, id).set(rowOf(draft, currency)).executeTakeFirstOrThrow(notFound);
   });
 }
 
-export function archiveService(call: Call, { id }: { id: string }): Promise<Service> {
-  return inTransaction(call, async (call) => {
-    const service = await updateOwn(call, id)
-      .set({ active: false })
-      .executeTakeFirstOrThrow(notFound);
-    // A visit that was awaited with this as an extra is now shorter.
-    await announceFreeTimes(call, call.caller.id);
-    return service;
-  });
-}
+export const archiveService = (call: Call, { id }: { id: string }): Promise<Service> =>
+  updateOwn(call, id).set({ active: false }).executeTakeFirstOrThrow(notFound);
 
 export function restoreService(call: Call, { id }: { id: string }): Promise<Service> {
   return inTransaction(call, async (call) => {
-    const { userId, currency } = await lockOwnProvider(call);
+    const { currency } = await lockOwnProvider(call);
     const service = await updateOwn(call, id)
       .set({ active: true })
       .returning('pricedIn')
       .executeTakeFirstOrThrow(notFound);
     if (service.pricedIn !== currency) throw new Refusal('old_currency');
-    await announceFreeTimes(call, userId);
     return service;
   });
 }

@@ -1,4 +1,4 @@
-import { HOUR } from '@tresse/contract/durations';
+import { HOUR, MINUTE } from '@tresse/contract/durations';
 
 import { job, sweep, type Job } from '../../platform/jobs/job';
 import { forgetPastWaits } from './join';
@@ -7,17 +7,14 @@ import { tellWaiting } from './tell-waiting';
 
 declare module '../../platform/jobs/job' {
   interface JobPayloads {
-    'waitlist.timeFreed': { providerId: string };
-    'waitlist.timeClosed': { providerId: string };
+    'waitlist.diary': { providerId: string };
     'waitlist.styleDue': { bookingId: string };
   }
 }
 
 export const waitlistJobs: Job[] = [
-  job('waitlist.timeFreed', tellWaiting),
-  job('waitlist.timeClosed', (scope, { providerId }) =>
-    tellWaiting(scope, { providerId, onlyClosed: true }),
-  ),
+  job('waitlist.diary', tellWaiting),
   job('waitlist.styleDue', nudgeWhenDue),
+  sweep('waitlist.room', MINUTE, (scope) => tellWaiting(scope)),
   sweep('waitlist.past', HOUR, forgetPastWaits),
 ];

@@ -8,10 +8,10 @@ import { inTransaction, type Call, type Scope } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
 import { listSlots } from '../availability/slots';
 import { lockAccount, lockDiary } from '../bookings/lock';
-import { findService, requireQuote } from '../bookings/offer';
-import { listWaits } from './queries';
+import { findService, requireBookablePlace, requireQuote } from '../bookings/offer';
+import { openWaits } from './queries';
 
-/** Under the diary's lock, so a time freed at this moment is either seen here or told of later. */
+/** Joining again for the same service and day replaces the options. */
 export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: string }> {
   return inTransaction(call, async (call) => {
     const { caller, db, now } = call;
@@ -20,6 +20,7 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
     const { providerId } = service;
     if ((await lockAccount(call, caller.id)).deletedAt) throw new Refusal('signed_out');
     const provider = await lockDiary(call, providerId);
+    await requireBookablePlace(call, provider, place);
 
     const variantId = request.variantId ?? undefined;
     const search = { ...request, variantId, id: providerId, from: date, to: date };
@@ -27,8 +28,8 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
     const { addOns, extras } = await requireQuote(call, service, provider, request);
     if (!days[0]?.full) throw new Refusal('not_possible');
 
-    const { items } = await listWaits(call);
-    const others = items.filter((wait) => wait.serviceId !== serviceId || wait.date !== date);
+    const waits = await openWaits(call, { clientId: caller.id });
+    const others = waits.filter((wait) => wait.serviceId !== serviceId || wait.date !== date);
     requireRoom(others.length + 1, MAX_WAITS);
 
     const terms = {
@@ -39,7 +40,7 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
       dayStart: new Date(instantAt(date, '00:00', provider.timezone)),
       dayEnd: new Date(instantAt(date, '24:00', provider.timezone)),
       createdAt: now,
-      toldAt: null,
+      hadRoom: false,
     };
     const { id, isBlocked } = await db
       .insertInto('waits')

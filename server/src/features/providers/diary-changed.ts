@@ -1,0 +1,24 @@
+import { prepared, type Param } from '../../platform/db/prepared';
+import { enqueue } from '../../platform/jobs/queue';
+import type { Scope } from '../../platform/scope';
+import { announce } from '../../platform/sockets/announce';
+
+const selectAnyWait = prepared((db, param: Param<{ providerId: string; now: Date }>) =>
+  db
+    .selectFrom('waits')
+    .select('id')
+    .where('providerId', '=', param('providerId'))
+    .where('dayEnd', '>', param('now'))
+    .limit(1),
+);
+
+/**
+ * Refreshes the provider's other devices, and has her waitlist checked at once instead of at its
+ * next sweep.
+ */
+export async function diaryChanged(scope: Scope, providerId: string): Promise<void> {
+  await announce(scope, [providerId], ['availability']);
+  const [wait] = await selectAnyWait(scope.db, { providerId, now: scope.now });
+  if (wait)
+    await enqueue(scope, 'waitlist.diary', { providerId }, { key: `waitlist:${providerId}` });
+}
