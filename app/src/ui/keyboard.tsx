@@ -30,7 +30,10 @@ export function FormScroll({
   );
 }
 
-/** For use inside `AvoidKeyboard`. As it shrinks it keeps the focused field in view, which iOS does not. */
+/**
+ * For use inside `AvoidKeyboard`. As it shrinks it keeps the focused field in view, which iOS does
+ * not. Its other props are for the browser's twin, which a keyboard can focus.
+ */
 export function ShrinkingScroll({
   contentContainerStyle,
   children,

@@ -4,6 +4,7 @@ import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
+import { useSuggestion } from '@/features/bookings/use-summary';
 import { api } from '@/platform/api/api';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -58,6 +59,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
   const booking = api.getBooking.useQuery({ id: clash.id }).data;
   const { id, startAt, endAt, status, clientName } = booking ?? clash;
   const when = format.dateTime(startAt);
+  const suggestion = useSuggestion(booking, format.zone);
 
   function outcome() {
     if (status === 'declined') return t`Declined`;
@@ -65,7 +67,6 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
     if (startAt !== clash.startAt) return t`Moved`;
     return booking?.proposal?.by === 'provider' ? t`New time suggested` : undefined;
   }
-  const suggested = booking?.proposal && format.dateTime(booking.proposal.startAt);
   const settled = outcome();
 
   return (
@@ -76,7 +77,11 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
         title={joined(format.day(startAt), timeSpan(format.time(startAt), format.time(endAt)))}
         subtitle={joined(clientName, booking ? visitName(booking) : clash.serviceName)}
       >
-        {suggested ? <Text variant="small" muted>{t`Would move to ${suggested}`}</Text> : null}
+        {suggestion ? (
+          <Text variant="small" muted>
+            {suggestion}
+          </Text>
+        ) : null}
         {settled ? <Badge label={settled} /> : null}
       </ListRow>
       {!settled && (

@@ -11,10 +11,11 @@ interface EarlierNamesProps {
 }
 
 export function EarlierNames({ except = [], onChoose }: EarlierNamesProps): ReactNode {
-  const earlier = useEarlier((booking) =>
-    [booking, ...booking.extras].map(({ forName }) => forName),
+  const names = useEarlier((booking) =>
+    [booking, ...booking.extras]
+      .map(({ forName }) => forName)
+      .filter((name) => name && !except.includes(name)),
   );
-  const names = earlier.filter((name) => !except.includes(name));
   if (names.length === 0) return null;
   return (
     <ChipWrap>

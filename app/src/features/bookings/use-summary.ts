@@ -36,6 +36,13 @@ export function useForWhom(): (line: Pick<Booking, 'forName'>) => string | undef
   return ({ forName }) => (forName ? t`For ${forName}` : undefined);
 }
 
+export function useSuggestion(booking: Booking | undefined, shownIn?: string): string | undefined {
+  const { t } = useLingui();
+  const format = useFormat(shownIn);
+  const suggested = booking?.proposal && format.dateTime(booking.proposal.startAt);
+  return suggested ? t`Would move to ${suggested}` : undefined;
+}
+
 /** A booking's facts, worded the same in every row, card and screen. */
 export function useSummary(booking: Booking, shownIn?: string): Summary {
   const { t } = useLingui();
@@ -49,7 +56,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
     there.localDate(startAt) === format.localDate(startAt)
       ? there.time(startAt)
       : there.dateTime(startAt);
-  const suggested = booking.proposal && format.dateTime(booking.proposal.startAt);
+  const suggestion = useSuggestion(booking, shownIn);
   const forWhom = useForWhom();
   const places =
     useOtherParty(booking).side === 'provider'
@@ -60,7 +67,7 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
     hours: timeSpan(format.time(startAt), format.time(endAt)),
     duration: format.duration((Date.parse(endAt) - Date.parse(startAt)) / MINUTE),
     localStart: clocksAgree(startAt, format.zone, timezone) ? undefined : t`${time}, ${zone} time`,
-    suggestion: suggested ? t`Would move to ${suggested}` : undefined,
+    suggestion,
     service: joined(booking.serviceName, booking.variantName),
     forWhom: forWhom(booking),
     extras: booking.extras.map((extra) =>

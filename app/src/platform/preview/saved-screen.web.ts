@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { DAY } from '@tresse/contract/durations';
+import { WEEK } from '@tresse/contract/durations';
 
 import { currentTime } from '../clock';
 import { type Owner, removePersonal, writePersonal } from '../store/personal-storage';
@@ -8,7 +8,7 @@ import { type Owner, removePersonal, writePersonal } from '../store/personal-sto
 
 const NAME = 'screen';
 /** After this, too many of its cards would have changed. */
-const MAX_AGE = 7 * DAY;
+const MAX_AGE = WEEK;
 
 /** Keeps a copy of Discover as it is drawn, which the next visit shows while the app starts. */
 export function saveScreen(owner: Owner): void {

@@ -58,11 +58,9 @@ export function decideCase(
 }
 
 async function carryOut(call: Call, verdict: Verdict): Promise<void> {
-  const { subjectId, userId, outcome, note } = verdict;
+  const { userId, outcome, note } = verdict;
   if (outcome === 'suspend' && userId) await suspend(call, userId, note);
-  else if (outcome === 'hide_reply') await hideReply(call, subjectId);
-  else if (outcome === 'hide') await hide(call, verdict);
-  if (outcome === 'hide' || outcome === 'hide_reply') await closeReportsOfReply(call, verdict);
+  else if (outcome === 'hide' || outcome === 'hide_reply') await hide(call, verdict);
 }
 
 /** The reply is out of sight, alone or with its review, so they have nothing left to decide. */
@@ -76,8 +74,12 @@ async function closeReportsOfReply({ db }: Call, { subjectId, outcome }: Verdict
     .execute();
 }
 
-async function hide(call: Call, { subject, subjectId, userId }: Verdict): Promise<void> {
-  if (subject === 'review') return hideReview(call, subjectId);
+async function hide(call: Call, verdict: Verdict): Promise<void> {
+  const { subject, subjectId, userId, outcome } = verdict;
+  if (subject === 'review') {
+    await (outcome === 'hide_reply' ? hideReply : hideReview)(call, subjectId);
+    return closeReportsOfReply(call, verdict);
+  }
   if (subject === 'message') return hideMessage(call, subjectId);
   await hidePhotos(call, [subjectId]);
   await announce(call, [userId], ['me', 'provider', 'portfolio', 'reviews']);

@@ -5,7 +5,7 @@ import {
   type ProviderPins,
   type ProviderSearch,
 } from '@tresse/contract/discovery/schemas';
-import { DAY } from '@tresse/contract/durations';
+import { DAY, WEEK } from '@tresse/contract/durations';
 import type { Page } from '@tresse/contract/primitives';
 
 import { decodeCursor, encodeCursor } from '../../platform/db/paging';
@@ -19,7 +19,7 @@ import { Position, type Find, type Listing, type ListingSearch } from './stateme
 const MAX_DIARIES = 2000;
 
 /** Most stylists have room this soon, so a page loads no more of their diaries. */
-const FIRST_LOOK = 7 * DAY;
+const FIRST_LOOK = WEEK;
 
 interface Found {
   listings: Listing[];

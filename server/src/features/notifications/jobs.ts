@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@tresse/contract/durations';
+import { HOUR, MINUTE, SECOND, WEEK } from '@tresse/contract/durations';
 
 import { sweep, type Job } from '../../platform/jobs/job';
 import type { Scope } from '../../platform/scope';
@@ -16,6 +16,6 @@ export const notificationsJobs: Job[] = [
 async function emptyDevOutbox({ db, now }: Scope): Promise<void> {
   await db
     .deleteFrom('devOutbox')
-    .where('createdAt', '<', new Date(+now - 7 * DAY))
+    .where('createdAt', '<', new Date(+now - WEEK))
     .execute();
 }
