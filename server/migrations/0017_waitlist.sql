@@ -12,10 +12,11 @@ create table waits (
   date date not null,
   day_start timestamptz not null,
   day_end timestamptz not null,
+  -- Her bookings with the provider on that day when she joined. Any other ends the wait.
+  earlier_booking_ids uuid[] not null default '{}',
   created_at timestamptz not null,
   -- Whether the visit fitted when it was last checked. She is told each time this becomes true.
-  had_room boolean not null,
+  had_room boolean not null default false,
   unique (client_id, service_id, date)
 );
 create index waits_by_provider on waits (provider_id, day_end);
-create index waits_by_day_end on waits (day_end);

@@ -79,16 +79,22 @@ export async function applyStep(
     await dropPlans(scope, before);
     await planAhead(scope, after);
   }
-  const isGone = before.blockedUntil > scope.now && (after.deadlineAt === null || changes.startAt);
-  if (isGone || holdsMore(before, after)) await diaryChanged(scope, before.providerId);
+  if (givesTimeBack(before, after, scope.now)) await diaryChanged(scope, before.providerId);
   if (step.to === 'completed' && after.clientId) {
     await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });
   }
   await tell(scope, after, actor, step.tells);
 }
 
-const holdsMore = (one: Held, other: Held): boolean =>
-  one.blockedFrom < other.blockedFrom || one.blockedUntil > other.blockedUntil;
+/** It has ended while it still held time, or it has moved or shrunk. */
+const givesTimeBack = (
+  before: Held,
+  after: Held & { deadlineAt: Date | null },
+  now: Date,
+): boolean =>
+  (after.deadlineAt === null && before.blockedUntil > now) ||
+  after.blockedFrom > before.blockedFrom ||
+  after.blockedUntil < before.blockedUntil;
 
 /** The columns that follow from a step. Reads use it too, for a deadline whose job has not run yet. */
 export function consequences(

@@ -3,6 +3,7 @@ import { enqueue } from '../../platform/jobs/queue';
 import type { Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 
+/** Few diaries are waited for, and the others need no job. */
 const selectAnyWait = prepared((db, param: Param<{ providerId: string; now: Date }>) =>
   db
     .selectFrom('waits')

@@ -1,7 +1,7 @@
-import { HOUR, MINUTE } from '@tresse/contract/durations';
+import { MINUTE } from '@tresse/contract/durations';
 
 import { job, sweep, type Job } from '../../platform/jobs/job';
-import { forgetPastWaits } from './join';
+import { forgetEndedWaits } from './join';
 import { nudgeWhenDue } from './style-due';
 import { tellWaiting } from './tell-waiting';
 
@@ -16,5 +16,5 @@ export const waitlistJobs: Job[] = [
   job('waitlist.diary', tellWaiting),
   job('waitlist.styleDue', nudgeWhenDue),
   sweep('waitlist.room', MINUTE, (scope) => tellWaiting(scope)),
-  sweep('waitlist.past', HOUR, forgetPastWaits),
+  sweep('waitlist.ended', MINUTE, forgetEndedWaits),
 ];

@@ -9,7 +9,7 @@ import { eitherBlocks } from '../accounts/blocked';
 import { listSlots } from '../availability/slots';
 import { lockAccount, lockDiary } from '../bookings/lock';
 import { findService, requireBookablePlace, requireQuote } from '../bookings/offer';
-import { openWaits } from './queries';
+import { IS_SERVED, openWaits } from './queries';
 
 /** Joining again for the same service and day replaces the options. */
 export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: string }> {
@@ -32,13 +32,23 @@ export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: st
     const others = waits.filter((wait) => wait.serviceId !== serviceId || wait.date !== date);
     requireRoom(others.length + 1, MAX_WAITS);
 
+    const dayStart = new Date(instantAt(date, '00:00', provider.timezone));
+    const dayEnd = new Date(instantAt(date, '24:00', provider.timezone));
+    const earlier = await db
+      .selectFrom('bookings')
+      .select('id')
+      .where((eb) => eb.and({ clientId: caller.id, providerId }))
+      .where('startAt', '>=', dayStart)
+      .where('startAt', '<', dayEnd)
+      .execute();
     const terms = {
       variantId: variantId ?? null,
       addOnIds: addOns.map(({ id }) => id),
       extraIds: extras.map(({ id }) => id),
       place,
-      dayStart: new Date(instantAt(date, '00:00', provider.timezone)),
-      dayEnd: new Date(instantAt(date, '24:00', provider.timezone)),
+      dayStart,
+      dayEnd,
+      earlierBookingIds: earlier.map(({ id }) => id),
       createdAt: now,
       hadRoom: false,
     };
@@ -62,6 +72,10 @@ export async function leaveWaitlist({ caller, db }: Call, { id }: { id: string }
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function forgetPastWaits({ db, now }: Scope): Promise<void> {
-  await db.deleteFrom('waits').where('dayEnd', '<=', now).execute();
+/** A served wait goes for good, or moving the visit to another day would bring it back. */
+export async function forgetEndedWaits({ db, now }: Scope): Promise<void> {
+  await db
+    .deleteFrom('waits')
+    .where((eb) => eb.or([eb('dayEnd', '<=', now), IS_SERVED]))
+    .execute();
 }

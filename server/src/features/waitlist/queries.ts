@@ -8,15 +8,12 @@ import { eitherBlocks } from '../accounts/blocked';
 import { photoOf } from '../photos/select';
 import { visitThatFits } from './room';
 
-/** Since she joined, she has booked that stylist on that day, or moved a visit there. */
-const IS_SERVED = sql<boolean>`exists (
+/** Since she joined, she has asked that stylist for a visit on that day, or moved one to it. */
+export const IS_SERVED = sql<boolean>`exists (
   select from bookings
   where (bookings.client_id, bookings.provider_id) = (waits.client_id, waits.provider_id)
     and bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end
-    and waits.created_at < coalesce(
-      (select max(at) from booking_events where booking_id = bookings.id and kind = 'moved'),
-      bookings.created_at
-    )
+    and bookings.id <> all(waits.earlier_booking_ids)
 )`;
 
 /** One client's waits, those for one diary, or everyone's. */

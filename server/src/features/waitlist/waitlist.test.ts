@@ -225,6 +225,27 @@ describe('the waitlist', () => {
     expect((await waiter.listWaits()).items).toEqual([]);
   });
 
+  test('does not come back when she moves the visit that ended it', async () => {
+    const { stylist, holder, waiter, first } = await fullDay();
+    await join(waiter, stylist);
+    await holder.cancelBooking({ id: first.id });
+    const { id } = await market.confirmedBooking(waiter, stylist, { startAt: TEN });
+    await market.runJobs();
+    const startAt = '2027-03-11T09:00:00Z';
+    await waiter.moveBooking({ id, startAt });
+    await stylist.acceptMove({ id, startAt });
+    expect((await waiter.listWaits()).items).toEqual([]);
+  });
+
+  test('goes on when a visit that she already had moves within the day', async () => {
+    const { stylist, holder, first, second } = await fullDay();
+    await join(holder, stylist);
+    await holder.cancelBooking({ id: first.id });
+    await holder.moveBooking({ id: second.id, startAt: TEN });
+    await stylist.acceptMove({ id: second.id, startAt: TEN });
+    expect(await news(holder, 'slot_freed')).toHaveLength(1);
+  });
+
   test('hears of longer hours, and of a request that expires', async () => {
     const { stylist, holder, waiter } = await fullDay();
     await join(waiter, stylist);
