@@ -142,7 +142,7 @@ function HandleForm({ handle }: { handle: string }) {
     <Section title={t`Choose your link`}>
       <Field
         label={t`End of the link`}
-        hint={t`Letters without accents, digits and hyphens.`}
+        hint={t`Use letters, digits and hyphens, with no accents.`}
         autoCapitalize="none"
         autoCorrect={false}
         {...field}

@@ -28,7 +28,7 @@ export function describeProblem(
     case 'not_email':
       return t`Enter an email address, such as awa@example.com.`;
     case 'not_phone':
-      return t`Enter a phone number, such as 06 12 34 56 78.`;
+      return t`Enter just a phone number, such as 06 12 34 56 78.`;
     case 'not_price':
       return t`Enter a price, such as 45 or 45.50.`;
     case 'not_quarter_hour':

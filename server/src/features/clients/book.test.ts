@@ -40,9 +40,11 @@ test('an entry is added once, changed field by field, and removed', async () => 
     email: null,
     notes: '4C',
   });
-  await expect(provider.updateClient({ id, phone: '06 12' })).rejects.toMatchObject({
-    fields: { phone: { code: 'not_phone' } },
-  });
+  for (const phone of ['06 12', '06 12 34 56 78 (sa fille)']) {
+    await expect(provider.updateClient({ id, phone })).rejects.toMatchObject({
+      fields: { phone: { code: 'not_phone' } },
+    });
+  }
   await provider.removeClient({ id });
   expect(await namesIn(provider)).toEqual([]);
 });

@@ -10,7 +10,7 @@ import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { named } from '../accounts/names';
 import { lockOwnProvider, type ProviderRow } from '../providers/lock';
-import { readPhone } from './phones';
+import { hasWords, readPhone } from './phones';
 import { getClient, type ShownEntry } from './queries';
 
 /** Writes to a book happen one at a time, and reach her other devices. */
@@ -93,6 +93,6 @@ export function removeClient(call: Call, { id }: { id: string }): Promise<void> 
 function requirePhone(typed: string | null | undefined, { countryCode }: ProviderRow) {
   if (!typed) return typed === undefined ? undefined : null;
   const phone = readPhone(typed, countryCode);
-  if (!phone) throw invalidField('phone', 'not_phone');
+  if (!phone || hasWords(typed)) throw invalidField('phone', 'not_phone');
   return phone;
 }

@@ -41,6 +41,10 @@ export function readPhone(written: string, countryCode: string): string | null {
   return (valid ?? (asWritten?.isPossible() ? asWritten : undefined))?.number ?? null;
 }
 
+/** Such as “(her mother’s)”, which `readPhone` passes over. A leading “Tel:” says nothing more. */
+export const hasWords = (written: string): boolean =>
+  /\p{L}/u.test(written.replace(/^\s*t[eé]l\b/i, ''));
+
 function homeOf(countryCode: string): CountryCode | undefined {
   if (SHARING_FRENCH_PLAN.has(countryCode)) return 'FR';
   return isSupportedCountry(countryCode) ? countryCode : undefined;

@@ -82,6 +82,13 @@ function findHeader(text: string): Header {
   return { ...best, used: new Set(used) };
 }
 
+/**
+ * Google writes several numbers in one cell, as people do. A slash or comma is also found inside a
+ * number, so it counts only with nine digits on each side, which a few words may keep from it.
+ */
+const BETWEEN_PHONES =
+  /:::|[\n;|]|\s(?:ou|or)\s|[/,](?<=(?:\d\D{0,2}){8}\d[^\d/,]{0,30}.)(?=[^\d/,]{0,30}\d(?:\D{0,2}\d){8})/;
+
 function contactOf(cells: string[], header: Header, row: number): Contact {
   const { columns } = header;
   const texts = cells.map((cell) => plainText(cell.slice(0, MAX_CELL_LENGTH)));
@@ -106,12 +113,7 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
   return {
     row,
     name,
-    // Google writes several values in one cell, as people do.
-    phones: [...all('mobile'), ...all('phone')].flatMap((cell) =>
-      cell.split(
-        /:::|[\n;|]|\s(?:ou|or)\s|(?<=(?:\d\D{0,2}){9})[/,]\s*(?=[+(]?\d(?:\D{0,2}\d){8})/,
-      ),
-    ),
+    phones: [...all('mobile'), ...all('phone')].flatMap((cell) => cell.split(BETWEEN_PHONES)),
     emails: all('email').flatMap((cell) =>
       cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
     ),

@@ -6,7 +6,7 @@ import {
 import { Email } from '@tresse/contract/primitives';
 import * as v from 'valibot';
 
-import { readPhone, showPhone } from '../phones';
+import { hasWords, readPhone, showPhone } from '../phones';
 import type { Contact } from './contact';
 
 /** A contact made fit for the book. */
@@ -41,17 +41,21 @@ export function personOf(contact: Contact, countryCode: string): Person {
     return [...new Set(readable)];
   }
 
-  const phones = readAll(contact.phones, (value) =>
-    ROUNDED.test(value)
-      ? { reason: 'phone_rounded' }
-      : (readPhone(value, countryCode) ?? { reason: 'phone_unreadable' }),
-  );
+  const withWords = new Map<string, string>();
+  const phones = readAll(contact.phones, (value) => {
+    if (ROUNDED.test(value)) return { reason: 'phone_rounded' };
+    const phone = readPhone(value, countryCode);
+    if (phone && hasWords(value)) withWords.set(phone, value);
+    return phone ?? { reason: 'phone_unreadable' };
+  });
   const emails = readAll(contact.emails, (value) => {
     const read = v.safeParse(Email, value.replace(/^mailto:|^.*<|>$/gi, ''));
     return read.success ? read.output : { reason: 'email_unreadable' };
   });
   const notes = [
-    ...phones.slice(1).map((phone) => showPhone(phone, countryCode)),
+    ...phones.map(
+      (phone, index) => withWords.get(phone) ?? (index > 0 ? showPhone(phone, countryCode) : ''),
+    ),
     ...emails.slice(1),
     ...flaws.map(({ value }) => value),
     contact.notes.replace(/\r\n?/g, '\n').trim(),

@@ -116,6 +116,17 @@ test('the mobile is kept, and other numbers go in the notes', () => {
   ).toMatchObject([person]);
 });
 
+test.each([
+  ['06 12 34 56 78 (sa mère)', '06 12 34 56 78 (sa mère)'],
+  ['maman 0612345678 / elle 0755667711', 'maman 0612345678\nelle 0755667711'],
+  ['0612345678 (maman), 0755667711', '0612345678 (maman)\n07 55 66 77 11'],
+  ['Tél. 06/12/34/56/78', ''],
+])('the words in the phone cell “%s” are kept', (cell, notes) => {
+  const [person] = read(`Nom;Téléphone\nZoé;${cell}`);
+  expect(person).toMatchObject({ notes, flaws: [] });
+  expect(person?.phones[0]).toBe('+33612345678');
+});
+
 test('what has no field of its own goes in the notes', () => {
   const table = lines(
     'N°;Nom;Insta :;Allergies;Accepts Email Marketing;Adresse;Surnom;Notes',
