@@ -44,6 +44,32 @@ test('a photo of her work opens the booking of that look', async ({ make, page }
   await expect(shown(page, 'Fulani braids')).toBeVisible();
 });
 
+test('a client waits for a better day, and moves her visit to it', async ({ make, open }) => {
+  const hours = [{ weekday: 6, start: '10:00', end: '11:00' }];
+  const [client, other, stylist] = await Promise.all([
+    make.client(),
+    make.client(),
+    make.stylist({ hours }),
+  ]);
+  const held = await make.booking(other, stylist);
+  const { id } = await make.booking(client, stylist);
+  const page = await open(client, `/bookings/${id}/move`);
+  await day(page, 'Saturday 10 March, full').click();
+  await press(page, 'Join the waitlist');
+  await expect(page.getByText('You are on the waitlist')).toBeVisible();
+
+  await other.cancelBooking({ id: held.id });
+  await page.goto('/inbox');
+  await page.getByText('A slot has opened up with Fatou Sow').click();
+  await times(page, '10:00').click();
+  await page.getByRole('link', { name: 'Move that one instead' }).click();
+  await press(page, /^Suggest Sat 10 Mar/);
+  await expect(page).toHaveURL(`/bookings/${id}`);
+  expect((await client.listBookings()).items).toMatchObject([
+    { id, proposal: { startAt: held.startAt } },
+  ]);
+});
+
 test('a client waits for a full day, is told of a cancellation and books it', async ({
   make,
   open,

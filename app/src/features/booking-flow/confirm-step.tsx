@@ -16,6 +16,7 @@ import { Labelled } from '@/ui/labelled';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
+import { AlreadyBooked } from './already-booked';
 import { ForSomeoneElse } from './for-someone-else';
 import { ForWhom } from './for-whom';
 import { HomeAddress } from './home-address';
@@ -68,6 +69,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           <Summary choices={choices} />
         </Card>
       )}
+      <AlreadyBooked choices={choices} startAt={props.startAt} />
       {visit.place === 'client' && <HomeAddress choices={choices} request={request} />}
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
       {extras.length > 0 && (

@@ -1,8 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
+import { Instant } from '@tresse/contract/primitives';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
+import * as v from 'valibot';
 
 import { EntrySpan, OVERLAP } from '@/features/calendar/entry-span';
 import { api } from '@/platform/api/api';
@@ -52,7 +54,8 @@ function MoveForm({ booking }: { booking: Booking }) {
   const { name, side } = useOtherParty(booking);
   const [move, { error, isLoading, reset }] = api.moveBooking.useMutation();
   const [freely, setFreely] = useState(false);
-  const [startAt, setStartAt] = useState<string>();
+  const asked = useLocalSearchParams<{ startAt?: string }>().startAt;
+  const [startAt, setStartAt] = useState(v.is(Instant, asked) ? asked : undefined);
   const { id } = booking;
   const atOnce = booking.clientId === null;
   const present = format.dateTime(booking.startAt, 'long');
