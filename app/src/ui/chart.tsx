@@ -25,6 +25,8 @@ interface ChartProps {
   /** From zero to the highest value unless given. */
   range?: [number, number];
   color?: ColorName;
+  /** The last point is a total that is still growing, so the line to it is dashed. */
+  endsUnfinished?: boolean;
 }
 
 const HEIGHT = TARGET * 3;
@@ -43,6 +45,7 @@ export function Chart({
   missing,
   range,
   color = 'accent',
+  endsUnfinished,
 }: ChartProps): ReactNode {
   const { colors } = useTheme();
   const [{ width }, onLayout] = useSize();
@@ -59,7 +62,8 @@ export function Chart({
   const dots = points.flatMap(({ value }, index) =>
     value === null ? [] : [{ index, at: [x(index), y(value)] as [number, number] }],
   );
-  const path = dots.map(({ at }) => at);
+  const whole = dots.map(({ at }) => at);
+  const path = endsUnfinished ? whole.slice(0, -1) : whole;
   const read = (point?: Point) =>
     typeof point?.value === 'number' ? format(point.value) : missing;
   const ink = colors[color];
@@ -98,6 +102,9 @@ export function Chart({
               stroke={ink}
               strokeWidth={2}
             />
+            {endsUnfinished && (
+              <Path d={line()(whole.slice(-2)) ?? ''} stroke={ink} strokeDasharray={space.xs} />
+            )}
             {dots.map(({ index, at: [cx, cy] }) => (
               <Circle key={index} cx={cx} cy={cy} r={index === chosen ? 6 : 2.5} fill={ink} />
             ))}

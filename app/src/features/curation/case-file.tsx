@@ -118,7 +118,7 @@ function Verdict({ found, opened }: { found: CaseDetail; opened: Opened }) {
       label={t`Note`}
       hint={
         found.outcomes.includes('suspend')
-          ? t`Required to suspend. The person will see it.`
+          ? t`Required to suspend, and then shown to the person. If you dismiss, only curators read it.`
           : t`Optional. Only curators read it, in the log.`
       }
       onDecided={opened.moveOn}

@@ -42,6 +42,7 @@ export function Revenue(dashboard: Dashboard): ReactNode {
     >
       {weeks.some((week) => week.revenueCents > 0) && (
         <Chart
+          endsUnfinished
           label={t`Revenue over twelve weeks`}
           points={weeks.map((week) => ({ label: weekOf(week.monday), value: week.revenueCents }))}
           format={price}

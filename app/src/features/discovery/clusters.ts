@@ -10,11 +10,13 @@ export interface Cluster extends Point {
 }
 
 const CLOSEST_ZOOM = 14;
+/** The width of a pin with a usual price, at the usual text size. */
 const PIN_ROOM = 60;
 
 /** Indexes the pins once, and gives their clusters at any zoom. */
-export function clustersOf(pins: ProviderPin[]): (zoom: number) => Cluster[] {
-  const index = new Supercluster<ProviderPin>({ radius: PIN_ROOM, maxZoom: CLOSEST_ZOOM }).load(
+export function clustersOf(pins: ProviderPin[], pinScale: number): (zoom: number) => Cluster[] {
+  const radius = PIN_ROOM * pinScale;
+  const index = new Supercluster<ProviderPin>({ radius, maxZoom: CLOSEST_ZOOM }).load(
     pins.map((pin) => ({
       type: 'Feature',
       properties: pin,

@@ -73,7 +73,8 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
     () => (lat === undefined || lng === undefined ? undefined : { lat, lng, km: radiusKm ?? 0 }),
     [lat, lng, radiusKm],
   );
-  const clustersAt = useMemo(() => clustersOf(found.items), [found]);
+  const pinScale = usePinScale();
+  const clustersAt = useMemo(() => clustersOf(found.items, pinScale), [found, pinScale]);
   const shown = (chosen?.pins ?? [])
     .map(({ id }) => id)
     .filter((id) => found.items.some((pin) => pin.id === id));
@@ -128,7 +129,8 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
           ...clustersAt(zoom).map(markerOf),
         ]}
         onPress={() => setChosen(undefined)}
-        onViewportChange={(viewport) => setZoom(Math.round(viewport.zoom))}
+        // Rounded up, it would part pins that still touch.
+        onViewportChange={(viewport) => setZoom(Math.floor(viewport.zoom))}
       />
       <Stack
         align={sideways ? 'flex-end' : 'center'}
@@ -166,9 +168,11 @@ function Pins({ found, search }: { found: ProviderPins; search: ProviderFilters 
 /** Larger pins would hide each other. */
 const PIN_GROWTH = 1.3;
 
+const usePinScale = () => Math.min(useTextScale(), PIN_GROWTH);
+
 function Pin({ text, kind }: { text: string; kind: 'price' | 'count' | 'chosen' }) {
   const styles = useStyles();
-  const minWidth = (space.xxl + space.xxs) * Math.min(useTextScale(), PIN_GROWTH);
+  const minWidth = (space.xxl + space.xxs) * usePinScale();
   const ink = { price: 'ink', count: 'onAccent', chosen: 'canvas' } as const;
   return (
     <View style={styles.target}>
