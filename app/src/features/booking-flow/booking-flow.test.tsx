@@ -93,6 +93,23 @@ test('a second person lengthens the visit, and her name outlasts a restart', asy
   });
 });
 
+test('a visit that she holds is offered for moving only if it is the one chosen', async () => {
+  const held = aBooking({
+    status: 'confirmed',
+    actions: ['move'],
+    startAt: '2027-03-17T09:00:00.000Z',
+    serviceId: service.id,
+    durationMin: service.durationMin,
+  });
+  const items = [
+    { ...held, id: idOf(80), forName: 'Nia', place: 'client' as const },
+    { ...held, id: idOf(81), forName: 'Zoé', durationMin: 60 },
+    { ...held, id: idOf(82), forName: 'Maya' },
+  ];
+  await open(LAST_STEP, { listBookings: { items, nextCursor: null } });
+  expect(await screen.findByText('You already have this service booked for Maya')).toBeVisible();
+});
+
 test('a first name left in a draft does not pass to another service', async () => {
   const cornrows = aService({ id: idOf(77), name: 'Cornrows' });
   const { server } = await open(LAST_STEP, {

@@ -1,11 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { choiceOf } from '@tresse/contract/bookings/as-booked';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { instantAt } from '@tresse/contract/time/zones';
 import type { ReactNode } from 'react';
 
 import { SlotPicker } from '@/features/booking-flow/slot-picker';
-import { WaitForDay } from '@/features/waitlist/wait-for-day';
+import { WaitToMove } from '@/features/waitlist/wait-to-move';
 import { api } from '@/platform/api/api';
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -27,7 +26,6 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
   const format = useFormat();
   const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
   const isStylist = useOtherParty(booking).side === 'client';
-  const { serviceId, place } = booking;
   return (
     <QueryView
       query={query}
@@ -52,14 +50,7 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
               : undefined
           }
           firstDate={format.localDate(choice.value ?? booking.startAt)}
-          renderFullDay={(date) =>
-            !isStylist && (
-              <WaitForDay
-                request={{ ...choiceOf(booking), serviceId, place, date }}
-                here={`/bookings/${booking.id}/move`}
-              />
-            )
-          }
+          renderFullDay={(date) => !isStylist && <WaitToMove booking={booking} date={date} />}
         />
       )}
     </QueryView>

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Wait, WaitRequest } from '@tresse/contract/waitlist/schemas';
+import type { WaitRequest } from '@tresse/contract/waitlist/schemas';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
 import { useOnceSignedIn } from '@/features/auth/use-once-signed-in';
+import { termsOf } from '@/features/booking-flow/terms';
 import { useCanBook } from '@/features/profile/booking-link';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';
@@ -22,14 +23,7 @@ interface WaitForDayProps {
   here: string;
 }
 
-const termsOf = ({
-  serviceId,
-  date,
-  variantId,
-  addOnIds,
-  extraIds = [],
-  place,
-}: Wait | WaitRequest) => [serviceId, date, variantId, place, ...addOnIds, ...extraIds].join();
+const keyOf = (wait: WaitRequest) => `${wait.date} ${termsOf(wait)}`;
 
 /** Joins or leaves the waitlist of a full day. */
 export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
@@ -39,9 +33,9 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
   const waits = api.listWaits.useQuery(undefined, { skip: useMe()?.role !== 'client' });
   const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
   const leave = useLeaveWaitlist();
-  const wait = waits.data?.items.find((item) => termsOf(item) === termsOf(request));
+  const wait = waits.data?.items.find((item) => keyOf(item) === keyOf(request));
   const join = useOnceSignedIn(
-    `wait ${termsOf(request)}`,
+    `wait ${keyOf(request)}`,
     async () => {
       const { error } = await joinWaitlist(request);
       if (error) toast(describeError(error), 'danger');

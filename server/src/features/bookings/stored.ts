@@ -35,14 +35,14 @@ export function belongsTo(caller: Caller) {
     eb(sideOf(caller) === 'provider' ? 'bookings.providerId' : 'bookings.clientId', '=', caller.id);
 }
 
-/** The ids of the entries that her own bookings made in stylists' books. They leave with her. */
-export const entriesMadeBy = (userId: string) => sql<string>`any(array(
+/** Follows `id =`. The entries that her own bookings made in stylists' books, which leave with her. */
+export const anyEntryMadeBy = (userId: string) => sql<string>`any(array(
   select id from book_entries where user_id = ${userId} and origin = 'booking'
 ))`;
 
 /** This includes those entered while she could not be reached, which name no account. */
 export const isFiledUnder = (userId: string) =>
-  sql<boolean>`bookings.book_entry_id = ${entriesMadeBy(userId)}`;
+  sql<boolean>`bookings.book_entry_id = ${anyEntryMadeBy(userId)}`;
 
 /** The statuses in which a booking takes up the diary, as in the constraint against overlaps. */
 const HOLDING = ['requested', 'confirmed', 'completed', 'no_show'] as const;

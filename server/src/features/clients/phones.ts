@@ -41,9 +41,9 @@ export function readPhone(written: string, countryCode: string): string | null {
   return (valid ?? (asWritten?.isPossible() ? asWritten : undefined))?.number ?? null;
 }
 
-/** Such as “(her mother’s)”, which `readPhone` passes over. A leading “Tel:” says nothing more. */
+/** Such as “(her mother’s)”, which `readPhone` passes over. A leading “Tel:” or “Port.” says nothing more. */
 export const hasWords = (written: string): boolean =>
-  /\p{L}/u.test(written.replace(/^\s*t[eé]l\b/i, ''));
+  /\p{L}/u.test(written.replace(/^\s*(?:t[eé]l(?:[eé]phone)?|port(?:able)?|mob(?:ile)?)\b/i, ''));
 
 function homeOf(countryCode: string): CountryCode | undefined {
   if (SHARING_FRENCH_PLAN.has(countryCode)) return 'FR';

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../../platform/scope';
-import { entriesMadeBy, isFiledUnder } from '../bookings/stored';
+import { anyEntryMadeBy, isFiledUnder } from '../bookings/stored';
 import { releasePhotos } from '../photos/audience';
 import { copied, naming, type Treatment } from './treatment';
 
@@ -166,7 +166,7 @@ export const bookEntries: Treatment = {
   async erase({ db }, id) {
     await db
       .deleteFrom('bookEntries')
-      .where((eb) => eb.or([eb('providerId', '=', id), eb('id', '=', entriesMadeBy(id))]))
+      .where((eb) => eb.or([eb('providerId', '=', id), eb('id', '=', anyEntryMadeBy(id))]))
       .execute();
     await db.updateTable('bookEntries').set({ userId: null }).where('userId', '=', id).execute();
   },

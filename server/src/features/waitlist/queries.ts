@@ -8,7 +8,7 @@ import { eitherBlocks } from '../accounts/blocked';
 import { photoOf } from '../photos/select';
 import { visitThatFits } from './room';
 
-/** Since she joined, she has asked that stylist for a visit on that day, or moved one to it. */
+/** She has a booking with that stylist on that day, of any status, that was not there when she joined. */
 export const IS_SERVED = sql<boolean>`exists (
   select from bookings
   where (bookings.client_id, bookings.provider_id) = (waits.client_id, waits.provider_id)
