@@ -62,12 +62,14 @@ test('a client waits for a better day, and moves her visit to it', async ({ make
   await page.goto('/inbox');
   await page.getByText('A slot has opened up with Fatou Sow').click();
   await times(page, '10:00').click();
-  await page.getByRole('link', { name: 'Move that one instead' }).click();
+  await press(page, 'Move that one instead');
   await press(page, /^Suggest Sat 10 Mar/);
   await expect(page).toHaveURL(`/bookings/${id}`);
   expect((await client.listBookings()).items).toMatchObject([
     { id, proposal: { startAt: held.startAt } },
   ]);
+  await page.goBack();
+  await expect(page).toHaveURL('/inbox');
 });
 
 test('a client waits for a full day, is told of a cancellation and books it', async ({

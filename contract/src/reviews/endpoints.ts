@@ -54,6 +54,6 @@ export const reviewsEndpoints = {
     access: 'provider',
     input: v.object({ id: Id, ...ReplyDraft.entries }),
     output: Review,
-    changes: ['reviews'],
+    changes: ['reviews', 'notifications'],
   },
 } as const satisfies EndpointTable;

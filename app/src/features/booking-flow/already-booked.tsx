@@ -11,6 +11,7 @@ import { Notice } from '@/ui/notice';
 
 import { termsOf } from './terms';
 import type { Chosen } from './use-choices';
+import { useLeaveFlow } from './use-leave-flow';
 import type { RequestProps } from './use-request';
 
 /** A move changes only the time, so nothing else that she has chosen may differ. */
@@ -25,6 +26,7 @@ export function AlreadyBooked({
 }: Pick<RequestProps, 'choices' | 'startAt'>): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const leaveFlow = useLeaveFlow();
   const isClient = useMe()?.role === 'client';
   const { currentData } = api.listBookings.useInfiniteQuery(
     isClient ? { view: 'upcoming', userId: stylist.id } : skipToken,
@@ -50,7 +52,7 @@ export function AlreadyBooked({
       message={t`It is on ${when}. This request would add a second appointment.`}
       action={{
         label: t`Move that one instead`,
-        href: `/bookings/${booking.id}/move?startAt=${startAt}`,
+        onPress: () => leaveFlow(`/bookings/${booking.id}/move?startAt=${startAt}`),
       }}
     />
   );

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { BookingRequest } from '@tresse/contract/bookings/schemas';
 import { kmBeyondReach } from '@tresse/contract/places/reach';
 import type { Place } from '@tresse/contract/places/schemas';
-import { router, useNavigation, useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
@@ -22,6 +21,7 @@ import { type Draft, draftSent, editDraft, selectDraft } from './draft';
 import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-extras';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
+import { useLeaveFlow } from './use-leave-flow';
 
 const { entries } = BookingRequest;
 const requiredIf = (isAsked: boolean, entry: v.GenericSchema<string>) =>
@@ -147,17 +147,5 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     forSomeoneElse,
     setForSomeoneElse,
     home: { town, overKm, pin: draft.pin, movePin: (pin) => edit({ pin }) },
-  };
-}
-
-/** Puts a screen in place of all the steps, so that Back from it does not book a second time. */
-function useLeaveFlow() {
-  const navigation = useNavigation();
-  const { name } = useRoute();
-  return (href: string) => {
-    const routes = navigation.getState()?.routes ?? [];
-    const steps = routes.length - 1 - routes.findLastIndex((route) => route.name !== name);
-    if (steps > 1) router.dismiss(steps - 1);
-    router.replace(href);
   };
 }

@@ -43,7 +43,7 @@ const WORDING: Record<Kind, [icon: Glyph, title: MessageDescriptor, detail?: Mes
   phone_rounded: [
     TriangleAlert,
     msg`Phone rounded by the spreadsheet`,
-    msg`Its last digits are lost. Format the column as text, then save the file again.`,
+    msg`Its last digits are lost in this file. Type the number in the client’s entry, or export the original again with that column as text.`,
   ],
   email_unreadable: [
     TriangleAlert,

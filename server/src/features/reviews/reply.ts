@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
+import { readBookingNotifications } from '../notifications/inbox';
 import { notify } from '../notifications/notify';
 import { reviewOfBooking, type ShownReview } from './queries';
 
@@ -25,6 +26,7 @@ export function replyToReview(
         .set({ reply: text, repliedAt: now })
         .where('id', '=', id)
         .execute();
+      await readBookingNotifications(call, bookingId);
       if (clientId) await notify(call, { userId: clientId, kind: 'review_replied', bookingId });
     } else if (reply !== text) {
       throw new Refusal('not_possible');

@@ -142,6 +142,8 @@ describe('what a review holds', () => {
     await expect(fatou.replyToReview({ id, text: 'And…' })).rejects.toMatchObject({ status: 409 });
     expect(await awa.getBookingReview({ id: bookingId })).toMatchObject({ reply: 'Merci !' });
     expect(await kindsFor(awa)).toEqual(['review_replied']);
+    const [news] = (await fatou.listNotifications({})).items;
+    expect(news).toMatchObject({ kind: 'review_received', read: true });
   });
 });
 
