@@ -28,8 +28,10 @@ export const PlaceSearch = v.object({
 
 export const Position = v.object({ lat: Latitude, lng: Longitude, language });
 
+export const MAX_SURROUNDINGS_KM = 500;
+
 export const Surroundings = v.object({
   ...Position.entries,
-  radiusKm: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(500)), 25),
+  radiusKm: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_SURROUNDINGS_KM)), 25),
   limit: v.optional(integer(1, 100), 20),
 });

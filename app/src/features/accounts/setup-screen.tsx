@@ -82,7 +82,7 @@ function Setup({ me, hurried }: { me: Me; hurried: boolean }) {
       <ProfileFields form={form} role={role} nameOnly={nameOnly} />
       {nameOnly ? (
         <Button
-          label={t`I’m a stylist`}
+          label={t`Are you a stylist? Sign up as one`}
           variant="quiet"
           onPress={() => {
             setRole('provider');

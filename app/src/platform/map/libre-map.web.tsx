@@ -112,7 +112,7 @@ export function LibreMap({
     <>
       <style>{mapCss(colors)}</style>
       <div ref={container} />
-      {map && viewport && !tiled && <TownNames map={map} viewport={viewport} />}
+      {map && viewport && !tiled && <TownNames map={map} viewport={viewport} markers={markers} />}
       {map &&
         markers.map(({ key, lat, lng, label: name, raised, view, onPress: choose }) => (
           <LibreMarker key={key} map={map} lat={lat} lng={lng} layer={raised ? 2 : choose ? 1 : 0}>
