@@ -10,7 +10,7 @@ import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { named } from '../accounts/names';
 import { lockOwnProvider, type ProviderRow } from '../providers/lock';
-import { hasWords, readPhone } from './phones';
+import { findPhones } from './phones';
 import { getClient, type ShownEntry } from './queries';
 
 /** Writes to a book happen one at a time, and reach her other devices. */
@@ -92,7 +92,7 @@ export function removeClient(call: Call, { id }: { id: string }): Promise<void> 
 /** Undefined leaves the stored number alone, and an empty text removes it. */
 function requirePhone(typed: string | null | undefined, { countryCode }: ProviderRow) {
   if (!typed) return typed === undefined ? undefined : null;
-  const phone = readPhone(typed, countryCode);
-  if (!phone || hasWords(typed)) throw invalidField('phone', 'not_phone');
-  return phone;
+  const { phones, saysMore } = findPhones(typed, countryCode);
+  if (phones.length !== 1 || saysMore) throw invalidField('phone', 'not_phone');
+  return phones[0];
 }

@@ -19,10 +19,29 @@ const OVERSEAS_PREFIXES = [
 
 const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(([code]) => code)]);
 
+const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:[^\p{L}\p{Nd}]{0,5}\p{Nd})*/gu;
+/** These are also found inside a number, so they part two only with nine digits on each side. */
+const BETWEEN_NUMBERS = /(?:[/,]| - )(?<=(?:\d\D{0,2}){9}\D{0,3})(?=\D{0,3}\d(?:\D{0,2}\d){8})/;
+const EMPTY_WORDS = /\b(?:t[eé]l(?:[eé]phone)?|port(?:able)?|mob(?:ile)?|ou|or|et|and)\b/gi;
+
+/** The numbers in a text, and whether it says more than they do, such as “(her mother’s)”. */
+export function findPhones(
+  written: string,
+  countryCode: string,
+): { phones: string[]; saysMore: boolean } {
+  const text = written.normalize('NFKC');
+  const readings = (text.match(DIGITS) ?? [])
+    .flatMap((digits) => digits.split(BETWEEN_NUMBERS))
+    .map((number) => readPhone(number, countryCode));
+  return {
+    phones: readings.filter((phone) => phone !== null),
+    saysMore: readings.includes(null) || /\p{L}/u.test(text.replace(EMPTY_WORDS, '')),
+  };
+}
+
 /** The E.164 form of a number as someone in that country writes it, or null if it is none. */
-export function readPhone(written: string, countryCode: string): string | null {
+function readPhone(written: string, countryCode: string): string | null {
   const dialled = written
-    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .trim()
     // A spreadsheet that took it for a quantity: 612345678,00 or 612,345,678.
@@ -40,10 +59,6 @@ export function readPhone(written: string, countryCode: string): string | null {
   // New ranges are opened faster than the library learns them.
   return (valid ?? (asWritten?.isPossible() ? asWritten : undefined))?.number ?? null;
 }
-
-/** Such as “(her mother’s)”, which `readPhone` passes over. A leading “Tel:” or “Port.” says nothing more. */
-export const hasWords = (written: string): boolean =>
-  /\p{L}/u.test(written.replace(/^\s*(?:t[eé]l(?:[eé]phone)?|port(?:able)?|mob(?:ile)?)\b/i, ''));
 
 function homeOf(countryCode: string): CountryCode | undefined {
   if (SHARING_FRENCH_PLAN.has(countryCode)) return 'FR';

@@ -14,8 +14,8 @@ const selectAnyWait = prepared((db, param: Param<{ providerId: string; now: Date
 );
 
 /**
- * Refreshes the provider's other devices, and has her waitlist checked at once instead of at its
- * next sweep.
+ * For a change to her hours, time off or rules, or a booking that gives time back. It refreshes her
+ * other devices, and has her waitlist checked at once. The waitlist's sweep finds all other changes.
  */
 export async function diaryChanged(scope: Scope, providerId: string): Promise<void> {
   await announce(scope, [providerId], ['availability']);

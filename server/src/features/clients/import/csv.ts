@@ -82,13 +82,6 @@ function findHeader(text: string): Header {
   return { ...best, used: new Set(used) };
 }
 
-/**
- * Google writes several numbers in one cell, as people do. A slash or comma is also found inside a
- * number, so it counts only with nine digits on each side, which a few words may keep from it.
- */
-const BETWEEN_PHONES =
-  /:::|[\n;|]|\s(?:ou|or)\s|[/,](?<=(?:\d\D{0,2}){8}\d[^\d/,]{0,30}.)(?=[^\d/,]{0,30}\d(?:\D{0,2}\d){8})/;
-
 function contactOf(cells: string[], header: Header, row: number): Contact {
   const { columns } = header;
   const texts = cells.map((cell) => plainText(cell.slice(0, MAX_CELL_LENGTH)));
@@ -113,7 +106,8 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
   return {
     row,
     name,
-    phones: [...all('mobile'), ...all('phone')].flatMap((cell) => cell.split(BETWEEN_PHONES)),
+    // Google writes several values in one cell, as people do.
+    phones: [...all('mobile'), ...all('phone')].flatMap((cell) => cell.split(/:::|[\n;|]/)),
     emails: all('email').flatMap((cell) =>
       cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
     ),

@@ -6,7 +6,7 @@ import {
 import { Email } from '@tresse/contract/primitives';
 import * as v from 'valibot';
 
-import { hasWords, readPhone, showPhone } from '../phones';
+import { findPhones, showPhone } from '../phones';
 import type { Contact } from './contact';
 
 /** A contact made fit for the book. */
@@ -29,33 +29,34 @@ export function personOf(contact: Contact, countryCode: string): Person {
   const flaws: Person['flaws'] = [];
   function readAll(
     written: string[],
-    read: (value: string) => string | { reason: RowRemark },
+    read: (value: string) => string[] | { reason: RowRemark },
   ): string[] {
     const values = written.map((value) => oneLine(value, MAX_VALUE_LENGTH)).filter(Boolean);
     const readable = values.slice(0, MAX_VALUES).flatMap((value) => {
       const result = read(value);
-      if (typeof result === 'string') return [result];
+      if (Array.isArray(result)) return result;
       flaws.push({ ...result, value });
       return [];
     });
     return [...new Set(readable)];
   }
 
-  const withWords = new Map<string, string>();
+  const keptWhole = new Map<string, string>();
   const phones = readAll(contact.phones, (value) => {
     if (ROUNDED.test(value)) return { reason: 'phone_rounded' };
-    const phone = readPhone(value, countryCode);
-    if (phone && hasWords(value)) withWords.set(phone, value);
-    return phone ?? { reason: 'phone_unreadable' };
+    const { phones, saysMore } = findPhones(value, countryCode);
+    if (saysMore) for (const phone of phones) keptWhole.set(phone, value);
+    return phones.length > 0 ? phones : { reason: 'phone_unreadable' };
   });
   const emails = readAll(contact.emails, (value) => {
     const read = v.safeParse(Email, value.replace(/^mailto:|^.*<|>$/gi, ''));
-    return read.success ? read.output : { reason: 'email_unreadable' };
+    return read.success ? [read.output] : { reason: 'email_unreadable' };
   });
   const notes = [
-    ...phones.map(
-      (phone, index) => withWords.get(phone) ?? (index > 0 ? showPhone(phone, countryCode) : ''),
-    ),
+    ...new Set(keptWhole.values()),
+    ...phones
+      .slice(1)
+      .flatMap((phone) => (keptWhole.has(phone) ? [] : showPhone(phone, countryCode))),
     ...emails.slice(1),
     ...flaws.map(({ value }) => value),
     contact.notes.replace(/\r\n?/g, '\n').trim(),

@@ -69,7 +69,7 @@ export class Plan {
   /** What the row says and the entry will not: another number or address, or a line of notes. */
   private linesLacking(entry: Entry, { phones, emails, notes }: Person): string[] {
     const show = (phone: string) => showPhone(phone, this.countryCode);
-    const contacts = [...phones.map(show), ...emails];
+    const contacts = [...phones.map(show).filter((number) => !notes.includes(number)), ...emails];
     const [phone, email] = [entry.phone ?? phones[0], entry.email ?? emails[0]];
     const known = new Set([
       phone && show(phone),
