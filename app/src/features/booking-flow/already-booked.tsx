@@ -14,12 +14,12 @@ import type { Chosen } from './use-choices';
 import { useLeaveFlow } from './use-leave-flow';
 import type { RequestProps } from './use-request';
 
-/** A move changes only the time, so nothing else that she has chosen may differ. */
+/** A move changes only the time. The person and the address are not known yet, so the notice names them. */
 const isSameVisit = (held: Booking, { visit, quoted }: Chosen['chosen']): boolean =>
   held.durationMin === quoted.durationMin &&
   termsOf({ ...held, ...choiceOf(held) }) === termsOf(visit);
 
-/** A client who found a better time, as through the waitlist, may mean to move her visit to it. */
+/** A client who found a better time, as through the waitlist, may mean to move her nearest visit to it. */
 export function AlreadyBooked({
   choices: { stylist, chosen },
   startAt,
@@ -31,16 +31,15 @@ export function AlreadyBooked({
   const { currentData } = api.listBookings.useInfiniteQuery(
     isClient ? { view: 'upcoming', userId: stylist.id } : skipToken,
   );
-  const booking = itemsOf(currentData).find(
-    (held) =>
-      isSameVisit(held, chosen) &&
-      held.actions.includes('move') &&
-      // The request that she has just sent, if it was confirmed at once.
-      held.startAt !== startAt,
-  );
+  const apart = (held: Booking) => Math.abs(Date.parse(held.startAt) - Date.parse(startAt));
+  const [booking] = itemsOf(currentData)
+    .filter((held) => isSameVisit(held, chosen) && held.actions.includes('move'))
+    // One at this very time is the request that she has just sent, confirmed at once.
+    .filter((held) => apart(held) > 0)
+    .sort((a, b) => apart(a) - apart(b));
   if (!booking) return null;
 
-  const { forName } = booking;
+  const { forName, place, addressText: address } = booking;
   const when = format.dateTime(booking.startAt, 'long');
   return (
     <Notice
@@ -49,7 +48,11 @@ export function AlreadyBooked({
           ? t`You already have this service booked for ${forName}`
           : t`You already have this service booked`
       }
-      message={t`It is on ${when}. This request would add a second appointment.`}
+      message={
+        place === 'client' && address
+          ? t`It is on ${when}, at ${address}. This request would add a second appointment.`
+          : t`It is on ${when}. This request would add a second appointment.`
+      }
       action={{
         label: t`Move that one instead`,
         onPress: () => leaveFlow(`/bookings/${booking.id}/move?startAt=${startAt}`),

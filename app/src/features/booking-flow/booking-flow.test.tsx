@@ -93,7 +93,7 @@ test('a second person lengthens the visit, and her name outlasts a restart', asy
   });
 });
 
-test('a visit that she holds is offered for moving only if it is the one chosen', async () => {
+test('a visit that she holds is offered for moving if it is the one chosen, the nearest first', async () => {
   const held = aBooking({
     status: 'confirmed',
     actions: ['move'],
@@ -104,7 +104,8 @@ test('a visit that she holds is offered for moving only if it is the one chosen'
   const items = [
     { ...held, id: idOf(80), forName: 'Nia', place: 'client' as const },
     { ...held, id: idOf(81), forName: 'Zoé', durationMin: 60 },
-    { ...held, id: idOf(82), forName: 'Maya' },
+    { ...held, id: idOf(82), forName: 'Awa', startAt: '2027-03-02T09:00:00.000Z' },
+    { ...held, id: idOf(83), forName: 'Maya' },
   ];
   await open(LAST_STEP, { listBookings: { items, nextCursor: null } });
   expect(await screen.findByText('You already have this service booked for Maya')).toBeVisible();
