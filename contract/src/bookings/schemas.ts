@@ -174,6 +174,8 @@ export const BookingDetail = v.object({
   preparations: v.array(Preparation),
   /** What the caller has told the curators, while her dispute is open. */
   statement: v.nullable(v.string()),
+  /** The proposed time has since been taken or closed, and can no longer be accepted. */
+  proposalIsGone: v.boolean(),
   /** Those still to be sent. */
   reminders: v.array(v.object({ kind: v.picklist(['h24', 'h2']), sendAt: Instant })),
   history: v.array(BookingEvent),

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
 import { localDateOf } from '@tresse/contract/time/zones';
 import type { ReactNode } from 'react';
 
@@ -16,31 +16,31 @@ export function Proposal({
   booking,
   proposal,
 }: {
-  booking: Booking;
+  booking: BookingDetail;
   proposal: NonNullable<Booking['proposal']>;
 }): ReactNode {
   const { t } = useLingui();
-  const { name } = useOtherParty(booking);
+  const { name, side } = useOtherParty(booking);
   const [accept] = api.acceptMove.useMutation();
   const [decline] = api.declineMove.useMutation();
   const [withdraw] = api.withdrawMove.useMutation();
-  const { id } = booking;
+  const { id, proposalIsGone: isGone } = booking;
   const { day, hours, localStart } = useSummary({ ...booking, ...proposal });
   const time = joined(day, hours) + (localStart ? `\n${localStart}` : '');
-  // A client's choice must still be a free slot when the stylist accepts it.
-  const skip = proposal.by !== 'client' || !booking.actions.includes('accept-move');
-  const slots = api.listMoveSlots.useQuery({ id }, { skip, refetchOnMountOrArgChange: true });
-  const isGone =
-    !skip && slots.currentData?.days.every(({ starts }) => !starts.includes(proposal.startAt));
+  const another = isGone && (
+    <Button style={SHARING} label={t`Suggest another time`} href={`/bookings/${id}/move`} />
+  );
+  const gone = t`This time is no longer free, so the original one stands.`;
 
   if (booking.actions.includes('withdraw-move')) {
     return (
       <Prompt
         title={t`You suggested a new time`}
         subject={time}
-        message={t`The original time stands until ${name} accepts.`}
+        message={isGone ? gone : t`The original time stands until ${name} accepts.`}
       >
         <Steps>
+          {another}
           <StepButton
             variant="secondary"
             style={SHARING}
@@ -55,16 +55,10 @@ export function Proposal({
     <Prompt
       title={t`${name} suggests a new time`}
       subject={time}
-      message={
-        isGone
-          ? t`This time has since been taken by another appointment or request, or you have closed it.`
-          : t`The original time stands until you accept.`
-      }
+      message={isGone ? gone : t`The original time stands until you accept.`}
     >
       <Steps>
-        {isGone ? (
-          <Button style={SHARING} label={t`Suggest another time`} href={`/bookings/${id}/move`} />
-        ) : (
+        {another || (
           <StepButton
             style={SHARING}
             label={t`Accept the new time`}
@@ -79,7 +73,7 @@ export function Proposal({
           send={() => decline({ id })}
           done={t`${name} has been notified.`}
         />
-        {isGone && (
+        {isGone && side === 'client' && (
           <Button
             variant="quiet"
             style={SHARING}

@@ -188,6 +188,7 @@ test('booking a visit again keeps whom it was for, and where', async () => {
         photos: [],
         preparations: [],
         statement: null,
+        proposalIsGone: false,
         reminders: [],
         history: [],
       },
@@ -205,7 +206,14 @@ test.each([
   ['completed', /^Day,.*19 Apr/],
   ['no_show', /^Day,.*8 Mar/],
 ])('booking again after a %s visit opens on %s', async (status, name) => {
-  const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };
+  const blank = {
+    photos: [],
+    preparations: [],
+    statement: null,
+    proposalIsGone: false,
+    reminders: [],
+    history: [],
+  };
   await open(`/studio/new-booking?again=${morning.id}`, {
     getBooking: { ...morning, ...blank, status, serviceId: knotless.id },
     listServices: { items: [{ ...knotless, redoAfterWeeks: 6 }] },
@@ -215,7 +223,14 @@ test.each([
 
 test('another client does not inherit an address or a child', async () => {
   const earlier = { ...morning, serviceId: knotless.id, bookEntryId: id(4), place: 'client' };
-  const blank = { photos: [], preparations: [], statement: null, reminders: [], history: [] };
+  const blank = {
+    photos: [],
+    preparations: [],
+    statement: null,
+    proposalIsGone: false,
+    reminders: [],
+    history: [],
+  };
   const lea = aBookEntry({ id: id(6), name: 'Léa Sow' });
   await open(`/studio/new-booking?again=${morning.id}`, {
     getBooking: { ...earlier, ...blank, addressText: '3 rue Myrha', forName: 'Maya' },

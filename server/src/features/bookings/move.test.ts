@@ -58,7 +58,11 @@ test('the old time holds, the proposed one holds nothing and is checked again', 
   await expect(market.booking(other, provider, { startAt: TEN })).rejects.toMatchObject({
     code: 'slot_taken',
   });
+  expect(await client.getBooking({ id })).toMatchObject({ proposalIsGone: false });
   await market.booking(other, provider, { startAt: FRIDAY });
+  for (const side of [client, provider]) {
+    expect(await side.getBooking({ id })).toMatchObject({ proposalIsGone: true });
+  }
   await expect(client.acceptMove({ id, startAt: FRIDAY })).rejects.toMatchObject({
     code: 'slot_taken',
   });

@@ -14,6 +14,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Db } from '../../platform/scope';
 import { photoOf, photosOf } from '../photos/select';
+import { isProposalGone } from './new-time';
 import { present, type ShownBooking } from './present';
 import { belongsTo, sideOf, storedBookings } from './stored';
 
@@ -71,9 +72,10 @@ export async function findBooking({ caller, db, now }: Call, id: string): Promis
 }
 
 export async function getBooking(
-  { caller, db, now }: Call,
+  call: Call,
   { id }: { id: string },
 ): Promise<Answer<BookingDetail>> {
+  const { caller, db, now } = call;
   const booking = await joinedBookings(db)
     .select([
       sql<Preparation[]>`preparations_of(service_id, service_name, extras)`.as('preparations'),
@@ -106,7 +108,14 @@ export async function getBooking(
       amountCents: shown.paidCents,
     });
   }
-  return { ...booking, ...shown, preparations: saidOnce(booking.preparations), history, reminders };
+  return {
+    ...booking,
+    ...shown,
+    preparations: saidOnce(booking.preparations),
+    proposalIsGone: await isProposalGone(call, booking),
+    history,
+    reminders,
+  };
 }
 
 export function historyOf(db: Db, bookingId: string) {
