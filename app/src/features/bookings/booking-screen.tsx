@@ -12,6 +12,7 @@ import { DisputeSheet } from '@/features/curation/dispute-sheet';
 import { ReportButton } from '@/features/curation/report-button';
 import { homeOf } from '@/features/navigation/home';
 import { api } from '@/platform/api/api';
+import { useNow } from '@/platform/clock';
 import { useMe } from '@/platform/session/session';
 import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
@@ -71,6 +72,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
   const { t } = useLingui();
   const other = useOtherParty(booking);
   const { localStart } = useSummary(booking);
+  const isAhead = useNow() < Date.parse(booking.startAt);
   useRefetchAtNextChange([booking]);
   // The reminder's "cancel" link opens the question, and only its button answers it.
   const { do: asked } = useLocalSearchParams<{ do?: string }>();
@@ -107,7 +109,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
             />
             {other.id && (
               <Row style={{ marginLeft: -space.md }}>
-                <ReportButton subject="booking" id={booking.id} />
+                <ReportButton subject="booking" id={booking.id} isAhead={isAhead} />
               </Row>
             )}
           </>

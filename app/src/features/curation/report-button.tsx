@@ -17,6 +17,8 @@ interface ReportButtonProps {
   author?: string;
   /** `icon` is a small flag, and `raised` one that stays legible over a photo. */
   variant?: 'text' | 'icon' | 'raised';
+  /** Of a booking: it has not begun. */
+  isAhead?: boolean;
   /** For a parent that draws the sheet itself. */
   onOpen?: () => void;
 }
@@ -27,6 +29,7 @@ export function ReportButton({
   id,
   author,
   variant = 'text',
+  isAhead,
   onOpen,
 }: ReportButtonProps): ReactNode {
   const { t } = useLingui();
@@ -54,7 +57,14 @@ export function ReportButton({
           onPress={onPress}
         />
       )}
-      {open && <LazyReportSheet subject={subject} id={id} onClose={() => setOpen(false)} />}
+      {open && (
+        <LazyReportSheet
+          subject={subject}
+          id={id}
+          isAhead={isAhead}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

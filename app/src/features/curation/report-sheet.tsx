@@ -21,14 +21,18 @@ import { REASON_NAMES } from './words';
 interface ReportSheetProps {
   subject: Reportable;
   id: string;
+  isAhead?: boolean;
   onClose: () => void;
 }
 
-export function ReportSheet({ subject, id, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ subject, id, isAhead, onClose }: ReportSheetProps): ReactNode {
   const { t, i18n } = useLingui();
   const toast = useToast();
   const title = useReportTitle(subject);
-  const reasons = subject === 'booking' ? VISIT_REASONS : CONTENT_REASONS;
+  const reasons =
+    subject === 'booking'
+      ? VISIT_REASONS.filter((reason) => !(isAhead && reason === 'absent'))
+      : CONTENT_REASONS;
   const [fileReport] = api.fileReport.useMutation();
   const form = useForm({
     schema: ReportDraft,

@@ -8,7 +8,7 @@ import type { Answer } from '../../platform/http/route';
 import { notFound } from '../../platform/refusal';
 import type { Call, Caller } from '../../platform/scope';
 import { photosOf } from '../photos/select';
-import { requireListed } from '../providers/listing';
+import { mayPreview, requireListed } from '../providers/listing';
 
 export type ShownReview = Answer<Review>;
 
@@ -16,7 +16,7 @@ export async function listProviderReviews(
   call: Call<Caller | null>,
   { id, ...search }: ReviewSearch & { id: string },
 ): Promise<Page<ShownReview>> {
-  await requireListed(call, id);
+  if (!mayPreview(call.caller, id)) await requireListed(call, id);
   return listReviews(call, id, search);
 }
 

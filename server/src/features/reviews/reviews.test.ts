@@ -188,8 +188,10 @@ describe('lists and totals', () => {
     expect((await market.visitor.fetch(`/photos/${photo.id}/large`)).status).toBe(404);
   });
 
-  test('a provider who is not listed has no public list', async () => {
+  test('a provider who is not listed has a list that only curators read', async () => {
     const { id } = await market.provider({ approved: false });
     await expect(market.visitor.listProviderReviews({ id })).rejects.toMatchObject({ status: 404 });
+    const curator = await market.curator();
+    expect((await curator.listProviderReviews({ id })).items).toEqual([]);
   });
 });
