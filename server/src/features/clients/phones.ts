@@ -19,9 +19,12 @@ const OVERSEAS_PREFIXES = [
 
 const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(([code]) => code)]);
 
-const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:[^\p{L}\p{Nd}]{0,5}\p{Nd})*/gu;
+const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
 /** These are also found inside a number, so they part two only with nine digits on each side. */
 const BETWEEN_NUMBERS = /(?:[/,]| - )(?<=(?:\d\D{0,2}){9}\D{0,3})(?=\D{0,3}\d(?:\D{0,2}\d){8})/;
+/** A bracket this late holds a remark, not an area code. */
+const REMARK = /\((?<=(?:\d\D{0,2}){7}.)/;
+const DATE = /^\d\d?[/.-]\d\d?[/.-](?:19|20)\d\d$/;
 const EMPTY_WORDS = /\b(?:t[eé]l(?:[eé]phone)?|port(?:able)?|mob(?:ile)?|ou|or|et|and)\b/gi;
 
 /** The numbers in a text, and whether it says more than they do, such as “(her mother’s)”. */
@@ -32,7 +35,8 @@ export function findPhones(
   const text = written.normalize('NFKC');
   const readings = (text.match(DIGITS) ?? [])
     .flatMap((digits) => digits.split(BETWEEN_NUMBERS))
-    .map((number) => readPhone(number, countryCode));
+    .flatMap((digits) => digits.split(REMARK))
+    .map((number) => (DATE.test(number) ? null : readPhone(number, countryCode)));
   return {
     phones: readings.filter((phone) => phone !== null),
     saysMore: readings.includes(null) || /\p{L}/u.test(text.replace(EMPTY_WORDS, '')),

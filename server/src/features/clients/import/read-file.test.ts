@@ -119,6 +119,8 @@ test('the mobile is kept, and other numbers go in the notes', () => {
 test.each([
   '06 12 34 56 78 (mère ou père)',
   '06 12 34 56 78 (fille 2)',
+  '06 12 34 56 78 (2e fille)',
+  'Tél 1 : 06 12 34 56 78',
   'maman 0612345678 / elle 0755667711',
   '0612345678 (après 18h), 0755667711',
   '0612345678 ou 06 12',
@@ -128,17 +130,20 @@ test.each([
   expect(person?.phones[0]).toBe('+33612345678');
 });
 
-test.each([' / ', '/', ',', ', ', ' - ', ' ou ', ' et '])('“%s” parts two numbers', (between) => {
-  for (const numbers of [
-    ['06 12 34 56 78', '07 55 66 77 11'],
-    ['Tél. 06/12/34/56/78', '07/55/66/77/11'],
-    ['612345678', '+33 (0)7 55 66 77 11'],
-  ]) {
-    expect(read(`Nom;Téléphone\nZoé;${numbers.join(between)}`)).toMatchObject([
-      { phones: ['+33612345678', '+33755667711'], notes: '07 55 66 77 11', flaws: [] },
-    ]);
-  }
-});
+test.each([' / ', '/', ',', ', ', ' - ', ' ou ', ' et ', ' & '])(
+  '“%s” parts two numbers',
+  (between) => {
+    for (const numbers of [
+      ['06 12 34 56 78', '07 55 66 77 11'],
+      ['Tél. 06/12/34/56/78', '07/55/66/77/11'],
+      ['612345678', '+33 (0)7 55 66 77 11'],
+    ]) {
+      expect(read(`Nom;Téléphone\nZoé;${numbers.join(between)}`)).toMatchObject([
+        { phones: ['+33612345678', '+33755667711'], notes: '07 55 66 77 11', flaws: [] },
+      ]);
+    }
+  },
+);
 
 test('what has no field of its own goes in the notes', () => {
   const table = lines(
