@@ -1,4 +1,5 @@
 import type { Extra } from '../services/extras';
+import type { Choice } from '../services/quote';
 import type { Service } from '../services/schemas';
 import type { Booking } from './schemas';
 
@@ -58,6 +59,12 @@ export const choiceOf = ({
   addOnIds: addOns.map(({ id }) => id),
   extraIds: extras.map(({ id }) => id),
 });
+
+/** What is to be done and where, as a text that is equal for equal visits. */
+export const termsOf = (visit: Choice & { serviceId: string }): string => {
+  const { serviceId, variantId, place, addOnIds = [], extraIds = [] } = visit;
+  return [serviceId, variantId, place, ...[...addOnIds, ...extraIds].sort()].join();
+};
 
 const withCopies = <Option extends { id: string }>(
   present: Option[],

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { choiceOf } from '@tresse/contract/bookings/as-booked';
+import { choiceOf, termsOf } from '@tresse/contract/bookings/as-booked';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 
@@ -9,7 +9,6 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
 import { Notice } from '@/ui/notice';
 
-import { termsOf } from './terms';
 import type { Chosen } from './use-choices';
 import { useLeaveFlow } from './use-leave-flow';
 import type { RequestProps } from './use-request';

@@ -1,10 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
+import { termsOf } from '@tresse/contract/bookings/as-booked';
 import type { WaitRequest } from '@tresse/contract/waitlist/schemas';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
 import { useOnceSignedIn } from '@/features/auth/use-once-signed-in';
-import { termsOf } from '@/features/booking-flow/terms';
 import { useCanBook } from '@/features/profile/booking-link';
 import { api } from '@/platform/api/api';
 import { useOnline } from '@/platform/connection/use-online';

@@ -1,7 +1,7 @@
 import { MINUTE } from '@tresse/contract/durations';
 
 import { job, sweep, type Job } from '../../platform/jobs/job';
-import { forgetEndedWaits } from './join';
+import { forgetEndedWaits } from './forget';
 import { nudgeWhenDue } from './style-due';
 import { tellWaiting } from './tell-waiting';
 

@@ -4,12 +4,12 @@ import { instantAt } from '@tresse/contract/time/zones';
 import { MAX_WAITS, type WaitRequest } from '@tresse/contract/waitlist/schemas';
 
 import { notFound, Refusal, requireRoom } from '../../platform/refusal';
-import { inTransaction, type Call, type Scope } from '../../platform/scope';
+import { inTransaction, type Call } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
 import { listSlots } from '../availability/slots';
 import { lockAccount, lockDiary } from '../bookings/lock';
 import { findService, requireBookablePlace, requireQuote } from '../bookings/offer';
-import { IS_SERVED, openWaits } from './queries';
+import { openWaits } from './queries';
 
 /** Joining again for the same service and day replaces the options. */
 export function joinWaitlist(call: Call, request: WaitRequest): Promise<{ id: string }> {
@@ -70,12 +70,4 @@ export async function leaveWaitlist({ caller, db }: Call, { id }: { id: string }
     .where('clientId', '=', caller.id)
     .returning('id')
     .executeTakeFirstOrThrow(notFound);
-}
-
-/** A served wait goes for good, or moving the visit to another day would bring it back. */
-export async function forgetEndedWaits({ db, now }: Scope): Promise<void> {
-  await db
-    .deleteFrom('waits')
-    .where((eb) => eb.or([eb('dayEnd', '<=', now), IS_SERVED]))
-    .execute();
 }

@@ -8,12 +8,13 @@ import { eitherBlocks } from '../accounts/blocked';
 import { photoOf } from '../photos/select';
 import { visitThatFits } from './room';
 
-/** She has a booking with that stylist on that day, of any status, that was not there when she joined. */
-export const IS_SERVED = sql<boolean>`exists (
+/** Since she joined, she has got a booking with that stylist on that day, or given one up. */
+export const IS_SETTLED = sql<boolean>`exists (
   select from bookings
   where (bookings.client_id, bookings.provider_id) = (waits.client_id, waits.provider_id)
     and bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end
-    and bookings.id <> all(waits.earlier_booking_ids)
+    and (bookings.id <> all(waits.earlier_booking_ids)
+      or bookings.status = 'cancelled_client' and bookings.status_changed_at > waits.created_at)
 )`;
 
 /** One client's waits, those for one diary, or everyone's. */
@@ -39,7 +40,7 @@ export async function openWaits(scope: Scope, { clientId, providerId }: Whose) {
     .where('services.active', '=', true)
     .where('client.suspendedAt', 'is', null)
     .where('client.deletedAt', 'is', null)
-    .where((eb) => eb.not(eb.or([IS_SERVED, eitherBlocks('waits.clientId', 'waits.providerId')])))
+    .where((eb) => eb.not(eb.or([IS_SETTLED, eitherBlocks('waits.clientId', 'waits.providerId')])))
     .orderBy('waits.date')
     .orderBy('waits.id')
     .execute();

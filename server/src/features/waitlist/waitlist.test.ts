@@ -240,10 +240,20 @@ describe('the waitlist', () => {
   test('goes on when a visit that she already had moves within the day', async () => {
     const { stylist, holder, first, second } = await fullDay();
     await join(holder, stylist);
-    await holder.cancelBooking({ id: first.id });
+    market.clock.advance(MINUTE);
+    await stylist.cancelBooking({ id: first.id, reason: 'A clash.' });
     await holder.moveBooking({ id: second.id, startAt: TEN });
     await stylist.acceptMove({ id: second.id, startAt: TEN });
     expect(await news(holder, 'slot_freed')).toHaveLength(1);
+  });
+
+  test('ends without news when she gives up her own visit of that day', async () => {
+    const { stylist, holder, first } = await fullDay();
+    await join(holder, stylist);
+    market.clock.advance(MINUTE);
+    await holder.cancelBooking({ id: first.id });
+    expect(await news(holder, 'slot_freed')).toEqual([]);
+    expect((await holder.listWaits()).items).toEqual([]);
   });
 
   test('hears of longer hours, and of a request that expires', async () => {
