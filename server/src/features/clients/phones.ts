@@ -19,7 +19,8 @@ const OVERSEAS_PREFIXES = [
 
 const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(([code]) => code)]);
 
-const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
+/** Digits and the punctuation among them, up to a word such as “2e” or “18h”. */
+const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:(?!\s\d\d?[eh])[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
 /** These are also found inside a number, so they part two only with nine digits on each side. */
 const BETWEEN_NUMBERS = /(?:[/,]| - )(?<=(?:\d\D{0,2}){9}\D{0,3})(?=\D{0,3}\d(?:\D{0,2}\d){8})/;
 /** A bracket this late holds a remark, not an area code. */
@@ -36,11 +37,23 @@ export function findPhones(
   const readings = (text.match(DIGITS) ?? [])
     .flatMap((digits) => digits.split(BETWEEN_NUMBERS))
     .flatMap((digits) => digits.split(REMARK))
-    .map((number) => (DATE.test(number) ? null : readPhone(number, countryCode)));
+    .flatMap((number) => (DATE.test(number) ? [null] : readOneOrTwo(number, countryCode)));
   return {
     phones: readings.filter((phone) => phone !== null),
     saysMore: readings.includes(null) || /\p{L}/u.test(text.replace(EMPTY_WORDS, '')),
   };
+}
+
+/** Two numbers with only a space or a dash between them are told apart by having the same length. */
+function readOneOrTwo(written: string, countryCode: string): (string | null)[] {
+  const whole = readPhone(written, countryCode);
+  const digits = written.replace(/\D/g, '');
+  if (whole || digits.length % 2 === 1) return [whole];
+  const half = digits.length / 2;
+  const halves = [digits.slice(0, half), digits.slice(half)].map((it) =>
+    readPhone(it, countryCode),
+  );
+  return half >= 8 && !halves.includes(null) ? halves : [null];
 }
 
 /** The E.164 form of a number as someone in that country writes it, or null if it is none. */
