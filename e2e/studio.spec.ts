@@ -53,7 +53,7 @@ test('a stylist applies, fills her menu from templates, is turned down and appli
   await curator.rejectProvider({ id: fatou.id, note: 'Add photos of your work.' });
   await page.goto('/application');
   await expect(page.getByText('Add photos of your work.')).toBeVisible();
-  await expect(page.getByText('3 of 5 done')).toBeVisible();
+  await expect(page.getByText('3 of 6 done')).toBeVisible();
   await press(page, 'Apply again');
   await expect(page.getByRole('heading', { name: 'Application pending' })).toBeVisible();
 });

@@ -16,11 +16,13 @@ interface BookingRowProps {
   booking: Booking;
   /** In a list of one day's visits, which then leads with the hours. */
   withinDay?: boolean;
+  /** Among different clients' visits, which a stylist finds by name. */
+  byName?: boolean;
   /** By default, the device's. */
   zone?: string;
 }
 
-export function BookingRow({ booking, withinDay, zone }: BookingRowProps): ReactNode {
+export function BookingRow({ booking, withinDay, byName, zone }: BookingRowProps): ReactNode {
   const format = useFormat(zone);
   const { name } = useOtherParty(booking);
   const { day, hours, localStart, suggestion, service, forWhom, extras, place } = useSummary(
@@ -38,12 +40,12 @@ export function BookingRow({ booking, withinDay, zone }: BookingRowProps): React
         ],
       }
     : {
-        title: booking.serviceName,
+        title: byName ? name : booking.serviceName,
         leading: <DateTile booking={booking} />,
         lines: [
-          joined(booking.variantName, forWhom),
+          joined(byName ? service : booking.variantName, forWhom),
           ...extras,
-          name,
+          !byName && name,
           joined(day, format.time(booking.startAt)),
         ],
       };

@@ -40,7 +40,7 @@ export function Requests(dashboard: Dashboard): ReactNode {
         <Button variant="soft" label={t`See all ${requestCount} requests`} href="/requests" />
       )}
       {dashboard.moves.map((booking) => (
-        <BookingRow key={booking.id} booking={booking} />
+        <BookingRow byName key={booking.id} booking={booking} />
       ))}
     </Section>
   );
@@ -92,7 +92,7 @@ function Listed({ title, bookings }: { title: string; bookings: Booking[] }) {
     <Section title={title}>
       <Ruled>
         {bookings.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
+          <BookingRow byName key={booking.id} booking={booking} />
         ))}
       </Ruled>
     </Section>

@@ -22,7 +22,7 @@ export function RequestsScreen(): ReactNode {
     <Section title={t`New times to confirm`}>
       <Ruled>
         {moves.map((booking) => (
-          <BookingRow key={booking.id} booking={booking} />
+          <BookingRow byName key={booking.id} booking={booking} />
         ))}
       </Ruled>
     </Section>

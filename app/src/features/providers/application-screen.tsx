@@ -39,7 +39,7 @@ export function ApplicationScreen(): ReactNode {
       {(provider) => (
         <Screen title={title} onRefresh={() => dispatch(topicsChanged(['me']))}>
           <Status provider={provider} />
-          <Checklist checklist={provider.checklist} />
+          <Checklist provider={provider} />
           <Section title={t`When you have a moment`}>
             <Ruled>
               <ListRow icon={Eye} title={t`Preview my profile`} href={`/stylists/${provider.id}`} />
@@ -111,16 +111,19 @@ function Status({ provider }: { provider: OwnProvider }) {
   );
 }
 
-function Checklist({ checklist }: Pick<OwnProvider, 'checklist'>) {
+function Checklist({ provider }: { provider: OwnProvider }) {
   const { t } = useLingui();
   const photos = CHECKLIST_PHOTOS;
-  const steps = [
+  const checklist = { ...provider.checklist, travel: provider.rules.travelMin > 0 };
+  const every = [
     ['services', '/studio/services', t`Services`, t`Your styles and prices, from templates`],
     ['hours', '/studio/hours', t`Hours`, t`When clients can book`],
+    ['travel', '/studio/rules', t`Travel time`, t`Kept free around each home visit`],
     ['portfolio', '/studio/portfolio', t`Portfolio`, t`At least ${photos} photos of your work`],
     ['photo', '/studio/profile', t`Profile photo`, t`You, or your logo`],
     ['bio', '/studio/profile', t`About you`, t`A few lines on how you work`],
   ] as const;
+  const steps = every.filter(([step]) => step !== 'travel' || provider.mode !== 'salon');
   const done = steps.filter(([step]) => checklist[step]).length;
   const total = steps.length;
   const progress = t`${done} of ${total} done`;

@@ -76,7 +76,7 @@ test('a rejected stylist reads the note and applies again', async () => {
     asFatou({ getOwnProvider: rejected }),
   );
   expect(await screen.findByText('Add photos.')).toBeOnTheScreen();
-  expect(screen.getByText('3 of 5 done')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 6 done')).toBeOnTheScreen();
 
   server.answer({ applyAgain: pending, getOwnProvider: pending });
   press('Apply again');
