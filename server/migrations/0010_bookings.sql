@@ -74,6 +74,7 @@ create index bookings_by_book_entry on bookings (book_entry_id, start_at) where 
 create index bookings_open_by_provider on bookings (provider_id, start_at, id, deadline_at)
   where deadline_at is not null;
 create index bookings_by_deadline on bookings (deadline_at) where deadline_at is not null;
+create index bookings_with_proposal on bookings (proposed_start_at) where proposed_start_at is not null;
 create index bookings_with_street on bookings (end_at) where address_text is not null;
 
 -- What a visit's services now ask of the client, for those that ask anything.

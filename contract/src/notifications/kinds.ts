@@ -16,6 +16,8 @@ export const NOTIFICATION_KINDS = [
   'move_proposed',
   'move_declined',
   'move_withdrawn',
+  // To whoever proposed a time that has since been taken or closed.
+  'move_dropped',
   'attendance_confirmed',
   'reminder_h24',
   'reminder_h2',

@@ -27,6 +27,7 @@ export function Proposal({
   const { id, proposalIsGone: isGone } = booking;
   const { day, hours, localStart } = useSummary({ ...booking, ...proposal });
   const time = joined(day, hours) + (localStart ? `\n${localStart}` : '');
+  // The server ends such a proposal within a minute.
   const another = isGone && (
     <Button style={SHARING} label={t`Suggest another time`} href={`/bookings/${id}/move`} />
   );

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@tresse/contract/durations';
 
 import { job, sweep, type Job } from '../../platform/jobs/job';
+import { dropGoneProposals } from './drop-proposals';
 import { sendDueReminders } from './reminders';
 import { applyAllDeadlines, applyDeadlines, eraseOldStreets } from './upkeep';
 
@@ -20,5 +21,6 @@ export const bookingsJobs: Job[] = [
     await applyAllDeadlines(scope);
     await sendDueReminders(scope);
   }),
+  sweep('bookings.proposals', MINUTE, dropGoneProposals),
   sweep('bookings.streets', HOUR, eraseOldStreets),
 ];

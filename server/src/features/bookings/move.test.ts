@@ -106,6 +106,25 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
   });
 });
 
+test.each(['client', 'provider'] as const)(
+  'the %s is told once when her proposal has gone',
+  async (side) => {
+    const { id, ...sides } = await confirmed();
+    await sides[side].moveBooking({ id, startAt: FRIDAY });
+    await market.runJobs();
+    expect((await sides.client.getBooking({ id })).proposal).not.toBeNull();
+
+    await market.booking(await market.client(), sides.provider, { startAt: FRIDAY });
+    await market.runJobs();
+    await market.runJobs();
+    expect((await sides.client.listBookings()).items).toMatchObject([
+      { startAt: TEN, proposal: null },
+    ]);
+    const news = await newsOf(sides[side], { id });
+    expect(news.filter((kind) => kind === 'move_dropped')).toHaveLength(1);
+  },
+);
+
 test('a client’s suggestion cannot be accepted once it lies in time off', async () => {
   const [client, provider] = await Promise.all([market.client(), market.provider()]);
   const { id } = await market.confirmedBooking(client, provider);

@@ -119,6 +119,9 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   move_withdrawn: ({ i18n, name }) => ({
     title: i18n._('{name} no longer suggests a new time', { name }),
   }),
+  move_dropped: ({ i18n, name }) => ({
+    title: i18n._('The time you suggested to {name} is no longer free', { name }),
+  }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),
     mailed: false,
