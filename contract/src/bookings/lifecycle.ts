@@ -65,6 +65,7 @@ const notDisputed: Condition = ({ disputedAt }) => disputedAt === null;
 const attendanceAsked: Condition = ({ attendance }) => attendance === 'asked';
 /** Beside a suggested time, “Yes, I’ll be there” would seem to accept it. */
 const noProposal: Condition = (booking, now) => proposer(booking, now) === null;
+const anyProposal: Condition = (booking, now) => proposer(booking, now) !== null;
 const ownProposal: Condition = (booking, now, actor) => proposer(booking, now) === actor;
 const othersProposal: Condition = (booking, now, actor) =>
   ![null, actor].includes(proposer(booking, now));
@@ -78,7 +79,7 @@ export interface Step {
   when?: readonly Condition[];
   /** What the history calls it. */
   event?: string;
-  /** Sent to the other side, or to the client when neither side acted. */
+  /** Sent to the other side, or to the client when neither side acted. A verb tells anyone else. */
   tells?: NotificationKind;
 }
 
@@ -94,7 +95,7 @@ const LIFECYCLE = [
   { action: 'accept-move',        by: SIDES,        from: 'confirmed',                           event: 'moved',                tells: 'booking_moved',        when: [othersProposal] },
   { action: 'decline-move',       by: SIDES,        from: 'confirmed',                           event: 'move_declined',        tells: 'move_declined',        when: [othersProposal] },
   { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',       tells: 'move_withdrawn',       when: [ownProposal] },
-  { action: 'drop-move',          by: ['system'],   from: 'confirmed',                           event: 'move_dropped',                                        when: [othersProposal] },
+  { action: 'drop-move',          by: ['system'],   from: 'confirmed',                           event: 'move_dropped',                                        when: [anyProposal] },
   { action: 'move',               by: SIDES,        from: 'confirmed',                           event: 'move_proposed',        tells: 'move_proposed',        when: [beforeStart, hasAccount] },
   { action: 'move',               by: ['provider'], from: 'confirmed',                           event: 'moved',                                               when: [noAccount] },
   { action: 'amend',              by: ['provider'], from: 'confirmed',                           event: 'amended',              tells: 'booking_amended',      when: [entered] },

@@ -84,10 +84,15 @@ function DeclineSheet({ booking, onClose }: { booking: Booking; onClose: () => v
         limit={MAX_REASON_LENGTH}
         {...form.field('reason')}
       />
-      {form.values.reason === '' && (
+      {['', ...usualReasons].includes(form.values.reason) && (
         <ChipWrap>
           {usualReasons.map((reason) => (
-            <Chip key={reason} label={reason} onPress={() => form.set('reason', reason)} />
+            <Chip
+              key={reason}
+              label={reason}
+              selected={reason === form.values.reason}
+              onPress={() => form.set('reason', reason)}
+            />
           ))}
         </ChipWrap>
       )}

@@ -20,12 +20,13 @@ const OVERSEAS_PREFIXES = [
 const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(([code]) => code)]);
 
 /** Digits and the punctuation among them, up to a word such as “2e” or “18h”. */
-const DIGITS = /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:(?!\s\d\d?[eh])[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
+const DIGITS =
+  /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:(?!\s\d\d?[eèhEÈH])[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
 /** These are also found inside a number, so they part two only with nine digits on each side. */
 const BETWEEN_NUMBERS = /(?:[/,]| - )(?<=(?:\d\D{0,2}){9}\D{0,3})(?=\D{0,3}\d(?:\D{0,2}\d){8})/;
 /** A bracket this late holds a remark, not an area code. */
 const REMARK = /\((?<=(?:\d\D{0,2}){7}.)/;
-const DATE = /^\d\d?[/.-]\d\d?[/.-](?:19|20)\d\d$/;
+const DATE = /(?<!\d[/.-]?)\d\d?[/.-]\d\d?[/.-](?:19|20)\d\d(?![/.-]?\d)/g;
 const EMPTY_WORDS = /\b(?:t[eé]l(?:[eé]phone)?|port(?:able)?|mob(?:ile)?|ou|or|et|and)\b/gi;
 
 /** The numbers in a text, and whether it says more than they do, such as “(her mother’s)”. */
@@ -33,11 +34,11 @@ export function findPhones(
   written: string,
   countryCode: string,
 ): { phones: string[]; saysMore: boolean } {
-  const text = written.normalize('NFKC');
+  const text = written.normalize('NFKC').replace(DATE, 'date');
   const readings = (text.match(DIGITS) ?? [])
     .flatMap((digits) => digits.split(BETWEEN_NUMBERS))
     .flatMap((digits) => digits.split(REMARK))
-    .flatMap((number) => (DATE.test(number) ? [null] : readOneOrTwo(number, countryCode)));
+    .flatMap((number) => readOneOrTwo(number, countryCode));
   return {
     phones: readings.filter((phone) => phone !== null),
     saysMore: readings.includes(null) || /\p{L}/u.test(text.replace(EMPTY_WORDS, '')),
@@ -47,13 +48,11 @@ export function findPhones(
 /** Two numbers with only a space or a dash between them are told apart by having the same length. */
 function readOneOrTwo(written: string, countryCode: string): (string | null)[] {
   const whole = readPhone(written, countryCode);
-  const digits = written.replace(/\D/g, '');
-  if (whole || digits.length % 2 === 1) return [whole];
-  const half = digits.length / 2;
-  const halves = [digits.slice(0, half), digits.slice(half)].map((it) =>
-    readPhone(it, countryCode),
-  );
-  return half >= 8 && !halves.includes(null) ? halves : [null];
+  const half = written.replace(/\D/g, '').length / 2;
+  if (whole || half < 8 || !Number.isInteger(half)) return [whole];
+  const [, ...halves] = new RegExp(`^((?:\\D*\\d){${half}})\\D(.+)$`).exec(written) ?? [];
+  const phones = halves.map((number) => readPhone(number, countryCode));
+  return phones[0] && phones[1] ? phones : [null];
 }
 
 /** The E.164 form of a number as someone in that country writes it, or null if it is none. */
@@ -73,8 +72,9 @@ function readPhone(written: string, countryCode: string): string | null {
     /^[1-9][\d\s]{10,}$/.test(dialled) ? parsePhone(`+${dialled}`) : undefined,
   ];
   const valid = readings.find((reading) => reading?.isValid());
-  // New ranges are opened faster than the library learns them.
-  return (valid ?? (asWritten?.isPossible() ? asWritten : undefined))?.number ?? null;
+  // New ranges are opened faster than the library learns them. A zero that it kept hides a missing digit.
+  const isPlausible = asWritten?.isPossible() && !asWritten.nationalNumber.startsWith('0');
+  return (valid ?? (isPlausible ? asWritten : undefined))?.number ?? null;
 }
 
 function homeOf(countryCode: string): CountryCode | undefined {
