@@ -134,6 +134,19 @@ test('a client’s suggestion cannot be accepted once it lies in time off', asyn
   await expect(provider.acceptMove(move)).rejects.toMatchObject({ status: 409 });
 });
 
+test('a provider’s suggestion goes with time off that she adds, unless she chose it knowingly', async () => {
+  const { client, provider, id } = await confirmed();
+  const move = { id, startAt: FRIDAY };
+  await provider.moveBooking(move);
+  await provider.addTimeOff({ from: '2027-03-05' });
+  await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'slot_unavailable' });
+  await market.runJobs();
+  expect(await newsOf(provider, { id })).toContain('move_dropped');
+
+  await provider.moveBooking(move);
+  expect(await client.acceptMove(move)).toMatchObject({ startAt: FRIDAY });
+});
+
 test('a provider may accept a client’s suggestion at shorter notice than she asks for', async () => {
   const { client, provider, id } = await confirmed();
   const move = { id, startAt: '2027-03-03T09:00:00.000Z' };

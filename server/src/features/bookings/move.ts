@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
-import { asSeenBy, requireNewTime } from './new-time';
+import { asSeenBy, isInTimeOff, requireNewTime } from './new-time';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
@@ -28,7 +28,14 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
     if (isRepeat || isSame(booking.startAt, startAt)) return;
 
     const moved = await requireNewTime(call, booking, side, { startAt, chosenBy: side });
-    const changes = step.event === 'moved' ? moved : { proposedStartAt: startAt, proposedBy: side };
+    const changes =
+      step.event === 'moved'
+        ? moved
+        : {
+            proposedStartAt: startAt,
+            proposedBy: side,
+            proposedInTimeOff: await isInTimeOff(call, booking, startAt),
+          };
     await applyStep(call, booking, side, step, { changes });
   });
 }

@@ -34,6 +34,9 @@ export async function requireNewTime(
   if (chosenBy === 'client') {
     const diary = await loadDiary(scope, booking.providerId, { from: startAt, until: startAt });
     requireFreeStart(asSeenBy(side, diary, booking), visit, startAt, scope.now);
+  } else if (side === 'client' && !booking.proposedInTimeOff) {
+    // The provider may have taken time off since she proposed it.
+    if (await isInTimeOff(scope, booking, startAt)) throw new Refusal('slot_unavailable');
   }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= scope.now) throw new Refusal('slot_unavailable');
@@ -54,6 +57,21 @@ export async function requireNewTime(
     timezone: rules.timezone,
     attendance: null,
   };
+}
+
+export async function isInTimeOff(
+  { db }: Scope,
+  booking: StoredBooking,
+  startAt: Date,
+): Promise<boolean> {
+  const timeOff = await db
+    .selectFrom('unavailability')
+    .select('id')
+    .where('providerId', '=', booking.providerId)
+    .where('endAt', '>', startAt)
+    .where('startAt', '<', new Date(+startAt + (+booking.endAt - +booking.startAt)))
+    .executeTakeFirst();
+  return timeOff !== undefined;
 }
 
 /** Whether the other side would now be refused if she accepted the proposed time. */
