@@ -26,6 +26,14 @@ async function linesOf(provider: Provider, period = MARCH) {
     .split('\r\n');
 }
 
+test('a client’s own note stays out of the spreadsheet', async () => {
+  const [client, provider] = await Promise.all([market.client(), market.provider()]);
+  await market.completedBooking(client, provider, { note: 'Code 45B' });
+  const csv = (await linesOf(provider)).join();
+  expect(csv).toContain('Box braids');
+  expect(csv).not.toContain('45B');
+});
+
 test('a client named =2+3 stays text, and a note with a line break stays on one row', async () => {
   const provider = await market.provider({ language: 'fr' });
   const { id, endAt } = await visit(provider, '2027-03-02T09:00:00.000Z', {

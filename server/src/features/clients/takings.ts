@@ -74,8 +74,8 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
     .leftJoin('bookEntries', 'bookEntries.id', 'bookings.bookEntryId')
     .leftJoin('users', 'users.id', 'bookings.clientId')
     .select(({ fn }) => fn.coalesce('bookEntries.name', 'users.displayName').as('client'))
-    .select(['startAt', 'serviceName', 'variantName', 'place', 'priceCents', 'currency', 'note'])
-    .select('extras')
+    .select(['startAt', 'serviceName', 'variantName', 'place', 'priceCents', 'currency'])
+    .select(['extras', 'note', 'enteredByProvider'])
     .select(sql<string[]>`jsonb_path_query_array(add_ons, '$[*].name')`.as('addOnNames'))
     .select(earnedCents(call.now).$notNull().as('paidCents'))
     .orderBy('startAt')
@@ -117,7 +117,8 @@ export async function downloadTakings(call: Call, period: Period): Promise<Downl
           currency === visit.currency ? amount(cents, currency) : '',
         ),
       ),
-      visit.note,
+      // The file goes to an accountant, and a client's own note may hold her door code.
+      visit.enteredByProvider ? visit.note : '',
     ].map((cell) => cell.replace(/\s+/g, ' ').trim()),
   );
 
