@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
+import { useConfirm } from '@/ui/confirm';
 import { Notice } from '@/ui/notice';
 
 import type { Chosen } from './use-choices';
@@ -22,10 +23,12 @@ const isSameVisit = (held: Booking, { visit, quoted }: Chosen['chosen']): boolea
 export function AlreadyBooked({
   choices: { stylist, chosen },
   startAt,
-}: Pick<RequestProps, 'choices' | 'startAt'>): ReactNode {
+  note,
+}: Pick<RequestProps, 'choices' | 'startAt'> & { note: string }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const leaveFlow = useLeaveFlow();
+  const confirm = useConfirm();
   const isClient = useMe()?.role === 'client';
   const { currentData } = api.listBookings.useInfiniteQuery(
     isClient ? { view: 'upcoming', userId: stylist.id } : skipToken,
@@ -37,6 +40,18 @@ export function AlreadyBooked({
     .filter((held) => apart(held) > 0)
     .sort((a, b) => apart(a) - apart(b));
   if (!booking) return null;
+
+  async function move(held: Booking) {
+    const question = {
+      title: t`Move it without your note?`,
+      message: t`Only the time changes. You can send the note as a message.`,
+      confirmLabel: t`Move it`,
+      cancelLabel: t`Back`,
+    };
+    const isNoteNew = !['', held.note].includes(note.trim());
+    if (!isNoteNew || (await confirm(question)))
+      leaveFlow(`/bookings/${held.id}/move?startAt=${startAt}`);
+  }
 
   const { forName, place, addressText: address } = booking;
   const when = format.dateTime(booking.startAt, 'long');
@@ -54,7 +69,7 @@ export function AlreadyBooked({
       }
       action={{
         label: t`Move that one instead`,
-        onPress: () => leaveFlow(`/bookings/${booking.id}/move?startAt=${startAt}`),
+        onPress: () => void move(booking),
       }}
     />
   );

@@ -104,6 +104,8 @@ describe.each([
     ['treses', [FATOU]],
     ['vanil', [FATOU]],
     ['cornrows', [FATOU]],
+    ['braids for my son', [FATOU]],
+    ['tresses pour mon fils', [FATOU]],
     ['locks', [INES]],
     ['reprise des racines', [INES]],
     ['fatou locks', []],
