@@ -26,8 +26,8 @@ create table bookings (
   timezone text not null,
   proposed_start_at timestamptz,
   proposed_by text check (proposed_by in ('client', 'provider')),
-  -- The provider chose that time although she had time off then.
-  proposed_in_time_off boolean not null default false,
+  -- The periods of time off in which the provider knowingly chose that time.
+  proposed_despite uuid[] not null default '{}',
 
   -- Copied from the service, which may change afterwards.
   service_id uuid not null references services,

@@ -12,7 +12,7 @@ create table waits (
   date date not null,
   day_start timestamptz not null,
   day_end timestamptz not null,
-  -- Her bookings with the provider on that day when she joined. Any other ends the wait.
+  -- Her bookings with the provider on that day when she joined.
   earlier_booking_ids uuid[] not null default '{}',
   created_at timestamptz not null,
   -- Whether the visit fitted when it was last checked. She is told each time this becomes true.

@@ -13,7 +13,7 @@ export const SYNONYMS = [
   'microlocs microlocks',
   'faux fausses',
   'starter depart',
-  'children child kids girl girls boy boys daughter daughters enfant enfants fille filles fillette garcon',
+  'children child kids girl girls boy boys sons daughter daughters enfant enfants fille filles fillette garcon',
   'extensions meches rajouts',
   'sew weave tissage',
   'curl curls boucles',

@@ -137,6 +137,7 @@ test('a client’s suggestion cannot be accepted once it lies in time off', asyn
 test('a provider’s suggestion goes with time off that she adds, unless she chose it knowingly', async () => {
   const { client, provider, id } = await confirmed();
   const move = { id, startAt: FRIDAY };
+  await provider.addTimeOff({ startAt: FRIDAY, endAt: '2027-03-05T09:15:00.000Z' });
   await provider.moveBooking(move);
   await provider.addTimeOff({ from: '2027-03-05' });
   await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'slot_unavailable' });

@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
-import { asSeenBy, isInTimeOff, requireNewTime } from './new-time';
+import { asSeenBy, requireNewTime, timeOffAt } from './new-time';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
@@ -34,7 +34,7 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
         : {
             proposedStartAt: startAt,
             proposedBy: side,
-            proposedInTimeOff: await isInTimeOff(call, booking, startAt),
+            proposedDespite: await timeOffAt(call, booking, startAt),
           };
     await applyStep(call, booking, side, step, { changes });
   });

@@ -34,9 +34,11 @@ export async function requireNewTime(
   if (chosenBy === 'client') {
     const diary = await loadDiary(scope, booking.providerId, { from: startAt, until: startAt });
     requireFreeStart(asSeenBy(side, diary, booking), visit, startAt, scope.now);
-  } else if (side === 'client' && !booking.proposedInTimeOff) {
+  } else if (side === 'client') {
     // The provider may have taken time off since she proposed it.
-    if (await isInTimeOff(scope, booking, startAt)) throw new Refusal('slot_unavailable');
+    const timeOff = await timeOffAt(scope, booking, startAt);
+    if (timeOff.some((id) => !booking.proposedDespite.includes(id)))
+      throw new Refusal('slot_unavailable');
   }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= scope.now) throw new Refusal('slot_unavailable');
@@ -59,19 +61,20 @@ export async function requireNewTime(
   };
 }
 
-export async function isInTimeOff(
+/** The ids of the periods that the visit would overlap if it began then. */
+export async function timeOffAt(
   { db }: Scope,
   booking: StoredBooking,
   startAt: Date,
-): Promise<boolean> {
+): Promise<string[]> {
   const timeOff = await db
     .selectFrom('unavailability')
     .select('id')
     .where('providerId', '=', booking.providerId)
     .where('endAt', '>', startAt)
     .where('startAt', '<', new Date(+startAt + (+booking.endAt - +booking.startAt)))
-    .executeTakeFirst();
-  return timeOff !== undefined;
+    .execute();
+  return timeOff.map(({ id }) => id);
 }
 
 /** Whether the other side would now be refused if she accepted the proposed time. */

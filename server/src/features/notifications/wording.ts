@@ -119,8 +119,11 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   move_withdrawn: ({ i18n, name }) => ({
     title: i18n._('{name} no longer suggests a new time', { name }),
   }),
-  move_dropped: ({ i18n, name }) => ({
-    title: i18n._('The time you suggested to {name} is no longer free', { name }),
+  move_dropped: ({ i18n, name, row, visit }) => ({
+    title: i18n._('The time you suggested to {name} has gone, so the original one stands', {
+      name,
+    }),
+    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
   }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),

@@ -8,13 +8,21 @@ import { eitherBlocks } from '../accounts/blocked';
 import { photoOf } from '../photos/select';
 import { visitThatFits } from './room';
 
-/** Since she joined, she has got a booking with that stylist on that day, or given one up. */
+const ON_THAT_DAY = sql`(bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end)`;
+const IS_CALLED_OFF = sql`(bookings.status in ('declined', 'cancelled_client', 'cancelled_provider')
+  and bookings.status_changed_at > waits.created_at)`;
+
+/**
+ * Since she joined, a booking of hers with that stylist has come onto that day, left it or been
+ * called off. She then has her time, or knows of the one that was freed.
+ */
 export const IS_SETTLED = sql<boolean>`exists (
   select from bookings
   where (bookings.client_id, bookings.provider_id) = (waits.client_id, waits.provider_id)
-    and bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end
-    and (bookings.id <> all(waits.earlier_booking_ids)
-      or bookings.status = 'cancelled_client' and bookings.status_changed_at > waits.created_at)
+    and case when bookings.id = any(waits.earlier_booking_ids)
+      then not ${ON_THAT_DAY} or ${IS_CALLED_OFF}
+      else ${ON_THAT_DAY}
+    end
 )`;
 
 /** One client's waits, those for one diary, or everyone's. */

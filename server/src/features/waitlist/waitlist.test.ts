@@ -238,22 +238,33 @@ describe('the waitlist', () => {
   });
 
   test('goes on when a visit that she already had moves within the day', async () => {
-    const { stylist, holder, first, second } = await fullDay();
+    const { stylist, holder, first } = await fullDay();
     await join(holder, stylist);
-    market.clock.advance(MINUTE);
-    await stylist.cancelBooking({ id: first.id, reason: 'A clash.' });
-    await holder.moveBooking({ id: second.id, startAt: TEN });
-    await stylist.acceptMove({ id: second.id, startAt: TEN });
+    const move = { id: first.id, startAt: `${THURSDAY}T15:00:00Z` };
+    await stylist.moveBooking(move);
+    await holder.acceptMove(move);
     expect(await news(holder, 'slot_freed')).toHaveLength(1);
   });
 
-  test('ends without news when she gives up her own visit of that day', async () => {
-    const { stylist, holder, first } = await fullDay();
-    await join(holder, stylist);
+  type Day = Awaited<ReturnType<typeof fullDay>>;
+  test.each<[string, (day: Day) => Promise<unknown>]>([
+    ['she cancels', ({ holder, first }) => holder.cancelBooking({ id: first.id })],
+    ['the stylist cancels', ({ stylist, first }) => stylist.cancelBooking({ id: first.id })],
+    [
+      'she moves away',
+      async ({ stylist, holder, first }) => {
+        const move = { id: first.id, startAt: '2027-03-11T09:00:00Z' };
+        await holder.moveBooking(move);
+        await stylist.acceptMove(move);
+      },
+    ],
+  ])('ends without news when %s her own visit of that day', async (_, free) => {
+    const day = await fullDay();
+    await join(day.holder, day.stylist);
     market.clock.advance(MINUTE);
-    await holder.cancelBooking({ id: first.id });
-    expect(await news(holder, 'slot_freed')).toEqual([]);
-    expect((await holder.listWaits()).items).toEqual([]);
+    await free(day);
+    expect(await news(day.holder, 'slot_freed')).toEqual([]);
+    expect((await day.holder.listWaits()).items).toEqual([]);
   });
 
   test('hears of longer hours, and of a request that expires', async () => {
