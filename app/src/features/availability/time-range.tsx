@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { minuteOfWallTime, wallTimeOfMinute } from '@tresse/contract/time/dates';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useBreakpoint } from '@/ui/breakpoints';
 import { SideBySide } from '@/ui/panes';
@@ -34,24 +35,27 @@ export function TimeRange({ value, onChange, of, overnight }: TimeRangeProps): R
   const hideLabel = !useBreakpoint().cramped && Boolean(of);
   const length = Math.max(15, minuteOfWallTime(end) - minuteOfWallTime(start));
   return (
-    <SideBySide>
-      <TimeField
-        hideLabel={hideLabel}
-        label={of ? t`Start: ${of}` : t`Starts at`}
-        value={start}
-        onChange={(time) =>
-          onChange(overnight || time < end ? { start: time, end } : timesFrom(time, length))
-        }
-      />
+    <View role="group" aria-label={of}>
+      {' '}
+      <SideBySide>
+        <TimeField
+          hideLabel={hideLabel}
+          label={hideLabel ? t`Start: ${of}` : t`Starts at`}
+          value={start}
+          onChange={(time) =>
+            onChange(overnight || time < end ? { start: time, end } : timesFrom(time, length))
+          }
+        />
 
-      <TimeField
-        hideLabel={hideLabel}
-        label={of ? t`End: ${of}` : t`Ends at`}
-        min={overnight ? '00:00' : timesFrom(start, 15).end}
-        max="24:00"
-        value={end}
-        onChange={(time) => onChange({ start, end: time })}
-      />
-    </SideBySide>
+        <TimeField
+          hideLabel={hideLabel}
+          label={hideLabel ? t`End: ${of}` : t`Ends at`}
+          min={overnight ? '00:00' : timesFrom(start, 15).end}
+          max="24:00"
+          value={end}
+          onChange={(time) => onChange({ start, end: time })}
+        />
+      </SideBySide>
+    </View>
   );
 }
