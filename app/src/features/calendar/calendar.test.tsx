@@ -176,6 +176,14 @@ test('her own price outlasts a change of place or length, which adds only the di
   expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('82.50');
 });
 
+test('a price typed before any option is chosen stays as it is', async () => {
+  await open(`/studio/new-booking?bookEntryId=${id(4)}`);
+  fireEvent.changeText(await screen.findByLabelText(/^Price/), '75');
+  await press(/^Option,/);
+  await press(/Small, Hip/, 'radio');
+  expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('75');
+});
+
 test('booking a visit again keeps whom it was for, and where', async () => {
   const earlier = { ...morning, serviceId: knotless.id, variantId: id(3), bookEntryId: id(4) };
   const home = { place: 'client', addressText: '3 rue Myrha', forName: 'Maya' };

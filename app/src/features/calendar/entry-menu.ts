@@ -77,11 +77,14 @@ export function requoted(
   );
   const isSameService = before.serviceId === after.serviceId;
   const typed = v.safeParse(typedPrice(menu.currency, MAX_AMOUNT), before.priceCents);
-  if (!was || was.needsVariant || !now || !isSameService || !typed.success)
-    return quoted(menu, after, language);
+  if (!was || !now || !isSameService || !typed.success) return quoted(menu, after, language);
 
-  const priceCents = typed.output + now.priceCents - was.priceCents;
-  const durationMin = before.durationMin + now.durationMin - was.durationMin;
+  // What she set before choosing any option is for the style that she had in mind.
+  const isFirstOption = was.needsVariant && !now.needsVariant;
+  const carried = (hers: number, figure: 'priceCents' | 'durationMin') =>
+    isFirstOption && hers !== was[figure] ? hers : hers + now[figure] - was[figure];
+  const priceCents = carried(typed.output, 'priceCents');
+  const durationMin = carried(before.durationMin, 'durationMin');
   // Her figure for the whole may be less than the part that she takes away.
   const ofMenu = quoted(menu, after, language);
   return {
