@@ -18,6 +18,8 @@ export const NOTIFICATION_KINDS = [
   'move_withdrawn',
   // To whoever proposed a time that has since been taken or closed.
   'move_dropped',
+  // To the provider, with each reminder, while the client has not answered her proposal.
+  'move_unanswered',
   'attendance_confirmed',
   'reminder_h24',
   'reminder_h2',

@@ -51,6 +51,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   move_declined: [CalendarClock, 'neutral'],
   move_withdrawn: [CalendarClock, 'neutral'],
   move_dropped: [CalendarClock, 'caution'],
+  move_unanswered: [CalendarClock, 'caution'],
   attendance_confirmed: [CalendarCheck, 'positive'],
   reminder_h24: [AlarmClock, 'accent'],
   reminder_h2: [AlarmClock, 'accent'],

@@ -14,7 +14,7 @@ async function sendBatch(scope: Scope): Promise<number> {
   const due = await db
     .selectFrom('reminders')
     .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
-    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt'])
+    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'proposedBy'])
     .where('sentAt', 'is', null)
     .where('sendAt', '<=', now)
     .orderBy('sendAt')
@@ -62,6 +62,17 @@ async function sendBatch(scope: Scope): Promise<number> {
       kind: `reminder_${kind}` as const,
       bookingId,
     })),
+  );
+  // She can still cancel a visit that she cannot keep, but only until it starts.
+  await notify(
+    scope,
+    inTime
+      .filter(({ proposedBy }) => proposedBy === 'provider')
+      .map(({ bookingId, providerId }) => ({
+        userId: providerId,
+        kind: 'move_unanswered' as const,
+        bookingId,
+      })),
   );
   return due.length;
 }

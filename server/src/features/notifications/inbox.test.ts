@@ -116,6 +116,10 @@ test('a suggestion keeps its own time, and the reminder asks nothing while one i
     },
     { body: 'Box braids · Fri 12 Mar at 10:00, instead of Thu 4 Mar at 10:00' },
   ]);
+  expect((await provider.listNotifications()).items[0]).toMatchObject({
+    kind: 'move_unanswered',
+    body: 'Box braids · Thu 4 Mar at 10:00',
+  });
 });
 
 test('a suggestion whose time has passed no longer holds back “Still on?”', async () => {

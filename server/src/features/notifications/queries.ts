@@ -87,7 +87,7 @@ export function describedNotifications(db: Db) {
         where booking_id = bookings.id and kind = 'moved' and at > notifications.created_at offset 0
       )`.as('hasMovedSince'),
       'bookings.endAt',
-      sql<boolean>`(notifications.kind in ('move_declined', 'move_dropped') and bookings.status = 'confirmed' and exists (
+      sql<boolean>`(notifications.kind in ('move_declined', 'move_dropped', 'move_unanswered') and bookings.status = 'confirmed' and exists (
         select from unavailability time_off where time_off.provider_id = notifications.user_id
           and time_off.start_at < bookings.end_at and bookings.start_at < time_off.end_at offset 0
       ))`.as('isInOwnTimeOff'),

@@ -125,6 +125,10 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     }),
     body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
   }),
+  move_unanswered: ({ i18n, name, row, visit }) => ({
+    title: i18n._('{name} has not answered your suggestion, so the original time stands', { name }),
+    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
+  }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),
     mailed: false,
