@@ -36,7 +36,6 @@ export function TimeRange({ value, onChange, of, overnight }: TimeRangeProps): R
   const length = Math.max(15, minuteOfWallTime(end) - minuteOfWallTime(start));
   return (
     <View role="group" aria-label={of}>
-      {' '}
       <SideBySide>
         <TimeField
           hideLabel={hideLabel}

@@ -12,7 +12,7 @@ import { Notice } from '@/ui/notice';
 
 import type { Chosen } from './use-choices';
 import { useLeaveFlow } from './use-leave-flow';
-import type { RequestProps } from './use-request';
+import type { Request, RequestProps } from './use-request';
 
 /** A move changes only the time. The person and the address are not known yet, so the notice names them. */
 const isSameVisit = (held: Booking, { visit, quoted }: Chosen['chosen']): boolean =>
@@ -21,10 +21,10 @@ const isSameVisit = (held: Booking, { visit, quoted }: Chosen['chosen']): boolea
 
 /** A client who found a better time, as through the waitlist, may mean to move her nearest visit to it. */
 export function AlreadyBooked({
-  choices: { stylist, chosen },
+  choices: { stylist, chosen, look },
   startAt,
-  note,
-}: Pick<RequestProps, 'choices' | 'startAt'> & { note: string }): ReactNode {
+  request,
+}: Pick<RequestProps, 'choices' | 'startAt'> & { request: Request }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const leaveFlow = useLeaveFlow();
@@ -43,13 +43,14 @@ export function AlreadyBooked({
 
   async function move(held: Booking) {
     const question = {
-      title: t`Move it without your note?`,
-      message: t`Only the time changes. You can send the note as a message.`,
+      title: t`Move it without what you added?`,
+      message: t`Only the time changes. You can send a note or photos as a message.`,
       confirmLabel: t`Move it`,
       cancelLabel: t`Back`,
     };
-    const isNoteNew = !['', held.note].includes(note.trim());
-    if (!isNoteNew || (await confirm(question)))
+    const isNoteNew = !['', held.note].includes(request.form.values.note.trim());
+    const hasAdded = isNoteNew || request.uploads.photoIds.length > 0 || look !== undefined;
+    if (!hasAdded || (await confirm(question)))
       leaveFlow(`/bookings/${held.id}/move?startAt=${startAt}`);
   }
 

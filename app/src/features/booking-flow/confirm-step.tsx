@@ -69,7 +69,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
           <Summary choices={choices} />
         </Card>
       )}
-      <AlreadyBooked choices={choices} startAt={props.startAt} note={form.values.note} />
+      <AlreadyBooked choices={choices} startAt={props.startAt} request={request} />
       {visit.place === 'client' && <HomeAddress choices={choices} request={request} />}
       {service.description && !hasOptions(service) ? <Text>{service.description}</Text> : null}
       {extras.length > 0 && (

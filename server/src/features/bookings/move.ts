@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
-import { asSeenBy, requireNewTime, timeOffAt } from './new-time';
+import { asSeenBy, isProposalGone, requireNewTime, timeOffAt } from './new-time';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
@@ -24,7 +24,9 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
   return changeBooking(call, move.id, async (call, booking) => {
     const step = requireStep(call, booking, side, 'move');
     const isRepeat =
-      proposer(booking, call.now) === side && isSame(booking.proposedStartAt, startAt);
+      proposer(booking, call.now) === side &&
+      isSame(booking.proposedStartAt, startAt) &&
+      !(await isProposalGone(call, booking));
     if (isRepeat || isSame(booking.startAt, startAt)) return;
 
     const moved = await requireNewTime(call, booking, side, { startAt, chosenBy: side });

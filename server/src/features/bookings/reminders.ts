@@ -14,7 +14,7 @@ async function sendBatch(scope: Scope): Promise<number> {
   const due = await db
     .selectFrom('reminders')
     .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
-    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'proposedBy'])
+    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'proposedBy', 'attendance'])
     .where('sentAt', 'is', null)
     .where('sendAt', '<=', now)
     .orderBy('sendAt')
@@ -63,11 +63,14 @@ async function sendBatch(scope: Scope): Promise<number> {
       bookingId,
     })),
   );
-  // She can still cancel a visit that she cannot keep, but only until it starts.
+  // She can still cancel a visit that she cannot keep, but only until it starts. A proposal that has
+  // lapsed leaves her in the same plight, so it counts until the client says that she is coming.
   await notify(
     scope,
     inTime
-      .filter(({ proposedBy }) => proposedBy === 'provider')
+      .filter(
+        ({ proposedBy, attendance }) => proposedBy === 'provider' && attendance !== 'confirmed',
+      )
       .map(({ bookingId, providerId }) => ({
         userId: providerId,
         kind: 'move_unanswered' as const,
