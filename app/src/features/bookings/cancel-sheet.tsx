@@ -41,7 +41,7 @@ export function CancelSheet({
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await cancel({ id: booking.id, reason: reason || undefined }).unwrap();
-      toast(readerId ? t`Cancelled. ${name} has been notified.` : t`Appointment cancelled`);
+      toast(readerId ? t`Cancelled. ${name} has been notified.` : t`Appointment cancelled.`);
       onClose();
     },
   });

@@ -139,7 +139,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
         id,
         startAt: instantAt(day, time, format.zone),
       }).unwrap();
-      toast(t`Appointment added`);
+      toast(t`Appointment added.`);
     },
   });
 

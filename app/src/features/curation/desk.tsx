@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useUnloadWarning } from '@/platform/forms/use-unload-warning';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { TwoPane } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
@@ -30,6 +31,7 @@ export function Desk({ title, queue = [], list, detail, placeholder }: DeskProps
   const { open: id } = useLocalSearchParams<{ open?: string }>();
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const [notes, setNotes] = useState<Record<string, string>>({});
+  useUnloadWarning(Object.values(notes).some((note) => note.trim() !== ''));
   const close = () => router.setParams({ open: undefined });
   function moveOn() {
     const following = queue[queue.findIndex((item) => item.id === id) + 1];
