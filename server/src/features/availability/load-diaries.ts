@@ -83,6 +83,22 @@ export function diaryColumn(
   ), '{', '['), '}', ']') || ']'`;
 }
 
+/** The same for each row of a query, whose columns name the provider and bound the starts. */
+export function diaryOfRow(
+  now: Date,
+  providerId: string,
+  from: string,
+  until: string,
+): RawBuilder<string> {
+  const reach = sql`make_interval(hours => ${sql.lit(REACH / HOUR)})`;
+  const bounds = {
+    now: sql.val(now),
+    from: sql<Date>`(${sql.ref(from)} - ${reach})`,
+    until: sql<Date>`(${sql.ref(until)} + ${reach})`,
+  };
+  return diaryColumn((name) => bounds[name], sql.ref(providerId));
+}
+
 export function parseDiary(json: string): Diary {
   const [routine, extraHours, timeOff, bookings] = JSON.parse(json) as PackedDiary;
   const [timezone, noticeMin, pauseMin, travelMin, dailyCap, fixedStarts, hours] = routine;

@@ -45,7 +45,9 @@ export async function listSlots(
   const places = placesOffered(offer.mode);
   const place = search.place ?? places[0];
   if (!places.includes(place)) throw new Refusal('place_not_offered');
-  const quoted = offer.active && quote(offer, offer, search, await extrasOnOffer(call, id, search));
+  const quoted =
+    offer.active &&
+    quote(offer, offer, search, await extrasOnOffer(call, { ...search, providerId: id }));
   if (!quoted) throw new Refusal('service_unavailable');
 
   return slotsOf(parseDiary(offer.diary), { ...quoted, place }, { now, from, to });

@@ -48,7 +48,10 @@ export async function requireQuote(
   choice: Choice,
   alreadyBooked: Extra[] = [],
 ): Promise<Quote> {
-  const onOffer = [...alreadyBooked, ...(await extrasOnOffer(scope, service.providerId, choice))];
+  const onOffer = [
+    ...alreadyBooked,
+    ...(await extrasOnOffer(scope, { ...choice, providerId: service.providerId })),
+  ];
   const quoted = service.active ? quote(service, provider, choice, onOffer) : null;
   if (!quoted) throw new Refusal('service_unavailable');
   if (quoted.needsVariant) throw invalidField('variantId', 'required');

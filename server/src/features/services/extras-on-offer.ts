@@ -3,17 +3,19 @@ import { extrasOn, type Choice } from '@tresse/contract/services/quote';
 
 import type { Scope } from '../../platform/scope';
 
-/** For quoting this choice. Most visits have none, and cost no query. */
+/** For quoting these choices. Most visits have none, and cost no query. */
 export async function extrasOnOffer(
   { db }: Scope,
-  providerId: string,
-  { extraIds }: Choice,
+  ...choices: (Choice & { providerId: string })[]
 ): Promise<Extra[]> {
-  if (!extraIds?.length) return [];
+  const providerIds = choices.flatMap(({ providerId, extraIds }) =>
+    extraIds?.length ? providerId : [],
+  );
+  if (providerIds.length === 0) return [];
   const menu = await db
     .selectFrom('services')
     .select(['id', 'name', 'priceCents', 'durationMin', 'variants'])
-    .where('providerId', '=', providerId)
+    .where('providerId', 'in', providerIds)
     .where('active', '=', true)
     .orderBy('position')
     .execute();

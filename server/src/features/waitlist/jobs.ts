@@ -3,7 +3,7 @@ import { MINUTE } from '@tresse/contract/durations';
 import { job, sweep, type Job } from '../../platform/jobs/job';
 import { forgetEndedWaits } from './forget';
 import { nudgeWhenDue } from './style-due';
-import { tellWaiting } from './tell-waiting';
+import { tellAllWaiting, tellWaiting } from './tell-waiting';
 
 declare module '../../platform/jobs/job' {
   interface JobPayloads {
@@ -15,6 +15,6 @@ declare module '../../platform/jobs/job' {
 export const waitlistJobs: Job[] = [
   job('waitlist.diary', tellWaiting),
   job('waitlist.styleDue', nudgeWhenDue),
-  sweep('waitlist.room', MINUTE, (scope) => tellWaiting(scope)),
+  sweep('waitlist.room', MINUTE, tellAllWaiting),
   sweep('waitlist.ended', MINUTE, forgetEndedWaits),
 ];

@@ -5,7 +5,9 @@ import { sql } from 'kysely';
 import { readFlags } from '../../platform/flags';
 import type { Call, Scope } from '../../platform/scope';
 import { eitherBlocks } from '../accounts/blocked';
+import { diaryOfRow } from '../availability/load-diaries';
 import { photoOf } from '../photos/select';
+import { extrasOnOffer } from '../services/extras-on-offer';
 import { visitThatFits } from './room';
 
 const ON_THAT_DAY = sql`(bookings.start_at >= waits.day_start and bookings.start_at < waits.day_end)`;
@@ -25,14 +27,13 @@ export const IS_SETTLED = sql<boolean>`exists (
     end
 )`;
 
-/** One client's waits, those for one diary, or everyone's. */
-export interface Whose {
-  clientId?: string;
-  providerId?: string;
-}
+export type Which = { clientId: string } | { providerId: string } | { ids: string[] };
 
-/** The waits that can still lead to a booking and have not led to one, soonest first. */
-export async function openWaits(scope: Scope, { clientId, providerId }: Whose) {
+/**
+ * The waits that can still lead to a booking and have not led to one, soonest first. `fitting` is
+ * the visit, if its day has room for it now.
+ */
+export async function openWaits(scope: Scope, which: Which) {
   const waits = await scope.db
     .selectFrom('waits')
     .innerJoin('users as client', 'client.id', 'waits.clientId')
@@ -43,7 +44,12 @@ export async function openWaits(scope: Scope, { clientId, providerId }: Whose) {
     .select(['variants', 'addOns', 'provider.mode', 'provider.homeVisitFeeCents'])
     .select('provider.displayName as providerName')
     .select(photoOf('provider.photoId').as('providerPhoto'))
-    .where((eb) => eb.and({ 'waits.clientId': clientId, 'waits.providerId': providerId }))
+    .select(diaryOfRow(scope.now, 'waits.providerId', 'waits.dayStart', 'waits.dayEnd').as('diary'))
+    .where((eb) => {
+      if ('ids' in which) return eb('waits.id', 'in', which.ids);
+      if ('clientId' in which) return eb('waits.clientId', '=', which.clientId);
+      return eb('waits.providerId', '=', which.providerId);
+    })
     .where('waits.dayEnd', '>', scope.now)
     .where('services.active', '=', true)
     .where('client.suspendedAt', 'is', null)
@@ -53,13 +59,13 @@ export async function openWaits(scope: Scope, { clientId, providerId }: Whose) {
     .orderBy('waits.id')
     .execute();
   const { mobileMode } = await readFlags(scope);
-  return waits.filter(({ mode, place }) => placesBookable(mode, mobileMode).includes(place));
+  const onOffer = await extrasOnOffer(scope, ...waits);
+  return waits
+    .filter(({ mode, place }) => placesBookable(mode, mobileMode).includes(place))
+    .map((wait) => ({ ...wait, fitting: visitThatFits(wait, onOffer, scope.now) }));
 }
 
 export async function listWaits(call: Call): Promise<{ items: Wait[] }> {
-  const items: Wait[] = [];
-  for (const wait of await openWaits(call, { clientId: call.caller.id })) {
-    items.push({ ...wait, opened: (await visitThatFits(call, wait)) !== null });
-  }
-  return { items };
+  const waits = await openWaits(call, { clientId: call.caller.id });
+  return { items: waits.map((wait) => ({ ...wait, opened: wait.fitting !== null })) };
 }

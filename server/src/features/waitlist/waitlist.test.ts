@@ -8,7 +8,7 @@ import { describe, expect, test } from 'vitest';
 import { testMarketplace } from '../../../test/marketplace';
 import type { Person, Provider, ProviderOptions } from '../../../test/people';
 import { nudgeWhenDue } from './style-due';
-import { tellWaiting } from './tell-waiting';
+import { tellAllWaiting } from './tell-waiting';
 
 const market = testMarketplace();
 
@@ -89,7 +89,7 @@ describe('the waitlist', () => {
     const { stylist, holder, waiter, first } = await fullDay();
     await join(waiter, stylist);
     await holder.cancelBooking({ id: first.id });
-    await Promise.all([tellWaiting(market.scope), tellWaiting(market.scope)]);
+    await Promise.all([tellAllWaiting(market.scope), tellAllWaiting(market.scope)]);
     expect(await news(waiter, 'slot_freed')).toHaveLength(1);
   });
 
