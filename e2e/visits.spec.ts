@@ -101,7 +101,7 @@ test.describe('as time passes', () => {
     const studio = await open(stylist, '/dashboard');
     await expect(studio.getByText('No appointments today')).toBeVisible();
     await clock.set('2035-03-07T10:00:00+01:00');
-    await studio.getByRole('link', { name: /No answer to “Still on\?”/ }).click();
+    await studio.getByRole('link', { name: /Attendance not confirmed/ }).click();
 
     const page = await open(client, `/bookings/${id}?do=cancel`);
     await press(page.getByRole('dialog', { name: 'Cancel the appointment' }), 'Close');

@@ -51,7 +51,7 @@ export const bookingsEndpoints = {
     access: 'member',
     input: ById,
     output: BookingDetail,
-    reads: ['bookings'],
+    reads: ['bookings', 'availability'],
   },
   acceptBooking: {
     ...write,

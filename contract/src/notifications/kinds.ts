@@ -18,7 +18,7 @@ export const NOTIFICATION_KINDS = [
   'move_withdrawn',
   // To whoever proposed a time that has since been taken or closed.
   'move_dropped',
-  // To the provider, with each reminder, while the client has not answered her proposal.
+  // To the provider, with a reminder, when her proposal has had no answer.
   'move_unanswered',
   'attendance_confirmed',
   'reminder_h24',

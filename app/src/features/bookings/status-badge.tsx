@@ -48,7 +48,7 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
     return <Badge tone="accent" icon={CalendarSync} label={t`New time suggested`} />;
   if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;
   if (isStylist && status === 'confirmed' && attendance === 'asked')
-    return <Badge tone="caution" label={t`No answer to “Still on?”`} />;
+    return <Badge tone="caution" label={t`Attendance not confirmed`} />;
   if (isStylist && status === 'confirmed' && attendance === 'confirmed')
     return <Badge tone="positive" icon={Check} label={t`Attendance confirmed`} />;
   return <StatusBadge booking={booking} />;

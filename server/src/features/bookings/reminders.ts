@@ -1,3 +1,5 @@
+import { proposedStart } from '@tresse/contract/bookings/lifecycle';
+
 import { inTransaction, type Scope } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { notify } from '../notifications/notify';
@@ -14,7 +16,8 @@ async function sendBatch(scope: Scope): Promise<number> {
   const due = await db
     .selectFrom('reminders')
     .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
-    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'proposedBy', 'attendance'])
+    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'attendance'])
+    .select(['proposedBy', 'proposedStartAt'])
     .where('sentAt', 'is', null)
     .where('sendAt', '<=', now)
     .orderBy('sendAt')
@@ -65,17 +68,16 @@ async function sendBatch(scope: Scope): Promise<number> {
   );
   // She can still cancel a visit that she cannot keep, but only until it starts. A proposal that has
   // lapsed leaves her in the same plight, so it counts until the client says that she is coming.
+  const unanswered = inTime
+    .filter(({ proposedBy }) => proposedBy === 'provider')
+    .filter((visit) => proposedStart(visit, now) !== null || visit.attendance !== 'confirmed');
   await notify(
     scope,
-    inTime
-      .filter(
-        ({ proposedBy, attendance }) => proposedBy === 'provider' && attendance !== 'confirmed',
-      )
-      .map(({ bookingId, providerId }) => ({
-        userId: providerId,
-        kind: 'move_unanswered' as const,
-        bookingId,
-      })),
+    unanswered.map(({ bookingId, providerId }) => ({
+      userId: providerId,
+      kind: 'move_unanswered' as const,
+      bookingId,
+    })),
   );
   return due.length;
 }
