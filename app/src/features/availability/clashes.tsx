@@ -86,13 +86,17 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
       </ListRow>
       {!settled && (
         <Row wrap gap="sm">
-          <Button
-            compact
-            variant="soft"
-            label={t`Keep`}
-            accessibilityLabel={t`Keep: ${when}`}
-            onPress={onKeep}
-          />
+          {status === 'requested' ? (
+            <Button compact variant="soft" label={t`Answer the request`} href={`/bookings/${id}`} />
+          ) : (
+            <Button
+              compact
+              variant="soft"
+              label={t`Keep`}
+              accessibilityLabel={t`Keep: ${when}`}
+              onPress={onKeep}
+            />
+          )}
           {booking && <Remedies booking={booking} when={when} />}
         </Row>
       )}
@@ -105,9 +109,6 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
   const { id, actions } = booking;
   return (
     <>
-      {actions.includes('decline') && (
-        <Button compact variant="quiet" label={t`Answer the request`} href={`/bookings/${id}`} />
-      )}
       {actions.includes('move') && (
         <Button
           compact

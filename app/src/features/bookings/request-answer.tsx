@@ -11,6 +11,8 @@ import { Button } from '@/ui/button';
 import { Chip, ChipWrap } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { joined } from '@/ui/joined';
+import { Notice } from '@/ui/notice';
+import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
@@ -24,8 +26,12 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
   const { name } = useOtherParty(booking);
   const [accept] = api.acceptBooking.useMutation();
   const [declining, setDeclining] = useState(false);
+  // She may have taken the time off since the request was made.
+  const timeOff = api.listTimeOff.useQuery().data?.items ?? [];
+  const isInTimeOff = timeOff.some(({ clashes }) => clashes.some(({ id }) => id === booking.id));
   return (
-    <>
+    <Stack gap="md">
+      {isInTimeOff && <Notice tone="caution" message={t`This is during your time off.`} />}
       <Steps>
         <Button
           variant="secondary"
@@ -44,7 +50,7 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
         />
       </Steps>
       {declining && <DeclineSheet booking={booking} onClose={() => setDeclining(false)} />}
-    </>
+    </Stack>
   );
 }
 

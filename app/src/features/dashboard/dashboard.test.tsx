@@ -51,6 +51,19 @@ test('it counts down a request, names who has not answered, and adds no two curr
   expect(screen.getByText('New')).toBeOnTheScreen();
 });
 
+test('a request that her time off now covers says so', async () => {
+  const { id, startAt, endAt, serviceName, clientName } = request;
+  const clashes = [{ id, startAt, endAt, serviceName, clientName, status: 'requested' as const }];
+  await renderScreen(<DashboardScreen />, {
+    as: aStylist(),
+    answers: {
+      getDashboard: dashboard,
+      listTimeOff: { items: [{ id, startAt, endAt, note: '', clashes }] },
+    },
+  });
+  expect(await screen.findByText('This is during your time off.')).toBeOnTheScreen();
+});
+
 test('an approved stylist with no hours is told that nobody can book her', async () => {
   const { checklist } = anOwnProvider();
   await renderScreen(<DashboardScreen />, {
