@@ -65,7 +65,8 @@ const notDisputed: Condition = ({ disputedAt }) => disputedAt === null;
 const attendanceAsked: Condition = ({ attendance }) => attendance === 'asked';
 /** Beside a suggested time, “Yes, I’ll be there” would seem to accept it. */
 const noProposal: Condition = (booking, now) => proposer(booking, now) === null;
-const anyProposal: Condition = (booking, now) => proposer(booking, now) !== null;
+/** Even one whose time has passed. */
+const anyProposal: Condition = ({ proposedBy }) => proposedBy !== null;
 const ownProposal: Condition = (booking, now, actor) => proposer(booking, now) === actor;
 const othersProposal: Condition = (booking, now, actor) =>
   ![null, actor].includes(proposer(booking, now));

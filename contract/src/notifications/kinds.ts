@@ -16,7 +16,7 @@ export const NOTIFICATION_KINDS = [
   'move_proposed',
   'move_declined',
   'move_withdrawn',
-  // To whoever proposed a time that has since been taken or closed.
+  // To whoever proposed a time that has since been taken or closed, or has passed.
   'move_dropped',
   // To the provider, with a reminder, when her proposal has had no answer.
   'move_unanswered',

@@ -27,7 +27,7 @@ const EVENTS: Record<EventKind, MessageDescriptor> = {
   move_proposed: msg`New time suggested`,
   move_declined: msg`New time declined`,
   move_withdrawn: msg`Suggestion withdrawn`,
-  move_dropped: msg`Suggested time no longer free`,
+  move_dropped: msg`Suggested time no longer possible`,
   moved: msg`Appointment moved`,
   amended: msg`Details changed`,
   ended_early: msg`Rest of the time freed`,

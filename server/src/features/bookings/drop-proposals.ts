@@ -3,23 +3,30 @@ import { notify } from '../notifications/notify';
 import { lockBooking } from './lock';
 import { isProposalGone } from './new-time';
 import { takeStep } from './step';
-import { storedBookings } from './stored';
+import { storedBookings, type StoredBooking } from './stored';
 
 /** Ends the proposals that can no longer be accepted, so that nobody waits for their answer. */
 export async function dropGoneProposals(scope: Scope): Promise<void> {
   const proposing = await storedBookings(scope.db)
-    .where('proposedStartAt', '>', scope.now)
+    .where('proposedStartAt', 'is not', null)
+    .where('startAt', '>', scope.now)
     .execute();
   for (const booking of proposing) {
     // Most still stand, and cost no lock.
-    if (await isProposalGone(scope, booking)) await dropProposal(scope, booking.id);
+    if (await isOver(scope, booking)) await dropProposal(scope, booking.id);
   }
 }
+
+/** Its time has passed without an answer, or is no longer free. */
+const isOver = async (scope: Scope, booking: StoredBooking): Promise<boolean> =>
+  booking.startAt > scope.now &&
+  booking.proposedStartAt !== null &&
+  (booking.proposedStartAt <= scope.now || (await isProposalGone(scope, booking)));
 
 function dropProposal(scope: Scope, bookingId: string): Promise<void> {
   return inTransaction(scope, async (scope) => {
     const booking = await lockBooking(scope, bookingId);
-    if (!(await isProposalGone(scope, booking))) return;
+    if (!(await isOver(scope, booking))) return;
     const changes = { proposedStartAt: null, proposedBy: null };
     await takeStep(scope, booking, 'system', 'drop-move', { changes });
     const userId = booking.proposedBy === 'client' ? booking.clientId : booking.providerId;

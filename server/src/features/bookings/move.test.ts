@@ -104,6 +104,8 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
     proposal: null,
     actions: ['move', 'cancel'],
   });
+  await market.runJobs();
+  expect(await newsOf(client, { id })).toContain('move_dropped');
 });
 
 test.each(['client', 'provider'] as const)(

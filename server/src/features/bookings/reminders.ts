@@ -16,7 +16,7 @@ async function sendBatch(scope: Scope): Promise<number> {
   const due = await db
     .selectFrom('reminders')
     .innerJoin('bookings', 'bookings.id', 'reminders.bookingId')
-    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt', 'attendance'])
+    .select(['bookingId', 'kind', 'clientId', 'providerId', 'startAt'])
     .select(['proposedBy', 'proposedStartAt'])
     .where('sentAt', 'is', null)
     .where('sendAt', '<=', now)
@@ -66,11 +66,10 @@ async function sendBatch(scope: Scope): Promise<number> {
       bookingId,
     })),
   );
-  // She can still cancel a visit that she cannot keep, but only until it starts. A proposal that has
-  // lapsed leaves her in the same plight, so it counts until the client says that she is coming.
-  const unanswered = inTime
-    .filter(({ proposedBy }) => proposedBy === 'provider')
-    .filter((visit) => proposedStart(visit, now) !== null || visit.attendance !== 'confirmed');
+  // She can still cancel a visit that she cannot keep, but only until it starts.
+  const unanswered = inTime.filter(
+    (visit) => visit.proposedBy === 'provider' && proposedStart(visit, now),
+  );
   await notify(
     scope,
     unanswered.map(({ bookingId, providerId }) => ({
