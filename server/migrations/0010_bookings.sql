@@ -26,8 +26,8 @@ create table bookings (
   timezone text not null,
   proposed_start_at timestamptz,
   proposed_by text check (proposed_by in ('client', 'provider')),
-  -- The periods of time off in which the provider knowingly chose that time.
-  proposed_despite uuid[] not null default '{}',
+  -- The spans of time off in which the provider knowingly chose that time.
+  proposed_despite text[] not null default '{}',
 
   -- Copied from the service, which may change afterwards.
   service_id uuid not null references services,

@@ -136,12 +136,12 @@ test('a client’s suggestion cannot be accepted once it lies in time off', asyn
   await expect(provider.acceptMove(move)).rejects.toMatchObject({ status: 409 });
 });
 
-test('a provider’s suggestion goes with time off that she adds, unless she chose it knowingly', async () => {
+test('a provider’s suggestion goes with time off that she takes, unless she chose it knowingly', async () => {
   const { client, provider, id } = await confirmed();
   const move = { id, startAt: FRIDAY };
-  await provider.addTimeOff({ startAt: FRIDAY, endAt: '2027-03-05T09:15:00.000Z' });
+  const pause = await provider.addTimeOff({ startAt: FRIDAY, endAt: '2027-03-05T09:15:00.000Z' });
   await provider.moveBooking(move);
-  await provider.addTimeOff({ from: '2027-03-05' });
+  await provider.changeTimeOff({ id: pause.id, from: '2027-03-05' });
   await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'slot_unavailable' });
 
   await provider.moveBooking(move);

@@ -37,7 +37,7 @@ export async function requireNewTime(
   } else if (side === 'client') {
     // The provider may have taken time off since she proposed it.
     const timeOff = await timeOffAt(scope, booking, startAt);
-    if (timeOff.some((id) => !booking.proposedDespite.includes(id)))
+    if (timeOff.some((span) => !booking.proposedDespite.includes(span)))
       throw new Refusal('slot_unavailable');
   }
   requireQuarterHour(startAt);
@@ -61,7 +61,7 @@ export async function requireNewTime(
   };
 }
 
-/** The ids of the periods that the visit would overlap if it began then. */
+/** The spans that the visit would overlap if it began then, as text. An edited one counts as new. */
 export async function timeOffAt(
   { db }: Scope,
   booking: StoredBooking,
@@ -69,12 +69,12 @@ export async function timeOffAt(
 ): Promise<string[]> {
   const timeOff = await db
     .selectFrom('unavailability')
-    .select('id')
+    .select(['startAt', 'endAt'])
     .where('providerId', '=', booking.providerId)
     .where('endAt', '>', startAt)
     .where('startAt', '<', new Date(+startAt + (+booking.endAt - +booking.startAt)))
     .execute();
-  return timeOff.map(({ id }) => id);
+  return timeOff.map((span) => `${span.startAt.toISOString()}/${span.endAt.toISOString()}`);
 }
 
 /** Whether the other side would now be refused if she accepted the proposed time. */
