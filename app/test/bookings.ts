@@ -1,4 +1,4 @@
-import type { Booking } from '@tresse/contract/bookings/schemas';
+import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
 
 import { aClient, aStylist } from './people';
 
@@ -51,3 +51,13 @@ export const aBooking = (changes?: Partial<Booking>): Booking => ({
   createdAt: '2027-03-01T08:00:00.000Z',
   ...changes,
 });
+
+/** What a booking's own page has besides, all of it empty. */
+export const NO_DETAILS: Omit<BookingDetail, keyof Booking> = {
+  photos: [],
+  preparations: [],
+  statement: null,
+  proposalIsGone: false,
+  reminders: [],
+  history: [],
+};

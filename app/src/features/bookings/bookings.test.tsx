@@ -1,4 +1,4 @@
-import { aBooking } from '@test/bookings';
+import { aBooking, NO_DETAILS } from '@test/bookings';
 import { aCalendar } from '@test/calendar';
 import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
@@ -26,12 +26,7 @@ const aVisit = (changes?: Partial<BookingDetail>): BookingDetail => ({
     priceCents: 8500,
     addressText: '12 rue des Rosiers, Paris',
   }),
-  photos: [],
-  preparations: [],
-  statement: null,
-  proposalIsGone: false,
-  reminders: [],
-  history: [],
+  ...NO_DETAILS,
   ...changes,
 });
 

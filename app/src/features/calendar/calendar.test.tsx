@@ -1,3 +1,4 @@
+import { NO_DETAILS } from '@test/bookings';
 import { aCalendar, aVisit } from '@test/calendar';
 import { refusal } from '@test/fake-server';
 import { anOwnProvider } from '@test/own-provider';
@@ -193,12 +194,7 @@ test('booking a visit again keeps whom it was for, and where', async () => {
       getBooking: {
         ...earlier,
         ...home,
-        photos: [],
-        preparations: [],
-        statement: null,
-        proposalIsGone: false,
-        reminders: [],
-        history: [],
+        ...NO_DETAILS,
       },
     },
   );
@@ -214,16 +210,8 @@ test.each([
   ['completed', /^Day,.*19 Apr/],
   ['no_show', /^Day,.*8 Mar/],
 ])('booking again after a %s visit opens on %s', async (status, name) => {
-  const blank = {
-    photos: [],
-    preparations: [],
-    statement: null,
-    proposalIsGone: false,
-    reminders: [],
-    history: [],
-  };
   await open(`/studio/new-booking?again=${morning.id}`, {
-    getBooking: { ...morning, ...blank, status, serviceId: knotless.id },
+    getBooking: { ...morning, ...NO_DETAILS, status, serviceId: knotless.id },
     listServices: { items: [{ ...knotless, redoAfterWeeks: 6 }] },
   });
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -231,17 +219,9 @@ test.each([
 
 test('another client does not inherit an address or a child', async () => {
   const earlier = { ...morning, serviceId: knotless.id, bookEntryId: id(4), place: 'client' };
-  const blank = {
-    photos: [],
-    preparations: [],
-    statement: null,
-    proposalIsGone: false,
-    reminders: [],
-    history: [],
-  };
   const lea = aBookEntry({ id: id(6), name: 'Léa Sow' });
   await open(`/studio/new-booking?again=${morning.id}`, {
-    getBooking: { ...earlier, ...blank, addressText: '3 rue Myrha', forName: 'Maya' },
+    getBooking: { ...earlier, ...NO_DETAILS, addressText: '3 rue Myrha', forName: 'Maya' },
     listClients: { items: [lea], nextCursor: null },
   });
   await screen.findByDisplayValue('3 rue Myrha');
