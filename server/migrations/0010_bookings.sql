@@ -26,8 +26,8 @@ create table bookings (
   timezone text not null,
   proposed_start_at timestamptz,
   proposed_by text check (proposed_by in ('client', 'provider')),
-  -- The spans of time off in which the provider knowingly chose that time.
-  proposed_despite text[] not null default '{}',
+  -- Which quarter hours of the proposed visit were in time off when it was proposed.
+  proposed_despite smallint[] not null default '{}',
 
   -- Copied from the service, which may change afterwards.
   service_id uuid not null references services,

@@ -7,9 +7,11 @@ import type { ReactNode } from 'react';
 import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useMe } from '@/platform/session/session';
+import { useAppDispatch } from '@/platform/store/hooks';
 import { useConfirm } from '@/ui/confirm';
 import { Notice } from '@/ui/notice';
 
+import { draftEnded } from './draft';
 import type { Chosen } from './use-choices';
 import { useLeaveFlow } from './use-leave-flow';
 import type { Request, RequestProps } from './use-request';
@@ -29,6 +31,7 @@ export function AlreadyBooked({
   const format = useFormat();
   const leaveFlow = useLeaveFlow();
   const confirm = useConfirm();
+  const dispatch = useAppDispatch();
   const isClient = useMe()?.role === 'client';
   const { currentData } = api.listBookings.useInfiniteQuery(
     isClient ? { view: 'upcoming', userId: stylist.id } : skipToken,
@@ -50,8 +53,9 @@ export function AlreadyBooked({
     };
     const isNoteNew = !['', held.note].includes(request.form.values.note.trim());
     const hasAdded = isNoteNew || request.uploads.photoIds.length > 0 || look !== undefined;
-    if (!hasAdded || (await confirm(question)))
-      leaveFlow(`/bookings/${held.id}/move?startAt=${startAt}`);
+    if (hasAdded && !(await confirm(question))) return;
+    leaveFlow(`/bookings/${held.id}/move?startAt=${startAt}`);
+    dispatch(draftEnded());
   }
 
   const { forName, place, addressText: address } = booking;

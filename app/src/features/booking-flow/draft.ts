@@ -52,7 +52,7 @@ const slice = createSlice({
   initialState,
   reducers: {
     saved: (_, { payload }: PayloadAction<State>) => payload,
-    draftSent: () => initialState,
+    draftEnded: () => initialState,
   },
   extraReducers(builder) {
     // A new object is saved again, and so passes from the visitor to the account she signs in to.
@@ -61,7 +61,7 @@ const slice = createSlice({
 });
 
 export const keptBookingDraft = kept(slice, State);
-export const { draftSent } = slice.actions;
+export const { draftEnded } = slice.actions;
 
 export function selectDraft(root: RootState, providerId: string): Draft {
   const state = (root as RootState & { bookingDraft: State }).bookingDraft;

@@ -17,7 +17,7 @@ import { newId } from '@/platform/ids';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
-import { type Draft, draftSent, editDraft, selectDraft } from './draft';
+import { type Draft, draftEnded, editDraft, selectDraft } from './draft';
 import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-extras';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
@@ -126,7 +126,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
         throw error;
       }
       leaveFlow(`/bookings/${id}`);
-      dispatch(draftSent());
+      dispatch(draftEnded());
     },
   });
 

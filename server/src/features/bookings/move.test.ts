@@ -145,6 +145,7 @@ test('a provider’s suggestion goes with time off that she takes, unless she ch
   await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'slot_unavailable' });
 
   await provider.moveBooking(move);
+  await provider.changeTimeOff({ id: pause.id, from: '2027-03-05', to: '2027-03-06' });
   expect(await client.acceptMove(move)).toMatchObject({ startAt: FRIDAY });
 });
 

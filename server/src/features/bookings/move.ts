@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
-import { asSeenBy, isProposalGone, requireNewTime, timeOffAt } from './new-time';
+import { asSeenBy, isProposalGone, quartersInTimeOff, requireNewTime } from './new-time';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
@@ -36,7 +36,7 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
         : {
             proposedStartAt: startAt,
             proposedBy: side,
-            proposedDespite: await timeOffAt(call, booking, startAt),
+            proposedDespite: await quartersInTimeOff(call, booking, startAt),
           };
     await applyStep(call, booking, side, step, { changes });
   });

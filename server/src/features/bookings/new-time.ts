@@ -1,5 +1,5 @@
 import { proposedStart, type Side } from '@tresse/contract/bookings/lifecycle';
-import { MINUTE } from '@tresse/contract/durations';
+import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
@@ -36,8 +36,8 @@ export async function requireNewTime(
     requireFreeStart(asSeenBy(side, diary, booking), visit, startAt, scope.now);
   } else if (side === 'client') {
     // The provider may have taken time off since she proposed it.
-    const timeOff = await timeOffAt(scope, booking, startAt);
-    if (timeOff.some((span) => !booking.proposedDespite.includes(span)))
+    const quarters = await quartersInTimeOff(scope, booking, startAt);
+    if (quarters.some((quarter) => !booking.proposedDespite.includes(quarter)))
       throw new Refusal('slot_unavailable');
   }
   requireQuarterHour(startAt);
@@ -61,20 +61,24 @@ export async function requireNewTime(
   };
 }
 
-/** The spans that the visit would overlap if it began then, as text. An edited one counts as new. */
-export async function timeOffAt(
+/** Which of its quarter hours, counted from 0, the visit would spend in time off if it began then. */
+export async function quartersInTimeOff(
   { db }: Scope,
   booking: StoredBooking,
   startAt: Date,
-): Promise<string[]> {
+): Promise<number[]> {
+  const length = +booking.endAt - +booking.startAt;
   const timeOff = await db
     .selectFrom('unavailability')
     .select(['startAt', 'endAt'])
     .where('providerId', '=', booking.providerId)
     .where('endAt', '>', startAt)
-    .where('startAt', '<', new Date(+startAt + (+booking.endAt - +booking.startAt)))
+    .where('startAt', '<', new Date(+startAt + length))
     .execute();
-  return timeOff.map((span) => `${span.startAt.toISOString()}/${span.endAt.toISOString()}`);
+  return [...Array(Math.ceil(length / QUARTER_HOUR)).keys()].filter((quarter) => {
+    const from = +startAt + quarter * QUARTER_HOUR;
+    return timeOff.some((span) => +span.startAt < from + QUARTER_HOUR && from < +span.endAt);
+  });
 }
 
 /** Whether the other side would now be refused if she accepted the proposed time. */

@@ -25,9 +25,12 @@ test.each([
   }
 });
 
-test.each(['0612345678-0755667711', '06 12 34 56 78 07 55 66 77 11'])('%s is two', (written) => {
-  expect(findPhones(written, 'FR').phones).toEqual(['+33612345678', '+33755667711']);
-});
+test.each(['0612345678-0755667711', '0612345678 ; 0755667711', '06 12 34 56 78 07 55 66 77 11'])(
+  '%s is two',
+  (written) => {
+    expect(findPhones(written, 'FR').phones).toEqual(['+33612345678', '+33755667711']);
+  },
+);
 
 test.each([
   ['06.12.34.56.00', 'FR', '+33612345600'],

@@ -21,7 +21,7 @@ const SHARING_FRENCH_PLAN = new Set(['FR', 'BL', 'MF', ...OVERSEAS_PREFIXES.map(
 
 /** Digits and the punctuation among them, up to a word such as “2e” or “18h”. */
 const DIGITS =
-  /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:(?!(?: -|,)?\s\d\d?[eèhEÈH])[^\p{L}\p{Nd}:&+]{0,5}\p{Nd})*/gu;
+  /(?:\+[^\p{L}\p{Nd}]{0,3})?\p{Nd}(?:(?!(?: -|,)?\s\d\d?[eèhEÈH])[^\p{L}\p{Nd}:;#~&+]{0,5}\p{Nd})*/gu;
 /** These are also found inside a number, so they part two only with nine digits on each side. */
 const BETWEEN_NUMBERS = /(?:[/,]| - )(?<=(?:\d\D{0,2}){9}\D{0,3})(?=\D{0,3}\d(?:\D{0,2}\d){8})/;
 /** A bracket this late holds a remark, not an area code. */
