@@ -7,14 +7,16 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+import { useOtherParty } from './use-other-party';
 import { usePreparationHeading } from './use-preparation-heading';
 
 export function Preparations({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
   const headingOf = usePreparationHeading([booking, ...booking.extras]);
+  const isStylist = useOtherParty(booking).side === 'client';
   if (booking.preparations.length === 0) return null;
   return (
-    <Section title={t`Before the appointment`}>
+    <Section title={isStylist ? t`What you ask of the client` : t`Before the appointment`}>
       {booking.preparations.map((asked, index) => (
         <Asked key={index} {...asked} heading={headingOf(asked)} />
       ))}
