@@ -120,10 +120,11 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
     title: i18n._('{name} no longer suggests a new time', { name }),
   }),
   move_dropped: ({ i18n, name, row, visit }) => ({
-    title: i18n._('The time you suggested to {name} has gone, so the original one stands', {
-      name,
-    }),
-    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
+    title: i18n._('The time you suggested to {name} is no longer possible', { name }),
+    body: lines(
+      i18n._('Kept as booked: {visit}', { visit }),
+      row.isInOwnTimeOff && i18n._('It falls in your time off.'),
+    ),
   }),
   move_unanswered: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} has not answered your suggestion, so the original time stands', { name }),
