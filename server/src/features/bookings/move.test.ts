@@ -124,6 +124,13 @@ test.each(['client', 'provider'] as const)(
     ]);
     const news = await newsOf(sides[side], { id });
     expect(news.filter((kind) => kind === 'move_dropped')).toHaveLength(1);
+
+    const body = async () =>
+      (await sides[side].listNotifications()).items.find(({ kind }) => kind === 'move_dropped')
+        ?.body;
+    expect(await body()).toBe('Kept as booked: Box braids · Thu 4 Mar at 10:00');
+    await sides.client.cancelBooking({ id });
+    expect(await body()).toBe('Box braids · Thu 4 Mar at 10:00');
   },
 );
 

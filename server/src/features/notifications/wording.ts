@@ -122,12 +122,17 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   move_dropped: ({ i18n, name, row, visit }) => ({
     title: i18n._('The time you suggested to {name} is no longer possible', { name }),
     body: lines(
-      i18n._('Kept as booked: {visit}', { visit }),
+      row.status === 'confirmed' && !row.hasMovedSince
+        ? i18n._('Kept as booked: {visit}', { visit })
+        : visit,
       row.isInOwnTimeOff && i18n._('It falls in your time off.'),
     ),
   }),
   move_unanswered: ({ i18n, name, row, visit }) => ({
-    title: i18n._('{name} has not answered your suggestion, so the original time stands', { name }),
+    title: i18n._(
+      '{name} has not answered your suggestion yet. For now, the original time stands',
+      { name },
+    ),
     body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
   }),
   attendance_confirmed: ({ i18n, name }) => ({

@@ -45,11 +45,11 @@ export async function tellWaiting(scope: Scope, which: Which): Promise<void> {
 }
 
 /** Returns those that it noted. Another run may be noting the rest, or have done so. */
-async function noteRoom<Wait extends { id: string }>(
+async function noteRoom<Row extends { id: string }>(
   { db }: Scope,
-  waits: Wait[],
+  waits: Row[],
   hadRoom: boolean,
-): Promise<Wait[]> {
+): Promise<Row[]> {
   if (waits.length === 0) return [];
   const unnoted = db
     .selectFrom('waits')
