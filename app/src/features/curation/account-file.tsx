@@ -82,7 +82,9 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
             />
             <ListRow
               title={
-                account.role === 'provider' ? t`Clients marked as absent` : t`Appointments missed`
+                account.role === 'provider'
+                  ? t`Clients’ no-shows that stand`
+                  : t`Appointments missed`
               }
               value={format.number(account.noShows)}
             />
