@@ -96,6 +96,7 @@ const LIFECYCLE = [
   { action: 'accept-move',        by: SIDES,        from: 'confirmed',                           event: 'moved',                tells: 'booking_moved',        when: [othersProposal] },
   { action: 'decline-move',       by: SIDES,        from: 'confirmed',                           event: 'move_declined',        tells: 'move_declined',        when: [othersProposal] },
   { action: 'withdraw-move',      by: SIDES,        from: 'confirmed',                           event: 'move_withdrawn',       tells: 'move_withdrawn',       when: [ownProposal] },
+  // Its verb tells whoever made the proposal, which `tells` cannot say.
   { action: 'drop-move',          by: ['system'],   from: 'confirmed',                           event: 'move_dropped',                                        when: [anyProposal] },
   { action: 'move',               by: SIDES,        from: 'confirmed',                           event: 'move_proposed',        tells: 'move_proposed',        when: [beforeStart, hasAccount] },
   { action: 'move',               by: ['provider'], from: 'confirmed',                           event: 'moved',                                               when: [noAccount] },
