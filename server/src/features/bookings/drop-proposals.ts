@@ -2,7 +2,7 @@ import { inTransaction, type Scope } from '../../platform/scope';
 import { notify } from '../notifications/notify';
 import { lockBooking } from './lock';
 import { isProposalGone } from './new-time';
-import { takeStep } from './step';
+import { NO_PROPOSAL, takeStep } from './step';
 import { storedBookings, type StoredBooking } from './stored';
 
 /** Ends the proposals that can no longer be accepted, so that nobody waits for their answer. */
@@ -27,8 +27,7 @@ function dropProposal(scope: Scope, bookingId: string): Promise<void> {
   return inTransaction(scope, async (scope) => {
     const booking = await lockBooking(scope, bookingId);
     if (!(await isOver(scope, booking))) return;
-    const changes = { proposedStartAt: null, proposedBy: null };
-    await takeStep(scope, booking, 'system', 'drop-move', { changes });
+    await takeStep(scope, booking, 'system', 'drop-move', { changes: NO_PROPOSAL });
     const userId = booking.proposedBy === 'client' ? booking.clientId : booking.providerId;
     if (userId) await notify(scope, { userId, kind: 'move_dropped', bookingId });
   });

@@ -20,6 +20,8 @@ type Changes = Omit<Updateable<Bookings>, 'status'>;
 
 const SHOWN_IN_CALENDARS: (keyof Changes)[] = ['endAt', 'serviceName', 'place', 'town'];
 
+export const NO_PROPOSAL = { proposedStartAt: null, proposedBy: null };
+
 export interface Particulars {
   /** What changes besides the status and all that follows from it. */
   changes?: Changes;
@@ -107,7 +109,7 @@ export function consequences(
   const statusChangedAt = step.to ? at : before.statusChangedAt;
   const isNews = step.to !== undefined || changes.startAt !== undefined;
   return {
-    ...(isNews && { proposedStartAt: null, proposedBy: null }),
+    ...(isNews && NO_PROPOSAL),
     status,
     statusChangedAt,
     deadlineAt: deadlineOf({ ...before, ...changes, status, statusChangedAt }),

@@ -5,7 +5,7 @@ import { readBookingNotifications } from '../notifications/inbox';
 import { lockOwnBooking } from './lock';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
-import { takeStep, type Particulars } from './step';
+import { NO_PROPOSAL, takeStep, type Particulars } from './step';
 import { sideOf, type StoredBooking } from './stored';
 
 /** Locks one of the caller's bookings, changes it, and answers with the result. */
@@ -54,7 +54,7 @@ export const confirmAttendance: Verb = (call, { id }) =>
   transition(call, id, 'confirm-attendance', { attendance: 'confirmed' });
 
 export const declineMove: Verb = (call, { id }) =>
-  transition(call, id, 'decline-move', { proposedStartAt: null, proposedBy: null });
+  transition(call, id, 'decline-move', NO_PROPOSAL);
 
 export const withdrawMove: Verb = (call, { id }) =>
-  transition(call, id, 'withdraw-move', { proposedStartAt: null, proposedBy: null });
+  transition(call, id, 'withdraw-move', NO_PROPOSAL);

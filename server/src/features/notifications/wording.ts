@@ -114,7 +114,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
   }),
   move_declined: ({ i18n, name, row, visit }) => ({
     title: i18n._('{name} is keeping the original time', { name }),
-    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
+    body: lines(visit, ifInTimeOff(i18n, row)),
   }),
   move_withdrawn: ({ i18n, name }) => ({
     title: i18n._('{name} no longer suggests a new time', { name }),
@@ -125,7 +125,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       row.status === 'confirmed' && !row.hasMovedSince
         ? i18n._('Kept as booked: {visit}', { visit })
         : visit,
-      row.isInOwnTimeOff && i18n._('It falls in your time off.'),
+      ifInTimeOff(i18n, row),
     ),
   }),
   move_unanswered: ({ i18n, name, row, visit }) => ({
@@ -133,7 +133,7 @@ const KINDS: Record<NotificationKind, (parts: Parts) => Words> = {
       '{name} has not answered your suggestion yet. For now, the original time stands',
       { name },
     ),
-    body: lines(visit, row.isInOwnTimeOff && i18n._('It falls in your time off.')),
+    body: lines(visit, ifInTimeOff(i18n, row)),
   }),
   attendance_confirmed: ({ i18n, name }) => ({
     title: i18n._('{name} will be there', { name }),
@@ -280,6 +280,9 @@ const capitalised = (text: string): string => text.charAt(0).toUpperCase() + tex
 const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 export const dotted = (...parts: (string | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+const ifInTimeOff = (i18n: Translator, { isInOwnTimeOff }: Described) =>
+  isInOwnTimeOff && i18n._('It falls in your time off.');
 
 const ifSuspended = (i18n: Translator, { cameWithSuspension, otherName: name }: Described) =>
   cameWithSuspension && name && i18n._('{name} is not active on Tresse at present.', { name });
