@@ -31,7 +31,7 @@ import { Particulars } from './particulars';
 import { Prompts } from './prompts';
 import { Shortcuts } from './shortcuts';
 import { StatusBadge } from './status-badge';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import { useRefetchAtNextChange } from './use-refetch-at-next-change';
 import { useSummary } from './use-summary';
 import type { SheetName } from './visit-props';
@@ -71,6 +71,7 @@ function lastChangeBy(reader: Role | null | undefined, booking: BookingDetail | 
 function Visit({ booking }: { booking: BookingDetail }) {
   const { t } = useLingui();
   const other = useOtherParty(booking);
+  const otherSide = useIsStylist(booking) ? 'client' : 'provider';
   const { localStart } = useSummary(booking);
   const isAhead = useNow() < Date.parse(booking.startAt);
   useRefetchAtNextChange([booking]);
@@ -105,7 +106,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
             <Changes booking={booking} onOpen={setOpened} />
             <History
               {...booking}
-              names={{ client: t`You`, provider: t`You`, [other.side]: other.name }}
+              names={{ client: t`You`, provider: t`You`, [otherSide]: other.name }}
             />
             {other.id && (
               <Row style={{ marginLeft: -space.md }}>

@@ -9,20 +9,20 @@ import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 
 import { useCancelLabel } from './cancel-sheet';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist } from './use-other-party';
 import type { VisitProps } from './visit-props';
 
 /** What else the reader may do with a booking, as quiet rows. */
 export function Changes({ booking, onOpen }: VisitProps): ReactNode {
   const { t } = useLingui();
-  const { side } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const cancelLabel = useCancelLabel(booking);
   const { id, actions } = booking;
   const rows = [
     booking.reviewed && {
       icon: Star,
       title: t`See the review`,
-      href: side === 'provider' ? `/bookings/${id}/review` : '/studio/reviews',
+      href: isStylist ? '/studio/reviews' : `/bookings/${id}/review`,
     },
     actions.includes('move') && {
       icon: CalendarSync,

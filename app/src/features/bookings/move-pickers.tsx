@@ -13,7 +13,7 @@ import { QueryView } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { TimeField } from '@/ui/time-field';
 
-import { useOtherParty } from './use-other-party';
+import { useIsStylist } from './use-other-party';
 
 interface PickerProps {
   booking: Booking;
@@ -25,7 +25,7 @@ export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });
-  const isStylist = useOtherParty(booking).side === 'client';
+  const isStylist = useIsStylist(booking);
   return (
     <QueryView
       query={query}

@@ -21,7 +21,7 @@ import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
 import { AnyTime, FreeTimes } from './move-pickers';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import { WaitingForBooking } from './waiting-for-booking';
 
 export function MoveScreen(): ReactNode {
@@ -51,7 +51,8 @@ function MoveForm({ booking }: { booking: Booking }) {
   const format = useFormat();
   const online = useOnline();
   const toast = useToast();
-  const { name, side } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const [move, { error, isLoading, reset }] = api.moveBooking.useMutation();
   const [freely, setFreely] = useState(false);
   const asked = useLocalSearchParams<{ startAt?: string }>().startAt;
@@ -104,7 +105,7 @@ function MoveForm({ booking }: { booking: Booking }) {
           ? t`${name} doesn’t see this appointment on Tresse, so let them know yourself.`
           : t`The original time stands until ${name} accepts.`}
       </Text>
-      {side === 'client' && (
+      {isStylist && (
         <Segmented
           label={t`Choose a new time`}
           options={[

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '@/ui/avatar';
 
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 
 /** Whom the reader meets. */
 export function OtherAvatar({ booking }: { booking: Booking }): ReactNode {
-  const { side, photo } = useOtherParty(booking);
-  const name = side === 'client' ? booking.clientName : booking.providerName;
+  const { photo } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
+  const name = isStylist ? booking.clientName : booking.providerName;
   return <Avatar name={name ?? ''} photo={photo} />;
 }

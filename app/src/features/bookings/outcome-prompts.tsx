@@ -15,7 +15,7 @@ import { SHARING, StepButton, Steps } from './step-button';
 import { useDeadline } from './use-deadline';
 import { useEndIfUnderWay } from './use-end-if-under-way';
 import { useIsOver } from './use-is-over';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import type { VisitProps } from './visit-props';
 
 export function UnderWay(props: VisitProps): ReactNode {
@@ -37,11 +37,12 @@ export function UnderWay(props: VisitProps): ReactNode {
 export function Closing(props: VisitProps): ReactNode {
   const { t } = useLingui();
   const { booking } = props;
-  const { name, side } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const deadline = useDeadline(booking);
   if (!booking.actions.includes('complete')) {
     const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
-    return side === 'provider' && !booking.enteredByProvider && <Notice message={message} />;
+    return !isStylist && !booking.enteredByProvider && <Notice message={message} />;
   }
   return (
     <Prompt
@@ -96,7 +97,8 @@ export function ReviewInvitation({ booking }: { booking: Booking }): ReactNode {
 
 export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
   const { t } = useLingui();
-  const { name, side } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const isOver = useIsOver(booking);
   const now = useNow();
   const toast = useToast();
@@ -149,7 +151,7 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
       title={t`This no-show has been disputed. A curator will decide.`}
       message={statement ? t`You wrote: “${statement}”` : t`You have not given your side yet.`}
       action={
-        side === 'client'
+        isStylist
           ? {
               label: statement ? t`Edit your side` : t`Give your side`,
               onPress: () => onOpen('dispute'),

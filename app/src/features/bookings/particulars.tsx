@@ -22,7 +22,7 @@ import { ChosenLook } from './chosen-look';
 import { OtherAvatar } from './other-avatar';
 import { Preparations } from './preparations';
 import { useIsOver } from './use-is-over';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import { useForWhom, useSummary } from './use-summary';
 
 /** Who, where, what and how much. */
@@ -31,7 +31,7 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
   const { note, photos } = booking;
   const isAhead = !useIsOver(booking) && booking.deadlineAt !== null;
   // Each side reads first what the other asks of her.
-  const isClient = useOtherParty(booking).side === 'provider';
+  const isStylist = useIsStylist(booking);
   const preparation = isAhead && <Preparations booking={booking} />;
   return (
     <>
@@ -39,8 +39,8 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
         <Party booking={booking} />
         <Place booking={booking} />
       </Ruled>
-      {!isClient && booking.bookEntryId && <FromHerBook id={booking.bookEntryId} />}
-      {isClient && preparation}
+      {isStylist && booking.bookEntryId && <FromHerBook id={booking.bookEntryId} />}
+      {!isStylist && preparation}
       <Bill booking={booking} />
       {booking.look && <ChosenLook photo={booking.look} />}
       {(note !== '' || photos.length > 0) && (
@@ -49,21 +49,21 @@ export function Particulars({ booking }: { booking: BookingDetail }): ReactNode 
           <PhotoStrip photos={photos} />
         </Section>
       )}
-      {!isClient && preparation}
+      {isStylist && preparation}
     </>
   );
 }
 
 function Party({ booking }: { booking: Booking }) {
   const { t } = useLingui();
-  const { id, name, side } = useOtherParty(booking);
-  const link =
-    side === 'provider'
-      ? booking.providerIsListed && { href: `/stylists/${id}`, subtitle: t`See the profile` }
-      : booking.bookEntryId && {
-          href: `/clients/${booking.bookEntryId}`,
-          subtitle: t`History and notes in your client book`,
-        };
+  const { id, name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
+  const link = isStylist
+    ? booking.bookEntryId && {
+        href: `/clients/${booking.bookEntryId}`,
+        subtitle: t`History and notes in your client book`,
+      }
+    : booking.providerIsListed && { href: `/stylists/${id}`, subtitle: t`See the profile` };
   return <ListRow strong title={name} leading={<OtherAvatar booking={booking} />} {...link} />;
 }
 

@@ -7,13 +7,13 @@ import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { useOtherParty } from './use-other-party';
+import { useIsStylist } from './use-other-party';
 import { usePreparationHeading } from './use-preparation-heading';
 
 export function Preparations({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
   const headingOf = usePreparationHeading([booking, ...booking.extras]);
-  const isStylist = useOtherParty(booking).side === 'client';
+  const isStylist = useIsStylist(booking);
   if (booking.preparations.length === 0) return null;
   return (
     <Section title={isStylist ? t`What you ask of the client` : t`Before the appointment`}>

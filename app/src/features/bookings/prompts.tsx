@@ -15,7 +15,7 @@ import { ComingButton } from './shortcuts';
 import { SHARING, Steps } from './step-button';
 import { useDeadline } from './use-deadline';
 import { useIsOver } from './use-is-over';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import type { VisitProps } from './visit-props';
 
 /** What the booking asks of the reader now, or tells her about its state. */
@@ -23,7 +23,7 @@ export function Prompts(props: VisitProps): ReactNode {
   const { booking } = props;
   const { actions, proposal, status } = booking;
   const isOver = useIsOver(booking) || actions.includes('complete');
-  const isStylist = useOtherParty(booking).side === 'client';
+  const isStylist = useIsStylist(booking);
   const Ahead = Date.parse(booking.startAt) <= useNow() && isStylist ? UnderWay : Attendance;
   return (
     <>
@@ -62,16 +62,16 @@ function Request({ booking }: { booking: Booking }) {
 
 function Attendance({ booking, onOpen }: VisitProps) {
   const { t } = useLingui();
-  const { name, side } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const { id, actions, attendance } = booking;
   if (attendance === null) return null;
 
   if (attendance === 'confirmed') {
-    const message =
-      side === 'client' ? t`${name} will be there.` : t`${name} knows you’ll be there.`;
+    const message = isStylist ? t`${name} will be there.` : t`${name} knows you’ll be there.`;
     return <Notice tone="positive" message={message} />;
   }
-  if (side === 'client' && !booking.proposal)
+  if (isStylist && !booking.proposal)
     return <Notice tone="caution" message={t`${name} has not answered “Still on?” yet.`} />;
   if (!actions.includes('confirm-attendance')) return null;
   return (
@@ -97,11 +97,11 @@ function Attendance({ booking, onOpen }: VisitProps) {
 
 function Ending({ booking }: { booking: Booking }) {
   const { t } = useLingui();
-  const { side } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const isOff = booking.status === 'declined' || booking.status === 'cancelled_provider';
   const reason = booking.declineReason ?? booking.cancelReason;
   if (booking.expired) return <Notice message={t`This request was not answered in time.`} />;
-  if (!reason && isOff && side === 'provider' && !booking.providerIsListed) {
+  if (!reason && isOff && !isStylist && !booking.providerIsListed) {
     const message = booking.providerName
       ? t`This stylist is not taking bookings on Tresse at present.`
       : t`This stylist has left Tresse.`;

@@ -9,7 +9,7 @@ import { joined } from '@/ui/joined';
 
 import { Prompt } from './prompt';
 import { SHARING, StepButton, Steps } from './step-button';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
 
 export function Proposal({
@@ -20,7 +20,8 @@ export function Proposal({
   proposal: NonNullable<Booking['proposal']>;
 }): ReactNode {
   const { t } = useLingui();
-  const { name, side } = useOtherParty(booking);
+  const { name } = useOtherParty(booking);
+  const isStylist = useIsStylist(booking);
   const [accept] = api.acceptMove.useMutation();
   const [decline] = api.declineMove.useMutation();
   const [withdraw] = api.withdrawMove.useMutation();
@@ -74,7 +75,7 @@ export function Proposal({
           send={() => decline({ id })}
           done={t`${name} has been notified.`}
         />
-        {isGone && side === 'client' && (
+        {isGone && isStylist && (
           <Button
             variant="quiet"
             style={SHARING}

@@ -10,13 +10,13 @@ import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Badge } from '@/ui/badge';
 
-import { useOtherParty } from './use-other-party';
+import { useIsStylist } from './use-other-party';
 
 const URGENT_WITHIN = 3 * HOUR;
 
 export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
-  const isStylist = useOtherParty(booking).side === 'client';
+  const isStylist = useIsStylist(booking);
   if (booking.endedByCurator) return <Badge label={t`Cancelled by a curator`} />;
   const [label, tone] = (
     {
@@ -37,7 +37,7 @@ export function StatusBadge({ booking }: { booking: Booking }): ReactNode {
 /** For lists: what a booking is waiting for, or else its status. */
 export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
-  const isStylist = useOtherParty(booking).side === 'client';
+  const isStylist = useIsStylist(booking);
   const { actions, attendance, deadlineAt, status } = booking;
 
   if (actions.includes('accept') && deadlineAt) return <TimeLeft deadlineAt={deadlineAt} />;

@@ -1,7 +1,7 @@
 import type { Booking } from '@tresse/contract/bookings/schemas';
 
 import { useIsOver } from './use-is-over';
-import { useOtherParty } from './use-other-party';
+import { useIsStylist, useOtherParty } from './use-other-party';
 
 /** Each is null where it does not apply. */
 interface Shortcuts {
@@ -18,7 +18,7 @@ export function useShortcuts(booking: Booking): Shortcuts {
   const other = useOtherParty(booking);
   const { id, addressText, bookEntryId, deadlineAt, place, status } = booking;
   const isAhead = !useIsOver(booking) && status === 'confirmed';
-  const isClient = other.side === 'provider';
+  const isClient = !useIsStylist(booking);
   const travels = isClient === (place === 'salon');
   const reachableId = isClient && !booking.providerIsListed ? null : other.id;
   const againHref = isClient

@@ -8,7 +8,7 @@ import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { joined, timeSpan } from '@/ui/joined';
 
-import { useOtherParty } from './use-other-party';
+import { useIsStylist } from './use-other-party';
 
 interface Summary {
   /** `samedi 6 mars`, with the year unless it is this one. */
@@ -58,10 +58,9 @@ export function useSummary(booking: Booking, shownIn?: string): Summary {
       : there.dateTime(startAt);
   const suggestion = useSuggestion(booking, shownIn);
   const forWhom = useForWhom();
-  const places =
-    useOtherParty(booking).side === 'provider'
-      ? { salon: t`At the stylist’s`, client: t`At your home` }
-      : { salon: t`At your place`, client: t`At the client’s home` };
+  const places = useIsStylist(booking)
+    ? { salon: t`At your place`, client: t`At the client’s home` }
+    : { salon: t`At the stylist’s`, client: t`At your home` };
   return {
     day: format.day(startAt, yearOf(startAt) === yearOf(now) ? 'long' : 'full'),
     hours: timeSpan(format.time(startAt), format.time(endAt)),
