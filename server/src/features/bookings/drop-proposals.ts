@@ -1,3 +1,5 @@
+import { proposedStart } from '@tresse/contract/bookings/lifecycle';
+
 import { inTransaction, type Scope } from '../../platform/scope';
 import { notify } from '../notifications/notify';
 import { lockBooking } from './lock';
@@ -9,7 +11,6 @@ import { storedBookings, type StoredBooking } from './stored';
 export async function dropGoneProposals(scope: Scope): Promise<void> {
   const proposing = await storedBookings(scope.db)
     .where('proposedStartAt', 'is not', null)
-    .where('startAt', '>', scope.now)
     .execute();
   for (const booking of proposing) {
     // Most still stand, and cost no lock.
@@ -17,11 +18,10 @@ export async function dropGoneProposals(scope: Scope): Promise<void> {
   }
 }
 
-/** Its time has passed without an answer, or is no longer free. */
+/** Either time has come without an answer, or the proposed one is no longer free. */
 const isOver = async (scope: Scope, booking: StoredBooking): Promise<boolean> =>
-  booking.startAt > scope.now &&
-  booking.proposedStartAt !== null &&
-  (booking.proposedStartAt <= scope.now || (await isProposalGone(scope, booking)));
+  booking.proposedBy !== null &&
+  (proposedStart(booking, scope.now) === null || (await isProposalGone(scope, booking)));
 
 function dropProposal(scope: Scope, bookingId: string): Promise<void> {
   return inTransaction(scope, async (scope) => {

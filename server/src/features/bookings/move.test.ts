@@ -108,6 +108,15 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
   expect(await newsOf(client, { id })).toContain('move_dropped');
 });
 
+test('a proposal still open when the visit begins ends in its history, and its author is told', async () => {
+  const { client, provider, id } = await confirmed();
+  await provider.moveBooking({ id, startAt: FRIDAY });
+  market.clock.set(TEN);
+  await market.runJobs();
+  expect((await client.getBooking({ id })).history.at(-1)?.kind).toBe('move_dropped');
+  expect(await newsOf(provider, { id })).toContain('move_dropped');
+});
+
 test.each(['client', 'provider'] as const)(
   'the %s is told once when her proposal has gone',
   async (side) => {

@@ -36,7 +36,8 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
         : {
             proposedStartAt: startAt,
             proposedBy: side,
-            proposedDespite: await quartersInTimeOff(call, booking, startAt),
+            proposedDespite:
+              side === 'provider' ? await quartersInTimeOff(call, booking, startAt) : [],
           };
     await applyStep(call, booking, side, step, { changes });
   });

@@ -14,6 +14,8 @@ export function asSeenBy(side: Side, diary: Diary, booking: { startAt: Date }): 
   return { ...withoutBooking(diary, booking), noticeMin };
 }
 
+const lengthOf = ({ startAt, endAt }: StoredBooking): number => +endAt - +startAt;
+
 interface NewTime {
   startAt: Date;
   chosenBy: Side;
@@ -29,7 +31,7 @@ export async function requireNewTime(
   side: Side,
   { startAt, chosenBy }: NewTime,
 ) {
-  const length = +booking.endAt - +booking.startAt;
+  const length = lengthOf(booking);
   const visit: Visit = { durationMin: length / MINUTE, place: booking.place };
   if (chosenBy === 'client') {
     const diary = await loadDiary(scope, booking.providerId, { from: startAt, until: startAt });
@@ -67,7 +69,7 @@ export async function quartersInTimeOff(
   booking: StoredBooking,
   startAt: Date,
 ): Promise<number[]> {
-  const length = +booking.endAt - +booking.startAt;
+  const length = lengthOf(booking);
   const timeOff = await db
     .selectFrom('unavailability')
     .select(['startAt', 'endAt'])
