@@ -101,7 +101,7 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
     if (!text || text === name || header.used.has(index) || kept.length > MAX_CELL_LENGTH)
       return kept;
     const heading = header.cells[index]?.slice(0, MAX_LABEL_LENGTH).replace(/[\s:]+$/, '');
-    return `${kept}\n${heading ? `${heading}: ` : ''}${text}`;
+    return `${kept}\n${heading ? `${heading} · ` : ''}${text}`;
   }, all('notes').join('\n'));
   return {
     row,

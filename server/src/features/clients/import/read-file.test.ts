@@ -158,10 +158,10 @@ test('what has no field of its own goes in the notes', () => {
   );
   expect(read(table)[0]?.notes.split('\n')).toEqual([
     'No heat',
-    'Insta: @awa.4c',
-    'Allergies: Kanekalon',
-    'Accepts Email Marketing: Yes',
-    'Surnom: Tata',
+    'Insta · @awa.4c',
+    'Allergies · Kanekalon',
+    'Accepts Email Marketing · Yes',
+    'Surnom · Tata',
     'Late twice',
   ]);
   const card =
