@@ -5,7 +5,8 @@ import { formatDateTime, formatDuration } from '@tresse/contract/time/format';
 import type { Translator } from '../../platform/i18n/translator';
 import type { Mail } from '../../platform/mailer/mail';
 import type { Described } from './queries';
-import { dotted, inLanguage, proposedIn, wordingOf } from './wording';
+import { inLanguage, proposedIn, wordingOf } from './wording';
+import { dotted } from './words-by-kind';
 
 export function mailOf(row: Described, to: string, publicUrl: string, now: Date): Mail {
   const i18n = inLanguage(row.language);
