@@ -307,6 +307,16 @@ test('an add-on that has left the menu is pointed out, not silently dropped', as
   expect(await screen.findByRole('button', { name: /^10:00/ })).toBeVisible();
 });
 
+test('the waitlist can be joined while her other waits are still loading', async () => {
+  const { server } = await open(TIMES, {
+    listWaits: () => new Promise(() => {}),
+    joinWaitlist: { id: idOf(8) },
+  });
+  await press(/^Tuesday 9 March/, 'radio');
+  await press('Join the waitlist');
+  expect(server.received('joinWaitlist')).toHaveLength(1);
+});
+
 test('a full day offers its waitlist, and the next free day', async () => {
   const { server } = await open(`${TIMES}&date=2027-03-09`, { joinWaitlist: { id: idOf(8) } });
   await press('Join the waitlist');

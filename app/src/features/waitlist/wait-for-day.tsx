@@ -31,9 +31,10 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
   const toast = useToast();
   const disabled = !useOnline() && t`You need to be online to use the waitlist.`;
   const waits = api.listWaits.useQuery(undefined, { skip: useMe()?.role !== 'client' });
-  const [joinWaitlist, { isLoading }] = api.joinWaitlist.useMutation();
+  const [joinWaitlist, { isLoading, isSuccess }] = api.joinWaitlist.useMutation();
   const leave = useLeaveWaitlist();
   const wait = waits.data?.items.find((item) => keyOf(item) === keyOf(request));
+  const isReadingBack = isSuccess && !wait && waits.isFetching;
   const join = useOnceSignedIn(
     `wait ${keyOf(request)}`,
     async () => {
@@ -56,7 +57,7 @@ export function WaitForDay({ request, here }: WaitForDayProps): ReactNode {
         variant={wait ? 'secondary' : 'primary'}
         icon={wait ? undefined : BellRing}
         label={wait ? t`Leave the waitlist` : t`Join the waitlist`}
-        busy={isLoading || waits.isFetching}
+        busy={isLoading || isReadingBack}
         disabled={disabled}
         onPress={wait ? () => void leave(wait) : join}
       />
