@@ -30,3 +30,21 @@ test('Discover keeps to the budget', { tag: '@compressed' }, async ({ page }) =>
 test('a stylist’s link keeps to the budget', { tag: '@compressed' }, async ({ page, make }) => {
   await expectWithinBudget(page, `/stylists/${(await make.stylist()).id}`, 'Box braids');
 });
+
+test('a skeleton shows while the next screen’s script is on its way', async ({ page }) => {
+  await page.goto('/', { waitUntil: 'networkidle' });
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/*.js', (route) => held.then(() => route.continue()));
+  const isSkeletonOnTop = () =>
+    page.evaluate(
+      () => !!document.elementFromPoint(200, 300)?.closest('[data-testid=screen-ground]'),
+    );
+  expect(await isSkeletonOnTop()).toBe(false);
+
+  await page.getByRole('link', { name: 'Compte' }).click();
+  await expect.poll(isSkeletonOnTop).toBe(true);
+  release();
+  await expect(page.getByRole('heading', { name: 'Compte', level: 1 })).toBeVisible();
+  expect(await isSkeletonOnTop()).toBe(false);
+});

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 
 import { PlatformProvider } from '@/platform/platform-provider';
+import { ScreenGround } from '@/ui/screen-ground';
 import { useTheme } from '@/ui/theme';
 
 import { Background, keptSlices } from './background';
@@ -18,7 +19,10 @@ export function RootLayout(): ReactNode {
     <PlatformProvider keptSlices={keptSlices}>
       <ThemeProvider value={theme}>
         <Frame>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => <ScreenGround>{children}</ScreenGround>}
+          />
         </Frame>
         <Background />
       </ThemeProvider>

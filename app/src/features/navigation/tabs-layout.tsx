@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '@/platform/session/session';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { BottomInsetHandled } from '@/ui/insets';
+import { ScreenGround } from '@/ui/screen-ground';
 
 import { homeOf } from './home';
 import { TabBar } from './tab-bar';
@@ -23,7 +24,9 @@ export function TabsLayout(): ReactNode {
         route.name === 'index' && home !== '/' ? (
           <StartAt home={home} />
         ) : (
-          <BottomInsetHandled>{children}</BottomInsetHandled>
+          <BottomInsetHandled>
+            <ScreenGround>{children}</ScreenGround>
+          </BottomInsetHandled>
         )
       }
     />
