@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
 
+import { BookAgainButton } from '@/features/bookings/shortcuts';
 import { WaitingForBooking } from '@/features/bookings/waiting-for-booking';
 import { api } from '@/platform/api/api';
 import { Button } from '@/ui/button';
@@ -73,6 +74,7 @@ function PublishedReview({ booking }: { booking: Booking }) {
               href={`/stylists/${booking.providerId}/reviews`}
             />
           )}
+          <BookAgainButton booking={booking} quiet />
         </>
       )}
     </QueryView>
