@@ -219,7 +219,7 @@ test('time off taken from the calendar lists the visit inside it', async ({ make
   await expect(page.getByText('Covers 1 appointment')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Keep: Thu 8 Mar at 10:00');
-  await press(page, /^Move or cancel/);
+  await press(page, /^Decide what to do/);
   await page.getByRole('link', { name: 'Move: Thu 8 Mar at 10:00' }).click();
   await expect(page).toHaveURL(`/bookings/${id}/move`);
 

@@ -117,7 +117,7 @@ test.describe('as time passes', () => {
 
     await clock.set(endAt);
     await studio.reload();
-    await press(studio, 'Mark as done');
+    await press(studio, 'Mark as completed');
     await studio.getByLabel('Amount paid').fill('45,50 €');
     await expectAccessible(studio);
     await press(studio, 'Confirm');

@@ -87,7 +87,13 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
       {!settled && (
         <Row wrap gap="sm">
           {status === 'requested' ? (
-            <Button compact variant="soft" label={t`Answer the request`} href={`/bookings/${id}`} />
+            <Button
+              compact
+              variant="soft"
+              label={t`Answer the request`}
+              accessibilityLabel={t`Answer the request: ${when}`}
+              href={`/bookings/${id}`}
+            />
           ) : (
             <Button
               compact

@@ -121,8 +121,8 @@ function TimeOffRow({ timeOff, onEdit, onReview }: TimeOffRowProps) {
             <Button
               compact
               variant="quiet"
-              label={t`Move or cancel`}
-              accessibilityLabel={t`Move or cancel: ${period}`}
+              label={t`Decide what to do`}
+              accessibilityLabel={t`Decide what to do: ${period}`}
               onPress={onReview}
             />
           )}

@@ -104,7 +104,7 @@ export function ConfirmStep(props: RequestProps): ReactNode {
         </Labelled>
       )}
       <Text variant="small" muted>
-        {t`The stylist answers within 24 hours. You pay in person, and you can cancel until the appointment starts.`}
+        {t`The stylist has 24 hours at most to answer. You pay in person, and you can cancel until the appointment starts.`}
       </Text>
     </StepScreen>
   );

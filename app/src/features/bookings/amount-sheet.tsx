@@ -44,7 +44,7 @@ export function AmountSheet({
   const booked = format.price(priceCents, currency);
   return (
     <FormSheet
-      title={isDone ? t`Correct the amount` : t`Mark as done`}
+      title={isDone ? t`Correct the amount` : t`Mark as completed`}
       action={isDone ? t`Save` : t`Confirm`}
       form={form}
       onClose={onClose}

@@ -136,7 +136,7 @@ test('the end of a visit brings its buttons, and a no-show is asked about first'
 });
 
 test.each([
-  ['2027-03-08T07:45:00.000Z', 'The client was there', 'Mark as done'],
+  ['2027-03-08T07:45:00.000Z', 'The client was there', 'Mark as completed'],
   ['2027-03-08T12:00:00.000Z', 'The client has arrived', 'Resume the visit'],
 ])(
   'a no-show booked until %s is withdrawn once she has confirmed it',
@@ -188,11 +188,11 @@ test('cancelling a completed visit says what leaves her revenue', async () => {
   expect(await screen.findByText('€115.50 will be taken off your revenue.')).toBeOnTheScreen();
 });
 
-test('a visit under way is ended only as she marks it as done', async () => {
+test('a visit under way is ended only as she marks it as completed', async () => {
   const underWay = aVisit({ startAt: '2027-03-08T07:00:00.000Z', actions: ['end-early'] });
   const { server } = await show(aStylist(), underWay);
   server.answer({ endBookingEarly: underWay, completeBooking: underWay });
-  await press('Mark as done');
+  await press('Mark as completed');
   await screen.findByLabelText(/^Amount paid/);
   expect(server.received('endBookingEarly')).toEqual([]);
   await press('Confirm');

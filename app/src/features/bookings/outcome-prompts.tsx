@@ -41,13 +41,13 @@ export function Closing(props: VisitProps): ReactNode {
   const isStylist = useIsStylist(booking);
   const deadline = useDeadline(booking);
   if (!booking.actions.includes('complete')) {
-    const message = t`You can leave a review once ${name} has marked this visit as done. Otherwise, that happens automatically on ${deadline}.`;
+    const message = t`You can leave a review once ${name} has marked this visit as completed. Otherwise, that happens automatically on ${deadline}.`;
     return !isStylist && !booking.enteredByProvider && <Notice message={message} />;
   }
   return (
     <Prompt
       title={t`How did it go?`}
-      message={t`Unless you answer, it will be marked as done on ${deadline}, at the booked price.`}
+      message={t`Unless you answer, it will be marked as completed on ${deadline}, at the booked price.`}
     >
       <Outcomes {...props} />
     </Prompt>
@@ -61,7 +61,7 @@ function Outcomes({ booking, onOpen }: VisitProps) {
   const [markNoShow] = api.markNoShow.useMutation();
   return (
     <Steps>
-      <Button style={SHARING} label={t`Mark as done`} onPress={() => onOpen('amount')} />
+      <Button style={SHARING} label={t`Mark as completed`} onPress={() => onOpen('amount')} />
       <StepButton
         variant="secondary"
         style={SHARING}
@@ -124,9 +124,9 @@ export function NoShow({ booking, onOpen }: VisitProps): ReactNode {
           question={{
             title: t`Withdraw the no-show?`,
             message: isOver
-              ? t`The visit will be marked as done, at the booked price. You can correct the amount afterwards.`
+              ? t`The visit will be marked as completed, at the booked price. You can correct the amount afterwards.`
               : t`The visit goes ahead. If some of its time has been booked since, it will end sooner.`,
-            confirmLabel: isOver ? t`Mark as done` : t`Resume the visit`,
+            confirmLabel: isOver ? t`Mark as completed` : t`Resume the visit`,
             cancelLabel: t`Back`,
           }}
         />

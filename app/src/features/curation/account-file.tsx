@@ -83,7 +83,7 @@ export function AccountFile({ opened }: { opened: Opened }): ReactNode {
             <ListRow
               title={
                 account.role === 'provider'
-                  ? t`Clients’ no-shows that stand`
+                  ? t`Appointments that clients missed`
                   : t`Appointments missed`
               }
               value={format.number(account.noShows)}

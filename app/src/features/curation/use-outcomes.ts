@@ -36,7 +36,11 @@ export function useOutcomes({
             label: t`Keep the no-show`,
             variant: 'secondary',
             done: t`The dispute is closed.`,
-            question: { ...forGood, title: t`Keep the no-show?` },
+            question: {
+              title: t`Keep the no-show?`,
+              message: t`The appointment stays marked as missed, and both sides are told. This can’t be undone.`,
+              destructive: true,
+            },
           }
         : {
             label: isSuspended ? t`Close the report` : t`Dismiss`,
@@ -59,7 +63,11 @@ export function useOutcomes({
       label: t`Count as attended`,
       variant: 'secondary',
       done: t`The appointment now counts as attended.`,
-      question: { ...forGood, title: t`Count this visit as attended?` },
+      question: {
+        title: t`Count this visit as attended?`,
+        message: t`It will count as completed, at the booked price, and both sides are told. This can’t be undone.`,
+        destructive: true,
+      },
     },
     lift: {
       label: t`Count as cancelled`,
