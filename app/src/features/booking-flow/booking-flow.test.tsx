@@ -313,6 +313,7 @@ test('the waitlist can be joined while her other waits are still loading', async
     joinWaitlist: { id: idOf(8) },
   });
   await press(/^Tuesday 9 March/, 'radio');
+  expect(screen.getByRole('button', { name: 'Join the waitlist' })).not.toBeBusy();
   await press('Join the waitlist');
   expect(server.received('joinWaitlist')).toHaveLength(1);
 });
