@@ -8,6 +8,7 @@ import { useState } from 'react';
 
 import { SetupScreen } from '@/features/accounts/setup-screen';
 import { Heart } from '@/features/favourites/heart';
+import { serverAddress } from '@/platform/api/server-address';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/field';
 
@@ -132,7 +133,8 @@ test.each([
   await waitFor(() => expect(url()).toBe(landing));
 });
 
-test('a phone can be pointed at another server', async () => {
+test('a phone can be pointed at another server, and back', async () => {
+  const usual = serverAddress();
   await open({ url: '/sign-in' });
   await press('Change server');
   await type('Server address', 'Salon.example/');
@@ -141,4 +143,9 @@ test('a phone can be pointed at another server', async () => {
   await waitFor(() =>
     expect(fetched).toHaveBeenCalledWith('https://salon.example/api/v1/config', expect.anything()),
   );
+
+  await press('Change server');
+  await type('Server address', '');
+  await press('Save');
+  await waitFor(() => expect(serverAddress()).toBe(usual));
 });

@@ -15,9 +15,8 @@ const ServerAddress = v.pipe(
   v.string(),
   v.trim(),
   v.toLowerCase(),
-  v.minLength(1),
-  v.transform((typed) => (typed.includes('://') ? typed : `https://${typed}`)),
-  v.regex(/^https?:\/\/[\w.-]+(:\d+)?\/*$/),
+  v.transform((typed) => (!typed || typed.includes('://') ? typed : `https://${typed}`)),
+  v.regex(/^(https?:\/\/[\w.-]+(:\d+)?\/*)?$/),
 );
 
 /** Lets a phone use another marketplace than the one that its build names. */
@@ -46,7 +45,7 @@ export function ServerSetting(): ReactNode {
       >
         <Field
           label={t`Server address`}
-          hint={t`Only if you use another Tresse server, or run your own.`}
+          hint={t`Only if you use another Tresse server, or run your own. Leave it empty to return to the usual one.`}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

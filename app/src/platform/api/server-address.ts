@@ -7,18 +7,22 @@ const KEY = 'tresse.server';
 const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1';
 const builtIn = process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:3000`;
 
+const bare = (address: string): string => address.replace(/\/+$/, '');
+
 let chosen: string | null = null;
 
 export const CAN_CHOOSE_SERVER: boolean = true;
 
 /** Without a final slash. */
-export const serverAddress = (): string => (chosen ?? builtIn).replace(/\/+$/, '');
+export const serverAddress = (): string => bare(chosen ?? builtIn);
 
 export async function loadServerAddress(): Promise<void> {
   chosen = await AsyncStorage.getItem(KEY);
 }
 
+/** A blank is the build's own address. That one is never stored, since a later build may change it. */
 export async function keepServerAddress(address: string): Promise<void> {
-  await AsyncStorage.setItem(KEY, address);
-  chosen = address;
+  const other = ['', bare(builtIn)].includes(bare(address)) ? null : address;
+  await (other ? AsyncStorage.setItem(KEY, other) : AsyncStorage.removeItem(KEY));
+  chosen = other;
 }
