@@ -21,7 +21,10 @@ const isSameVisit = (held: Booking, { visit, quoted }: Chosen['chosen']): boolea
   held.durationMin === quoted.durationMin &&
   termsOf({ ...held, ...choiceOf(held) }) === termsOf(visit);
 
-/** A client who found a better time, as through the waitlist, may mean to move her nearest visit to it. */
+/**
+ * A client who found a better time, as through the waitlist, may mean to move her nearest visit to
+ * it. And one who never got the answer to a request may not know that it stands.
+ */
 export function AlreadyBooked({
   choices: { stylist, chosen, look },
   startAt,
@@ -37,11 +40,13 @@ export function AlreadyBooked({
     isClient ? { view: 'upcoming', userId: stylist.id } : skipToken,
   );
   const apart = (held: Booking) => Math.abs(Date.parse(held.startAt) - Date.parse(startAt));
-  const [booking] = itemsOf(currentData)
-    .filter((held) => isSameVisit(held, chosen) && held.actions.includes('move'))
-    // One at this very time is the request that she has just sent, confirmed at once.
-    .filter((held) => apart(held) > 0)
+  const alike = itemsOf(currentData)
+    // One at this very time is the request that she has just sent.
+    .filter((held) => isSameVisit(held, chosen) && apart(held) > 0)
     .sort((a, b) => apart(a) - apart(b));
+  const booking =
+    alike.find(({ actions }) => actions.includes('move')) ??
+    alike.find(({ status }) => status === 'requested');
   if (!booking) return null;
 
   async function move(held: Booking) {
@@ -60,22 +65,29 @@ export function AlreadyBooked({
 
   const { forName, place, addressText: address } = booking;
   const when = format.dateTime(booking.startAt, 'long');
-  return (
+  const message =
+    place === 'client' && address
+      ? t`It is on ${when}, at ${address}. This request would add a second appointment.`
+      : t`It is on ${when}. This request would add a second appointment.`;
+  return booking.status === 'requested' ? (
+    <Notice
+      title={
+        forName
+          ? t`You have already requested this service for ${forName}`
+          : t`You have already requested this service`
+      }
+      message={message}
+      action={{ label: t`See that request`, href: `/bookings/${booking.id}` }}
+    />
+  ) : (
     <Notice
       title={
         forName
           ? t`You already have this service booked for ${forName}`
           : t`You already have this service booked`
       }
-      message={
-        place === 'client' && address
-          ? t`It is on ${when}, at ${address}. This request would add a second appointment.`
-          : t`It is on ${when}. This request would add a second appointment.`
-      }
-      action={{
-        label: t`Move that one instead`,
-        onPress: () => void move(booking),
-      }}
+      message={message}
+      action={{ label: t`Move that one instead`, onPress: () => void move(booking) }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { aBooking } from '@test/bookings';
+import { aBooking, NO_DETAILS } from '@test/bookings';
 import { refusal } from '@test/fake-server';
 import { aClient } from '@test/people';
 import { pass, renderRoutes, renderScreen } from '@test/render';
@@ -7,6 +7,7 @@ import { aProfile, aService, idOf } from '@test/stylists';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Slots } from '@tresse/contract/availability/schemas';
 import { router } from 'expo-router';
+import { Alert } from 'react-native';
 
 import { SignOutButton } from '@/features/accounts/sign-out-button';
 import { keptOutbox } from '@/features/chat/outbox-slice';
@@ -150,6 +151,41 @@ test('the note and the request’s id outlast a failure and a restart', async ()
   expect(second).toMatchObject({ id: first?.id, note: '4C hair' });
 });
 
+test.each([
+  ['arrived', aBooking({ status: 'requested', deadlineAt: TEN }), 1],
+  ['never arrived', undefined, 2],
+])('a note changed after a failed request that %s is not dropped', async (_, arrived, sent) => {
+  const alert = jest.spyOn(Alert, 'alert').mockClear();
+  const { server } = await open(LAST_STEP, {
+    requestBooking: refusal('internal'),
+    getBooking: arrived ? { ...arrived, ...NO_DETAILS } : refusal('not_found'),
+  });
+  await press('Send the request');
+  await screen.findByText(/Something went wrong/);
+  fireEvent.changeText(screen.getByLabelText(/Note for the stylist/), 'Allergic to Kanekalon');
+  await press('Send the request');
+  await pass(0);
+
+  expect(server.received('requestBooking')).toHaveLength(sent);
+  expect(alert.mock.calls.map(([title]) => title)).toEqual(
+    arrived ? ['Your first request did arrive'] : [],
+  );
+  expect(screen.getByDisplayValue('Allergic to Kanekalon')).toBeVisible();
+});
+
+test('a request that still awaits its answer is pointed out before a second', async () => {
+  const waiting = aBooking({
+    status: 'requested',
+    actions: ['cancel'],
+    startAt: '2027-03-17T09:00:00.000Z',
+    serviceId: service.id,
+    durationMin: service.durationMin,
+  });
+  const { url } = await open(LAST_STEP, { listBookings: { items: [waiting], nextCursor: null } });
+  await press('See that request', 'link');
+  expect(url()).toBe(`/bookings/${waiting.id}`);
+});
+
 test('an earlier address and first name are one press away', async () => {
   const earlier = aBooking({
     place: 'client',
@@ -232,12 +268,15 @@ test('photos that were swept from a draft do not keep it from being sent', async
 
 test('a request that was withdrawn after its answer was lost is made afresh', async () => {
   const withdrawn = aBooking({ status: 'cancelled_client', deadlineAt: null });
-  const { server, url } = await open(LAST_STEP, { requestBooking: withdrawn });
+  const { server, url } = await open(LAST_STEP, { requestBooking: refusal('internal') });
+  await press('Send the request');
+  await screen.findByText(/Something went wrong/);
+  server.answer({ requestBooking: withdrawn });
   await press('Send the request');
   await pass(0);
-  const [first, second] = server.received('requestBooking');
-  expect(second?.id).not.toBe(first?.id);
-  expect(url()).toBe(`/bookings/${second?.id}`);
+  const [first, , afresh] = server.received('requestBooking');
+  expect(afresh?.id).not.toBe(first?.id);
+  expect(url()).toBe(`/bookings/${afresh?.id}`);
 });
 
 test('signing out erases a draft that was too old to be read back', async () => {

@@ -21,8 +21,8 @@ const Draft = v.object({
   addressText: v.string(),
   pin: v.nullable(v.object({ lat: v.number(), lng: v.number() })),
   photos: v.array(Photo),
-  /** The id under which this visit was first sent, so that a lost answer cannot make two. */
-  attempt: v.optional(v.object({ visit: v.string(), id: v.string() })),
+  /** What was last sent, and under which id, in case its answer was lost. */
+  attempt: v.optional(v.object({ visit: v.string(), details: v.string(), id: v.string() })),
 });
 export type Draft = v.InferOutput<typeof Draft>;
 

@@ -9,11 +9,10 @@ import { useRequireSignIn } from '@/features/auth/require-sign-in';
 import type { Uploads } from '@/features/photos/use-uploads';
 import { namesTown } from '@/features/places/complete-address';
 import { useTownOf } from '@/features/places/use-towns';
-import { api, topicsChanged } from '@/platform/api/api';
+import { topicsChanged } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
-import { newId } from '@/platform/ids';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
@@ -22,6 +21,7 @@ import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-ext
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
 import { useLeaveFlow } from './use-leave-flow';
+import { useSendOnce } from './use-send-once';
 
 const { entries } = BookingRequest;
 const requiredIf = (isAsked: boolean, entry: v.GenericSchema<string>) =>
@@ -70,7 +70,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const draft = useAppSelector((state) => selectDraft(state, stylist.id));
   const edit = (changes: Partial<Draft>) => dispatch(editDraft(stylist.id, () => changes));
   const uploads = useDraftPhotos(stylist.id, draft);
-  const [requestBooking] = api.requestBooking.useMutation();
+  const sendOnce = useSendOnce(stylist.id, draft);
   const atHome = chosen.visit.place === 'client';
   const { serviceId } = chosen.visit;
   const forName = draft.serviceId === serviceId ? draft.forName : '';
@@ -86,29 +86,25 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     },
     guard: false,
     async onSubmit({ addressText, extras, ...details }) {
-      const visit = JSON.stringify([chosen.visit, startAt]);
-      let id = draft.attempt?.visit === visit ? draft.attempt.id : newId();
-      edit({ attempt: { visit, id } });
       if (!requireSignIn(choices.linkWith({}))) return;
-      const send = () =>
-        requestBooking({
-          id,
-          ...chosen.visit,
-          startAt,
-          ...details,
-          ...asSent(extras),
-          ...(atHome && { addressText, ...draft.pin }),
-          lookId: choices.look?.id,
-          photoIds: uploads.photoIds,
-          expectedPriceCents: chosen.quoted.priceCents,
-        }).unwrap();
       try {
-        // An earlier attempt whose answer was lost has been withdrawn or declined since.
-        if ((await send()).deadlineAt === null) {
-          id = newId();
-          edit({ attempt: { visit, id } });
-          await send();
-        }
+        const id = await sendOnce(
+          {
+            ...chosen.visit,
+            startAt,
+            lookId: choices.look?.id,
+            expectedPriceCents: chosen.quoted.priceCents,
+          },
+          {
+            ...details,
+            ...asSent(extras),
+            ...(atHome && { addressText, ...draft.pin }),
+            photoIds: uploads.photoIds,
+          },
+        );
+        if (!id) return;
+        leaveFlow(`/bookings/${id}`);
+        dispatch(draftEnded());
       } catch (error) {
         const code = errorCodeOf(error) ?? '';
         if (code.startsWith('slot_')) return onTimeLost(describeError(error));
@@ -125,8 +121,6 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
         if (code === 'place_not_offered') dispatch(topicsChanged(['flags']));
         throw error;
       }
-      leaveFlow(`/bookings/${id}`);
-      dispatch(draftEnded());
     },
   });
 
