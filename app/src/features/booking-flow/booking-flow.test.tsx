@@ -126,6 +126,21 @@ test('a first name left in a draft does not pass to another service', async () =
   ]);
 });
 
+test('the note that Book again brought back does not pass to another service', async () => {
+  const cornrows = aService({ id: idOf(77), name: 'Cornrows' });
+  const earlier = aBooking({ serviceId: service.id, note: 'Inaya is six' });
+  const { server } = await open(`/book/${profile.id}?again=${earlier.id}`, {
+    getProvider: { ...profile, services: [service, cornrows] },
+    getBooking: { ...earlier, ...NO_DETAILS },
+  });
+  await screen.findByRole('button', { name: /^10:00/ });
+  act(() => router.replace(LAST_STEP));
+  expect(await screen.findByDisplayValue('Inaya is six')).toBeVisible();
+  act(() => router.replace(LAST_STEP.replace(service.id, cornrows.id)));
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([{ serviceId: cornrows.id, note: '' }]);
+});
+
 test('a new price is shown and asked about before it is sent', async () => {
   const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
   await screen.findAllByText('€85');

@@ -14,6 +14,8 @@ import type { RootState } from '@/platform/store/store';
 
 const Draft = v.object({
   note: v.string(),
+  /** The note that “Book again” brought back. Unless she edits it, it too stays with its service. */
+  recalledNote: v.optional(v.string()),
   forName: v.string(),
   /** The one that `forName` was given for: a child's name must not pass to her mother's style. */
   serviceId: v.optional(v.string()),
@@ -67,6 +69,9 @@ export function selectDraft(root: RootState, providerId: string): Draft {
   const state = (root as RootState & { bookingDraft: State }).bookingDraft;
   return state.providerId === providerId ? state.draft : BLANK;
 }
+
+export const typedNote = ({ note, recalledNote }: Draft): string =>
+  note === recalledNote ? '' : note;
 
 export const editDraft =
   (providerId: string, changesTo: (draft: Draft) => Partial<Draft>): AppThunk =>

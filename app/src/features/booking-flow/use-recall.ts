@@ -9,7 +9,7 @@ import { api } from '@/platform/api/api';
 import { useMe } from '@/platform/session/session';
 import { useAppDispatch } from '@/platform/store/hooks';
 
-import { editDraft } from './draft';
+import { type Draft, editDraft, typedNote } from './draft';
 import { namedExtrasOf } from './named-extras';
 import type { Choices } from './use-choices';
 
@@ -28,17 +28,12 @@ function goToTimes({ serviceId, variantId, addOnIds, extraIds, place }: Earlier)
 }
 
 /** The street is erased a month after a visit, and is then asked for again. */
-const detailsOf = ({
-  note,
-  forName,
-  serviceId,
-  extras,
-  place,
-  addressText,
-  lat,
-  lng,
-}: Booking) => ({
-  note,
+const detailsOf = (
+  { note, forName, serviceId, extras, place, addressText, lat, lng }: Booking,
+  draft: Draft,
+) => ({
+  note: typedNote(draft) || note,
+  recalledNote: note,
   forName: forName ?? '',
   serviceId,
   extras: namedExtrasOf(extras),
@@ -67,7 +62,7 @@ export function useRecall({ stylist, params }: Choices): boolean {
   useFocusEffect(
     useCallback(() => {
       if (booking) {
-        dispatch(editDraft(stylist.id, () => detailsOf(booking)));
+        dispatch(editDraft(stylist.id, (draft) => detailsOf(booking, draft)));
         goToTimes({ ...booking, ...choiceOf(booking) });
       } else if (wait) goToTimes(wait);
     }, [booking, wait, dispatch, stylist.id]),

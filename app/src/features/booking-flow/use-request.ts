@@ -16,7 +16,7 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
-import { type Draft, draftEnded, editDraft, selectDraft } from './draft';
+import { type Draft, draftEnded, editDraft, selectDraft, typedNote } from './draft';
 import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-extras';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
@@ -73,13 +73,14 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const sendOnce = useSendOnce(stylist.id, draft);
   const atHome = chosen.visit.place === 'client';
   const { serviceId } = chosen.visit;
-  const forName = draft.serviceId === serviceId ? draft.forName : '';
+  const { note, forName } =
+    draft.serviceId === serviceId ? draft : { note: typedNote(draft), forName: '' };
   const [forSomeoneElse, setForSomeoneElse] = useState(forName !== '');
 
   const form = useForm({
     schema: detailsSchema(atHome, forSomeoneElse && chosen.quoted.extras.length === 0),
     defaultValues: {
-      note: draft.note,
+      note,
       forName,
       extras: withEarlierNames(chosen.visit.extraIds, draft.extras),
       addressText: draft.addressText,
