@@ -21,6 +21,8 @@ export const MADE_BY_BOOKING = sql<boolean>`book_entries.origin = 'booking'`.as(
 
 /** Fewer letters would be found in nearly every note. */
 const SHORTEST_IN_NOTES = 4;
+/** The end of a number that is the same with a leading zero or a country code. */
+const NATIONAL_DIGITS = 9;
 
 export async function listClients(
   call: Call,
@@ -97,12 +99,15 @@ function matches(typed: string): Expression<SqlBool> {
     sql.join(inName, sql` and `),
     sql`starts_with(book_entries.email, ${typed.toLowerCase()})`,
   ];
-  // A stored number has no leading zero.
-  const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
-  if (digits) ways.push(sql`strpos(book_entries.phone, ${digits}) > 0`);
+  const digits = /\p{L}/u.test(typed) ? '' : typed.replace(/\(0\)|\D/g, '');
+  if (digits) {
+    // Where people write a number's first zeros, a stored one has a plus or a country code.
+    const stored = digits.replace(/^00(?=[1-9])/, '^\\+').replace(/^0(?=[1-9])/, '^\\+\\d{1,3}');
+    ways.push(sql`(strpos(book_entries.phone, ${digits}) > 0 or book_entries.phone ~ ${stored})`);
+  }
   if (typed.length >= SHORTEST_IN_NOTES) {
     const inNotes = digits
-      ? sql`strpos(translate(book_entries.notes, ' .-', ''), ${digits})`
+      ? sql`strpos(translate(book_entries.notes, ' .-', ''), ${digits.slice(-NATIONAL_DIGITS)})`
       : sql`strpos(fold_text(book_entries.notes), fold_text(${typed}))`;
     ways.push(sql`(book_entries.notes <> '' and ${inNotes} > 0)`);
   }
