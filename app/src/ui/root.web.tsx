@@ -6,6 +6,9 @@ import { palettes } from './tokens';
 /** A field scrolled into view brings its label above and its error below. */
 const LABEL_ROOM = '2.5rem';
 
+/** It reaches the edges, so its ring is drawn inside, over what scrolls. */
+const FOCUSED_SCROLLER = '[role=group][tabindex="0"]:focus-visible';
+
 /** What the kit needs around it in a browser. */
 export function Root({ children }: { children: ReactNode }): ReactNode {
   const { colors, scheme } = useTheme();
@@ -19,6 +22,9 @@ export function Root({ children }: { children: ReactNode }): ReactNode {
         :focus-visible{outline:${ring}}
         [data-ground=dark] :focus-visible{outline-color:${palettes.dark.accent}}
         :where(:focus-visible){outline-offset:2px}
+        ${FOCUSED_SCROLLER}{outline-offset:-2px}
+        ${FOCUSED_SCROLLER}>*{z-index:-1}
+        [data-until-covered]:not(:only-child){display:none}
         input:focus-visible,textarea:focus-visible,[tabindex="-1"]:not([role=radio]):focus-visible{outline:none}
         input,textarea{scroll-margin-block:${LABEL_ROOM}}
         ::selection{background:${colors.accent};color:${colors.onAccent}}

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
+import { RING_INSIDE, UNDER_RING } from '@/ui/focus-ring';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Photo } from '@/ui/photo';
@@ -73,14 +74,17 @@ export const MessageBubble = memo(function MessageBubble({
               aria-label={t`View the photo`}
               feedback="fade"
               onPress={() => onViewPhoto(photo)}
+              style={RING_INSIDE}
             >
-              <Photo
-                photo={photo}
-                alt=""
-                width={pictureWidth}
-                ratio={shownRatio(photo)}
-                shape="square"
-              />
+              <View style={UNDER_RING}>
+                <Photo
+                  photo={photo}
+                  alt=""
+                  width={pictureWidth}
+                  ratio={shownRatio(photo)}
+                  shape="square"
+                />
+              </View>
             </Touchable>
           )
         }

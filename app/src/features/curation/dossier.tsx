@@ -33,7 +33,6 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
         role="group"
         aria-label={t`Details`}
         tabIndex={0}
-        style={styles.pane}
         contentContainerStyle={[styles.content, sides]}
       >
         <QueryView
@@ -56,8 +55,6 @@ export function Dossier<Data>({ query, decision, children }: DossierProps<Data>)
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  // The focus ring is drawn in these borders, where what scrolls cannot cover it.
-  pane: { outlineOffset: -2, borderTopWidth: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
   bar: {
     paddingVertical: space.md,

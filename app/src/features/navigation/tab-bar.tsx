@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CountBadge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
+import { RING_INSIDE } from '@/ui/focus-ring';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -60,6 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   // A long label borrows room from the short ones.
   tab: {
+    ...RING_INSIDE,
     flexGrow: 1,
     flexShrink: 1,
     minWidth: TARGET,

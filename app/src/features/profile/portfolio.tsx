@@ -13,6 +13,7 @@ import { useBreakpoint } from '@/ui/breakpoints';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Carousel } from '@/ui/carousel';
 import { Chip } from '@/ui/chip';
+import { RING_INSIDE, UNDER_RING } from '@/ui/focus-ring';
 import { Photo } from '@/ui/photo';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { useSize } from '@/ui/size';
@@ -56,9 +57,9 @@ export function Portfolio({ stylist }: { stylist: ProviderProfile }): ReactNode 
         aria-label={t`Enlarge: ${caption}`}
         feedback="fade"
         onPress={() => setViewed(position)}
-        style={styles.ringInside}
+        style={RING_INSIDE}
       >
-        <Stack style={styles.underRing}>
+        <Stack style={UNDER_RING}>
           <Photo
             photo={look.photo}
             alt=""
@@ -168,8 +169,6 @@ function BookLook({ stylist, look, ...button }: BookLookProps) {
 }
 
 const styles = StyleSheet.create({
-  ringInside: { outlineOffset: -space.xs },
-  underRing: { zIndex: -1 },
   caption: { marginTop: space.sm },
   under: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.sm },
   all: { position: 'absolute', top: space.xs, right: space.sm },
