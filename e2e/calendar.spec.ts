@@ -104,12 +104,12 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   await expect(field(page, 'Price')).toHaveValue('120');
   await expect(page.getByText('This overlaps 13:00 – 14:00 · Awa Diallo')).toBeInViewport();
   await press(page, 'Add to my calendar');
-  await expect(page.getByText(/Two appointments can’t overlap/)).toBeVisible();
+  await expect(page.getByText(/This time isn’t free/)).toBeVisible();
   await expectAccessible(page);
 
   await choose(page, /^Starts at,/, '14:00');
   await expect(page.getByText(/This is outside your hours/)).toBeVisible();
-  await expect(page.getByText(/Two appointments can’t overlap/)).toBeHidden();
+  await expect(page.getByText(/This time isn’t free/)).toBeHidden();
   await field(page, 'Price').fill('110,50');
   await press(page, 'Add to my calendar');
 

@@ -287,7 +287,7 @@ test('a stylist who moves a visit freely is told what lies at that time', async 
   fireEvent.press(await screen.findByRole('radio', { name: '12:00' }));
   expect(await screen.findByText(/This is during your time off/)).toBeVisible();
   await press(/^Suggest/);
-  expect(await screen.findByText(/Two appointments can’t overlap/)).toBeVisible();
+  expect(await screen.findByText(/This time isn’t free/)).toBeVisible();
 });
 
 test('a stylist who has left is not offered again', async () => {

@@ -87,7 +87,7 @@ function MoveForm({ booking }: { booking: Booking }) {
       back={`/bookings/${id}`}
       footer={
         <>
-          {freely && time && !error && (
+          {freely && time && (!error || overlaps) && (
             <EntrySpan {...booking} start={Date.parse(startAt)} format={format} />
           )}
           {error && <Notice tone="danger" message={overlaps ? t(OVERLAP) : describeError(error)} />}

@@ -16,7 +16,7 @@ import { fitOf } from './fit';
 import { visitInWords } from './summary';
 import { useDaysFrom } from './use-days-from';
 
-export const OVERLAP = msg`Two appointments can’t overlap, including breaks and travel. Choose another time.`;
+export const OVERLAP = msg`This time isn’t free. Choose another.`;
 
 interface EntrySpanProps extends Pick<Booking, 'id' | 'durationMin' | 'place'> {
   start: number;

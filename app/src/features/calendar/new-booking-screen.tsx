@@ -186,7 +186,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       width="form"
       footer={
         <>
-          {start !== null && values.serviceId && !(wasTaken && refusal) ? (
+          {start !== null && values.serviceId ? (
             <EntrySpan {...values} id={id} start={start} format={format} />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
