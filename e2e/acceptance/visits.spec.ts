@@ -134,7 +134,7 @@ test('Check 10: completed bookings of 40, 55 and 30 make a revenue of 125', asyn
   }
   const studio = await open(stylist, '/dashboard');
   const revenue = studio.getByRole('link', { name: /Revenue in March/ });
-  await expect(revenue).toContainText('0 completed visits · €125 still to come');
+  await expect(revenue).toContainText('0 completed visits · €125 more expected');
 
   await clock.advance(3 * DAY);
   await expect(revenue.getByText('€125', { exact: true })).toBeVisible();

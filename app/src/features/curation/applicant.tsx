@@ -8,6 +8,7 @@ import { rangeOf } from '@/features/services/range-of';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Ruled } from '@/ui/divider';
+import { joined } from '@/ui/joined';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Portrait } from '@/ui/portrait';
@@ -28,8 +29,9 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
   const { t } = useLingui();
   const { id } = opened;
   const query = api.getProvider.useQuery({ id });
+  const account = api.getAccount.useQuery({ id }).currentData;
   // Another curator may decide while it is open here.
-  const status = api.getAccount.useQuery({ id }).currentData?.providerStatus ?? 'pending';
+  const status = account?.providerStatus ?? 'pending';
   const [approve] = api.approveProvider.useMutation();
   const [reject] = api.rejectProvider.useMutation();
 
@@ -74,7 +76,7 @@ export function Applicant({ opened, earlierNote }: ApplicantProps): ReactNode {
         <>
           <Portrait name={stylist.displayName} photo={stylist.photo}>
             <Text variant="small" muted>
-              {stylist.town}
+              {joined(stylist.town, account?.email)}
             </Text>
           </Portrait>
           {earlierNote ? (

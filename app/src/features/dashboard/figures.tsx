@@ -36,7 +36,7 @@ export function Revenue(dashboard: Dashboard): ReactNode {
       value={amounts.map((amount) => format.price(amount.cents, amount.currency)).join(' + ')}
       note={joined(
         t({ message: plural(visits, { one: '# completed visit', other: '# completed visits' }) }),
-        monthExpectedCents > 0 && t`${expected} still to come`,
+        monthExpectedCents > 0 && t`${expected} more expected`,
         dashboard.previousMonthRevenueCents > 0 && t`${previous} in ${previousMonth}`,
       )}
     >

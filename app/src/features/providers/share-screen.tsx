@@ -19,10 +19,9 @@ import { Card } from '@/ui/card';
 import { useConfirm } from '@/ui/confirm';
 import { Field } from '@/ui/field';
 import { Notice } from '@/ui/notice';
-import { SideBySide } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { Stack } from '@/ui/stack';
+import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
@@ -89,10 +88,16 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
       <Text variant="small" muted align="center">
         {t`Put it in your Instagram bio or on WhatsApp. It opens your profile with no account and nothing to install.`}
       </Text>
-      <SideBySide>
-        <Button icon={Copy} label={t`Copy`} onPress={() => void copy()} />
-        <Button variant="secondary" icon={Share} label={t`Share`} onPress={() => void share()} />
-      </SideBySide>
+      <Row wrap gap="sm">
+        <Button style={{ flexGrow: 1 }} icon={Copy} label={t`Copy`} onPress={() => void copy()} />
+        <Button
+          variant="secondary"
+          style={{ flexGrow: 1 }}
+          icon={Share}
+          label={t`Share`}
+          onPress={() => void share()}
+        />
+      </Row>
       <Button
         variant="quiet"
         icon={Download}

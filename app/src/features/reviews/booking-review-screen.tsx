@@ -74,7 +74,7 @@ function PublishedReview({ booking }: { booking: Booking }) {
               href={`/stylists/${booking.providerId}/reviews`}
             />
           )}
-          <BookAgainButton booking={booking} quiet />
+          <BookAgainButton booking={booking} />
         </>
       )}
     </QueryView>
