@@ -1,7 +1,12 @@
 import { refusal } from '@test/fake-server';
 import { aStylist } from '@test/people';
-import { renderRoutes } from '@test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRoutes, renderScreen } from '@test/render';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+
+import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { keptOutbox } from '@/features/chat/outbox-slice';
+import { saveFile } from '@/platform/sharing/save-file';
 
 import { DeleteAccountScreen } from './delete-account-screen';
 import { LegalScreen } from './legal-screen';
@@ -11,6 +16,21 @@ const routes = {
   'account/delete': DeleteAccountScreen,
   'legal/[page]': LegalScreen,
 };
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+test('signing out erases her last download from the phone', async () => {
+  await renderScreen(<SignOutButton />, {
+    as: aStylist(),
+    keptSlices: [keptOutbox],
+    answers: { signOut: null },
+  });
+  await saveFile(new ArrayBuffer(1), 'tresse.zip', 'application/zip');
+  const isThere = () => new File(Paths.cache, 'downloads', 'tresse.zip').exists;
+  expect(isThere()).toBe(true);
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  await waitFor(() => expect(isThere()).toBe(false));
+});
 
 test('deleting waits for the word, and a failure leaves the account as it was', async () => {
   const { url } = await renderRoutes(routes, {

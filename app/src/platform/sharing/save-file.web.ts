@@ -9,3 +9,6 @@ export function saveFile(bytes: ArrayBuffer, name: string, type: string): Promis
   }, MINUTE);
   return Promise.resolve();
 }
+
+/** What a browser has downloaded is its owner's. */
+export function forgetSavedFile(): void {}

@@ -22,6 +22,7 @@ import { forgetAllPictures } from '../pictures/keep';
 import { forgetScreen } from '../preview/saved-screen';
 import { keepToken, loadToken } from '../session/credentials';
 import { accountLoaded, personChanged, sessionSlice } from '../session/session-slice';
+import { forgetSavedFile } from '../sharing/save-file';
 import { keepSlices, kept, type KeptSlice, readKept } from './kept-slices';
 import { readOwner, writeOwner } from './personal-storage';
 
@@ -71,6 +72,7 @@ function sessionEffects() {
         previous && forgetAllPictures(),
         previous && clearImageCache(),
       ]);
+      if (previous) forgetSavedFile();
     },
   });
   for (const matcher of [api.getMe.matchFulfilled, api.updateMe.matchFulfilled]) {
