@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView } from 'react-native';
 
 import { useBlocking } from '@/features/blocks/use-blocking';
 import { LazyReportSheet } from '@/features/curation/lazy-report-sheet';
@@ -58,13 +59,19 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
           onReport={isReporting ? setReportedId : undefined}
         />
       ) : (
-        <Stack grow justify="center" style={[sides, { overflow: 'hidden' }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          role="group"
+          aria-label={t`Messages`}
+          tabIndex={0}
+          contentContainerStyle={[sides, { flexGrow: 1, justifyContent: 'center' }]}
+        >
           {loaded.history ? (
             <FirstWords thread={thread} />
           ) : (
             <Waiting query={loaded.query} loading={<SkeletonRows />} failed={t`Chat unavailable`} />
           )}
-        </Stack>
+        </ScrollView>
       )}
       <Divider />
       <Stack style={[sides, { paddingVertical: space.sm }]}>

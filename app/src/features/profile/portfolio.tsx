@@ -14,6 +14,7 @@ import { Button, type ButtonProps } from '@/ui/button';
 import { Carousel } from '@/ui/carousel';
 import { Chip } from '@/ui/chip';
 import { RING_INSIDE, UNDER_RING } from '@/ui/focus-ring';
+import { joined } from '@/ui/joined';
 import { Photo } from '@/ui/photo';
 import { PhotoViewer } from '@/ui/photo-viewer';
 import { useSize } from '@/ui/size';
@@ -165,7 +166,15 @@ function BookLook({ stylist, look, ...button }: BookLookProps) {
   const linkTo = useBookingLink(stylist.id);
   const service = stylist.services.find(({ id }) => id === look.serviceId);
   if (!canBook || !service) return null;
-  return <Button {...button} label={t`Book this look`} href={linkTo(service.id, look.id)} />;
+  const label = t`Book this look`;
+  return (
+    <Button
+      {...button}
+      label={label}
+      accessibilityLabel={joined(label, service.name)}
+      href={linkTo(service.id, look.id)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

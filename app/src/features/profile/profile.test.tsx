@@ -19,8 +19,8 @@ const open = (options?: Parameters<typeof renderRoutes>[1]) =>
   );
 
 test.each([
-  [/Knotless/, ''],
-  ['Book this look', `&lookId=${idOf(4)}`],
+  [/^Knotless/, ''],
+  [/^Book this look/, `&lookId=${idOf(4)}`],
 ])('a visitor starts a booking from %s', async (name, look) => {
   const { url } = await open();
   fireEvent.press(await screen.findByRole('link', { name }));
