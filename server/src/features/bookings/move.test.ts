@@ -139,7 +139,7 @@ test.each(['client', 'provider'] as const)(
         ?.body;
     expect(await body()).toBe('Kept as booked: Box braids · Thu 4 Mar at 10:00');
     await sides.client.cancelBooking({ id });
-    expect(await body()).toBe('Box braids · Thu 4 Mar at 10:00');
+    expect(await body()).toBe('Original appointment: Box braids · Thu 4 Mar at 10:00');
   },
 );
 

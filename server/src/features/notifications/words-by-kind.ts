@@ -119,7 +119,7 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     body: lines(
       row.status === 'confirmed' && !row.hasMovedSince
         ? i18n._('Kept as booked: {visit}', { visit })
-        : visit,
+        : i18n._('Original appointment: {visit}', { visit }),
       ifInTimeOff(i18n, row),
     ),
   }),
