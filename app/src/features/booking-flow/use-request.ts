@@ -6,10 +6,11 @@ import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useRequireSignIn } from '@/features/auth/require-sign-in';
+import { useSendOnce } from '@/features/bookings/use-send-once';
 import type { Uploads } from '@/features/photos/use-uploads';
 import { namesTown } from '@/features/places/complete-address';
 import { useTownOf } from '@/features/places/use-towns';
-import { topicsChanged } from '@/platform/api/api';
+import { api, topicsChanged } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { describeError } from '@/platform/i18n/describe-error';
@@ -21,7 +22,6 @@ import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-ext
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
 import { useLeaveFlow } from './use-leave-flow';
-import { useSendOnce } from './use-send-once';
 
 const { entries } = BookingRequest;
 const requiredIf = (isAsked: boolean, entry: v.GenericSchema<string>) =>
@@ -70,7 +70,13 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   const draft = useAppSelector((state) => selectDraft(state, stylist.id));
   const edit = (changes: Partial<Draft>) => dispatch(editDraft(stylist.id, () => changes));
   const uploads = useDraftPhotos(stylist.id, draft);
-  const sendOnce = useSendOnce(stylist.id, draft);
+  const [requestBooking] = api.requestBooking.useMutation();
+  const sendOnce = useSendOnce({
+    title: t`Your first request did arrive`,
+    message: t`It doesn’t have your latest changes. Send them in a message, or withdraw it and come back to send this one.`,
+    confirmLabel: t`See that request`,
+    cancelLabel: t`Back`,
+  });
   const atHome = chosen.visit.place === 'client';
   const { serviceId } = chosen.visit;
   const { note, forName } =
@@ -88,21 +94,26 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
     guard: false,
     async onSubmit({ addressText, extras, ...details }) {
       if (!requireSignIn(choices.linkWith({}))) return;
+      const visit = JSON.stringify([chosen.visit, startAt]);
+      const typed = {
+        ...details,
+        ...asSent(extras),
+        ...(atHome && { addressText, ...draft.pin }),
+        photoIds: uploads.photoIds,
+      };
+      const earlier = draft.attempt?.visit === visit ? draft.attempt : undefined;
       try {
-        const id = await sendOnce(
-          {
+        const id = await sendOnce(typed, earlier, (attempt) => {
+          edit({ attempt: { ...attempt, visit } });
+          return requestBooking({
+            id: attempt.id,
             ...chosen.visit,
             startAt,
+            ...typed,
             lookId: choices.look?.id,
             expectedPriceCents: chosen.quoted.priceCents,
-          },
-          {
-            ...details,
-            ...asSent(extras),
-            ...(atHome && { addressText, ...draft.pin }),
-            photoIds: uploads.photoIds,
-          },
-        );
+          }).unwrap();
+        });
         if (!id) return;
         leaveFlow(`/bookings/${id}`);
         dispatch(draftEnded());

@@ -17,7 +17,7 @@ interface EntryPeopleProps {
   noteHint: string | undefined;
 }
 
-/** Who sits in the chair, and her note. */
+/** Who sits in the chair, and the note that goes with the visit. */
 export function EntryPeople({ form, menu, noteHint }: EntryPeopleProps): ReactNode {
   const { t } = useLingui();
   const service = menu.services.find(({ id }) => id === form.values.serviceId);
@@ -42,7 +42,7 @@ export function EntryPeople({ form, menu, noteHint }: EntryPeopleProps): ReactNo
       )}
       <Field
         multiline
-        label={t`Note (optional)`}
+        label={t`Note for the client (optional)`}
         hint={noteHint}
         limit={MAX_VISIT_NOTE_LENGTH}
         {...form.field('note')}

@@ -17,11 +17,11 @@ import { useHerTime } from '@/features/availability/use-her-time';
 import { asSent } from '@/features/booking-flow/named-extras';
 import { ClientPicker } from '@/features/clients/client-picker';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
+import { type Attempt, useSendOnce } from '@/features/bookings/use-send-once';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { SaveBar } from '@/platform/forms/save-bar';
 import { useForm } from '@/platform/forms/use-form';
-import { newId } from '@/platform/ids';
 import type { Back } from '@/ui/back-button';
 import { Divider } from '@/ui/divider';
 import { EmptyState } from '@/ui/empty-state';
@@ -103,8 +103,13 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const toast = useToast();
   const { format, today } = useHerTime();
   const { date, time, bookEntryId, serviceId } = v.parse(Suggested, useLocalSearchParams());
-  // Kept across tries, so that one whose answer was lost is not entered twice.
-  const [id] = useState(newId);
+  const [lastAttempt, setLastAttempt] = useState<Attempt>();
+  const sendOnce = useSendOnce({
+    title: t`This appointment has already been added`,
+    message: t`It doesn’t have your latest changes. You can edit or move it from its page.`,
+    confirmLabel: t`See the appointment`,
+    cancelLabel: t`Back`,
+  });
   const [enter, entering] = api.enterBooking.useMutation();
 
   const only = services.length === 1 ? services[0] : undefined;
@@ -133,13 +138,12 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     currency: provider.currency,
     guard: !entering.isSuccess,
     async onSubmit({ date: day, time, extras, ...entry }) {
-      await enter({
-        ...entry,
-        ...asSent(extras),
-        id,
-        startAt: instantAt(day, time, format.zone),
-      }).unwrap();
-      toast(t`Appointment added.`);
+      const typed = { ...entry, ...asSent(extras), startAt: instantAt(day, time, format.zone) };
+      const id = await sendOnce(typed, wasTaken ? undefined : lastAttempt, (attempt) => {
+        setLastAttempt(attempt);
+        return enter({ ...typed, id: attempt.id }).unwrap();
+      });
+      if (id) toast(t`Appointment added.`);
     },
   });
 
@@ -187,7 +191,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       footer={
         <>
           {start !== null && values.serviceId ? (
-            <EntrySpan {...values} id={id} start={start} format={format} />
+            <EntrySpan {...values} id={lastAttempt?.id ?? ''} start={start} format={format} />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
         </>

@@ -24,14 +24,24 @@ export function BookingReviewScreen(): ReactNode {
   const query = api.getBooking.useQuery({ id });
   const booking = query.currentData;
   const [justPublished, setJustPublished] = useState(false);
+  const [hasTried, setHasTried] = useState(false);
 
   if (booking?.actions.includes('review') && !justPublished) {
-    return <ReviewForm booking={booking} onPublished={() => setJustPublished(true)} />;
+    return (
+      <ReviewForm
+        booking={booking}
+        onSend={() => setHasTried(true)}
+        onPublished={() => setJustPublished(true)}
+      />
+    );
   }
   return (
     <Screen width="form" title={t`Your review`} back={`/bookings/${id}`}>
       {justPublished && (
         <Notice tone="positive" message={t`Thank you. Your review is published.`} />
+      )}
+      {hasTried && !justPublished && booking?.reviewed && (
+        <Notice message={t`Your review did arrive, and is published as you see it here.`} />
       )}
       {!booking ? (
         <WaitingForBooking query={query} />

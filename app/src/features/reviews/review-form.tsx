@@ -33,10 +33,11 @@ const Typed = v.object({
 
 interface ReviewFormProps {
   booking: Booking;
+  onSend: () => void;
   onPublished: () => void;
 }
 
-export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode {
+export function ReviewForm({ booking, onSend, onPublished }: ReviewFormProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const online = useOnline();
@@ -47,6 +48,7 @@ export function ReviewForm({ booking, onPublished }: ReviewFormProps): ReactNode
     defaultValues: { stars: null, text: '' },
     guard: false,
     async onSubmit(typed) {
+      onSend();
       await publish({ id: booking.id, ...typed, photoIds: uploads.photoIds }).unwrap();
       onPublished();
     },

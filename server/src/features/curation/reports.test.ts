@@ -332,6 +332,15 @@ describe('a disputed no-show', () => {
     expect(await awa.getBooking({ id })).toMatchObject({ status: 'completed', endAt });
   });
 
+  test('sent again while open, replaces her text and tells the stylist once', async () => {
+    const { awa, fatou, id, dispute } = await missed();
+    await dispute();
+    await awa.disputeNoShow({ id, text: 'I have a receipt.' });
+    expect((await caseAbout(fatou)).statements).toMatchObject([{ text: 'I have a receipt.' }]);
+    const news = await newsOf(fatou, { id });
+    expect(news.filter((kind) => kind === 'no_show_disputed')).toHaveLength(1);
+  });
+
   test('dismissed, stands for good', async () => {
     const { awa, fatou, id, dispute } = await missed();
     await dispute();
