@@ -117,9 +117,11 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
   move_dropped: ({ i18n, name, row, visit }) => ({
     title: i18n._('The time you suggested to {name} is no longer possible', { name }),
     body: lines(
-      row.status === 'confirmed' && !row.hasMovedSince
-        ? i18n._('Kept as booked: {visit}', { visit })
-        : i18n._('Original appointment: {visit}', { visit }),
+      row.hasMovedSince
+        ? visit
+        : row.status === 'confirmed'
+          ? i18n._('Kept as booked: {visit}', { visit })
+          : i18n._('Original appointment: {visit}', { visit }),
       ifInTimeOff(i18n, row),
     ),
   }),
