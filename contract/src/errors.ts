@@ -31,6 +31,7 @@ export const ERRORS = {
   blocked: [409, 'One of the two accounts has blocked the other.'],
   chat_closed: [409, 'This conversation cannot receive messages.'],
   old_currency: [409, 'Its prices are in a former currency. Save them anew first.'],
+  already_replied: [409, 'This review has had its reply.'],
   already_reviewed: [409, 'This booking has been reviewed.'],
   client_has_visit: [409, 'This person has a visit to come. Cancel it first.'],
   two_accounts: [409, 'These entries belong to two different accounts.'],

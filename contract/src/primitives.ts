@@ -6,6 +6,9 @@ import type { FieldProblemCode } from './field-problems';
 export const problem = (code: FieldProblemCode): string => code;
 
 export const Id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
+/** For adding something. Sent again, as after a lost answer, it replaces what the first try added. */
+export const chosenId = { id: v.optional(Id) };
+
 export const ById = v.object({ id: Id });
 
 /** `Date.parse` rolls 30 February over into March, so the day must survive a round trip. */

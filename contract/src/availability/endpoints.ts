@@ -7,11 +7,11 @@ import {
   ExtraHours,
   ExtraHoursDraft,
   OwnHours,
+  NewTimeOff,
   Slots,
   SlotSearch,
   TimeOff,
   TimeOffChange,
-  TimeOffDraft,
   WeeklyHours,
 } from './schemas';
 
@@ -73,8 +73,9 @@ export const availabilityEndpoints = {
     ...write,
     method: 'POST',
     path: '/me/unavailability',
-    summary: 'Take time off, by range or by whole days. No booking is cancelled',
-    input: TimeOffDraft,
+    summary:
+      'Take time off, by range or by whole days. No booking is cancelled. Sent again with its id, it replaces that period',
+    input: NewTimeOff,
     output: TimeOffWithClashes,
   },
   changeTimeOff: {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
+import { chosenId, Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
 import { VisitPlace } from '../providers/places-offered';
 import { ExtraIds } from '../services/extras';
 
@@ -78,6 +78,10 @@ const isOnePeriod = <Draft extends TimeOffDraft>() =>
   });
 
 export const TimeOffDraft = v.pipe(TimeOffFields, isOnePeriod());
+export const NewTimeOff = v.pipe(
+  v.object({ ...chosenId, ...TimeOffFields.entries }),
+  isOnePeriod(),
+);
 export const TimeOffChange = v.pipe(v.object({ id: Id, ...TimeOffFields.entries }), isOnePeriod());
 
 export const TimeOff = v.object({ id: Id, startAt: Instant, endAt: Instant, note: v.string() });

@@ -183,6 +183,10 @@ export function deadlineOf({ status, statusChangedAt, startAt, endAt }: Timed): 
   return null;
 }
 
+/** Requested or confirmed, so with a step still to come. */
+export const isOpen = ({ deadlineAt }: { deadlineAt: Date | string | null }): boolean =>
+  deadlineAt !== null;
+
 /** The step that a passed deadline has already taken, whether or not its job has run, and when. */
 export function lapseOf(booking: Facts, now: Date): { step: KnownStep; at: Date } | undefined {
   const at = deadlineOf(booking);

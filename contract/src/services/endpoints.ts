@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
-import { ById, Id } from '../primitives';
+import { ById, chosenId, Id } from '../primitives';
 import { MAX_SERVICES, Menu, Service, ServiceDraft } from './schemas';
+
+const NewService = v.object({ ...chosenId, ...ServiceDraft.entries });
 
 const write = { access: 'provider', output: Service, changes: ['services'] } as const;
 
@@ -19,15 +21,15 @@ export const servicesEndpoints = {
     ...write,
     method: 'POST',
     path: '/me/services',
-    summary: 'Add a service',
-    input: ServiceDraft,
+    summary: 'Add a service. Sent again with its id, it replaces that service',
+    input: NewService,
   },
   addServices: {
     ...write,
     method: 'POST',
     path: '/me/services/batch',
     summary: 'Add several services, all or none',
-    input: v.object({ services: v.pipe(v.array(ServiceDraft), v.minLength(1), v.maxLength(30)) }),
+    input: v.object({ services: v.pipe(v.array(NewService), v.minLength(1), v.maxLength(30)) }),
     output: Menu,
   },
   orderServices: {

@@ -6,13 +6,14 @@ import {
 } from '@tresse/contract/availability/schemas';
 import { instantAt } from '@tresse/contract/time/zones';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
 import { api } from '@/platform/api/api';
 import { useNow } from '@/platform/clock';
 import { FormSheet } from '@/platform/forms/form-sheet';
 import { useForm } from '@/platform/forms/use-form';
+import { newId } from '@/platform/ids';
 import { Button } from '@/ui/button';
 import { SwitchRow } from '@/ui/choices';
 import { DateRangeField } from '@/ui/date-field';
@@ -68,6 +69,7 @@ export function TimeOffSheet({
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
+  const [id] = useState(() => timeOff?.id ?? newId());
   const [add] = api.addTimeOff.useMutation();
   const [change] = api.changeTimeOff.useMutation();
   const remove = useRemoveTimeOff(onClose);
@@ -86,8 +88,7 @@ export function TimeOffSheet({
           note: '',
         },
     async onSubmit(draft) {
-      const saving = timeOff ? change({ ...draft, id: timeOff.id }) : add(draft);
-      const { id, clashes } = await saving.unwrap();
+      const { clashes } = await (timeOff ? change : add)({ ...draft, id }).unwrap();
       toast(timeOff ? t`Time off changed` : t`Time off added`);
       onClose();
       if (clashes.length > 0) onClashes(id);

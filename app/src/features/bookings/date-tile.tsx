@@ -1,3 +1,4 @@
+import { isOpen } from '@tresse/contract/bookings/lifecycle';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ import { radius, space, TARGET } from '@/ui/tokens';
 export function DateTile({ booking, large }: { booking: Booking; large?: boolean }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
-  const coloured = large && booking.deadlineAt !== null;
+  const coloured = large && isOpen(booking);
   if (useBreakpoint().cramped) return null;
   return (
     <View aria-hidden style={[styles.tile, large && styles.large, coloured && styles.coloured]}>

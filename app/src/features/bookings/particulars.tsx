@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { isOpen } from '@tresse/contract/bookings/lifecycle';
 import type { Booking, BookingDetail } from '@tresse/contract/bookings/schemas';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -29,7 +30,7 @@ import { useForWhom, useSummary } from './use-summary';
 export function Particulars({ booking }: { booking: BookingDetail }): ReactNode {
   const { t } = useLingui();
   const { note, photos } = booking;
-  const isAhead = !useIsOver(booking) && booking.deadlineAt !== null;
+  const isAhead = !useIsOver(booking) && isOpen(booking);
   // Each side reads first what the other asks of her.
   const isStylist = useIsStylist(booking);
   const preparation = isAhead && <Preparations booking={booking} />;

@@ -1,3 +1,4 @@
+import { isOpen } from '@tresse/contract/bookings/lifecycle';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { router } from 'expo-router';
 
@@ -30,7 +31,7 @@ export function useSendOnce(offerOfEarlier: Question): SendOnce {
 
   async function stands({ id }: Attempt): Promise<boolean> {
     try {
-      return (await getBooking({ id }).unwrap()).deadlineAt !== null;
+      return isOpen(await getBooking({ id }).unwrap());
     } catch (error) {
       if (errorCodeOf(error) === 'not_found') return false;
       throw error;
@@ -44,7 +45,7 @@ export function useSendOnce(offerOfEarlier: Question): SendOnce {
       return null;
     }
     // The earlier one may have arrived, and been called off since.
-    if (earlier && (await send({ id: earlier.id, details })).deadlineAt !== null) return earlier.id;
+    if (earlier && isOpen(await send({ id: earlier.id, details }))) return earlier.id;
     const id = newId();
     await send({ id, details });
     return id;

@@ -1,3 +1,4 @@
+import { isOpen } from '@tresse/contract/bookings/lifecycle';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 
 import { useIsOver } from './use-is-over';
@@ -16,7 +17,7 @@ interface Shortcuts {
 
 export function useShortcuts(booking: Booking): Shortcuts {
   const other = useOtherParty(booking);
-  const { id, addressText, bookEntryId, deadlineAt, place, status } = booking;
+  const { id, addressText, bookEntryId, place, status } = booking;
   const isAhead = !useIsOver(booking) && status === 'confirmed';
   const isClient = !useIsStylist(booking);
   const travels = isClient === (place === 'salon');
@@ -28,6 +29,6 @@ export function useShortcuts(booking: Booking): Shortcuts {
     threadHref: reachableId && `/messages/new?userId=${reachableId}`,
     destination: isAhead && travels ? addressText : null,
     calendarEventId: isAhead && isClient ? id : null,
-    againHref: deadlineAt === null ? againHref : null,
+    againHref: isOpen(booking) ? null : againHref,
   };
 }

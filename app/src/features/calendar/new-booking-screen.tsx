@@ -15,9 +15,9 @@ import * as v from 'valibot';
 
 import { useHerTime } from '@/features/availability/use-her-time';
 import { asSent } from '@/features/booking-flow/named-extras';
+import { type Attempt, useSendOnce } from '@/features/bookings/use-send-once';
 import { ClientPicker } from '@/features/clients/client-picker';
 import { WithOwnProvider } from '@/features/providers/with-own-provider';
-import { type Attempt, useSendOnce } from '@/features/bookings/use-send-once';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { SaveBar } from '@/platform/forms/save-bar';
@@ -111,6 +111,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     cancelLabel: t`Back`,
   });
   const [enter, entering] = api.enterBooking.useMutation();
+  const wasTaken = errorCodeOf(entering.error) === 'slot_taken';
 
   const only = services.length === 1 ? services[0] : undefined;
   const menu = menuOf(services, { ...provider.rules, currency: provider.currency });
@@ -139,6 +140,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
     guard: !entering.isSuccess,
     async onSubmit({ date: day, time, extras, ...entry }) {
       const typed = { ...entry, ...asSent(extras), startAt: instantAt(day, time, format.zone) };
+      // A try that was refused made no booking, so there is none to look for.
       const id = await sendOnce(typed, wasTaken ? undefined : lastAttempt, (attempt) => {
         setLastAttempt(attempt);
         return enter({ ...typed, id: attempt.id }).unwrap();
@@ -158,7 +160,6 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const calendar = useDaysFrom(values.date);
   const start = values.time ? Date.parse(instantAt(values.date, values.time, format.zone)) : null;
   const margins = marginsOf(provider.rules, values.place);
-  const wasTaken = errorCodeOf(entering.error) === 'slot_taken';
   const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
   // That refusal no longer holds once she has chosen another time.
   const refusal = form.error && wasTaken ? (isSameTime ? t(OVERLAP) : undefined) : form.error;

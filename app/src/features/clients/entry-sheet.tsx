@@ -22,7 +22,7 @@ interface EntrySheetProps {
 export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetProps): ReactNode {
   const { t } = useLingui();
   const [id] = useState(() => entry?.id ?? newId());
-  const [add, { isError: hasFailed }] = api.addClient.useMutation();
+  const [add] = api.addClient.useMutation();
   const [update] = api.updateClient.useMutation();
   const isNumber = /^[\d\s+.]+$/.test(typed);
   const form = useForm({
@@ -34,9 +34,7 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       notes: entry?.notes ?? '',
     },
     async onSubmit(draft) {
-      const added = entry ? undefined : await add({ id, ...draft }).unwrap();
-      // A try whose answer was lost may have added her, without what was typed since.
-      finish(added && !hasFailed ? added : await update({ id, ...draft }).unwrap());
+      finish(await (entry ? update : add)({ id, ...draft }).unwrap());
     },
   });
   function finish(saved: BookEntry) {

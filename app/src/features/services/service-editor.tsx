@@ -11,6 +11,7 @@ import { api } from '@/platform/api/api';
 import { SaveBar } from '@/platform/forms/save-bar';
 import { useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
+import { newId } from '@/platform/ids';
 import { RadioChips } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Field } from '@/ui/field';
@@ -75,6 +76,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
   const { currency, skills } = provider;
   const toast = useToast();
   const skillOptions = useSkillOptions();
+  const [id] = useState(() => service?.id ?? newId());
   const [add] = api.addService.useMutation();
   const [save] = api.saveService.useMutation();
   const [defaultValues] = useState(() =>
@@ -87,7 +89,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
     defaultValues,
     currency,
     async onSubmit(draft) {
-      await (service ? save({ ...draft, id: service.id }) : add(draft)).unwrap();
+      await (service ? save : add)({ ...draft, id }).unwrap();
       toast(t`Service saved`);
       router.dismissTo(MENU);
     },

@@ -11,7 +11,7 @@ import {
   TEMPLATES,
 } from '@tresse/contract/services/templates';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
 import { useSkillNames } from '@/features/providers/skills';
@@ -20,6 +20,7 @@ import { api } from '@/platform/api/api';
 import { SaveBar } from '@/platform/forms/save-bar';
 import { type Form, useForm } from '@/platform/forms/use-form';
 import { useFormat } from '@/platform/i18n/use-format';
+import { newId } from '@/platform/ids';
 import { CheckRow } from '@/ui/choices';
 import { Ruled } from '@/ui/divider';
 import { PriceField } from '@/ui/field';
@@ -54,6 +55,7 @@ function Picker({ title, provider }: { title: string; provider: OwnProvider }) {
   const { currency, skills } = provider;
   const toast = useToast();
   const skillNames = useSkillNames();
+  const [ids] = useState(() => new Map(TEMPLATE_KEYS.map((key) => [key, newId()])));
   const [add] = api.addServices.useMutation();
   const onMenu = api.listServices.useQuery().data?.items.filter(({ active }) => active) ?? [];
 
@@ -73,6 +75,7 @@ function Picker({ title, provider }: { title: string; provider: OwnProvider }) {
       const services = picks.map(({ key, priceCents, durationMin }) => ({
         ...draftFromTemplate(key, language, { priceCents, currency }),
         durationMin,
+        id: ids.get(key),
       }));
       await add({ services }).unwrap();
       toast(plural(services.length, { one: '# service added', other: '# services added' }));

@@ -46,6 +46,7 @@ const WORDING: Record<
   too_many_requests_waiting: msg`You have too many requests awaiting an answer. Wait for one, or withdraw it.`,
   blocked: msg`This isn’t possible, because one of you has blocked the other.`,
   chat_closed: msg`This conversation can’t receive messages any more.`,
+  already_replied: msg`Your first reply is already published, and can’t be changed.`,
   already_reviewed: msg`You’ve already reviewed this appointment.`,
   client_has_visit: msg`This person has an upcoming appointment. Cancel it first.`,
   two_accounts: msg`These two people each have their own Tresse account, so they can’t be merged.`,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Sent } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
 import { DAY } from '@tresse/contract/durations';
@@ -259,4 +261,13 @@ describe('time off', () => {
     const fatou = await market.provider();
     await expect(fatou.addTimeOff(draft)).rejects.toMatchObject({ fields: { [field]: { code } } });
   });
+});
+
+test('time off sent again under its id is replaced, and only by its own stylist', async () => {
+  const [fatou, other] = await Promise.all([market.provider(), market.provider()]);
+  const timeOff = { id: randomUUID(), from: '2027-03-10' };
+  await fatou.addTimeOff(timeOff);
+  await fatou.addTimeOff({ ...timeOff, note: 'Wedding' });
+  await expect(other.addTimeOff(timeOff)).rejects.toMatchObject({ status: 404 });
+  expect((await fatou.listTimeOff()).items).toMatchObject([{ id: timeOff.id, note: 'Wedding' }]);
 });

@@ -22,16 +22,23 @@ export async function listTimeOff(call: Call): Promise<{ items: WithClashes[] }>
   return { items: upcoming.map((span) => ({ ...span, clashes: clashesWith(span, bookings) })) };
 }
 
-export function addTimeOff(call: Call, draft: TimeOffDraft): Promise<WithClashes> {
+export function addTimeOff(
+  call: Call,
+  { id = randomUUID(), ...draft }: TimeOffDraft & { id?: string },
+): Promise<WithClashes> {
   return inTransaction(call, async (call) => {
     // Under the lock, a booking made at the same moment is either refused or among the clashes.
     const { userId: providerId, timezone } = await lockOwnProvider(call);
-    requireRoom((await upcomingTimeOff(call)).length + 1, MAX_UPCOMING);
-    const timeOff = { id: randomUUID(), ...spanOf(draft, timezone), note: draft.note ?? '' };
-    await call.db
+    const period = { ...spanOf(draft, timezone), note: draft.note ?? '' };
+    const timeOff = await call.db
       .insertInto('unavailability')
-      .values({ ...timeOff, providerId })
-      .execute();
+      .values({ ...period, id, providerId })
+      .onConflict((same) =>
+        same.column('id').doUpdateSet(period).where('unavailability.providerId', '=', providerId),
+      )
+      .returning(COLUMNS)
+      .executeTakeFirstOrThrow(notFound);
+    requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
     await diaryChanged(call, providerId);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });

@@ -1,5 +1,6 @@
 import {
   deadlineOf,
+  isOpen,
   stepFor,
   type Action,
   type Actor,
@@ -94,7 +95,7 @@ const givesTimeBack = (
   after: Held & { deadlineAt: Date | null },
   now: Date,
 ): boolean =>
-  (after.deadlineAt === null && before.blockedUntil > now) ||
+  (!isOpen(after) && before.blockedUntil > now) ||
   after.blockedFrom > before.blockedFrom ||
   after.blockedUntil < before.blockedUntil;
 

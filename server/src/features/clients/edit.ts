@@ -30,23 +30,19 @@ export function addClient(
   { id = randomUUID(), ...draft }: Input<typeof endpoints.addClient>,
 ): Promise<ShownEntry> {
   return changeBook(call, async (call, provider) => {
+    const { userId: providerId } = provider;
+    const typed = { ...draft, ...named(draft.name), phone: requirePhone(draft.phone, provider) };
     await call.db
       .insertInto('bookEntries')
-      .values({
-        ...draft,
-        ...named(draft.name),
-        id,
-        providerId: provider.userId,
-        origin: 'typed',
-        phone: requirePhone(draft.phone, provider),
-        createdAt: call.now,
-      })
-      .onConflict((conflict) => conflict.doNothing())
+      .values({ ...typed, id, providerId, origin: 'typed', createdAt: call.now })
+      .onConflict((same) =>
+        same.column('id').doUpdateSet(typed).where('bookEntries.providerId', '=', providerId),
+      )
       .execute();
     const { size } = await call.db
       .selectFrom('bookEntries')
       .select((eb) => eb.fn.countAll<number>().as('size'))
-      .where('providerId', '=', provider.userId)
+      .where('providerId', '=', providerId)
       .executeTakeFirstOrThrow();
     requireRoom(size, MAX_BOOK_ENTRIES);
     return getClient(call, { id });

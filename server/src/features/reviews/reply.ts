@@ -29,7 +29,7 @@ export function replyToReview(
       await readBookingNotifications(call, bookingId);
       if (clientId) await notify(call, { userId: clientId, kind: 'review_replied', bookingId });
     } else if (reply !== text) {
-      throw new Refusal('not_possible');
+      throw new Refusal('already_replied');
     }
     return reviewOfBooking(call, bookingId);
   });

@@ -14,6 +14,8 @@ import { lockOwnProvider } from '../providers/lock';
 import { checkPriceCap } from '../providers/price-cap';
 import { SERVICE_COLUMNS } from '../providers/service-columns';
 
+type NewService = ServiceDraft & { id?: string };
+
 export async function listServices({ db, caller }: Call): Promise<Menu> {
   const items = await db
     .selectFrom('services')
@@ -24,13 +26,13 @@ export async function listServices({ db, caller }: Call): Promise<Menu> {
   return { items };
 }
 
-export async function addService(call: Call, draft: ServiceDraft): Promise<Service> {
+export async function addService(call: Call, draft: NewService): Promise<Service> {
   const [service] = await insertServices(call, [draft], () => '');
   if (!service) throw notFound();
   return service;
 }
 
-export async function addServices(call: Call, input: { services: ServiceDraft[] }): Promise<Menu> {
+export async function addServices(call: Call, input: { services: NewService[] }): Promise<Menu> {
   return { items: await insertServices(call, input.services, (index) => `services.${index}.`) };
 }
 
@@ -76,28 +78,32 @@ export function orderServices(call: Call, { ids }: { ids: string[] }): Promise<M
   });
 }
 
-function insertServices(call: Call, drafts: ServiceDraft[], pathOf: (index: number) => string) {
+function insertServices(call: Call, drafts: NewService[], pathOf: (index: number) => string) {
   return inTransaction(call, async (call) => {
     const { userId: providerId, currency } = await lockOwnProvider(call);
     checkPriceCap(
       currency,
       drafts.flatMap((draft, index) => pricesOf(draft, pathOf(index))),
     );
-    const { count } = await call.db
-      .selectFrom('services')
-      .select((eb) => eb.fn.countAll<number>().as('count'))
-      .where('providerId', '=', providerId)
-      .executeTakeFirstOrThrow();
-    requireRoom(count + drafts.length, MAX_SERVICES);
-
-    const rows = drafts.map((draft, index) => ({
-      ...rowOf(draft, currency),
-      id: randomUUID(),
-      providerId,
-      position: count + index,
-      createdAt: call.now,
-    }));
-    return call.db.insertInto('services').values(rows).returning(SERVICE_COLUMNS).execute();
+    const position = sql<number>`(
+      select coalesce(max(position) + 1, 0) from services where provider_id = ${providerId}
+    )`;
+    const added: Service[] = [];
+    for (const { id = randomUUID(), ...draft } of drafts) {
+      const row = rowOf(draft, currency);
+      added.push(
+        await call.db
+          .insertInto('services')
+          .values({ ...row, id, providerId, position, createdAt: call.now })
+          .onConflict((same) =>
+            same.column('id').doUpdateSet(row).where('services.providerId', '=', providerId),
+          )
+          .returning(SERVICE_COLUMNS)
+          .executeTakeFirstOrThrow(notFound),
+      );
+    }
+    requireRoom((await listServices(call)).items.length, MAX_SERVICES);
+    return added;
   });
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { MAX_SERVICES } from '@tresse/contract/services/schemas';
 import { draftFromTemplate, TEMPLATE_KEYS } from '@tresse/contract/services/templates';
 import { expect, test } from 'vitest';
@@ -126,4 +128,17 @@ test('someone else’s service is not found, and stays as it was', async () => {
     await expect(attempt()).rejects.toMatchObject({ status: 404 });
   }
   expect((await fatou.listServices()).items).toEqual([fatou.service]);
+});
+
+test('a service sent again under its id is replaced, and only by its own stylist', async () => {
+  const [fatou, other] = await Promise.all([market.provider(), market.provider()]);
+  const before = (await fatou.listServices()).items.length;
+  const id = randomUUID();
+  await fatou.addService({ ...cornrows, id });
+  await fatou.addServices({ services: [{ ...cornrows, id, priceCents: 4000 }, cornrows] });
+  await expect(other.addService({ ...cornrows, id })).rejects.toMatchObject({ status: 404 });
+  expect((await fatou.listServices()).items.slice(before)).toMatchObject([
+    { id, priceCents: 4000 },
+    { priceCents: 3500 },
+  ]);
 });
