@@ -88,7 +88,7 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   });
   const page = await open(fatou, '/calendar');
 
-  await press(page, 'Tuesday 6 March, 1 appointment');
+  await press(page, /^Tuesday 6 March, 1\s(appointment|request)/);
   await tapAt(page, 'Tuesday 6 March', 10.7);
   await expect(page.getByRole('heading', { name: 'Tue 6 Mar, 10:30' })).toBeVisible();
   await press(page, /^Add an appointment/);

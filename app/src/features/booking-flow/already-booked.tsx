@@ -67,8 +67,8 @@ export function AlreadyBooked({
   const when = format.dateTime(booking.startAt, 'long');
   const message =
     place === 'client' && address
-      ? t`It is on ${when}, at ${address}. This request would add a second appointment.`
-      : t`It is on ${when}. This request would add a second appointment.`;
+      ? t`It is on ${when}, at ${address}. This request would add another appointment.`
+      : t`It is on ${when}. This request would add another appointment.`;
   return booking.status === 'requested' ? (
     <Notice
       title={

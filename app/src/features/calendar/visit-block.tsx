@@ -106,6 +106,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
     ],
   }[room].filter(Boolean);
   const shown = details.slice(0, Math.max(0, lineCount - 1));
+  const linesEach = room !== 'sliver' && lineCount >= 2 * (1 + details.length) ? 2 : 1;
   const marks = (
     <>
       {icon && <Icon icon={icon} size="xs" color={ink} />}
@@ -134,7 +135,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         <Text
           strong
           {...type}
-          numberOfLines={1}
+          numberOfLines={linesEach}
           ellipsizeMode={room === 'sliver' ? 'clip' : 'tail'}
           style={[styles.headline, squeezed]}
         >
@@ -148,7 +149,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         )}
       </Row>
       {shown.map((line, index) => (
-        <Text key={index} {...type} numberOfLines={1}>
+        <Text key={index} {...type} numberOfLines={linesEach}>
           {line}
         </Text>
       ))}

@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import type { DayPlan } from './day-plan';
+import { summaryOf } from './summary';
 import { GUTTER } from './time-grid';
 
 const MAX_DOTS = 4;
@@ -38,18 +38,14 @@ export function WeekStrip({
   return (
     <Row align="stretch" style={chosen ? styles.alone : styles.heading}>
       {dates.map((date, index) => {
-        const visits = days?.[index]?.visits.filter(({ continued }) => !continued) ?? [];
-        const count = visits.length;
+        const day = days?.[index];
+        const visits = day?.visits.filter(({ continued }) => !continued) ?? [];
         const name = format.date(date, 'long');
         const isChosen = date === chosen;
         return (
           <Touchable
             key={index}
-            aria-label={
-              count > 0
-                ? `${name}, ${plural(count, { one: '# appointment', other: '# appointments' })}`
-                : name
-            }
+            aria-label={day && visits.length > 0 ? `${name}, ${summaryOf([day], format)}` : name}
             {...(isChosen && { 'aria-current': 'date' })}
             onPress={() => onChoose(date)}
             style={styles.day}

@@ -6,7 +6,7 @@ const KNOWN = SYNONYMS.flat();
 
 /** Words that say nothing about whom to find. “Son” and “fils” may also mean “her” and “threads”. */
 export const FILLERS = new Set(
-  'a au avec de des du en et fils la le les ma mes mon petit petite pour sa son and for in little my of the with'.split(
+  'a au avec de des du en et fils la le les ma mes mon petit petite pour sa son and for in little my of out the with'.split(
     ' ',
   ),
 );
