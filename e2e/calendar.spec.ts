@@ -263,7 +263,7 @@ test('booking a client again keeps the option and add-ons of her visit', async (
   const small = { row: 'Small', column: 'Waist', priceCents: 9000, durationMin: 120 };
   const wash = { name: 'Wash', priceCents: 2000, durationMin: 30 };
   const stylist = await make.stylist({ service: { variants: [small], addOns: [wash] } });
-  const { id: bookEntryId } = await stylist.addClient({ id: randomUUID(), name: 'Nadia Sy' });
+  const { id: bookEntryId } = await stylist.addClient({ name: 'Nadia Sy' });
   const visit = await stylist.enterBooking({
     id: randomUUID(),
     bookEntryId,

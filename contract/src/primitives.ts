@@ -6,8 +6,11 @@ import type { FieldProblemCode } from './field-problems';
 export const problem = (code: FieldProblemCode): string => code;
 
 export const Id = v.pipe(v.string(), v.uuid(), v.toLowerCase());
-/** For adding something. Sent again, as after a lost answer, it replaces what the first try added. */
-export const chosenId = { id: v.optional(Id) };
+/**
+ * The id to give what is added. Sent again, as after a lost answer, it replaces what the first try
+ * added. It is not called `id`, or sending something back to copy it would overwrite it.
+ */
+export const ChosenId = v.optional(Id);
 
 export const ById = v.object({ id: Id });
 

@@ -86,7 +86,7 @@ export class Call {
         );
       }
       const ids = things.flatMap((thing) => ({ ...shown, ...kept })[thing]);
-      return [{ field, ids, isMadeByCaller: field === 'id' && !isInPath }];
+      return [{ field, ids, isMadeByCaller: ['id', 'chosenId'].includes(field) && !isInPath }];
     });
   }
 }

@@ -29,7 +29,9 @@ export const IDS: Record<string, Things[]> = {
   '/threads/:id': ['threads'],
   '/threads/:threadId': ['threads'],
 
-  'addClient.id': ['entries'],
+  'addClient.chosenId': ['entries'],
+  'addService.chosenId': ['spareService'],
+  'addTimeOff.chosenId': ['timeOff'],
   'enterBooking.id': ['bookings'],
   'listClients.namesakesOf': ['entries'],
   'mergeClients.otherId': ['entries'],

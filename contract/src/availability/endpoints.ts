@@ -74,7 +74,7 @@ export const availabilityEndpoints = {
     method: 'POST',
     path: '/me/unavailability',
     summary:
-      'Take time off, by range or by whole days. No booking is cancelled. Sent again with its id, it replaces that period',
+      'Take time off, by range or by whole days. No booking is cancelled. Sent again with its `chosenId`, it replaces that period',
     input: NewTimeOff,
     output: TimeOffWithClashes,
   },

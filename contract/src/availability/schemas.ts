@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { chosenId, Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
+import { ChosenId, Id, Instant, integer, LocalDate, problem, text, WallTime } from '../primitives';
 import { VisitPlace } from '../providers/places-offered';
 import { ExtraIds } from '../services/extras';
 
@@ -79,7 +79,7 @@ const isOnePeriod = <Draft extends TimeOffDraft>() =>
 
 export const TimeOffDraft = v.pipe(TimeOffFields, isOnePeriod());
 export const NewTimeOff = v.pipe(
-  v.object({ ...chosenId, ...TimeOffFields.entries }),
+  v.object({ chosenId: ChosenId, ...TimeOffFields.entries }),
   isOnePeriod(),
 );
 export const TimeOffChange = v.pipe(v.object({ id: Id, ...TimeOffFields.entries }), isOnePeriod());

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { Booking } from '../bookings/schemas';
 import type { EndpointTable } from '../endpoint';
-import { ById, chosenId, Id, LocalDate, pageOf, paging, text } from '../primitives';
+import { ById, ChosenId, Id, LocalDate, pageOf, paging, text } from '../primitives';
 import { BookEntry, EntryDraft, ImportReport, MAX_IMPORT_BYTES } from './schemas';
 
 const read = { method: 'GET', access: 'provider', reads: ['clients', 'bookings'] } as const;
@@ -38,8 +38,8 @@ export const clientsEndpoints = {
     ...write,
     method: 'POST',
     path: '/me/clients',
-    summary: 'Add someone to her book. Sent again with its id, it replaces that entry',
-    input: v.object({ ...chosenId, ...EntryDraft.entries }),
+    summary: 'Add someone to her book. Sent again with its `chosenId`, it replaces that entry',
+    input: v.object({ chosenId: ChosenId, ...EntryDraft.entries }),
     output: BookEntry,
   },
   updateClient: {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
 import type { EndpointTable } from '../endpoint';
-import { ById, chosenId, Id } from '../primitives';
+import { ById, ChosenId, Id } from '../primitives';
 import { MAX_SERVICES, Menu, Service, ServiceDraft } from './schemas';
 
-const NewService = v.object({ ...chosenId, ...ServiceDraft.entries });
+const NewService = v.object({ chosenId: ChosenId, ...ServiceDraft.entries });
 
 const write = { access: 'provider', output: Service, changes: ['services'] } as const;
 
@@ -21,7 +21,7 @@ export const servicesEndpoints = {
     ...write,
     method: 'POST',
     path: '/me/services',
-    summary: 'Add a service. Sent again with its id, it replaces that service',
+    summary: 'Add a service. Sent again with its `chosenId`, it replaces that service',
     input: NewService,
   },
   addServices: {

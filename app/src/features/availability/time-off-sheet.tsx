@@ -69,7 +69,7 @@ export function TimeOffSheet({
   const { t } = useLingui();
   const toast = useToast();
   const { format, today } = useHerTime();
-  const [id] = useState(() => timeOff?.id ?? newId());
+  const [chosenId] = useState(newId);
   const [add] = api.addTimeOff.useMutation();
   const [change] = api.changeTimeOff.useMutation();
   const remove = useRemoveTimeOff(onClose);
@@ -88,7 +88,8 @@ export function TimeOffSheet({
           note: '',
         },
     async onSubmit(draft) {
-      const { clashes } = await (timeOff ? change : add)({ ...draft, id }).unwrap();
+      const saving = timeOff ? change({ ...draft, id: timeOff.id }) : add({ ...draft, chosenId });
+      const { id, clashes } = await saving.unwrap();
       toast(timeOff ? t`Time off changed` : t`Time off added`);
       onClose();
       if (clashes.length > 0) onClashes(id);

@@ -43,7 +43,7 @@ test('someone who is not in the book is added from the picker, through a refused
   await press('Add to my book');
   await waitFor(() => expect(onChange).toHaveBeenCalledWith(awa.id));
   const [first, second] = server.received('addClient');
-  expect(second).toMatchObject({ id: first?.id, name: 'Awa Ba', email: null });
+  expect(second).toMatchObject({ chosenId: first?.chosenId, name: 'Awa Ba', email: null });
 });
 
 test('someone without an account is called, and cannot be messaged in the app', async () => {

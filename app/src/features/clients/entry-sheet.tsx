@@ -21,7 +21,7 @@ interface EntrySheetProps {
 
 export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetProps): ReactNode {
   const { t } = useLingui();
-  const [id] = useState(() => entry?.id ?? newId());
+  const [chosenId] = useState(newId);
   const [add] = api.addClient.useMutation();
   const [update] = api.updateClient.useMutation();
   const isNumber = /^[\d\s+.]+$/.test(typed);
@@ -34,7 +34,8 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
       notes: entry?.notes ?? '',
     },
     async onSubmit(draft) {
-      finish(await (entry ? update : add)({ id, ...draft }).unwrap());
+      const saving = entry ? update({ ...draft, id: entry.id }) : add({ ...draft, chosenId });
+      finish(await saving.unwrap());
     },
   });
   function finish(saved: BookEntry) {

@@ -76,7 +76,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
   const { currency, skills } = provider;
   const toast = useToast();
   const skillOptions = useSkillOptions();
-  const [id] = useState(() => service?.id ?? newId());
+  const [chosenId] = useState(newId);
   const [add] = api.addService.useMutation();
   const [save] = api.saveService.useMutation();
   const [defaultValues] = useState(() =>
@@ -89,7 +89,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
     defaultValues,
     currency,
     async onSubmit(draft) {
-      await (service ? save : add)({ ...draft, id }).unwrap();
+      await (service ? save({ ...draft, id: service.id }) : add({ ...draft, chosenId })).unwrap();
       toast(t`Service saved`);
       router.dismissTo(MENU);
     },

@@ -75,7 +75,7 @@ function Picker({ title, provider }: { title: string; provider: OwnProvider }) {
       const services = picks.map(({ key, priceCents, durationMin }) => ({
         ...draftFromTemplate(key, language, { priceCents, currency }),
         durationMin,
-        id: ids.get(key),
+        chosenId: ids.get(key),
       }));
       await add({ services }).unwrap();
       toast(plural(services.length, { one: '# service added', other: '# services added' }));

@@ -265,9 +265,11 @@ describe('time off', () => {
 
 test('time off sent again under its id is replaced, and only by its own stylist', async () => {
   const [fatou, other] = await Promise.all([market.provider(), market.provider()]);
-  const timeOff = { id: randomUUID(), from: '2027-03-10' };
+  const timeOff = { chosenId: randomUUID(), from: '2027-03-10' };
   await fatou.addTimeOff(timeOff);
   await fatou.addTimeOff({ ...timeOff, note: 'Wedding' });
   await expect(other.addTimeOff(timeOff)).rejects.toMatchObject({ status: 404 });
-  expect((await fatou.listTimeOff()).items).toMatchObject([{ id: timeOff.id, note: 'Wedding' }]);
+  expect((await fatou.listTimeOff()).items).toMatchObject([
+    { id: timeOff.chosenId, note: 'Wedding' },
+  ]);
 });

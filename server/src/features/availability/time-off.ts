@@ -24,7 +24,7 @@ export async function listTimeOff(call: Call): Promise<{ items: WithClashes[] }>
 
 export function addTimeOff(
   call: Call,
-  { id = randomUUID(), ...draft }: TimeOffDraft & { id?: string },
+  { chosenId: id = randomUUID(), ...draft }: TimeOffDraft & { chosenId?: string },
 ): Promise<WithClashes> {
   return inTransaction(call, async (call) => {
     // Under the lock, a booking made at the same moment is either refused or among the clashes.

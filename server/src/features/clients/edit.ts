@@ -27,7 +27,7 @@ export function changeBook<Result>(
 
 export function addClient(
   call: Call,
-  { id = randomUUID(), ...draft }: Input<typeof endpoints.addClient>,
+  { chosenId: id = randomUUID(), ...draft }: Input<typeof endpoints.addClient>,
 ): Promise<ShownEntry> {
   return changeBook(call, async (call, provider) => {
     const { userId: providerId } = provider;

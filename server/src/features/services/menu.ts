@@ -14,7 +14,7 @@ import { lockOwnProvider } from '../providers/lock';
 import { checkPriceCap } from '../providers/price-cap';
 import { SERVICE_COLUMNS } from '../providers/service-columns';
 
-type NewService = ServiceDraft & { id?: string };
+type NewService = ServiceDraft & { chosenId?: string };
 
 export async function listServices({ db, caller }: Call): Promise<Menu> {
   const items = await db
@@ -89,7 +89,7 @@ function insertServices(call: Call, drafts: NewService[], pathOf: (index: number
       select coalesce(max(position) + 1, 0) from services where provider_id = ${providerId}
     )`;
     const added: Service[] = [];
-    for (const { id = randomUUID(), ...draft } of drafts) {
+    for (const { chosenId: id = randomUUID(), ...draft } of drafts) {
       const row = rowOf(draft, currency);
       added.push(
         await call.db

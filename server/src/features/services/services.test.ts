@@ -134,9 +134,13 @@ test('a service sent again under its id is replaced, and only by its own stylist
   const [fatou, other] = await Promise.all([market.provider(), market.provider()]);
   const before = (await fatou.listServices()).items.length;
   const id = randomUUID();
-  await fatou.addService({ ...cornrows, id });
-  await fatou.addServices({ services: [{ ...cornrows, id, priceCents: 4000 }, cornrows] });
-  await expect(other.addService({ ...cornrows, id })).rejects.toMatchObject({ status: 404 });
+  await fatou.addService({ ...cornrows, chosenId: id });
+  await fatou.addServices({
+    services: [{ ...cornrows, chosenId: id, priceCents: 4000 }, cornrows],
+  });
+  await expect(other.addService({ ...cornrows, chosenId: id })).rejects.toMatchObject({
+    status: 404,
+  });
   expect((await fatou.listServices()).items.slice(before)).toMatchObject([
     { id, priceCents: 4000 },
     { priceCents: 3500 },
