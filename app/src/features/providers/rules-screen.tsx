@@ -75,6 +75,29 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
         muted
       >{t`All of these are optional. They never change appointments already made.`}</Text>
 
+      {mode !== 'salon' && (
+        <Section title={t`Home visits`}>
+          <Stack gap="lg">
+            <Stepper
+              {...GAP}
+              label={t`Travel time, each way`}
+              hint={t`Kept free before and after the visit, within your hours.`}
+              value={values.travelMin}
+              format={(minutes) => (minutes ? format.duration(minutes) : t`Not counted`)}
+              onChange={(minutes) => form.set('travelMin', minutes)}
+            />
+            <HomeVisitFit mode={mode} />
+            <PriceField
+              label={t`Travel fee`}
+              hint={t`Added to the price of each home visit.`}
+              placeholder="0"
+              currency={currency}
+              {...form.field('homeVisitFeeCents')}
+            />
+          </Stack>
+        </Section>
+      )}
+
       <Section title={t`Your day`}>
         <Stack gap="lg">
           <Stepper
@@ -116,29 +139,6 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
           onChange={(on) => form.set('confirmsReturningClients', on)}
         />
       </Section>
-
-      {mode !== 'salon' && (
-        <Section title={t`Home visits`}>
-          <Stack gap="lg">
-            <Stepper
-              {...GAP}
-              label={t`Travel time, each way`}
-              hint={t`Kept free before and after the visit, within your hours.`}
-              value={values.travelMin}
-              format={(minutes) => (minutes ? format.duration(minutes) : t`Not counted`)}
-              onChange={(minutes) => form.set('travelMin', minutes)}
-            />
-            <HomeVisitFit mode={mode} />
-            <PriceField
-              label={t`Travel fee`}
-              hint={t`Added to the price of each home visit.`}
-              placeholder="0"
-              currency={currency}
-              {...form.field('homeVisitFeeCents')}
-            />
-          </Stack>
-        </Section>
-      )}
     </Screen>
   );
 }
