@@ -4,6 +4,7 @@ import { visitName } from '@tresse/contract/bookings/visit-name';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { type ReactNode, useState } from 'react';
 
+import { CancelSheet } from '@/features/bookings/cancel-sheet';
 import { useSuggestion } from '@/features/bookings/use-summary';
 import { api } from '@/platform/api/api';
 import { Badge } from '@/ui/badge';
@@ -113,6 +114,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
 function Remedies({ booking, when }: { booking: Booking; when: string }) {
   const { t } = useLingui();
   const { id, actions } = booking;
+  const [isCancelling, setCancelling] = useState(false);
   return (
     <>
       {actions.includes('move') && (
@@ -121,7 +123,7 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
           variant="quiet"
           label={t`Move`}
           accessibilityLabel={t`Move: ${when}`}
-          href={`/bookings/${id}/move`}
+          href={`/bookings/${id}/move?then=back`}
         />
       )}
       {actions.includes('cancel') && (
@@ -130,9 +132,10 @@ function Remedies({ booking, when }: { booking: Booking; when: string }) {
           variant="quietDanger"
           label={t`Cancel`}
           accessibilityLabel={t`Cancel: ${when}`}
-          href={`/bookings/${id}?do=cancel`}
+          onPress={() => setCancelling(true)}
         />
       )}
+      {isCancelling && <CancelSheet booking={booking} onClose={() => setCancelling(false)} />}
     </>
   );
 }

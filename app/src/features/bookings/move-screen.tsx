@@ -55,7 +55,7 @@ function MoveForm({ booking }: { booking: Booking }) {
   const isStylist = useIsStylist(booking);
   const [move, { error, isLoading, reset }] = api.moveBooking.useMutation();
   const [freely, setFreely] = useState(false);
-  const asked = useLocalSearchParams<{ startAt?: string }>().startAt;
+  const { startAt: asked, then } = useLocalSearchParams<{ startAt?: string; then?: string }>();
   const [startAt, setStartAt] = useState(v.is(Instant, asked) ? asked : undefined);
   const { id } = booking;
   const atOnce = booking.clientId === null;
@@ -74,7 +74,9 @@ function MoveForm({ booking }: { booking: Booking }) {
         ? t`Appointment moved.`
         : t`Suggestion sent. The original time stands until ${name} accepts.`,
     );
-    router.dismissTo(`/bookings/${id}`);
+    // A list of clashes may hold others for her to settle.
+    if (then === 'back' && router.canGoBack()) router.back();
+    else router.dismissTo(`/bookings/${id}`);
   }
   const overlaps = freely && errorCodeOf(error) === 'slot_taken';
   const Picker = freely ? AnyTime : FreeTimes;
