@@ -42,6 +42,12 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
     onClose();
     onSaved?.(saved);
   }
+  function choose(known: BookEntry) {
+    const leave = () => finish(known);
+    // The name and the number were only her way of finding the entry.
+    const hasMore = form.field('email').value !== '' || form.field('notes').value !== '';
+    (hasMore ? form.guarded(leave) : leave)();
+  }
 
   return (
     <FormSheet
@@ -58,7 +64,7 @@ export function EntrySheet({ entry, typed = '', onSaved, onClose }: EntrySheetPr
         {...form.field('phone')}
       />
       {!entry && !form.isSubmitting && (
-        <SameNumber phone={form.field('phone').value} onChoose={finish} />
+        <SameNumber phone={form.field('phone').value} ownId={chosenId} onChoose={choose} />
       )}
       <Field
         keypad="email"

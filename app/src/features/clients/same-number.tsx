@@ -11,16 +11,18 @@ const WHOLE_NUMBER = /^\+?\d{9,15}$/;
 
 interface SameNumberProps {
   phone: string;
+  /** The entry being added, which a try whose answer was lost may have put in the book. */
+  ownId: string;
   onChoose: (entry: BookEntry) => void;
 }
 
 /** Only advice, since a daughter often has her mother's number. */
-export function SameNumber({ phone, onChoose }: SameNumberProps): ReactNode {
+export function SameNumber({ phone, ownId, onChoose }: SameNumberProps): ReactNode {
   const { t } = useLingui();
   const q = useSettled(phone.replace(/[^+\d]/g, ''));
   const skip = !WHOLE_NUMBER.test(q);
   const [known] = itemsOf(api.listClients.useInfiniteQuery({ q, limit: 1 }, { skip }).currentData);
-  if (skip || !known) return null;
+  if (skip || !known || known.id === ownId) return null;
   const { name } = known;
   return (
     <Notice
