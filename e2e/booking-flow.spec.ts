@@ -42,7 +42,7 @@ test('a client sees the true price and end of a long style, and books it for her
   await expectAccessible(page);
   await times(page, '10:00').click();
 
-  await expect(shown(page, 'Bring 4 packs of hair.')).toBeVisible();
+  await expect(shown(page, 'You’ll need 4 packs of hair.')).toBeVisible();
   await expect(shown(page, 'Come washed and detangled.')).toBeVisible();
   await page.getByRole('switch', { name: /someone else/ }).click();
   await page.getByLabel('Their first name').fill('Maya');
@@ -86,7 +86,7 @@ test('a mother adds her child to the visit, and the stylist sees who has what', 
   await expect(times(page).last()).toHaveText('14:30until 18:00');
   await times(page, '10:00').click();
 
-  await expect(shown(page, 'Bring 4 packs of hair.')).toBeVisible();
+  await expect(shown(page, 'You’ll need 4 packs of hair.')).toBeVisible();
   await page.getByLabel('2. Knotless, Jumbo, Bob').fill('Maya');
   await expectAccessible(page);
   await press(page, 'Send the request');

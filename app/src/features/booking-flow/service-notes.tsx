@@ -30,9 +30,12 @@ function Notes({
   const { t } = useLingui();
   const toBring = packs
     ? t({
-        message: plural(packs, { one: 'Bring # pack of hair.', other: 'Bring # packs of hair.' }),
+        message: plural(packs, {
+          one: 'You’ll need # pack of hair.',
+          other: 'You’ll need # packs of hair.',
+        }),
       })
-    : t`Bring your own hair extensions.`;
+    : t`You’ll need your own hair extensions.`;
   return (
     <Stack gap="sm">
       {heading ? <Text strong>{heading}</Text> : null}

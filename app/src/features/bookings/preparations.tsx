@@ -35,8 +35,8 @@ function Asked({
     none: null,
     included: t`Hair included`,
     brought: packs
-      ? t`Hair to bring: ${plural(packs, { one: '# pack', other: '# packs' })}`
-      : t`Hair to bring`,
+      ? t`Hair needed: ${plural(packs, { one: '# pack', other: '# packs' })}`
+      : t`Hair needed`,
   }[hair];
   return (
     <Stack gap="xs">

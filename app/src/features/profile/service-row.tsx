@@ -24,7 +24,7 @@ export function ServiceRow({ service, currency, ...row }: ServiceRowProps): Reac
   const hair = {
     none: undefined,
     included: t`Hair included`,
-    brought: t`Bring your own extensions`,
+    brought: t`Hair not included`,
   };
   return (
     <ListRow

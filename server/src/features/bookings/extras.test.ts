@@ -66,7 +66,7 @@ test('a mother and two children make one visit, with one journey and one fee', a
   expect(items.find(({ kind }) => kind === 'reminder_h24')?.body.split('\n')).toEqual([
     expect.stringContaining('Box braids + Cornrows ×2 · '),
     'Box braids · Come washed.',
-    'Cornrows · Bring 4 packs of hair.',
+    'Cornrows · You’ll need 4 packs of hair.',
   ]);
 
   market.clock.set('2027-03-04T18:00:00Z');

@@ -77,7 +77,7 @@ test('the reminder leaves 24 hours before, and repeats how to prepare', async ()
   expect(await reminders()).toEqual([]);
   market.clock.advance(MINUTE);
   const [reminder] = await reminders();
-  expect(reminder?.text).toContain('Bring 4 packs of hair.\n\nWashed <and> dry.');
+  expect(reminder?.text).toContain('You’ll need 4 packs of hair.\n\nWashed <and> dry.');
   expect(reminder?.html).toContain('Washed &lt;and&gt; dry.');
   for (const link of ['?do=confirm', '/move', '?do=cancel']) {
     expect(reminder?.text).toContain(`/bookings/${id}${link}`);

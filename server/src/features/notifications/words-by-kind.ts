@@ -267,8 +267,11 @@ function toPrepare(i18n: Translator, { preparations, serviceName, extras }: Desc
 
 function hairToBring(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
   if (hair !== 'brought') return null;
-  if (!hairPacks) return i18n._('Bring your own hair extensions.');
-  return i18n._('{count, plural, one {Bring # pack of hair.} other {Bring # packs of hair.}}', {
-    count: hairPacks,
-  });
+  if (!hairPacks) return i18n._('You’ll need your own hair extensions.');
+  return i18n._(
+    '{count, plural, one {You’ll need # pack of hair.} other {You’ll need # packs of hair.}}',
+    {
+      count: hairPacks,
+    },
+  );
 }
