@@ -33,7 +33,7 @@ export function CancelSheet({
   const toast = useToast();
   const label = useCancelLabel(booking);
   const { id: readerId, name } = useOtherParty(booking);
-  const { day, hours, service, forWhom, extras, price } = useSummary(booking);
+  const { day, hours, localStart, service, forWhom, extras, price } = useSummary(booking);
   const isOver = useIsOver(booking);
   const [cancel] = api.cancelBooking.useMutation();
   const form = useForm({
@@ -52,6 +52,7 @@ export function CancelSheet({
     <FormSheet danger title={label} action={label} form={form} onClose={onClose}>
       <Stack gap="xxs">
         <Text strong>{joined(name, day, hours)}</Text>
+        {localStart && <Text muted>{localStart}</Text>}
         <Text>{[joined(service, forWhom), ...extras].join('\n')}</Text>
         {booking.status === 'completed' && (
           <Text color="caution">{t`${price} will be taken off your revenue.`}</Text>

@@ -37,9 +37,9 @@ const EVENTS: Record<EventKind, MessageDescriptor> = {
   no_show: msg`Marked as a no-show`,
   no_show_retracted: msg`No-show withdrawn`,
   disputed: msg`No-show disputed`,
-  dispute_upheld: msg`Dispute upheld`,
-  no_show_lifted: msg`No-show removed`,
-  dispute_dismissed: msg`Dispute dismissed`,
+  dispute_upheld: msg`Counted as attended`,
+  no_show_lifted: msg`Counted as cancelled by the stylist`,
+  dispute_dismissed: msg`No-show kept`,
 };
 
 interface HistoryProps extends Pick<BookingDetail, 'history' | 'currency'> {

@@ -14,6 +14,7 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
@@ -22,6 +23,7 @@ import { useToast } from '@/ui/toast';
 
 import { AnyTime, FreeTimes } from './move-pickers';
 import { useIsStylist, useOtherParty } from './use-other-party';
+import { useSummary } from './use-summary';
 import { WaitingForBooking } from './waiting-for-booking';
 
 export function MoveScreen(): ReactNode {
@@ -59,7 +61,7 @@ function MoveForm({ booking }: { booking: Booking }) {
   const [startAt, setStartAt] = useState(v.is(Instant, asked) ? asked : undefined);
   const { id } = booking;
   const atOnce = booking.clientId === null;
-  const present = format.dateTime(booking.startAt, 'long');
+  const present = joined(format.dateTime(booking.startAt, 'long'), useSummary(booking).localStart);
   const time = startAt && startAt !== booking.startAt && format.dateTime(startAt);
 
   function choose(chosen: string | undefined) {

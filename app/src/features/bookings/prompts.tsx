@@ -7,6 +7,7 @@ import { useNow } from '@/platform/clock';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 
+import { InTimeOff } from './in-time-off';
 import { Closing, NoShow, ReviewInvitation, UnderWay } from './outcome-prompts';
 import { Prompt } from './prompt';
 import { Proposal } from './proposal';
@@ -28,6 +29,7 @@ export function Prompts(props: VisitProps): ReactNode {
   return (
     <>
       {status === 'requested' && <Request booking={booking} />}
+      {status === 'confirmed' && isStylist && <InTimeOff booking={booking} />}
       {proposal && <Proposal booking={booking} proposal={proposal} />}
       {status === 'confirmed' && (isOver ? <Closing {...props} /> : <Ahead {...props} />)}
       {actions.includes('review') && <ReviewInvitation booking={booking} />}

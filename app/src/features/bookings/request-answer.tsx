@@ -11,11 +11,11 @@ import { Button } from '@/ui/button';
 import { Chip, ChipWrap } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { joined } from '@/ui/joined';
-import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
+import { InTimeOff } from './in-time-off';
 import { SHARING, StepButton, Steps } from './step-button';
 import { useOtherParty } from './use-other-party';
 import { useSummary } from './use-summary';
@@ -26,12 +26,9 @@ export function RequestAnswer({ booking }: { booking: Booking }): ReactNode {
   const { name } = useOtherParty(booking);
   const [accept] = api.acceptBooking.useMutation();
   const [declining, setDeclining] = useState(false);
-  // She may have taken the time off since the request was made.
-  const timeOff = api.listTimeOff.useQuery().data?.items ?? [];
-  const isInTimeOff = timeOff.some(({ clashes }) => clashes.some(({ id }) => id === booking.id));
   return (
     <Stack gap="md">
-      {isInTimeOff && <Notice tone="caution" message={t`This is during your time off.`} />}
+      <InTimeOff booking={booking} />
       <Steps>
         <Button
           variant="secondary"

@@ -74,7 +74,8 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
   const atHome = booking.place === 'client';
   const home = atHome ? joined(t`Home visit`, booking.town) : '';
-  const flag = booking.proposal ? t`New time suggested` : look === 'confirmed' ? '' : status;
+  const silence = booking.attendance === 'asked' ? t`Attendance not confirmed` : '';
+  const flag = booking.proposal ? t`New time suggested` : look === 'confirmed' ? silence : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';
   const type = { variant, color: ink } as const;

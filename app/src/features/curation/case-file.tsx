@@ -86,6 +86,7 @@ function Statements({
               person={reporter}
               subtitle={joined(
                 reason && t(REASON_NAMES[reason]),
+                subject === 'no_show' && (reporter?.id === reported?.id ? t`Stylist` : t`Client`),
                 unbroken(format.dateTime(createdAt)),
               )}
             />

@@ -37,7 +37,7 @@ export function Requests(dashboard: Dashboard): ReactNode {
         <RequestCard key={booking.id} booking={booking} rank={rank} />
       ))}
       {requestCount > requests.length && (
-        <Button variant="soft" label={t`See all ${requestCount} requests`} href="/requests" />
+        <Button variant="soft" label={t`See all requests`} href="/requests" />
       )}
       {dashboard.moves.map((booking) => (
         <BookingRow byName key={booking.id} booking={booking} />

@@ -45,7 +45,7 @@ test('it counts down a request, names who has not answered, and adds no two curr
   await screen.findByText(/2\sh\s30 left to answer/);
   await pass(MINUTE);
   expect(screen.getByText(/2\sh\s29 left to answer/)).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: 'See all 5 requests' })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: 'See all requests' })).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Binta/ })).toHaveTextContent(/Attendance not confirmed/);
   expect(screen.getByText('€125 + £40')).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
