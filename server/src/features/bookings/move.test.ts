@@ -108,6 +108,15 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
   expect(await newsOf(client, { id })).toContain('move_dropped');
 });
 
+test('a reminder that went without its question leaves none unanswered', async () => {
+  const { client, provider, id } = await confirmed();
+  await provider.moveBooking({ id, startAt: FRIDAY });
+  market.clock.set('2027-03-03T10:00:00Z');
+  await market.runJobs();
+  expect(await newsOf(client, { id })).toContain('reminder_h24');
+  expect((await client.declineMove({ id })).attendance).toBeNull();
+});
+
 test('a proposal still open when the visit begins ends in its history, and its author is told', async () => {
   const { client, provider, id } = await confirmed();
   await provider.moveBooking({ id, startAt: FRIDAY });

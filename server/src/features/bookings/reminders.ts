@@ -41,7 +41,8 @@ async function sendBatch(scope: Scope): Promise<number> {
     .execute();
 
   const inTime = due.filter(({ startAt }) => now < startAt);
-  const asked = inTime.filter(({ kind }) => kind === 'h24');
+  // Beside a suggested time, the reminder goes without its question.
+  const asked = inTime.filter((visit) => visit.kind === 'h24' && !proposedStart(visit, now));
   if (asked.length > 0) {
     await db
       .updateTable('bookings')
