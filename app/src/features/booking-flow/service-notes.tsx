@@ -28,7 +28,7 @@ function Notes({
   heading,
 }: Preparation & { heading: string | undefined }) {
   const { t } = useLingui();
-  const toBring = packs
+  const needed = packs
     ? t({
         message: plural(packs, {
           one: 'You’ll need # pack of hair.',
@@ -42,7 +42,7 @@ function Notes({
       {hair !== 'none' && (
         <Notice
           icon={ShoppingBag}
-          message={hair === 'brought' ? toBring : t`Hair extensions are included in the price.`}
+          message={hair === 'brought' ? needed : t`Hair extensions are included in the price.`}
         />
       )}
       {preparation ? (

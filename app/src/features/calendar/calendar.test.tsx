@@ -249,6 +249,16 @@ test('a visit changed after a try that did arrive is not taken for saved', async
   expect(server.received('enterBooking')).toHaveLength(1);
 });
 
+test('an address that was imported into her notes is offered for a home visit', async () => {
+  const notes = '4C\nAdresse · 3 rue Myrha\n12 bd Barbès, Paris, 75018\n2 filles\n06 12 34 56 78';
+  await open(`/studio/new-booking?bookEntryId=${id(4)}`, { getClient: aBookEntry({ notes }) });
+  await press('At the client’s', 'radio');
+  expect(await screen.findAllByText('Use this address from your notes')).toHaveLength(2);
+  expect(screen.getByText('12 bd Barbès, Paris, 75018')).toBeVisible();
+  await press(/^3 rue Myrha/);
+  expect(screen.getByDisplayValue('3 rue Myrha')).toBeVisible();
+});
+
 test('an entered visit takes its quote, and a second try keeps its id', async () => {
   const { server, url } = await open(
     `/studio/new-booking?date=2027-03-28&time=10:00&bookEntryId=${id(4)}`,

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 
 import { EarlierAddresses } from '@/features/booking-flow/earlier-addresses';
 import { ExtraServices } from '@/features/booking-flow/extra-services';
+import { useNotedAddresses } from '@/features/clients/use-noted-addresses';
 import { useFormat } from '@/platform/i18n/use-format';
 import { CheckChips, RadioChips } from '@/ui/chip';
 import { Field, PriceField } from '@/ui/field';
@@ -37,6 +38,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
   const { services, currency } = menu;
   const service = services.find(({ id }) => id === values.serviceId);
   const longest = format.duration(MAX_ENTERED_MINUTES);
+  const noted = useNotedAddresses(values.place === 'client' ? bookEntryId : undefined);
   const isUndecided = !service || (service.variants.length > 0 && !values.variantId);
 
   function choose(change: Partial<Choices>) {
@@ -126,6 +128,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
       {values.place === 'client' && !values.addressText && (
         <EarlierAddresses
           bookEntryId={bookEntryId}
+          noted={noted}
           onChoose={(text) => form.set('addressText', text)}
         />
       )}
