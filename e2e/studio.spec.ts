@@ -81,7 +81,7 @@ test('she prices a service by size and length, is warned that it is too long, an
   await field(page, 'Add-on 1').fill('Wash');
   await field(page, 'Price: Wash').fill('20');
   await field(page, 'Description (optional)').fill('Square partings.');
-  await page.getByRole('radio', { name: 'Client brings them' }).click();
+  await page.getByRole('radio', { name: 'Client provides them' }).click();
   await press(page, 'Increase: Number of packs');
   await field(page, 'How to prepare (optional)').fill('Come detangled.');
   await expectAccessible(page);

@@ -4,7 +4,6 @@ import type { EventKind } from '@tresse/contract/bookings/lifecycle';
 import type { BookingDetail } from '@tresse/contract/bookings/schemas';
 import { visitName } from '@tresse/contract/bookings/visit-name';
 import { router, useLocalSearchParams } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
 import { AmendSheet } from '@/features/calendar/amend-sheet';
@@ -15,7 +14,6 @@ import { api } from '@/platform/api/api';
 import { useNow } from '@/platform/clock';
 import { useMe } from '@/platform/session/session';
 import { joined } from '@/ui/joined';
-import { Notice } from '@/ui/notice';
 import { Columns } from '@/ui/panes';
 import { Screen } from '@/ui/screen';
 import { Row, Stack } from '@/ui/stack';
@@ -27,6 +25,7 @@ import { CancelSheet } from './cancel-sheet';
 import { Changes } from './changes';
 import { DateTile } from './date-tile';
 import { History } from './history';
+import { LocalStart } from './local-start';
 import { Particulars } from './particulars';
 import { Prompts } from './prompts';
 import { Shortcuts } from './shortcuts';
@@ -72,7 +71,6 @@ function Visit({ booking }: { booking: BookingDetail }) {
   const { t } = useLingui();
   const other = useOtherParty(booking);
   const otherSide = useIsStylist(booking) ? 'client' : 'provider';
-  const { localStart } = useSummary(booking);
   const isAhead = useNow() < Date.parse(booking.startAt);
   useRefetchAtNextChange([booking]);
   // The reminder's "cancel" link opens the question, and only its button answers it.
@@ -90,12 +88,7 @@ function Visit({ booking }: { booking: BookingDetail }) {
         main={
           <>
             <When booking={booking} />
-            {localStart && (
-              <Notice
-                icon={Globe}
-                message={t`Times are in your time zone. Local start time: ${localStart}.`}
-              />
-            )}
+            <LocalStart booking={booking} />
             <Prompts booking={booking} onOpen={setOpened} />
             <Shortcuts booking={booking} />
             <Particulars booking={booking} />

@@ -14,16 +14,15 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
 
+import { LocalStart } from './local-start';
 import { AnyTime, FreeTimes } from './move-pickers';
 import { useIsStylist, useOtherParty } from './use-other-party';
-import { useSummary } from './use-summary';
 import { WaitingForBooking } from './waiting-for-booking';
 
 export function MoveScreen(): ReactNode {
@@ -61,7 +60,7 @@ function MoveForm({ booking }: { booking: Booking }) {
   const [startAt, setStartAt] = useState(v.is(Instant, asked) ? asked : undefined);
   const { id } = booking;
   const atOnce = booking.clientId === null;
-  const present = joined(format.dateTime(booking.startAt, 'long'), useSummary(booking).localStart);
+  const present = format.dateTime(booking.startAt, 'long');
   const time = startAt && startAt !== booking.startAt && format.dateTime(startAt);
 
   function choose(chosen: string | undefined) {
@@ -104,6 +103,7 @@ function MoveForm({ booking }: { booking: Booking }) {
         </>
       }
     >
+      <LocalStart booking={booking} />
       <Text muted>
         {atOnce
           ? t`${name} doesn’t see this appointment on Tresse, so let them know yourself.`

@@ -10,6 +10,7 @@ import { useNow } from '@/platform/clock';
 import { useFormat } from '@/platform/i18n/use-format';
 import { Badge } from '@/ui/badge';
 
+import { isSilent } from './is-silent';
 import { useIsStylist } from './use-other-party';
 
 const URGENT_WITHIN = 3 * HOUR;
@@ -47,7 +48,7 @@ export function StandingBadge({ booking }: { booking: Booking }): ReactNode {
   if (booking.proposal)
     return <Badge tone="accent" icon={CalendarSync} label={t`New time suggested`} />;
   if (actions.includes('confirm-attendance')) return <Badge tone="caution" label={t`Still on?`} />;
-  if (isStylist && status === 'confirmed' && attendance === 'asked')
+  if (isStylist && isSilent(booking))
     return <Badge tone="caution" label={t`Attendance not confirmed`} />;
   if (isStylist && status === 'confirmed' && attendance === 'confirmed')
     return <Badge tone="positive" icon={Check} label={t`Attendance confirmed`} />;

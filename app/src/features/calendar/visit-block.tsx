@@ -4,10 +4,12 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import House from 'lucide-react-native/icons/house';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
+import { isSilent } from '@/features/bookings/is-silent';
 import { useOtherParty } from '@/features/bookings/use-other-party';
 import type { Format } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -74,7 +76,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
   const price = format.price(booking.paidCents ?? booking.priceCents, booking.currency);
   const atHome = booking.place === 'client';
   const home = atHome ? joined(t`Home visit`, booking.town) : '';
-  const silence = booking.attendance === 'asked' ? t`Attendance not confirmed` : '';
+  const silence = isSilent(booking) ? t`Attendance not confirmed` : '';
   const flag = booking.proposal ? t`New time suggested` : look === 'confirmed' ? silence : status;
 
   const variant = room === 'ample' ? 'small' : 'caption';
@@ -112,6 +114,9 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
     <>
       {icon && <Icon icon={icon} size="xs" color={ink} />}
       {booking.proposal && <Icon icon={CalendarSync} size="xs" color={ink} />}
+      {silence && !booking.proposal ? (
+        <Icon icon={CircleQuestionMark} size="xs" color={ink} />
+      ) : null}
       {atHome && <Icon icon={House} size="xs" color={ink} />}
     </>
   );

@@ -29,7 +29,7 @@ export function BeforeAndAfter({ form }: { form: Form<ServiceValues> }): ReactNo
           options={[
             { value: 'none', label: t`Not needed` },
             { value: 'included', label: t`Included` },
-            { value: 'brought', label: t`Client brings them` },
+            { value: 'brought', label: t`Client provides them` },
           ]}
           value={hair}
           onChange={(chosen) => form.set('hair', chosen)}

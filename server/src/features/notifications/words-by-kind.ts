@@ -259,13 +259,13 @@ function withQuery(path: string, values: Record<string, string | null>): string 
 function toPrepare(i18n: Translator, { preparations, serviceName, extras }: Described): string[] {
   const services = [{ serviceName: serviceName ?? '' }, ...(extras ?? [])];
   return saidOnce(preparations ?? []).flatMap((asked) =>
-    [hairToBring(i18n, asked), asked.preparation]
+    [hairNeeded(i18n, asked), asked.preparation]
       .filter(Boolean)
       .map((line) => dotted(isAboutAll(asked, services) ? null : asked.serviceName, line)),
   );
 }
 
-function hairToBring(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
+function hairNeeded(i18n: Translator, { hair, hairPacks }: Preparation): string | null {
   if (hair !== 'brought') return null;
   if (!hairPacks) return i18n._('You’ll need your own hair extensions.');
   return i18n._(
