@@ -115,6 +115,8 @@ test('a reminder that went without its question leaves none unanswered', async (
   await market.runJobs();
   expect(await newsOf(client, { id })).toContain('reminder_h24');
   expect((await client.declineMove({ id })).attendance).toBeNull();
+  const { items } = await client.listNotifications();
+  expect(items.find(({ kind }) => kind === 'reminder_h24')?.title).toMatch(/^Reminder/);
 });
 
 test('a proposal still open when the visit begins ends in its history, and its author is told', async () => {

@@ -6,7 +6,7 @@ import type { Translator } from '../../platform/i18n/translator';
 import type { Mail } from '../../platform/mailer/mail';
 import type { Described } from './queries';
 import { inLanguage, proposedIn, wordingOf } from './wording';
-import { dotted } from './words-by-kind';
+import { asksStillOn, dotted } from './words-by-kind';
 
 export function mailOf(row: Described, to: string, publicUrl: string, now: Date): Mail {
   const i18n = inLanguage(row.language);
@@ -19,14 +19,13 @@ export function mailOf(row: Described, to: string, publicUrl: string, now: Date)
     paragraphs: [...body.split('\n'), ...(quote ? [i18n._('“{quote}”', { quote })] : [])],
     facts: factsOf(i18n, row),
     // A link only opens a screen, because mail scanners follow links.
-    actions:
-      row.kind === 'reminder_h24' && !proposedIn(row, now)
-        ? [
-            { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
-            { label: i18n._('Suggest another time'), url: `${url}/move` },
-            { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
-          ]
-        : [{ label: buttonOf(i18n, row), url }],
+    actions: asksStillOn(row, proposedIn(row, now))
+      ? [
+          { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
+          { label: i18n._('Suggest another time'), url: `${url}/move` },
+          { label: i18n._('Cancel the appointment'), url: `${url}?do=cancel` },
+        ]
+      : [{ label: buttonOf(i18n, row), url }],
     footnote: i18n._('To stop these emails, turn notifications off in your account: {url}', {
       url: `${publicUrl}/account`,
     }),

@@ -92,6 +92,7 @@ export function describedNotifications(db: Db) {
           and time_off.start_at < bookings.end_at and bookings.start_at < time_off.end_at offset 0
       ))`.as('isInOwnTimeOff'),
       'bookings.proposedStartAt',
+      'bookings.attendance',
       sql<Date | null>`case when notifications.kind = 'move_proposed' then (
         select start_at from booking_events
         where booking_id = bookings.id and kind = 'move_proposed' and at <= notifications.created_at

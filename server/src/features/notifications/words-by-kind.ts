@@ -137,9 +137,9 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     mailed: false,
   }),
   reminder_h24: ({ i18n, name, row, visit, proposed, at }) => ({
-    title: proposed
-      ? i18n._('Reminder: your appointment with {name}', { name })
-      : i18n._('Still on for your appointment with {name}?', { name }),
+    title: asksStillOn(row, proposed)
+      ? i18n._('Still on for your appointment with {name}?', { name })
+      : i18n._('Reminder: your appointment with {name}', { name }),
     body: lines(
       visit,
       proposed &&
@@ -237,6 +237,10 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     mailed: false,
   }),
 };
+
+/** Not beside a suggested time, nor once one that kept it from being asked has ended. */
+export const asksStillOn = ({ kind, attendance }: Described, proposed: Date | null): boolean =>
+  kind === 'reminder_h24' && attendance !== null && !proposed;
 
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
