@@ -10,6 +10,8 @@ export const MAX_NOTES_LENGTH = 2000;
 export const MAX_IMPORT_BYTES = 25_000_000;
 export const MAX_IMPORT_ROWS = 10_000;
 export const MAX_REPORTED_ROWS = 200;
+/** Begins a line of notes that is a street address, in any language. */
+export const ADDRESS_MARK = '📍 ';
 
 export const EntryDraft = v.object({
   name: text(1, MAX_NAME_LENGTH),

@@ -6,5 +6,7 @@ export interface Contact {
   /** Mobiles first. */
   phones: string[];
   emails: string[];
+  /** Street addresses. */
+  homes: string[];
   notes: string;
 }

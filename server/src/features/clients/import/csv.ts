@@ -2,6 +2,7 @@ import { MAX_IMPORT_ROWS, MAX_NOTES_LENGTH } from '@tresse/contract/clients/sche
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { Refusal } from '../../../platform/refusal';
+import { addressColumnsOf, addressOf, type AddressColumn } from './address';
 import { columnsOf, strengthOf, type Columns } from './columns';
 import type { Contact } from './contact';
 
@@ -22,6 +23,7 @@ interface Header {
   delimiter: string;
   cells: string[];
   columns: Columns;
+  addressColumns: AddressColumn[];
   /** The cells of any other column go in the notes, under their heading. */
   used: Set<number>;
 }
@@ -79,7 +81,11 @@ function findHeader(text: string): Header {
   );
   if (!best || strengthOf(best.columns) === 0) throw new Refusal('columns_unknown');
   const used = Object.values({ ...best.columns, nickname: [], company: [] }).flat();
-  return { ...best, used: new Set(used) };
+  return {
+    ...best,
+    addressColumns: addressColumnsOf(best.cells.map(labelOf)),
+    used: new Set(used),
+  };
 }
 
 function contactOf(cells: string[], header: Header, row: number): Contact {
@@ -97,10 +103,11 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
     joinNames(given || whole, surname) ||
     first('nickname') ||
     first('company');
+  const home = addressOf(texts, header.addressColumns);
   const notes = texts.reduce((kept, text, index) => {
-    if (!text || text === name || header.used.has(index) || kept.length > MAX_CELL_LENGTH)
-      return kept;
-    const heading = header.cells[index]?.slice(0, MAX_LABEL_LENGTH).replace(/[\s:]+$/, '');
+    const isSaid = text === name || header.used.has(index) || home?.said.includes(index);
+    if (!text || isSaid || kept.length > MAX_CELL_LENGTH) return kept;
+    const heading = labelOf(header.cells[index] ?? '');
     return `${kept}\n${heading ? `${heading} · ` : ''}${text}`;
   }, all('notes').join('\n'));
   return {
@@ -111,9 +118,13 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
     emails: all('email').flatMap((cell) =>
       cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
     ),
+    homes: home ? [home.text] : [],
     notes,
   };
 }
+
+const labelOf = (heading: string): string =>
+  heading.slice(0, MAX_LABEL_LENGTH).replace(/[\s:]+$/, '');
 
 function joinNames(given: string, surname: string): string {
   const words = (name: string) => ` ${name.toLowerCase()} `;

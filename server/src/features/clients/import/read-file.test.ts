@@ -166,7 +166,34 @@ test('what has no field of its own goes in the notes', () => {
   ]);
   const card =
     'BEGIN:VCARD\nFN:Awa\nADR;TYPE=home:;;3 rue Myrha;Paris;;75018;\nURL:https://awa.example\nEND:VCARD';
-  expect(read(card)).toMatchObject([{ notes: '3 rue Myrha, Paris, 75018\nhttps://awa.example' }]);
+  expect(read(card)).toMatchObject([
+    { notes: '📍 3 rue Myrha, Paris, 75018\nhttps://awa.example' },
+  ]);
+});
+
+test.each([
+  ['Adresse;Code postal;Ville', '7 rue Hoche;93500;Pantin'],
+  ['Ville;CP;Rue', 'Pantin;93500;7 rue Hoche'],
+  ['Adresse postale', '7 rue Hoche, 93500 Pantin'],
+  ['Adresse du client;Ville', '7 rue Hoche, 93500 Pantin;Pantin'],
+  ['Address Line 1;City;Zip', '7 rue Hoche;Pantin;93500'],
+  ['Business Street;Home Street;Home City;Home Postal Code', ';7 rue Hoche;Pantin;93500'],
+  [
+    'Address 1 - Formatted;Address 1 - Street;Address 1 - City;Address 1 - Postal Code',
+    '"7 rue Hoche\n93500 Pantin";7 rue Hoche;Pantin;93500',
+  ],
+])('%s make one address', (headings, cells) => {
+  expect(read(lines(`Nom;${headings}`, `Awa;${cells}`))).toMatchObject([
+    { notes: '📍 7 rue Hoche, 93500 Pantin' },
+  ]);
+});
+
+test.each([
+  ['Adresse;Ville', '3 rue de Paris;Paris', '📍 3 rue de Paris, Paris'],
+  ['Home Street;Business City', '7 rue Hoche;Lyon', '📍 7 rue Hoche\nBusiness City · Lyon'],
+  ['Adresse e-mail;Ville', 'awa@example.com;Pantin', 'Ville · Pantin'],
+])('%s with %s are not run together', (headings, cells, notes) => {
+  expect(read(lines(`Nom;${headings}`, `Awa;${cells}`))).toMatchObject([{ notes }]);
 });
 
 test('the first accent may come after a large photo', () => {

@@ -72,7 +72,6 @@ function contactOf(properties: Property[], row: number): Contact {
   const all = (name: string) => properties.filter((property) => property.name === name);
   const texts = (name: string) => all(name).map(({ value }) => unescaped(value));
   const parts = (name: string) => partsOf(all(name)[0]?.value ?? '');
-  const addresses = all('ADR').map(({ value }) => partsOf(value).filter(Boolean).join(', '));
   const isMobile = ({ parameters }: Property) => Number(parameters.includes('CELL'));
 
   const [family, given, middle] = parts('N');
@@ -90,7 +89,8 @@ function contactOf(properties: Property[], row: number): Contact {
       .sort((a, b) => isMobile(b) - isMobile(a))
       .map(({ value }) => unescaped(value).replace(/^tel:/i, '')),
     emails: texts('EMAIL'),
-    notes: [texts('NOTE'), addresses, texts('URL'), texts('X-SOCIALPROFILE')]
+    homes: all('ADR').map(({ value }) => partsOf(value).filter(Boolean).join(', ')),
+    notes: [texts('NOTE'), texts('URL'), texts('X-SOCIALPROFILE')]
       .flat()
       .filter(Boolean)
       .join('\n'),
