@@ -15,6 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Row, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
 
 import { useHerTime } from './use-her-time';
 
@@ -60,6 +61,7 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
   const booking = api.getBooking.useQuery({ id: clash.id }).data;
   const { id, startAt, endAt, status, clientName } = booking ?? clash;
   const when = format.dateTime(startAt);
+  const toast = useToast();
   const suggestion = useSuggestion(booking, format.zone);
 
   function outcome() {
@@ -101,7 +103,10 @@ function ClashCard({ clash, onKeep }: { clash: Clash; onKeep: () => void }) {
               variant="soft"
               label={t`Keep`}
               accessibilityLabel={t`Keep: ${when}`}
-              onPress={onKeep}
+              onPress={() => {
+                toast(t`Appointment kept.`);
+                onKeep();
+              }}
             />
           )}
           {booking && <Remedies booking={booking} when={when} />}

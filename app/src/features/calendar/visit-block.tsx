@@ -108,18 +108,18 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
       start,
     ],
   }[room].filter(Boolean);
-  const shown = details.slice(0, Math.max(0, lineCount - 1));
+  const glyphs = [
+    icon,
+    booking.proposal ? CalendarSync : isSilent(booking) && CircleQuestionMark,
+    atHome && House,
+  ].filter((glyph) => !!glyph);
+  const marks = glyphs.map((glyph, index) => (
+    <Icon key={index} icon={glyph} size="xs" color={ink} />
+  ));
+  // In a sliver they take a line, if need be that of the start, which the grid already gives.
+  const hasLineOfMarks = room === 'sliver' && lineCount > 1 && marks.length > 0;
+  const shown = details.slice(0, Math.max(0, lineCount - (hasLineOfMarks ? 2 : 1)));
   const linesEach = room !== 'sliver' && lineCount >= 2 * (1 + details.length) ? 2 : 1;
-  const marks = (
-    <>
-      {icon && <Icon icon={icon} size="xs" color={ink} />}
-      {booking.proposal && <Icon icon={CalendarSync} size="xs" color={ink} />}
-      {silence && !booking.proposal ? (
-        <Icon icon={CircleQuestionMark} size="xs" color={ink} />
-      ) : null}
-      {atHome && <Icon icon={House} size="xs" color={ink} />}
-    </>
-  );
 
   return (
     <Touchable
@@ -159,7 +159,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
           {line}
         </Text>
       ))}
-      {room === 'sliver' && lineCount > shown.length + 1 && <Row gap="xxs">{marks}</Row>}
+      {hasLineOfMarks && <Row gap="xxs">{marks}</Row>}
     </Touchable>
   );
 }
