@@ -2,7 +2,7 @@ import { MAX_IMPORT_ROWS, MAX_NOTES_LENGTH } from '@tresse/contract/clients/sche
 import { CsvError, parse } from 'csv-parse/sync';
 
 import { Refusal } from '../../../platform/refusal';
-import { addressColumnsOf, addressOf, type AddressColumn } from './address';
+import { addressColumnsOf, addressesOf, type AddressColumn } from './address';
 import { columnsOf, strengthOf, type Columns } from './columns';
 import type { Contact } from './contact';
 
@@ -103,9 +103,10 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
     joinNames(given || whole, surname) ||
     first('nickname') ||
     first('company');
-  const home = addressOf(texts, header.addressColumns);
+  const homes = addressesOf(texts, header.addressColumns);
   const notes = texts.reduce((kept, text, index) => {
-    const isSaid = text === name || header.used.has(index) || home?.said.includes(index);
+    const isSaid =
+      text === name || header.used.has(index) || homes.some(({ said }) => said.includes(index));
     if (!text || isSaid || kept.length > MAX_CELL_LENGTH) return kept;
     const heading = labelOf(header.cells[index] ?? '');
     return `${kept}\n${heading ? `${heading} · ` : ''}${text}`;
@@ -118,7 +119,7 @@ function contactOf(cells: string[], header: Header, row: number): Contact {
     emails: all('email').flatMap((cell) =>
       cell.split(/:::|[\n;]|[,/](?=\s*[\w.+-]{1,64}@)(?<=@\S{1,64}\s?.)/),
     ),
-    homes: home ? [home.text] : [],
+    homes: homes.map(({ text }) => text),
     notes,
   };
 }

@@ -60,7 +60,7 @@ export function personOf(contact: Contact, countryCode: string): Person {
       .flatMap((phone) => (keptWhole.has(phone) ? [] : showPhone(phone, countryCode))),
     ...emails.slice(1),
     ...flaws.map(({ value }) => value),
-    ...contact.homes.filter(Boolean).map((home) => ADDRESS_MARK + oneLine(home, MAX_NOTES_LENGTH)),
+    ...contact.homes.map((home) => ADDRESS_MARK + oneLine(home, MAX_NOTES_LENGTH)),
     contact.notes.replace(/\r\n?/g, '\n').trim(),
   ]
     .filter(Boolean)

@@ -169,10 +169,13 @@ test('what has no field of its own goes in the notes', () => {
   expect(read(card)).toMatchObject([
     { notes: '📍 3 rue Myrha, Paris, 75018\nhttps://awa.example' },
   ]);
+  expect(read('BEGIN:VCARD\nFN:Awa\nADR:;;;;;;France\nEND:VCARD')[0]?.notes).toBe('France');
 });
 
 test.each([
   ['Adresse;Code postal;Ville', '7 rue Hoche;93500;Pantin'],
+  ['N°;Rue;CP;Ville', '7;rue Hoche;93500;Pantin'],
+  ['Adresse;CP;Ville', '7 rue Hoche, 93500 Pantin;;PANTIN'],
   ['Ville;CP;Rue', 'Pantin;93500;7 rue Hoche'],
   ['Adresse postale', '7 rue Hoche, 93500 Pantin'],
   ['Adresse du client;Ville', '7 rue Hoche, 93500 Pantin;Pantin'],
@@ -190,9 +193,16 @@ test.each([
 
 test.each([
   ['Adresse;Ville', '3 rue de Paris;Paris', '📍 3 rue de Paris, Paris'],
+  ['Mailing;Adresse', 'Oui;7 rue Hoche', '📍 7 rue Hoche\nMailing · Oui'],
+  ['Address Line 1;Address Line 2;City', 'Flat 2;10 High St;Leeds', '📍 Flat 2, 10 High St, Leeds'],
+  [
+    'Business Street;Business City;Home Street;Home City',
+    '1 av Foch;Paris;7 rue Hoche;Pantin',
+    '📍 1 av Foch, Paris\n📍 7 rue Hoche, Pantin',
+  ],
   ['Home Street;Business City', '7 rue Hoche;Lyon', '📍 7 rue Hoche\nBusiness City · Lyon'],
   ['Adresse e-mail;Ville', 'awa@example.com;Pantin', 'Ville · Pantin'],
-])('%s with %s are not run together', (headings, cells, notes) => {
+])('%s with %s lose nothing and mix nothing', (headings, cells, notes) => {
   expect(read(lines(`Nom;${headings}`, `Awa;${cells}`))).toMatchObject([{ notes }]);
 });
 

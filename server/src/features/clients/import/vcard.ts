@@ -72,6 +72,7 @@ function contactOf(properties: Property[], row: number): Contact {
   const all = (name: string) => properties.filter((property) => property.name === name);
   const texts = (name: string) => all(name).map(({ value }) => unescaped(value));
   const parts = (name: string) => partsOf(all(name)[0]?.value ?? '');
+  const addresses = all('ADR').map(({ value }) => partsOf(value));
   const isMobile = ({ parameters }: Property) => Number(parameters.includes('CELL'));
 
   const [family, given, middle] = parts('N');
@@ -89,13 +90,23 @@ function contactOf(properties: Property[], row: number): Contact {
       .sort((a, b) => isMobile(b) - isMobile(a))
       .map(({ value }) => unescaped(value).replace(/^tel:/i, '')),
     emails: texts('EMAIL'),
-    homes: all('ADR').map(({ value }) => partsOf(value).filter(Boolean).join(', ')),
-    notes: [texts('NOTE'), texts('URL'), texts('X-SOCIALPROFILE')]
+    homes: addresses.filter(hasStreet).map(inOneLine),
+    notes: [
+      texts('NOTE'),
+      addresses.filter((address) => !hasStreet(address)).map(inOneLine),
+      texts('URL'),
+      texts('X-SOCIALPROFILE'),
+    ]
       .flat()
       .filter(Boolean)
       .join('\n'),
   };
 }
+
+/** An address's third part. */
+const hasStreet = (address: string[]): boolean => Boolean(address[2]?.trim());
+
+const inOneLine = (address: string[]): string => address.filter(Boolean).join(', ');
 
 const partsOf = (value: string): string[] => value.split(/(?<!\\);/).map(unescaped);
 
