@@ -238,9 +238,12 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
   }),
 };
 
-/** Not beside a suggested time, nor once one that kept it from being asked has ended. */
-export const asksStillOn = ({ kind, attendance }: Described, proposed: Date | null): boolean =>
-  kind === 'reminder_h24' && attendance !== null && !proposed;
+/** Only while the question awaits her answer, and not beside a suggested time. */
+export const asksStillOn = (
+  { kind, status, attendance }: Described,
+  proposed: Date | null,
+): boolean =>
+  kind === 'reminder_h24' && status === 'confirmed' && attendance === 'asked' && !proposed;
 
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });
