@@ -71,7 +71,10 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
     >
       {menu ? (
         <>
-          <EntryService {...{ form, menu, places }} />
+          <EntryService
+            {...{ form, menu, places }}
+            bookEntryId={booking.bookEntryId ?? undefined}
+          />
           <EntryPeople {...{ form, menu, noteHint }} />
         </>
       ) : (
