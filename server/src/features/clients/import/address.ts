@@ -1,16 +1,19 @@
 import { wordsOfName } from '../../accounts/names';
+import { wordsOfHeading } from './columns';
 
 const ADDRESS = /^(?:adresse|address)$/;
-const FILLER = /^(?:d|de|du|la|l|cliente?|customer)$/;
-const KIND_OF_PLACE = /^(?:home|domicile|business|work|bureau|other|autre)$/;
+const FILLER = /^(?:d|de|du|la|l)$/;
+const CLIENT = /^(?:cliente?|customer)$/;
+const KIND_OF_PLACE = /^(?:home|domicile|business|work|travail|bureau|other|autre)$/;
 /** These name a street only beside the word "address". */
 const FORM = /^(?:formatted|postale?|complete|full|mailing|line|ligne|complement|)$/;
 const PARTS = [
   ['street', /^(?:rue|voie|street)$/],
   ['postcode', /^(?:codepostal|postalcode|postcode|zip(?:code)?|cp)$/],
   ['town', /^(?:ville|city|town|commune|localite)$/],
-  ['number', /^(?:n|no|nr)$/],
+  ['number', /^(?:house|street)?(?:n|no|nr|numero|number)(?:rue|voie)?$/],
 ] as const;
+const HOUSE_NUMBER = /^\d{1,4} ?(?:bis|ter|[a-z])?$/i;
 type Part = (typeof PARTS)[number][0];
 
 export interface AddressColumn {
@@ -30,11 +33,12 @@ export function addressColumnsOf(headings: string[]): AddressColumn[] {
 
 function columnOf(heading: string, index: number): AddressColumn | [] {
   // A last digit counts the lines of one address.
-  const words = wordsOfName(heading.replace(/\d\s*$/, '')).filter((word) => !FILLER.test(word));
+  const words = wordsOfHeading(heading.replace(/\d\s*$/, '')).filter((word) => !FILLER.test(word));
   const isWhich = (word: string) => KIND_OF_PLACE.test(word) || /^\d$/.test(word);
-  const telling = words.filter((word) => !ADDRESS.test(word) && !isWhich(word)).join('');
-  const isAddress = words.some((word) => ADDRESS.test(word)) && FORM.test(telling);
-  const part = isAddress ? 'street' : PARTS.find(([, names]) => names.test(telling))?.[0];
+  const telling = words.filter((word) => !ADDRESS.test(word) && !isWhich(word));
+  const form = telling.filter((word) => !CLIENT.test(word)).join('');
+  const isAddress = words.some((word) => ADDRESS.test(word)) && FORM.test(form);
+  const part = isAddress ? 'street' : PARTS.find(([, names]) => names.test(telling.join('')))?.[0];
   return part ? { index, part, which: words.filter(isWhich).join() } : [];
 }
 
@@ -45,26 +49,37 @@ export function addressesOf(
 ): { text: string; said: number[] }[] {
   const filled = columns
     .map((column) => ({ ...column, text: cells[column.index] ?? '' }))
-    .filter(({ text }) => text);
+    .filter(({ text }) => text && !text.includes('@'));
   const places = new Set(filled.filter(({ part }) => part === 'street').map(({ which }) => which));
   return [...places].map((place) => {
-    const own = filled.filter(
-      ({ part, which }) => which === place || (!which && part !== 'street'),
-    );
+    const own = filled.filter(({ which }) => which === place || (!which && !places.has('')));
     const all = (wanted: Part) => own.filter(({ part }) => part === wanted);
-    const [number, postcode, town] = [all('number')[0], all('postcode')[0], all('town')[0]];
-    const lines = all('street').flatMap(({ text }) => text.split(/\s*[\r\n]\s*/));
-    const street = [number?.text, [...new Set(lines)].join(', ')].filter(Boolean).join(' ');
-    const lacking = [postcode?.text, town?.text].filter((text) => text && !ends(street, text));
+    const street = joinLines(all('street').flatMap(({ text }) => text.split(/\s*[\r\n]\s*/)));
+    const number = all('number').find(({ text }) => HOUSE_NUMBER.test(text) && !/^\d/.test(street));
+    const locality = [...all('postcode').slice(0, 1), ...all('town').slice(0, 1)];
+    const lacking = locality.filter(({ text }) => !localityIn(street).includes(keyOf(text)));
     return {
-      text: [street, lacking.join(' ')].filter(Boolean).join(', '),
-      said: [...all('street'), number, postcode, town].flatMap((column) => column?.index ?? []),
+      text: [
+        number ? `${number.text} ${street}` : street,
+        lacking.map(({ text }) => text).join(' '),
+      ]
+        .filter(Boolean)
+        .join(', '),
+      said: [...all('street'), ...locality, ...(number ? [number] : [])].map(({ index }) => index),
     };
   });
 }
 
-/** Only what follows a comma or a postcode counts, since a town's name may be the street's: rue de Paris. */
-function ends(street: string, text: string): boolean {
-  const [ending = ''] = /(?:,|\s\d{4,5}\b).*/.exec(street) ?? [];
-  return wordsOfName(ending).join(' ').includes(wordsOfName(text).join(' '));
-}
+const keyOf = (text: string): string => wordsOfName(text).join(' ');
+
+/** An exporter may give the whole address in one column, and its street again in the next. */
+const joinLines = (lines: string[]): string =>
+  lines.reduce((text, line) => (`, ${text},`.includes(`, ${line},`) ? text : `${text}, ${line}`));
+
+/** What stands whole after a comma, and a postcode with its town. "Rue de Paris" does not say Paris. */
+const localityIn = (street: string): string[] =>
+  street
+    .split(/,|\s(\d{4,5})\b/)
+    .slice(1)
+    .filter(Boolean)
+    .map(keyOf);

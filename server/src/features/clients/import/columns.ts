@@ -43,9 +43,12 @@ export function columnsOf(row: string[]): Columns {
   return columns as Columns;
 }
 
+export const wordsOfHeading = (heading: string): string[] =>
+  wordsOfName(heading.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' '));
+
 function kindOf(heading: string): keyof Columns | undefined {
   if (heading.length > LONGEST_HEADING || heading.includes('@')) return undefined;
-  const words = wordsOfName(heading.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ').replace(/\d/g, ' '));
+  const words = wordsOfHeading(heading.replace(/\d/g, ' '));
   const telling = words.filter((word) => !FILLER.has(word)).join('');
   if (telling) return KINDS.find((kind) => HEADINGS[kind].test(telling));
 

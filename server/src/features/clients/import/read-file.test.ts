@@ -176,6 +176,9 @@ test.each([
   ['Adresse;Code postal;Ville', '7 rue Hoche;93500;Pantin'],
   ['N°;Rue;CP;Ville', '7;rue Hoche;93500;Pantin'],
   ['Adresse;CP;Ville', '7 rue Hoche, 93500 Pantin;;PANTIN'],
+  ['N° de rue;Rue;CP;Ville', '7;rue Hoche;93500;Pantin'],
+  ['StreetAddress;PostalCode;City', '7 rue Hoche;93500;Pantin'],
+  ['Address 1 - Formatted;Address 1 - Street', '7 rue Hoche, 93500 Pantin;7 rue Hoche'],
   ['Ville;CP;Rue', 'Pantin;93500;7 rue Hoche'],
   ['Adresse postale', '7 rue Hoche, 93500 Pantin'],
   ['Adresse du client;Ville', '7 rue Hoche, 93500 Pantin;Pantin'],
@@ -193,6 +196,17 @@ test.each([
 
 test.each([
   ['Adresse;Ville', '3 rue de Paris;Paris', '📍 3 rue de Paris, Paris'],
+  ['Adresse;CP;Ville', '12, rue de Paris;75011;Paris', '📍 12, rue de Paris, 75011 Paris'],
+  ['Adresse;Ville', 'Bât A, rue Paul Bert;Pau', '📍 Bât A, rue Paul Bert, Pau'],
+  ['Adresse;CP;Ville', '7 rue Hoche 93500 Pantin;93500;Pantin', '📍 7 rue Hoche 93500 Pantin'],
+  ['N° client;Rue', '48;rue Hoche', '📍 rue Hoche\nN° client · 48'],
+  ['N°;Adresse', '48;7 rue Hoche', '📍 7 rue Hoche'],
+  ['Adresse', 'awa@example.com', 'Adresse · awa@example.com'],
+  [
+    'Address;Work address;City',
+    '7 rue Hoche;4 av Foch, Lyon;Pantin',
+    '📍 7 rue Hoche, Pantin\n📍 4 av Foch, Lyon',
+  ],
   ['Mailing;Adresse', 'Oui;7 rue Hoche', '📍 7 rue Hoche\nMailing · Oui'],
   ['Address Line 1;Address Line 2;City', 'Flat 2;10 High St;Leeds', '📍 Flat 2, 10 High St, Leeds'],
   [
