@@ -42,7 +42,7 @@ const ANSWER_WITHIN = 24 * HOUR;
 /** A client who is less late than this cannot yet be given up on. */
 export const MAY_END_AFTER = QUARTER_HOUR;
 const COMPLETES_AFTER = 48 * HOUR;
-const REVIEW_OR_DISPUTE_WITHIN = 30 * DAY;
+export const REVIEW_OR_DISPUTE_WITHIN = 30 * DAY;
 
 type Condition = (booking: Facts, now: Date, actor: Actor) => boolean;
 

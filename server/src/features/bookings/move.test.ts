@@ -108,6 +108,18 @@ test('a proposal can be declined or taken back, and lapses when its time arrives
   expect(await newsOf(client, { id })).toContain('move_dropped');
 });
 
+test.each(['answered', 'begun'])('a reminder no longer asks once it is %s', async (how) => {
+  const { client, id } = await confirmed();
+  market.clock.set('2027-03-03T10:00:00Z');
+  await market.runJobs();
+  const title = async () =>
+    (await client.listNotifications()).items.find(({ kind }) => kind === 'reminder_h24')?.title;
+  expect(await title()).toMatch(/^Still on/);
+  if (how === 'answered') await client.confirmAttendance({ id });
+  else market.clock.set(TEN);
+  expect(await title()).toMatch(/^Reminder/);
+});
+
 test('a reminder that went without its question leaves none unanswered', async () => {
   const { client, provider, id } = await confirmed();
   await provider.moveBooking({ id, startAt: FRIDAY });

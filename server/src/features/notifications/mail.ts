@@ -5,8 +5,8 @@ import { formatDateTime, formatDuration } from '@tresse/contract/time/format';
 import type { Translator } from '../../platform/i18n/translator';
 import type { Mail } from '../../platform/mailer/mail';
 import type { Described } from './queries';
-import { inLanguage, proposedIn, wordingOf } from './wording';
-import { asksStillOn, dotted } from './words-by-kind';
+import { asksStillOn, inLanguage, wordingOf } from './wording';
+import { dotted } from './words-by-kind';
 
 export function mailOf(row: Described, to: string, publicUrl: string, now: Date): Mail {
   const i18n = inLanguage(row.language);
@@ -19,7 +19,7 @@ export function mailOf(row: Described, to: string, publicUrl: string, now: Date)
     paragraphs: [...body.split('\n'), ...(quote ? [i18n._('“{quote}”', { quote })] : [])],
     facts: factsOf(i18n, row),
     // A link only opens a screen, because mail scanners follow links.
-    actions: asksStillOn(row, proposedIn(row, now))
+    actions: asksStillOn(row, now)
       ? [
           { label: i18n._('Yes, I’ll be there'), url: `${url}?do=confirm` },
           { label: i18n._('Suggest another time'), url: `${url}/move` },

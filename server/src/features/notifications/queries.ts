@@ -79,6 +79,9 @@ export function describedNotifications(db: Db) {
       sql<boolean>`(notifications.kind = 'no_show_disputed' and exists (
         select from reports where (subject_id, subject) = (bookings.id, 'no_show') and outcome is null offset 0
       ))`.as('awaitsRuling'),
+      sql<boolean>`(notifications.kind = 'booking_completed' and exists (
+        select from reviews where booking_id = bookings.id offset 0
+      ))`.as('isReviewed'),
       'bookings.reason',
       'bookings.deadlineAt',
       'bookings.startAt',

@@ -1,4 +1,4 @@
-import { proposedStart } from '@tresse/contract/bookings/lifecycle';
+import { proposedStart, REVIEW_OR_DISPUTE_WITHIN } from '@tresse/contract/bookings/lifecycle';
 import { visitName } from '@tresse/contract/bookings/visit-name';
 import { formatDateTime } from '@tresse/contract/time/format';
 
@@ -27,6 +27,8 @@ export function wordingOf(row: Described, now: Date): Wording {
     service,
     visit,
     proposed: proposedIn(row, now),
+    asksStillOn: asksStillOn(row, now),
+    isRecent: +now < +row.createdAt + REVIEW_OR_DISPUTE_WITHIN,
     at,
   });
   return {
@@ -39,7 +41,16 @@ export function wordingOf(row: Described, now: Date): Wording {
   };
 }
 
-export const proposedIn = ({ proposedStartAt, startAt }: Described, now: Date): Date | null =>
+/** A reminder puts its question only while the booking can take her answer. */
+export const asksStillOn = (row: Described, now: Date): boolean =>
+  row.kind === 'reminder_h24' &&
+  row.status === 'confirmed' &&
+  row.attendance === 'asked' &&
+  row.startAt !== null &&
+  now < row.startAt &&
+  !proposedIn(row, now);
+
+const proposedIn = ({ proposedStartAt, startAt }: Described, now: Date): Date | null =>
   startAt && proposedStart({ proposedStartAt, startAt }, now);
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -28,6 +28,9 @@ interface Parts {
   visit: string;
   /** The new time that awaits an answer. */
   proposed: Date | null;
+  asksStillOn: boolean;
+  /** Whether it is still time to review or dispute what it tells of. */
+  isRecent: boolean;
   at: (instant: Date | null) => string;
 }
 
@@ -70,18 +73,22 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     body: lines(visit, ifSuspended(i18n, row)),
     quote: row.reason,
   }),
-  booking_completed: ({ i18n, name, row, visit }) =>
+  booking_completed: ({ i18n, name, row, visit, isRecent }) =>
     row.enteredByProvider || !row.otherName
       ? { title: i18n._('Your appointment with {name} is complete', { name }), mailed: false }
       : {
           title: i18n._('How was your appointment with {name}?', { name }),
-          body: lines(visit, i18n._('You have 30 days to leave a review.')),
+          body: lines(
+            visit,
+            isRecent && !row.isReviewed && i18n._('You have 30 days to leave a review.'),
+          ),
         },
-  booking_no_show: ({ i18n, name, row, visit }) => ({
+  booking_no_show: ({ i18n, name, row, visit, isRecent }) => ({
     title: i18n._('{name} marked your appointment as missed', { name }),
     body: lines(
       visit,
-      row.status === 'no_show' &&
+      isRecent &&
+        row.status === 'no_show' &&
         !row.disputedAt &&
         i18n._('If that is wrong, you have 30 days to dispute it.'),
     ),
@@ -136,8 +143,8 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     title: i18n._('{name} will be there', { name }),
     mailed: false,
   }),
-  reminder_h24: ({ i18n, name, row, visit, proposed, at }) => ({
-    title: asksStillOn(row, proposed)
+  reminder_h24: ({ i18n, name, row, visit, proposed, asksStillOn, at }) => ({
+    title: asksStillOn
       ? i18n._('Still on for your appointment with {name}?', { name })
       : i18n._('Reminder: your appointment with {name}', { name }),
     body: lines(
@@ -237,13 +244,6 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
     mailed: false,
   }),
 };
-
-/** Only while the question awaits her answer, and not beside a suggested time. */
-export const asksStillOn = (
-  { kind, status, attendance }: Described,
-  proposed: Date | null,
-): boolean =>
-  kind === 'reminder_h24' && status === 'confirmed' && attendance === 'asked' && !proposed;
 
 const news = (path: string): Partial<Wording> => ({ path, channel: 'news', mailed: false });
 const decision = (path: string): Partial<Wording> => ({ path, channel: 'news' });

@@ -29,6 +29,21 @@ async function kindsFor(person: Person): Promise<string[]> {
   return items.map(({ kind }) => kind).filter((kind) => kind.startsWith('review'));
 }
 
+test.each(['reviewed', 'too late'])('the inbox stops inviting a review once %s', async (how) => {
+  const { awa, id } = await visit();
+  const invitation = async () =>
+    (await awa.listNotifications()).items.find(({ kind }) => kind === 'booking_completed')?.body;
+  expect(await invitation()).toContain('leave a review');
+  if (how === 'reviewed') await awa.reviewBooking({ id, stars: 5 });
+  else {
+    // In two steps, between which her session is used.
+    market.clock.advance(15 * DAY);
+    await invitation();
+    market.clock.advance(15 * DAY);
+  }
+  expect(await invitation()).not.toContain('leave a review');
+});
+
 describe('who may review', () => {
   test('the client of a completed visit, once, which moves the rating', async () => {
     const { awa, fatou, id } = await visit();
