@@ -7,15 +7,15 @@ export const english: Pages = {
     sections: {
       'What we keep': [
         'Your email address, name and language, and your town and photo if you give them. Your appointments, messages, reviews, favourites, waiting lists, reports and notifications. The devices on which you are signed in.',
-        'For a stylist, also her profile, address, services, hours, portfolio and client book.',
+        'For a stylist, also their profile, address, services, hours, portfolio and client book.',
         'We use them to give you the service that you ask for. Reports and curators’ decisions serve our legitimate interest in keeping the service safe.',
       ],
       'Who sees it': [
         'A stylist’s profile and portfolio are public. So is a review, with its photos and its author’s name.',
-        'A stylist’s street is shown only on a confirmed appointment, unless she marks it as a public salon. Otherwise her pin is moved to the middle of an area about one kilometre wide.',
-        'For a home visit, the stylist sees your town on the request, and your street once she has accepted it.',
+        'A stylist’s street is shown only on a confirmed appointment, unless it is marked as a public salon. Otherwise the pin is moved to the middle of an area about one kilometre wide.',
+        'For a home visit, the stylist sees your town on the request, and your street once the request is accepted.',
         'Messages and their photos are for the two people in the conversation. Curators can look up an account, and see a message or an appointment only when it is reported.',
-        'A stylist’s client book is hers alone, and she answers for what she writes in it. Nobody in it is contacted by us.',
+        'A stylist’s client book is theirs alone, and they answer for what they write in it. Nobody in it is contacted by us.',
       ],
       'Your position and photos': [
         'If you allow it, your device’s position is sent with a search, to sort the stylists by distance. It is not saved to your account.',
@@ -30,7 +30,7 @@ export const english: Pages = {
       ],
       'How long': [
         'A sign-in code lasts 10 minutes, and a session 30 days from its last use. The street of a home visit is erased 30 days after the visit. The rest stays until you delete it or your account.',
-        'Deleting your account erases your details at once, and their last traces within 30 days. Your reviews keep their stars and text, signed “Former client”, and the other party keeps each visit’s date, service and price. A contact that a stylist entered herself stays in her book. The operator’s backups keep older copies until they are replaced.',
+        'Deleting your account erases your details at once, and their last traces within 30 days. Your reviews keep their stars and text, signed “Former client”, and the other party keeps each visit’s date, service and price. A contact that a stylist typed or imported stays in their book. The operator’s backups keep older copies until they are replaced.',
       ],
       'Your rights': [
         'Under Account you can correct your profile, download your data and delete your account. For anything else, such as objecting to a use of your data or limiting it, write to the operator. You may also complain to your data protection authority: in France, the CNIL.',
@@ -43,7 +43,7 @@ export const english: Pages = {
     sections: {
       'What Tresse does': [
         'Tresse shows profiles, arranges appointments and carries messages. It is free, takes no payment and no commission, and employs no stylist.',
-        'An appointment is an agreement between you and the stylist. You pay her in person, and she answers for her prices, her work and the qualifications, registration and insurance that the law asks of her.',
+        'An appointment is an agreement between you and the stylist. You pay in person, and the stylist answers for their prices, their work and the qualifications, registration and insurance that the law asks of them.',
       ],
       'Your account': [
         'An account is for one adult, who may book for a child or someone close. Whoever can read your email can sign in as you, so keep it safe. You can delete your account at any time.',
@@ -71,15 +71,15 @@ export const english: Pages = {
     lead: 'Nobody can pay to be listed, to rank higher or to remove a review.',
     sections: {
       'Who is listed': [
-        'A curator looks at each stylist’s application before her profile appears. This is a choice based on her work, not a check of her diplomas or insurance.',
+        'A curator looks at each stylist’s application before the profile appears. This is a choice based on their work, not a check of their diplomas or insurance.',
       ],
       'The order of results': [
         'With a place, the nearest stylists come first. Without one, or at the same distance, the best rated do.',
         'For that order, a rating that rests on few reviews is drawn toward 4 out of 5, with the weight of five reviews, so that twenty good reviews count for more than a single perfect one. Your search words and filters remove results without changing their order.',
       ],
       'Why reviews are verified': [
-        'Only the client who booked a visit on Tresse can review it, once, within 30 days of its completion. Appointments that a stylist enters herself give no right to a review. We give nothing in return for one.',
-        'A stylist cannot avoid a review by leaving a visit open: it is completed by itself after 48 hours. If she marks you as absent, you can dispute it.',
+        'Only the client who booked a visit on Tresse can review it, once, within 30 days of its completion. Appointments entered by a stylist give no right to a review. We give nothing in return for one.',
+        'A stylist cannot avoid a review by leaving a visit open: it is completed by itself after 48 hours. If you are marked as absent, you can dispute it.',
       ],
       'How reviews are shown': [
         'A review appears at once, newest first, with the service, the month of the visit and its own date. The stylist may reply once, and cannot change or remove it. The rating shown is the plain average.',
