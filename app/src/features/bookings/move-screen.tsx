@@ -72,7 +72,7 @@ function MoveForm({ booking }: { booking: Booking }) {
     if (!data) return;
     toast(
       atOnce
-        ? t`Appointment moved.`
+        ? t`Appointment moved. Remember to let ${name} know.`
         : t`Suggestion sent. The original time stands until ${name} accepts.`,
     );
     // A list of clashes may hold others for her to settle.
