@@ -133,6 +133,17 @@ test.each([
   await waitFor(() => expect(url()).toBe(landing));
 });
 
+test('an address where no server answers is not kept', async () => {
+  const usual = serverAddress();
+  const { server } = await open({ url: '/sign-in' });
+  await press('Change server');
+  await type('Server address', 'http://salon.example');
+  server.setReachable(false);
+  await press('Save');
+  expect(await screen.findByText(/No Tresse server answers/)).toBeVisible();
+  expect(serverAddress()).toBe(usual);
+});
+
 test('a phone can be pointed at another server, and back', async () => {
   const usual = serverAddress();
   await open({ url: '/sign-in' });

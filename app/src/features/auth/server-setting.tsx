@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
+import { answersAt } from '@/platform/api/call';
 import { serverAddress } from '@/platform/api/server-address';
 import { useForm } from '@/platform/forms/use-form';
 import { switchServer } from '@/platform/session/session';
@@ -16,7 +17,8 @@ const ServerAddress = v.pipe(
   v.trim(),
   v.toLowerCase(),
   v.transform((typed) => (!typed || typed.includes('://') ? typed : `https://${typed}`)),
-  v.regex(/^(https?:\/\/[\w.-]+(:\d+)?\/*)?$/),
+  v.transform((typed) => typed.replace(/\/+$/, '')),
+  v.regex(/^(https?:\/\/[\w.-]+(:\d+)?)?$/),
 );
 
 /** Lets a phone use another marketplace than the one that its build names. */
@@ -24,11 +26,15 @@ export function ServerSetting(): ReactNode {
   const { t } = useLingui();
   const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
+  const [isSilent, setSilent] = useState(false);
   const form = useForm({
     schema: v.object({ address: ServerAddress }),
     defaultValues: { address: serverAddress() },
     guard: false,
     async onSubmit({ address }) {
+      const answers = !address || (await answersAt(address));
+      setSilent(!answers);
+      if (!answers) return;
       await dispatch(switchServer(address));
       setOpen(false);
     },
@@ -52,6 +58,12 @@ export function ServerSetting(): ReactNode {
           onSubmitEditing={form.submit}
           {...form.field('address')}
         />
+        {isSilent && (
+          <Notice
+            tone="danger"
+            message={t`No Tresse server answers at this address. Check it, and that it begins with https.`}
+          />
+        )}
         {form.error && <Notice tone="danger" message={form.error} />}
       </Sheet>
     </>

@@ -1,6 +1,7 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { MINUTE, SECOND } from '@tresse/contract/durations';
-import type { Endpoint } from '@tresse/contract/endpoint';
+import { API_PREFIX, type Endpoint } from '@tresse/contract/endpoint';
+import { endpoints } from '@tresse/contract/endpoints';
 import * as v from 'valibot';
 
 import { connectionLost } from '../connection/connection-slice';
@@ -48,6 +49,18 @@ async function download(endpoint: Endpoint, { filename, ...input }: Fields) {
   if (file.error) return file;
   await saveFile(file.data, String(filename), endpoint.download ?? '');
   return { data: null };
+}
+
+/** Whether a Tresse answers there. It is sent no token. */
+export async function answersAt(address: string): Promise<boolean> {
+  const { getHealth } = endpoints;
+  const request = {
+    url: address + API_PREFIX + getHealth.path,
+    method: getHealth.method,
+    headers: {},
+  };
+  const answer = await send(request, PATIENCE, (response) => response.text());
+  return !answer.error && !parse(getHealth, answer.data).error;
 }
 
 export type Call = BaseQueryFn<{ endpoint: Endpoint; input?: Fields }, unknown, CallError>;
