@@ -109,7 +109,9 @@ function Figure({ href, title, value, beside, note, children }: FigureProps) {
       <Touchable href={href} feedback="fade">
         <Stack gap="xxs">
           <Row gap="sm" justify="space-between">
-            <Text variant="name">{title}</Text>
+            <Text variant="name" level={2}>
+              {title}
+            </Text>
             <Icon icon={ChevronRight} color="inkMuted" />
           </Row>
           <Row wrap gap="sm">
