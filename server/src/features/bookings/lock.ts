@@ -50,8 +50,8 @@ const selectLockedParties = prepared((db, param: Param<{ userId: string; service
 );
 
 /**
- * Every write to a provider's bookings starts here, inside a transaction: they then happen one at a
- * time, and none of them sees a booking whose deadline has passed.
+ * Every change to the status or time of a provider's bookings starts here or at `lockParties`, inside
+ * a transaction: they then happen one at a time, and none sees a booking whose deadline has passed.
  */
 export async function lockDiary(scope: Scope, providerId: string): Promise<ProviderRow> {
   const provider = await lockProvider(scope, providerId);

@@ -13,7 +13,7 @@ import { lockParties } from './lock';
 import { requireBookablePlace, requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
-import { readStanding } from './standing';
+import { settleAndReadStanding } from './standing';
 
 type Request = v.InferOutput<typeof BookingRequest>;
 
@@ -23,7 +23,13 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     const { account, provider } = await lockParties(call, serviceId);
     const providerId = provider.userId;
     const startAt = new Date(request.startAt);
-    const standing = await readStanding(call, { id, serviceId, providerId, startAt, lookId });
+    const standing = await settleAndReadStanding(call, {
+      id,
+      serviceId,
+      providerId,
+      startAt,
+      lookId,
+    });
     if (standing.isRetry) return findBooking(call, id);
 
     if (account.deletedAt) throw new Refusal('signed_out');

@@ -36,8 +36,11 @@ interface Standing {
   diary: string;
 }
 
-/** All that decides a client's request, in one round trip. The provider's row must be locked. */
-export async function readStanding(call: Call, wish: Wish): Promise<Standing> {
+/**
+ * All that decides a client's request, in one round trip unless a deadline has passed: its step is
+ * then taken first. The provider's row must be locked.
+ */
+export async function settleAndReadStanding(call: Call, wish: Wish): Promise<Standing> {
   const standing = await select(call, wish);
   if (!standing.hasOverdue) return standing;
   await applyOverdue(call, wish.providerId);
