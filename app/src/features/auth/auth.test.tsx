@@ -144,6 +144,23 @@ test('an address where no server answers is not kept', async () => {
   expect(serverAddress()).toBe(usual);
 });
 
+test('a slow server that she has given up on is not switched to', async () => {
+  const usual = serverAddress();
+  const { server } = await open({ url: '/sign-in' });
+  server.answer({
+    getHealth: () => new Promise((answer) => setTimeout(() => answer({ status: 'ok' }), 5000)),
+  });
+  await press('Change server');
+  await type('Server address', 'slow.example');
+  await press('Save');
+  await pass(100);
+  await press('Close');
+  await pass(6000);
+  expect(serverAddress()).toBe(usual);
+  await press('Change server');
+  expect(screen.getByDisplayValue(usual)).toBeVisible();
+});
+
 test('a phone can be pointed at another server, and back', async () => {
   const usual = serverAddress();
   await open({ url: '/sign-in' });

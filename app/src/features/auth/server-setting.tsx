@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import * as v from 'valibot';
 
 import { answersAt } from '@/platform/api/call';
@@ -24,9 +24,27 @@ const ServerAddress = v.pipe(
 /** Lets a phone use another marketplace than the one that its build names. */
 export function ServerSetting(): ReactNode {
   const { t } = useLingui();
-  const dispatch = useAppDispatch();
   const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label={t`Change server`} variant="quiet" compact onPress={() => setOpen(true)} />
+      {open && <ServerSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function ServerSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useLingui();
+  const dispatch = useAppDispatch();
   const [isSilent, setSilent] = useState(false);
+  // A slow server may answer after she has given up on it.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
   const form = useForm({
     schema: v.object({ address: ServerAddress }),
     defaultValues: { address: serverAddress() },
@@ -34,38 +52,35 @@ export function ServerSetting(): ReactNode {
     async onSubmit({ address }) {
       const answers = !address || (await answersAt(address));
       setSilent(!answers);
-      if (!answers) return;
+      if (!answers || !isOpen.current) return;
       await dispatch(switchServer(address));
-      setOpen(false);
+      onClose();
     },
   });
 
   return (
-    <>
-      <Button label={t`Change server`} variant="quiet" compact onPress={() => setOpen(true)} />
-      <Sheet
-        open={open}
-        title={t`Change server`}
-        onClose={() => setOpen(false)}
-        footer={<Button label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />}
-      >
-        <Field
-          label={t`Server address`}
-          hint={t`Only if you use another Tresse server, or run your own. Leave it empty to return to the usual one.`}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onSubmitEditing={form.submit}
-          {...form.field('address')}
+    <Sheet
+      open
+      title={t`Change server`}
+      onClose={onClose}
+      footer={<Button label={t`Save`} busy={form.isSubmitting} onPress={form.submit} />}
+    >
+      <Field
+        label={t`Server address`}
+        hint={t`Only if you use another Tresse server, or run your own. Leave it empty to return to the usual one.`}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        {...form.field('address')}
+      />
+      {isSilent && (
+        <Notice
+          tone="danger"
+          message={t`No Tresse server answers at this address. Check it, and that it begins with https.`}
         />
-        {isSilent && (
-          <Notice
-            tone="danger"
-            message={t`No Tresse server answers at this address. Check it, and that it begins with https.`}
-          />
-        )}
-        {form.error && <Notice tone="danger" message={form.error} />}
-      </Sheet>
-    </>
+      )}
+      {form.error && <Notice tone="danger" message={form.error} />}
+    </Sheet>
   );
 }
