@@ -34,7 +34,7 @@ export const bookingsRoutes: Route[] = [
   route(endpoints.cancelBooking, cancelBooking),
   route(endpoints.completeBooking, completeBooking),
   route(endpoints.markNoShow, markNoShow),
-  route(endpoints.retractNoShow, retractNoShow),
+  route(endpoints.retractNoShow, retractNoShow, { limit }),
   route(endpoints.amendBooking, amendBooking, { limit }),
   route(endpoints.endBookingEarly, endBookingEarly),
   route(endpoints.correctAmount, correctAmount),
