@@ -63,6 +63,16 @@ test('a confirmation reaches her phone and her browser once, without the street'
   expect(await mailsTo(client)).toEqual([]);
 });
 
+test.each([
+  ['ios', true],
+  ['android', false],
+] as const)('a push to %s has a key to collapse by: %s', async (platform, hasKey) => {
+  const phone = services.phone();
+  await confirmedTo({ ...phone.device, platform });
+  await market.runJobs();
+  expect(phone.received.map((push) => 'collapseId' in push)).toEqual([hasKey]);
+});
+
 test('a push that fails is sent later', async () => {
   const [client, provider] = await pair();
   const browser = services.browser();

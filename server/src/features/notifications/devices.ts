@@ -51,16 +51,17 @@ export async function devicesOf({ db, now }: Scope, userIds: string[]): Promise<
     .selectFrom('devices')
     .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
     .select(['devices.id', 'devices.userId', 'devices.token', 'devices.p256dh', 'devices.auth'])
+    .select('devices.platform')
     .where('devices.userId', 'in', userIds)
     .where('sessions.expiresAt', '>', now)
     .execute();
-  return devices.map(({ id, userId, token, p256dh, auth }) => ({
+  return devices.map(({ id, userId, token, p256dh, auth, platform }) => ({
     id,
     userId,
     address:
       p256dh && auth
         ? { service: 'web', endpoint: token, keys: { p256dh, auth } }
-        : { service: 'expo', token },
+        : { service: 'expo', token, isIos: platform === 'ios' },
   }));
 }
 

@@ -63,7 +63,8 @@ function messageOf(push: ExpoPush): ExpoPushMessage {
     data: { path: push.path, notificationId: push.notificationId },
     channelId: push.channel,
     tag: push.tag,
-    collapseId: push.tag,
+    // For an Android phone that is off, Firebase keeps only four pushes that have such a key.
+    collapseId: push.to.isIos ? push.tag : undefined,
     ttl: push.ttlSeconds,
     sound: 'default',
     priority: 'high',

@@ -1,7 +1,7 @@
 import type { PushChannel } from '@tresse/contract/notifications/devices';
 
 export type PushAddress =
-  | { service: 'expo'; token: string }
+  | { service: 'expo'; token: string; isIos: boolean }
   | { service: 'web'; endpoint: string; keys: { p256dh: string; auth: string } };
 
 export interface Push<Address extends PushAddress = PushAddress> {
