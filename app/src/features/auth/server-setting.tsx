@@ -77,7 +77,7 @@ function ServerSheet({ onClose }: { onClose: () => void }) {
       {isSilent && (
         <Notice
           tone="danger"
-          message={t`No Tresse server answers at this address. Check it, and that it begins with https.`}
+          message={t`No Tresse server answers at this address. Check that it’s correct and begins with https.`}
         />
       )}
       {form.error && <Notice tone="danger" message={form.error} />}
