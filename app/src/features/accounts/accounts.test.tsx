@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { refusal } from '@test/fake-server';
 import { aClient, aCurator, aStylist } from '@test/people';
 import { pass, renderRoutes } from '@test/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
 
@@ -136,4 +136,27 @@ test('signing out asks first while a message is waiting to be sent', async () =>
   fireEvent.press(await screen.findByText('Sign out'));
   await waitFor(() => expect(asked.mock.lastCall?.[0]).toBe('Some messages haven’t been sent'));
   expect(server.received('signOut')).toEqual([]);
+});
+
+test('a phone whose server is silent signs out only if she insists', async () => {
+  const asked = jest.spyOn(Alert, 'alert');
+  const { server, restart } = await open({ as: awa, url: '/account' });
+  async function answer(label: string) {
+    asked.mockClear();
+    fireEvent.press(await screen.findByText('Sign out'));
+    await waitFor(() => expect(asked.mock.lastCall?.[0]).toBe('The server isn’t answering'));
+    act(() => void asked.mock.lastCall?.[2]?.find(({ text }) => text === label)?.onPress?.());
+    await pass(1000);
+  }
+  server.setReachable(false);
+
+  await answer('Stay signed in');
+  expect(screen.queryByText('Welcome to Tresse')).toBeNull();
+  await answer('Sign out anyway');
+  expect(screen.getByText('Welcome to Tresse')).toBeVisible();
+
+  server.setReachable(true);
+  server.answer({ getSession: { userId: null } });
+  await restart();
+  expect(server.lastAuthorization()).toBeUndefined();
 });

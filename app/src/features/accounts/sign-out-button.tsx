@@ -3,8 +3,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 
 import { selectOutbox } from '@/features/chat/outbox-slice';
+import { isOutage } from '@/platform/api/call-error';
 import { describeError } from '@/platform/i18n/describe-error';
-import { signOut } from '@/platform/session/session';
+import { USES_COOKIE } from '@/platform/session/credentials';
+import { forgetSession, signOut } from '@/platform/session/session';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -17,6 +19,20 @@ export function SignOutButton(): ReactNode {
   const confirm = useConfirm();
   const hasUnsent = useAppSelector((state) => selectOutbox(state).some(({ seq }) => !seq));
   const [busy, setBusy] = useState(false);
+
+  /** Without this, a phone whose server has closed could never leave it. */
+  async function leaveWithoutServer() {
+    const question = {
+      title: t`The server isn’t answering`,
+      message: t`You can still sign out on this phone, but it may keep getting your notifications. To stop them too, sign out once the server is back.`,
+      confirmLabel: t`Sign out anyway`,
+      cancelLabel: t`Stay signed in`,
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    dispatch(forgetSession());
+    toast(t`You’re signed out.`);
+  }
 
   async function leave() {
     const question = {
@@ -32,7 +48,8 @@ export function SignOutButton(): ReactNode {
       toast(t`You’re signed out.`);
     } catch (error) {
       const reason = describeError(error);
-      toast(t`You’re still signed in. ${reason}`, 'danger');
+      if (isOutage(error) && !USES_COOKIE) await leaveWithoutServer();
+      else toast(t`You’re still signed in. ${reason}`, 'danger');
     }
     setBusy(false);
   }

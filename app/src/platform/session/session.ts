@@ -21,7 +21,7 @@ export const beginSession =
     dispatch(personChanged(userId));
   };
 
-/** For a session that the server has already ended: clears the token, cache and kept slices. */
+/** Clears the token, cache and kept slices, without telling the server. */
 export const forgetSession = (): AppThunk => (dispatch) => {
   dispatch(personChanged(null));
 };
