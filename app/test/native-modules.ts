@@ -15,7 +15,10 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [{ timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }],
+}));
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();

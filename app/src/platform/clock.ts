@@ -4,8 +4,6 @@ import { AppState } from 'react-native';
 
 export const currentTime = (): number => Date.now();
 
-export const deviceZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 /** The time in epoch milliseconds, renewed at this interval and whenever the app comes back. */
 export function useNow(interval = MINUTE): number {
   const [now, setNow] = useState(currentTime);

@@ -2,17 +2,19 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aClient } from '@test/people';
-import { pass, renderScreen } from '@test/render';
+import { NOW, pass, renderScreen } from '@test/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type * as ExpoLinking from 'expo-linking';
+import type * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { AppState, Platform, Text } from 'react-native';
 import NativeMap from 'react-native-maps';
 
 import { keepServerAddress, loadServerAddress } from './api/server-address';
+import { useFormat } from './i18n/use-format';
 import { linkToOpen } from './incoming-links';
 import { askForPosition, positionIfAllowed } from './location';
 import { MapView } from './map/map-view';
@@ -74,6 +76,21 @@ describe('the position', () => {
     await jest.advanceTimersByTimeAsync(15_000);
     expect(await answer).toBe('unavailable');
   });
+});
+
+test('after a flight, times are on the new zone’s clock once the app comes back', async () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  const Clock = () => <Text>{useFormat().time(NOW)}</Text>;
+  await renderScreen(<Clock />);
+  expect(screen.getByText('09:00')).toBeVisible();
+
+  const calendars = jest
+    .spyOn(jest.requireMock<typeof Localization>('expo-localization'), 'getCalendars')
+    .mockReturnValue([{ timeZone: 'America/Martinique' }] as never);
+  act(() => listen.mock.calls.forEach(([, onChange]) => onChange('active')));
+  await pass(0);
+  expect(screen.getByText('04:00')).toBeVisible();
+  calendars.mockRestore();
 });
 
 test('a cancelled picker answers only once it has left the screen', async () => {

@@ -10,6 +10,7 @@ import { UiProvider } from '@/ui/ui-provider';
 import { imageSource } from './api/request';
 import { useConnectionWatch } from './connection/use-connection-watch';
 import { useCrashReports } from './crashes/crash-reports';
+import { DeviceZoneProvider } from './device-zone';
 import { describeError } from './i18n/describe-error';
 import { chooseLanguage, restoreLanguage } from './i18n/language';
 import { installShell } from './install-shell';
@@ -49,9 +50,11 @@ export function PlatformProvider({ keptSlices, children }: Props): ReactNode {
     <Provider store={store}>
       <Upkeep />
       <I18nProvider i18n={i18n}>
-        <UiProvider describeError={describeError} photoSource={photoSource}>
-          {children}
-        </UiProvider>
+        <DeviceZoneProvider>
+          <UiProvider describeError={describeError} photoSource={photoSource}>
+            {children}
+          </UiProvider>
+        </DeviceZoneProvider>
       </I18nProvider>
     </Provider>
   );

@@ -7,7 +7,8 @@ import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 
-import { deviceZone, useNow } from '@/platform/clock';
+import { useNow } from '@/platform/clock';
+import { useDeviceZone } from '@/platform/device-zone';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useFlag } from '@/platform/public-config';
 import { openDirections } from '@/platform/sharing/links';
@@ -67,13 +68,14 @@ export function Hours({ stylist: { hours, timezone } }: { stylist: ProviderProfi
   const { t } = useLingui();
   const format = useFormat(timezone);
   const now = useNow();
+  const deviceZone = useDeviceZone();
   const today = format.localDate(now);
   const { cramped } = useBreakpoint();
   const city = zoneName(timezone);
   return (
     <Section
       title={t`Hours`}
-      hint={clocksAgree(now, timezone, deviceZone()) ? undefined : t`${city} time`}
+      hint={clocksAgree(now, timezone, deviceZone) ? undefined : t`${city} time`}
     >
       <Stack gap="sm">
         {datesFrom(mondayOf(today), 7).map((date) => {

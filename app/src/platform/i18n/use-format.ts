@@ -13,7 +13,7 @@ import { useMemo } from 'react';
 
 import { useLanguage } from '@/ui/language';
 
-import { deviceZone } from '../clock';
+import { useDeviceZone } from '../device-zone';
 
 export interface Format {
   language: Language;
@@ -44,12 +44,11 @@ const numberFormat = memoize(
     }),
 );
 
-const zoneAtStart = deviceZone();
-
 /** Formats in the reader's language, and in the device's zone unless another is given. */
 export function useFormat(inZone?: string | null): Format {
   const language = useLanguage();
-  const zone = inZone ?? zoneAtStart;
+  const deviceZone = useDeviceZone();
+  const zone = inZone ?? deviceZone;
   return useMemo(
     () => ({
       language,
