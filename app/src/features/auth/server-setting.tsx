@@ -36,7 +36,7 @@ export function ServerSetting(): ReactNode {
 function ServerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useLingui();
   const dispatch = useAppDispatch();
-  const [isSilent, setSilent] = useState(false);
+  const [unanswered, setUnanswered] = useState<string>();
   // A slow server may answer after she has given up on it.
   const isOpen = useRef(false);
   useEffect(() => {
@@ -49,14 +49,15 @@ function ServerSheet({ onClose }: { onClose: () => void }) {
     schema: v.object({ address: ServerAddress }),
     defaultValues: { address: serverAddress() },
     guard: false,
-    async onSubmit({ address }) {
+    async onSubmit({ address }): Promise<void> {
       const answers = !address || (await answersAt(address));
-      setSilent(!answers);
-      if (!answers || !isOpen.current) return;
+      if (!isOpen.current) return;
+      if (!answers) return setUnanswered(form.values.address);
       await dispatch(switchServer(address));
       onClose();
     },
   });
+  const field = form.field('address');
 
   return (
     <Sheet
@@ -72,14 +73,13 @@ function ServerSheet({ onClose }: { onClose: () => void }) {
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={form.submit}
-        {...form.field('address')}
+        {...field}
+        error={
+          field.value === unanswered
+            ? t`No Tresse server answers at this address. Check that it’s correct and begins with https.`
+            : field.error
+        }
       />
-      {isSilent && (
-        <Notice
-          tone="danger"
-          message={t`No Tresse server answers at this address. Check that it’s correct and begins with https.`}
-        />
-      )}
       {form.error && <Notice tone="danger" message={form.error} />}
     </Sheet>
   );
