@@ -14,6 +14,12 @@ import { startOfDate } from './zone';
 const MAX_UPCOMING = 500;
 const COLUMNS = ['id', 'startAt', 'endAt', 'note'] as const;
 
+interface Period {
+  startAt: Date;
+  endAt: Date;
+  note: string;
+}
+
 type WithClashes = Answer<TimeOff & { clashes: Clash[] }>;
 
 export async function listTimeOff(call: Call): Promise<{ items: WithClashes[] }> {
@@ -26,40 +32,45 @@ export function addTimeOff(
   call: Call,
   { chosenId: id = randomUUID(), ...draft }: TimeOffDraft & { chosenId?: string },
 ): Promise<WithClashes> {
-  return inTransaction(call, async (call) => {
-    // Under the lock, a booking made at the same moment is either refused or among the clashes.
-    const { userId: providerId, timezone } = await lockOwnProvider(call);
-    const period = { ...spanOf(draft, timezone), note: draft.note ?? '' };
-    const timeOff = await call.db
+  return saveTimeOff(call, draft, ({ db, caller }, period) =>
+    db
       .insertInto('unavailability')
-      .values({ ...period, id, providerId })
+      .values({ ...period, id, providerId: caller.id })
       .onConflict((same) =>
-        same.column('id').doUpdateSet(period).where('unavailability.providerId', '=', providerId),
+        same.column('id').doUpdateSet(period).where('unavailability.providerId', '=', caller.id),
       )
       .returning(COLUMNS)
-      .executeTakeFirstOrThrow(notFound);
-    requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
-    await diaryChanged(call, providerId);
-    return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
-  });
+      .executeTakeFirstOrThrow(notFound),
+  );
 }
 
 export function changeTimeOff(
   call: Call,
   { id, ...draft }: TimeOffDraft & { id: string },
 ): Promise<WithClashes> {
-  return inTransaction(call, async (call) => {
-    const { userId: providerId, timezone } = await lockOwnProvider(call);
-    const timeOff = await call.db
+  return saveTimeOff(call, draft, ({ db, caller }, period) =>
+    db
       .updateTable('unavailability')
-      .set({ ...spanOf(draft, timezone), note: draft.note ?? '' })
+      .set(period)
       .where('id', '=', id)
-      .where('providerId', '=', providerId)
+      .where('providerId', '=', caller.id)
       .returning(COLUMNS)
-      .executeTakeFirstOrThrow(notFound);
-    // A period that was over may have been brought back.
+      .executeTakeFirstOrThrow(notFound),
+  );
+}
+
+function saveTimeOff(
+  call: Call,
+  draft: TimeOffDraft,
+  write: (call: Call, period: Period) => Promise<Period & { id: string }>,
+): Promise<WithClashes> {
+  return inTransaction(call, async (call) => {
+    // Under the lock, a booking made at the same moment is either refused or among the clashes.
+    const { timezone } = await lockOwnProvider(call);
+    const timeOff = await write(call, { ...spanOf(draft, timezone), note: draft.note ?? '' });
+    // A change counts too, since it may bring back a period that was over.
     requireRoom((await upcomingTimeOff(call)).length, MAX_UPCOMING);
-    await diaryChanged(call, providerId);
+    await diaryChanged(call, call.caller.id);
     return { ...timeOff, clashes: clashesWith(timeOff, await standingBookings(call)) };
   });
 }
