@@ -113,9 +113,9 @@ const LIFECYCLE = [
   { action: 'correct-amount',     by: ['provider'], from: 'completed',                           event: 'amount_corrected' },
   { action: 'cancel',             by: ['provider'], from: 'completed', to: 'cancelled_provider', event: 'cancelled',                                           when: [noAccount] },
   { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'confirmed',          event: 'no_show_retracted',    tells: 'booking_resumed',      when: [notDisputed, beforeBookedEnd] },
-  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'dispute_upheld',       when: [notDisputed, recent] },
+  { action: 'retract-no-show',    by: ['provider'], from: 'no_show',   to: 'completed',          event: 'no_show_retracted',    tells: 'counted_as_attended',  when: [notDisputed, recent] },
   { action: 'dispute',            by: ['client'],   from: 'no_show',                             event: 'disputed',             tells: 'no_show_disputed',     when: [notDisputed, recent] },
-  { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'dispute_upheld',       when: [disputed] },
+  { action: 'uphold-dispute',     by: ['curator'],  from: 'no_show',   to: 'completed',          event: 'dispute_upheld',       tells: 'counted_as_attended',  when: [disputed] },
   { action: 'lift-no-show',       by: ['curator'],  from: 'no_show',   to: 'cancelled_provider', event: 'no_show_lifted',       tells: 'no_show_lifted',       when: [disputed] },
   { action: 'dismiss-dispute',    by: ['curator'],  from: 'no_show',                             event: 'dispute_dismissed',    tells: 'dispute_dismissed',    when: [disputed] },
 ] as const satisfies readonly Step[];

@@ -24,7 +24,7 @@ export const NOTIFICATION_KINDS = [
   'reminder_h24',
   'reminder_h2',
   'no_show_disputed',
-  'dispute_upheld',
+  'counted_as_attended',
   'dispute_dismissed',
   'no_show_lifted',
   'review_received',

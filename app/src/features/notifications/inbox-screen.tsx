@@ -56,7 +56,7 @@ const LOOKS: Record<NotificationKind, [Glyph, Tone]> = {
   reminder_h24: [AlarmClock, 'accent'],
   reminder_h2: [AlarmClock, 'accent'],
   no_show_disputed: [CircleAlert, 'caution'],
-  dispute_upheld: [BadgeCheck, 'positive'],
+  counted_as_attended: [BadgeCheck, 'positive'],
   dispute_dismissed: [CircleAlert, 'neutral'],
   no_show_lifted: [CircleAlert, 'neutral'],
   review_received: [Star, 'caution'],

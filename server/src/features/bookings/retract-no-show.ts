@@ -7,13 +7,13 @@ import { changeBooking } from './transition';
 
 export function retractNoShow(call: Call, { id }: { id: string }): Promise<ShownBooking> {
   return changeBooking(call, id, async (call, booking) => {
-    const changes = await timeGivenBack(call, booking);
+    const changes = await withTimeRestored(call, booking);
     await takeStep(call, booking, 'provider', 'retract-no-show', { changes });
   });
 }
 
 /** A visit that was cut short for a no-show, and did take place, runs again up to the next one. */
-export async function timeGivenBack(
+export async function withTimeRestored(
   scope: Scope,
   booking: StoredBooking,
 ): Promise<Particulars['changes']> {

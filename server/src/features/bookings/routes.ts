@@ -22,10 +22,10 @@ import {
 } from './transition';
 
 // Each of these can notify someone else, so none may be repeated without end.
-const limit = { points: 120, per: HOUR };
+const notifyingLimit = { points: 120, per: HOUR };
 
 export const bookingsRoutes: Route[] = [
-  route(endpoints.requestBooking, requestBooking, { limit }),
+  route(endpoints.requestBooking, requestBooking, { limit: notifyingLimit }),
   route(endpoints.enterBooking, enterBooking, { limit: { points: 600, per: HOUR } }),
   route(endpoints.listBookings, listBookings),
   route(endpoints.getBooking, getBooking),
@@ -34,13 +34,13 @@ export const bookingsRoutes: Route[] = [
   route(endpoints.cancelBooking, cancelBooking),
   route(endpoints.completeBooking, completeBooking),
   route(endpoints.markNoShow, markNoShow),
-  route(endpoints.retractNoShow, retractNoShow, { limit }),
-  route(endpoints.amendBooking, amendBooking, { limit }),
+  route(endpoints.retractNoShow, retractNoShow, { limit: notifyingLimit }),
+  route(endpoints.amendBooking, amendBooking, { limit: notifyingLimit }),
   route(endpoints.endBookingEarly, endBookingEarly),
   route(endpoints.correctAmount, correctAmount),
   route(endpoints.confirmAttendance, confirmAttendance),
   route(endpoints.listMoveSlots, listMoveSlots),
-  route(endpoints.moveBooking, moveBooking, { limit }),
+  route(endpoints.moveBooking, moveBooking, { limit: notifyingLimit }),
   route(endpoints.acceptMove, acceptMove),
   route(endpoints.declineMove, declineMove),
   route(endpoints.withdrawMove, withdrawMove),

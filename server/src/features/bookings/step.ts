@@ -82,7 +82,7 @@ export async function applyStep(
     await dropPlans(scope, before);
     await planAhead(scope, after);
   }
-  if (givesTimeBack(before, after, scope.now)) await diaryChanged(scope, before.providerId);
+  if (freesTime(before, after, scope.now)) await diaryChanged(scope, before.providerId);
   if (step.to === 'completed' && after.clientId) {
     await enqueue(scope, 'waitlist.styleDue', { bookingId: before.id });
   }
@@ -90,11 +90,7 @@ export async function applyStep(
 }
 
 /** It has ended while it still held time, or it has moved or shrunk. */
-const givesTimeBack = (
-  before: Held,
-  after: Held & { deadlineAt: Date | null },
-  now: Date,
-): boolean =>
+const freesTime = (before: Held, after: Held & { deadlineAt: Date | null }, now: Date): boolean =>
   (!isOpen(after) && before.blockedUntil > now) ||
   after.blockedFrom > before.blockedFrom ||
   after.blockedUntil < before.blockedUntil;

@@ -5,7 +5,7 @@ import { invalidField, Refusal } from '../../platform/refusal';
 import { inTransaction, type Call } from '../../platform/scope';
 import { announce } from '../../platform/sockets/announce';
 import { lockBooking } from '../bookings/lock';
-import { timeGivenBack } from '../bookings/retract-no-show';
+import { withTimeRestored } from '../bookings/retract-no-show';
 import { applyStep, requireStep } from '../bookings/step';
 import type { StoredBooking } from '../bookings/stored';
 import { hideMessage } from '../chat/hide-message';
@@ -87,7 +87,7 @@ async function hide(call: Call, verdict: Verdict): Promise<void> {
 
 async function settleDispute(call: Call, booking: StoredBooking, outcome: Outcome): Promise<void> {
   const step = requireStep(call, booking, 'curator', RULINGS[outcome] ?? 'dismiss-dispute');
-  const changes = outcome === 'uphold' ? await timeGivenBack(call, booking) : {};
+  const changes = outcome === 'uphold' ? await withTimeRestored(call, booking) : {};
   await applyStep(call, booking, 'curator', step, { changes });
   // The step tells only the client.
   if (step.tells)

@@ -259,8 +259,8 @@ describe('a disputed no-show', () => {
       status: 'completed',
       actions: ['review'],
     });
-    expect(await newsOf(awa, { id })).toContain('dispute_upheld');
-    expect(await newsOf(fatou, { id })).toContain('dispute_upheld');
+    expect(await newsOf(awa, { id })).toContain('counted_as_attended');
+    expect(await newsOf(fatou, { id })).toContain('counted_as_attended');
   });
 
   test('the stylist is told, and gives her side until it is decided', async () => {

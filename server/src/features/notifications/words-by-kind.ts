@@ -171,7 +171,7 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
   booking_resumed: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} is going ahead after all', { name }),
   }),
-  dispute_upheld: ({ i18n, name }) => ({
+  counted_as_attended: ({ i18n, name }) => ({
     title: i18n._('Your appointment with {name} counts as attended after all', { name }),
   }),
   dispute_dismissed: ({ i18n, name }) => ({
