@@ -15,10 +15,7 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en' }],
-  getCalendars: () => [{ timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone }],
-}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
@@ -72,5 +69,6 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: () => Promise.resolve(),
 }));

@@ -1,9 +1,9 @@
-import { getCalendars } from 'expo-localization';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import { onFocusChange } from './connection/device-events';
 
-const readZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+/** From Intl, since Hermes on iOS may refuse a name that the system gives, such as `US/Pacific`. */
+const readZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const ZoneContext = createContext(readZone());
 

@@ -6,7 +6,6 @@ import { NOW, pass, renderScreen } from '@test/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type * as ExpoLinking from 'expo-linking';
-import type * as Localization from 'expo-localization';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { router } from 'expo-router';
@@ -84,13 +83,13 @@ test('after a flight, times are on the new zone’s clock once the app comes bac
   await renderScreen(<Clock />);
   expect(screen.getByText('09:00')).toBeVisible();
 
-  const calendars = jest
-    .spyOn(jest.requireMock<typeof Localization>('expo-localization'), 'getCalendars')
-    .mockReturnValue([{ timeZone: 'America/Martinique' }] as never);
+  const device = jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions')
+    .mockReturnValue({ timeZone: 'America/Martinique' } as never);
   act(() => listen.mock.calls.forEach(([, onChange]) => onChange('active')));
   await pass(0);
   expect(screen.getByText('04:00')).toBeVisible();
-  calendars.mockRestore();
+  device.mockRestore();
 });
 
 test('a cancelled picker answers only once it has left the screen', async () => {

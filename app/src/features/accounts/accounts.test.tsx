@@ -148,10 +148,11 @@ test('a phone whose server is silent signs out only if she insists', async () =>
     act(() => void asked.mock.lastCall?.[2]?.find(({ text }) => text === label)?.onPress?.());
     await pass(1000);
   }
-  server.setReachable(false);
 
+  server.answer({ signOut: refusal('internal') });
   await answer('Stay signed in');
   expect(screen.queryByText('Welcome to Tresse')).toBeNull();
+  server.setReachable(false);
   await answer('Sign out anyway');
   expect(screen.getByText('Welcome to Tresse')).toBeVisible();
 

@@ -3,8 +3,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 
 import { selectOutbox } from '@/features/chat/outbox-slice';
-import { isOutage } from '@/platform/api/call-error';
 import { describeError } from '@/platform/i18n/describe-error';
+import { refusePushes } from '@/platform/push/push';
 import { USES_COOKIE } from '@/platform/session/credentials';
 import { forgetSession, signOut } from '@/platform/session/session';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
@@ -24,12 +24,13 @@ export function SignOutButton(): ReactNode {
   async function leaveWithoutServer() {
     const question = {
       title: t`The server isn’t answering`,
-      message: t`You can still sign out on this phone, but it may keep getting your notifications. To stop them too, sign out once the server is back.`,
+      message: t`You can sign out without it, but this phone may still get some of your notifications.`,
       confirmLabel: t`Sign out anyway`,
       cancelLabel: t`Stay signed in`,
       destructive: true,
     };
     if (!(await confirm(question))) return;
+    refusePushes().catch(console.warn);
     dispatch(forgetSession());
     toast(t`You’re signed out.`);
   }
@@ -48,8 +49,8 @@ export function SignOutButton(): ReactNode {
       toast(t`You’re signed out.`);
     } catch (error) {
       const reason = describeError(error);
-      if (isOutage(error) && !USES_COOKIE) await leaveWithoutServer();
-      else toast(t`You’re still signed in. ${reason}`, 'danger');
+      if (USES_COOKIE) toast(t`You’re still signed in. ${reason}`, 'danger');
+      else await leaveWithoutServer();
     }
     setBusy(false);
   }

@@ -21,5 +21,5 @@ export function errorOfAnswer(status: number, body: string): CallError {
   const read = v.safeParse(v.pipe(v.string(), v.parseJson(), ErrorBody), body);
   if (read.success) return read.output.error;
   if (status === 413) return { code: 'too_large' };
-  return { code: status >= 502 && status <= 504 ? 'unavailable' : 'internal' };
+  return { code: status >= 500 ? 'unavailable' : 'internal' };
 }

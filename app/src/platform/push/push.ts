@@ -75,3 +75,8 @@ export function onPushOpened(listener: (subject: PushSubject) => void): () => vo
 }
 
 export const dismissPushes = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
+
+/** For when the server cannot be told. Android needs the network for it. `pushDevice` undoes it. */
+export async function refusePushes(): Promise<void> {
+  if (isSupported()) await Notifications.unregisterForNotificationsAsync();
+}

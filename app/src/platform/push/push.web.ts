@@ -48,3 +48,6 @@ export async function dismissPushes(): Promise<void> {
   const registration = await navigator.serviceWorker.getRegistration();
   for (const shown of (await registration?.getNotifications()) ?? []) shown.close();
 }
+
+/** A browser signs out only through the server, which stops its pushes. */
+export const refusePushes = (): Promise<void> => Promise.resolve();

@@ -26,7 +26,7 @@ export const forgetSession = (): AppThunk => (dispatch) => {
   dispatch(personChanged(null));
 };
 
-/** Needs the server: only it can clear a browser's cookie and stop this device's pushes. */
+/** Ends the session on the server too, which clears a browser's cookie and stops the pushes. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
   await dispatch(api.signOut.initiate()).unwrap();
   dispatch(forgetSession());

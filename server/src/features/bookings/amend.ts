@@ -8,13 +8,13 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { heldSpan } from '../availability/diary';
 import { findOwnProvider, type ProviderRow } from '../providers/lock';
+import { changeBooking } from './change';
 import { requireEnterable, requireNoClash } from './free-start';
 import { notedHome } from './home-visit';
 import { copyOf, findOwnService, requireQuote } from './offer';
 import type { ShownBooking } from './present';
 import { applyStep, requireStep } from './step';
 import { endingAt, type StoredBooking } from './stored';
-import { changeBooking } from './transition';
 
 type Amended = v.InferOutput<typeof Amendment>;
 

@@ -1,8 +1,8 @@
 import type { Call } from '../../platform/scope';
+import { changeBooking } from './change';
 import type { ShownBooking } from './present';
 import { takeStep } from './step';
 import { endingAt, lastQuarter } from './stored';
-import { changeBooking } from './transition';
 
 /** She can then complete it or mark a no-show, as after any visit's end. */
 export function endBookingEarly(call: Call, { id }: { id: string }): Promise<ShownBooking> {

@@ -5,12 +5,12 @@ import { Refusal } from '../../platform/refusal';
 import type { Call } from '../../platform/scope';
 import { loadDiary } from '../availability/load-diaries';
 import { slotsOf } from '../availability/slots';
+import { changeBooking } from './change';
 import { asSeenBy, isProposalGone, quartersInTimeOff, requireNewTime } from './new-time';
 import type { ShownBooking } from './present';
 import { findBooking } from './queries';
 import { applyStep, requireStep } from './step';
 import { sideOf } from './stored';
-import { changeBooking } from './transition';
 
 interface Move {
   id: string;

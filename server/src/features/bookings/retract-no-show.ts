@@ -1,9 +1,9 @@
 import type { Call, Scope } from '../../platform/scope';
+import { changeBooking } from './change';
 import { firstClash } from './free-start';
 import type { ShownBooking } from './present';
 import { takeStep, type Particulars } from './step';
 import { endingAt, lastQuarter, type StoredBooking } from './stored';
-import { changeBooking } from './transition';
 
 export function retractNoShow(call: Call, { id }: { id: string }): Promise<ShownBooking> {
   return changeBooking(call, id, async (call, booking) => {

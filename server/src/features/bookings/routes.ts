@@ -21,7 +21,7 @@ import {
   withdrawMove,
 } from './transition';
 
-// Each of these can notify someone else, so none may be repeated without end.
+/** For a call that notifies someone else, and could be repeated without end. */
 const notifyingLimit = { points: 120, per: HOUR };
 
 export const bookingsRoutes: Route[] = [
