@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { aBooking } from '@test/bookings';
 import { type Answers, refusal } from '@test/fake-server';
 import { aClient, aStylist } from '@test/people';
 import { NOW, pass, renderRoutes } from '@test/render';
@@ -136,4 +137,18 @@ test('with nothing saved and no server, the tab says that chat is unavailable', 
   await open({ listThreads: refusal('unavailable') }, '/messages');
   await screen.findByText('Chat unavailable');
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('the pinned appointment says when a new time awaits her answer', async () => {
+  const booking = aBooking({
+    status: 'confirmed',
+    proposal: {
+      by: 'provider',
+      startAt: '2027-03-12T09:00:00.000Z',
+      endAt: '2027-03-12T12:00:00.000Z',
+    },
+    actions: ['accept-move', 'decline-move'],
+  });
+  await open({ listBookings: { items: [booking], nextCursor: null } });
+  expect(await screen.findByText('New time to confirm')).toBeVisible();
 });

@@ -4,9 +4,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
+import { StandingBadge } from '@/features/bookings/status-badge';
 import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { Badge } from '@/ui/badge';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Icon } from '@/ui/icon';
 import { joined } from '@/ui/joined';
@@ -24,6 +24,7 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
   const upcoming = api.listBookings.useInfiniteQuery({ view: 'upcoming', userId, limit: 1 });
   const [booking] = itemsOf(upcoming.currentData);
   if (!booking) return null;
+  const awaitsAnswer = booking.status === 'requested' || booking.proposal !== null;
   return (
     <Touchable
       href={`/bookings/${booking.id}`}
@@ -38,8 +39,12 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
         <Text variant="caption" muted numberOfLines={1}>
           {joined(visitName(booking), format.price(booking.priceCents, booking.currency))}
         </Text>
+        {awaitsAnswer && (
+          <Stack style={styles.standing}>
+            <StandingBadge booking={booking} />
+          </Stack>
+        )}
       </Stack>
-      {booking.status === 'requested' && <Badge tone="caution" label={t`Requested`} />}
       <Icon icon={ChevronRight} color="inkMuted" />
     </Touchable>
   );
@@ -57,4 +62,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentSoft,
   },
+  standing: { paddingTop: space.xs },
 }));
