@@ -50,13 +50,13 @@ export function useOutcomes({
     hide: {
       label: subject === 'review' ? t`Hide the review` : t`Hide`,
       variant: 'danger',
-      done: t`It is now hidden.`,
+      done: t`The reported content is now hidden.`,
       question: { ...forGood, title: t`Hide it from everyone?` },
     },
     hide_reply: {
       label: t`Hide the reply only`,
       variant: 'secondary',
-      done: t`It is now hidden.`,
+      done: t`The reply is now hidden.`,
       question: { ...forGood, title: t`Hide the reply and keep the review?` },
     },
     uphold: {
