@@ -154,7 +154,7 @@ test('a week that fails to load is never shown as free', async () => {
 
   server.answer({ getCalendar: aCalendar() });
   await press('Try again');
-  expect(await screen.findByText('Nothing that week')).toBeVisible();
+  expect(await screen.findByText('No appointments')).toBeVisible();
 });
 
 test('a tap on a free time opens a new appointment at that time', async () => {
@@ -267,9 +267,11 @@ test('an entered visit takes its quote, and a second try keeps its id', async ()
   await press('Add to my calendar');
   expect(await screen.findByText('Choose the service’s option.')).toBeVisible();
   expect(server.received('enterBooking')).toEqual([]);
+  expect(screen.queryByText(/^(Free|No room) for/)).toBeNull();
 
   await press(/^Option,/);
   await press(/Small, Waist/, 'radio');
+  expect(screen.getByText(/^(Free|No room) for/)).toBeVisible();
   await press('At the client’s', 'radio');
   expect(screen.getByText('Sun 28 Mar, 10:00 – 15:00')).toBeVisible();
   await press('Add to my calendar');

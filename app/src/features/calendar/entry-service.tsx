@@ -19,7 +19,7 @@ import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
 import type { Choices, Places, VisitForm } from './entry-form';
-import { type Menu, requoted } from './entry-menu';
+import { isDecided, type Menu, requoted } from './entry-menu';
 import { LastTime } from './last-time';
 
 interface Props {
@@ -39,7 +39,6 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
   const service = services.find(({ id }) => id === values.serviceId);
   const longest = format.duration(MAX_ENTERED_MINUTES);
   const noted = useNotedAddresses(values.place === 'client' ? bookEntryId : undefined);
-  const isUndecided = !service || (service.variants.length > 0 && !values.variantId);
 
   function choose(change: Partial<Choices>) {
     const changed = {
@@ -55,7 +54,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
 
   return (
     <Stack gap="lg">
-      {bookEntryId && isUndecided ? (
+      {bookEntryId && !isDecided(menu, values) ? (
         <LastTime
           {...{ bookEntryId, menu, places }}
           serviceId={values.serviceId}

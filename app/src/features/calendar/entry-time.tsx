@@ -16,11 +16,13 @@ import { TimeField } from '@/ui/time-field';
 
 import { planDay } from './day-plan';
 import type { EntryValues } from './entry-form';
+import { isDecided, type Menu } from './entry-menu';
 import { openingsOf } from './fit';
 import { visitInWords } from './summary';
 
 interface EntryTimeProps {
   form: Form<EntryValues>;
+  menu: Menu;
   calendar: Calendar | undefined;
   margins: Margins;
   /** The day on which the style that she books again is due. */
@@ -28,14 +30,16 @@ interface EntryTimeProps {
 }
 
 /** The day and time, with what that day already holds and where the visit would fit. */
-export function EntryTime({ form, calendar, margins, due }: EntryTimeProps): ReactNode {
+export function EntryTime({ form, menu, calendar, margins, due }: EntryTimeProps): ReactNode {
   const { t } = useLingui();
   const { format, now, today } = useHerTime();
   const { date, time, durationMin, serviceId } = form.values;
   const day = calendar && planDay(calendar, date);
   const visits = day?.visits ?? [];
+  // Before an option is chosen, the duration is the shortest one's, which fits too easily.
+  const hasDuration = isDecided(menu, form.values);
   const openings =
-    day && serviceId && date >= today
+    day && hasDuration && date >= today
       ? openingsOf(day, durationMin, margins)
           .map(wallTimeOfMinute)
           .filter((start) => date > today || start > wallTimeOf(now, format.zone))
@@ -60,6 +64,9 @@ export function EntryTime({ form, calendar, margins, due }: EntryTimeProps): Rea
           onChange={(start) => form.set('time', start)}
         />
       </SideBySide>
+      {serviceId && !hasDuration ? (
+        <Text variant="small" muted>{t`Choose an option above to see when you’re free.`}</Text>
+      ) : null}
       {openings?.length === 0 && (
         <Text
           variant="small"

@@ -205,7 +205,7 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       />
       <EntryService {...{ form, menu, places }} bookEntryId={values.bookEntryId} />
       <Divider />
-      <EntryTime {...{ form, calendar, margins, due }} />
+      <EntryTime {...{ form, menu, calendar, margins, due }} />
       <Divider />
       <EntryPeople
         {...{ form, menu }}

@@ -28,8 +28,7 @@ export function summaryOf(days: DayPlan[], format: Format): string {
     waiting > 0 && plural(waiting, { one: '# request', other: '# requests' }),
     missed > 0 && plural(missed, { one: '# no-show', other: '# no-shows' }),
   ];
-  const nothing = days.length === 1 ? t`Nothing that day` : t`Nothing that week`;
-  return joined(...parts.map((part) => part && unbroken(part))) || nothing;
+  return joined(...parts.map((part) => part && unbroken(part))) || t`No appointments`;
 }
 
 /** `10:00 – 12:00 · Nadia Sy` */
