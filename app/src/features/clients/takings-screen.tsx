@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Output } from '@tresse/contract/endpoint';
 import type { Endpoints } from '@tresse/contract/endpoints';
-import { addDays, firstOfMonth } from '@tresse/contract/time/dates';
+import { addDays, firstOfMonth, mondayOf } from '@tresse/contract/time/dates';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
 
@@ -45,7 +45,9 @@ function Takings(frame: { title: string; back: '/account' }) {
   const online = useOnline();
   const month = Number(today.slice(5, 7)) - 1;
   const [period, setPeriod] = useState(months(today, 0, 1));
+  const monday = mondayOf(today);
   const presets = [
+    { label: t`This week`, from: monday, to: addDays(monday, 6) },
     { label: t`This month`, ...months(today, 0, 1) },
     { label: t`Last month`, ...months(today, -1, 1) },
     // The self-employed in France declare by month or by quarter.
