@@ -4,8 +4,10 @@ import { NOW, pass, renderRoutes, renderScreen } from '@test/render';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { Linking, Platform } from 'react-native';
+import { Alert, Linking, Platform } from 'react-native';
 
+import { SignOutButton } from '@/features/accounts/sign-out-button';
+import { keptOutbox } from '@/features/chat/outbox-slice';
 import { RootLayout } from '@/features/navigation/root-layout';
 import { TabsLayout } from '@/features/navigation/tabs-layout';
 
@@ -150,4 +152,21 @@ test('opening the inbox reads it, and what was new stays marked', async () => {
   expect(screen.getByText('In Martinique time')).toBeOnTheScreen();
   fireEvent.press(screen.getByText(news.title));
   expect(url()).toBe('/bookings/1');
+});
+
+test('a phone that signs out without the server gives up its push token', async () => {
+  const asked = jest.spyOn(Alert, 'alert');
+  const { server } = await renderScreen(<SignOutButton />, {
+    as: aClient(),
+    keptSlices: [keptOutbox],
+  });
+  server.setReachable(false);
+  fireEvent.press(screen.getByText('Sign out'));
+  await waitFor(() => expect(asked).toHaveBeenCalled());
+  expect(system.unregisterForNotificationsAsync).not.toHaveBeenCalled();
+
+  const anyway = asked.mock.lastCall?.[2]?.find(({ style }) => style === 'destructive');
+  act(() => void anyway?.onPress?.());
+  await screen.findByText('You’re signed out.');
+  expect(system.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
 });

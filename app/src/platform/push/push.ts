@@ -76,7 +76,7 @@ export function onPushOpened(listener: (subject: PushSubject) => void): () => vo
 
 export const dismissPushes = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
 
-/** For when the server cannot be told. Android needs the network for it. `pushDevice` undoes it. */
+/** For when the server cannot be told. It lasts until the next launch, and Android needs a network. */
 export async function refusePushes(): Promise<void> {
   if (isSupported()) await Notifications.unregisterForNotificationsAsync();
 }
