@@ -226,6 +226,25 @@ test('an amendment keeps a service that she has archived, until she chooses anot
   expect(changed).toMatchObject({ serviceId: twists.id, priceCents: 4500, durationMin: 120 });
 });
 
+test('an amendment to a service with options is not sent without one', async () => {
+  const waist = { id: idOf(5), row: 'Waist', column: null, priceCents: 9000, durationMin: 180 };
+  const twists = aService({ id: idOf(77), name: 'Twists', variants: [waist] });
+  const { server } = await show(
+    aStylist(),
+    aVisit({ enteredByProvider: true, actions: ['amend'] }),
+  );
+  server.answer({
+    getOwnProvider: anOwnProvider(),
+    listServices: { items: [aService({ id: aVisit().serviceId }), twists] },
+  });
+  await press('Edit the details');
+  await press(/^Service,/);
+  fireEvent.press(await screen.findByRole('radio', { name: /Twists/ }));
+  await press('Save');
+  expect(await screen.findByText('This is required.')).toBeVisible();
+  expect(server.received('amendBooking')).toEqual([]);
+});
+
 test('removing an extra takes off its booked price, and its name with it', async () => {
   const twists = aService({ id: idOf(77), name: 'Twists', priceCents: 6000, durationMin: 30 });
   const line = { serviceId: twists.id, variantName: null, priceCents: 2000, durationMin: 15 };

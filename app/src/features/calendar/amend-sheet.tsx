@@ -3,7 +3,6 @@ import type { Booking } from '@tresse/contract/bookings/schemas';
 import { priceToText } from '@tresse/contract/money/prices';
 import { placesOffered } from '@tresse/contract/providers/places-offered';
 import type { ReactNode } from 'react';
-import * as v from 'valibot';
 
 import { asSent } from '@/features/booking-flow/named-extras';
 import { api } from '@/platform/api/api';
@@ -15,7 +14,7 @@ import { Waiting } from '@/ui/query-view';
 import { SkeletonRows } from '@/ui/skeleton';
 import { useToast } from '@/ui/toast';
 
-import { optionsOf, visitEntries, whereOf } from './entry-form';
+import { optionsOf, visitSchema, whereOf } from './entry-form';
 import { menuOf } from './entry-menu';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
@@ -40,7 +39,7 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
   const { id, currency, durationMin, note } = booking;
 
   const form = useForm({
-    schema: v.object(visitEntries(currency)),
+    schema: visitSchema(menu?.services ?? [], currency),
     defaultValues: {
       ...optionsOf(booking),
       ...whereOf(booking, places),

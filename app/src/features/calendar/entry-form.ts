@@ -16,7 +16,7 @@ const chosen = <Schema extends v.GenericSchema<string>>(schema: Schema) =>
   v.pipe(v.string(), v.minLength(1), schema);
 
 /** What she says of a visit, whether she is entering it or amending it. */
-export const visitEntries = (currency: string) => ({
+const visitEntries = (currency: string) => ({
   ...v.omit(BookingEntry, ['id', 'startAt', 'bookEntryId', 'extraIds', 'extraForNames']).entries,
   serviceId: chosen(entries.serviceId),
   addOnIds: entries.addOnIds.wrapped,
@@ -27,24 +27,31 @@ export const visitEntries = (currency: string) => ({
 type VisitValues = v.InferInput<v.ObjectSchema<ReturnType<typeof visitEntries>, undefined>>;
 export type VisitForm = Pick<Form<VisitValues>, 'values' | 'field' | 'set' | 'errorOf'>;
 
-export const entrySchema = (services: Service[], currency: string) =>
+/** The chosen service has options, and none of them is chosen. */
+export const lacksOption = (
+  services: Service[],
+  { serviceId, variantId }: Pick<VisitValues, 'serviceId' | 'variantId'>,
+): boolean =>
+  !variantId && services.some(({ id, variants }) => id === serviceId && variants.length > 0);
+
+export const visitSchema = (services: Service[], currency: string) =>
   v.pipe(
-    v.object({
-      ...visitEntries(currency),
-      bookEntryId: chosen(entries.bookEntryId),
-      date: LocalDate,
-      time: chosen(WallTime),
-    }),
+    v.object(visitEntries(currency)),
     v.forward(
       v.partialCheck(
         [['serviceId'], ['variantId']],
-        ({ serviceId, variantId }) =>
-          Boolean(variantId) || !services.find(({ id }) => id === serviceId)?.variants.length,
+        (choice) => !lacksOption(services, choice),
         problem('required'),
       ),
       ['variantId'],
     ),
   );
+
+export const entrySchema = (services: Service[], currency: string) =>
+  v.intersect([
+    visitSchema(services, currency),
+    v.object({ bookEntryId: chosen(entries.bookEntryId), date: LocalDate, time: chosen(WallTime) }),
+  ]);
 export type EntryValues = v.InferInput<ReturnType<typeof entrySchema>>;
 
 export type Options = Pick<

@@ -54,10 +54,6 @@ function quoteOf(menu: Menu, choices: Choices) {
   return service && quote(service, menu, { ...choices, ...asSent(choices.extras) }, menu.extras);
 }
 
-/** Whether the service is chosen, and its option if it has any. */
-export const isDecided = (menu: Menu, choices: Choices): boolean =>
-  quoteOf(menu, choices)?.needsVariant === false;
-
 /** The price and duration that her menu gives for these choices, for her to keep or change. */
 export function quoted(menu: Menu, choices: Choices, language: Language): Figures {
   const total = quoteOf(menu, choices);

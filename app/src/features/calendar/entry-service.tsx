@@ -18,8 +18,8 @@ import { Select } from '@/ui/select';
 import { Stack } from '@/ui/stack';
 import { DurationField } from '@/ui/time-field';
 
-import type { Choices, Places, VisitForm } from './entry-form';
-import { isDecided, type Menu, requoted } from './entry-menu';
+import { type Choices, lacksOption, type Places, type VisitForm } from './entry-form';
+import { type Menu, requoted } from './entry-menu';
 import { LastTime } from './last-time';
 
 interface Props {
@@ -54,7 +54,7 @@ export function EntryService({ form, menu, places, bookEntryId }: Props): ReactN
 
   return (
     <Stack gap="lg">
-      {bookEntryId && !isDecided(menu, values) ? (
+      {bookEntryId && (!service || lacksOption(services, values)) ? (
         <LastTime
           {...{ bookEntryId, menu, places }}
           serviceId={values.serviceId}

@@ -15,8 +15,8 @@ import { Text } from '@/ui/text';
 import { TimeField } from '@/ui/time-field';
 
 import { planDay } from './day-plan';
-import type { EntryValues } from './entry-form';
-import { isDecided, type Menu } from './entry-menu';
+import { type EntryValues, lacksOption } from './entry-form';
+import type { Menu } from './entry-menu';
 import { openingsOf } from './fit';
 import { visitInWords } from './summary';
 
@@ -37,9 +37,9 @@ export function EntryTime({ form, menu, calendar, margins, due }: EntryTimeProps
   const day = calendar && planDay(calendar, date);
   const visits = day?.visits ?? [];
   // Before an option is chosen, the duration is the shortest one's, which fits too easily.
-  const hasDuration = isDecided(menu, form.values);
+  const needsOption = lacksOption(menu.services, form.values);
   const openings =
-    day && hasDuration && date >= today
+    day && serviceId && !needsOption && date >= today
       ? openingsOf(day, durationMin, margins)
           .map(wallTimeOfMinute)
           .filter((start) => date > today || start > wallTimeOf(now, format.zone))
@@ -64,7 +64,7 @@ export function EntryTime({ form, menu, calendar, margins, due }: EntryTimeProps
           onChange={(start) => form.set('time', start)}
         />
       </SideBySide>
-      {serviceId && !hasDuration ? (
+      {needsOption ? (
         <Text variant="small" muted>{t`Choose an option above to see when you’re free.`}</Text>
       ) : null}
       {openings?.length === 0 && (
