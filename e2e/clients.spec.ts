@@ -100,7 +100,7 @@ test.describe(() => {
     const saving = page.waitForEvent('download');
     await press(page, 'Download the spreadsheet');
     const download = await saving;
-    expect(download.suggestedFilename()).toBe('takings-2035-03-01-2035-03-31.csv');
+    expect(download.suggestedFilename()).toBe('revenue-2035-03-01-2035-03-31.csv');
     expect(await readFile(await download.path(), 'utf8')).toContain(';50,00;45,50;');
 
     await page.getByRole('radio', { name: 'Last quarter' }).click();

@@ -74,7 +74,7 @@ function Takings(frame: { title: string; back: '/account' }) {
             disabled={
               online ? visits.currentData?.pages[0]?.items.length === 0 : t`You’re offline.`
             }
-            onPress={() => void download({ from, to, filename: t`takings-${from}-${to}.csv` })}
+            onPress={() => void download({ from, to, filename: t`revenue-${from}-${to}.csv` })}
           />
         </>
       }
