@@ -30,13 +30,13 @@
         font-family: 'Tresse Sans';
         font-weight: 400;
         font-display: swap;
-        src: url(/fonts/source-sans-400-0073a153.woff2);
+        src: url(/fonts/source-sans-400-446ab33f.woff2);
       }
       @font-face {
         font-family: 'Tresse Sans';
         font-weight: 600;
         font-display: swap;
-        src: url(/fonts/source-sans-600-474445c6.woff2);
+        src: url(/fonts/source-sans-600-45ac5ffe.woff2);
       }
       /* Scaled to the width of the real face, so that lines break alike before and after it. */
       @font-face {
@@ -177,8 +177,8 @@
     </template>
     <template id="preloads">
       <link rel="preload" as="font" href="/fonts/young-serif-400-8c60057f.woff2" crossorigin />
-      <link rel="preload" as="font" href="/fonts/source-sans-400-0073a153.woff2" crossorigin />
-      <link rel="preload" as="font" href="/fonts/source-sans-600-474445c6.woff2" crossorigin />
+      <link rel="preload" as="font" href="/fonts/source-sans-400-446ab33f.woff2" crossorigin />
+      <link rel="preload" as="font" href="/fonts/source-sans-600-45ac5ffe.woff2" crossorigin />
       <link rel="manifest" href="/manifest.webmanifest" />
       <!-- preloads --><!-- /preloads -->
     </template>
