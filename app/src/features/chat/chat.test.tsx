@@ -151,4 +151,5 @@ test('the pinned appointment says when a new time awaits her answer', async () =
   });
   await open({ listBookings: { items: [booking], nextCursor: null } });
   expect(await screen.findByText('New time to confirm')).toBeVisible();
+  expect(screen.getByText('Would move to Fri 12 Mar at 10:00')).toBeVisible();
 });

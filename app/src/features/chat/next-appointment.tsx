@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 
 import { StandingBadge } from '@/features/bookings/status-badge';
+import { useSuggestion } from '@/features/bookings/use-summary';
 import { api, itemsOf } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
@@ -23,6 +24,7 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
   const format = useFormat();
   const upcoming = api.listBookings.useInfiniteQuery({ view: 'upcoming', userId, limit: 1 });
   const [booking] = itemsOf(upcoming.currentData);
+  const suggestion = useSuggestion(booking);
   if (!booking) return null;
   const awaitsAnswer = booking.status === 'requested' || booking.proposal !== null;
   return (
@@ -39,6 +41,11 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
         <Text variant="caption" muted numberOfLines={1}>
           {joined(visitName(booking), format.price(booking.priceCents, booking.currency))}
         </Text>
+        {suggestion ? (
+          <Text variant="caption" strong>
+            {suggestion}
+          </Text>
+        ) : null}
         {awaitsAnswer && (
           <Stack style={styles.standing}>
             <StandingBadge booking={booking} />
@@ -60,7 +67,9 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.control,
-    backgroundColor: colors.accentSoft,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
   },
   standing: { paddingTop: space.xs },
 }));
