@@ -126,11 +126,15 @@ test('a curator decides on a photo, a disputed no-show, a review, a message and 
 
   const review = await client.reviewBooking({ id: booking.id, stars: 1, text: 'A thief.' });
   await stylist.fileReport({ subject: 'review', subjectId: review.id, reason: 'abusive' });
+  await stylist.replyToReview({ id: review.id, text: 'A liar.' });
+  await client.fileReport({ subject: 'review', subjectId: review.id, reason: 'abusive' });
+  await expect(desk.getByText('Reported reply')).toBeVisible();
   await press(desk, /Reported review/);
   await expect(desk.getByText('A thief.')).toBeVisible();
   await press(desk, 'Hide the review');
   await press(question(desk, 'Hide it from everyone?'), 'Hide the review');
   await expect(desk.getByText('No reports to review')).toBeVisible();
+  await expect(desk).toHaveURL('/curation/reports');
   expect((await stylist.getDashboard()).ratingCount).toBe(0);
 
   const { id: threadId } = await client.openThread({ userId: stylist.id });

@@ -41,6 +41,7 @@ export function CasesScreen(): ReactNode {
     <Desk
       title={t`Reports`}
       queue={queue}
+      reloadQueue={async () => itemsOf((await query.refetch()).data)}
       list={(rowOf) => (
         <List
           query={query}
