@@ -106,7 +106,9 @@ test.describe(() => {
     await page.getByRole('radio', { name: 'Last quarter' }).click();
     await expect(page.getByText('No completed visits in this period.')).toBeVisible();
     await page.getByRole('radio', { name: 'This week' }).click();
-    await expect(page.getByRole('button', { name: /^Dates, .*5 Mar.*11 Mar/ })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: /^Dates, 5\sMar\s2035 – 11\sMar/ }),
+    ).toBeVisible();
   });
 });
 

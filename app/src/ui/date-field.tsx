@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 
-import { formatDate } from '@tresse/contract/time/format';
+import { type DateStyle, formatDate } from '@tresse/contract/time/format';
 
 import { Button } from './button';
+import { unbroken } from './joined';
 import { useLanguage } from './language';
 import { type DayLimits, MonthGrid } from './month-grid';
 import { PickerField, type PickerLabels } from './picker-field';
@@ -51,11 +52,12 @@ export function DateRangeField({
   today,
   min,
   max,
+  dateStyle,
   ...labels
-}: Picked<DateRange>): ReactNode {
+}: Picked<DateRange> & { dateStyle?: DateStyle }): ReactNode {
   const language = useLanguage();
   const days = value && [...new Set([value.from, value.to])];
-  const text = days?.map((date) => formatDate(date, language)).join(' – ');
+  const text = days?.map((date) => unbroken(formatDate(date, language, dateStyle))).join(' – ');
   return (
     <PickerField {...labels} icon={Calendar} text={text}>
       {(close) => <RangePicker {...{ value, text, onChange, today, min, max }} onDone={close} />}

@@ -12,6 +12,8 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   /** 6 mars */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 6 sept. 2027 */
+  compact: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 6 mars 2027 */
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   /** mars 2027 */

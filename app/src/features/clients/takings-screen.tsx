@@ -41,7 +41,7 @@ const months = (today: string, start: number, count: number) => ({
 
 function Takings(frame: { title: string; back: '/account' }) {
   const { t } = useLingui();
-  const { format, today } = useHerTime();
+  const { today } = useHerTime();
   const online = useOnline();
   const month = Number(today.slice(5, 7)) - 1;
   const [period, setPeriod] = useState(months(today, 0, 1));
@@ -92,9 +92,7 @@ function Takings(frame: { title: string; back: '/account' }) {
             <DateRangeField
               label={t`Dates`}
               today={today}
-              hint={[...new Set([from, to].map((date) => format.date(date, 'monthYear')))].join(
-                ' – ',
-              )}
+              dateStyle="compact"
               value={period}
               onChange={setPeriod}
             />
