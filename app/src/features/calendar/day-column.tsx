@@ -13,7 +13,7 @@ import { Touchable } from '@/ui/touchable';
 
 import { type DayPlan, startAtTap, type Stretch, type Visit } from './day-plan';
 import { Hatching } from './hatching';
-import { type Room, VisitBlock } from './visit-block';
+import { LAYERS, type Room, VisitBlock } from './visit-block';
 
 /** A place in her diary. */
 export interface Spot {
@@ -137,6 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   held: {
+    zIndex: LAYERS.held,
     position: 'absolute',
     left: 0,
     right: 0,
@@ -146,6 +147,7 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   now: {
+    zIndex: LAYERS.now,
     position: 'absolute',
     left: 0,
     right: 0,

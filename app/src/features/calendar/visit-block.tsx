@@ -27,6 +27,9 @@ import type { Visit } from './day-plan';
 /** How much a column can hold: a day alone, one of seven on a desk, or one of seven on a phone. */
 export type Room = 'ample' | 'column' | 'sliver';
 
+/** What is drawn over what. Another visit and its journey may lie in a no-show's freed time. */
+export const LAYERS = { freed: 0, held: 1, visit: 2, now: 3 };
+
 const BORDER = 1.5;
 
 /** Where there is room for one word of a name, this would tell her nothing. */
@@ -134,6 +137,7 @@ export function VisitBlock({ visit, box, room, format }: VisitBlockProps): React
         styles[room],
         box,
         lineCount < 2 && styles.oneLine,
+        { zIndex: isFreed ? LAYERS.freed : LAYERS.visit },
         isFreed && room !== 'sliver' && styles.freed,
       ]}
     >
