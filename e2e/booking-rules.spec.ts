@@ -14,7 +14,7 @@ const startingAt = (...starts: string[]) => starts.map((start) => new RegExp(`^$
 
 async function saveRules(page: Page) {
   await press(page, 'Save');
-  await expect(page.getByText('Rules saved')).toBeVisible();
+  await expect(page.getByText('Rules saved.')).toBeVisible();
 }
 
 test('her pause, travel time and fee reach the client', async ({ make, open }) => {

@@ -104,12 +104,13 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   await expect(field(page, 'Price')).toHaveValue('120');
   await expect(page.getByText('This overlaps 13:00 – 14:00 · Awa Diallo')).toBeInViewport();
   await press(page, 'Add to my calendar');
-  await expect(page.getByText(/This time isn’t free/)).toBeVisible();
+  const refusal = page.getByRole('alert').filter({ hasText: 'This overlaps 13:00' });
+  await expect(refusal).toBeVisible();
   await expectAccessible(page);
 
   await choose(page, /^Starts at,/, '14:00');
   await expect(page.getByText(/This is outside your hours/)).toBeVisible();
-  await expect(page.getByText(/This time isn’t free/)).toBeHidden();
+  await expect(refusal).toBeHidden();
   await field(page, 'Price').fill('110,50');
   await press(page, 'Add to my calendar');
 
@@ -160,7 +161,7 @@ test('a swipe turns the day, and a closed one can be opened for once', async ({ 
   await choose(page, /^Ends at,/, '11:15');
   await expectAccessible(page);
   await press(page, 'Open these hours');
-  await expect(page.getByText('Extra hours added')).toBeVisible();
+  await expect(page.getByText('Extra hours added.')).toBeVisible();
 
   const saturday = { id: fatou.id, serviceId: fatou.service.id, from: '2035-03-10' };
   const starts = async () => (await fatou.getSlots(saturday)).days[0]?.starts;

@@ -45,7 +45,7 @@ test('a stylist applies, fills her menu from templates, is turned down and appli
   await press(page, 'Weekends');
   await press(page, 'Add hours: Friday');
   await press(page, 'Save');
-  await expect(page.getByText('Hours saved')).toBeVisible();
+  await expect(page.getByText('Hours saved.')).toBeVisible();
   expect((await fatou.getHours()).hours).toEqual(
     [0, 5, 6].map((weekday) => ({ weekday, start: '09:00', end: '19:00' })),
   );

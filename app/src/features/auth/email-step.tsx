@@ -44,7 +44,7 @@ export function EmailStep({ email, next, onSent }: Props): ReactNode {
     <>
       <Stack gap="sm">
         <Text variant="display" level={2}>
-          {booking ? t`Nearly booked` : t`Your hair, in good hands`}
+          {booking ? t`One more step` : t`Your hair, in good hands`}
         </Text>
         <Text muted>
           {booking

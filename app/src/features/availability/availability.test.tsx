@@ -72,7 +72,7 @@ test('time off is read, taken and changed on her own clock, wherever the phone i
   await press('Starts at, 18:00');
   await press('19:00', 'radio');
   await press('Save');
-  expect(await screen.findByText('Time off changed')).toBeVisible();
+  expect(await screen.findByText('Time off changed.')).toBeVisible();
   expect(server.received('changeTimeOff')).toEqual([
     { id: evening.id, startAt: '2027-03-12T23:00:00.000Z', endAt: evening.endAt, note: '' },
   ]);

@@ -30,7 +30,7 @@ export function ExtraHoursSheet({ date, time = '18:00', onClose }: Props): React
     guard: false,
     async onSubmit(extra) {
       await add(extra).unwrap();
-      toast(t`Extra hours added`);
+      toast(t`Extra hours added.`);
       onClose();
     },
   });

@@ -65,7 +65,7 @@ function HoursForm({ saved, ...frame }: Frame & { saved: OwnHours }) {
     defaultValues: { hours: saved.hours },
     async onSubmit(hours) {
       setClashes((await save(hours).unwrap()).clashes);
-      toast(t`Hours saved`);
+      toast(t`Hours saved.`);
     },
   });
   const { hours } = form.values;

@@ -90,7 +90,7 @@ export function TimeOffSheet({
     async onSubmit(draft) {
       const saving = timeOff ? change({ ...draft, id: timeOff.id }) : add({ ...draft, chosenId });
       const { id, clashes } = await saving.unwrap();
-      toast(timeOff ? t`Time off changed` : t`Time off added`);
+      toast(timeOff ? t`Time off changed.` : t`Time off added.`);
       onClose();
       if (clashes.length > 0) onClashes(id);
     },

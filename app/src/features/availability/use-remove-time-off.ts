@@ -29,7 +29,7 @@ export function useRemoveTimeOff(onRemoved: () => void): (timeOff: TimeOff) => P
     if (!isSure) return;
     const { error } = await remove({ id: timeOff.id });
     if (error) return toast(describeError(error), 'danger');
-    toast(t`Time off removed`);
+    toast(t`Time off removed.`);
     onRemoved();
   };
 }

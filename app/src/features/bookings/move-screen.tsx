@@ -6,7 +6,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 import * as v from 'valibot';
 
-import { EntrySpan, OVERLAP } from '@/features/calendar/entry-span';
+import { EntrySpan } from '@/features/calendar/entry-span';
 import { api } from '@/platform/api/api';
 import { errorCodeOf } from '@/platform/api/call-error';
 import { useOnline } from '@/platform/connection/use-online';
@@ -91,9 +91,14 @@ function MoveForm({ booking }: { booking: Booking }) {
       footer={
         <>
           {freely && time && (!error || overlaps) && (
-            <EntrySpan {...booking} start={Date.parse(startAt)} format={format} />
+            <EntrySpan
+              {...booking}
+              start={Date.parse(startAt)}
+              format={format}
+              refused={overlaps}
+            />
           )}
-          {error && <Notice tone="danger" message={overlaps ? t(OVERLAP) : describeError(error)} />}
+          {error && !overlaps && <Notice tone="danger" message={describeError(error)} />}
           <Button
             label={time ? label : t`Choose a new time`}
             busy={isLoading}

@@ -50,7 +50,7 @@ export function AmendSheet({ booking, onClose }: AmendSheetProps): ReactNode {
     currency,
     async onSubmit({ extras, ...details }) {
       await amend({ id, ...details, ...asSent(extras) }).unwrap();
-      toast(t`Details changed`);
+      toast(t`Details changed.`);
       onClose();
     },
   });

@@ -1,4 +1,3 @@
-import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { marginsOf } from '@tresse/contract/availability/margins';
 import type { Booking } from '@tresse/contract/bookings/schemas';
@@ -9,6 +8,7 @@ import { useHerTime } from '@/features/availability/use-her-time';
 import { api } from '@/platform/api/api';
 import type { Format } from '@/platform/i18n/use-format';
 import { timeSpan } from '@/ui/joined';
+import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
@@ -16,16 +16,23 @@ import { fitOf } from './fit';
 import { visitInWords } from './summary';
 import { useDaysFrom } from './use-days-from';
 
-export const OVERLAP = msg`This time isn’t free. Choose another.`;
-
 interface EntrySpanProps extends Pick<Booking, 'id' | 'durationMin' | 'place'> {
   start: number;
   /** That of the screen's other times. */
   format: Format;
+  /** The server has said that this time is taken. */
+  refused: boolean;
 }
 
 /** When a visit that she enters or moves would end, and anything that she should know of that time. */
-export function EntrySpan({ id, start, durationMin, place, format }: EntrySpanProps): ReactNode {
+export function EntrySpan({
+  id,
+  start,
+  durationMin,
+  place,
+  format,
+  refused,
+}: EntrySpanProps): ReactNode {
   const { t } = useLingui();
   const { format: hers, now } = useHerTime();
   const calendar = useDaysFrom(hers.localDate(start));
@@ -50,17 +57,26 @@ export function EntrySpan({ id, start, durationMin, place, format }: EntrySpanPr
     return undefined;
   }
   const words = advice();
+  const overlaps = fit?.kind === 'overlap';
 
   return (
-    <Stack aria-live="polite">
-      <Text variant="small" strong align="center">
-        {`${format.day(start)}, ${timeSpan(format.time(start), format.time(end))}`}
-      </Text>
-      {words ? (
-        <Text variant="small" align="center" color={fit?.kind === 'overlap' ? 'danger' : 'caution'}>
-          {words}
+    <>
+      <Stack aria-live="polite">
+        <Text variant="small" strong align="center">
+          {`${format.day(start)}, ${timeSpan(format.time(start), format.time(end))}`}
         </Text>
-      ) : null}
-    </Stack>
+        {words && !refused ? (
+          <Text variant="small" align="center" color={overlaps ? 'danger' : 'caution'}>
+            {words}
+          </Text>
+        ) : null}
+      </Stack>
+      {refused && (
+        <Notice
+          tone="danger"
+          message={(overlaps && words) || t`This time isn’t free. Choose another.`}
+        />
+      )}
+    </>
   );
 }

@@ -74,7 +74,7 @@ function Subscribe({ url }: { url: string }) {
   const toast = useToast();
 
   async function copy() {
-    toast((await copyText(url)) ? t`Link copied` : t`Could not copy. Select the link instead.`);
+    toast((await copyText(url)) ? t`Link copied.` : t`Could not copy. Select the link instead.`);
   }
   async function subscribe() {
     const opened = await openLink(url.replace(/^https?:/, 'webcal:'));
@@ -142,7 +142,7 @@ function Revoke() {
         danger
         icon={Unlink}
         title={turnOff}
-        onPress={() => void end(turnOff, () => revoke(), t`Feed turned off`)}
+        onPress={() => void end(turnOff, () => revoke(), t`Feed turned off.`)}
       />
     </Ruled>
   );

@@ -34,7 +34,7 @@ import { entrySchema, optionsOf, whereOf } from './entry-form';
 import { menuOf, quoted, stillOffered } from './entry-menu';
 import { EntryPeople } from './entry-people';
 import { EntryService } from './entry-service';
-import { EntrySpan, OVERLAP } from './entry-span';
+import { EntrySpan } from './entry-span';
 import { EntryTime } from './entry-time';
 import { useDaysFrom } from './use-days-from';
 
@@ -161,8 +161,8 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
   const start = values.time ? Date.parse(instantAt(values.date, values.time, format.zone)) : null;
   const margins = marginsOf(provider.rules, values.place);
   const isSameTime = Date.parse(entering.originalArgs?.startAt ?? '') === start;
-  // That refusal no longer holds once she has chosen another time.
-  const refusal = form.error && wasTaken ? (isSameTime ? t(OVERLAP) : undefined) : form.error;
+  // `EntrySpan` words that refusal, for as long as she keeps the time.
+  const refusal = wasTaken ? undefined : form.error;
   // A picker cannot take the focus as a text field does, so it may be out of sight.
   const pickers = [
     ['bookEntryId', t`Choose the client.`],
@@ -192,7 +192,13 @@ function EntryForm({ provider, services, earlier, ...frame }: EntryFormProps) {
       footer={
         <>
           {start !== null && values.serviceId ? (
-            <EntrySpan {...values} id={lastAttempt?.id ?? ''} start={start} format={format} />
+            <EntrySpan
+              {...values}
+              id={lastAttempt?.id ?? ''}
+              start={start}
+              format={format}
+              refused={wasTaken && isSameTime}
+            />
           ) : null}
           <SaveBar form={{ ...form, error }} label={t`Add to my calendar`} />
         </>

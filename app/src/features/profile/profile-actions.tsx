@@ -22,8 +22,8 @@ export function ProfileActions({ stylist, raised }: ProfileActionsProps): ReactN
   const config = useConfig();
   function share(base: string) {
     shareLink(`${base}/stylists/${stylist.handle}`, stylist.displayName).then(
-      (outcome) => outcome === 'copied' && toast(t`Link copied`),
-      () => toast(t`Could not share the link`, 'danger'),
+      (outcome) => outcome === 'copied' && toast(t`Link copied.`),
+      () => toast(t`Could not share the link.`, 'danger'),
     );
   }
   return (

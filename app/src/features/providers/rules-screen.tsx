@@ -63,7 +63,7 @@ function RulesForm({ provider, ...frame }: { title: string; back: Back; provider
     currency,
     async onSubmit(changed) {
       await save(changed).unwrap();
-      toast(t`Rules saved`);
+      toast(t`Rules saved.`);
     },
   });
   const { values } = form;

@@ -59,10 +59,10 @@ function LinkCard({ provider: { id, handle } }: { provider: OwnProvider }) {
   const lastingLink = `${site}/stylists/${id}`;
 
   async function copy() {
-    toast((await copyText(link)) ? t`Link copied` : t`Could not copy. Select the link instead.`);
+    toast((await copyText(link)) ? t`Link copied.` : t`Could not copy. Select the link instead.`);
   }
   async function share() {
-    if ((await shareLink(link, name)) === 'copied') toast(t`Link copied`);
+    if ((await shareLink(link, name)) === 'copied') toast(t`Link copied.`);
   }
   async function saveCode() {
     try {
@@ -127,7 +127,7 @@ function HandleForm({ handle }: { handle: string }) {
     defaultValues: { handle },
     async onSubmit(chosen) {
       await save(chosen).unwrap();
-      toast(t`Link changed`);
+      toast(t`Link changed.`);
     },
   });
   const field = form.field('handle');

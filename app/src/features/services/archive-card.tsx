@@ -22,7 +22,7 @@ export function ArchiveCard({ service: { id, active } }: { service: Service }): 
 
   async function toggle() {
     const { data } = await change({ id });
-    if (data) toast(data.active ? t`Back on your menu` : t`Service archived`);
+    if (data) toast(data.active ? t`Back on your menu.` : t`Service archived.`);
   }
 
   return (

@@ -90,7 +90,7 @@ function ServiceForm({ title, provider, service }: ServiceFormProps) {
     currency,
     async onSubmit(draft) {
       await (service ? save({ ...draft, id: service.id }) : add({ ...draft, chosenId })).unwrap();
-      toast(t`Service saved`);
+      toast(t`Service saved.`);
       router.dismissTo(MENU);
     },
   });

@@ -78,7 +78,7 @@ function Picker({ title, provider }: { title: string; provider: OwnProvider }) {
         chosenId: ids.get(key),
       }));
       await add({ services }).unwrap();
-      toast(plural(services.length, { one: '# service added', other: '# services added' }));
+      toast(plural(services.length, { one: '# service added.', other: '# services added.' }));
       router.dismissTo(MENU);
     },
   });
