@@ -13,7 +13,7 @@ import { Alert, Dimensions } from 'react-native';
 
 import { CalendarScreen } from './calendar-screen';
 import { planDay, rulerOf, startAtTap } from './day-plan';
-import { fitOf, openingsOf } from './fit';
+import { firstClearStart, fitOf, openingsOf } from './fit';
 import { NewBookingScreen } from './new-booking-screen';
 
 const id = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
@@ -77,6 +77,17 @@ describe('a day’s column', () => {
     expect(startsWith({ before: 30, after: 45 })).toEqual(['12:45', '13:00']);
     expect(fitOf(calendar, ...early, NO_MARGINS).kind).toBe('free');
     expect(fitOf(calendar, ...early, { before: 0, after: 15 }).kind).toBe('overlap');
+  });
+
+  test('the start that is advised after a clash skips a gap that is too short', () => {
+    const noon = aVisit('2027-03-08T12:00:00.000Z', '2027-03-08T13:00:00.000Z');
+    const calendar = aCalendar({ bookings: [morning, noon] });
+    const start = Date.parse(morning.startAt);
+    const advised = (minutes: number) =>
+      new Date(firstClearStart(calendar, start, start + minutes * 60_000, NO_MARGINS));
+
+    expect(advised(45)).toEqual(new Date('2027-03-08T11:15Z'));
+    expect(advised(60)).toEqual(new Date('2027-03-08T13:00Z'));
   });
 });
 

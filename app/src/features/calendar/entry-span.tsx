@@ -12,7 +12,7 @@ import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { fitOf } from './fit';
+import { firstClearStart, fitOf } from './fit';
 import { visitInWords } from './summary';
 import { useDaysFrom } from './use-days-from';
 
@@ -38,17 +38,24 @@ export function EntrySpan({
   const calendar = useDaysFrom(hers.localDate(start));
   const rules = api.getOwnProvider.useQuery().data?.rules;
   const end = start + durationMin * MINUTE;
-  const bookings = calendar?.bookings.filter((other) => other.id !== id) ?? [];
+  const others = calendar && {
+    ...calendar,
+    bookings: calendar.bookings.filter((other) => other.id !== id),
+  };
   const margins = rules && marginsOf(rules, place);
-  const fit = calendar && margins && fitOf({ ...calendar, bookings }, start, end, margins);
+  const fit = others && margins && fitOf(others, start, end, margins);
 
   function advice() {
-    if (margins && fit?.kind === 'overlap') {
+    if (others && margins && fit?.kind === 'overlap') {
       const other = visitInWords(fit.booking, format);
-      const free = format.time(Date.parse(fit.booking.blockedUntil) + margins.before * MINUTE);
-      return end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.endAt)
-        ? t`This leaves no time for your break or travel next to ${other}. After it, you can start at ${free}.`
-        : t`This overlaps ${other}. After it, you can start at ${free}.`;
+      const clash =
+        end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.endAt)
+          ? t`This leaves no time for your break or travel next to ${other}.`
+          : t`This overlaps ${other}.`;
+      const clear = firstClearStart(others, start, end, margins);
+      if (format.localDate(clear) !== format.localDate(start)) return clash;
+      const free = format.time(clear);
+      return `${clash} ${t`It would fit at ${free}.`}`;
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
     if (fit?.kind === 'time_off') return t`This is during your time off. You can still choose it.`;

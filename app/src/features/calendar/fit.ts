@@ -29,6 +29,19 @@ export function fitOf(calendar: Calendar, start: number, end: number, margins: M
   return { kind: isInHours ? 'free' : 'outside_hours' };
 }
 
+/** The first start from this one on at which the visit overlaps no other. */
+export function firstClearStart(
+  calendar: Calendar,
+  start: number,
+  end: number,
+  margins: Margins,
+): number {
+  const fit = fitOf(calendar, start, end, margins);
+  if (fit.kind !== 'overlap') return start;
+  const next = Date.parse(fit.booking.blockedUntil) + margins.before * MINUTE;
+  return firstClearStart(calendar, next, next + (end - start), margins);
+}
+
 /** The starts worth offering within her hours: the first of each free stretch, then full hours. */
 export function openingsOf(
   { open, visits, held, timeOff }: DayPlan,
