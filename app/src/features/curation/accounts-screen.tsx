@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { type ReactNode, useState } from 'react';
 
-import { api } from '@/platform/api/api';
+import { api, itemsOf } from '@/platform/api/api';
 import { useSettled } from '@/platform/use-settled';
 import { EmptyState } from '@/ui/empty-state';
 import { SearchField } from '@/ui/field';
@@ -17,6 +18,16 @@ export function AccountsScreen(): ReactNode {
   const { t } = useLingui();
   const [typed, setTyped] = useState('');
   const query = api.searchAccounts.useInfiniteQuery({ q: useSettled(typed) });
+
+  // An account opened from another desk must not stand beside an earlier search for someone else.
+  const { open } = useLocalSearchParams<{ open?: string }>();
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    if (isFocused && open && !itemsOf(query.data).some(({ id }) => id === open)) setTyped('');
+  }
+
   return (
     <Desk
       title={t`Accounts`}

@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CaseDetail, Outcome } from '@tresse/contract/curation/schemas';
 
+import { useFormat } from '@/platform/i18n/use-format';
+
 import type { Choice } from './decision';
 
 type Wording = Omit<Choice, 'send'>;
@@ -24,8 +26,12 @@ export function useOutcomes({
   subject,
   reported,
   isSuspended,
+  evidence: { visit },
 }: CaseDetail): Record<Outcome, Wording> {
   const { t } = useLingui();
+  // The toast is read over the next case, which may show another appointment.
+  const format = useFormat(visit?.timezone);
+  const day = visit ? format.day(visit.startAt, 'long') : '';
   const closed = t`The report is closed.`;
   const forGood = { message: t`This can’t be undone.`, destructive: true };
   return {
@@ -62,7 +68,7 @@ export function useOutcomes({
     uphold: {
       label: t`Count as attended`,
       variant: 'secondary',
-      done: t`The appointment now counts as attended.`,
+      done: t`The appointment of ${day} now counts as attended.`,
       question: {
         title: t`Count this visit as attended?`,
         message: t`It will count as completed, at the booked price, and both sides are told. This can’t be undone.`,
@@ -72,7 +78,7 @@ export function useOutcomes({
     lift: {
       label: t`Count as cancelled`,
       variant: 'secondary',
-      done: t`The appointment now counts as cancelled.`,
+      done: t`The appointment of ${day} now counts as cancelled.`,
       question: {
         title: t`Was it the stylist who didn’t come?`,
         message: t`The appointment will count as cancelled by the stylist. This can’t be undone.`,
