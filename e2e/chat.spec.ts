@@ -134,3 +134,18 @@ test('the inbox fills by itself, and a line opens its subject', async ({ make, o
   await expect(page).toHaveURL(`/bookings/${booking.id}`);
   await expect.poll(() => client.countUnreadNotifications()).toEqual({ count: 0 });
 });
+
+test('a stylist goes from a chat to a new appointment for that client', async ({ make, open }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist()]);
+  await make.booking(client, stylist);
+  const page = await open(stylist, `/messages/new?userId=${client.id}`);
+  const pin = page.getByRole('link', { name: /Next appointment/ });
+  await expect(pin).toBeVisible();
+  // As under a keyboard.
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(pin).toBeHidden();
+
+  await page.getByRole('button', { name: 'Conversation options' }).click();
+  await page.getByRole('link', { name: 'New appointment' }).click();
+  await expect(page.getByRole('button', { name: /^Client, Awa Diallo/ })).toBeVisible();
+});

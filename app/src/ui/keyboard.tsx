@@ -10,6 +10,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -85,3 +86,6 @@ export function AvoidKeyboard({ children }: { children: ReactNode }): ReactNode 
     </KeyboardAvoidingView>
   );
 }
+
+/** The keyboard has taken much of the height, so whatever can wait should give up its room. */
+export const useIsSqueezed = (): boolean => useKeyboardState(({ isVisible }) => isVisible);

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
 
 // A browser makes room for its keyboard by itself.
 
@@ -26,3 +26,6 @@ export const ShrinkingScroll = ScrollView;
 export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactNode => children;
 
 export const AvoidKeyboard = AboveKeyboard;
+
+/** A page sees the keyboard only as a lower window. */
+export const useIsSqueezed = (): boolean => useWindowDimensions().height < 500;

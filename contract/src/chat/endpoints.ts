@@ -38,7 +38,7 @@ export const chatEndpoints = {
     access: 'member',
     input: ById,
     output: Thread,
-    reads: ['threads'],
+    reads: ['threads', 'clients'],
   },
   listMessages: {
     method: 'GET',

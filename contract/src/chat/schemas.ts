@@ -47,6 +47,8 @@ export type MessagePage = v.InferOutput<typeof MessagePage>;
 export const Thread = v.object({
   id: Id,
   other: Person,
+  /** For a provider: the other person's entry in her client book. */
+  bookEntryId: v.nullable(Id),
   unreadCount: v.number(),
   lastMessage: v.nullable(Message),
   /** Why nothing can be sent. Being blocked looks the same as a suspended or deleted account. */

@@ -27,7 +27,14 @@ const hello: Message = {
   hidden: false,
   createdAt: NOW,
 };
-const thread: Thread = { id: THREAD_ID, other, unreadCount: 1, lastMessage: hello, closed: null };
+const thread: Thread = {
+  id: THREAD_ID,
+  other,
+  bookEntryId: null,
+  unreadCount: 1,
+  lastMessage: hello,
+  closed: null,
+};
 
 function ThreadWithSender() {
   useOutboxSender();

@@ -11,6 +11,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Icon } from '@/ui/icon';
 import { joined } from '@/ui/joined';
+import { useIsSqueezed } from '@/ui/keyboard';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -25,7 +26,8 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
   const upcoming = api.listBookings.useInfiniteQuery({ view: 'upcoming', userId, limit: 1 });
   const [booking] = itemsOf(upcoming.currentData);
   const suggestion = useSuggestion(booking);
-  if (!booking) return null;
+  const isSqueezed = useIsSqueezed();
+  if (!booking || isSqueezed) return null;
   const awaitsAnswer = booking.status === 'requested' || booking.proposal !== null;
   return (
     <Touchable
@@ -39,7 +41,7 @@ export function NextAppointment({ userId }: { userId: string }): ReactNode {
           {format.dateTime(booking.startAt)}
         </Text>
         <Text variant="caption" muted numberOfLines={1}>
-          {joined(visitName(booking), format.price(booking.priceCents, booking.currency))}
+          {joined(format.price(booking.priceCents, booking.currency), visitName(booking))}
         </Text>
         {suggestion ? (
           <Text variant="caption" strong>

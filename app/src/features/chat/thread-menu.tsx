@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Thread } from '@tresse/contract/chat/schemas';
 import Ban from 'lucide-react-native/icons/ban';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
@@ -22,7 +23,7 @@ interface ThreadMenuProps {
 }
 
 export function ThreadMenu({
-  thread: { other, closed, lastMessage },
+  thread: { other, bookEntryId, closed, lastMessage },
   onReport,
 }: ThreadMenuProps): ReactNode {
   const { t } = useLingui();
@@ -52,6 +53,22 @@ export function ThreadMenu({
               icon={CalendarPlus}
               title={t`Book an appointment`}
               href={`/book/${other.id}`}
+              onPress={close}
+            />
+          )}
+          {bookEntryId && (
+            <ListRow
+              icon={BookUser}
+              title={t`See in my client book`}
+              href={`/clients/${bookEntryId}`}
+              onPress={close}
+            />
+          )}
+          {bookEntryId && (
+            <ListRow
+              icon={CalendarPlus}
+              title={t`New appointment`}
+              href={`/studio/new-booking?bookEntryId=${bookEntryId}`}
               onPress={close}
             />
           )}

@@ -66,10 +66,14 @@ function shownThreads(call: Call) {
     )
     from messages where thread_id = threads.id order by seq desc limit 1
   )`;
+  const bookEntryId = sql<string | null>`(
+    select id from book_entries where provider_id = member.user_id and user_id = member.other_id
+  )`;
   return ownThreads(call).select([
     'threads.id',
     'member.unreadCount',
     personOf('member.otherId', 'member.userId').$notNull().as('other'),
+    bookEntryId.as('bookEntryId'),
     lastMessage.as('lastMessage'),
     closure.as('closed'),
   ]);
