@@ -141,6 +141,30 @@ test('the note that Book again brought back does not pass to another service', a
   expect(server.received('requestBooking')).toMatchObject([{ serviceId: cornrows.id, note: '' }]);
 });
 
+test('a visit for two is booked again for the child alone', async () => {
+  const cornrows = aService({ id: idOf(77), name: 'Cornrows' });
+  const forChild = {
+    id: cornrows.id,
+    serviceId: cornrows.id,
+    serviceName: 'Cornrows',
+    variantName: null,
+    priceCents: 3000,
+    durationMin: 60,
+    forName: 'Inaya',
+  };
+  const earlier = aBooking({ serviceId: service.id, forName: 'Awa', extras: [forChild] });
+  const { server } = await open(`/book/${profile.id}?again=${earlier.id}`, {
+    getProvider: { ...profile, services: [service, cornrows] },
+    getBooking: { ...earlier, ...NO_DETAILS },
+  });
+  await press(`Remove ${service.name}`);
+  await press(/^10:00/);
+  await press('Send the request');
+  expect(server.received('requestBooking')).toMatchObject([
+    { serviceId: cornrows.id, forName: 'Inaya', extraIds: [] },
+  ]);
+});
+
 test('a new price is shown and asked about before it is sent', async () => {
   const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
   await screen.findAllByText('€85');

@@ -3,6 +3,7 @@ import { variantName } from '@tresse/contract/services/quote';
 import { useFocusEffect } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback } from 'react';
 
 import { WaitForDay } from '@/features/waitlist/wait-for-day';
@@ -11,6 +12,7 @@ import { useFormat } from '@/platform/i18n/use-format';
 import { useBreakpoint } from '@/ui/breakpoints';
 import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
+import { IconButton } from '@/ui/icon-button';
 import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
@@ -23,6 +25,7 @@ import { ExtraServices } from './extra-services';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
 import { type Chosen, hasOptions } from './use-choices';
+import { useRemoveFirst } from './use-remove-first';
 
 interface TimeStepProps {
   choices: Chosen;
@@ -56,7 +59,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
       back={hasOptions(chosen.service) ? linkWith({ step: undefined }) : undefined}
     >
       {lost ? <Notice tone="danger" message={lost} /> : null}
-      {hasOptions(chosen.service) && <Options choices={choices} />}
+      <FirstService choices={choices} />
       <Stack style={{ marginVertical: -space.md }}>
         <ExtraServices
           services={stylist.services}
@@ -100,10 +103,15 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
 }
 
 /** "Book again" and the waitlist open this step directly, so it says what is being booked. */
-function Options({ choices }: { choices: Chosen }) {
+function FirstService({ choices }: { choices: Chosen }) {
   const { t } = useLingui();
   const { cramped } = useBreakpoint();
-  const { variant, addOns } = choices.chosen.quoted;
+  const remove = useRemoveFirst(choices);
+  const { service, quoted } = choices.chosen;
+  if (!hasOptions(service) && !remove) return null;
+
+  const { variant, addOns } = quoted;
+  const serviceName = service.name;
   const names = [...(variant ? [variantName(variant)] : []), ...addOns.map(({ name }) => name)];
   return (
     <Row
@@ -112,16 +120,22 @@ function Options({ choices }: { choices: Chosen }) {
       style={{ columnGap: space.lg, marginTop: -space.xs, marginBottom: -space.lg }}
     >
       <Text variant="small" strong>
-        {joined(choices.chosen.service.name, ...names)}
+        {joined(serviceName, ...names)}
       </Text>
-      <Button
-        variant="quiet"
-        compact
-        label={t`Change`}
-        accessibilityLabel={t`Change the options`}
-        style={{ marginHorizontal: -space.md }}
-        onPress={() => choices.advance({ step: undefined })}
-      />
+      <Row style={{ flexShrink: 0, marginLeft: -space.md, marginRight: remove ? 0 : -space.md }}>
+        {hasOptions(service) && (
+          <Button
+            variant="quiet"
+            compact
+            label={t`Change`}
+            accessibilityLabel={t`Change the options`}
+            onPress={() => choices.advance({ step: undefined })}
+          />
+        )}
+        {remove && (
+          <IconButton icon={X} color="inkMuted" label={t`Remove ${serviceName}`} onPress={remove} />
+        )}
+      </Row>
     </Row>
   );
 }
