@@ -37,7 +37,7 @@ export function AmountSheet({
       await endIfUnderWay();
       await (isDone ? correct : complete)({ id, ...paid }).unwrap();
       const amount = format.price(paid.paidCents, currency);
-      toast(isDone ? t`Amount corrected` : t`${amount} counts towards your revenue.`);
+      toast(isDone ? t`Amount corrected.` : t`${amount} counts towards your revenue.`);
       onClose();
     },
   });

@@ -95,7 +95,10 @@ function Place({ booking }: { booking: Booking }) {
 function Bill({ booking }: { booking: Booking }) {
   const { t } = useLingui();
   const format = useFormat();
-  const { addOns, extras, homeVisitFeeCents, paidCents, priceCents } = booking;
+  const { addOns, extras, homeVisitFeeCents, priceCents } = booking;
+  // A visit that closes by itself takes its booked total, which nobody has said that the client paid.
+  const paidCents =
+    useIsStylist(booking) || booking.paidCents !== priceCents ? booking.paidCents : null;
   const price = (cents: number) => format.price(cents, booking.currency);
   const forWhom = useForWhom();
   const lines: { name: string; detail?: string; priceCents: number }[] = [

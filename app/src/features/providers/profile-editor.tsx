@@ -40,7 +40,7 @@ function Editor({ me, title, saved }: { me: Me; title: string; saved?: OwnProvid
   const skillOptions = useSkillOptions();
   const [isUploading, setUploading] = useState(false);
   const form = useProfileForm(me, saved, () => {
-    toast(saved ? t`Profile saved.` : t`Application sent`);
+    toast(saved ? t`Profile saved.` : t`Application sent.`);
     router.dismissTo(home);
   });
 
