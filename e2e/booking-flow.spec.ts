@@ -54,7 +54,7 @@ test('a client sees the true price and end of a long style, and books it for her
   await page.goBack();
   await expect(page.getByRole('radio', { name: /Waist/ })).toBeChecked();
   await press(page, 'Continue');
-  await day(page, 'Friday 9 March').click();
+  await expect(day(page, 'Friday 9 March')).toBeChecked();
   await times(page, '09:00').click();
   await expect(shown(page, 'Fri 9 Mar · 09:00 – 16:30')).toBeVisible();
   await press(page, 'Send the request');

@@ -73,6 +73,10 @@ export function selectDraft(root: RootState, providerId: string): Draft {
 export const typedNote = ({ note, recalledNote }: Draft): string =>
   note === recalledNote ? '' : note;
 
+/** The note and first name that hold for this service. */
+export const detailsFor = (draft: Draft, serviceId: string): Pick<Draft, 'note' | 'forName'> =>
+  draft.serviceId === serviceId ? draft : { note: typedNote(draft), forName: '' };
+
 export const editDraft =
   (providerId: string, changesTo: (draft: Draft) => Partial<Draft>): AppThunk =>
   (dispatch, getState) => {

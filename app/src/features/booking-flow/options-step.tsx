@@ -9,6 +9,7 @@ import { CheckGroup } from '@/ui/choices';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
+import { useTakeBack } from './later-choices';
 import { ServiceNotes } from './service-notes';
 import { StepScreen } from './step-screen';
 import type { Chosen } from './use-choices';
@@ -26,7 +27,10 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   };
   // Another length of visit needs another time.
   const change = (changes: Partial<typeof options>) =>
-    choices.set({ ...options, ...changes, step: undefined, startAt: undefined });
+    choices.set({ ...options, ...changes, step: 'options', startAt: undefined });
+  const laterChoices = useTakeBack(choices);
+  const toTimes = () =>
+    choices.advance({ ...options, ...laterChoices(), step: 'time', startAt: undefined });
   const isGrid = axesOf(service.variants).columns.length > 0;
   const question = isGrid ? t`Choose a length first.` : t`Choose an option first.`;
 
@@ -36,11 +40,7 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
       step={1}
       title={service.name}
       action={
-        <Button
-          label={t`Continue`}
-          disabled={quoted.needsVariant && question}
-          onPress={() => choices.advance({ ...options, step: 'time', startAt: undefined })}
-        />
+        <Button label={t`Continue`} disabled={quoted.needsVariant && question} onPress={toTimes} />
       }
     >
       {lapsed && <Notice tone="caution" message={describeError({ code: 'service_unavailable' })} />}

@@ -1,31 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
-import { variantName } from '@tresse/contract/services/quote';
 import { useFocusEffect } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import Store from 'lucide-react-native/icons/store';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useCallback } from 'react';
 
 import { WaitForDay } from '@/features/waitlist/wait-for-day';
 import { api } from '@/platform/api/api';
 import { useFormat } from '@/platform/i18n/use-format';
-import { useBreakpoint } from '@/ui/breakpoints';
-import { Button } from '@/ui/button';
 import { RadioChips } from '@/ui/chip';
-import { IconButton } from '@/ui/icon-button';
-import { joined } from '@/ui/joined';
 import { Notice } from '@/ui/notice';
 import { QueryView } from '@/ui/query-view';
 import { Skeleton, SkeletonRows } from '@/ui/skeleton';
-import { Row, Stack } from '@/ui/stack';
-import { Text } from '@/ui/text';
+import { Stack } from '@/ui/stack';
 import { space } from '@/ui/tokens';
 
 import { ExtraServices } from './extra-services';
+import { FirstService } from './first-service';
+import { useHandBack } from './later-choices';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
 import { type Chosen, hasOptions } from './use-choices';
-import { useRemoveFirst } from './use-remove-first';
+import { useSitters } from './use-sitters';
 
 interface TimeStepProps {
   choices: Chosen;
@@ -42,13 +37,13 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   );
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useHandBack(choices);
   const pick = lost ? choices.set : choices.advance;
-  const { extraIds } = chosen.visit;
-  const setExtras = (ids: string[]) =>
-    choices.set({ extraIds: ids.join() || undefined, step: 'time' });
+  const sitters = useSitters(choices);
+  const last = sitters.extras.length - 1;
   const otherwise =
-    extraIds.length > 0
-      ? { label: t`Remove the last service`, onPress: () => setExtras(extraIds.slice(0, -1)) }
+    last >= 0
+      ? { label: t`Remove the last service`, onPress: () => sitters.removeExtra(last) }
       : { label: t`Find a stylist`, href: '/' };
 
   return (
@@ -56,17 +51,17 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
       choices={choices}
       step={2}
       title={t`Choose a time`}
-      back={hasOptions(chosen.service) ? linkWith({ step: undefined }) : undefined}
+      back={hasOptions(chosen.service) ? linkWith({ step: 'options' }) : undefined}
     >
       {lost ? <Notice tone="danger" message={lost} /> : null}
-      <FirstService choices={choices} />
       <Stack style={{ marginVertical: -space.md }}>
+        <FirstService choices={choices} sitters={sitters} />
         <ExtraServices
           services={stylist.services}
           currency={stylist.currency}
-          extras={chosen.quoted.extras}
-          onAdd={(id) => setExtras([...extraIds, id])}
-          onRemove={(index) => setExtras(extraIds.filter((_, at) => at !== index))}
+          extras={sitters.extras}
+          onAdd={sitters.addExtra}
+          onRemove={sitters.removeExtra}
         />
       </Stack>
       <Where choices={choices} />
@@ -99,44 +94,6 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
         )}
       </QueryView>
     </StepScreen>
-  );
-}
-
-/** "Book again" and the waitlist open this step directly, so it says what is being booked. */
-function FirstService({ choices }: { choices: Chosen }) {
-  const { t } = useLingui();
-  const { cramped } = useBreakpoint();
-  const remove = useRemoveFirst(choices);
-  const { service, quoted } = choices.chosen;
-  if (!hasOptions(service) && !remove) return null;
-
-  const { variant, addOns } = quoted;
-  const serviceName = service.name;
-  const names = [...(variant ? [variantName(variant)] : []), ...addOns.map(({ name }) => name)];
-  return (
-    <Row
-      wrap={cramped}
-      justify="space-between"
-      style={{ columnGap: space.lg, marginTop: -space.xs, marginBottom: -space.lg }}
-    >
-      <Text variant="small" strong>
-        {joined(serviceName, ...names)}
-      </Text>
-      <Row style={{ flexShrink: 0, marginLeft: -space.md, marginRight: remove ? 0 : -space.md }}>
-        {hasOptions(service) && (
-          <Button
-            variant="quiet"
-            compact
-            label={t`Change`}
-            accessibilityLabel={t`Change the options`}
-            onPress={() => choices.advance({ step: undefined })}
-          />
-        )}
-        {remove && (
-          <IconButton icon={X} color="inkMuted" label={t`Remove ${serviceName}`} onPress={remove} />
-        )}
-      </Row>
-    </Row>
   );
 }
 

@@ -11,7 +11,10 @@ import * as v from 'valibot';
 import { bookingLink } from '@/features/profile/booking-link';
 import { useFlag } from '@/platform/public-config';
 
-/** `step=time` says that the options are settled, and `again` names a booking to copy. */
+/**
+ * `step=time` says that the options are settled, and `step=options` that she is changing them, so a
+ * wait's are not brought back. `again` names a booking to copy.
+ */
 export type Params = Partial<
   Record<
     | 'serviceId'

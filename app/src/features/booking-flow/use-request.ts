@@ -17,7 +17,7 @@ import { describeError } from '@/platform/i18n/describe-error';
 import { useAppDispatch, useAppSelector } from '@/platform/store/hooks';
 import { useToast } from '@/ui/toast';
 
-import { type Draft, draftEnded, editDraft, selectDraft, typedNote } from './draft';
+import { detailsFor, type Draft, draftEnded, editDraft, selectDraft } from './draft';
 import { asSent, NamedExtra, namedExtrasOf, withEarlierNames } from './named-extras';
 import type { Chosen } from './use-choices';
 import { useDraftPhotos } from './use-draft-photos';
@@ -79,8 +79,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
   });
   const atHome = chosen.visit.place === 'client';
   const { serviceId } = chosen.visit;
-  const { note, forName } =
-    draft.serviceId === serviceId ? draft : { note: typedNote(draft), forName: '' };
+  const { note, forName } = detailsFor(draft, serviceId);
   const [forSomeoneElse, setForSomeoneElse] = useState(forName !== '');
 
   const form = useForm({
