@@ -10,5 +10,9 @@ export function InTimeOff({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const timeOff = api.listTimeOff.useQuery().data?.items ?? [];
   const isInside = timeOff.some(({ clashes }) => clashes.some(({ id }) => id === booking.id));
-  return isInside && <Notice tone="caution" message={t`This is during your time off.`} />;
+  const message =
+    booking.place === 'client'
+      ? t`With travel, this runs into your time off.`
+      : t`This is during your time off.`;
+  return isInside && <Notice tone="caution" message={message} />;
 }

@@ -2,6 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { marginsOf } from '@tresse/contract/availability/margins';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { MINUTE } from '@tresse/contract/durations';
+import { wallTimeOfMinute } from '@tresse/contract/time/dates';
+import { instantAt } from '@tresse/contract/time/zones';
 import type { ReactNode } from 'react';
 
 import { useHerTime } from '@/features/availability/use-her-time';
@@ -12,7 +14,8 @@ import { Notice } from '@/ui/notice';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-import { firstClearStart, fitOf } from './fit';
+import { planDay } from './day-plan';
+import { fitOf, openingsOf } from './fit';
 import { visitInWords } from './summary';
 import { useDaysFrom } from './use-days-from';
 
@@ -35,7 +38,8 @@ export function EntrySpan({
 }: EntrySpanProps): ReactNode {
   const { t } = useLingui();
   const { format: hers, now } = useHerTime();
-  const calendar = useDaysFrom(hers.localDate(start));
+  const date = hers.localDate(start);
+  const calendar = useDaysFrom(date);
   const rules = api.getOwnProvider.useQuery().data?.rules;
   const end = start + durationMin * MINUTE;
   const others = calendar && {
@@ -52,15 +56,23 @@ export function EntrySpan({
         end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.endAt)
           ? t`This leaves no time for your break or travel next to ${other}.`
           : t`This overlaps ${other}.`;
-      const clear = firstClearStart(others, start, end, margins);
-      if (format.localDate(clear) !== format.localDate(start)) return clash;
-      const free = format.time(clear);
+      const opening = openingsOf(planDay(others, date), durationMin, margins)
+        .map((minute) => Date.parse(instantAt(date, wallTimeOfMinute(minute), hers.zone)))
+        .find((time) => time > start);
+      if (!opening) return clash;
+      const free = format.time(opening);
       return `${clash} ${t`It would fit at ${free}.`}`;
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
-    if (fit?.kind === 'time_off') return t`This is during your time off. You can still choose it.`;
+    const travels = Boolean(margins?.before);
+    if (fit?.kind === 'time_off')
+      return travels
+        ? t`With travel, this runs into your time off. You can still choose it.`
+        : t`This is during your time off. You can still choose it.`;
     if (fit?.kind === 'outside_hours')
-      return t`This is outside your hours. You can still choose it.`;
+      return travels
+        ? t`With travel, this runs outside your hours. You can still choose it.`
+        : t`This is outside your hours. You can still choose it.`;
     return undefined;
   }
   const words = advice();

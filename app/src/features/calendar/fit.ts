@@ -13,33 +13,25 @@ export type Fit =
 
 /** How a visit would sit in her diary. It is advice: the server decides. */
 export function fitOf(calendar: Calendar, start: number, end: number, margins: Margins): Fit {
-  const meets = (from: string, until: string, { before, after } = { before: 0, after: 0 }) =>
-    Date.parse(from) < end + after * MINUTE && start - before * MINUTE < Date.parse(until);
-  const booking = calendar.bookings.find((it) => meets(it.blockedFrom, it.blockedUntil, margins));
+  const leaves = start - margins.before * MINUTE;
+  const isBack = end + margins.before * MINUTE;
+  const meets = (from: string, until: string, lastsUntil: number) =>
+    Date.parse(from) < lastsUntil && leaves < Date.parse(until);
+  const booking = calendar.bookings.find((it) =>
+    meets(it.blockedFrom, it.blockedUntil, end + margins.after * MINUTE),
+  );
   if (booking) return { kind: 'overlap', booking };
-  if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt))) return { kind: 'time_off' };
+  if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt, isBack)))
+    return { kind: 'time_off' };
 
-  const date = localDateOf(start, calendar.timezone);
+  const date = localDateOf(leaves, calendar.timezone);
   const isInHours = [date, addDays(date, 1)].every((day) => {
     const { minuteOf } = rulerOf(day, calendar.timezone);
-    const [from, until] = [minuteOf(start), minuteOf(end)];
+    const [from, until] = [minuteOf(leaves), minuteOf(isBack)];
     const { open } = planDay(calendar, day);
     return from === until || open.some((range) => range.from <= from && until <= range.until);
   });
   return { kind: isInHours ? 'free' : 'outside_hours' };
-}
-
-/** The first start from this one on at which the visit overlaps no other. */
-export function firstClearStart(
-  calendar: Calendar,
-  start: number,
-  end: number,
-  margins: Margins,
-): number {
-  const fit = fitOf(calendar, start, end, margins);
-  if (fit.kind !== 'overlap') return start;
-  const next = Date.parse(fit.booking.blockedUntil) + margins.before * MINUTE;
-  return firstClearStart(calendar, next, next + (end - start), margins);
 }
 
 /** The starts worth offering within her hours: the first of each free stretch, then full hours. */

@@ -238,6 +238,25 @@ describe('time off', () => {
     expect(days.map(({ starts }) => starts[0])).toEqual([undefined, '2027-03-28T22:00:00.000Z']);
   });
 
+  test('clashes with a home visit’s journeys, but not with the break after it', async () => {
+    const fatou = await market.provider({ hours: mondays, profile: { mode: 'both' } });
+    await fatou.saveRules({ travelMin: 30, pauseMin: 15 });
+    const { id } = await fatou.enterBooking({
+      id: randomUUID(),
+      bookEntryId: (await fatou.addClient({ name: 'Awa' })).id,
+      serviceId: fatou.service.id,
+      startAt: onMonday('12:00'),
+      durationMin: 60,
+      place: 'client',
+    });
+    const clashesOf = async (from: string, to: string) =>
+      (await fatou.addTimeOff({ startAt: onMonday(from), endAt: onMonday(to) })).clashes;
+
+    expect(await clashesOf('09:00', '12:00')).toMatchObject([{ id }]);
+    expect(await clashesOf('13:15', '14:00')).toMatchObject([{ id }]);
+    expect(await clashesOf('13:30', '14:00')).toEqual([]);
+  });
+
   test('lists the bookings inside it for as long as they stand', async () => {
     const [fatou, awa] = [await braider(), await market.client()];
     await market.confirmedBooking(awa, fatou, { startAt: onMonday('09:00') });

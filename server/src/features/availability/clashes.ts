@@ -6,7 +6,7 @@ import type { Diary } from './diary';
 import { openSpans } from './open-spans';
 import { dayAt } from './zone';
 
-type Standing = Answer<Clash> & { startAt: Date; endAt: Date };
+type Standing = Answer<Clash> & { startAt: Date; endAt: Date; blockedFrom: Date };
 
 /** The caller's open bookings that are not over, soonest first. */
 export function standingBookings({ db, now, caller }: Call): Promise<Standing[]> {
@@ -14,7 +14,7 @@ export function standingBookings({ db, now, caller }: Call): Promise<Standing[]>
     .selectFrom('bookings')
     .leftJoin('users', 'users.id', 'bookings.clientId')
     .leftJoin('bookEntries', 'bookEntries.id', 'bookings.bookEntryId')
-    .select(['bookings.id', 'status', 'startAt', 'endAt', 'serviceName'])
+    .select(['bookings.id', 'status', 'startAt', 'endAt', 'blockedFrom', 'serviceName'])
     .select((eb) => eb.fn.coalesce('bookEntries.name', 'users.displayName').as('clientName'))
     .where('bookings.providerId', '=', caller.id)
     .where('deadlineAt', '>', now)
@@ -24,17 +24,27 @@ export function standingBookings({ db, now, caller }: Call): Promise<Standing[]>
     .execute();
 }
 
+/** The visit and its journeys, which are as long each way. Only her break may run past them. */
+const busySpan = ({ blockedFrom, startAt, endAt }: Standing) => ({
+  from: +blockedFrom,
+  until: +endAt + (+startAt - +blockedFrom),
+});
+
 export const clashesWith = (
   timeOff: { startAt: Date; endAt: Date },
   bookings: Standing[],
 ): Standing[] =>
-  bookings.filter(({ startAt, endAt }) => startAt < timeOff.endAt && timeOff.startAt < endAt);
+  bookings.filter((booking) => {
+    const { from, until } = busySpan(booking);
+    return from < +timeOff.endAt && +timeOff.startAt < until;
+  });
 
 /** Those that a change of hours has left outside. One that was already outside is no news to her. */
 export const leftOutside = (before: Diary, after: Diary, bookings: Standing[]): Standing[] =>
   bookings.filter((booking) => isInHours(before, booking) && !isInHours(after, booking));
 
-function isInHours(diary: Diary, { startAt, endAt }: Standing): boolean {
-  const spans = openSpans(diary, dayAt(diary.timezone, +startAt), dayAt(diary.timezone, +endAt));
-  return spans.some(({ from, until }) => from <= +startAt && +endAt <= until);
+function isInHours(diary: Diary, booking: Standing): boolean {
+  const { from, until } = busySpan(booking);
+  const spans = openSpans(diary, dayAt(diary.timezone, from), dayAt(diary.timezone, until));
+  return spans.some((span) => span.from <= from && until <= span.until);
 }
