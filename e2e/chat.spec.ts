@@ -143,6 +143,7 @@ test('a stylist goes from a chat to a new appointment for that client', async ({
   await expect(pin).toBeVisible();
   // As under a keyboard.
   await page.setViewportSize({ width: 390, height: 400 });
+  await page.getByRole('textbox').focus();
   await expect(pin).toBeHidden();
 
   await page.getByRole('button', { name: 'Conversation options' }).click();

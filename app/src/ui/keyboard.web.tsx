@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
 // A browser makes room for its keyboard by itself.
 
@@ -27,5 +27,17 @@ export const AboveKeyboard = ({ children }: { children: ReactNode }): ReactNode 
 
 export const AvoidKeyboard = AboveKeyboard;
 
-/** A page sees the keyboard only as a lower window. */
-export const useIsSqueezed = (): boolean => useWindowDimensions().height < 500;
+const EVENTS = ['resize', 'focusin', 'focusout'];
+
+function onRoomChange(listener: () => void): () => void {
+  for (const name of EVENTS) addEventListener(name, listener);
+  return () => {
+    for (const name of EVENTS) removeEventListener(name, listener);
+  };
+}
+
+/** A page sees the keyboard only as a low window with a field in use. */
+const isSqueezed = (): boolean =>
+  innerHeight < 500 && document.activeElement?.matches('input, textarea') === true;
+
+export const useIsSqueezed = (): boolean => useSyncExternalStore(onRoomChange, isSqueezed);
