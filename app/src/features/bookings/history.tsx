@@ -67,7 +67,8 @@ export function History({ history, currency, names, reminders = [] }: HistoryPro
           ? t`Request cancelled`
           : t(EVENTS[kind]),
         startAt && format.dateTime(startAt),
-        amountCents !== null && format.price(amountCents, currency),
+        // A visit that someone else closed only took its booked total.
+        actor === 'provider' && amountCents !== null && format.price(amountCents, currency),
       ),
       when: joined(format.dateTime(at), actors[actor]),
       planned: false,
