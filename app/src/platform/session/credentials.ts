@@ -24,7 +24,7 @@ export async function keepToken(next: string | null): Promise<void> {
   token = next;
   if (next === null) await SecureStore.deleteItemAsync(KEY);
   else {
-    // Readable when a push wakes a locked phone, and never restored onto another phone.
+    // Readable if iOS starts the app ahead on a locked phone, and never restored onto another phone.
     const keychainAccessible = SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     await SecureStore.setItemAsync(KEY, next, { keychainAccessible });
   }
