@@ -98,6 +98,33 @@ test('a mother adds her child to the visit, and the stylist sees who has what', 
   await expect(hers.getByText('€90')).toBeVisible();
 });
 
+test('Back from the times shows the visit as she left it there', async ({ make, open }) => {
+  const [client, stylist] = await Promise.all([make.client(), make.stylist({ service: KNOTLESS })]);
+  const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`);
+  await page.getByRole('radio', { name: 'Small' }).click();
+  await page.getByRole('radio', { name: /Waist/ }).click();
+  await press(page, 'Continue');
+  await press(page, 'Add a person or a service');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Knotless/ })
+    .click();
+  await page.getByRole('dialog').getByRole('radio', { name: /Bob/ }).click();
+  await expect(shown(page, '€140')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: /Waist/ })).toBeChecked();
+  await expect(shown(page, '€140')).toBeVisible();
+  await press(page, 'Continue');
+  await press(page, 'Remove Knotless · Small, Waist');
+
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: /Bob/ })).toBeChecked();
+  await page.getByRole('checkbox', { name: /Wash/ }).click();
+  await press(page, 'Continue');
+  await expect(shown(page, 'Knotless · Jumbo, Bob · Wash')).toBeVisible();
+});
+
 test('a visitor books a home visit, and loses nothing by signing in from the mailed link', async ({
   browser,
   context,

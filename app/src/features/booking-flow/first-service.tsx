@@ -15,21 +15,22 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { type Chosen, hasOptions } from './use-choices';
-import type { Sitters } from './use-sitters';
+import type { VisitServices } from './use-visit-services';
 
 interface FirstServiceProps {
   choices: Chosen;
-  sitters: Sitters;
+  services: VisitServices;
 }
 
 /** "Book again" and the waitlist open the times directly, so they say what is being booked. */
-export function FirstService({ choices, sitters }: FirstServiceProps): ReactNode {
+export function FirstService({ choices, services }: FirstServiceProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { cramped } = useBreakpoint();
   const { service, visit, quoted } = choices.chosen;
   const { variant, addOns } = quoted;
-  const serviceName = joined(service.name, useForWhom()(sitters));
+  const forWhom = useForWhom()(services);
+  const title = joined(service.name, forWhom);
   const options = joined(variant && variantName(variant), ...addOns.map(({ name }) => name));
   const change = hasOptions(service) && (
     <Button
@@ -42,12 +43,13 @@ export function FirstService({ choices, sitters }: FirstServiceProps): ReactNode
     />
   );
 
-  if (sitters.removeFirst) {
+  if (services.removeFirst) {
+    const serviceName = joined(service.name, variant && variantName(variant), forWhom);
     const alone = quote(service, { homeVisitFeeCents: 0 }, { ...visit, extraIds: [] });
     return (
       <ListRow
         strong
-        title={serviceName}
+        title={title}
         subtitle={joined(
           options,
           alone && format.duration(alone.durationMin),
@@ -58,7 +60,7 @@ export function FirstService({ choices, sitters }: FirstServiceProps): ReactNode
             icon={X}
             color="inkMuted"
             label={t`Remove ${serviceName}`}
-            onPress={sitters.removeFirst}
+            onPress={services.removeFirst}
           />
         }
       >
@@ -74,7 +76,7 @@ export function FirstService({ choices, sitters }: FirstServiceProps): ReactNode
         style={{ columnGap: space.lg, paddingTop: space.sm }}
       >
         <Text variant="small" strong>
-          {joined(serviceName, options)}
+          {joined(title, options)}
         </Text>
         {change}
       </Row>

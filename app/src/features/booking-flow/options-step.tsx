@@ -9,7 +9,6 @@ import { CheckGroup } from '@/ui/choices';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
-import { useTakeBack } from './later-choices';
 import { ServiceNotes } from './service-notes';
 import { StepScreen } from './step-screen';
 import type { Chosen } from './use-choices';
@@ -28,9 +27,6 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   // Another length of visit needs another time.
   const change = (changes: Partial<typeof options>) =>
     choices.set({ ...options, ...changes, step: 'options', startAt: undefined });
-  const laterChoices = useTakeBack(choices);
-  const toTimes = () =>
-    choices.advance({ ...options, ...laterChoices(), step: 'time', startAt: undefined });
   const isGrid = axesOf(service.variants).columns.length > 0;
   const question = isGrid ? t`Choose a length first.` : t`Choose an option first.`;
 
@@ -40,7 +36,11 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
       step={1}
       title={service.name}
       action={
-        <Button label={t`Continue`} disabled={quoted.needsVariant && question} onPress={toTimes} />
+        <Button
+          label={t`Continue`}
+          disabled={quoted.needsVariant && question}
+          onPress={() => choices.advance({ ...options, step: 'time', startAt: undefined })}
+        />
       }
     >
       {lapsed && <Notice tone="caution" message={describeError({ code: 'service_unavailable' })} />}

@@ -16,11 +16,11 @@ import { space } from '@/ui/tokens';
 
 import { ExtraServices } from './extra-services';
 import { FirstService } from './first-service';
-import { useHandBack } from './later-choices';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
+import { useCarryBack } from './use-carried-back';
 import { type Chosen, hasOptions } from './use-choices';
-import { useSitters } from './use-sitters';
+import { useVisitServices } from './use-visit-services';
 
 interface TimeStepProps {
   choices: Chosen;
@@ -37,13 +37,14 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   );
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
-  useHandBack(choices);
+  const { serviceId, variantId, addOnIds, extraIds, place, date } = choices.params;
+  useCarryBack({ serviceId, variantId, addOnIds, extraIds, place, date, step: 'options' });
   const pick = lost ? choices.set : choices.advance;
-  const sitters = useSitters(choices);
-  const last = sitters.extras.length - 1;
+  const services = useVisitServices(choices);
+  const last = services.extras.length - 1;
   const otherwise =
     last >= 0
-      ? { label: t`Remove the last service`, onPress: () => sitters.removeExtra(last) }
+      ? { label: t`Remove the last service`, onPress: () => services.removeExtra(last) }
       : { label: t`Find a stylist`, href: '/' };
 
   return (
@@ -55,13 +56,13 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
     >
       {lost ? <Notice tone="danger" message={lost} /> : null}
       <Stack style={{ marginVertical: -space.md }}>
-        <FirstService choices={choices} sitters={sitters} />
+        <FirstService choices={choices} services={services} />
         <ExtraServices
           services={stylist.services}
           currency={stylist.currency}
-          extras={sitters.extras}
-          onAdd={sitters.addExtra}
-          onRemove={sitters.removeExtra}
+          extras={services.extras}
+          onAdd={services.addExtra}
+          onRemove={services.removeExtra}
         />
       </Stack>
       <Where choices={choices} />

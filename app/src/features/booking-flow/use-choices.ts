@@ -11,6 +11,8 @@ import * as v from 'valibot';
 import { bookingLink } from '@/features/profile/booking-link';
 import { useFlag } from '@/platform/public-config';
 
+import { useCarriedBack } from './use-carried-back';
+
 /**
  * `step=time` says that the options are settled, and `step=options` that she is changing them, so a
  * wait's are not brought back. `again` names a booking to copy.
@@ -69,7 +71,9 @@ const listed = (ids = ''): string[] => String(ids).split(',').filter(Boolean);
 
 /** The choices live in the address, so that they survive a reload and signing in by a mailed link. */
 export function useChoices(stylist: ProviderProfile): Choices {
-  const { providerId, ...params } = useLocalSearchParams<Params & { providerId: string }>();
+  const { providerId, ...inAddress } = useLocalSearchParams<Params & { providerId: string }>();
+  const back = useCarriedBack();
+  const params: Params = { ...inAddress, ...back.carried };
   const homeVisits = useFlag('mobileMode');
   const places = placesBookable(stylist.mode, homeVisits);
   const place = places.find((offered) => offered === params.place) ?? places[0];
@@ -102,7 +106,13 @@ export function useChoices(stylist: ProviderProfile): Choices {
     date: v.is(LocalDate, params.date) ? params.date : undefined,
     startAt: v.is(Instant, params.startAt) ? params.startAt : undefined,
     linkWith,
-    set: (changes) => router.setParams(changes),
-    advance: (changes) => router.push(linkWith(changes)),
+    set(changes) {
+      router.setParams({ ...back.carried, ...changes });
+      back.forget();
+    },
+    advance(changes) {
+      if (changes.step === 'time' && !changes.startAt) back.expect();
+      router.push(linkWith(changes));
+    },
   };
 }

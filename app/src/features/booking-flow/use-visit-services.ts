@@ -6,7 +6,7 @@ import { type Draft, detailsFor, editDraft, selectDraft } from './draft';
 import { withEarlierNames } from './named-extras';
 import type { Chosen, Params } from './use-choices';
 
-export interface Sitters {
+export interface VisitServices {
   /** Whom the first service is for. Empty for herself, or while she has not said. */
   forName: string;
   extras: (Extra & { forName: string })[];
@@ -17,7 +17,7 @@ export interface Sitters {
 }
 
 /** A visit's services are in the address and their first names in the draft. This keeps them in step. */
-export function useSitters({ stylist, chosen, set }: Chosen): Sitters {
+export function useVisitServices({ stylist, chosen, set }: Chosen): VisitServices {
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, stylist.id));
   const { forName, note } = detailsFor(draft, chosen.visit.serviceId);
