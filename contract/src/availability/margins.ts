@@ -1,16 +1,14 @@
 import type { VisitPlace } from '../providers/places-offered';
 
-/** The minutes that a visit keeps free on either side. */
+/** The minutes that a visit keeps free around itself. */
 export interface Margins {
-  before: number;
-  after: number;
+  /** Each way. Like the visit, it must be within her hours and clear of her time off. */
+  journey: number;
+  /** After the journey back. It need only be clear of other visits. */
+  pause: number;
 }
 
-/** A home visit has a journey each way, and every visit is followed by her pause. */
-export function marginsOf(
+export const marginsOf = (
   { travelMin, pauseMin }: { travelMin: number; pauseMin: number },
   place: VisitPlace,
-): Margins {
-  const journey = place === 'client' ? travelMin : 0;
-  return { before: journey, after: journey + pauseMin };
-}
+): Margins => ({ journey: place === 'client' ? travelMin : 0, pause: pauseMin });

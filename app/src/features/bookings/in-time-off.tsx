@@ -9,10 +9,12 @@ import { Notice } from '@/ui/notice';
 export function InTimeOff({ booking }: { booking: Booking }): ReactNode {
   const { t } = useLingui();
   const timeOff = api.listTimeOff.useQuery().data?.items ?? [];
-  const isInside = timeOff.some(({ clashes }) => clashes.some(({ id }) => id === booking.id));
-  const message =
-    booking.place === 'client'
-      ? t`With travel, this runs into your time off.`
-      : t`This is during your time off.`;
-  return isInside && <Notice tone="caution" message={message} />;
+  const met = timeOff.filter(({ clashes }) => clashes.some(({ id }) => id === booking.id));
+  if (met.length === 0) return null;
+  const message = met.some(
+    ({ startAt, endAt }) => startAt < booking.endAt && booking.startAt < endAt,
+  )
+    ? t`This is during your time off.`
+    : t`With travel, this runs into your time off.`;
+  return <Notice tone="caution" message={message} />;
 }

@@ -17,7 +17,7 @@ import { fitOf, openingsOf } from './fit';
 import { NewBookingScreen } from './new-booking-screen';
 
 const id = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
-const NO_MARGINS = { before: 0, after: 0 };
+const NO_MARGINS = { journey: 0, pause: 0 };
 const morning = aVisit('2027-03-08T09:00:00.000Z', '2027-03-08T11:00:00.000Z', {
   clientName: 'Nadia Sy',
   blockedUntil: '2027-03-08T11:15:00.000Z',
@@ -74,9 +74,9 @@ describe('a day’s column', () => {
     const early = [Date.parse('2027-03-08T08:00Z'), Date.parse('2027-03-08T09:00Z')] as const;
 
     expect(startsWith(NO_MARGINS)).toEqual(['08:00', '09:00', '12:15', '13:00', '14:00']);
-    expect(startsWith({ before: 30, after: 45 })).toEqual(['12:45', '13:00']);
+    expect(startsWith({ journey: 30, pause: 15 })).toEqual(['12:45', '13:00']);
     expect(fitOf(calendar, ...early, NO_MARGINS).kind).toBe('free');
-    expect(fitOf(calendar, ...early, { before: 0, after: 15 }).kind).toBe('overlap');
+    expect(fitOf(calendar, ...early, { journey: 0, pause: 15 }).kind).toBe('overlap');
   });
 
   test('a journey, unlike a pause, must be within her hours and clear of her time off', () => {
@@ -88,9 +88,9 @@ describe('a day’s column', () => {
       const start = Date.parse(`2027-03-08T${time}+01:00`);
       return fitOf(aCalendar({ hours, timeOff }), start, start + 3_600_000, margins).kind;
     };
-    expect(kindAt('12:00', { before: 0, after: 15 })).toBe('free');
-    expect(kindAt('12:00', { before: 30, after: 45 })).toBe('time_off');
-    expect(kindAt('10:00', { before: 30, after: 45 })).toBe('outside_hours');
+    expect(kindAt('12:00', { journey: 0, pause: 15 })).toBe('free');
+    expect(kindAt('12:00', { journey: 30, pause: 15 })).toBe('time_off');
+    expect(kindAt('10:00', { journey: 30, pause: 15 })).toBe('outside_hours');
   });
 });
 

@@ -64,13 +64,14 @@ export function EntrySpan({
       return `${clash} ${t`It would fit at ${free}.`}`;
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
-    const travels = Boolean(margins?.before);
+    const onlyByTravel =
+      others && fitOf(others, start, end, { journey: 0, pause: 0 }).kind !== fit?.kind;
     if (fit?.kind === 'time_off')
-      return travels
+      return onlyByTravel
         ? t`With travel, this runs into your time off. You can still choose it.`
         : t`This is during your time off. You can still choose it.`;
     if (fit?.kind === 'outside_hours')
-      return travels
+      return onlyByTravel
         ? t`With travel, this runs outside your hours. You can still choose it.`
         : t`This is outside your hours. You can still choose it.`;
     return undefined;

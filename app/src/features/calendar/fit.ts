@@ -13,12 +13,12 @@ export type Fit =
 
 /** How a visit would sit in her diary. It is advice: the server decides. */
 export function fitOf(calendar: Calendar, start: number, end: number, margins: Margins): Fit {
-  const leaves = start - margins.before * MINUTE;
-  const isBack = end + margins.before * MINUTE;
+  const leaves = start - margins.journey * MINUTE;
+  const isBack = end + margins.journey * MINUTE;
   const meets = (from: string, until: string, lastsUntil: number) =>
     Date.parse(from) < lastsUntil && leaves < Date.parse(until);
   const booking = calendar.bookings.find((it) =>
-    meets(it.blockedFrom, it.blockedUntil, end + margins.after * MINUTE),
+    meets(it.blockedFrom, it.blockedUntil, isBack + margins.pause * MINUTE),
   );
   if (booking) return { kind: 'overlap', booking };
   if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt, isBack)))
@@ -38,14 +38,14 @@ export function fitOf(calendar: Calendar, start: number, end: number, margins: M
 export function openingsOf(
   { open, visits, held, timeOff }: DayPlan,
   durationMin: number,
-  { before, after }: Margins,
+  { journey, pause }: Margins,
 ): number[] {
   const fits = (start: number) => {
-    const [from, until] = [start - before, start + durationMin + before];
+    const [from, until] = [start - journey, start + durationMin + journey];
     return (
       open.some((range) => range.from <= from && until <= range.until) &&
       timeOff.every((it) => it.until <= from || until <= it.from) &&
-      [...visits, ...held].every((it) => it.until <= from || start + durationMin + after <= it.from)
+      [...visits, ...held].every((it) => it.until <= from || until + pause <= it.from)
     );
   };
   return QUARTERS.filter((start) => fits(start) && (start % 60 === 0 || !fits(start - 15)));

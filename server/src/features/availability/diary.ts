@@ -44,7 +44,7 @@ export interface Visit {
 
 /** The time that the provider spends on the road before a visit, and again after it. */
 export const travelTime = (diary: Diary, visit: Visit): number =>
-  marginsOf(diary, visit.place).before * MINUTE;
+  marginsOf(diary, visit.place).journey * MINUTE;
 
 /** What a visit keeps from other visits: itself, the journey both ways and the pause after. */
 export function heldSpan(
@@ -52,11 +52,11 @@ export function heldSpan(
   visit: Visit,
   startAt: Date,
 ): { blockedFrom: Date; blockedUntil: Date } {
-  const { before, after } = marginsOf(rules, visit.place);
+  const { journey, pause } = marginsOf(rules, visit.place);
   const end = startAt.getTime() + visit.durationMin * MINUTE;
   return {
-    blockedFrom: new Date(startAt.getTime() - before * MINUTE),
-    blockedUntil: new Date(end + after * MINUTE),
+    blockedFrom: new Date(startAt.getTime() - journey * MINUTE),
+    blockedUntil: new Date(end + (journey + pause) * MINUTE),
   };
 }
 
