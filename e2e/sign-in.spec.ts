@@ -131,3 +131,16 @@ test('a stylist who opens the site lands on her dashboard, and Back leaves it', 
   await page.goBack();
   await expect(page).toHaveURL('about:blank');
 });
+
+test('the browser’s Back retraces tabs that were visited twice', async ({ make, open }) => {
+  const page = await open(await make.client(), '/');
+  const menu = page.getByRole('navigation', { name: 'Main menu' });
+  for (const tab of ['Messages', 'Appointments', 'Messages']) {
+    await menu.getByRole('link', { name: tab }).click();
+    await expect(page).toHaveURL(`/${tab.toLowerCase()}`);
+  }
+  for (const path of ['/appointments', '/messages', '/']) {
+    await page.goBack();
+    await expect(page).toHaveURL(path);
+  }
+});

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useCallback } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMe } from '@/platform/session/session';
@@ -17,7 +18,8 @@ export function TabsLayout(): ReactNode {
   const home = homeOf(useMe());
   return (
     <Tabs
-      backBehavior="history"
+      // A browser's Back retraces every step, and gets an entry only when this history grows.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false, sceneStyle: { paddingBottom: medium ? bottom : 0 } }}
       tabBar={() => !medium && <TabBar />}
       screenLayout={({ route, children }) =>
