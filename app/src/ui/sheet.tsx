@@ -24,6 +24,8 @@ interface SheetProps {
   tall?: boolean;
   /** False when the content scrolls by itself. It then gets no padding. */
   scroll?: boolean;
+  /** For a sheet that shows one thing after another, so that each opens at its top. */
+  page?: string;
   children: ReactNode;
 }
 
@@ -43,6 +45,7 @@ function Panel({
   footer,
   tall,
   scroll = true,
+  page,
   children,
 }: Omit<SheetProps, 'open'>) {
   const { t } = useLingui();
@@ -76,7 +79,9 @@ function Panel({
               <IconButton icon={X} label={t`Close`} onPress={onClose} />
             </Row>
             {scroll ? (
-              <ShrinkingScroll contentContainerStyle={styles.body}>{children}</ShrinkingScroll>
+              <ShrinkingScroll key={page} contentContainerStyle={styles.body}>
+                {children}
+              </ShrinkingScroll>
             ) : (
               children
             )}

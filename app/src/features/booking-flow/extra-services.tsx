@@ -90,6 +90,7 @@ function MenuSheet({ services, currency, onAdd, onClose }: Menu & { onClose: () 
     <Sheet
       open
       title={opened?.name ?? t`Add to this visit`}
+      page={opened?.id}
       onClose={opened ? () => setOpened(undefined) : onClose}
     >
       {opened ? (
