@@ -100,6 +100,7 @@ test('a mother adds her child to the visit, and the stylist sees who has what', 
 
 test('Back from the times shows the visit as she left it there', async ({ make, open }) => {
   const [client, stylist] = await Promise.all([make.client(), make.stylist({ service: KNOTLESS })]);
+  await stylist.addService({ name: 'Trim', skill: 'braids', priceCents: 1500, durationMin: 30 });
   const page = await open(client, `/book/${stylist.id}?serviceId=${stylist.service.id}`);
   await page.getByRole('radio', { name: 'Small' }).click();
   await page.getByRole('radio', { name: /Waist/ }).click();
@@ -123,6 +124,12 @@ test('Back from the times shows the visit as she left it there', async ({ make, 
   await page.getByRole('checkbox', { name: /Wash/ }).click();
   await press(page, 'Continue');
   await expect(shown(page, 'Knotless · Jumbo, Bob · Wash')).toBeVisible();
+
+  await press(page, 'Add a person or a service');
+  await page.getByRole('dialog').getByRole('button', { name: /^Trim/ }).click();
+  await press(page, 'Remove Knotless · Jumbo, Bob');
+  await page.goBack();
+  await expect(title(page)).toHaveText('Choose a service');
 });
 
 test('a visitor books a home visit, and loses nothing by signing in from the mailed link', async ({

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 // Each step is a screen with its own address. So Back returns to options whose address knows nothing
 // of what she changed with the times. Rewriting it as Back arrives would make the router lose its
@@ -10,12 +10,11 @@ type Carried = Record<string, string | undefined>;
 let atTheTimes: Carried | undefined;
 
 /** For the step of the times: what Back is to bring to the options. */
-export function useCarryBack(choices: Carried): void {
-  useFocusEffect(
-    useCallback(() => {
-      atTheTimes = choices;
-    }, [choices]),
-  );
+export function useLeaveForBack(choices: Carried): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) atTheTimes = choices;
+  });
 }
 
 interface CarriedBack {

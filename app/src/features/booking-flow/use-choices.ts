@@ -69,7 +69,10 @@ export const hasOptions = ({ variants, addOns }: Service): boolean =>
 
 const listed = (ids = ''): string[] => String(ids).split(',').filter(Boolean);
 
-/** The choices live in the address, so that they survive a reload and signing in by a mailed link. */
+/**
+ * The choices live in the address, so that they survive a reload and signing in by a mailed link.
+ * Only those that Back has just carried from the times are not yet in it.
+ */
 export function useChoices(stylist: ProviderProfile): Choices {
   const { providerId, ...inAddress } = useLocalSearchParams<Params & { providerId: string }>();
   const back = useCarriedBack();
