@@ -287,6 +287,29 @@ test.each([
   expect(await screen.findByText(advice)).toBeVisible();
 });
 
+test.each([
+  ['18:00', /^With travel, this runs into your time off/],
+  ['17:00', /^This is during your time off/],
+])(
+  'a home visit at %s is told whether only its journey meets her time off',
+  async (time, advice) => {
+    const timeOff = [
+      {
+        id: id(1),
+        startAt: '2027-03-08T13:00:00.000Z',
+        endAt: '2027-03-08T17:00:00.000Z',
+        note: '',
+      },
+    ];
+    await open(`/studio/new-booking?date=2027-03-08&time=${time}`, {
+      getOwnProvider: { ...provider, rules: { ...provider.rules, travelMin: 30 } },
+      getCalendar: aCalendar({ timeOff }),
+    });
+    await press('At the client’s', 'radio');
+    expect(await screen.findByText(advice)).toBeVisible();
+  },
+);
+
 test('an entered visit takes its quote, and a second try keeps its id', async () => {
   const { server, url } = await open(
     `/studio/new-booking?date=2027-03-28&time=10:00&bookEntryId=${id(4)}`,

@@ -65,7 +65,7 @@ export function EntrySpan({
     }
     if (end <= now) return t`This time has passed. The visit will count towards your revenue.`;
     const onlyByTravel =
-      others && fitOf(others, start, end, { journey: 0, pause: 0 }).kind === 'free';
+      others && fitOf(others, start, end, { journey: 0, pause: 0 }).kind !== fit?.kind;
     if (fit?.kind === 'time_off')
       return onlyByTravel
         ? t`With travel, this runs into your time off. You can still choose it.`

@@ -13,21 +13,21 @@ export type Fit =
 
 /** How a visit would sit in her diary. It is advice: the server decides. */
 export function fitOf(calendar: Calendar, start: number, end: number, margins: Margins): Fit {
-  const leaves = start - margins.journey * MINUTE;
-  const isBack = end + margins.journey * MINUTE;
+  const leavesAt = start - margins.journey * MINUTE;
+  const backAt = end + margins.journey * MINUTE;
   const meets = (from: string, until: string, lastsUntil: number) =>
-    Date.parse(from) < lastsUntil && leaves < Date.parse(until);
+    Date.parse(from) < lastsUntil && leavesAt < Date.parse(until);
   const booking = calendar.bookings.find((it) =>
-    meets(it.blockedFrom, it.blockedUntil, isBack + margins.pause * MINUTE),
+    meets(it.blockedFrom, it.blockedUntil, backAt + margins.pause * MINUTE),
   );
   if (booking) return { kind: 'overlap', booking };
-  if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt, isBack)))
+  if (calendar.timeOff.some((it) => meets(it.startAt, it.endAt, backAt)))
     return { kind: 'time_off' };
 
-  const date = localDateOf(leaves, calendar.timezone);
+  const date = localDateOf(leavesAt, calendar.timezone);
   const isInHours = [date, addDays(date, 1)].every((day) => {
     const { minuteOf } = rulerOf(day, calendar.timezone);
-    const [from, until] = [minuteOf(leaves), minuteOf(isBack)];
+    const [from, until] = [minuteOf(leavesAt), minuteOf(backAt)];
     const { open } = planDay(calendar, day);
     return from === until || open.some((range) => range.from <= from && until <= range.until);
   });
