@@ -137,7 +137,7 @@ test.describe('as time passes', () => {
     const [page, studio] = await Promise.all([open(client, path), open(stylist, path)]);
     await press(studio, 'The client wasn’t there');
     await press(studio, 'Mark as a no-show');
-    await expect(page.getByText('Rest of the time freed')).toBeVisible();
+    await expect(page.getByText('Closed before its booked end')).toBeVisible();
     await expect(page.getByText(/· 30\smin/)).toBeHidden();
     await press(page, 'Dispute the no-show');
     await page.getByLabel('What happened?').fill('I was there at ten.');

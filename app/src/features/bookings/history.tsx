@@ -30,7 +30,7 @@ const EVENTS: Record<EventKind, MessageDescriptor> = {
   move_dropped: msg`Suggested time no longer possible`,
   moved: msg`Appointment moved`,
   amended: msg`Details changed`,
-  ended_early: msg`Rest of the time freed`,
+  ended_early: msg`Closed before its booked end`,
   cancelled: msg`Appointment cancelled`,
   completed: msg`Visit completed`,
   amount_corrected: msg`Amount corrected`,

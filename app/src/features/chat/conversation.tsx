@@ -78,7 +78,7 @@ export function Conversation({ thread, isReporting, onReported }: ConversationPr
         {isReporting && (
           <Notice
             icon={Flag}
-            message={t`Choose the message to report. Curators will see only that one.`}
+            message={t`Press the flag beside a message to report it. Curators will see only that one.`}
             action={{ label: t`Cancel`, onPress: onReported }}
           />
         )}

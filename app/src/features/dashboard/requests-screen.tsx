@@ -12,6 +12,8 @@ import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SkeletonRows } from '@/ui/skeleton';
+import { Stack } from '@/ui/stack';
+import { space } from '@/ui/tokens';
 
 export function RequestsScreen(): ReactNode {
   const { t } = useLingui();
@@ -39,7 +41,7 @@ export function RequestsScreen(): ReactNode {
         query={query}
         columns={wide ? 2 : 1}
         gap={wide ? 'xl' : 'md'}
-        footer={suggestions}
+        footer={suggestions && <Stack style={{ paddingTop: space.lg }}>{suggestions}</Stack>}
         loading={<SkeletonRows avatar />}
         failed={t`Could not load your requests`}
         empty={
