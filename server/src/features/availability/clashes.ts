@@ -2,7 +2,7 @@ import type { Clash } from '@tresse/contract/availability/schemas';
 
 import type { Answer } from '../../platform/http/route';
 import type { Call } from '../../platform/scope';
-import type { Diary } from './diary';
+import { busySpan, type Diary } from './diary';
 import { openSpans } from './open-spans';
 import { dayAt } from './zone';
 
@@ -23,12 +23,6 @@ export function standingBookings({ db, now, caller }: Call): Promise<Standing[]>
     .$narrowType<{ status: Clash['status'] }>()
     .execute();
 }
-
-/** The visit and its journeys, which are as long each way. Only her break may run past them. */
-const busySpan = ({ blockedFrom, startAt, endAt }: Standing) => ({
-  from: +blockedFrom,
-  until: +endAt + (+startAt - +blockedFrom),
-});
 
 export const clashesWith = (
   timeOff: { startAt: Date; endAt: Date },

@@ -60,6 +60,16 @@ export function heldSpan(
   };
 }
 
+/** A booked visit and its journeys, which are as long each way. Only her pause may run past them. */
+export const busySpan = ({
+  blockedFrom,
+  startAt,
+  endAt,
+}: Record<'blockedFrom' | 'startAt' | 'endAt', Date>): { from: number; until: number } => ({
+  from: +blockedFrom,
+  until: +endAt + (+startAt - +blockedFrom),
+});
+
 /** For moving a booking, which must not stand in its own way. No other has the same start. */
 export const withoutBooking = (diary: Diary, { startAt }: { startAt: Date }): Diary => ({
   ...diary,

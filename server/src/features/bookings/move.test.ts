@@ -188,6 +188,23 @@ test('a provider’s suggestion goes with time off that she takes, unless she ch
   expect(await client.acceptMove(move)).toMatchObject({ startAt: FRIDAY });
 });
 
+test('a suggested home visit goes with time off that only its journey meets', async () => {
+  const [client, provider] = await Promise.all([
+    market.client(),
+    market.provider({ profile: { mode: 'both' } }),
+  ]);
+  await provider.saveRules({ travelMin: 60 });
+  const home = { place: 'client', addressText: '3 rue Myrha, 75018 Paris' } as const;
+  const { id } = await market.confirmedBooking(client, provider, home);
+  const move = { id, startAt: FRIDAY };
+  await provider.moveBooking(move);
+  await provider.addTimeOff({ startAt: '2027-03-05T06:00:00Z', endAt: FRIDAY });
+  await expect(client.acceptMove(move)).rejects.toMatchObject({ code: 'slot_unavailable' });
+
+  await provider.moveBooking(move);
+  expect(await client.acceptMove(move)).toMatchObject({ startAt: FRIDAY });
+});
+
 test('a provider may accept a client’s suggestion at shorter notice than she asks for', async () => {
   const { client, provider, id } = await confirmed();
   const move = { id, startAt: '2027-03-03T09:00:00.000Z' };

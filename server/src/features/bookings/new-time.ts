@@ -3,7 +3,7 @@ import { MINUTE, QUARTER_HOUR } from '@tresse/contract/durations';
 
 import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/scope';
-import { heldSpan, withoutBooking, type Diary, type Visit } from '../availability/diary';
+import { busySpan, heldSpan, withoutBooking, type Diary, type Visit } from '../availability/diary';
 import { loadDiary } from '../availability/load-diaries';
 import { requireFreeStart, requireNoClash, requireQuarterHour } from './free-start';
 import type { StoredBooking } from './stored';
@@ -13,8 +13,6 @@ export function asSeenBy(side: Side, diary: Diary, booking: { startAt: Date }): 
   const noticeMin = side === 'provider' ? 0 : diary.noticeMin;
   return { ...withoutBooking(diary, booking), noticeMin };
 }
-
-const lengthOf = ({ startAt, endAt }: StoredBooking): number => +endAt - +startAt;
 
 interface NewTime {
   startAt: Date;
@@ -31,7 +29,7 @@ export async function requireNewTime(
   side: Side,
   { startAt, chosenBy }: NewTime,
 ) {
-  const length = lengthOf(booking);
+  const length = +booking.endAt - +booking.startAt;
   const visit: Visit = { durationMin: length / MINUTE, place: booking.place };
   if (chosenBy === 'client') {
     const diary = await loadDiary(scope, booking.providerId, { from: startAt, until: startAt });
@@ -63,24 +61,32 @@ export async function requireNewTime(
   };
 }
 
-/** Which of its quarter hours, counted from 0, the visit would spend in time off if it began then. */
+/**
+ * Which quarter hours the visit and its journeys would spend in time off if it began then. They are
+ * counted from its start, so those of the journey there are negative.
+ */
 export async function quartersInTimeOff(
   { db }: Scope,
   booking: StoredBooking,
   startAt: Date,
 ): Promise<number[]> {
-  const length = lengthOf(booking);
+  const { from, until } = busySpan(booking);
+  const first = from - +booking.startAt;
+  const end = until - +booking.startAt;
   const timeOff = await db
     .selectFrom('unavailability')
     .select(['startAt', 'endAt'])
     .where('providerId', '=', booking.providerId)
-    .where('endAt', '>', startAt)
-    .where('startAt', '<', new Date(+startAt + length))
+    .where('endAt', '>', new Date(+startAt + first))
+    .where('startAt', '<', new Date(+startAt + end))
     .execute();
-  return [...Array(Math.ceil(length / QUARTER_HOUR)).keys()].filter((quarter) => {
-    const from = +startAt + quarter * QUARTER_HOUR;
-    return timeOff.some((span) => +span.startAt < from + QUARTER_HOUR && from < +span.endAt);
-  });
+  const quarters: number[] = [];
+  for (let offset = first; offset < end; offset += QUARTER_HOUR) {
+    const at = +startAt + offset;
+    if (timeOff.some((span) => +span.startAt < at + QUARTER_HOUR && at < +span.endAt))
+      quarters.push(Math.floor(offset / QUARTER_HOUR));
+  }
+  return quarters;
 }
 
 /** Whether the other side would now be refused if she accepted the proposed time. */
