@@ -18,7 +18,7 @@ import { ExtraServices } from './extra-services';
 import { FirstService } from './first-service';
 import { SlotPicker } from './slot-picker';
 import { StepScreen } from './step-screen';
-import { useLeaveForBack } from './use-carried-back';
+import { useRememberForBack } from './use-carried-back';
 import { type Chosen, hasOptions } from './use-choices';
 import { useVisitServices } from './use-visit-services';
 
@@ -40,7 +40,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
   const { variantId, addOnIds, extraIds, place, date } = choices.params;
   // If the service that is now first has no options to return to, Back shows the menu.
   const serviceId = hasOptions(chosen.service) ? chosen.service.id : undefined;
-  useLeaveForBack({ serviceId, variantId, addOnIds, extraIds, place, date, step: 'options' });
+  useRememberForBack({ serviceId, variantId, addOnIds, extraIds, place, date, step: 'options' });
   const pick = lost ? choices.set : choices.advance;
   const services = useVisitServices(choices);
   const last = services.extras.length - 1;

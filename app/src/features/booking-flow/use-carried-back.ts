@@ -10,7 +10,7 @@ type Carried = Record<string, string | undefined>;
 let atTheTimes: Carried | undefined;
 
 /** For the step of the times: what Back is to bring to the options. */
-export function useLeaveForBack(choices: Carried): void {
+export function useRememberForBack(choices: Carried): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isFocused) atTheTimes = choices;
