@@ -12,8 +12,10 @@ const TIERS = [
 const DEVICE_PACKAGES = [
   '@react-native-async-storage',
   '@react-native-community/netinfo',
-  'expo-(clipboard|constants|document-picker|file-system|image-manipulator|image-picker)',
-  'expo-(localization|location|notifications|secure-store|sharing)',
+  '@sentry',
+  'expo-(calendar|clipboard|constants|crypto|document-picker|file-system)',
+  'expo-(image-manipulator|image-picker|linking|localization|location|notifications)',
+  'expo-(secure-store|sharing)',
   'react-native-maps',
   'maplibre-gl',
 ];

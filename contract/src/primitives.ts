@@ -89,7 +89,7 @@ export const SKILLS = [
 export const Skill = v.picklist(SKILLS);
 export type Skill = v.InferOutput<typeof Skill>;
 
-/** Spread into the input of every list. */
+/** Spread into the input of every list that has more than one page. */
 export const paging = {
   cursor: v.optional(text(1, 500)),
   limit: v.optional(integer(1, 100), 20),
