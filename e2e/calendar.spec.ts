@@ -102,9 +102,9 @@ test('she taps a free time and enters a visit for someone new, never over anothe
   await choose(page, /^Option,/, /^Small, Waist/);
   await page.getByRole('checkbox', { name: /^Wash/ }).click();
   await expect(field(page, 'Price')).toHaveValue('120');
-  await expect(page.getByText('This overlaps 13:00 – 14:00 · Awa Diallo')).toBeInViewport();
+  await expect(page.getByText('another appointment (13:00 – 14:00 · Awa Diallo)')).toBeInViewport();
   await press(page, 'Add to my calendar');
-  const refusal = page.getByRole('alert').filter({ hasText: 'This overlaps 13:00' });
+  const refusal = page.getByRole('alert').filter({ hasText: 'This overlaps another' });
   await expect(refusal).toBeVisible();
   await expectAccessible(page);
 

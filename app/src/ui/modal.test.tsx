@@ -35,6 +35,16 @@ test('a toast is drawn over an open sheet, and outlasts it', async () => {
   expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
 
+test('a toast that ends with an initial has one full stop', async () => {
+  function Blocker() {
+    const toast = useToast();
+    return <Button label="Block" onPress={() => toast('You have blocked Awa D..')} />;
+  }
+  await renderScreen(<Blocker />);
+  fireEvent.press(screen.getByText('Block'));
+  expect(await screen.findByText('You have blocked Awa D.')).toBeVisible();
+});
+
 test('a toast gives way to a sheet opened after it', async () => {
   function Page() {
     const toast = useToast();

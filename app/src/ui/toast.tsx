@@ -30,6 +30,9 @@ export const useToast = (): ShowToast => use(ToastContext);
 
 const readingTime = (message: string) => 3000 + message.length * 50;
 
+/** Many toasts end with a name, and one such as “Awa D.” brings its own full stop. */
+const withOneStop = (message: string) => message.replace(/(\p{L})\.\.(?!\.)/gu, '$1.');
+
 const CLEAR_OF_BARS = 88;
 
 interface Shown {
@@ -54,7 +57,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<Shown['toast']>();
   const [layers, setLayers] = useState<string[]>([]);
   const [heights, setHeights] = useState<Heights>({});
-  const show = useCallback<ShowToast>((message, tone) => setToast({ message, tone }), []);
+  const show = useCallback<ShowToast>(
+    (message, tone) => setToast({ message: withOneStop(message), tone }),
+    [],
+  );
   const addLayer = useCallback((id: string) => {
     setLayers((others) => [...others, id]);
     // News of the last action would cover the buttons of the next. A failure still has to be read.

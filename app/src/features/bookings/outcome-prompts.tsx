@@ -88,7 +88,7 @@ export function ReviewInvitation({ booking }: { booking: Booking }): ReactNode {
   return (
     <Prompt
       title={t`How was your visit on ${day}?`}
-      message={t`Your review helps others choose ${name}.`}
+      message={t`Your review of ${name} helps others choose.`}
     >
       <Button icon={Star} label={t`Leave a review`} href={`/bookings/${booking.id}/review`} />
     </Prompt>

@@ -274,8 +274,8 @@ test('an address that was imported into her notes is offered for a home visit', 
 });
 
 test.each([
-  ['19:00', /Nadia Sy\. It would fit at 12:15\.$/],
-  ['16:00', /Nadia Sy\.$/],
+  ['19:00', /Nadia Sy\)\. It would fit at 12:15\.$/],
+  ['16:00', /Nadia Sy\)\.$/],
 ])('after a clash on a day that ends at %s, only a free start is advised', async (end, advice) => {
   const getCalendar = aCalendar({
     hours: [{ weekday: 1, start: '09:00', end }],

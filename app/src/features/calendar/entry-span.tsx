@@ -54,8 +54,8 @@ export function EntrySpan({
       const other = visitInWords(fit.booking, format);
       const clash =
         end <= Date.parse(fit.booking.startAt) || start >= Date.parse(fit.booking.endAt)
-          ? t`This leaves no time for your break or travel next to ${other}.`
-          : t`This overlaps ${other}.`;
+          ? t`This leaves no time for your break or travel next to another appointment (${other}).`
+          : t`This overlaps another appointment (${other}).`;
       const opening = openingsOf(planDay(others, date), durationMin, margins)
         .map((minute) => Date.parse(instantAt(date, wallTimeOfMinute(minute), hers.zone)))
         .find((time) => time > start);

@@ -51,7 +51,9 @@ export function TimeGrid({ days, format, now, time, ...presses }: TimeGridProps)
   const topMinute = Math.max(0, (time ? minuteOfWallTime(time) : firstBusyMinute(days)) - 30);
 
   const scrollToWork = () => {
-    scroller.current?.scrollTo({ y: topMinute * minuteHeight, animated: false });
+    // An hour's label stands half above its line.
+    const y = Math.max(0, topMinute * minuteHeight - space.sm);
+    scroller.current?.scrollTo({ y, animated: false });
   };
   useEffect(scrollToWork, [topMinute, minuteHeight]);
 

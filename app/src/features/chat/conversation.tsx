@@ -136,7 +136,7 @@ function Closed({ thread: { other, closed } }: { thread: Thread }) {
   }
   return (
     <Notice
-      message={t`You have blocked ${name}.`}
+      message={t`You have blocked this person.`}
       action={{ label: t`Unblock`, onPress: () => void unblock() }}
     />
   );
