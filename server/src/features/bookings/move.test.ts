@@ -193,9 +193,10 @@ test('a suggested home visit goes with time off that only its journey meets', as
     market.client(),
     market.provider({ profile: { mode: 'both' } }),
   ]);
-  await provider.saveRules({ travelMin: 60 });
   const home = { place: 'client', addressText: '3 rue Myrha, 75018 Paris' } as const;
   const { id } = await market.confirmedBooking(client, provider, home);
+  // A moved visit takes today's travel time.
+  await provider.saveRules({ travelMin: 60 });
   const move = { id, startAt: FRIDAY };
   await provider.moveBooking(move);
   await provider.addTimeOff({ startAt: '2027-03-05T06:00:00Z', endAt: FRIDAY });

@@ -37,7 +37,7 @@ export function moveBooking(call: Call, move: Move): Promise<ShownBooking> {
             proposedStartAt: startAt,
             proposedBy: side,
             proposedDespite:
-              side === 'provider' ? await quartersInTimeOff(call, booking, startAt) : [],
+              side === 'provider' ? await quartersInTimeOff(call, booking.providerId, moved) : [],
           };
     await applyStep(call, booking, side, step, { changes });
   });

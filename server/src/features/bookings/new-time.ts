@@ -34,11 +34,6 @@ export async function requireNewTime(
   if (chosenBy === 'client') {
     const diary = await loadDiary(scope, booking.providerId, { from: startAt, until: startAt });
     requireFreeStart(asSeenBy(side, diary, booking), visit, startAt, scope.now);
-  } else if (side === 'client') {
-    // The provider may have taken time off since she proposed it.
-    const quarters = await quartersInTimeOff(scope, booking, startAt);
-    if (quarters.some((quarter) => !booking.proposedDespite.includes(quarter)))
-      throw new Refusal('slot_unavailable');
   }
   requireQuarterHour(startAt);
   if (booking.clientId && startAt <= scope.now) throw new Refusal('slot_unavailable');
@@ -49,42 +44,39 @@ export async function requireNewTime(
     .where('userId', '=', booking.providerId)
     .executeTakeFirstOrThrow();
   const held = heldSpan(rules, visit, startAt);
+  const moved = { startAt, endAt: new Date(+startAt + length), ...held };
+  if (chosenBy === 'provider' && side === 'client') {
+    // The provider may have taken time off since she proposed it.
+    const quarters = await quartersInTimeOff(scope, booking.providerId, moved);
+    if (quarters.some((quarter) => !booking.proposedDespite.includes(quarter)))
+      throw new Refusal('slot_unavailable');
+  }
   await requireNoClash(scope, booking, held);
 
-  return {
-    startAt,
-    endAt: new Date(+startAt + length),
-    ...held,
-    bookedEndAt: null,
-    timezone: rules.timezone,
-    attendance: null,
-  };
+  return { ...moved, bookedEndAt: null, timezone: rules.timezone, attendance: null };
 }
 
 /**
- * Which quarter hours the visit and its journeys would spend in time off if it began then. They are
- * counted from its start, so those of the journey there are negative.
+ * Which quarter hours a visit and its journeys spend in time off. They are counted from its start,
+ * so those of the journey there are negative.
  */
 export async function quartersInTimeOff(
   { db }: Scope,
-  booking: StoredBooking,
-  startAt: Date,
+  providerId: string,
+  visit: Pick<StoredBooking, 'blockedFrom' | 'startAt' | 'endAt'>,
 ): Promise<number[]> {
-  const { from, until } = busySpan(booking);
-  const first = from - +booking.startAt;
-  const end = until - +booking.startAt;
+  const { from, until } = busySpan(visit);
   const timeOff = await db
     .selectFrom('unavailability')
     .select(['startAt', 'endAt'])
-    .where('providerId', '=', booking.providerId)
-    .where('endAt', '>', new Date(+startAt + first))
-    .where('startAt', '<', new Date(+startAt + end))
+    .where('providerId', '=', providerId)
+    .where('endAt', '>', new Date(from))
+    .where('startAt', '<', new Date(until))
     .execute();
   const quarters: number[] = [];
-  for (let offset = first; offset < end; offset += QUARTER_HOUR) {
-    const at = +startAt + offset;
+  for (let at = from; at < until; at += QUARTER_HOUR) {
     if (timeOff.some((span) => +span.startAt < at + QUARTER_HOUR && at < +span.endAt))
-      quarters.push(Math.floor(offset / QUARTER_HOUR));
+      quarters.push(Math.floor((at - +visit.startAt) / QUARTER_HOUR));
   }
   return quarters;
 }
