@@ -3,8 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 
-import { openPushSettings } from '@/platform/push/push';
 import { useMe } from '@/platform/session/session';
+import { openSettings } from '@/platform/system-settings';
 import { Notice } from '@/ui/notice';
 
 import { requestPushPermission, usePushPermission } from './use-push-permission';
@@ -42,7 +42,7 @@ export function PushOffer({ about }: PushOfferProps): ReactNode {
     );
   }
   if (permission !== 'denied' || about !== 'settings') return null;
-  const open = openPushSettings;
+  const open = openSettings;
   return (
     <Notice
       icon={BellOff}

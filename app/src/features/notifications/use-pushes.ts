@@ -28,7 +28,7 @@ export function usePushes(): void {
       bookings: t`Appointments`,
       reminders: t`Reminders`,
       messages: t`Messages`,
-      news: t`Reviews and account`,
+      news: t`Reviews, account and styles to redo`,
     }).catch(console.warn);
   }, [t]);
 

@@ -3,10 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { hasCamera, pickPictures } from '@/platform/pictures/pick';
 import type { Picture, PictureSource } from '@/platform/pictures/picture';
+import { openSettings } from '@/platform/system-settings';
 import { Ruled } from '@/ui/divider';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -57,7 +57,7 @@ export function PicturePicker({ max, onPicked, children }: PicturePickerProps): 
           <Notice
             tone="danger"
             message={t`Tresse doesn’t have access to the camera. Allow it in your settings, or choose from your library.`}
-            action={{ label: t`Open settings`, onPress: () => void Linking.openSettings() }}
+            action={{ label: t`Open settings`, onPress: () => void openSettings?.() }}
           />
         )}
         <Ruled>

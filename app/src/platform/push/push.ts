@@ -2,7 +2,7 @@ import { type Device, type PushChannel, PushSubject } from '@tresse/contract/not
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 
 import type { PushPermission } from './permission';
@@ -26,9 +26,6 @@ export async function pushPermission(): Promise<PushPermission> {
 export async function askPushPermission(): Promise<PushPermission> {
   return permissionOf(await Notifications.requestPermissionsAsync());
 }
-
-/** Null where the app cannot open the place that undoes a refusal. */
-export const openPushSettings: (() => Promise<void>) | null = () => Linking.openSettings();
 
 /** Android 13 shows no permission prompt until a channel exists. Calling it again renames them. */
 export async function nameChannels(names: Record<PushChannel, string>): Promise<void> {

@@ -16,8 +16,6 @@ export async function askPushPermission(): Promise<PushPermission> {
   return permissionOf(await Notification.requestPermission());
 }
 
-export const openPushSettings = null;
-
 export const nameChannels = (): Promise<void> => Promise.resolve();
 
 export async function pushDevice(serverKey: () => Promise<string>): Promise<Device> {

@@ -232,7 +232,7 @@ export const WORDS_BY_KIND: Record<NotificationKind, (parts: Parts) => Words> = 
   style_due: ({ i18n, name, row, service }) => ({
     ...news(withQuery(`/book/${row.otherId}`, { again: row.bookingId })),
     title: i18n._('Time to redo your style?'),
-    body: i18n._('Book {service} again with {name}.', { service, name }),
+    body: i18n._('Book {name} again for {service}.', { service, name }),
   }),
   message_received: ({ i18n, name, row }) => ({
     title: name,

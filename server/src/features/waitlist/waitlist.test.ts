@@ -444,7 +444,7 @@ describe('a style that is due', () => {
     expect(await news(client, 'style_due')).toEqual([]);
     expect(await news(client, 'style_due')).toMatchObject([
       {
-        body: 'Book Box braids again with Fatou Sow.',
+        body: 'Book Fatou Sow again for Box braids.',
         path: `/book/${stylist.id}?again=${visit.id}`,
       },
     ]);
