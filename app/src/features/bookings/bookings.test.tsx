@@ -309,6 +309,24 @@ test('a stylist who moves a visit freely is told what lies at that time', async 
   expect(await screen.findByText(/This time isn’t free/)).toBeVisible();
 });
 
+test('the day opened among the free times stays for any other time', async () => {
+  const days = ['2027-03-11', '2027-03-12'].map((date) => ({
+    date,
+    starts: [`${date}T13:00:00.000Z`],
+    full: false,
+  }));
+  await renderRoutes(ROUTES, {
+    as: aStylist(),
+    url: `/bookings/${id}/move`,
+    answers: { getBooking: aVisit(), listMoveSlots: { timezone: 'Europe/Paris', days } },
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Friday 12 March' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Any other time' }));
+  expect(await screen.findByRole('button', { name: 'Day, Fri 12 Mar' })).toBeVisible();
+  fireEvent.press(screen.getByRole('tab', { name: 'Free times' }));
+  expect(await screen.findByRole('radio', { name: 'Friday 12 March' })).toBeChecked();
+});
+
 test('a stylist who has left is not offered again', async () => {
   await show(
     aClient(),

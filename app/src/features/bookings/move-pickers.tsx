@@ -21,7 +21,11 @@ interface PickerProps {
   onChange: (startAt: string) => void;
 }
 
-export function FreeTimes({ booking, ...choice }: PickerProps): ReactNode {
+interface FreeTimesProps extends PickerProps {
+  onDateChange: (date: string) => void;
+}
+
+export function FreeTimes({ booking, ...choice }: FreeTimesProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const query = api.listMoveSlots.useQuery({ id: booking.id }, { refetchOnMountOrArgChange: true });

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Booking } from '@tresse/contract/bookings/schemas';
 import { Instant } from '@tresse/contract/primitives';
+import { instantAt } from '@tresse/contract/time/zones';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
@@ -58,6 +59,8 @@ function MoveForm({ booking }: { booking: Booking }) {
   const [freely, setFreely] = useState(false);
   const { startAt: asked, then } = useLocalSearchParams<{ startAt?: string; then?: string }>();
   const [startAt, setStartAt] = useState(v.is(Instant, asked) ? asked : undefined);
+  // A day that she has opened among the free times, without choosing one of them.
+  const [openedDay, setOpenedDay] = useState<string>();
   const { id } = booking;
   const atOnce = booking.clientId === null;
   const present = format.dateTime(booking.startAt, 'long');
@@ -66,6 +69,12 @@ function MoveForm({ booking }: { booking: Booking }) {
   function choose(chosen: string | undefined) {
     reset();
     setStartAt(chosen);
+    setOpenedDay(undefined);
+  }
+  function switchPicker(toAnyTime: boolean) {
+    if (toAnyTime && openedDay)
+      choose(instantAt(openedDay, format.time(startAt ?? booking.startAt), format.zone));
+    setFreely(toAnyTime);
   }
   async function send(startAt: string) {
     const { data } = await move({ id, startAt });
@@ -80,7 +89,6 @@ function MoveForm({ booking }: { booking: Booking }) {
     else router.dismissTo(`/bookings/${id}`);
   }
   const overlaps = freely && errorCodeOf(error) === 'slot_taken';
-  const Picker = freely ? AnyTime : FreeTimes;
   const label = atOnce ? t`Move to ${time}` : t`Suggest ${time}`;
 
   return (
@@ -122,10 +130,19 @@ function MoveForm({ booking }: { booking: Booking }) {
             { value: true, label: t`Any other time` },
           ]}
           value={freely}
-          onChange={setFreely}
+          onChange={switchPicker}
         />
       )}
-      <Picker booking={booking} value={startAt} onChange={choose} />
+      {freely ? (
+        <AnyTime booking={booking} value={startAt} onChange={choose} />
+      ) : (
+        <FreeTimes
+          booking={booking}
+          value={startAt}
+          onChange={choose}
+          onDateChange={setOpenedDay}
+        />
+      )}
     </Screen>
   );
 }
