@@ -142,8 +142,8 @@ test('the note that Book again brought back does not pass to another service', a
 });
 
 test.each([
-  ['Awa', { forName: 'Inaya', extraForNames: ['Maya'], note: '' }],
-  ['Inaya', { forName: 'Awa', extraForNames: ['Maya'], note: 'In 1B' }],
+  ['Awa', { forName: 'Inaya', extraForNames: ['Maya'] }],
+  ['Inaya', { forName: 'Awa', extraForNames: ['Maya'] }],
 ])('a visit for three is booked again without %s', async (leaving, names) => {
   const cornrows = aService({ id: idOf(77), name: 'Cornrows' });
   const line = {
@@ -158,7 +158,7 @@ test.each([
     durationMin: 60,
     forName,
   }));
-  const earlier = aBooking({ serviceId: service.id, forName: 'Awa', note: 'In 1B', extras });
+  const earlier = aBooking({ serviceId: service.id, forName: 'Awa', note: 'Maya is six', extras });
   const { server } = await open(`/book/${profile.id}?again=${earlier.id}`, {
     getProvider: { ...profile, services: [service, cornrows] },
     getBooking: { ...earlier, ...NO_DETAILS },
@@ -168,7 +168,7 @@ test.each([
   await press('Send the request');
   const serviceId = leaving === 'Awa' ? cornrows.id : service.id;
   expect(server.received('requestBooking')).toMatchObject([
-    { ...names, serviceId, extraIds: [cornrows.id] },
+    { ...names, note: 'Maya is six', serviceId, extraIds: [cornrows.id] },
   ]);
 });
 

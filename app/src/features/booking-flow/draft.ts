@@ -14,7 +14,7 @@ import type { RootState } from '@/platform/store/store';
 
 const Draft = v.object({
   note: v.string(),
-  /** The note that “Book again” brought back. Unless she edits it, it too stays with its service. */
+  /** The note that “Book again” brought back. Unless she edits it, it does not pass to another visit. */
   recalledNote: v.optional(v.string()),
   forName: v.string(),
   /** The one that `forName` was given for: a child's name must not pass to her mother's style. */

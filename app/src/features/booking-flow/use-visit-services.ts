@@ -20,7 +20,7 @@ export interface VisitServices {
 export function useVisitServices({ stylist, chosen, set }: Chosen): VisitServices {
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectDraft(state, stylist.id));
-  const { forName } = detailsFor(draft, chosen.visit.serviceId);
+  const { forName, note } = detailsFor(draft, chosen.visit.serviceId);
   const named = withEarlierNames(chosen.visit.extraIds, draft.extras);
   const extras = chosen.quoted.extras.map((extra, at) => ({
     ...extra,
@@ -32,9 +32,10 @@ export function useVisitServices({ stylist, chosen, set }: Chosen): VisitService
     const extraIds = details.extras.map(({ id }) => id).join() || undefined;
     set({ ...params, extraIds, step: 'time' });
   }
+  /** The note is for the whole visit, and may warn of the child's scalp, so it stays. */
   function promote({ id, serviceId, forName }: Extra & { forName: string }) {
     change(
-      { serviceId, forName, note: detailsFor(draft, serviceId).note, extras: named.slice(1) },
+      { serviceId, forName, note, extras: named.slice(1) },
       { serviceId, variantId: id === serviceId ? undefined : id, addOnIds: undefined },
     );
   }
