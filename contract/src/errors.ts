@@ -26,6 +26,7 @@ export const ERRORS = {
   service_unavailable: [409, 'This service or option is no longer offered.'],
   place_not_offered: [409, 'The provider does not work at this kind of place.'],
   price_changed: [409, 'The price has changed.'],
+  duration_changed: [409, 'The duration has changed.'],
   too_far: [409, 'The address is outside the provider’s travel radius.'],
   too_many_requests_waiting: [409, 'Too many requests are awaiting an answer.'],
   blocked: [409, 'One of the two accounts has blocked the other.'],

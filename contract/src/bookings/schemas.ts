@@ -48,6 +48,8 @@ export const BookingRequest = v.object({
   lookId: v.nullish(Id),
   /** The total that the client saw. If it has changed, she is asked again. */
   expectedPriceCents: v.optional(Amount),
+  /** The length that she saw, likewise. */
+  expectedDurationMin: v.optional(v.pipe(v.number(), v.integer())),
 });
 
 /** A visit that the provider enters herself. Price and duration default to the quote. */

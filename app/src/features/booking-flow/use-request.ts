@@ -35,7 +35,12 @@ const detailsSchema = (atHome: boolean, forSomeoneElse: boolean) =>
     addressText: requiredIf(atHome, v.unwrap(entries.addressText)),
   });
 
-const MENU_HAS_CHANGED = ['price_changed', 'service_unavailable', 'place_not_offered'];
+const MENU_HAS_CHANGED = [
+  'price_changed',
+  'duration_changed',
+  'service_unavailable',
+  'place_not_offered',
+];
 
 export interface RequestProps {
   choices: Chosen;
@@ -111,6 +116,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
             ...typed,
             lookId: choices.look?.id,
             expectedPriceCents: chosen.quoted.priceCents,
+            expectedDurationMin: chosen.quoted.durationMin,
           }).unwrap();
         });
         if (!id) return;
@@ -127,7 +133,7 @@ export function useRequest({ choices, startAt, reloadMenu, onTimeLost }: Request
             'danger',
           );
         }
-        // The new total must be on screen before she is asked again.
+        // The new total or end must be on screen before she is asked again.
         if (MENU_HAS_CHANGED.includes(code)) await reloadMenu();
         if (code === 'place_not_offered') dispatch(topicsChanged(['flags']));
         throw error;

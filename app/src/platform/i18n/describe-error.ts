@@ -39,6 +39,7 @@ const WORDING: Record<
   old_currency: msg`These prices were written in your former currency. Correct them and save, then put the service back.`,
   place_not_offered: msg`Appointments can’t be booked there at the moment.`,
   price_changed: msg`The price has just changed. Check the new total before you confirm.`,
+  duration_changed: msg`The duration has just changed. Check the new end time before you confirm.`,
   too_far: ({ overKm }) =>
     overKm === undefined
       ? msg`This address is further than this stylist travels.`

@@ -176,8 +176,15 @@ test('options set the price and the end, and a changed price is asked about agai
   await expect(
     market.booking(client, provider, { ...options, expectedPriceCents: 11_000 }),
   ).rejects.toMatchObject({ code: 'price_changed', figures: { priceCents: 12_000 } });
+  await expect(
+    market.booking(client, provider, { ...options, expectedDurationMin: 60 }),
+  ).rejects.toMatchObject({ code: 'duration_changed', figures: { durationMin: 450 } });
   expect(
-    await market.booking(client, provider, { ...options, expectedPriceCents: 12_000 }),
+    await market.booking(client, provider, {
+      ...options,
+      expectedPriceCents: 12_000,
+      expectedDurationMin: 450,
+    }),
   ).toMatchObject({
     priceCents: 12_000,
     endAt: later(7.5 * HOUR),

@@ -19,7 +19,8 @@ type Request = v.InferOutput<typeof BookingRequest>;
 
 export function requestBooking(call: Call, request: Request): Promise<ShownBooking> {
   return inTransaction(call, async (call) => {
-    const { id, serviceId, photoIds, lookId = null, expectedPriceCents } = request;
+    const { id, serviceId, photoIds, lookId = null } = request;
+    const { expectedPriceCents, expectedDurationMin } = request;
     const { account, provider } = await lockParties(call, serviceId);
     const providerId = provider.userId;
     const startAt = new Date(request.startAt);
@@ -48,6 +49,9 @@ export function requestBooking(call: Call, request: Request): Promise<ShownBooki
     );
     if (expectedPriceCents !== undefined && expectedPriceCents !== quote.priceCents) {
       throw new Refusal('price_changed', { figures: { priceCents: quote.priceCents } });
+    }
+    if (expectedDurationMin !== undefined && expectedDurationMin !== quote.durationMin) {
+      throw new Refusal('duration_changed', { figures: { durationMin: quote.durationMin } });
     }
 
     const isInstant =
