@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type KeyboardEvent, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 
 import type { PagerProps } from './pager-props';
 
@@ -23,13 +23,19 @@ export function Pager<Item>({
     }
   }, [index, width]);
 
-  function onKeyDown(event: KeyboardEvent) {
-    const next = index + (STEPS[event.key] ?? 0);
-    if (next === index || !(next in items)) return;
-    event.preventDefault();
-    track.current?.focus();
-    onIndexChange(next);
-  }
+  useEffect(() => {
+    function turn(event: KeyboardEvent) {
+      const next = index + (STEPS[event.key] ?? 0);
+      if (next === index || next < 0 || next >= count) return;
+      event.preventDefault();
+      track.current?.focus();
+      onIndexChange(next);
+    }
+    // The full-screen viewer opens with the focus on its Close button.
+    const scope = track.current?.closest<HTMLElement>('[role=dialog]') ?? track.current;
+    scope?.addEventListener('keydown', turn);
+    return () => scope?.removeEventListener('keydown', turn);
+  });
 
   return (
     <div
@@ -37,7 +43,6 @@ export function Pager<Item>({
       role="group"
       aria-label={t`${position} of ${count}`}
       tabIndex={0}
-      onKeyDown={onKeyDown}
       onScroll={({ currentTarget }) => {
         const page = pageInView(currentTarget);
         if (page !== index && page in items) onIndexChange(page);

@@ -10,7 +10,7 @@ import {
   useId,
   useState,
 } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './announce';
@@ -114,11 +114,13 @@ function Layer({ toast, lift = 0 }: Pick<Shown, 'toast'> & { lift?: number }) {
   const { bottom } = useSafeAreaInsets();
   // Beside a side bar, there is no tab bar under those controls.
   const clearance = useBreakpoint().medium && lift > 0 ? space.md : CLEAR_OF_BARS;
+  // A centred box grows to its longest word, past the edges of what holds it.
+  const maxWidth = Math.min(widths.form, useWindowDimensions().width - 2 * space.lg);
   return (
     <View role="status" style={[styles.layer, { bottom: bottom + clearance + lift }]}>
       {toast && (
         <AboveKeyboard>
-          <View style={[styles.toast, toast.tone && styles.danger]}>
+          <View style={[styles.toast, toast.tone && styles.danger, { maxWidth }]}>
             <Text variant="small" strong color="canvas">
               {toast.message}
             </Text>
@@ -138,7 +140,6 @@ const useStyles = makeStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: widths.form,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.control,
