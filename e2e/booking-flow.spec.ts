@@ -32,6 +32,7 @@ test('a client sees the true price and end of a long style, and books it for her
   await page.getByRole('link', { name: 'Book', exact: true }).click();
   await page.getByRole('button', { name: /Knotless/ }).click();
   await page.getByRole('radio', { name: 'Small' }).click();
+  await expect(shown(page, 'From €70')).toBeVisible();
   await page.getByRole('radio', { name: /Waist/ }).click();
   await page.getByRole('checkbox', { name: /Wash/ }).click();
   await expect(shown(page, '€120')).toBeVisible();

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { axesOf } from '@tresse/contract/services/grid';
-import type { ReactNode } from 'react';
+import { quote } from '@tresse/contract/services/quote';
+import { type ReactNode, useState } from 'react';
 
 import { describeError } from '@/platform/i18n/describe-error';
 import { useFormat } from '@/platform/i18n/use-format';
@@ -27,12 +28,19 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   // Another length of visit needs another time.
   const change = (changes: Partial<typeof options>) =>
     choices.set({ ...options, ...changes, step: 'options', startAt: undefined });
+  // Once she has chosen a size, the “from” figures are those of its lengths.
+  const [size, setSize] = useState<string>();
+  const lengths = service.variants.filter(({ row }) => row === size);
+  const least = (figure: 'priceCents' | 'durationMin') =>
+    lengths.length > 0 ? Math.min(...lengths.map((cell) => cell[figure])) : service[figure];
+  const inSize = { ...service, priceCents: least('priceCents'), durationMin: least('durationMin') };
+  const shown = { ...chosen, quoted: quote(inSize, stylist, visit, quoted.extras) ?? quoted };
   const isGrid = axesOf(service.variants).columns.length > 0;
   const question = isGrid ? t`Choose a length first.` : t`Choose an option first.`;
 
   return (
     <StepScreen
-      choices={{ ...choices, startAt: undefined }}
+      choices={{ ...choices, chosen: shown, startAt: undefined }}
       step={1}
       title={service.name}
       action={
@@ -51,6 +59,7 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
           currency={stylist.currency}
           value={quoted.variant}
           onChange={(variant) => change({ variantId: variant?.id })}
+          onRowChange={setSize}
         />
       )}
       {service.addOns.length > 0 && (

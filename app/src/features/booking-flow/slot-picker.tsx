@@ -37,7 +37,7 @@ interface SlotPickerProps extends TimeChoice {
   onDateChange?: (date: string) => void;
   /** Drawn under a day that only bookings keep from having a start. */
   renderFullDay?: (date: string) => ReactNode;
-  /** Why no day has a start, for a reader who is not the client. */
+  /** Why no day has a start, where more can be said than that the stylist has no room. */
   noRoom?: string;
   /** The way on when no day has a start. */
   otherwise?: ButtonProps;

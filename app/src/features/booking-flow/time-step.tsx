@@ -86,6 +86,11 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
             onDateChange={(date) => choices.set({ date, step: 'time' })}
             durationMin={chosen.quoted.durationMin}
             onChange={(startAt) => pick({ startAt, step: 'time' })}
+            noRoom={
+              last >= 0
+                ? t`These services don’t fit in one appointment. Try booking them separately.`
+                : undefined
+            }
             otherwise={otherwise}
             renderFullDay={(date) => (
               <WaitForDay

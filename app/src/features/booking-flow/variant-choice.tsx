@@ -12,6 +12,7 @@ interface VariantChoiceProps {
   currency: string;
   value: Variant | null;
   onChange: (variant: Variant | undefined) => void;
+  onRowChange?: (row: string) => void;
 }
 
 /** A grid is asked as two questions: its row, then that row's cells with their prices. */
@@ -20,6 +21,7 @@ export function VariantChoice({
   currency,
   value,
   onChange,
+  onRowChange,
 }: VariantChoiceProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
@@ -30,6 +32,7 @@ export function VariantChoice({
 
   function changeRow(next: string) {
     setBrowsed(next);
+    onRowChange?.(next);
     onChange(variants.find((cell) => cell.row === next && cell.column === value?.column));
   }
   return (
