@@ -172,6 +172,20 @@ test.each([
   ]);
 });
 
+test('the total starts from the size in view, though another is cheaper', async () => {
+  const variants = [
+    { id: idOf(71), row: 'Small', column: 'Waist', priceCents: 12_000, durationMin: 300 },
+    { id: idOf(72), row: 'Large', column: 'Waist', priceCents: 5000, durationMin: 120 },
+  ];
+  const services = [{ ...service, priceCents: 5000, durationMin: 120, variants }];
+  await open(`/book/${profile.id}?serviceId=${service.id}`, {
+    getProvider: { ...profile, services },
+  });
+  expect(await screen.findByText('From €120')).toBeVisible();
+  await press('Large', 'radio');
+  expect(await screen.findByText('From €50')).toBeVisible();
+});
+
 test('a new price is shown and asked about before it is sent', async () => {
   const { server } = await open(LAST_STEP, { requestBooking: refusal('price_changed') });
   await screen.findAllByText('€85');

@@ -81,6 +81,11 @@ export function ExtraServices({ extras, onRemove, ...menu }: ExtraServicesProps)
 function MenuSheet({ services, currency, onAdd, onClose }: Menu & { onClose: () => void }) {
   const { t } = useLingui();
   const [opened, setOpened] = useState<Service>();
+  const [size, setSize] = useState<string>();
+  function backToMenu() {
+    setOpened(undefined);
+    setSize(undefined);
+  }
   function add(id: string) {
     onClose();
     onAdd(id);
@@ -91,13 +96,15 @@ function MenuSheet({ services, currency, onAdd, onClose }: Menu & { onClose: () 
       open
       title={opened?.name ?? t`Add to this visit`}
       page={opened?.id}
-      onClose={opened ? () => setOpened(undefined) : onClose}
+      onClose={opened ? backToMenu : onClose}
     >
       {opened ? (
         <VariantChoice
           variants={opened.variants}
           currency={currency}
           value={null}
+          size={size}
+          onSizeChange={setSize}
           onChange={(variant) => variant && add(variant.id)}
         />
       ) : (

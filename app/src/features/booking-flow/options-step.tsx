@@ -13,7 +13,7 @@ import { Text } from '@/ui/text';
 import { ServiceNotes } from './service-notes';
 import { StepScreen } from './step-screen';
 import type { Chosen } from './use-choices';
-import { VariantChoice } from './variant-choice';
+import { VariantChoice, variantsInView } from './variant-choice';
 
 export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   const { t } = useLingui();
@@ -28,13 +28,17 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
   // Another length of visit needs another time.
   const change = (changes: Partial<typeof options>) =>
     choices.set({ ...options, ...changes, step: 'options', startAt: undefined });
-  // Once she has chosen a size, the “from” figures are those of its lengths.
+  // The “from” figures are those of the size in view.
   const [size, setSize] = useState<string>();
-  const lengths = service.variants.filter(({ row }) => row === size);
+  const lengths = variantsInView(service.variants, size);
   const least = (figure: 'priceCents' | 'durationMin') =>
     lengths.length > 0 ? Math.min(...lengths.map((cell) => cell[figure])) : service[figure];
   const inSize = { ...service, priceCents: least('priceCents'), durationMin: least('durationMin') };
-  const shown = { ...chosen, quoted: quote(inSize, stylist, visit, quoted.extras) ?? quoted };
+  const shown = {
+    ...chosen,
+    service: inSize,
+    quoted: quote(inSize, stylist, visit, quoted.extras) ?? quoted,
+  };
   const isGrid = axesOf(service.variants).columns.length > 0;
   const question = isGrid ? t`Choose a length first.` : t`Choose an option first.`;
 
@@ -59,7 +63,8 @@ export function OptionsStep({ choices }: { choices: Chosen }): ReactNode {
           currency={stylist.currency}
           value={quoted.variant}
           onChange={(variant) => change({ variantId: variant?.id })}
-          onRowChange={setSize}
+          size={size}
+          onSizeChange={setSize}
         />
       )}
       {service.addOns.length > 0 && (

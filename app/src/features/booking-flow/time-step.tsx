@@ -88,7 +88,7 @@ export function TimeStep({ choices, lost }: TimeStepProps): ReactNode {
             onChange={(startAt) => pick({ startAt, step: 'time' })}
             noRoom={
               last >= 0
-                ? t`These services don’t fit in one appointment. Try booking them separately.`
+                ? t`There is no room for these services together. There may be if you book them separately.`
                 : undefined
             }
             otherwise={otherwise}
